@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { defineCallable, emptyInputSchema, emptyOutputSchema } from '../callable';
+import { isValidTimezone } from '../dates/localDate';
+import { localeSchema } from '../fields';
+
+export const initializeAccountContract = defineCallable(
+  'initializeAccount',
+  z.strictObject({
+    locale: localeSchema,
+    timezone: z.string().max(64).refine(isValidTimezone, { error: 'must be an IANA timezone' }),
+  }),
+  emptyOutputSchema,
+);
+
+export const deleteAccountContract = defineCallable(
+  'deleteAccount',
+  emptyInputSchema,
+  emptyOutputSchema,
+);

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { localeSchema, timestampSchema } from '../fields';
+
+export const THEME_MODES = ['light', 'dark', 'system'] as const;
+export const COLOR_THEMES = ['lavender', 'olive', 'river', 'clay', 'rose'] as const;
+export const TEXT_SIZES = ['default', 'large', 'largest'] as const;
+
+export const displaySettingsSchema = z.object({
+  locale: localeSchema,
+  themeMode: z.enum(THEME_MODES),
+  colorTheme: z.enum(COLOR_THEMES),
+  textSize: z.enum(TEXT_SIZES),
+});
+export type DisplaySettings = z.infer<typeof displaySettingsSchema>;
+
+export const DEFAULT_APPEARANCE: Omit<DisplaySettings, 'locale'> = {
+  themeMode: 'system',
+  colorTheme: 'lavender',
+  textSize: 'default',
+};
+
+export const userSettingsSchema = displaySettingsSchema.extend({
+  timezone: z.string(),
+  guidelinesAcceptedAt: timestampSchema.nullable(),
+  faithRecordsConsentedAt: timestampSchema.nullable(),
+  mutedConversationIds: z.array(z.string()),
+  lastTargetGroupIds: z.array(z.string()),
+});
+export type UserSettings = z.infer<typeof userSettingsSchema>;

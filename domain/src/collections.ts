@@ -1,0 +1,38 @@
+export const COLLECTIONS = {
+  accessLists: 'accessLists',
+  accountDeletions: 'accountDeletions',
+  activitySummaries: 'activitySummaries',
+  attendance: 'attendance',
+  blocks: 'blocks',
+  comments: 'comments',
+  conversations: 'conversations',
+  dailyPassages: 'dailyPassages',
+  emailCodes: 'emailCodes',
+  emailIdentities: 'emailIdentities',
+  follows: 'follows',
+  groupDirectory: 'groupDirectory',
+  groupInvites: 'groupInvites',
+  groups: 'groups',
+  joinRequests: 'joinRequests',
+  memberships: 'memberships',
+  messages: 'messages',
+  notificationPrefs: 'notificationPrefs',
+  notifications: 'notifications',
+  photos: 'photos',
+  posts: 'posts',
+  rateLimits: 'rateLimits',
+  reactions: 'reactions',
+  readMarks: 'readMarks',
+  reports: 'reports',
+  scriptureChapters: 'scriptureChapters',
+  sermonNotes: 'sermonNotes',
+  userSettings: 'userSettings',
+  users: 'users',
+} as const;
+
+export type CollectionName = keyof typeof COLLECTIONS;
+
+/** The id of a document keyed by two values, such as `memberships/{groupId}_{userId}`. */
+export function createCompositeId(firstPart: string, secondPart: string): string {
+  return `${firstPart}_${secondPart}`;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { createTextSchema, timestampSchema } from '../fields';
+import { LIMITS } from '../limits';
+
+export const groupSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  churchName: z.string(),
+  description: z.string(),
+  isPersonal: z.boolean(),
+  ownerId: z.string(),
+  /** In order of joining. */
+  memberIds: z.array(z.string()),
+  leaderIds: z.array(z.string()),
+  createdAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
+});
+export type Group = z.infer<typeof groupSchema>;
+
+export const groupInputSchema = z.strictObject({
+  name: createTextSchema(LIMITS.groupNameMinLength, LIMITS.groupNameLength),
+  churchName: createTextSchema(0, LIMITS.churchNameLength).default(''),
+  description: createTextSchema(0, LIMITS.groupDescriptionLength).default(''),
+});
+export type GroupInput = z.infer<typeof groupInputSchema>;
+
+export const membershipSchema = z.object({
+  groupId: z.string(),
+  userId: z.string(),
+  role: z.enum(['leader', 'member']),
+  joinMethod: z.enum(['creation', 'inviteCode', 'joinRequest']),
+  joinedAt: timestampSchema,
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const joinRequestSchema = z.object({
+  id: z.string(),
+  groupId: z.string(),
+  userId: z.string(),
+  status: z.enum(['pending', 'approved', 'rejected', 'cancelled']),
+  createdAt: timestampSchema,
+  decidedBy: z.string().nullable(),
+});
+export type JoinRequest = z.infer<typeof joinRequestSchema>;
+
+export const groupInviteSchema = z.object({
+  inviteCode: z.string(),
+  removedUserIds: z.array(z.string()),
+});
+
+export const accessListSchema = z.object({ groupIds: z.array(z.string()) });
+
+const PERSONAL_SPACE_PREFIX = 'personal_';
+
+export function getPersonalSpaceId(userId: string): string {
+  return `${PERSONAL_SPACE_PREFIX}${userId}`;
+}
+
+export function isPersonalSpaceId(groupId: string): boolean {
+  return groupId.startsWith(PERSONAL_SPACE_PREFIX);
+}

@@ -1,0 +1,18 @@
+/** A–Z and 2–9 without the lookalikes O, I and L. */
+export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+export const INVITE_CODE_LENGTH = 8;
+
+const CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
+const LINK_PATTERN = /STREAMSIDE:\/\/JOIN\/([A-Z0-9]+)/g;
+
+/** Extracts the code from typed text, an invite link or a whole invitation; null if it has none. */
+export function normalizeInviteCode(input: string): string | null {
+  const text = input.normalize('NFKC').toUpperCase();
+  // The last link wins, since an invitation starts with the group's name, which is free text.
+  const code = [...text.matchAll(LINK_PATTERN)].at(-1)?.[1] ?? text.replace(/[\s\p{P}]/gu, '');
+  return CODE_PATTERN.test(code) ? code : null;
+}
+
+export function formatInviteCode(inviteCode: string): string {
+  return `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`;
+}

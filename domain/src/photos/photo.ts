@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+/** A reference to stored JPEG bytes. `key` is the MediaStore key. */
+export const photoSchema = z.object({
+  key: z.string(),
+  width: z.number().int(),
+  height: z.number().int(),
+  /** From -100 to 100; drawn as an overlay wherever the photo is shown. */
+  brightness: z.number().int(),
+});
+export type Photo = z.infer<typeof photoSchema>;

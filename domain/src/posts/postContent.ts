@@ -1,0 +1,62 @@
+import { isBlank } from '../fields';
+import { LIMITS } from '../limits';
+import { MEDITATION_PARTS, type LifeCategory, type PostContent, type PostKind } from './post';
+
+export const POST_TEXT_FIELDS = [...MEDITATION_PARTS, 'body'] as const;
+export type PostTextField = (typeof POST_TEXT_FIELDS)[number];
+
+/** What a post's badge and tile show: a meditation, or the category of a life post. */
+export type PostTopic = 'meditation' | LifeCategory;
+
+export function getPostTopic(content: Pick<PostContent, 'category'>): PostTopic {
+  return content.category ?? 'meditation';
+}
+
+export function createEmptyContent(kind: PostKind, targetGroupIds: string[]): PostContent {
+  return {
+    kind,
+    passageRef: null,
+    passageLocale: null,
+    rhema: '',
+    observation: '',
+    interpretation: '',
+    application: '',
+    category: kind === 'life' ? 'grace' : null,
+    body: '',
+    photos: [],
+    answeredAt: null,
+    answerNote: '',
+    targetGroupIds,
+    sourcePostId: null,
+  };
+}
+
+/** The non-blank text fields, in display order. */
+export function getPostTexts(content: PostContent): string[] {
+  return POST_TEXT_FIELDS.map((field) => content[field].trim()).filter(Boolean);
+}
+
+export function hasWrittenContent(content: PostContent): boolean {
+  return content.photos.length > 0 || POST_TEXT_FIELDS.some((field) => !isBlank(content[field]));
+}
+
+export function trimPostTexts(content: PostContent): PostContent {
+  const trimmedContent = { ...content };
+  for (const field of POST_TEXT_FIELDS) trimmedContent[field] = content[field].trim();
+  return trimmedContent;
+}
+
+export type PublishError =
+  'passageMissing' | 'meditationEmpty' | 'lifePostEmpty' | 'textTooLong' | 'targetMissing';
+
+/** Returns null when `content` can be published. */
+export function findPublishError(content: PostContent): PublishError | null {
+  if (content.kind === 'meditation' && content.passageRef === null) return 'passageMissing';
+  if (!hasWrittenContent(content)) {
+    return content.kind === 'meditation' ? 'meditationEmpty' : 'lifePostEmpty';
+  }
+  if (getPostTexts(content).some((text) => text.length > LIMITS.postTextLength)) {
+    return 'textTooLong';
+  }
+  return content.targetGroupIds.length === 0 ? 'targetMissing' : null;
+}

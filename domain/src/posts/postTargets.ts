@@ -1,0 +1,45 @@
+import type { Post, PostContent } from './post';
+import { getPersonalSpaceId, isPersonalSpaceId } from '../groups/group';
+
+export function isPrivatePost(post: Pick<PostContent, 'targetGroupIds'>): boolean {
+  return post.targetGroupIds.every(isPersonalSpaceId);
+}
+
+/** The visibility rule, for a viewer who belongs to `viewerGroupIds`. */
+export function canViewPost(
+  post: Pick<Post, 'authorId' | 'status' | 'targetGroupIds'>,
+  viewerId: string,
+  viewerGroupIds: string[],
+): boolean {
+  return (
+    post.authorId === viewerId ||
+    (post.status === 'published' &&
+      post.targetGroupIds.some((groupId) => viewerGroupIds.includes(groupId)))
+  );
+}
+
+/** Keeps the targets that are in `allowedGroupIds`; with none left, the author's personal space. */
+export function restrictTargets(
+  targetGroupIds: string[],
+  allowedGroupIds: string[],
+  authorId: string,
+): string[] {
+  const remainingIds = targetGroupIds.filter((groupId) => allowedGroupIds.includes(groupId));
+  return remainingIds.length > 0 ? remainingIds : [getPersonalSpaceId(authorId)];
+}
+
+/** The personal space excludes every group, and is what remains when the last group is removed. */
+export function toggleTarget(
+  targetGroupIds: string[],
+  groupId: string,
+  authorId: string,
+): string[] {
+  if (isPersonalSpaceId(groupId)) return [groupId];
+  const sharedIds = targetGroupIds.filter((id) => !isPersonalSpaceId(id));
+  if (!sharedIds.includes(groupId)) return [...sharedIds, groupId];
+  return restrictTargets(
+    sharedIds,
+    sharedIds.filter((id) => id !== groupId),
+    authorId,
+  );
+}

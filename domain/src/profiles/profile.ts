@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../fields';
+import { photoSchema } from '../photos/photo';
+
+export const profileSchema = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  churchName: z.string(),
+  avatar: photoSchema.nullable(),
+  followerCount: z.number(),
+  followingCount: z.number(),
+  createdAt: timestampSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export type ProfileInput = Pick<Profile, 'displayName' | 'churchName'>;

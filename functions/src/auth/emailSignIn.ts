@@ -1,0 +1,61 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import type { CallableRequest } from 'firebase-functions/v2/https';
+
+import {
+  EMAIL_CODE_RESEND_DELAY_MS,
+  requestEmailCodeContract,
+  verifyEmailCodeContract,
+} from '@streamside/domain/auth/emailCode';
+
+import { createEmailCodeMessage } from './emailCodeMessage';
+import { consumeEmailCode, issueEmailCode } from './emailCodes';
+import { resolveEmailUserId } from './emailIdentities';
+import { createPublicCallable } from '../core/callable';
+import { createFailure } from '../core/failure';
+import { sendEmail, smtpPassword } from '../core/mailer';
+import { reserveAttempt } from '../core/rateLimit';
+
+const HOUR_MS = 3_600_000;
+
+// Google's front end appends the peer's address to X-Forwarded-For; earlier entries are the
+// caller's own claim.
+function getClientAddress({ rawRequest }: CallableRequest): string {
+  const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return forwardedAddress ?? rawRequest.ip ?? 'unknown';
+}
+
+export const requestEmailCode = createPublicCallable(
+  requestEmailCodeContract,
+  async ({ email, locale }, request) => {
+    const firestore = getFirestore();
+    const reservation = await reserveAttempt(firestore, [
+      { key: `emailCode:${email}`, maxCount: 1, windowMs: EMAIL_CODE_RESEND_DELAY_MS },
+      { key: `emailCode:${email}`, maxCount: 5, windowMs: HOUR_MS },
+      // High, because a whole church may share one address.
+      { key: `emailCodeIp:${getClientAddress(request)}`, maxCount: 300, windowMs: HOUR_MS },
+    ]);
+    if (!reservation) throw createFailure('emailCodeRateLimited', 'request rate limit exceeded');
+
+    const code = await issueEmailCode(firestore, email);
+    try {
+      await sendEmail({ to: email, ...createEmailCodeMessage(code, locale) });
+    } catch (error) {
+      logError('sendEmail failed in requestEmailCode', error);
+      await reservation.release();
+      throw createFailure('emailSendFailed', 'the SMTP server did not accept the message');
+    }
+  },
+  { secrets: [smtpPassword] },
+);
+
+export const verifyEmailCode = createPublicCallable(
+  verifyEmailCodeContract,
+  async ({ email, code }) => {
+    const firestore = getFirestore();
+    await consumeEmailCode(firestore, email, code);
+    const userId = await resolveEmailUserId(firestore, email);
+    return { customToken: await getAuth().createCustomToken(userId) };
+  },
+);

@@ -1,0 +1,1 @@
+export { requestEmailCode, verifyEmailCode } from './emailSignIn';

@@ -1,0 +1,72 @@
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import {
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+} from 'firebase-functions/v2/https';
+import { z } from 'zod';
+
+import type { CallableContract } from '@streamside/domain/callable';
+import { COLLECTIONS } from '@streamside/domain/collections';
+
+import { createFailure } from './failure';
+
+/** `member` requires an initialized account; `signedIn` requires only a valid token. */
+type CallerRequirement = 'member' | 'signedIn';
+
+export interface Caller {
+  firestore: Firestore;
+  userId: string;
+}
+
+function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
+  const result = schema.safeParse(data);
+  if (!result.success) throw createFailure('invalidInput', z.prettifyError(result.error));
+  return result.data;
+}
+
+async function authenticateCaller(
+  request: CallableRequest,
+  requirement: CallerRequirement,
+): Promise<Caller> {
+  const userId = request.auth?.uid;
+  if (userId === undefined) throw createFailure('unauthenticated', 'request.auth is missing');
+  const firestore = getFirestore();
+  if (requirement === 'member') {
+    const accessList = await firestore.collection(COLLECTIONS.accessLists).doc(userId).get();
+    if (!accessList.exists)
+      throw createFailure('accountMissing', `userId (${userId}) has no account`);
+  }
+  return { firestore, userId };
+}
+
+export function createCallable<Input extends z.ZodType, Output extends z.ZodType>(
+  contract: CallableContract<Input, Output>,
+  handleCall: (caller: Caller, input: z.output<Input>) => Promise<z.output<Output> | void>,
+  {
+    requirement = 'member',
+    ...options
+  }: CallableOptions & { requirement?: CallerRequirement } = {},
+): CallableFunction<unknown, Promise<unknown>> {
+  return onCall(options, async (request) => {
+    const caller = await authenticateCaller(request, requirement);
+    return (await handleCall(caller, parseInput(contract.inputSchema, request.data))) ?? {};
+  });
+}
+
+/** A callable that needs no signed-in user. */
+export function createPublicCallable<Input extends z.ZodType, Output extends z.ZodType>(
+  contract: CallableContract<Input, Output>,
+  handleCall: (
+    input: z.output<Input>,
+    request: CallableRequest,
+  ) => Promise<z.output<Output> | void>,
+  options: CallableOptions = {},
+): CallableFunction<unknown, Promise<unknown>> {
+  return onCall(
+    options,
+    async (request) =>
+      (await handleCall(parseInput(contract.inputSchema, request.data), request)) ?? {},
+  );
+}

@@ -1,0 +1,20 @@
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
+import type { CollectionName } from '@streamside/domain/collections';
+
+export function getDocumentRef(
+  firestore: Firestore,
+  collectionName: CollectionName,
+  documentId: string,
+): DocumentReference {
+  return firestore.collection(collectionName).doc(documentId);
+}
+
+/** Parses the snapshot's data with its id; null when the document does not exist. */
+export function parseSnapshot<Data>(
+  snapshot: DocumentSnapshot | undefined,
+  schema: z.ZodType<Data>,
+): Data | null {
+  return snapshot?.exists ? schema.parse({ ...snapshot.data(), id: snapshot.id }) : null;
+}

@@ -1,0 +1,32 @@
+import { defineBoolean, defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import { createTransport } from 'nodemailer';
+
+const smtpHost = defineString('SMTP_HOST');
+const smtpPort = defineInt('SMTP_PORT', { default: 587 });
+const smtpUser = defineString('SMTP_USER');
+const isTlsRequired = defineBoolean('SMTP_REQUIRE_TLS', { default: true });
+const senderAddress = defineString('MAIL_FROM');
+
+/** A function that calls `sendEmail` must list this in its `secrets` option. */
+export const smtpPassword = defineSecret('SMTP_PASSWORD');
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface Email {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export async function sendEmail(email: Email): Promise<void> {
+  const transport = createTransport({
+    host: smtpHost.value(),
+    port: smtpPort.value(),
+    requireTLS: isTlsRequired.value(),
+    auth: { user: smtpUser.value(), pass: smtpPassword.value() },
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  await transport.sendMail({ from: senderAddress.value(), ...email });
+}
