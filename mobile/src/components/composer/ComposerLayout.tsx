@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LIMITS } from '@streamside/domain/limits';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { usePublish } from '@/hooks/composer/useComposer';
+import type { Composer } from '@/stores/composer/composerStore';
+
+import { AudienceBar } from './AudienceBar';
+import { DraftPrompt } from './DraftPrompt';
+import { Button } from '../ui/Button';
+import { KeyboardScrollArea } from '../ui/KeyboardScrollArea';
+import { Notice } from '../ui/Notice';
+import { SaveStatus } from '../ui/SaveStatus';
+import { Screen } from '../ui/Screen';
+import { StackHeader } from '../ui/StackHeader';
+
+interface ComposerLayoutProps {
+  composer: Composer;
+  /** The fields of this kind of post. */
+  children: ReactNode;
+}
+
+function PostButton({ composer }: { composer: Composer }): ReactElement {
+  const { t } = useTranslation();
+  const labelKey = useStore(composer.state, ({ content, editedPost }) => {
+    if (editedPost) return 'common.save';
+    return isPrivatePost(content) ? 'composer.postPrivately' : 'composer.post';
+  });
+  return (
+    <Button
+      label={t(labelKey)}
+      variant="accent"
+      size="small"
+      onPress={usePublish(composer)}
+      style={styles.postButton}
+    />
+  );
+}
+
+/** What both composers share: the header, the audience, drafts and the reason a post is refused. */
+export function ComposerLayout({ composer, children }: ComposerLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const kind = useStore(composer.state, ({ content }) => content.kind);
+  const publishError = useStore(composer.state, (state) => state.publishError);
+  const isEditing = useStore(composer.state, ({ editedPost }) => editedPost !== null);
+  const isCopy = useStore(composer.state, ({ content }) => content.sourcePostId !== null);
+
+  return (
+    <Screen>
+      <StackHeader
+        isModal
+        title={t(`posts.kinds.${kind}`)}
+        subtitle={
+          <SaveStatus
+            autosave={composer.autosave}
+            savedLabel={t(isEditing ? 'composer.editing' : 'composer.draftSaved')}
+          />
+        }
+        trailing={<PostButton composer={composer} />}
+      />
+      {publishError && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="danger"
+          message={t(`composer.errors.${publishError}`, { maxLength: LIMITS.postTextLength })}
+          style={styles.error}
+        />
+      )}
+      <KeyboardScrollArea footer={<AudienceBar composer={composer} />}>
+        {isCopy && !isEditing && <Notice icon="copy-outline" message={t('composer.copyNotice')} />}
+        {children}
+      </KeyboardScrollArea>
+      <DraftPrompt composer={composer} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  postButton: { marginRight: SPACING.sm },
+  error: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.xs },
+});

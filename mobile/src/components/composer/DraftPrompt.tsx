@@ -1,0 +1,71 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Post } from '@streamside/domain/posts/post';
+import { getPostTexts, getPostTopic } from '@streamside/domain/posts/postContent';
+import { formatPassageRef } from '@streamside/domain/scripture/passage';
+
+import { SPACING } from '@/constants/layout';
+import { useDraftPrompt } from '@/hooks/composer/useDraftPrompt';
+import { useLocale } from '@/hooks/core/useLocale';
+import { formatRelativeTime } from '@/i18n/dateText';
+import type { Composer } from '@/stores/composer/composerStore';
+
+import { TopicTile } from '../posts/TopicTile';
+import { Button } from '../ui/Button';
+import { Divider } from '../ui/Divider';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+
+export function DraftPrompt({ composer }: { composer: Composer }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { isOpen, drafts, resumeDraft, confirmDiscard, dismiss } = useDraftPrompt(composer);
+
+  function getTitle(draft: Post): string {
+    const subject = draft.passageRef
+      ? formatPassageRef(draft.passageRef, locale)
+      : t(`posts.topics.${getPostTopic(draft)}`);
+    return `${subject} · ${formatRelativeTime(draft.createdAt)}`;
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title={t('composer.drafts.title')} onClose={dismiss}>
+      {drafts.map((draft, index) => (
+        <Fragment key={draft.id}>
+          {index > 0 && <Divider />}
+          <ListRow
+            title={getTitle(draft)}
+            subtitle={
+              getPostTexts(draft).join(' ') ||
+              t('composer.drafts.photoCount', { count: draft.photos.length })
+            }
+            leading={<TopicTile topic={getPostTopic(draft)} />}
+            controls={
+              <IconButton
+                icon="trash-outline"
+                size={20}
+                color="textSecondary"
+                label={t('composer.drafts.discard')}
+                onPress={() => confirmDiscard(draft)}
+              />
+            }
+            onPress={() => resumeDraft(draft)}
+          />
+        </Fragment>
+      ))}
+      <Button
+        label={t('composer.drafts.startNew')}
+        variant="outline"
+        onPress={dismiss}
+        style={styles.button}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginTop: SPACING.md },
+});

@@ -1,0 +1,3 @@
+export function GroupReportsRow(_props: { groupId: string }): null {
+  return null;
+}

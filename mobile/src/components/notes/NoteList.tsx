@@ -1,0 +1,3 @@
+export function NoteList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AvatarPicker(_props: { displayName: string }): null {
+  return null;
+}

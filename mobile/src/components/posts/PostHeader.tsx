@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Post } from '@streamside/domain/posts/post';
+import { getPostTopic } from '@streamside/domain/posts/postContent';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { TOPIC_ICONS } from '@/constants/icons';
+import { SIZE, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/core/appContexts';
+import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
+import { useQueuedState } from '@/hooks/posts/useOwnPosts';
+import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { formatRelativeTime } from '@/i18n/dateText';
+
+import { ProfileLink } from '../profiles/ProfileLink';
+import { UserAvatar } from '../profiles/UserAvatar';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+
+/** The author, the audience, the time or queued state, and the kind of post. */
+export function PostHeader({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const { tints } = useTheme();
+  const authorName = useDisplayName(post.authorId);
+  const audienceLabel = useAudienceLabel(post.targetGroupIds);
+  const queuedState = useQueuedState(post.id);
+  const topic = getPostTopic(post);
+  const status = queuedState
+    ? t(`posts.queued.${queuedState}`)
+    : formatRelativeTime(Math.min(post.createdAt, post.publishedAt ?? Infinity));
+  const details = `${audienceLabel} · ${status}`;
+
+  return (
+    <View style={styles.header}>
+      <ProfileLink userId={post.authorId} aria-valuetext={details} style={styles.author}>
+        <UserAvatar userId={post.authorId} />
+        <View style={styles.texts}>
+          <AppText variant="label" numberOfLines={1}>
+            {authorName}
+          </AppText>
+          <View style={styles.details}>
+            {queuedState && <Icon name="time-outline" size={13} color="textSecondary" />}
+            {isPrivatePost(post) && <Icon name="lock-closed" size={12} color="textSecondary" />}
+            <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.texts}>
+              {details}
+            </AppText>
+          </View>
+        </View>
+      </ProfileLink>
+      <Badge label={t(`posts.badges.${topic}`)} icon={TOPIC_ICONS[topic]} tint={tints[topic]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On a narrow screen with large text, the badge moves under the author.
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  author: {
+    flexGrow: 1,
+    flexBasis: 180,
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  texts: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,3 @@
+export function FollowSuggestions(): null {
+  return null;
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getInitials } from '@streamside/domain/profiles/initials';
+
+import { RADIUS, SIZE } from '@/constants/layout';
+import { getTintForId } from '@/constants/theme';
+import { useSession, useTheme } from '@/hooks/core/appContexts';
+import { useProfile } from '@/hooks/profiles/useProfile';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+interface UserAvatarProps {
+  userId: string;
+  size?: number;
+}
+
+/** Decorative: the name beside it, or the control around it, carries the label. */
+export function UserAvatar({ userId, size = SIZE.avatar }: UserAvatarProps): ReactElement {
+  const theme = useTheme();
+  const profile = useProfile(userId);
+  const { foreground: color, background: backgroundColor } =
+    userId === useSession().userId
+      ? { foreground: theme.colors.accent, background: theme.colors.accentSurface }
+      : getTintForId(theme, userId);
+  const initials = [...getInitials(profile?.displayName ?? '')]
+    .slice(0, size < 30 ? 1 : 2)
+    .join('');
+  const fontSize = Math.max(11, size * 0.36);
+
+  return (
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
+      {initials ? (
+        <AppText
+          weight="semibold"
+          allowFontScaling={false}
+          style={{ color, fontSize, lineHeight: fontSize * 1.3 }}
+        >
+          {initials}
+        </AppText>
+      ) : (
+        <Icon name="person" size={size * 0.5} tintColor={color} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+});

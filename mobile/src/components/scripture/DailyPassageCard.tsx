@@ -1,0 +1,3 @@
+export function DailyPassageCard(_props: { targetGroupId?: string }): null {
+  return null;
+}

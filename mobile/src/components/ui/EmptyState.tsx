@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { IconTile } from './IconTile';
+import { Illustration } from './Illustration';
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  /** Replaces the picture, for "no results", errors and unavailable content. */
+  icon?: IconName;
+  /** The first is the primary one. */
+  actions?: ButtonProps[];
+}
+
+export function EmptyState({ title, message, icon, actions = [] }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {icon ? (
+        <IconTile icon={icon} size={64} />
+      ) : (
+        <View style={styles.picture}>
+          <Illustration crop="emblem" />
+        </View>
+      )}
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      {message && (
+        <AppText variant="secondary" color="textSecondary" isCentered style={styles.message}>
+          {message}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button
+            key={action.label}
+            variant={index === 0 ? 'primary' : 'outline'}
+            style={styles.action}
+            {...action}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.xxxl,
+  },
+  picture: { width: 112, height: 112, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  title: { marginTop: SPACING.sm },
+  message: { maxWidth: 320 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
+  action: { minWidth: 152, maxWidth: '100%' },
+});

@@ -1,0 +1,54 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/core/appContexts';
+
+interface KeyboardScrollAreaProps {
+  children: ReactNode;
+  /** Stays above the keyboard. */
+  footer: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** Fills a `Screen` with fields. The caret stays visible above the keyboard and the footer. */
+export function KeyboardScrollArea({
+  children,
+  footer,
+  contentStyle,
+}: KeyboardScrollAreaProps): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SPACING.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={{ backgroundColor: colors.background }}
+        >
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.xl,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xxxl,
+  },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { SIZE, SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A plain icon, for a settings or menu row. */
+  icon?: IconName;
+  /** An avatar or tile, for a row that names a person or a thing; its title is semibold. */
+  leading?: ReactNode;
+  /** The current value of a setting. */
+  value?: string;
+  /** Static content at the end of the pressable area, such as a badge. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable area, such as a switch or buttons. */
+  controls?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  onPress?(): void;
+}
+
+/** Has no horizontal padding: the list or card around it supplies the gutter. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  controls,
+  hasChevron = false,
+  isDestructive = false,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant={leading ? 'label' : 'body'} color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {controls}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  content: {
+    flex: 1,
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { UserSettings } from '@streamside/domain/accounts/userSettings';
+
+import { getCurrentLocale } from '@/i18n/i18n';
+import { initializeAccount } from '@/services/accounts/accountSetup';
+import { isAuthenticated } from '@/services/auth/authState';
+import { getFailureReason } from '@/services/firebase/errors';
+
+import { useAppStore, useSession } from '../core/appContexts';
+
+type AccountStage = 'loading' | 'setup' | 'ready';
+
+interface AccountStartup {
+  stage: AccountStage;
+  error: Error | null;
+  retry(): void;
+}
+
+function getStage(settings: UserSettings | null | undefined): AccountStage {
+  if (!settings) return 'loading';
+  return settings.guidelinesAcceptedAt && settings.faithRecordsConsentedAt ? 'ready' : 'setup';
+}
+
+/** With settings on the phone the account opens at once; without, it is initialized first. */
+export function useAccountStartup(): AccountStartup {
+  const { signOut } = useAppStore();
+  const session = useSession();
+  const stage = useStore(session.settings.state, getStage);
+  const isLoaded = stage !== 'loading';
+  const isDocumentDeleted = useStore(session.settings.state, (settings) => settings === null);
+
+  const { error, refetch, isFetching } = useQuery({
+    queryKey: ['accountStartup'],
+    enabled: !isLoaded && !isDocumentDeleted,
+    retry: false,
+    async queryFn() {
+      if (await isAuthenticated(session)) {
+        await initializeAccount(session, getCurrentLocale());
+        await session.settings.fetchDocument();
+      }
+      return null;
+    },
+  });
+
+  useEffect(() => {
+    if (isLoaded) session.startListeners();
+  }, [isLoaded, session]);
+
+  const isAccountDeleted = isDocumentDeleted || getFailureReason(error) === 'accountDeleted';
+  useEffect(() => {
+    if (!isAccountDeleted) return;
+    signOut({ isAccountDeleted }).catch(session.dependencies.errorReporter.reportError);
+  }, [isAccountDeleted, session, signOut]);
+
+  return { stage, error: isFetching ? null : error, retry: () => void refetch() };
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { completeProfileSetup, requestAccountDeletion } from '@/services/accounts/accountSetup';
+import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { requestConfirmation } from '@/stores/overlayStore';
+
+import { useAppStore, useSession } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
+import { useProfileForm, type ProfileForm } from '../profiles/useProfileForm';
+
+interface Agreements {
+  guidelines: boolean;
+  faithRecords: boolean;
+}
+
+interface ProfileSetup {
+  form: ProfileForm;
+  agreements: Agreements;
+  agreementError: string | undefined;
+  setAgreement(name: keyof Agreements, isAgreed: boolean): void;
+  submit: Action<[]>;
+  /** Asks with `message`, then removes the new account and signs out. */
+  removeAccount: Action<[message: string]>;
+}
+
+export function useProfileSetup(): ProfileSetup {
+  const { t } = useTranslation();
+  const { device, signOut } = useAppStore();
+  const session = useSession();
+  const form = useProfileForm({ displayName: '', churchName: '' });
+  const [agreements, setAgreements] = useState({ guidelines: false, faithRecords: false });
+  const hasAgreed = agreements.guidelines && agreements.faithRecords;
+
+  const submit = useAction(
+    async () => {
+      const profile = form.validate();
+      if (!profile || !hasAgreed) return;
+      await completeProfileSetup(session, profile, device.getState().display);
+      await session.queryClient.invalidateQueries(getProfileQuery(session, session.userId));
+      await session.settings.fetchDocument();
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  const removeAccount = useAction(async (message: string) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('setup.leaveTitle'),
+      message,
+      confirmLabel: t('setup.leaveConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await requestAccountDeletion(session);
+    await signOut({ isAccountDeleted: true });
+  });
+
+  return {
+    form,
+    agreements,
+    agreementError: form.isSubmitted && !hasAgreed ? t('setup.agreementRequired') : undefined,
+    setAgreement: (name, isAgreed) => setAgreements({ ...agreements, [name]: isAgreed }),
+    submit,
+    removeAccount,
+  };
+}

@@ -1,0 +1,24 @@
+import { useStore } from 'zustand';
+
+import type { OwnPosts } from '@/stores/posts/ownPosts';
+
+import { useSession } from '../core/appContexts';
+import { useIsOnline } from '../core/useIsOnline';
+
+export function useOwnPosts<Selection>(select: (ownPosts: OwnPosts) => Selection): Selection {
+  return useStore(useSession().posts.ownPosts, select);
+}
+
+export type QueuedState = 'offline' | 'sending' | 'failing';
+
+/** Null when no change to the post is waiting to be sent. */
+export function useQueuedState(postId: string): QueuedState | null {
+  const { queue, privacyQueue } = useSession().posts;
+  const isOnline = useIsOnline();
+  const isWriteQueued = useStore(queue.state, (writes) => postId in writes);
+  const isPrivacyQueued = useStore(privacyQueue.state, (writes) => postId in writes);
+  const hasFailed = useStore(queue.failureCounts, (counts) => postId in counts);
+  if (!isWriteQueued && !isPrivacyQueued) return null;
+  if (!isOnline) return 'offline';
+  return hasFailed ? 'failing' : 'sending';
+}

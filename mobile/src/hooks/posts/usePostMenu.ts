@@ -1,0 +1,88 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Post } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+
+import { getComposerRoute } from '../composer/composerRoute';
+import { useSession } from '../core/appContexts';
+import { useAppNavigation } from '../core/useAppNavigation';
+import { useSharedGroups } from '../groups/useMyGroups';
+import { useModerationActions } from '../moderation/useModerationActions';
+
+/** Returns a function that opens the menu of the post shown on the current screen. */
+export function usePostMenu(): (post: Post) => void {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { userId, posts } = useSession();
+  const hasGroups = (useSharedGroups() ?? []).length > 0;
+  const moderationActions = useModerationActions();
+
+  async function confirmMakePrivate(post: Post): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('posts.makePrivate.title'),
+      message: t('posts.makePrivate.message'),
+      confirmLabel: t('posts.makePrivate.action'),
+    });
+    if (!isConfirmed) return;
+    posts.makePostPrivate(post);
+    showToast(t(onlineManager.isOnline() ? 'posts.makePrivate.done' : 'posts.makePrivate.queued'));
+  }
+
+  async function confirmDeletion(post: Post): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('posts.deletion.title'),
+      message: t('posts.deletion.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    posts.deletePost(post);
+    showToast(t('posts.deletion.done'));
+  }
+
+  function getAuthorActions(post: Post): (MenuAction | false)[] {
+    const composerRoute = getComposerRoute(post.kind);
+    return [
+      {
+        label: t('common.edit'),
+        icon: 'create-outline',
+        onPress: () => navigation.navigate(composerRoute, { postId: post.id }),
+      },
+      hasGroups && {
+        label: t('posts.shareWithGroup'),
+        icon: 'people-outline',
+        onPress: () => navigation.navigate(composerRoute, { sourcePostId: post.id }),
+      },
+      !isPrivatePost(post) && {
+        label: t('posts.makePrivate.action'),
+        icon: 'lock-closed-outline',
+        onPress: () => confirmMakePrivate(post),
+      },
+      {
+        label: t('common.delete'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => confirmDeletion(post),
+      },
+    ];
+  }
+
+  return (post) => {
+    const { passageRef } = post;
+    const actions: (MenuAction | false)[] = [
+      passageRef !== null && {
+        label: t('posts.meditateOnPassage'),
+        icon: 'book-outline',
+        onPress: () => navigation.navigate('MeditationComposer', { passageRef }),
+      },
+      ...(post.authorId === userId
+        ? getAuthorActions(post)
+        : moderationActions.getPostActions(post)),
+    ];
+    showMenu({ actions: actions.filter((action) => action !== false) });
+  };
+}

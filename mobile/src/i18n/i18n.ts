@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import { localeSchema, type Locale } from '@streamside/domain/fields';
+
+import { en, ko } from './resources';
+
+// i18next would read `{{name}}` or `$t(key)` inside an inserted value as a placeholder. Values
+// therefore carry this private-use character after each `{` and `$` until the text is complete.
+const SEPARATOR = '\uF8FE';
+
+export const i18n = createInstance().use({
+  type: 'postProcessor',
+  name: 'removeSeparators',
+  process: (text: string) => text.replaceAll(SEPARATOR, ''),
+});
+
+void i18n.init({
+  resources: { en: { translation: en }, ko: { translation: ko } },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  postProcess: 'removeSeparators',
+  interpolation: { escape: (value) => value.replace(/[{$]/g, `$&${SEPARATOR}`) },
+});
+
+export function getCurrentLocale(): Locale {
+  return localeSchema.parse(i18n.language);
+}

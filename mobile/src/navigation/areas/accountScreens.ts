@@ -1,0 +1,5 @@
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+import type { ScreenMap } from '../screenMap';
+
+export const ACCOUNT_SCREENS: ScreenMap = { Settings: SettingsScreen };

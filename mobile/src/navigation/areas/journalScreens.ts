@@ -1,0 +1,3 @@
+import type { ScreenMap } from '../screenMap';
+
+export const JOURNAL_SCREENS: ScreenMap = {};

@@ -1,0 +1,3 @@
+import type { ScreenMap } from '../screenMap';
+
+export const LIFE_POST_SCREENS: ScreenMap = {};

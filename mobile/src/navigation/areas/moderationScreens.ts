@@ -1,0 +1,3 @@
+import type { ScreenMap } from '../screenMap';
+
+export const MODERATION_SCREENS: ScreenMap = {};

@@ -1,0 +1,3 @@
+import type { ScreenMap } from '../screenMap';
+
+export const NOTIFICATION_SCREENS: ScreenMap = {};

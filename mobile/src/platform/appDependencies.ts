@@ -1,0 +1,21 @@
+import type { ErrorReporter } from './errorReporter';
+import type { FileStore } from './fileStore';
+import type { FirebaseClient } from './firebaseClient';
+import type { ShareSheet } from './shareSheet';
+import type { SystemUi } from './systemUi';
+
+export interface OperatorConfig {
+  supportEmail: string;
+  /** Where invitations send people to install the app; null until the app is published. */
+  downloadUrl: string | null;
+}
+
+/** Everything that an entry point hands to `App`. */
+export interface AppDependencies {
+  firebaseClient: FirebaseClient;
+  errorReporter: ErrorReporter;
+  fileStore: FileStore;
+  shareSheet: ShareSheet;
+  systemUi: SystemUi;
+  operatorConfig: OperatorConfig;
+}

@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** `document` files last until deleted; the system may purge `cache` files at any time. */
+export type FileArea = 'document' | 'cache';
+
+/** Files are named by area and relative path, since the app's container path can change. */
+export interface FileStore {
+  /** The file's current URI, or null if it does not exist. */
+  findUri(area: FileArea, path: string): Promise<string | null>;
+  readBytes(uri: string): Promise<Uint8Array>;
+  /** Creates or replaces the file and returns its URI. */
+  writeBytes(area: FileArea, path: string, bytes: Uint8Array): Promise<string>;
+  /** Deletes a file or a whole directory, if it exists. */
+  deletePath(area: FileArea, path: string): Promise<void>;
+}
+
+export const phoneFileStore: FileStore = {
+  async findUri(area, path) {
+    const file = new File(Paths[area], path);
+    return file.exists ? file.uri : null;
+  },
+
+  readBytes: (uri) => new File(uri).bytes(),
+
+  async writeBytes(area, path, bytes) {
+    const file = new File(Paths[area], path);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    return file.uri;
+  },
+
+  async deletePath(area, path) {
+    const uri = Paths.join(Paths[area], path);
+    const { exists, isDirectory } = Paths.info(uri);
+    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  },
+};

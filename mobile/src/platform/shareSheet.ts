@@ -1,0 +1,14 @@
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+export interface ShareSheet {
+  shareText(message: string): Promise<void>;
+  shareFile(uri: string, mimeType: string): Promise<void>;
+}
+
+export const phoneShareSheet: ShareSheet = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+};

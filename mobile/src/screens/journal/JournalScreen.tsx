@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+
+export function JournalScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab>
+      <TabHeader title={t('common.tabs.Journal')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { doc, serverTimestamp } from 'firebase/firestore';
+
+import {
+  deleteAccountContract,
+  initializeAccountContract,
+} from '@streamside/domain/accounts/accountCallables';
+import type { DisplaySettings } from '@streamside/domain/accounts/userSettings';
+import { COLLECTIONS } from '@streamside/domain/collections';
+import type { Locale } from '@streamside/domain/fields';
+import { LONG_REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
+import type { ProfileInput } from '@streamside/domain/profiles/profile';
+
+import { getDeviceTimezone } from '@/platform/deviceLocale';
+
+import { commitTransaction, invokeCallable } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+
+/** Idempotent: creates the user and the personal space on the first sign-in. */
+export async function initializeAccount(context: ServiceContext, locale: Locale): Promise<void> {
+  await invokeCallable(context, initializeAccountContract, {
+    locale,
+    timezone: getDeviceTimezone(),
+  });
+}
+
+/** Stores the profile together with both agreements and the display settings in use. */
+export function completeProfileSetup(
+  { firestore, userId }: ServiceContext,
+  profile: ProfileInput,
+  displaySettings: Partial<DisplaySettings> = {},
+): Promise<void> {
+  return commitTransaction(firestore, (transaction) => {
+    transaction.update(doc(firestore, COLLECTIONS.users, userId), profile);
+    transaction.update(doc(firestore, COLLECTIONS.userSettings, userId), {
+      ...displaySettings,
+      guidelinesAcceptedAt: serverTimestamp(),
+      faithRecordsConsentedAt: serverTimestamp(),
+    });
+  });
+}
+
+export async function requestAccountDeletion(context: ServiceContext): Promise<void> {
+  await invokeCallable(context, deleteAccountContract, {}, LONG_REQUEST_TIMEOUT_MS);
+}

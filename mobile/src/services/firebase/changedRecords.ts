@@ -1,0 +1,46 @@
+import {
+  collection,
+  documentId,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+import { z } from 'zod';
+
+import type { CollectionName } from '@streamside/domain/collections';
+
+import { fetchDocuments } from './requests';
+import type { ServiceContext } from './serviceContext';
+
+export const SYNC_PAGE_SIZE = 200;
+
+export const syncCursorSchema = z.object({ updatedAt: z.number(), id: z.string() });
+export type SyncCursor = z.infer<typeof syncCursorSchema>;
+
+export interface MirrorSource<Stored> {
+  collectionName: CollectionName;
+  ownerField: string;
+  schema: z.ZodType<Stored>;
+}
+
+/** One page of the user's own documents that changed after `cursor`, tombstones included. */
+export function fetchChangedRecords<Stored>(
+  { firestore, userId }: ServiceContext,
+  { collectionName, ownerField, schema }: MirrorSource<Stored>,
+  cursor: SyncCursor | undefined,
+): Promise<Stored[]> {
+  return fetchDocuments(
+    query(
+      collection(firestore, collectionName),
+      where(ownerField, '==', userId),
+      orderBy('updatedAt'),
+      orderBy(documentId()),
+      ...(cursor ? [startAfter(Timestamp.fromMillis(cursor.updatedAt), cursor.id)] : []),
+      limit(SYNC_PAGE_SIZE),
+    ),
+    schema,
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  getDocFromServer,
+  getDocsFromServer,
+  runTransaction,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+  type Transaction,
+} from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+import type { z } from 'zod';
+
+import type { CallableContract } from '@streamside/domain/callable';
+import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
+
+import type { FirebaseClient } from '@/platform/firebaseClient';
+
+import { RequestTimeoutError } from './errors';
+
+export function runWithTimeout<Result>(
+  request: Promise<Result>,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new RequestTimeoutError(timeoutMs)), timeoutMs);
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Parses the snapshot's data with its id; null when the document does not exist. */
+export function parseSnapshot<Data>(
+  snapshot: DocumentSnapshot,
+  schema: z.ZodType<Data>,
+): Data | null {
+  return snapshot.exists() ? schema.parse({ ...snapshot.data(), id: snapshot.id }) : null;
+}
+
+export function parseSnapshots<Data>(
+  snapshots: DocumentSnapshot[],
+  schema: z.ZodType<Data>,
+): Data[] {
+  return snapshots.flatMap((snapshot) => parseSnapshot(snapshot, schema) ?? []);
+}
+
+// Reads go to the server only: offline, Firestore's memory cache would answer with no rows, and
+// that answer would replace the persisted cache.
+export async function fetchDocument<Data>(
+  ref: DocumentReference,
+  schema: z.ZodType<Data>,
+  timeoutMs?: number,
+): Promise<Data | null> {
+  return parseSnapshot(await runWithTimeout(getDocFromServer(ref), timeoutMs), schema);
+}
+
+export async function fetchDocuments<Data>(query: Query, schema: z.ZodType<Data>): Promise<Data[]> {
+  return parseSnapshots((await runWithTimeout(getDocsFromServer(query))).docs, schema);
+}
+
+/**
+ * Every write goes through here. `setDoc` would never settle offline, and would report a stored
+ * write as denied after a lost acknowledgement.
+ */
+export async function commitTransaction<Result>(
+  firestore: Firestore,
+  update: (transaction: Transaction) => Result | Promise<Result>,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
+): Promise<Result> {
+  let isAbandoned = false;
+  const updateUnlessAbandoned = async (transaction: Transaction): Promise<Result> => {
+    const result = await update(transaction);
+    // A transaction that timed out must not commit later, over a newer write.
+    if (isAbandoned) throw new RequestTimeoutError(timeoutMs);
+    return result;
+  };
+  try {
+    return await runWithTimeout(
+      runTransaction(firestore, updateUnlessAbandoned, { maxAttempts: 2 }),
+      timeoutMs,
+    );
+  } finally {
+    isAbandoned = true;
+  }
+}
+
+export async function invokeCallable<Input extends z.ZodType, Output extends z.ZodType>(
+  { functions }: Pick<FirebaseClient, 'functions'>,
+  contract: CallableContract<Input, Output>,
+  input: z.input<Input>,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
+): Promise<z.output<Output>> {
+  // The SDK's own timeout starts only after it has an auth token.
+  const callable = httpsCallable(functions, contract.name, { timeout: timeoutMs });
+  const { data } = await runWithTimeout(callable(input), timeoutMs);
+  return contract.outputSchema.parse(data);
+}

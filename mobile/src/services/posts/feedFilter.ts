@@ -1,0 +1,31 @@
+import type { Post } from '@streamside/domain/posts/post';
+
+export type FeedFilter =
+  | { type: 'all' }
+  | { type: 'following' }
+  | { type: 'group'; groupId: string }
+  | { type: 'author'; authorId: string };
+
+/** Whether a published post by the viewer belongs in the feed that `filter` selects. */
+export function includesOwnPost(filter: FeedFilter, post: Post): boolean {
+  switch (filter.type) {
+    case 'all':
+      return true;
+    case 'following':
+      return false;
+    case 'group':
+      return post.targetGroupIds.includes(filter.groupId);
+    case 'author':
+      return post.authorId === filter.authorId;
+  }
+}
+
+/** Feed order: queued posts first, then by server time and id, descending. */
+export function compareNewestFirst(first: Post, second: Post): number {
+  if (first.publishedAt === null || second.publishedAt === null) {
+    const queuedOrder = Number(second.publishedAt === null) - Number(first.publishedAt === null);
+    return queuedOrder || second.createdAt - first.createdAt;
+  }
+  if (first.id === second.id) return 0;
+  return second.publishedAt - first.publishedAt || (first.id < second.id ? 1 : -1);
+}

@@ -1,0 +1,101 @@
+import {
+  doc,
+  serverTimestamp,
+  Timestamp,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+import {
+  postContentSchema,
+  postRecordSchema,
+  type PostFields,
+  type PostRecord,
+} from '@streamside/domain/posts/post';
+import { restrictTargets } from '@streamside/domain/posts/postTargets';
+
+import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
+import { commitTransaction, parseSnapshot } from '../firebase/requests';
+import {
+  readBack,
+  writeRevision,
+  type DocumentChange,
+  type RevisionResult,
+  type RevisionStamp,
+} from '../firebase/revisions';
+import type { ServiceContext } from '../firebase/serviceContext';
+
+export function getPostRef({ firestore }: ServiceContext, postId: string): DocumentReference {
+  return doc(firestore, COLLECTIONS.posts, postId);
+}
+
+function serializeContent(fields: PostFields): DocumentData {
+  return {
+    ...postContentSchema.parse(fields),
+    answeredAt: fields.answeredAt === null ? null : Timestamp.fromMillis(fields.answeredAt),
+  };
+}
+
+function createPostChange(
+  authorId: string,
+  fields: PostFields | null,
+  stored: PostRecord | null,
+): DocumentChange {
+  if (fields === null) return { mode: 'replace', data: { authorId, status: 'deleted' } };
+  if (stored?.status === 'published') {
+    // The stored targets may have shrunk since the edit began; an edit never widens them.
+    const targetGroupIds = restrictTargets(fields.targetGroupIds, stored.targetGroupIds, authorId);
+    return { mode: 'update', data: { ...serializeContent(fields), targetGroupIds } };
+  }
+  return {
+    mode: 'replace',
+    data: {
+      ...serializeContent(fields),
+      authorId,
+      status: fields.status,
+      localDate: fields.localDate,
+      createdAt: Timestamp.fromMillis(fields.createdAt),
+      publishedAt: fields.status === 'published' ? serverTimestamp() : null,
+    },
+  };
+}
+
+/** Saves, publishes or edits a post; null `fields` overwrites it with a tombstone. */
+export function writePost(
+  context: ServiceContext,
+  postId: string,
+  fields: PostFields | null,
+  stamp: RevisionStamp,
+): Promise<RevisionResult<PostRecord>> {
+  return writeRevision(getPostRef(context, postId), postRecordSchema, stamp, (stored) =>
+    createPostChange(context.userId, fields, stored),
+  );
+}
+
+/** Returns null when the server holds no published post with this id. */
+export async function writePrivateTarget(
+  context: ServiceContext,
+  postId: string,
+): Promise<PostRecord | null> {
+  const ref = getPostRef(context, postId);
+  const isPublished = await commitTransaction(context.firestore, async (transaction) => {
+    const stored = parseSnapshot(await transaction.get(ref), postRecordSchema);
+    if (stored?.status !== 'published') return false;
+    transaction.update(ref, {
+      targetGroupIds: [getPersonalSpaceId(context.userId)],
+      updatedAt: serverTimestamp(),
+    });
+    return true;
+  });
+  return isPublished ? readBack(ref, postRecordSchema) : null;
+}
+
+export function listenToPost(
+  context: ServiceContext,
+  postId: string,
+  observer: Observer<PostRecord | null>,
+): Unsubscribe {
+  return listenToDocument(getPostRef(context, postId), postRecordSchema, observer);
+}

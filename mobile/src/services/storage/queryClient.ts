@@ -1,0 +1,19 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isPermissionDenied, RequestTimeoutError } from '../firebase/errors';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 30_000,
+        // Kept for the session, so that updateCachedPost reaches every list that was opened.
+        gcTime: Infinity,
+        retry: (failureCount, error) =>
+          failureCount < 1 && !isPermissionDenied(error) && !(error instanceof RequestTimeoutError),
+      },
+      // A mutation fails at once offline; only the write queue defers a write.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

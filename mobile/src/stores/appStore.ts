@@ -1,0 +1,100 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { displaySettingsSchema } from '@streamside/domain/accounts/userSettings';
+
+import { i18n } from '@/i18n/i18n';
+import { trackAppActivity } from '@/platform/appActivity';
+import type { AppDependencies } from '@/platform/appDependencies';
+import { signOutUser, subscribeToUserId } from '@/services/auth/authState';
+import { eraseUserStorage, removeOutdatedCaches } from '@/services/storage/keyValueStorage';
+
+import { loadDeviceStore, type DeviceStore } from './deviceStore';
+import { clearOverlays } from './overlayStore';
+import { createSession, type Session } from './session';
+
+/** The root of the app's state. It opens and closes a Session as the signed-in user changes. */
+export interface AppStore {
+  dependencies: AppDependencies;
+  device: DeviceStore;
+  session: StoreApi<Session | null>;
+  /** Keeps the user's drafts and queued writes for their next sign-in, unless the account is gone. */
+  signOut(options?: { isAccountDeleted: boolean }): Promise<void>;
+  dispose(): Promise<void>;
+}
+
+export async function createAppStore(dependencies: AppDependencies): Promise<AppStore> {
+  const { firebaseClient, errorReporter, fileStore } = dependencies;
+  const device = await loadDeviceStore(errorReporter);
+  const sessionStore = createStore<Session | null>(() => null);
+  const stopTrackingActivity = trackAppActivity();
+  let lastTransition: Promise<void> = Promise.resolve();
+
+  function followAccountDisplay({ settings }: Session): void {
+    settings.state.subscribe((userSettings) => {
+      // Before profile setup, the account has only the default settings.
+      if (!userSettings?.guidelinesAcceptedAt) return;
+      const { display } = device.getState();
+      device.setState({
+        display: replaceEqualDeep(display, displaySettingsSchema.parse(userSettings)),
+      });
+    });
+  }
+
+  async function switchSession(userId: string | null): Promise<void> {
+    const previousSession = sessionStore.getState();
+    if (userId === (previousSession?.userId ?? null)) return;
+    if (previousSession) {
+      sessionStore.setState(null, true);
+      clearOverlays();
+      await previousSession.dispose();
+      await eraseUserStorage('cache', previousSession.userId);
+      await fileStore.deletePath('cache', previousSession.userId);
+    }
+    device.setState({ userId });
+    if (userId === null) return;
+    const session = await createSession(dependencies, userId, device.getState().deviceId);
+    followAccountDisplay(session);
+    sessionStore.setState(session, true);
+  }
+
+  /** Transitions run one at a time, so that two sessions never overlap. */
+  function scheduleSwitch(userId: string | null): Promise<void> {
+    lastTransition = lastTransition
+      .then(() => switchSession(userId))
+      .catch(errorReporter.reportError);
+    return lastTransition;
+  }
+
+  await i18n.changeLanguage(device.getState().display.locale);
+  device.subscribe(({ display: { locale } }) => {
+    if (locale !== i18n.language) void i18n.changeLanguage(locale);
+  });
+  await scheduleSwitch(device.getState().userId);
+  const unsubscribeFromAuth = subscribeToUserId(firebaseClient, scheduleSwitch);
+  removeOutdatedCaches().catch(errorReporter.reportError);
+
+  return {
+    dependencies,
+    device,
+    session: sessionStore,
+
+    async signOut(options) {
+      const { userId } = device.getState();
+      await scheduleSwitch(null);
+      await signOutUser(firebaseClient);
+      if (userId !== null && options?.isAccountDeleted) {
+        await eraseUserStorage('data', userId);
+        await fileStore.deletePath('document', userId);
+      }
+    },
+
+    async dispose() {
+      unsubscribeFromAuth();
+      stopTrackingActivity();
+      clearOverlays();
+      await lastTransition;
+      await sessionStore.getState()?.dispose();
+    },
+  };
+}

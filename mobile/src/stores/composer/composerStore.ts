@@ -1,0 +1,178 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+import {
+  postContentSchema,
+  type Post,
+  type PostContent,
+  type PostKind,
+} from '@streamside/domain/posts/post';
+import {
+  createEmptyContent,
+  findPublishError,
+  hasWrittenContent,
+  type PublishError,
+} from '@streamside/domain/posts/postContent';
+import { restrictTargets } from '@streamside/domain/posts/postTargets';
+
+import { getCurrentLocale } from '@/i18n/i18n';
+import { createRandomId } from '@/platform/randomId';
+import type { ComposerParams } from '@/types/routes';
+
+import { createAutosave, type Autosave, type SaveState } from '../core/autosave';
+import type { PostVersion } from '../posts/postStore';
+import type { Session } from '../session';
+
+export interface ComposerState {
+  version: PostVersion;
+  content: PostContent;
+  /** The published post being edited; null for a new post or a draft. */
+  editedPost: Post | null;
+  /** The user has changed something, or resumed an unsaved edit. */
+  hasChanges: boolean;
+  /** Why the last attempt to post failed; cleared by the next change. */
+  publishError: PublishError | null;
+}
+
+/** The state of one open composer. Each field subscribes to its own part of `state`. */
+export interface Composer {
+  state: StoreApi<ComposerState>;
+  autosave: Autosave;
+  updateContent(changes: Partial<PostContent>): void;
+  resumeDraft(draft: Post): void;
+  /** Returns false, with `publishError` set, when the content is incomplete. */
+  publish(): boolean;
+  discardEdit(): void;
+  /** Saves what is unsaved, and deletes a stored draft that the user has emptied. */
+  close(): void;
+}
+
+/** Drops the groups that the user has left; with none remaining, the personal space. */
+function keepJoinedTargets({ groups, userId }: Session, targetGroupIds: string[]): string[] {
+  const joinedIds = (groups.state.getState().value ?? []).map(({ id }) => id);
+  return restrictTargets(targetGroupIds, joinedIds, userId);
+}
+
+function createDraftState(
+  session: Session,
+  draft: Post,
+): Pick<ComposerState, 'version' | 'content'> {
+  const targetGroupIds = keepJoinedTargets(session, draft.targetGroupIds);
+  return { version: draft, content: { ...postContentSchema.parse(draft), targetGroupIds } };
+}
+
+function createCopyContent({ groups, userId }: Session, source: Post): PostContent {
+  const otherGroups = (groups.state.getState().value ?? []).filter(
+    ({ id, isPersonal }) => !isPersonal && !source.targetGroupIds.includes(id),
+  );
+  // With several groups to choose from, none is chosen for the user.
+  const onlyGroupId = otherGroups.length === 1 ? otherGroups[0]?.id : undefined;
+  return {
+    ...postContentSchema.parse(source),
+    targetGroupIds: [onlyGroupId ?? getPersonalSpaceId(userId)],
+    sourcePostId: source.sourcePostId ?? source.id,
+  };
+}
+
+function createNewContent(session: Session, kind: PostKind, params: ComposerParams): PostContent {
+  const defaultTargets = params.targetGroupId
+    ? [params.targetGroupId]
+    : (session.settings.state.getState()?.lastTargetGroupIds ?? []);
+  const content = createEmptyContent(kind, keepJoinedTargets(session, defaultTargets));
+  if (!params.passageRef) return content;
+  return { ...content, passageRef: params.passageRef, passageLocale: getCurrentLocale() };
+}
+
+function createInitialState(
+  session: Session,
+  kind: PostKind,
+  params: ComposerParams,
+): ComposerState {
+  const { postsById } = session.posts.ownPosts.getState();
+  const post = params.postId ? postsById[params.postId] : undefined;
+  const source = params.sourcePostId ? postsById[params.sourcePostId] : undefined;
+  const defaults = { editedPost: null, hasChanges: false, publishError: null };
+
+  if (post?.status === 'draft') return { ...defaults, ...createDraftState(session, post) };
+  if (post) {
+    const unsavedEdit = session.posts.unsavedEdits.getRecord(post.id);
+    return {
+      ...defaults,
+      editedPost: post,
+      version: { id: post.id, revision: unsavedEdit?.revision ?? post.revision },
+      content: unsavedEdit?.content ?? postContentSchema.parse(post),
+      hasChanges: unsavedEdit !== undefined,
+    };
+  }
+  return {
+    ...defaults,
+    version: { id: createRandomId(), revision: 0 },
+    content: source ? createCopyContent(session, source) : createNewContent(session, kind, params),
+  };
+}
+
+export function createComposer(session: Session, kind: PostKind, params: ComposerParams): Composer {
+  const { posts, settings } = session;
+  const state = createStore<ComposerState>(() => createInitialState(session, kind, params));
+  let isPublished = false;
+
+  const hasStoredDraft = (): boolean =>
+    posts.ownPosts.getState().postsById[state.getState().version.id]?.status === 'draft';
+
+  async function saveContent(): Promise<SaveState> {
+    const { version, content, editedPost } = state.getState();
+    if (!editedPost && !hasWrittenContent(content) && !hasStoredDraft()) return 'untouched';
+    const isStored = await (editedPost
+      ? posts.unsavedEdits.putRecords({ [version.id]: { content, revision: version.revision } })
+      : posts.saveDraft(version, content));
+    return isStored ? 'saved' : 'failed';
+  }
+  const autosave = createAutosave(saveContent);
+
+  function discardEdit(): void {
+    autosave.cancelSave();
+    posts.unsavedEdits.removeRecord(state.getState().version.id);
+  }
+
+  return {
+    state,
+    autosave,
+    discardEdit,
+
+    updateContent(changes) {
+      const content = { ...state.getState().content, ...changes };
+      state.setState({ content, hasChanges: true, publishError: null });
+      autosave.scheduleSave();
+    },
+
+    resumeDraft(draft) {
+      state.setState(createDraftState(session, draft));
+      autosave.state.setState('saved');
+    },
+
+    publish() {
+      const { version, content, editedPost } = state.getState();
+      const publishError = findPublishError(content);
+      state.setState({ publishError });
+      if (publishError || isPublished) return false;
+
+      isPublished = true;
+      discardEdit();
+      if (editedPost) {
+        posts.editPost({ ...editedPost, revision: version.revision }, content);
+      } else {
+        posts.publishPost(version, content);
+        settings.updateFields({ lastTargetGroupIds: content.targetGroupIds });
+      }
+      return true;
+    },
+
+    close() {
+      autosave.flushSave();
+      if (!hasStoredDraft()) return;
+      const { version, content } = state.getState();
+      if (hasWrittenContent(content)) posts.queue.retryWrite(version.id);
+      else posts.deletePost(version);
+    },
+  };
+}

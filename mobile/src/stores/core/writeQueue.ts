@@ -1,0 +1,184 @@
+import { onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { subscribeToResume } from '@/platform/appActivity';
+import { createRandomId } from '@/platform/randomId';
+import { isAuthenticated } from '@/services/auth/authState';
+import { calculateRetryDelayMs } from '@/services/firebase/backoff';
+import { isNetworkError, isRefusal } from '@/services/firebase/errors';
+
+import { createRecordStore, type Records } from './recordStore';
+import type { StoreContext } from './storeContext';
+
+export interface QueuedWrite<Payload> {
+  documentId: string;
+  /** New for each payload; a document that stores it has already received this write. */
+  writeId: string;
+  sequence: number;
+  /** Epoch milliseconds before which the write is held back, to batch autosaves. */
+  sendAfter: number;
+  /** The server refused it. It stays on the phone until it is retried, replaced or removed. */
+  isRefused: boolean;
+  payload: Payload;
+}
+
+/** How one kind of write is stored and sent. */
+export interface WriteHandler<Payload> {
+  /** Part of the storage key: renaming it needs a migration. */
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+  /** Writes with one key are sent in order, one at a time. Defaults to the document id. */
+  getOrderingKey?(write: QueuedWrite<Payload>): string;
+  /** Coalesces a later write of a queued document. Defaults to the later payload. */
+  mergePayloads?(queuedPayload: Payload, nextPayload: Payload): Payload;
+  /** Must be idempotent. Any error but a refusal is retried with backoff, without limit. */
+  sendWrite(write: QueuedWrite<Payload>): Promise<void>;
+  /** Runs after a refused write is marked, to roll it back or to tell the user. */
+  handleRefusal?(write: QueuedWrite<Payload>): void;
+}
+
+export interface WriteQueue<Payload> {
+  /** The queued writes by document id. */
+  state: StoreApi<Records<QueuedWrite<Payload>>>;
+  /** Consecutive failed attempts by document id, since the app started. */
+  failureCounts: StoreApi<Records<number>>;
+  /** Resolves to whether the phone has stored the write. The state changes at once. */
+  enqueueWrite(documentId: string, payload: Payload, delayMs?: number): Promise<boolean>;
+  /** Sends a delayed, failing or refused write now. */
+  retryWrite(documentId: string): void;
+  removeWrite(documentId: string): void;
+}
+
+const queuedWriteSchema = z.object({
+  documentId: z.string(),
+  writeId: z.string(),
+  sequence: z.number(),
+  sendAfter: z.number(),
+  isRefused: z.boolean(),
+});
+
+/** The persisted queue behind every offline write. Each feature creates one with its handler. */
+export async function createWriteQueue<Payload>(
+  context: StoreContext,
+  handler: WriteHandler<Payload>,
+): Promise<WriteQueue<Payload>> {
+  type Write = QueuedWrite<Payload>;
+  const schema = queuedWriteSchema.extend({ payload: handler.payloadSchema }) as z.ZodType<Write>;
+  const writes = createRecordStore(context, 'data', `queue-${handler.name}`, schema);
+  const failureCounts = createStore<Records<number>>(() => ({}));
+  const retryTimes = new Map<string, number>();
+  const activeOrderingKeys = new Set<string>();
+  let flushTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const getOrderingKey = (write: Write): string =>
+    handler.getOrderingKey?.(write) ?? write.documentId;
+  const getWrites = (): Write[] =>
+    Object.values(writes.state.getState()).sort((a, b) => a.sequence - b.sequence);
+  const isCurrent = (write: Write): boolean =>
+    writes.getRecord(write.documentId)?.writeId === write.writeId;
+
+  function clearFailures(documentId: string): void {
+    const { [documentId]: failureCount, ...otherCounts } = failureCounts.getState();
+    if (failureCount) failureCounts.setState(otherCounts, true);
+    retryTimes.delete(documentId);
+  }
+
+  function removeWrite(documentId: string): void {
+    clearFailures(documentId);
+    writes.removeRecord(documentId);
+  }
+
+  function scheduleRetry({ documentId }: Write, error: unknown): void {
+    const failureCount = (failureCounts.getState()[documentId] ?? 0) + 1;
+    if (failureCount === 3 && !isNetworkError(error)) {
+      context.dependencies.errorReporter.reportError(error);
+    }
+    failureCounts.setState({ [documentId]: failureCount });
+    retryTimes.set(documentId, Date.now() + calculateRetryDelayMs(failureCount));
+  }
+
+  async function sendWrite(write: Write): Promise<void> {
+    try {
+      if (!(await isAuthenticated(context))) throw new Error('auth.currentUser is not userId');
+      await handler.sendWrite(write);
+      if (isCurrent(write) && !context.isDisposed()) removeWrite(write.documentId);
+    } catch (error) {
+      // A denial that sign-out caused says nothing about the write.
+      const isWriteRefused = isRefusal(error) && (await isAuthenticated(context));
+      if (!isCurrent(write) || context.isDisposed()) return;
+      if (!isWriteRefused) return scheduleRetry(write, error);
+      void writes.putRecords({ [write.documentId]: { ...write, isRefused: true } });
+      handler.handleRefusal?.(write);
+    }
+  }
+
+  function flushQueue(): void {
+    clearTimeout(flushTimer);
+    if (context.isDisposed() || !onlineManager.isOnline()) return;
+
+    const visitedKeys = new Set(activeOrderingKeys);
+    let nextDueTime = Infinity;
+    for (const write of getWrites()) {
+      const orderingKey = getOrderingKey(write);
+      if (write.isRefused || visitedKeys.has(orderingKey)) continue;
+      visitedKeys.add(orderingKey);
+
+      const dueTime = Math.max(write.sendAfter, retryTimes.get(write.documentId) ?? 0);
+      if (dueTime > Date.now()) {
+        nextDueTime = Math.min(nextDueTime, dueTime);
+        continue;
+      }
+      activeOrderingKeys.add(orderingKey);
+      void sendWrite(write).finally(() => {
+        activeOrderingKeys.delete(orderingKey);
+        flushQueue();
+      });
+    }
+    if (nextDueTime < Infinity) flushTimer = setTimeout(flushQueue, nextDueTime - Date.now());
+  }
+
+  function storeWrite(write: Write): Promise<boolean> {
+    const storePromise = writes.putRecords({ [write.documentId]: write });
+    clearFailures(write.documentId);
+    flushQueue();
+    return storePromise;
+  }
+
+  await writes.loadPromise;
+  context.onDispose(() => clearTimeout(flushTimer));
+  context.onDispose(
+    subscribeToResume(() => {
+      retryTimes.clear();
+      flushQueue();
+    }),
+  );
+  // Deferred, so that the caller has the queue before a handler runs.
+  flushTimer = setTimeout(flushQueue);
+
+  return {
+    state: writes.state,
+    failureCounts,
+    removeWrite,
+
+    enqueueWrite(documentId, payload, delayMs = 0) {
+      const queued = writes.getRecord(documentId);
+      const now = Date.now();
+      // A write that is still held back keeps its time, so continuous edits cannot postpone it.
+      const heldUntil = queued && queued.sendAfter > now ? queued.sendAfter : Infinity;
+      return storeWrite({
+        documentId,
+        writeId: createRandomId(),
+        sequence: queued?.sequence ?? (getWrites().at(-1)?.sequence ?? 0) + 1,
+        sendAfter: delayMs === 0 ? 0 : Math.min(now + delayMs, heldUntil),
+        isRefused: false,
+        payload: queued ? (handler.mergePayloads?.(queued.payload, payload) ?? payload) : payload,
+      });
+    },
+
+    retryWrite(documentId) {
+      const queued = writes.getRecord(documentId);
+      if (queued) void storeWrite({ ...queued, sendAfter: 0, isRefused: false });
+    },
+  };
+}

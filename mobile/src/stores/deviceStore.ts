@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  DEFAULT_APPEARANCE,
+  displaySettingsSchema,
+} from '@streamside/domain/accounts/userSettings';
+
+import { getDeviceLocale } from '@/platform/deviceLocale';
+import type { ErrorReporter } from '@/platform/errorReporter';
+import { createRandomId } from '@/platform/randomId';
+import { openTable, parseRecord } from '@/services/storage/keyValueStorage';
+
+const deviceStateSchema = z.object({
+  deviceId: z.string(),
+  /** Lets a session start from the cache, without waiting for Firebase to restore its own. */
+  userId: z.string().nullable(),
+  /** A copy of the account's settings, so that the first frame already has the right theme. */
+  display: displaySettingsSchema,
+  lastSignInMethod: z.enum(['email', 'apple', 'google']).nullable(),
+});
+export type DeviceState = z.infer<typeof deviceStateSchema>;
+export type DeviceStore = StoreApi<DeviceState>;
+
+/** State that belongs to the phone and outlasts sign-out. Every `setState` is persisted. */
+export async function loadDeviceStore({ reportError }: ErrorReporter): Promise<DeviceStore> {
+  const table = openTable('data', 'device', 'state');
+  const storedState = parseRecord((await table.readAll()).get('value'), deviceStateSchema);
+  const store = createStore<DeviceState>(
+    () =>
+      storedState ?? {
+        deviceId: createRandomId(),
+        userId: null,
+        display: { ...DEFAULT_APPEARANCE, locale: getDeviceLocale() },
+        lastSignInMethod: null,
+      },
+  );
+  store.subscribe((state) => table.write([['value', JSON.stringify(state)]]).catch(reportError));
+  return store;
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { groupSchema, type Group } from '@streamside/domain/groups/group';
+
+import { listenToMyGroups } from '@/services/groups/myGroups';
+import { FEEDS_QUERY_KEY, POSTS_QUERY_KEY } from '@/services/posts/postCache';
+
+import { createLiveValue, type LiveValue } from '../core/liveValue';
+import type { StoreContext } from '../core/storeContext';
+
+/** The prefix of every cached query that only a member of the group may see. */
+export function getGroupQueryKey(groupId: string): string[] {
+  return ['group', groupId];
+}
+
+function findMissingIds(groups: Group[], otherGroups: Group[]): string[] {
+  return groups.map(({ id }) => id).filter((id) => !otherGroups.some((other) => other.id === id));
+}
+
+/** The user's groups and personal space. Leaving a group takes its content off the phone. */
+export async function createGroupStore(context: StoreContext): Promise<LiveValue<Group[]>> {
+  const myGroups = await createLiveValue(context, 'groups', z.array(groupSchema), (observer) =>
+    listenToMyGroups(context, observer),
+  );
+
+  myGroups.state.subscribe(({ value: groups }, { value: previousGroups }) => {
+    if (!groups || !previousGroups) return;
+    const leftGroupIds = findMissingIds(previousGroups, groups);
+    if (leftGroupIds.length > 0) {
+      [FEEDS_QUERY_KEY, POSTS_QUERY_KEY, ...leftGroupIds.map(getGroupQueryKey)].forEach(
+        context.evictQueries,
+      );
+    } else if (findMissingIds(groups, previousGroups).length > 0) {
+      void context.queryClient.invalidateQueries({ queryKey: FEEDS_QUERY_KEY });
+    }
+  });
+  return myGroups;
+}

@@ -1,0 +1,68 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { IconName } from '@/constants/icons';
+
+export interface MenuAction {
+  label: string;
+  icon?: IconName;
+  description?: string;
+  isDestructive?: boolean;
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+export interface Menu {
+  title?: string;
+  actions: MenuAction[];
+}
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  /** Without it, the dialog is a notice with one button. */
+  confirmLabel?: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export type Dialog =
+  | ({ type: 'menu' } & Menu)
+  | ({ type: 'confirmation'; resolve(isConfirmed: boolean): void } & Confirmation);
+
+interface OverlayState {
+  toast: { message: string } | null;
+  /** Shown one at a time, in order. */
+  dialogs: Dialog[];
+}
+
+export const overlayStore = createStore<OverlayState>(() => ({ toast: null, dialogs: [] }));
+
+function openDialog(dialog: Dialog): void {
+  overlayStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
+}
+
+export function closeDialog(dialog: Dialog): void {
+  overlayStore.setState(({ dialogs }) => ({ dialogs: dialogs.filter((open) => open !== dialog) }));
+}
+
+export function showToast(message: string): void {
+  overlayStore.setState({ toast: { message } });
+}
+
+export function showMenu(menu: Menu): void {
+  openDialog({ type: 'menu', ...menu });
+}
+
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  return new Promise((resolve) => openDialog({ type: 'confirmation', resolve, ...confirmation }));
+}
+
+/** A message that stays until dismissed, for news that the user must not miss. */
+export function showNotice(title: string, message?: string): void {
+  const isShown = overlayStore.getState().dialogs.some((dialog) => dialog.title === title);
+  if (!isShown) void requestConfirmation({ title, message });
+}
+
+export function clearOverlays(): void {
+  overlayStore.setState({ toast: null, dialogs: [] });
+}

@@ -1,0 +1,74 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Feed: undefined;
+  Groups: undefined;
+  Journal: { section: 'personalSpace' | 'sermonNotes' } | undefined;
+  Messages: undefined;
+  Activity: undefined;
+};
+
+export interface ComposerParams {
+  /** Continues this draft, or edits this published post. */
+  postId?: string;
+  /** Starts from a copy of this post, to share it with further groups. */
+  sourcePostId?: string;
+  /** The group or personal space whose screen opened the composer. */
+  targetGroupId?: string;
+  passageRef?: string;
+}
+
+export interface ReportTarget {
+  type: 'post' | 'comment' | 'message' | 'user';
+  /** The reported user, or the author of the reported content. */
+  userId: string;
+  postId?: string;
+  commentId?: string;
+  conversationId?: string;
+  messageId?: string;
+}
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Email: undefined;
+  EmailCode: { email: string };
+  ProfileSetup: undefined;
+  Policy: { document: 'guidelines' | 'privacy' };
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  PostDetail: { postId: string; commentId?: string; isCommenting?: boolean };
+  MeditationComposer: ComposerParams | undefined;
+  LifeComposer: ComposerParams | undefined;
+  PassageReader: { passageRef: string };
+  Notifications: undefined;
+
+  GroupForm: { groupId: string } | undefined;
+  JoinGroup: { inviteCode: string } | undefined;
+  GroupSearch: undefined;
+  GroupDetail: { groupId: string; tab?: 'posts' | 'members' | 'admin' };
+  Profile: { userId: string };
+  EditProfile: undefined;
+
+  Export: undefined;
+  NoteEditor: { noteId: string } | undefined;
+  DayDetail: { localDate: string };
+
+  NewMessage: undefined;
+  Thread: { conversationId: string };
+
+  Settings: undefined;
+  SignInMethods: undefined;
+  LinkEmail: undefined;
+  LinkEmailCode: { email: string };
+  DeleteAccount: undefined;
+  BlockedUsers: undefined;
+  Report: ReportTarget;
+  GroupReports: { groupId: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
