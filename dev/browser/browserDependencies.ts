@@ -1,0 +1,41 @@
+import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+
+import type { AppDependencies } from '@/platform/appDependencies';
+
+import { createEmulatorClient } from '../emulatorClient';
+import { DEVELOPMENT_ENVIRONMENT, TEST_ENVIRONMENT } from '../emulators';
+import { createCommonDependencies } from '../fakes/commonDependencies';
+import { createMemoryFileStore } from '../fakes/memoryFileStore';
+
+/** `?emulators=test` selects the test emulators, and `?userId=` signs in as that user. */
+export function createBrowserDependencies(): AppDependencies {
+  const params = new URLSearchParams(location.search);
+  const firebaseClient = createEmulatorClient({
+    ...(params.get('emulators') === 'test' ? TEST_ENVIRONMENT : DEVELOPMENT_ENVIRONMENT),
+    host: location.hostname,
+    persistence: browserLocalPersistence,
+  });
+  const uid = params.get('userId');
+  // The Auth emulator accepts unsigned JSON as a custom token.
+  if (uid) void signInWithCustomToken(firebaseClient.auth, JSON.stringify({ uid }));
+
+  return {
+    ...createCommonDependencies(),
+    firebaseClient,
+    // As an uncaught error, which fails the screenshot run.
+    errorReporter: { reportError: (error) => window.reportError(error) },
+    fileStore: createMemoryFileStore(),
+    shareSheet: {
+      shareText: async (message) => console.info('Shared text:', message),
+      async shareFile(uri) {
+        Object.assign(document.createElement('a'), { href: uri, download: '' }).click();
+      },
+    },
+    systemUi: {
+      async applyTheme(_themeMode, backgroundColor) {
+        document.body.style.backgroundColor = backgroundColor;
+      },
+      openAppSettings: async () => console.info('Opened the system settings'),
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import type { AppDependencies } from '@/platform/appDependencies';
+
+import { DEVELOPMENT_SUPPORT_EMAIL } from '../emulators';
+
+/** The stand-ins that the phone, the browser preview and the tests have in common. */
+export function createCommonDependencies() {
+  return {
+    errorReporter: { reportError: console.error },
+    operatorConfig: { supportEmail: DEVELOPMENT_SUPPORT_EMAIL, downloadUrl: null },
+  } satisfies Partial<AppDependencies>;
+}

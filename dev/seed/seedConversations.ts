@@ -1,0 +1,3 @@
+import type { SeedStep } from './community';
+
+export const seedConversations: SeedStep = async () => undefined;

@@ -1,0 +1,43 @@
+import { connectAdminFirestore } from '../adminFirestore';
+import type { EmulatorEnvironment } from '../emulators';
+import { DEFAULT_COMMUNITIES, type Community, type SeedStep } from './community';
+import { seedConversations } from './seedConversations';
+import { seedAccounts, seedGroups } from './seedMembers';
+import { seedNotes } from './seedNotes';
+import { seedPhotos } from './seedPhotos';
+import { seedPosts } from './seedPosts';
+import { seedRelationships } from './seedRelationships';
+import { seedReports } from './seedReports';
+import { seedResponses } from './seedResponses';
+import { seedScripture } from './seedScripture';
+
+/** In order. Counts, attendance and notifications come from the real triggers. */
+const SEED_STEPS: Record<string, SeedStep> = {
+  seedScripture,
+  seedAccounts,
+  seedGroups,
+  seedPosts,
+  seedRelationships,
+  seedResponses,
+  seedPhotos,
+  seedConversations,
+  seedNotes,
+  seedReports,
+};
+
+/** Runs each step once for each community. `RESEED=seedNotes` runs the named steps again. */
+export async function seedDatabase(
+  environment: EmulatorEnvironment,
+  communities: Community[] = DEFAULT_COMMUNITIES,
+): Promise<void> {
+  const firestore = connectAdminFirestore(environment);
+  const repeatedSteps = process.env.RESEED?.split(',') ?? [];
+  for (const community of communities) {
+    for (const [stepName, runStep] of Object.entries(SEED_STEPS)) {
+      const markerRef = firestore.doc(`seedSteps/${community.id}-${stepName}`);
+      if ((await markerRef.get()).exists && !repeatedSteps.includes(stepName)) continue;
+      await runStep(firestore, community);
+      await markerRef.set({});
+    }
+  }
+}

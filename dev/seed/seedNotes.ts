@@ -1,0 +1,3 @@
+import type { SeedStep } from './community';
+
+export const seedNotes: SeedStep = async () => undefined;

@@ -1,0 +1,3 @@
+import type { SeedStep } from './community';
+
+export const seedPhotos: SeedStep = async () => undefined;

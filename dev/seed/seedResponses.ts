@@ -1,0 +1,3 @@
+import type { SeedStep } from './community';
+
+export const seedResponses: SeedStep = async () => undefined;

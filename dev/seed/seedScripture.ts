@@ -1,0 +1,3 @@
+import type { SeedStep } from './community';
+
+export const seedScripture: SeedStep = async () => undefined;

@@ -1,0 +1,46 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+import { SCREENSHOT_COMMUNITIES } from './tests/browser/support/communities';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  testMatch: '*.screens.ts',
+  globalSetup: './tests/browser/support/startPreview.ts',
+  outputDir: `test-results/${process.ppid}`,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    actionTimeout: 30_000,
+    launchOptions: {
+      executablePath,
+      args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+    },
+  },
+  projects: [
+    {
+      name: 'en-light',
+      metadata: SCREENSHOT_COMMUNITIES.english,
+      use: { locale: 'en-US', colorScheme: 'light' },
+    },
+    {
+      name: 'ko-dark',
+      metadata: SCREENSHOT_COMMUNITIES.korean,
+      use: { locale: 'ko-KR', colorScheme: 'dark' },
+    },
+    {
+      name: 'narrow-largest',
+      grep: /@main/,
+      metadata: SCREENSHOT_COMMUNITIES.largestText,
+      use: { locale: 'en-US', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+    },
+  ],
+});

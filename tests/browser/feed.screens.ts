@@ -1,0 +1,27 @@
+import { test } from './support/appFixture';
+import { MEDITATION_TEXTS } from '../../dev/seed/meditationTexts';
+import { SEED_GROUPS } from '../../dev/seed/members';
+
+test('feed @main', async ({ app }) => {
+  const { t, community } = app;
+  const [newestRhema] = MEDITATION_TEXTS[0][community.locale];
+  await app.open();
+  await app.waitForText(newestRhema);
+  await app.capture('feed');
+
+  await app.pressTab(t('feed.group'));
+  await app.capture('feed-group-picker');
+  await app.pressButton(SEED_GROUPS.tuesday.name[community.locale]);
+  await app.capture('feed-group');
+
+  await app.pressButton(t('feed.write'));
+  await app.capture('feed-kind-picker');
+  await app.pressButton(new RegExp(t('feed.meditationDescription')));
+  await app.capture('composer-empty');
+});
+
+test('empty feed @main', async ({ app }) => {
+  await app.open(await app.createUser());
+  await app.waitForText(app.t('feed.noGroups.title'));
+  await app.capture('feed-empty');
+});

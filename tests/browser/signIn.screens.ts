@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import { readEmailCode } from '../support/database';
+import { test } from './support/appFixture';
+
+test('sign-in and profile setup @main', async ({ app }) => {
+  const { t } = app;
+  const email = `hannah.${randomUUID().slice(0, 4)}@example.com`;
+  await app.open(null);
+  await app.waitForText(t('auth.tagline'));
+  await app.capture('sign-in');
+
+  await app.pressButton(t('policies.guidelines.title'));
+  await app.capture('guidelines');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('policies.privacy.title'));
+  await app.capture('privacy');
+  await app.pressButton(t('common.back'));
+
+  await app.pressButton(t('auth.continueWithEmail'));
+  await app.enterText(t('auth.email.label'), 'hannah@');
+  await app.pressButton(t('auth.email.submit'));
+  await app.capture('email-invalid');
+  await app.enterText(t('auth.email.label'), email);
+  await app.pressButton(t('auth.email.submit'));
+  await app.enterText(t('auth.code.label'), '0000 0000');
+  await app.waitForText(t('errors.reasons.emailCodeWrong'));
+  await app.capture('email-code-wrong');
+
+  await app.enterText(t('auth.code.label'), await readEmailCode(email));
+  await app.waitForText(t('setup.personalSpaceTitle'));
+  await app.capture('profile-setup');
+  await app.pressButton(t('setup.submit'));
+  await app.findControl('button', t('setup.decline')).scrollIntoViewIfNeeded();
+  await app.capture('profile-setup-invalid');
+});

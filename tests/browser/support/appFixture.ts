@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test as baseTest, type Page, type TestInfo } from '@playwright/test';
+
+import { i18n } from '@/i18n/i18n';
+
+import { connectAdminFirestore } from '../../../dev/adminFirestore';
+import { TEST_ENVIRONMENT } from '../../../dev/emulators';
+import { getSeedUserId, SEED_TIMEZONE, type Community } from '../../../dev/seed/community';
+import { MEMBER_NAMES } from '../../../dev/seed/members';
+import { createAccount } from '../../../functions/src/accounts/createAccount';
+
+// Sheets and toasts animate in JavaScript, which Playwright cannot wait for.
+const ANIMATION_DURATION_MS = 600;
+
+function createAppDriver(page: Page, { project }: TestInfo) {
+  const community = project.metadata as Community;
+  const { locale, textSize } = community;
+  const firestore = connectAdminFirestore(TEST_ENVIRONMENT);
+  const findControl = (role, name: string | RegExp) =>
+    page.getByRole(role, { name, exact: typeof name === 'string' }).last();
+
+  return {
+    page,
+    community,
+    firestore,
+    t: i18n.getFixedT(locale),
+    findControl,
+    pressButton: (name: string | RegExp) => findControl('button', name).click(),
+    pressTab: (name: string | RegExp) => findControl('tab', name).click(),
+    enterText: (label: string, text: string) => findControl('textbox', label).fill(text),
+    waitForText: (text: string | RegExp) =>
+      expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+
+    /** Opens the app as `userId`: the seeded leader by default, or signed out for null. */
+    async open(userId: string | null = getSeedUserId(community, 'hannah'), params = {}) {
+      const query = new URLSearchParams({
+        emulators: 'test',
+        ...(userId && { userId }),
+        ...params,
+      });
+      await page.goto(`${process.env.PREVIEW_URL}/?${query}`);
+    },
+
+    /** A member with no groups or posts, for empty states and for anything that changes data. */
+    async createUser() {
+      const userId = randomUUID();
+      const now = new Date();
+      await createAccount({ firestore, userId }, { locale, timezone: SEED_TIMEZONE });
+      await firestore.doc(`users/${userId}`).update({ displayName: MEMBER_NAMES.hannah[locale] });
+      await firestore.doc(`notificationPrefs/${userId}`).update({ hasSeenReminderOffer: true });
+      await firestore
+        .doc(`userSettings/${userId}`)
+        .update({ textSize, guidelinesAcceptedAt: now, faithRecordsConsentedAt: now });
+      return userId;
+    },
+
+    async setOffline(isOffline: boolean) {
+      await page.context().setOffline(isOffline);
+      // NetInfo listens to the Network Information API, which Playwright does not emulate.
+      await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+    },
+
+    /** Writes `screenshots/{project}/{name}.png`, once nothing on screen is loading. */
+    async capture(name: string, { isLoading = false } = {}) {
+      if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+    },
+  };
+}
+
+export type AppDriver = ReturnType<typeof createAppDriver>;
+
+/** Fails on an uncaught error, and on any error that the app reported. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  async app({ page }, runTest, testInfo) {
+    const pageErrors: string[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    await runTest(createAppDriver(page, testInfo));
+    expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+
+import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
+import { getLocalDate } from '@streamside/domain/dates/localDate';
+import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+import type { PostContent } from '@streamside/domain/posts/post';
+import { createEmptyContent } from '@streamside/domain/posts/postContent';
+
+import { invokeCallable } from '@/services/firebase/requests';
+import type { ServiceContext } from '@/services/firebase/serviceContext';
+import { createGroup, joinGroupByCode } from '@/services/groups/groupActions';
+
+import { registerCleanup } from './cleanup';
+import { readDocument, writeDocuments } from './database';
+import { createEmulatorClient } from '../../dev/emulatorClient';
+import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
+
+/** A signed-in client. It can be passed to any service as its context. */
+export interface TestUser extends ServiceContext {
+  displayName: string;
+}
+
+export function createTestEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+export function createSignedOutClient() {
+  const client = createEmulatorClient({
+    ...TEST_ENVIRONMENT,
+    host: LOOPBACK_HOST,
+    persistence: inMemoryPersistence,
+    appName: randomUUID(),
+  });
+  registerCleanup(() => deleteApp(client.auth.app));
+  return client;
+}
+
+/** The Auth emulator accepts unsigned JSON as a custom token. */
+export async function signInAs({ auth }: Pick<ServiceContext, 'auth'>, userId: string) {
+  await signInWithCustomToken(auth, JSON.stringify({ uid: userId }));
+}
+
+/** Signed in, with no account yet. */
+export async function createSignedInClient(userId: string = randomUUID()): Promise<ServiceContext> {
+  const client = createSignedOutClient();
+  await signInAs(client, userId);
+  return { ...client, userId };
+}
+
+/** A member who has finished profile setup and seen the reminder offer. */
+export async function createTestUser(displayName = 'Hannah Lee', settings = {}): Promise<TestUser> {
+  const client = await createSignedInClient();
+  await invokeCallable(
+    client,
+    initializeAccountContract,
+    { locale: 'en', timezone: 'UTC' },
+    60_000,
+  );
+  const now = new Date();
+  await writeDocuments({
+    [`users/${client.userId}`]: { displayName },
+    [`notificationPrefs/${client.userId}`]: { hasSeenReminderOffer: true },
+    [`userSettings/${client.userId}`]: {
+      guidelinesAcceptedAt: now,
+      faithRecordsConsentedAt: now,
+      ...settings,
+    },
+  });
+  return { ...client, displayName };
+}
+
+export async function createTestGroup(
+  leader: TestUser,
+  members: TestUser[] = [],
+  { name = 'Tuesday QT', churchName = '', description = '' } = {},
+) {
+  const groupId = await createGroup(leader, { name, churchName, description });
+  const inviteCode: string = (await readDocument(`groupInvites/${groupId}`)).inviteCode;
+  for (const member of members) await joinGroupByCode(member, inviteCode);
+  return { groupId, inviteCode };
+}
+
+/** A valid meditation unless `fields.kind` is `life`. It is private unless targets are given. */
+export function createPostContent(
+  authorId: string,
+  fields: Partial<PostContent> = {},
+): PostContent {
+  const kind = fields.kind ?? 'meditation';
+  return {
+    ...createEmptyContent(kind, [getPersonalSpaceId(authorId)]),
+    ...(kind === 'meditation'
+      ? { passageRef: 'Ps.1.1-Ps.1.6', passageLocale: 'en', rhema: 'Planted by the water' }
+      : { body: 'Thankful for today' }),
+    ...fields,
+  };
+}
+
+/** The stored form of a published post. `fields` may override any field. */
+export function createPostData(authorId: string, fields = {}, time = new Date()) {
+  return {
+    authorId,
+    status: 'published',
+    createdAt: time,
+    publishedAt: time,
+    updatedAt: time,
+    localDate: getLocalDate(time.getTime(), 'UTC'),
+    revision: 1,
+    writeId: randomUUID(),
+    deviceId: 'test-device',
+    ...createPostContent(authorId, fields),
+  };
+}
+
+export async function createTestPost(author: { userId: string }, fields = {}, time = new Date()) {
+  const postId = randomUUID();
+  await writeDocuments({ [`posts/${postId}`]: createPostData(author.userId, fields, time) });
+  return postId;
+}
+
+/** Resolves to the `details.reason` with which a callable refused. */
+export function getRefusalReason(call: Promise<unknown>) {
+  return call.then(
+    () => 'accepted',
+    (error) => error.details?.reason ?? error.code,
+  );
+}

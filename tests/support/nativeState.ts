@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
+
+function createDefaultState() {
+  return {
+    isConnected: true,
+    languageCode: 'en',
+    timezone: 'UTC',
+    clipboardText: '',
+    listRowHeight: 60,
+    secureValues: new Map<string, string>(),
+  };
+}
+
+/** What the mocked native modules report. It is reset before each test. */
+export const nativeState = createDefaultState();
+
+const netInfoListeners = new Set<(state: { isConnected: boolean }) => void>();
+const appStateListeners = new Set<(status: string) => void>();
+
+export function setConnected(isConnected: boolean) {
+  nativeState.isConnected = isConnected;
+  for (const listener of netInfoListeners) listener({ isConnected });
+}
+
+export function setAppState(status: 'active' | 'background') {
+  for (const listener of appStateListeners) listener(status);
+}
+
+export async function resetNativeState() {
+  Object.assign(nativeState, createDefaultState());
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  await AsyncStorage.clear();
+}
+
+export const netInfoMock = {
+  addEventListener(listener) {
+    netInfoListeners.add(listener);
+    listener({ isConnected: nativeState.isConnected });
+    return () => netInfoListeners.delete(listener);
+  },
+};
+
+export const secureStoreMock = {
+  getItemAsync: async (key) => nativeState.secureValues.get(key) ?? null,
+  deleteItemAsync: async (key) => void nativeState.secureValues.delete(key),
+  async setItemAsync(key, value) {
+    const byteCount = new TextEncoder().encode(value).length;
+    if (!/^[\w.-]+$/.test(key)) throw new Error(`key (${key}) has an invalid character`);
+    if (byteCount > 2048) throw new Error(`byteCount (${byteCount}) exceeds 2048`);
+    nativeState.secureValues.set(key, value);
+  },
+};
+
+export const localizationMock = {
+  getLocales: () => [{ languageCode: nativeState.languageCode }],
+  getCalendars: () => [{ timeZone: nativeState.timezone }],
+};
+
+export const clipboardMock = {
+  getStringAsync: async () => nativeState.clipboardText,
+  async setStringAsync(text) {
+    nativeState.clipboardText = text;
+    return true;
+  },
+};

@@ -1,0 +1,74 @@
+import { once } from 'node:events';
+import { createServer, request as sendRequest, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
+
+/** `refuse` resets every request; `stall` accepts it and never answers. */
+export type ProxyMode = 'pass' | 'refuse' | 'stall';
+
+/** A loopback proxy between one test phone and the emulators. */
+export async function createNetworkProxy() {
+  const openResponses = new Set<ServerResponse>();
+  let mode: ProxyMode = 'pass';
+  let commitResponsesToDrop = 0;
+
+  async function startServer(targetPort: number) {
+    const server = createServer((request, response) => {
+      openResponses.add(response);
+      response.once('close', () => openResponses.delete(response));
+      if (mode === 'refuse') response.destroy();
+      if (mode !== 'pass') return;
+
+      const { url: path, method, headers } = request;
+      const isDropped = commitResponsesToDrop > 0 && path.includes(':commit');
+      if (isDropped) commitResponsesToDrop -= 1;
+      const options = {
+        host: LOOPBACK_HOST,
+        port: targetPort,
+        path,
+        method,
+        headers,
+        agent: false,
+      };
+      const upstream = sendRequest(options, (upstreamResponse) => {
+        if (isDropped) return response.destroy();
+        response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
+        upstreamResponse.pipe(response);
+      });
+      upstream.on('error', () => response.destroy());
+      response.once('close', () => upstream.destroy());
+      request.pipe(upstream);
+    });
+    await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    return server;
+  }
+
+  const { ports } = TEST_ENVIRONMENT;
+  const servers = await Promise.all(
+    [ports.auth, ports.firestore, ports.functions].map(startServer),
+  );
+  const [auth, firestore, functions] = servers.map(
+    (server) => (server.address() as AddressInfo).port,
+  );
+
+  return {
+    ports: { ...ports, auth, firestore, functions },
+    /** Also ends the open requests, as a change of network does. */
+    setMode(nextMode: ProxyMode) {
+      if (nextMode === mode) return;
+      mode = nextMode;
+      for (const response of openResponses) response.destroy();
+    },
+    /** The server stores the next `count` commits, but the phone never hears of it. */
+    dropCommitResponses(count: number) {
+      commitResponsesToDrop = count;
+    },
+    close() {
+      for (const server of servers) {
+        server.close();
+        server.closeAllConnections();
+      }
+    },
+  };
+}

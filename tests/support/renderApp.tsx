@@ -1,0 +1,33 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+
+import { createTestPhone, type PhoneOptions } from './testPhone';
+
+/** Launches the whole app. With a `user`, it resolves once the tabs are on screen. */
+export async function renderApp(options: PhoneOptions = {}) {
+  const phone = await createTestPhone(options, async (dependencies) => {
+    const { unmountAsync } = render(<App dependencies={dependencies} />);
+    return unmountAsync;
+  });
+  if (options.user) await screen.findAllByRole('tab');
+  return phone;
+}
+
+/** Waits for the control, then presses it. Of several matches it takes the topmost, the last. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function pressTab(name: string | RegExp) {
+  return pressControl('tab', name);
+}
+
+/** Replaces the text of the field with this label. */
+export async function enterText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp } from 'firebase/app';
+
+import type { AppDependencies } from '@/platform/appDependencies';
+import { createSecurePersistence } from '@/platform/secureStorage';
+import { createAppStore } from '@/stores/appStore';
+
+import { registerCleanup } from './cleanup';
+import { signInAs } from './fixtures';
+import { setConnected } from './nativeState';
+import { createNetworkProxy } from './networkProxy';
+import { waitUntil } from './waitUntil';
+import { createEmulatorClient } from '../../dev/emulatorClient';
+import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
+import { createCommonDependencies } from '../../dev/fakes/commonDependencies';
+import { createMemoryFileStore } from '../../dev/fakes/memoryFileStore';
+
+export interface PhoneOptions {
+  /** Already signed in on the phone; omit for a fresh install. */
+  user?: { userId: string };
+  /** Replaces dependencies. A function is called again at each launch, with that launch's client. */
+  overrides?: Partial<AppDependencies> | ((defaults: AppDependencies) => Partial<AppDependencies>);
+}
+
+/**
+ * One phone: its network, files and stored sign-in. `start` launches the app on it and returns the
+ * function that kills it. The mocked storage is global, so only one phone runs at a time.
+ */
+export async function createTestPhone(
+  { user, overrides = {} }: PhoneOptions,
+  start: (dependencies: AppDependencies) => Promise<() => Promise<void>>,
+) {
+  const proxy = await createNetworkProxy();
+  const appName = randomUUID();
+  const fakes = {
+    ...createCommonDependencies(),
+    errorReporter: { reportError: jest.fn() },
+    fileStore: createMemoryFileStore(),
+    shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    systemUi: { applyTheme: jest.fn(async () => {}), openAppSettings: jest.fn(async () => {}) },
+  };
+  let dependencies: AppDependencies;
+  let stopApp: (() => Promise<void>) | undefined;
+
+  async function launch(userId?: string) {
+    const firebaseClient = createEmulatorClient({
+      ...TEST_ENVIRONMENT,
+      ports: proxy.ports,
+      host: LOOPBACK_HOST,
+      persistence: createSecurePersistence(),
+      appName,
+    });
+    const defaults = { ...fakes, firebaseClient };
+    dependencies = {
+      ...defaults,
+      ...(typeof overrides === 'function' ? overrides(defaults) : overrides),
+    };
+    if (userId) await signInAs(firebaseClient, userId);
+    stopApp = await start(dependencies);
+  }
+
+  async function quit() {
+    if (!stopApp) return;
+    await stopApp();
+    stopApp = undefined;
+    await deleteApp(dependencies.firebaseClient.auth.app);
+  }
+
+  registerCleanup(async () => {
+    proxy.setMode('pass');
+    await quit();
+    proxy.close();
+  });
+  await launch(user?.userId);
+
+  return {
+    proxy,
+    fakes,
+    quit,
+    getDependencies: () => dependencies,
+    /** Kills the app if it runs, and launches it with the phone's storage intact. */
+    async restart() {
+      await quit();
+      await launch();
+    },
+    goOffline() {
+      proxy.setMode('refuse');
+      setConnected(false);
+    },
+    goOnline() {
+      proxy.setMode('pass');
+      setConnected(true);
+    },
+  };
+}
+
+/** The app's stores with no screens, for tests of queueing and syncing. */
+export async function startHeadlessApp(options: PhoneOptions) {
+  let appStore: Awaited<ReturnType<typeof createAppStore>>;
+  const phone = await createTestPhone(options, async (dependencies) => {
+    appStore = await createAppStore(dependencies);
+    await waitUntil(() => expect(appStore.session.getState()).not.toBeNull());
+    appStore.session.getState().startListeners();
+    return appStore.dispose;
+  });
+  return { ...phone, getAppStore: () => appStore, getSession: () => appStore.session.getState() };
+}
