@@ -1,13 +1,18 @@
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 
 import { createEmulatorClient } from '../emulatorClient';
 import { DEVELOPMENT_ENVIRONMENT, TEST_ENVIRONMENT } from '../emulators';
 import { createCommonDependencies } from '../fakes/commonDependencies';
+import { createFakeNotifier } from '../fakes/fakeNotifier';
 import { createMemoryFileStore } from '../fakes/memoryFileStore';
 
-/** `?emulators=test` selects the test emulators, and `?userId=` signs in as that user. */
+/**
+ * `?emulators=test` selects the test emulators, `?userId=` signs in as that user, and
+ * `?notifications=denied` refuses the notification permission.
+ */
 export function createBrowserDependencies(): AppDependencies {
   const params = new URLSearchParams(location.search);
   const firebaseClient = createEmulatorClient({
@@ -18,13 +23,18 @@ export function createBrowserDependencies(): AppDependencies {
   const uid = params.get('userId');
   // The Auth emulator accepts unsigned JSON as a custom token.
   if (uid) void signInWithCustomToken(firebaseClient.auth, JSON.stringify({ uid }));
+  const fileStore = createMemoryFileStore();
 
   return {
     ...createCommonDependencies(),
     firebaseClient,
     // As an uncaught error, which fails the screenshot run.
     errorReporter: { reportError: (error) => window.reportError(error) },
-    fileStore: createMemoryFileStore(),
+    localNotifier: createFakeNotifier(
+      params.get('notifications') === 'denied' ? 'denied' : 'granted',
+    ),
+    fileStore,
+    mediaStore: createFirestoreMediaStore(firebaseClient, fileStore),
     shareSheet: {
       shareText: async (message) => console.info('Shared text:', message),
       async shareFile(uri) {

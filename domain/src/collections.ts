@@ -2,6 +2,7 @@ export const COLLECTIONS = {
   accessLists: 'accessLists',
   accountDeletions: 'accountDeletions',
   activitySummaries: 'activitySummaries',
+  appleTokens: 'appleTokens',
   attendance: 'attendance',
   blocks: 'blocks',
   comments: 'comments',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 import { createSecurePersistence } from '@/platform/secureStorage';
 import { createAppStore } from '@/stores/appStore';
 
@@ -51,7 +52,8 @@ export async function createTestPhone(
       persistence: createSecurePersistence(),
       appName,
     });
-    const defaults = { ...fakes, firebaseClient };
+    const mediaStore = createFirestoreMediaStore(firebaseClient, fakes.fileStore);
+    const defaults = { ...fakes, firebaseClient, mediaStore };
     dependencies = {
       ...defaults,
       ...(typeof overrides === 'function' ? overrides(defaults) : overrides),

@@ -1,1 +1,32 @@
-export {};
+import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { sermonNoteSchema } from '@streamside/domain/notes/sermonNote';
+import { postSchema } from '@streamside/domain/posts/post';
+
+import { recordAttendance } from './recordAttendance';
+import { parseSnapshot } from '../core/documents';
+
+export const recordPostAttendance = onDocumentWritten(
+  { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
+  async ({ data }) => {
+    const isPublication =
+      data?.after.get('status') === 'published' && data.before.get('status') !== 'published';
+    const post = isPublication ? parseSnapshot(data.after, postSchema) : null;
+    if (post) await recordAttendance(getFirestore(), post.authorId, [post.localDate], post.kind);
+  },
+);
+
+export const recordNoteAttendance = onDocumentWritten(
+  { document: `${COLLECTIONS.sermonNotes}/{noteId}`, retry: true },
+  async ({ data }) => {
+    const isActive = data?.after.get('status') === 'active';
+    const note = isActive ? parseSnapshot(data.after, sermonNoteSchema) : null;
+    const earlierDates: string[] = data?.before.get('localDates') ?? [];
+    const newDates = note?.localDates.filter((date) => !earlierDates.includes(date)) ?? [];
+    if (note && newDates.length > 0) {
+      await recordAttendance(getFirestore(), note.ownerId, newDates, 'sermon');
+    }
+  },
+);

@@ -1,4 +1,9 @@
-import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
@@ -20,13 +25,17 @@ export interface RateLimitReservation {
 
 const attemptsSchema = z.object({ attemptTimes: z.array(z.number()) });
 
+export function getRateLimitRef(firestore: Firestore, key: string): DocumentReference {
+  return getDocumentRef(firestore, COLLECTIONS.rateLimits, hashText(key));
+}
+
 /** Records one attempt under every limit; returns null and records nothing if one is exhausted. */
 export async function reserveAttempt(
   firestore: Firestore,
   limits: RateLimit[],
 ): Promise<RateLimitReservation | null> {
   const keys = [...new Set(limits.map((limit) => limit.key))];
-  const refs = keys.map((key) => getDocumentRef(firestore, COLLECTIONS.rateLimits, hashText(key)));
+  const refs = keys.map((key) => getRateLimitRef(firestore, key));
   const longestWindowMs = Math.max(...limits.map((limit) => limit.windowMs));
 
   const attemptTime = await firestore.runTransaction(async (transaction) => {

@@ -71,3 +71,9 @@ export const TINT_COLORS = {
     dark: { foreground: '#F4A895', background: '#3A241F' },
   },
 };
+
+/** Each has a contrast of 3:1 or more against the background. */
+export const CHART_COLORS = {
+  light: { meditations: '#5B54B8', lifePosts: '#C4861A', attendanceDays: '#559C77' },
+  dark: { meditations: '#B4B1F4', lifePosts: '#EFC777', attendanceDays: '#7DBB98' },
+};

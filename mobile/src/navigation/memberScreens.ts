@@ -1,4 +1,5 @@
 import { PolicyScreen } from '@/screens/accounts/PolicyScreen';
+import { DayDetailScreen } from '@/screens/activity/DayDetailScreen';
 import { MeditationComposerScreen } from '@/screens/composer/MeditationComposerScreen';
 import { PostDetailScreen } from '@/screens/posts/PostDetailScreen';
 
@@ -17,6 +18,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   Tabs: TabNavigator,
   PostDetail: PostDetailScreen,
   MeditationComposer: MeditationComposerScreen,
+  DayDetail: DayDetailScreen,
   Policy: PolicyScreen,
   ...ACCOUNT_SCREENS,
   ...CONVERSATION_SCREENS,

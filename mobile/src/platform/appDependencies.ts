@@ -1,6 +1,10 @@
+import type { CredentialProvider } from './credentialProvider';
 import type { ErrorReporter } from './errorReporter';
 import type { FileStore } from './fileStore';
 import type { FirebaseClient } from './firebaseClient';
+import type { LocalNotifier } from './localNotifier';
+import type { MediaStore } from './mediaStore';
+import type { PushGateway } from './pushGateway';
 import type { ShareSheet } from './shareSheet';
 import type { SystemUi } from './systemUi';
 
@@ -13,6 +17,10 @@ export interface OperatorConfig {
 /** Everything that an entry point hands to `App`. */
 export interface AppDependencies {
   firebaseClient: FirebaseClient;
+  credentialProvider: CredentialProvider;
+  mediaStore: MediaStore;
+  pushGateway: PushGateway;
+  localNotifier: LocalNotifier;
   errorReporter: ErrorReporter;
   fileStore: FileStore;
   shareSheet: ShareSheet;

@@ -10,6 +10,8 @@ export interface FileStore {
   readBytes(uri: string): Promise<Uint8Array>;
   /** Creates or replaces the file and returns its URI. */
   writeBytes(area: FileArea, path: string, bytes: Uint8Array): Promise<string>;
+  /** Appends to a file that `writeBytes` created, and returns its URI. */
+  appendBytes(area: FileArea, path: string, bytes: Uint8Array): Promise<string>;
   /** Deletes a file or a whole directory, if it exists. */
   deletePath(area: FileArea, path: string): Promise<void>;
 }
@@ -26,6 +28,12 @@ export const phoneFileStore: FileStore = {
     const file = new File(Paths[area], path);
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
+    return file.uri;
+  },
+
+  async appendBytes(area, path, bytes) {
+    const file = new File(Paths[area], path);
+    file.write(bytes, { append: true });
     return file.uri;
   },
 

@@ -9,6 +9,7 @@ import type { AppDependencies } from '@/platform/appDependencies';
 import { signOutUser, subscribeToUserId } from '@/services/auth/authState';
 import { eraseUserStorage, removeOutdatedCaches } from '@/services/storage/keyValueStorage';
 
+import { clearNotifications } from './alerts/notifierQueue';
 import { loadDeviceStore, type DeviceStore } from './deviceStore';
 import { clearOverlays } from './overlayStore';
 import { createSession, type Session } from './session';
@@ -48,6 +49,7 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
       sessionStore.setState(null, true);
       clearOverlays();
       await previousSession.dispose();
+      await clearNotifications(dependencies);
       await eraseUserStorage('cache', previousSession.userId);
       await fileStore.deletePath('cache', previousSession.userId);
     }

@@ -5,6 +5,7 @@ import {
   DEFAULT_APPEARANCE,
   displaySettingsSchema,
 } from '@streamside/domain/accounts/userSettings';
+import { SIGN_IN_METHODS } from '@streamside/domain/auth/signInMethods';
 
 import { getDeviceLocale } from '@/platform/deviceLocale';
 import type { ErrorReporter } from '@/platform/errorReporter';
@@ -17,7 +18,7 @@ const deviceStateSchema = z.object({
   userId: z.string().nullable(),
   /** A copy of the account's settings, so that the first frame already has the right theme. */
   display: displaySettingsSchema,
-  lastSignInMethod: z.enum(['email', 'apple', 'google']).nullable(),
+  lastSignInMethod: z.enum(SIGN_IN_METHODS).nullable(),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 export type DeviceStore = StoreApi<DeviceState>;

@@ -72,7 +72,7 @@ export async function createSession(
   const [posts, notes, messages] = await Promise.all([
     createPostStore(context),
     createNoteStore(context),
-    createMessageStore(context),
+    createMessageStore(context, { settings, blockedUserIds, unsentTexts }),
     unsentTexts.loadPromise,
   ]);
   const liveStores = { settings, notificationPrefs, groups, followeeIds, blockedUserIds, messages };

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ReportTarget } from '@streamside/domain/moderation/report';
+
 export type TabParamList = {
   Feed: undefined;
   Groups: undefined;
@@ -17,16 +19,6 @@ export interface ComposerParams {
   /** The group or personal space whose screen opened the composer. */
   targetGroupId?: string;
   passageRef?: string;
-}
-
-export interface ReportTarget {
-  type: 'post' | 'comment' | 'message' | 'user';
-  /** The reported user, or the author of the reported content. */
-  userId: string;
-  postId?: string;
-  commentId?: string;
-  conversationId?: string;
-  messageId?: string;
 }
 
 export type RootStackParamList = {
@@ -59,7 +51,6 @@ export type RootStackParamList = {
   Thread: { conversationId: string };
 
   Settings: undefined;
-  SignInMethods: undefined;
   LinkEmail: undefined;
   LinkEmailCode: { email: string };
   DeleteAccount: undefined;

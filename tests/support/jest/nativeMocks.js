@@ -16,6 +16,8 @@ jest.mock('@react-native-community/netinfo', () => require('../nativeState').net
 jest.mock('expo-secure-store', () => require('../nativeState').secureStoreMock);
 jest.mock('expo-localization', () => require('../nativeState').localizationMock);
 jest.mock('expo-clipboard', () => require('../nativeState').clipboardMock);
+jest.mock('expo-image-picker', () => require('../imageMocks').imagePickerMock);
+jest.mock('expo-image-manipulator', () => require('../imageMocks').imageManipulatorMock);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');

@@ -1,3 +1,55 @@
 import { defineMessages } from '../defineMessages';
 
-export const activity = defineMessages({}, {});
+export const activity = defineMessages(
+  {
+    streak: '{{count}}-day streak',
+    firstDay: 'Begin today',
+    freshStart: 'A fresh start',
+    longest: 'Longest',
+    longestDays_one: 'Longest streak: {{count}} day',
+    longestDays_other: 'Longest streak: {{count}} days',
+    todayRecorded: 'Today is recorded',
+    todayOpen: 'Nothing yet today',
+    freshStartMessage: 'His mercies are new every morning',
+    writeToday: 'Write today’s meditation',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    weekdayInitials: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
+    dayAttended: '{{date}}, attended',
+    lastSixMonths: 'Last six months',
+    sixMonthsUntil: 'Six months to {{month}}',
+    series: { meditations: 'Meditations', lifePosts: 'Life posts', attendanceDays: 'Days' },
+    monthSummary:
+      '{{month}}. Meditations: {{meditations}}. Life posts: {{lifePosts}}. Days attended: {{attendanceDays}}.',
+    onlyYou: 'Only you can see your activity',
+    day: {
+      emptyTitle: 'Nothing from this day',
+      emptyMessage: 'The meditations, life posts and sermon notes of a day are gathered here.',
+    },
+  },
+  {
+    streak: '{{count}}일 연속 출석',
+    firstDay: '오늘부터 시작해요',
+    freshStart: '다시 시작해요',
+    longest: '최고 기록',
+    longestDays_other: '최고 기록: {{count}}일',
+    todayRecorded: '오늘도 기록했어요',
+    todayOpen: '오늘은 아직이에요',
+    freshStartMessage: '주의 긍휼은 아침마다 새로워요',
+    writeToday: '오늘의 묵상 쓰기',
+    previousMonth: '이전 달',
+    nextMonth: '다음 달',
+    weekdayInitials: ['주일', '월', '화', '수', '목', '금', '토'],
+    dayAttended: '{{date}}, 출석',
+    lastSixMonths: '최근 6개월',
+    sixMonthsUntil: '{{month}}까지 6개월',
+    series: { meditations: '묵상', lifePosts: '삶 나눔', attendanceDays: '출석일' },
+    monthSummary:
+      '{{month}}. 묵상 {{meditations}}개, 삶 나눔 {{lifePosts}}개, 출석 {{attendanceDays}}일.',
+    onlyYou: '활동 기록은 나만 볼 수 있어요',
+    day: {
+      emptyTitle: '이날의 기록이 없어요',
+      emptyMessage: '그날 쓴 묵상, 삶 나눔, 설교 노트가 여기에 모여요.',
+    },
+  },
+);

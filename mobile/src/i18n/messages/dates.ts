@@ -10,6 +10,7 @@ export const dates = defineMessages(
     patterns: {
       time: 'h:mm a',
       weekday: 'EEE',
+      shortWeekday: 'EEE',
       weekdayDay: 'EEE d',
       month: 'MMM',
       monthDay: 'MMM d',
@@ -28,6 +29,7 @@ export const dates = defineMessages(
     patterns: {
       time: 'a h:mm',
       weekday: 'EEEE',
+      shortWeekday: 'EEE',
       weekdayDay: 'd일 (EEE)',
       month: 'M월',
       monthDay: 'M월 d일',

@@ -81,6 +81,9 @@ export async function readBack<Stored>(
 }
 
 /** The same for every retry and later save of one edit, so that a conflict makes one copy. */
-export function getConflictCopyId(documentId: string, stamp: RevisionStamp): string {
+export function getConflictCopyId(
+  documentId: string,
+  stamp: Pick<RevisionStamp, 'deviceId' | 'baseRevision'>,
+): string {
   return `${documentId.slice(-40)}-${stamp.deviceId.slice(0, 8)}-${stamp.baseRevision}`;
 }

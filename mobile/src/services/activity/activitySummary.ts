@@ -1,0 +1,18 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { activitySummarySchema } from '@streamside/domain/attendance/attendance';
+import { COLLECTIONS } from '@streamside/domain/collections';
+
+import type { ServiceContext } from '../firebase/serviceContext';
+import { fetchUserDocument } from '../settings/userDocuments';
+
+const SOURCE = { collectionName: COLLECTIONS.activitySummaries, schema: activitySummarySchema };
+
+/** One document, however long the history. The data is null before the first attendance. */
+export function getActivitySummaryQuery(context: ServiceContext) {
+  return queryOptions({
+    queryKey: ['activitySummary'],
+    queryFn: () => fetchUserDocument(context, SOURCE),
+    meta: { cacheSchema: activitySummarySchema.nullable() },
+  });
+}

@@ -1,0 +1,98 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { createWriteQueue } from './writeQueue';
+import { registerCleanup } from '../../../../tests/support/cleanup';
+
+const UNAVAILABLE = { code: 'unavailable' };
+
+async function setUpQueue(sendWrite, handlerOptions = {}) {
+  const context = {
+    userId: 'hannah',
+    auth: { authStateReady: async () => {}, currentUser: { uid: 'hannah' } },
+    dependencies: { errorReporter: { reportError: jest.fn() } },
+    isDisposed: () => false,
+    onDispose: registerCleanup,
+  };
+  const handler = { name: 'test', payloadSchema: z.string(), sendWrite, ...handlerOptions };
+  return createWriteQueue(context, handler);
+}
+
+const getSentPayloads = (sendWrite) => sendWrite.mock.calls.map(([write]) => write.payload);
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  onlineManager.setOnline(true);
+});
+afterEach(() => jest.useRealTimers());
+
+describe('createWriteQueue', () => {
+  it('sends the latest autosave once the first one has waited its delay', async () => {
+    const sendWrite = jest.fn();
+    const queue = await setUpQueue(sendWrite);
+
+    await queue.enqueueWrite('note', 'first', 30_000);
+    await jest.advanceTimersByTimeAsync(20_000);
+    await queue.enqueueWrite('note', 'second', 30_000);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(getSentPayloads(sendWrite)).toEqual(['second']);
+  });
+
+  it('retries a transient failure without limit', async () => {
+    const sendWrite = jest.fn().mockRejectedValue(UNAVAILABLE);
+    const queue = await setUpQueue(sendWrite);
+
+    await queue.enqueueWrite('note', 'text');
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    expect(sendWrite.mock.calls.length).toBeGreaterThan(50);
+    expect(queue.state.getState().note.isRefused).toBe(false);
+  });
+
+  it('holds back only the writes that share the ordering key of a failing one', async () => {
+    const sendWrite = jest.fn(async ({ payload }) => {
+      if (payload === 'a1') throw UNAVAILABLE;
+    });
+    const queue = await setUpQueue(sendWrite, { getOrderingKey: ({ payload }) => payload[0] });
+
+    for (const payload of ['a1', 'a2', 'b1']) await queue.enqueueWrite(payload, payload);
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(getSentPayloads(sendWrite)).toEqual(['a1', 'b1']);
+  });
+
+  it('keeps an edit that arrives while the earlier one is being sent', async () => {
+    const sendWrite = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 100)));
+    const queue = await setUpQueue(sendWrite);
+
+    await queue.enqueueWrite('note', 'first');
+    await queue.enqueueWrite('note', 'second');
+    await jest.advanceTimersByTimeAsync(300);
+
+    expect(getSentPayloads(sendWrite)).toEqual(['first', 'second']);
+  });
+
+  it('loses only the corrupt one of its stored writes', async () => {
+    onlineManager.setOnline(false);
+    const firstQueue = await setUpQueue(jest.fn());
+    await firstQueue.enqueueWrite('whole', 'text');
+    await AsyncStorage.setItem('data/v1/hannah/queue-test/corrupt', '{"payload":');
+
+    const secondQueue = await setUpQueue(jest.fn());
+
+    expect(Object.keys(secondQueue.state.getState())).toEqual(['whole']);
+  });
+
+  it('drops the caches to store a write when storage is full', async () => {
+    onlineManager.setOnline(false);
+    await AsyncStorage.setItem('cache/v1/hannah/queries/feed', '{}');
+    const queue = await setUpQueue(jest.fn());
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await queue.enqueueWrite('note', 'text');
+
+    expect(await AsyncStorage.getAllKeys()).toEqual(['data/v1/hannah/queue-test/note']);
+  });
+});
