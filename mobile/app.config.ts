@@ -1,13 +1,46 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Streamside',
-  slug: 'streamside',
-  scheme: 'streamside',
-  version: '1.0.0',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  platforms: ['ios', 'android'],
-};
+/** Google's URL scheme for an iOS client is its id with the parts reversed. */
+function getGoogleUrlScheme(): string {
+  const clientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (!clientId) throw new Error('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID is not set; see .env.example');
+  return clientId.split('.').reverse().join('.');
+}
 
-export default config;
+/** Adds the images and the release-only services to app.json, which the dev app shares. */
+export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  return {
+    ...config,
+    icon: './assets/icon.png',
+    ios: { ...config.ios, usesAppleSignIn: true },
+    android: {
+      ...config.android,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-foreground.png',
+        backgroundImage: './assets/adaptive-background.png',
+        monochromeImage: './assets/adaptive-monochrome.png',
+      },
+    },
+    plugins: [
+      ...(config.plugins ?? []),
+      './plugins/withAsyncStorageSize',
+      'expo-apple-authentication',
+      ['@react-native-google-signin/google-signin', { iosUrlScheme: getGoogleUrlScheme() }],
+      [
+        '@sentry/react-native',
+        { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+      ],
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: '#5B54B8' }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-light.png',
+          imageWidth: 160,
+          backgroundColor: '#FFFFFF',
+          dark: { image: './assets/splash-dark.png', backgroundColor: '#151413' },
+        },
+      ],
+    ],
+  };
+}

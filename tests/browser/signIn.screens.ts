@@ -17,7 +17,7 @@ test('sign-in and profile setup @main', async ({ app }) => {
   await app.capture('privacy');
   await app.pressButton(t('common.back'));
 
-  await app.pressButton(t('auth.continueWithEmail'));
+  await app.pressButton(t('auth.continueWith.email'));
   await app.enterText(t('auth.email.label'), 'hannah@');
   await app.pressButton(t('auth.email.submit'));
   await app.capture('email-invalid');

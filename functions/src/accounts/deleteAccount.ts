@@ -1,30 +1,30 @@
-import { getAuth } from 'firebase-admin/auth';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 
-import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
-import { getPersonalSpaceId } from '@streamside/domain/groups/group';
-
+import { closeAccount } from './closeAccount';
+import { eraseUserContent } from './eraseUserContent';
+import { revokeAppleToken } from '../auth/appleTokens';
 import type { Caller } from '../core/callable';
-import { getDocumentRef } from '../core/documents';
 
-export async function deleteEmptyAccount({ firestore, userId }: Caller): Promise<void> {
-  const personalSpaceId = getPersonalSpaceId(userId);
-  const identities = await firestore
-    .collection(COLLECTIONS.emailIdentities)
-    .where('userId', '==', userId)
-    .get();
-  const batch = firestore.batch();
-  batch.set(getDocumentRef(firestore, COLLECTIONS.accountDeletions, userId), {
-    requestedAt: FieldValue.serverTimestamp(),
-  });
-  for (const name of ['users', 'userSettings', 'notificationPrefs', 'accessLists'] as const) {
-    batch.delete(getDocumentRef(firestore, name, userId));
-  }
-  batch.delete(getDocumentRef(firestore, COLLECTIONS.groups, personalSpaceId));
-  batch.delete(
-    getDocumentRef(firestore, COLLECTIONS.memberships, createCompositeId(personalSpaceId, userId)),
-  );
-  for (const identity of identities.docs) batch.delete(identity.ref);
-  await batch.commit();
-  await getAuth().deleteUser(userId);
+function ignoreMissingUser(error: unknown): void {
+  if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+}
+
+/** Frees the user's Apple and Google accounts for a new sign-up while the cleanup still runs. */
+async function unlinkProviders(userId: string): Promise<void> {
+  const { providerData } = await getAuth().getUser(userId);
+  if (providerData.length === 0) return;
+  const providersToUnlink = providerData.map(({ providerId }) => providerId);
+  await getAuth().updateUser(userId, { providersToUnlink });
+}
+
+export async function startAccountDeletion(caller: Caller): Promise<void> {
+  await closeAccount(caller);
+  await unlinkProviders(caller.userId).catch(ignoreMissingUser);
+}
+
+/** Idempotent. The Auth user goes last, so its absence means that the deletion is complete. */
+export async function finishAccountDeletion(caller: Caller): Promise<void> {
+  await eraseUserContent(caller);
+  await revokeAppleToken(caller);
+  await getAuth().deleteUser(caller.userId).catch(ignoreMissingUser);
 }

@@ -1,13 +1,38 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { region } from 'firebase-functions/v1';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+
 import {
   deleteAccountContract,
   initializeAccountContract,
 } from '@streamside/domain/accounts/accountCallables';
+import { FUNCTIONS_REGION } from '@streamside/domain/callable';
+import { COLLECTIONS } from '@streamside/domain/collections';
 
+import { closeAccount } from './closeAccount';
 import { createAccount } from './createAccount';
-import { deleteEmptyAccount } from './deleteAccount';
+import { finishAccountDeletion, startAccountDeletion } from './deleteAccount';
+import { applePrivateKey } from '../auth/appleTokens';
 import { createCallable } from '../core/callable';
 
 export const initializeAccount = createCallable(initializeAccountContract, createAccount, {
   requirement: 'signedIn',
 });
-export const deleteAccount = createCallable(deleteAccountContract, deleteEmptyAccount);
+
+export const deleteAccount = createCallable(deleteAccountContract, startAccountDeletion);
+
+export const onAccountClosed = onDocumentCreated(
+  {
+    document: `${COLLECTIONS.accountDeletions}/{userId}`,
+    retry: true,
+    timeoutSeconds: 540,
+    secrets: [applePrivateKey],
+  },
+  ({ params }) => finishAccountDeletion({ firestore: getFirestore(), userId: params.userId }),
+);
+
+/** For a user whom the operator deletes in the console. Only the v1 API has this trigger. */
+export const onAuthUserDeleted = region(FUNCTIONS_REGION)
+  .runWith({ failurePolicy: true })
+  .auth.user()
+  .onDelete(({ uid }) => closeAccount({ firestore: getFirestore(), userId: uid }));

@@ -4,11 +4,11 @@ import { error as logError } from 'firebase-functions/logger';
 import type { CallableRequest } from 'firebase-functions/v2/https';
 
 import {
-  EMAIL_CODE_RESEND_DELAY_MS,
   requestEmailCodeContract,
   verifyEmailCodeContract,
 } from '@streamside/domain/auth/emailCode';
 
+import { getEmailCodeRateLimits } from './emailCodeLimits';
 import { createEmailCodeMessage } from './emailCodeMessage';
 import { consumeEmailCode, issueEmailCode } from './emailCodes';
 import { resolveEmailUserId } from './emailIdentities';
@@ -16,8 +16,6 @@ import { createPublicCallable } from '../core/callable';
 import { createFailure } from '../core/failure';
 import { sendEmail, smtpPassword } from '../core/mailer';
 import { reserveAttempt } from '../core/rateLimit';
-
-const HOUR_MS = 3_600_000;
 
 // Google's front end appends the peer's address to X-Forwarded-For; earlier entries are the
 // caller's own claim.
@@ -30,12 +28,10 @@ export const requestEmailCode = createPublicCallable(
   requestEmailCodeContract,
   async ({ email, locale }, request) => {
     const firestore = getFirestore();
-    const reservation = await reserveAttempt(firestore, [
-      { key: `emailCode:${email}`, maxCount: 1, windowMs: EMAIL_CODE_RESEND_DELAY_MS },
-      { key: `emailCode:${email}`, maxCount: 5, windowMs: HOUR_MS },
-      // High, because a whole church may share one address.
-      { key: `emailCodeIp:${getClientAddress(request)}`, maxCount: 300, windowMs: HOUR_MS },
-    ]);
+    const reservation = await reserveAttempt(
+      firestore,
+      getEmailCodeRateLimits(email, getClientAddress(request)),
+    );
     if (!reservation) throw createFailure('emailCodeRateLimited', 'request rate limit exceeded');
 
     const code = await issueEmailCode(firestore, email);

@@ -2,6 +2,7 @@ import type { FirebaseOptions } from 'firebase/app';
 import { z } from 'zod';
 
 import type { OperatorConfig } from './appDependencies';
+import type { GoogleClientIds } from './nativeCredentialProvider';
 
 const requiredSchema = z.string({ error: 'is not set' }).min(1, { error: 'is empty' });
 
@@ -9,12 +10,17 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: requiredSchema,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: requiredSchema,
   EXPO_PUBLIC_FIREBASE_APP_ID: requiredSchema,
+  EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: requiredSchema,
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: requiredSchema,
   EXPO_PUBLIC_SUPPORT_EMAIL: requiredSchema,
+  EXPO_PUBLIC_SENTRY_DSN: z.string().optional(),
   EXPO_PUBLIC_DOWNLOAD_URL: z.string().optional(),
 });
 
 export interface ReleaseConfig {
   firebaseOptions: FirebaseOptions;
+  googleClientIds: GoogleClientIds;
+  sentryDsn: string | undefined;
   operatorConfig: OperatorConfig;
 }
 
@@ -25,7 +31,10 @@ export function readReleaseConfig(): ReleaseConfig {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+    EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+    EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    EXPO_PUBLIC_SENTRY_DSN: process.env.EXPO_PUBLIC_SENTRY_DSN,
     EXPO_PUBLIC_DOWNLOAD_URL: process.env.EXPO_PUBLIC_DOWNLOAD_URL,
   });
   if (!result.success) throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
@@ -36,6 +45,11 @@ export function readReleaseConfig(): ReleaseConfig {
       projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       appId: environment.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
+    googleClientIds: {
+      webClientId: environment.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+      iosClientId: environment.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    },
+    sentryDsn: environment.EXPO_PUBLIC_SENTRY_DSN || undefined,
     operatorConfig: {
       supportEmail: environment.EXPO_PUBLIC_SUPPORT_EMAIL,
       downloadUrl: environment.EXPO_PUBLIC_DOWNLOAD_URL || null,

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { completeProfileSetup, requestAccountDeletion } from '@/services/accounts/accountSetup';
+import { completeProfileSetup } from '@/services/accounts/accountSetup';
+import { getProviderDisplayName } from '@/services/auth/authState';
 import { getProfileQuery } from '@/services/profiles/profileQuery';
 import { requestConfirmation } from '@/stores/overlayStore';
 
+import { useAccountDeletion } from './useAccountDeletion';
 import { useAppStore, useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
 import { useProfileForm, type ProfileForm } from '../profiles/useProfileForm';
@@ -26,9 +28,10 @@ interface ProfileSetup {
 
 export function useProfileSetup(): ProfileSetup {
   const { t } = useTranslation();
-  const { device, signOut } = useAppStore();
+  const { device } = useAppStore();
+  const deleteAccount = useAccountDeletion();
   const session = useSession();
-  const form = useProfileForm({ displayName: '', churchName: '' });
+  const form = useProfileForm({ displayName: getProviderDisplayName(session), churchName: '' });
   const [agreements, setAgreements] = useState({ guidelines: false, faithRecords: false });
   const hasAgreed = agreements.guidelines && agreements.faithRecords;
 
@@ -50,9 +53,7 @@ export function useProfileSetup(): ProfileSetup {
       confirmLabel: t('setup.leaveConfirm'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await requestAccountDeletion(session);
-    await signOut({ isAccountDeleted: true });
+    if (isConfirmed) await deleteAccount();
   });
 
   return {

@@ -3,8 +3,29 @@ import { defineMessages } from '../defineMessages';
 export const auth = defineMessages(
   {
     tagline: 'Meditate daily. Grow together.',
-    continueWithEmail: 'Continue with email',
+    continueWith: {
+      apple: 'Continue with Apple',
+      google: 'Continue with Google',
+      email: 'Continue with email',
+    },
+    lastUsed: 'Last used',
+    lastUsedMethod: 'Last used on this phone: {{method}}',
     agreement: 'By continuing you agree to these:',
+    methods: {
+      title: 'Sign-in methods',
+      names: { email: 'Email', apple: 'Apple', google: 'Google' },
+      onlyMethodHint:
+        'Your only method can’t be unlinked. Link another so you can always get back in.',
+      link: 'Link',
+      linkMethod: 'Link {{method}}',
+      linked: '{{method}} is now linked',
+      unlink: 'Unlink',
+      unlinkMethod: 'Unlink {{method}}',
+      unlinkTitle: 'Unlink {{method}}?',
+      unlinkMessage:
+        'It will no longer open this account. Signing in with it would start a new, empty one.',
+      unlinked: '{{method}} was unlinked',
+    },
     email: {
       title: 'What’s your email?',
       message: 'We’ll send you a code. There’s no password to remember.',
@@ -26,8 +47,28 @@ export const auth = defineMessages(
   },
   {
     tagline: '날마다 묵상하고, 함께 자라요.',
-    continueWithEmail: '이메일로 계속하기',
+    continueWith: {
+      apple: 'Apple로 계속하기',
+      google: 'Google 계정으로 계속하기',
+      email: '이메일로 계속하기',
+    },
+    lastUsed: '최근 로그인',
+    lastUsedMethod: '이 휴대폰에서 최근에 쓴 로그인: {{method}}',
     agreement: '계속하면 아래 내용에 동의하게 돼요.',
+    methods: {
+      title: '로그인 방법',
+      names: { email: '이메일', apple: 'Apple', google: 'Google' },
+      onlyMethodHint:
+        '하나뿐인 방법은 해제할 수 없어요. 하나 더 연결해 두면 계정을 잃을 걱정이 없어요.',
+      link: '연결',
+      linkMethod: '{{method}} 연결',
+      linked: '{{method}} 로그인을 연결했어요',
+      unlink: '해제',
+      unlinkMethod: '{{method}} 연결 해제',
+      unlinkTitle: '{{method}} 연결을 해제할까요?',
+      unlinkMessage: '이 방법으로는 지금 계정에 들어올 수 없고, 로그인하면 새 계정이 만들어져요.',
+      unlinked: '{{method}} 연결을 해제했어요',
+    },
     email: {
       title: '이메일을 알려 주세요',
       message: '인증 코드를 보내 드려요. 비밀번호는 필요 없어요.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SignInButtons } from '@/components/auth/SignInButtons';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
@@ -27,12 +28,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <AppText isCentered>{t('auth.tagline')}</AppText>
       </View>
       <View style={[styles.panel, { paddingBottom: bottom + SPACING.sm }]}>
-        <Button
-          label={t('auth.continueWithEmail')}
-          icon="mail-outline"
-          variant="outline"
-          onPress={() => navigation.navigate('Email')}
-        />
+        <SignInButtons onPressEmail={() => navigation.navigate('Email')} />
         <View>
           <AppText variant="caption" color="textSecondary" isCentered>
             {t('auth.agreement')}
@@ -57,7 +53,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 420, paddingHorizontal: SCREEN_GUTTER },
+  hero: { flexGrow: 1, minHeight: 380, paddingHorizontal: SCREEN_GUTTER },
   panel: {
     gap: SPACING.md,
     marginTop: -RADIUS.sheet,

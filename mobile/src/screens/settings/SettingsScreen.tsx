@@ -1,17 +1,78 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { NotificationSettings } from '@/components/alerts/NotificationSettings';
+import { AboutCard } from '@/components/settings/AboutCard';
+import { DisplayCard } from '@/components/settings/DisplayCard';
+import { RowCard, SettingsSection } from '@/components/settings/SettingsSection';
+import { SignInMethodsCard } from '@/components/settings/SignInMethodsCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useAppStore } from '@/hooks/core/appContexts';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import type { ScreenProps } from '@/types/routes';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
+  const signOut = useSignOut();
+
   return (
     <Screen>
       <StackHeader title={t('settings.title')} />
-      <Button label={t('settings.signOut')} onPress={useAppStore().signOut} />
+      <OfflineBanner />
+      <ScrollView contentContainerStyle={styles.content}>
+        <SettingsSection title={t('settings.display')}>
+          <DisplayCard />
+        </SettingsSection>
+        <SettingsSection title={t('settings.notifications')}>
+          <NotificationSettings />
+        </SettingsSection>
+        <SettingsSection title={t('auth.methods.title')}>
+          <SignInMethodsCard />
+        </SettingsSection>
+        <SettingsSection title={t('settings.privacy')}>
+          <RowCard>
+            <ListRow
+              icon="ban-outline"
+              title={t('settings.blockedUsers')}
+              hasChevron
+              onPress={() => navigation.navigate('BlockedUsers')}
+            />
+            <ListRow
+              icon="download-outline"
+              title={t('settings.export')}
+              hasChevron
+              onPress={() => navigation.navigate('Export')}
+            />
+          </RowCard>
+        </SettingsSection>
+        <SettingsSection title={t('settings.about')}>
+          <AboutCard />
+        </SettingsSection>
+        <SettingsSection title={t('settings.account')}>
+          <RowCard>
+            <ListRow
+              icon="log-out-outline"
+              title={t('settings.signOut')}
+              trailing={signOut.isPending && <ActivityIndicator />}
+              onPress={signOut.confirmSignOut}
+            />
+            <ListRow
+              icon="trash-outline"
+              title={t('settings.deleteAccount')}
+              isDestructive
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </RowCard>
+        </SettingsSection>
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxxl },
+});

@@ -12,6 +12,7 @@ import type { ProfileInput } from '@streamside/domain/profiles/profile';
 
 import { getDeviceTimezone } from '@/platform/deviceLocale';
 
+import { getFailureReason } from '../firebase/errors';
 import { commitTransaction, invokeCallable } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
@@ -40,5 +41,10 @@ export function completeProfileSetup(
 }
 
 export async function requestAccountDeletion(context: ServiceContext): Promise<void> {
-  await invokeCallable(context, deleteAccountContract, {}, LONG_REQUEST_TIMEOUT_MS);
+  try {
+    await invokeCallable(context, deleteAccountContract, {}, LONG_REQUEST_TIMEOUT_MS);
+  } catch (error) {
+    // An earlier request succeeded, and its response was lost.
+    if (getFailureReason(error) !== 'accountMissing') throw error;
+  }
 }

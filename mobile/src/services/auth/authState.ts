@@ -17,6 +17,11 @@ export async function isAuthenticated({ auth, userId }: ServiceContext): Promise
   return auth.currentUser?.uid === userId;
 }
 
+/** The name that Apple or Google gave at sign-in; empty for an email sign-in. */
+export function getProviderDisplayName({ auth }: FirebaseClient): string {
+  return auth.currentUser?.displayName ?? '';
+}
+
 export function signOutUser({ auth }: FirebaseClient): Promise<void> {
   return signOut(auth);
 }

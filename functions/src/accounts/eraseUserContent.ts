@@ -1,0 +1,109 @@
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentData,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+
+import { COLLECTIONS, type CollectionName } from '@streamside/domain/collections';
+
+import type { Caller } from '../core/callable';
+
+const PAGE_SIZE = 100;
+
+/** Documents that are deleted when the field holds the user's id. */
+const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
+  [COLLECTIONS.attendance, 'userId'],
+  [COLLECTIONS.blocks, 'blockedId'],
+  [COLLECTIONS.blocks, 'blockerId'],
+  [COLLECTIONS.follows, 'followeeId'],
+  [COLLECTIONS.follows, 'followerId'],
+  [COLLECTIONS.joinRequests, 'userId'],
+  [COLLECTIONS.notifications, 'actorId'],
+  [COLLECTIONS.notifications, 'recipientId'],
+  [COLLECTIONS.readMarks, 'userId'],
+  [COLLECTIONS.reports, 'target.userId'],
+  [COLLECTIONS.sermonNotes, 'ownerId'],
+];
+
+async function processMatches(
+  query: Query,
+  processMatch: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,
+): Promise<void> {
+  let pageQuery = query.limit(PAGE_SIZE);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    await Promise.all(docs.map(processMatch));
+    if (docs.length < PAGE_SIZE) return;
+    pageQuery = pageQuery.startAfter(docs.at(-1));
+  }
+}
+
+function deleteMatches(query: Query): Promise<void> {
+  return processMatches(query.select(), ({ ref }) => ref.delete());
+}
+
+/** A document can vanish meanwhile, with a post or group that is being deleted. */
+async function updateIfExists({ ref }: QueryDocumentSnapshot, fields: DocumentData): Promise<void> {
+  await ref.update(fields).catch((error: { code?: unknown }) => {
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+  });
+}
+
+// The erased documents stay, so that other people's replies and chats keep their context.
+async function eraseCommentsAndMessages({ firestore, userId }: Caller): Promise<void> {
+  const now = FieldValue.serverTimestamp();
+  await processMatches(
+    firestore.collectionGroup(COLLECTIONS.comments).where('authorId', '==', userId),
+    async (comment) => {
+      if (comment.get('deletedAt') !== null) return;
+      await updateIfExists(comment, { body: '', deletedAt: now });
+    },
+  );
+  await processMatches(
+    firestore.collectionGroup(COLLECTIONS.messages).where('senderId', '==', userId),
+    async (message) => {
+      if (message.get('erasedAt') !== null) return;
+      await updateIfExists(message, { body: '', photo: null, erasedAt: now });
+    },
+  );
+}
+
+/** The rules refuse new messages to a conversation with one member; with none, it is deleted. */
+function leaveDirectConversations({ firestore, userId }: Caller): Promise<void> {
+  return processMatches(
+    firestore.collection(COLLECTIONS.conversations).where('memberIds', 'array-contains', userId),
+    (conversation) =>
+      conversation.get('memberIds').length === 1
+        ? firestore.recursiveDelete(conversation.ref)
+        : updateIfExists(conversation, { memberIds: FieldValue.arrayRemove(userId) }),
+  );
+}
+
+/**
+ * Removes what a closed account wrote. It can be interrupted at any point and run again. Counts and
+ * conversation previews follow from the triggers of the changed documents.
+ */
+export async function eraseUserContent(caller: Caller): Promise<void> {
+  const { firestore, userId } = caller;
+  await processMatches(
+    firestore.collection(COLLECTIONS.posts).where('authorId', '==', userId).select(),
+    ({ ref }) => firestore.recursiveDelete(ref),
+  );
+  await eraseCommentsAndMessages(caller);
+  await leaveDirectConversations(caller);
+  await deleteMatches(firestore.collectionGroup(COLLECTIONS.photos).where('ownerId', '==', userId));
+  await deleteMatches(
+    firestore.collectionGroup(COLLECTIONS.reactions).where('userId', '==', userId),
+  );
+  for (const [collectionName, fieldPath] of USER_ID_FIELDS) {
+    await deleteMatches(firestore.collection(collectionName).where(fieldPath, '==', userId));
+  }
+  await processMatches(
+    firestore
+      .collection(COLLECTIONS.groupInvites)
+      .where('removedUserIds', 'array-contains', userId),
+    (invite) => updateIfExists(invite, { removedUserIds: FieldValue.arrayRemove(userId) }),
+  );
+}

@@ -1,0 +1,76 @@
+import { getAuth } from 'firebase-admin/auth';
+
+import {
+  PROVIDER_IDS,
+  type LinkedMethod,
+  type LinkedMethods,
+  type SignInMethod,
+} from '@streamside/domain/auth/signInMethods';
+
+import { revokeAppleToken } from './appleTokens';
+import { consumeEmailCode } from './emailCodes';
+import { addEmailIdentity, emailIdentitySchema, queryEmailIdentity } from './emailIdentities';
+import type { Caller } from '../core/callable';
+import { createFailure } from '../core/failure';
+import { reserveAttempt } from '../core/rateLimit';
+
+// As long as a callable can run.
+const UNLINK_LOCK_MS = 60_000;
+
+export async function readSignInMethods(caller: Caller): Promise<LinkedMethods> {
+  const [identities, { providerData }] = await Promise.all([
+    queryEmailIdentity(caller).get(),
+    getAuth().getUser(caller.userId),
+  ]);
+  const methods: LinkedMethod[] = identities.docs.map((identity) => ({
+    method: 'email',
+    email: emailIdentitySchema.parse(identity.data()).email,
+  }));
+  for (const method of ['apple', 'google'] as const) {
+    const provider = providerData.find(({ providerId }) => providerId === PROVIDER_IDS[method]);
+    if (provider) methods.push({ method, email: provider.email ?? null });
+  }
+  return { methods };
+}
+
+export async function linkEmailMethod(
+  caller: Caller,
+  { email, code }: { email: string; code: string },
+): Promise<LinkedMethods> {
+  await consumeEmailCode(caller.firestore, email, code);
+  await addEmailIdentity(caller, email);
+  return readSignInMethods(caller);
+}
+
+async function removeMethod(caller: Caller, method: SignInMethod): Promise<void> {
+  if (method === 'email') {
+    for (const identity of (await queryEmailIdentity(caller).get()).docs)
+      await identity.ref.delete();
+    return;
+  }
+  if (method === 'apple') await revokeAppleToken(caller);
+  await getAuth().updateUser(caller.userId, { providersToUnlink: [PROVIDER_IDS[method]] });
+}
+
+export async function unlinkMethod(
+  caller: Caller,
+  { method }: { method: SignInMethod },
+): Promise<LinkedMethods> {
+  // Auth and Firestore share no transaction. One unlink runs at a time, so that two phones cannot
+  // each remove one of the last two methods.
+  const lock = await reserveAttempt(caller.firestore, [
+    { key: `unlink:${caller.userId}`, maxCount: 1, windowMs: UNLINK_LOCK_MS },
+  ]);
+  if (!lock) throw createFailure('rateLimited', 'another unlink is in progress');
+  try {
+    const { methods } = await readSignInMethods(caller);
+    const otherMethods = methods.filter((linked) => linked.method !== method);
+    if (otherMethods.length === 0) {
+      throw createFailure('lastSignInMethod', `method (${method}) is the only sign-in method`);
+    }
+    if (otherMethods.length < methods.length) await removeMethod(caller, method);
+    return { methods: otherMethods };
+  } finally {
+    await lock.release();
+  }
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+
+import type {
+  LinkedMethods,
+  SignInMethod,
+  SignInProvider,
+} from '@streamside/domain/auth/signInMethods';
+
+import { storeAppleToken } from '@/services/auth/providerSignIn';
+import {
+  getSignInMethodsQuery,
+  linkEmail,
+  linkProvider,
+  unlinkSignInMethod,
+} from '@/services/auth/signInMethods';
+import { requestConfirmation, showToast } from '@/stores/overlayStore';
+
+import { useAppStore, useSession } from '../core/appContexts';
+
+interface SignInMethodActions {
+  linkEmail(email: string, code: string): Promise<void>;
+  /** Does nothing when the user cancels the provider's prompt. */
+  linkProvider(provider: SignInProvider): Promise<void>;
+  /** Asks for confirmation first. */
+  unlinkMethod(method: SignInMethod): Promise<void>;
+}
+
+export function useSignInMethodActions(): SignInMethodActions {
+  const { t } = useTranslation();
+  const { device, dependencies } = useAppStore();
+  const session = useSession();
+
+  function showChange(change: 'linked' | 'unlinked', method: SignInMethod, result: LinkedMethods) {
+    session.queryClient.setQueryData(getSignInMethodsQuery(session).queryKey, result);
+    showToast(t(`auth.methods.${change}`, { method: t(`auth.methods.names.${method}`) }));
+  }
+
+  return {
+    async linkEmail(email, code) {
+      showChange('linked', 'email', await linkEmail(session, email, code));
+    },
+
+    async linkProvider(provider) {
+      const result = await dependencies.credentialProvider[provider]?.requestCredential();
+      if (!result) return;
+      showChange('linked', provider, await linkProvider(session, provider, result.credential));
+      if (!result.authorizationCode) return;
+      storeAppleToken(session, result.authorizationCode).catch(
+        dependencies.errorReporter.reportError,
+      );
+    },
+
+    async unlinkMethod(method) {
+      const isConfirmed = await requestConfirmation({
+        title: t('auth.methods.unlinkTitle', { method: t(`auth.methods.names.${method}`) }),
+        message: t('auth.methods.unlinkMessage'),
+        confirmLabel: t('auth.methods.unlink'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      showChange('unlinked', method, await unlinkSignInMethod(session, method));
+      // The mark would otherwise lead the user into a new, empty account.
+      if (device.getState().lastSignInMethod === method)
+        device.setState({ lastSignInMethod: null });
+    },
+  };
+}
