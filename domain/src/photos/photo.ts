@@ -9,3 +9,8 @@ export const photoSchema = z.object({
   brightness: z.number().int(),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+/** A preview has the photo's own shape, from a camera's portrait (3:4) to 16:9. */
+export function getPreviewAspectRatio({ width, height }: Photo): number {
+  return Math.min(Math.max(width / height, 3 / 4), 16 / 9);
+}

@@ -8,23 +8,30 @@ import { getTintForId } from '@/constants/theme';
 import { useSession, useTheme } from '@/hooks/core/appContexts';
 import { useProfile } from '@/hooks/profiles/useProfile';
 
+import { PhotoLayer } from '../photos/PhotoImage';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 interface UserAvatarProps {
   userId: string;
   size?: number;
+  /** Replaces the stored name in the initials, while the user is typing a new one. */
+  displayName?: string;
 }
 
 /** Decorative: the name beside it, or the control around it, carries the label. */
-export function UserAvatar({ userId, size = SIZE.avatar }: UserAvatarProps): ReactElement {
+export function UserAvatar({
+  userId,
+  size = SIZE.avatar,
+  displayName,
+}: UserAvatarProps): ReactElement {
   const theme = useTheme();
   const profile = useProfile(userId);
   const { foreground: color, background: backgroundColor } =
     userId === useSession().userId
       ? { foreground: theme.colors.accent, background: theme.colors.accentSurface }
       : getTintForId(theme, userId);
-  const initials = [...getInitials(profile?.displayName ?? '')]
+  const initials = [...getInitials(displayName ?? profile?.displayName ?? '')]
     .slice(0, size < 30 ? 1 : 2)
     .join('');
   const fontSize = Math.max(11, size * 0.36);
@@ -42,6 +49,7 @@ export function UserAvatar({ userId, size = SIZE.avatar }: UserAvatarProps): Rea
       ) : (
         <Icon name="person" size={size * 0.5} tintColor={color} />
       )}
+      {profile?.avatar && <PhotoLayer photo={profile.avatar} variant="thumbnail" />}
     </View>
   );
 }

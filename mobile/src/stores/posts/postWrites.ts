@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
+import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
 import { postFieldsSchema, type PostFields, type PostRecord } from '@streamside/domain/posts/post';
 
 import { i18n } from '@/i18n/i18n';
+import { MediaNotFoundError } from '@/platform/mediaStore';
 import { getConflictCopyId } from '@/services/firebase/revisions';
+import { discardStagedPhotos } from '@/services/photos/photoFiles';
+import { uploadPostPhotos } from '@/services/photos/postPhotoUpload';
 import { writePost } from '@/services/posts/postDocuments';
 
 import type { Mirror } from '../core/mirror';
@@ -32,18 +36,53 @@ export async function createPostWriteQueue(
     void queue.enqueueWrite(postId, { fields: { ...fields, status: 'draft' }, baseRevision });
   }
 
-  async function sendWrite(write: QueuedWrite<PostWrite>): Promise<void> {
+  const isSuperseded = ({ documentId, writeId }: QueuedWrite<PostWrite>): boolean =>
+    queue.state.getState()[documentId]?.writeId !== writeId;
+
+  const isPublished = (postId: string): boolean =>
+    mirror.state.getState()[postId]?.status === 'published';
+
+  // No retry can bring the photo back, and the text must not wait for it forever.
+  function dropMissingPhoto(write: QueuedWrite<PostWrite>, missingKey: string): void {
+    const { documentId: postId, payload } = write;
+    if (!payload.fields || isSuperseded(write)) return;
+    const isEdit = isPublished(postId);
+    const fields: PostFields = {
+      ...payload.fields,
+      photos: payload.fields.photos.filter(({ key }) => !getVariantKeys(key).includes(missingKey)),
+      status: isEdit ? 'published' : 'draft',
+    };
+    void queue.enqueueWrite(postId, { ...payload, fields });
+    const message = i18n.t(isEdit ? 'photos.missing.edited' : 'photos.missing.inDrafts');
+    showNotice(i18n.t('photos.missing.title'), message);
+  }
+
+  async function storePost(write: QueuedWrite<PostWrite>): Promise<void> {
     const { documentId: postId, payload } = write;
     const stamp = createStamp(write);
-    const { isConflict, stored } = await writePost(context, postId, payload.fields, stamp);
+    const fields =
+      payload.fields && (await uploadPostPhotos(context, postId, payload.fields, stamp));
+    // During the upload the user may have deleted the post or made it private.
+    if (isSuperseded(write)) return;
+
+    const { isConflict, stored } = await writePost(context, postId, fields, stamp);
     await mirror.putRecords([stored]);
-    if (!isConflict) return;
+    if (!isConflict) return discardStagedPhotos(context, fields?.photos ?? []);
 
     if (payload.fields) {
       saveAsDraft(getConflictCopyId(postId, stamp), payload.fields, 0);
       showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.copyKept'));
     } else if (stored.status !== 'deleted') {
       showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.notDeleted'));
+    }
+  }
+
+  async function sendWrite(write: QueuedWrite<PostWrite>): Promise<void> {
+    try {
+      await storePost(write);
+    } catch (error) {
+      if (!(error instanceof MediaNotFoundError)) throw error;
+      dropMissingPhoto(write, error.key);
     }
   }
 
@@ -54,7 +93,7 @@ export async function createPostWriteQueue(
     queue.removeWrite(postId);
     if (!payload.fields) return showNotice(i18n.t('posts.refusal.notDeleted'));
 
-    const isEdit = mirror.state.getState()[postId]?.status === 'published';
+    const isEdit = isPublished(postId);
     if (isEdit) saveAsDraft(getConflictCopyId(postId, createStamp(write)), payload.fields, 0);
     else saveAsDraft(postId, payload.fields, payload.baseRevision);
     showNotice(i18n.t('posts.refusal.title'), i18n.t('posts.refusal.backInDrafts'));

@@ -1,0 +1,23 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import type { Photo } from '@streamside/domain/photos/photo';
+import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
+
+/**
+ * Deletes the photos under `parent` that are not in `keptPhotos`: removed ones, and uploads that
+ * no write came to use. A photo uploaded after this version of `parent` belongs to a later write.
+ */
+export async function deleteUnusedPhotos(
+  parent: DocumentSnapshot,
+  keptPhotos: Photo[],
+): Promise<void> {
+  const keptKeys = keptPhotos.flatMap(({ key }) => getVariantKeys(key));
+  const parentTimeMs = parent.updateTime?.toMillis() ?? 0;
+  // select() leaves the bytes on the server.
+  const { docs } = await parent.ref.collection(COLLECTIONS.photos).select().get();
+  const unusedPhotos = docs.filter(
+    ({ ref, updateTime }) => !keptKeys.includes(ref.path) && updateTime.toMillis() < parentTimeMs,
+  );
+  await Promise.all(unusedPhotos.map(({ ref }) => ref.delete()));
+}

@@ -1,0 +1,77 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Photo } from '@streamside/domain/photos/photo';
+import type { PhotoEdit } from '@streamside/domain/photos/photoEdit';
+import { getUserPath } from '@streamside/domain/photos/photoKeys';
+
+import { writeAvatar } from '@/services/photos/avatar';
+import { discardStagedPhotos, stageEditedPhoto } from '@/services/photos/photoFiles';
+import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { showToast, type MenuAction } from '@/stores/overlayStore';
+
+import { usePhotoPicker } from './usePhotoPicker';
+import { useSession } from '../core/appContexts';
+import { useAction } from '../core/useAction';
+import { useIsOnline } from '../core/useIsOnline';
+import { useProfile } from '../profiles/useProfile';
+
+interface AvatarPickerState {
+  hasAvatar: boolean;
+  isBusy: boolean;
+  /** The picked photo, while it is in the editor. */
+  pickedPhoto: Photo | undefined;
+  openMenu(): void;
+  closeEditor(): void;
+  saveEdit(source: Photo, edit: PhotoEdit): Promise<void>;
+}
+
+export function useAvatarPicker(): AvatarPickerState {
+  const { t } = useTranslation();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const hasAvatar = Boolean(useProfile(session.userId)?.avatar);
+  const parentPath = getUserPath(session.userId);
+  const [pickedPhoto, setPickedPhoto] = useState<Photo>();
+  const { openPicker, pendingCount } = usePhotoPicker({
+    parentPath,
+    maxCount: 1,
+    onPick: ([photo]) => setPickedPhoto(photo),
+  });
+
+  useEffect(() => {
+    if (pickedPhoto) return () => void discardStagedPhotos(session, [pickedPhoto]);
+  }, [pickedPhoto, session]);
+
+  async function saveAvatar(avatar: Photo | null): Promise<void> {
+    await writeAvatar(session, avatar);
+    const { queryKey } = getProfileQuery(session, session.userId);
+    session.queryClient.setQueryData(queryKey, (profile) => profile && { ...profile, avatar });
+    showToast(t(avatar ? 'photos.avatar.saved' : 'photos.avatar.removed'));
+  }
+
+  const removeAvatar = useAction(() => saveAvatar(null));
+  const removeAction: MenuAction = {
+    label: t('photos.avatar.remove'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: removeAvatar.run,
+  };
+
+  return {
+    hasAvatar,
+    pickedPhoto,
+    isBusy: pendingCount > 0 || removeAvatar.isPending,
+    closeEditor: () => setPickedPhoto(undefined),
+
+    openMenu() {
+      if (isOnline) openPicker(hasAvatar ? [removeAction] : []);
+      else showToast(t('common.needsConnection'));
+    },
+
+    async saveEdit(source, edit) {
+      const avatar = await stageEditedPhoto(session, source, edit, parentPath);
+      await saveAvatar(avatar).finally(() => discardStagedPhotos(session, [avatar]));
+    },
+  };
+}

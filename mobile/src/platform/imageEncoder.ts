@@ -1,0 +1,80 @@
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
+
+import { LIMITS } from '@streamside/domain/limits';
+import { limitSize, type Size } from '@streamside/domain/photos/cropGeometry';
+import type { PhotoTransform } from '@streamside/domain/photos/photoEdit';
+import type { PhotoVariant } from '@streamside/domain/photos/photoKeys';
+
+import type { FileStore } from './fileStore';
+
+const JPEG_QUALITIES = [0.8, 0.65, 0.5, 0.35, 0.2, 0.05];
+
+export interface EncodedImage extends Size {
+  bytes: Uint8Array;
+}
+
+export class UnreadableImageError extends Error {
+  constructor(cause: unknown) {
+    super('The image could not be decoded', { cause });
+    this.name = 'UnreadableImageError';
+  }
+}
+
+/** Decoded bitmaps take tens of megabytes each, so they are released without waiting for GC. */
+async function withRenderedImage<Result>(
+  context: ImageManipulatorContext,
+  processImage: (image: ImageRef) => Promise<Result>,
+): Promise<Result> {
+  let image: ImageRef | undefined;
+  try {
+    image = await context.renderAsync().catch((error: unknown) => {
+      throw new UnreadableImageError(error);
+    });
+    return await processImage(image);
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+function encodeJpeg(
+  fileStore: FileStore,
+  source: ImageRef,
+  longEdge: number,
+): Promise<EncodedImage> {
+  const size = limitSize(source, longEdge);
+  return withRenderedImage(ImageManipulator.manipulate(source).resize(size), async (image) => {
+    for (const compress of JPEG_QUALITIES) {
+      const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+      const bytes = await fileStore.readBytes(uri);
+      if (bytes.length <= LIMITS.photoBytes) return { ...size, bytes };
+    }
+    throw new Error(`The JPEG exceeds photoBytes (${LIMITS.photoBytes}) at the lowest quality`);
+  });
+}
+
+/**
+ * Decodes the image upright and encodes its pixels again, which drops all metadata, the location
+ * included. Sizes come from the decoded image, since a picker may report them before orientation.
+ */
+export function encodeImage(
+  fileStore: FileStore,
+  sourceUri: string,
+  transform: PhotoTransform | null,
+): Promise<Record<PhotoVariant, EncodedImage>> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  if (transform) {
+    const { x: originX, y: originY, width, height } = transform.crop;
+    // The crop comes first, because iOS can round the size of a rotated image down by a pixel.
+    context.crop({ originX, originY, width, height }).rotate(transform.quarterTurns * 90);
+  }
+  return withRenderedImage(context, async (image) => ({
+    full: await encodeJpeg(fileStore, image, LIMITS.photoLongEdge),
+    thumbnail: await encodeJpeg(fileStore, image, LIMITS.thumbnailLongEdge),
+  }));
+}

@@ -1,0 +1,138 @@
+import { LONG_REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
+import type { Photo } from '@streamside/domain/photos/photo';
+import {
+  getPhotoTransform,
+  type PhotoEdit,
+  type PhotoTransform,
+} from '@streamside/domain/photos/photoEdit';
+import {
+  createPhotoKey,
+  getPhotoId,
+  getVariantKey,
+  getVariantKeys,
+  PHOTO_VARIANTS,
+} from '@streamside/domain/photos/photoKeys';
+
+import type { AppDependencies } from '@/platform/appDependencies';
+import { encodeImage } from '@/platform/imageEncoder';
+import { getMediaCachePath } from '@/platform/mediaStore';
+import { createRandomId } from '@/platform/randomId';
+
+import { runWithTimeout } from '../firebase/requests';
+
+/** A Session or a StoreContext is one. */
+export interface PhotoContext {
+  userId: string;
+  dependencies: Pick<AppDependencies, 'fileStore' | 'mediaStore' | 'errorReporter'>;
+}
+
+// A staged photo is encoded but not yet part of a stored document. Its files are in the document
+// directory, which the system never purges, at a path that follows from the key.
+function getStagingPath({ userId }: PhotoContext, keyPrefix: string): string {
+  return `${userId}/staged/${keyPrefix}`;
+}
+
+function getImagePath(context: PhotoContext, key: string): string {
+  return `${getStagingPath(context, key)}/image.jpg`;
+}
+
+/** An empty file that records a finished upload, so that a retry or a restart skips it. */
+function getUploadMarkerPath(context: PhotoContext, key: string): string {
+  return `${getStagingPath(context, key)}/uploaded`;
+}
+
+/** Encodes an image and keeps it on the phone under a new key. It needs no network. */
+export async function stagePhoto(
+  context: PhotoContext,
+  sourceUri: string,
+  parentPath: string,
+  transform: PhotoTransform | null = null,
+): Promise<Photo> {
+  const { fileStore } = context.dependencies;
+  const images = await encodeImage(fileStore, sourceUri, transform);
+  const key = createPhotoKey(parentPath, createRandomId());
+  for (const variant of PHOTO_VARIANTS) {
+    const path = getImagePath(context, getVariantKey(key, variant));
+    await fileStore.writeBytes('document', path, images[variant].bytes);
+  }
+  return { key, width: images.full.width, height: images.full.height, brightness: 0 };
+}
+
+/** The staged file if there is one, otherwise the MediaStore's. */
+export async function resolvePhotoUri(context: PhotoContext, key: string): Promise<string> {
+  const { fileStore, mediaStore } = context.dependencies;
+  const stagedUri = await fileStore.findUri('document', getImagePath(context, key));
+  return stagedUri ?? runWithTimeout(mediaStore.urlFor(key), LONG_REQUEST_TIMEOUT_MS);
+}
+
+/** Stages the result of `edit` under a new key; `source` stays as it is. */
+export async function stageEditedPhoto(
+  context: PhotoContext,
+  source: Photo,
+  edit: PhotoEdit,
+  parentPath: string,
+): Promise<Photo> {
+  const sourceUri = await resolvePhotoUri(context, source.key);
+  const photo = await stagePhoto(context, sourceUri, parentPath, getPhotoTransform(edit, source));
+  return { ...photo, brightness: edit.brightness };
+}
+
+/** The full-size JPEG. Rejects with MediaNotFoundError when it was deleted. */
+export async function readPhotoBytes(context: PhotoContext, photo: Photo): Promise<Uint8Array> {
+  return context.dependencies.fileStore.readBytes(await resolvePhotoUri(context, photo.key));
+}
+
+/** The photo as it is stored under `parentPath`. It keeps its id, so a retry makes no second copy. */
+export function reparentPhoto(photo: Photo, parentPath: string): Photo {
+  return { ...photo, key: createPhotoKey(parentPath, getPhotoId(photo.key)) };
+}
+
+async function uploadFile(context: PhotoContext, sourceKey: string, key: string): Promise<void> {
+  const { fileStore, mediaStore } = context.dependencies;
+  const markerPath = getUploadMarkerPath(context, key);
+  if (await fileStore.findUri('document', markerPath)) return;
+  const sourceUri = await resolvePhotoUri(context, sourceKey);
+  await runWithTimeout(mediaStore.put(sourceUri, key), LONG_REQUEST_TIMEOUT_MS);
+  await fileStore.writeBytes('document', markerPath, new Uint8Array());
+}
+
+/**
+ * Stores `photos` under `parentPath`, copying those that belong to another parent. A second call
+ * uploads only the files that are missing. Rejects with MediaNotFoundError when a photo's bytes
+ * are neither on the phone nor in the store.
+ */
+export async function uploadPhotos(
+  context: PhotoContext,
+  photos: Photo[],
+  parentPath: string,
+): Promise<void> {
+  // One file at a time, so that each finishes within its timeout on a slow connection.
+  for (const photo of photos) {
+    const { key } = reparentPhoto(photo, parentPath);
+    for (const variant of PHOTO_VARIANTS) {
+      await uploadFile(context, getVariantKey(photo.key, variant), getVariantKey(key, variant));
+    }
+  }
+}
+
+/** Deletes every staged file whose key starts with the path `keyPrefix`. It never rejects. */
+export function discardStagedPath(context: PhotoContext, keyPrefix: string): Promise<void> {
+  const { fileStore, errorReporter } = context.dependencies;
+  return fileStore
+    .deletePath('document', getStagingPath(context, keyPrefix))
+    .catch(errorReporter.reportError);
+}
+
+/** For photos that the user abandoned, or whose document is now stored. It never rejects. */
+export async function discardStagedPhotos(context: PhotoContext, photos: Photo[]): Promise<void> {
+  const keys = photos.flatMap(({ key }) => getVariantKeys(key));
+  await Promise.all(keys.map((key) => discardStagedPath(context, key)));
+}
+
+/** Deletes the downloads under the path `keyPrefix`, once access is lost. It never rejects. */
+export function evictCachedPhotos(context: PhotoContext, keyPrefix: string): Promise<void> {
+  const { fileStore, errorReporter } = context.dependencies;
+  return fileStore
+    .deletePath('cache', getMediaCachePath(context.userId, keyPrefix))
+    .catch(errorReporter.reportError);
+}

@@ -1,0 +1,87 @@
+/** What the mocked image modules know about an image file. */
+export interface TestImage {
+  /** As stored, before the EXIF orientation is applied. */
+  width: number;
+  height: number;
+  exifOrientation?: 1 | 6;
+  format?: 'jpeg' | 'heic';
+  hasLocation?: boolean;
+  /** The encoded size at quality 1. The size falls in proportion to the quality. */
+  bytesPerPixel?: number;
+}
+
+/** The file is the description as JSON, padded with spaces to `byteCount`. */
+export function createImageUri(image: TestImage = { width: 800, height: 600 }, byteCount = 0) {
+  return `data:image/jpeg;base64,${btoa(JSON.stringify(image).padEnd(byteCount))}`;
+}
+
+export const UNREADABLE_IMAGE_URI = `data:image/jpeg;base64,${btoa('not an image')}`;
+
+export function parseTestImage(bytes: Uint8Array): TestImage {
+  return JSON.parse(new TextDecoder().decode(bytes));
+}
+
+async function decodeImage(uri: string): Promise<TestImage> {
+  const { width, height, exifOrientation, bytesPerPixel } = await (await fetch(uri)).json();
+  const size = exifOrientation === 6 ? { width: height, height: width } : { width, height };
+  return { ...size, bytesPerPixel };
+}
+
+function cropImage(image: TestImage, { originX, originY, width, height }) {
+  const isInside =
+    Math.min(originX, originY) >= 0 &&
+    originX + width <= image.width &&
+    originY + height <= image.height;
+  if (!isInside) throw new Error('The crop rectangle is outside the image');
+  return { ...image, width, height };
+}
+
+function createImageRef({ width, height, bytesPerPixel = 0 }: TestImage) {
+  return {
+    width,
+    height,
+    bytesPerPixel,
+    release() {},
+    saveAsync: async ({ format, compress }) => ({
+      uri: createImageUri({ width, height, format }, width * height * bytesPerPixel * compress),
+    }),
+  };
+}
+
+export const imageManipulatorMock = {
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(source: string | TestImage) {
+      let task = typeof source === 'string' ? decodeImage(source) : Promise.resolve(source);
+      function addStep(step: (image: TestImage) => TestImage) {
+        task = task.then(step);
+        return context;
+      }
+      const context = {
+        crop: (rect) => addStep((image) => cropImage(image, rect)),
+        resize: (size) => addStep((image) => ({ ...image, ...size })),
+        rotate: (degrees) =>
+          addStep((image) =>
+            degrees % 180 === 0 ? image : { ...image, width: image.height, height: image.width },
+          ),
+        renderAsync: () => task.then(createImageRef),
+        release() {},
+      };
+      return context;
+    },
+  },
+};
+
+const CANCELED_RESULT = { canceled: true, assets: null };
+
+export const imagePickerMock = {
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => CANCELED_RESULT),
+  launchImageLibraryAsync: jest.fn(async () => CANCELED_RESULT),
+};
+
+/** What the user selects the next time that the photo library opens. */
+export function selectLibraryImages(uris: string[]) {
+  const assets = uris.map((uri) => ({ uri }));
+  imagePickerMock.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
+}
