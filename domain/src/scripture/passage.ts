@@ -14,6 +14,9 @@ export interface Passage {
   end: VersePosition;
 }
 
+/** Bounds the reads and the text of one passage. */
+export const MAX_PASSAGE_CHAPTER_COUNT = 10;
+
 const PASSAGE_REF_PATTERN = /^(\w+)\.(\d+)\.(\d+)(?:-\1\.(\d+)\.(\d+))?$/;
 
 /** The stored OSIS form: `John.3.16` or `John.3.16-John.3.18`. */
@@ -53,5 +56,27 @@ export function createChapterPassage(bookId: BookId, chapter: number, locale: Lo
     bookId,
     start: { chapter, verse: 1 },
     end: { chapter, verse: getVerseCount(bookId, chapter, locale) },
+  };
+}
+
+export function comparePositions(first: VersePosition, second: VersePosition): number {
+  return first.chapter - second.chapter || first.verse - second.verse;
+}
+
+export function includesPosition({ start, end }: Passage, position: VersePosition): boolean {
+  return comparePositions(start, position) <= 0 && comparePositions(position, end) <= 0;
+}
+
+/** Empty for a range that is reversed or too long, which a stored `passageRef` can be. */
+export function listPassageChapters({ start, end }: Passage): number[] {
+  const chapterCount = end.chapter - start.chapter + 1;
+  if (chapterCount > MAX_PASSAGE_CHAPTER_COUNT) return [];
+  return Array.from({ length: chapterCount }, (_, index) => start.chapter + index);
+}
+
+export function expandToChapters({ bookId, start, end }: Passage, locale: Locale): Passage {
+  return {
+    ...createChapterPassage(bookId, end.chapter, locale),
+    start: { chapter: start.chapter, verse: 1 },
   };
 }

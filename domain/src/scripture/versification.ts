@@ -135,9 +135,11 @@ const ENGLISH_VERSE_COUNTS: Record<BookId, number[]> = {
   Rev: [20, 29, 22, 11, 14, 17, 17, 13, 21, 11, 19, 17, 18, 20, 8, 21, 18, 24, 21, 15, 27, 21],
 };
 
-/** The chapters in which 개역한글 has another verse count. */
+/**
+ * The chapters in which 개역한글 has another verse count. 1Sam.30 is not one: some editions print
+ * verse 31 as part of verse 30, but readers still cite it.
+ */
 const KOREAN_VERSE_COUNTS: Record<string, number> = {
-  '1Sam.30': 30,
   'Song.6': 14,
   'Rom.14': 23,
   'Rom.16': 27,

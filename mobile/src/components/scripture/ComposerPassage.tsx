@@ -1,36 +1,133 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
+import { SIZE, SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
+import { useTodayPassage } from '@/hooks/scripture/useTodayPassage';
 import type { Composer } from '@/stores/composer/composerStore';
 
+import { PassageRow } from './PassageRow';
 import { PassageSelector } from './PassageSelector';
+import { QuotableText } from './QuotableText';
+import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
-export function ComposerPassage({ composer }: { composer: Composer }): ReactElement {
+interface HeaderProps {
+  passageRef: string | null;
+  onOpenSelector(): void;
+  onSelect(passageRef: string): void;
+}
+
+function PassageHeader({ passageRef, onOpenSelector, onSelect }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const passageRef = useStore(composer.state, ({ content }) => content.passageRef);
-  const [isSelectorOpen, setIsSelectorOpen] = useState(false);
+  const { passage: todayPassage } = useTodayPassage();
+  const reference = passageRef && formatPassageRef(passageRef, locale);
   return (
-    <Card>
-      <ListRow
-        icon="book"
-        title={passageRef ? formatPassageRef(passageRef, locale) : t('scripture.choosePassage')}
-        onPress={() => setIsSelectorOpen(true)}
-      />
+    <View style={styles.header}>
+      <Touchable
+        aria-label={reference ? t('scripture.changePassage', { reference }) : undefined}
+        onPress={onOpenSelector}
+        style={styles.reference}
+      >
+        <AppText variant="subheading" style={styles.referenceLabel}>
+          {reference ?? t('scripture.choosePassage')}
+        </AppText>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      {todayPassage && (
+        <Chip
+          label={t('scripture.today.title')}
+          icon={todayPassage.passageRef === passageRef ? 'checkmark' : undefined}
+          isSelected
+          onPress={() => onSelect(todayPassage.passageRef)}
+        />
+      )}
+      {todayPassage === null && (
+        <AppText variant="caption" color="textSecondary">
+          {t('scripture.today.none')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The passage above the four parts. It shrinks to one line while the keyboard is open. */
+export function ComposerPassage({ composer }: { composer: Composer }): ReactElement {
+  const locale = useLocale();
+  const passageRef = useStore(composer.state, ({ content }) => content.passageRef);
+  const passageLocale = useStore(composer.state, ({ content }) => content.passageLocale ?? locale);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [isSelectorOpen, setIsSelectorOpen] = useState(false);
+  const isCollapsed = passageRef !== null && isKeyboardVisible && !isSelectorOpen;
+
+  function selectPassage(nextRef: string): void {
+    composer.updateContent({ passageRef: nextRef, passageLocale: locale });
+  }
+
+  return (
+    <Card style={styles.card}>
+      {isCollapsed ? (
+        <PassageRow
+          passageRef={passageRef}
+          isExpanded={false}
+          onPress={() => void KeyboardController.dismiss()}
+        />
+      ) : (
+        <PassageHeader
+          passageRef={passageRef}
+          onOpenSelector={() => setIsSelectorOpen(true)}
+          onSelect={selectPassage}
+        />
+      )}
+      {passageRef && (
+        // Hidden, not unmounted, so that "Show all" still holds when the keyboard closes.
+        <View style={[styles.text, isCollapsed && styles.hidden]}>
+          <QuotableText
+            key={passageRef}
+            composer={composer}
+            passageRef={passageRef}
+            passageLocale={passageLocale}
+          />
+        </View>
+      )}
       <PassageSelector
         isOpen={isSelectorOpen}
         passageRef={passageRef}
-        onSelect={(nextRef) =>
-          composer.updateContent({ passageRef: nextRef, passageLocale: locale })
-        }
+        onSelect={selectPassage}
         onClose={() => setIsSelectorOpen(false)}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  reference: {
+    minHeight: SIZE.touchTarget,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  referenceLabel: { flexShrink: 1 },
+  text: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  hidden: { display: 'none' },
+});

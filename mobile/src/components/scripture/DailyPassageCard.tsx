@@ -1,3 +1,179 @@
-export function DailyPassageCard(_props: { targetGroupId?: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { parseLocalDate } from '@streamside/domain/dates/localDate';
+import { formatPassageRef } from '@streamside/domain/scripture/passage';
+
+import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/core/appContexts';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useIsOnline } from '@/hooks/core/useIsOnline';
+import { useLocale } from '@/hooks/core/useLocale';
+import { usePassageText } from '@/hooks/scripture/usePassageText';
+import { useTodayPassage, type TodayPassage } from '@/hooks/scripture/useTodayPassage';
+import { useTodaySharing, type TodaySharing } from '@/hooks/scripture/useTodaySharing';
+import { formatDate } from '@/i18n/dateText';
+
+import { MeditateButton } from './MeditateButton';
+import { PendingText } from './PendingText';
+import { SharedToday } from './SharedToday';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Illustration } from '../ui/Illustration';
+import { Touchable } from '../ui/Touchable';
+
+const BANNER_HEIGHT = 92;
+
+function Banner({ today, title }: { today: string; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const date = formatDate(parseLocalDate(today), 'monthDay');
+  return (
+    <View style={styles.banner}>
+      <View style={StyleSheet.absoluteFill}>
+        <Illustration crop="banner" />
+      </View>
+      <AppText variant="caption" weight="semibold">
+        {t('scripture.today.titleWithDate', { date })}
+      </AppText>
+      <AppText variant="heading">{title}</AppText>
+    </View>
+  );
 }
+
+function KeyVerse({ passageRef, keyVerseText }: { passageRef: string; keyVerseText?: string }) {
+  const { text, error, retry } = usePassageText(passageRef, useLocale());
+  if (!text) return <PendingText isMissing={text === null} error={error} onRetry={retry} />;
+  return (
+    <AppText variant="scripture" numberOfLines={2}>
+      {keyVerseText ?? text.verses[0]?.text}
+    </AppText>
+  );
+}
+
+/** The picture and the key verse, which open the reader; or why there is no passage to open. */
+function PassageSummary({ today, passage, error, retry }: TodayPassage): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+
+  if (!passage) {
+    const pendingTitle = isOnline && !error ? '' : t('scripture.today.notLoaded');
+    return (
+      <>
+        <Banner today={today} title={passage === null ? t('scripture.today.none') : pendingTitle} />
+        <View style={styles.text}>
+          <PendingText
+            isMissing={passage === null}
+            missingMessage={t('scripture.today.chooseOwn')}
+            offlineMessage={t('scripture.today.offline')}
+            error={error}
+            onRetry={retry}
+          />
+        </View>
+      </>
+    );
+  }
+
+  const { passageRef, text } = passage;
+  return (
+    <Touchable onPress={() => navigation.navigate('PassageReader', { passageRef })}>
+      <Banner today={today} title={formatPassageRef(passageRef, locale)} />
+      <View style={styles.text}>
+        <KeyVerse
+          passageRef={passageRef}
+          keyVerseText={text?.passageRef === passageRef ? text.keyVerseText : undefined}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+function WrittenSummary(props: { passageRef?: string; sharing: TodaySharing }): ReactElement {
+  const { passageRef, sharing } = props;
+  const { t } = useTranslation();
+  const { tints } = useTheme();
+  const locale = useLocale();
+  const navigation = useAppNavigation();
+  const content = (
+    <View style={styles.writtenRow}>
+      <View style={styles.writtenTitle}>
+        <Icon name="checkmark-circle" size={20} tintColor={tints.grace.foreground} />
+        <AppText variant="label" style={styles.writtenLabel}>
+          {passageRef ? formatPassageRef(passageRef, locale) : t('dates.today')}
+        </AppText>
+      </View>
+      <SharedToday sharing={sharing} />
+    </View>
+  );
+  if (!passageRef) return content;
+  return (
+    <Touchable onPress={() => navigation.navigate('PassageReader', { passageRef })}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Today's passage at the top of the Feed. It shrinks to one line once the user has written. */
+export function DailyPassageCard({ targetGroupId }: { targetGroupId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const todayPassage = useTodayPassage();
+  const sharing = useTodaySharing(todayPassage.today);
+  const passageRef = todayPassage.passage?.passageRef;
+
+  if (sharing.hasWritten) {
+    return (
+      <Card style={styles.card}>
+        <WrittenSummary passageRef={passageRef} sharing={sharing} />
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <PassageSummary {...todayPassage} />
+      <View style={styles.footer}>
+        <SharedToday sharing={sharing} />
+        <MeditateButton
+          label={t('scripture.today.meditate')}
+          size="small"
+          passageRef={passageRef}
+          targetGroupId={targetGroupId}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: SCREEN_GUTTER,
+    marginBottom: SPACING.xs,
+    padding: 0,
+    overflow: 'hidden',
+  },
+  banner: { minHeight: BANNER_HEIGHT, gap: 2, padding: SPACING.lg },
+  text: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  writtenRow: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  writtenTitle: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  writtenLabel: { flexShrink: 1 },
+});

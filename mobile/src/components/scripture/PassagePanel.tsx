@@ -1,24 +1,43 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { Locale } from '@streamside/domain/fields';
-import { formatPassageRef } from '@streamside/domain/scripture/passage';
+import { SPACING } from '@/constants/layout';
 
-import { useLocale } from '@/hooks/core/useLocale';
-
-import { AppText } from '../ui/AppText';
+import { MeditateButton } from './MeditateButton';
+import { PassageRow } from './PassageRow';
+import { PassageText, type PassageTextProps } from './PassageText';
 import { Card } from '../ui/Card';
 
-interface PassagePanelProps {
-  passageRef: string;
-  /** The translation that the author read. */
-  passageLocale: Locale;
+interface PassagePanelProps extends PassageTextProps {
+  /** Offers "Meditate on this passage" under the text. */
+  canMeditate?: boolean;
 }
 
 /** A passage's reference, which expands to its text. */
-export function PassagePanel({ passageRef }: PassagePanelProps): ReactElement {
+export function PassagePanel({
+  passageRef,
+  passageLocale,
+  canMeditate = false,
+}: PassagePanelProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <Card>
-      <AppText variant="label">{formatPassageRef(passageRef, useLocale())}</AppText>
+    <Card style={styles.card}>
+      <PassageRow
+        passageRef={passageRef}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.content}>
+          <PassageText passageRef={passageRef} passageLocale={passageLocale} />
+          {canMeditate && <MeditateButton passageRef={passageRef} size="small" />}
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

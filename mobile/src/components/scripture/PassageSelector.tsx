@@ -1,18 +1,26 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BOOKS, type BookId } from '@streamside/domain/scripture/books';
+import { getBookName } from '@streamside/domain/scripture/books';
 import { formatPassageRef, toPassageRef } from '@streamside/domain/scripture/passage';
-import { getChapterCount, getVerseCount } from '@streamside/domain/scripture/versification';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useLocale } from '@/hooks/core/useLocale';
+import { describeReferenceError } from '@/hooks/scripture/describeReferenceError';
+import { usePassageSelection, type PassageSelection } from '@/hooks/scripture/usePassageSelection';
+import { usePassageText } from '@/hooks/scripture/usePassageText';
 
+import { SelectorSteps } from './SelectorSteps';
+import { VerseText } from './VerseText';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { FieldMessage } from '../ui/FieldMessage';
+import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
+import { UnderlineTabs } from '../ui/UnderlineTabs';
 
 interface PassageSelectorProps {
   isOpen: boolean;
@@ -23,59 +31,103 @@ interface PassageSelectorProps {
   onClose(): void;
 }
 
-const createRange = (count: number): number[] => Array.from({ length: count }, (_, i) => i + 1);
-
-export function PassageSelector({ isOpen, onSelect, onClose }: PassageSelectorProps): ReactElement {
+function StepTabs({ selection }: { selection: PassageSelection }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const [bookId, setBookId] = useState<BookId>();
-  const [chapter, setChapter] = useState<number>();
-  const [verses, setVerses] = useState<number[]>([]);
-  const selectedRef =
-    bookId && chapter && verses.length > 0
-      ? toPassageRef({
-          bookId,
-          start: { chapter, verse: Math.min(...verses) },
-          end: { chapter, verse: Math.max(...verses) },
-        })
-      : null;
+  const { bookId, passage } = selection;
+  const chapterKey = bookId === 'Ps' ? 'scripture.psalmNumber' : 'scripture.chapterNumber';
+  const chapterLabel = passage && t(chapterKey, { chapter: passage.start.chapter });
+  return (
+    <UnderlineTabs
+      tabs={[
+        { key: 'book', label: bookId ? getBookName(bookId, locale) : t('scripture.book') },
+        { key: 'chapter', label: chapterLabel ?? t('scripture.chapter'), isDisabled: !bookId },
+        { key: 'verses', label: t('scripture.verses'), isDisabled: !passage },
+      ]}
+      selectedKey={selection.step}
+      onSelect={selection.selectStep}
+    />
+  );
+}
+
+/** The beginning of the selection. Without text it shows nothing: choosing does not need it. */
+function Preview({ passageRef }: { passageRef: string }): ReactElement | null {
+  const { text } = usePassageText(passageRef, useLocale());
+  if (!text) return null;
+  return <VerseText verses={text.verses.slice(0, 2)} color="textSecondary" numberOfLines={2} />;
+}
+
+function SelectorContent(props: Omit<PassageSelectorProps, 'isOpen'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const locale = useLocale();
+  const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const selection = usePassageSelection(props.passageRef);
+  const { passage, error, matchingBookIds } = selection;
+  const selectedRef = passage && !error ? toPassageRef(passage) : null;
+
+  function submitSelection(): void {
+    const [matchingBookId, otherBookId] = matchingBookIds ?? [];
+    if (selectedRef) {
+      Keyboard.dismiss();
+      props.onSelect(selectedRef);
+      props.onClose();
+    } else if (matchingBookId && !otherBookId && !error) {
+      selection.selectBook(matchingBookId);
+    }
+  }
 
   return (
-    <Sheet isTall isOpen={isOpen} title={t('scripture.choosePassage')} onClose={onClose}>
-      <BottomSheetScrollView contentContainerStyle={styles.grid}>
-        {!bookId &&
-          BOOKS.map((book) => (
-            <Chip key={book.id} label={book[locale]} onPress={() => setBookId(book.id)} />
-          ))}
-        {bookId &&
-          !chapter &&
-          createRange(getChapterCount(bookId)).map((number) => (
-            <Chip key={number} label={String(number)} onPress={() => setChapter(number)} />
-          ))}
-        {bookId &&
-          chapter &&
-          createRange(getVerseCount(bookId, chapter, locale)).map((verse) => (
-            <Chip
-              key={verse}
-              label={String(verse)}
-              isSelected={verses.includes(verse)}
-              onPress={() => setVerses(verses.length === 1 ? [...verses, verse] : [verse])}
-            />
-          ))}
-      </BottomSheetScrollView>
-      {selectedRef && (
-        <Button
-          label={t('scripture.usePassage', { reference: formatPassageRef(selectedRef, locale) })}
-          onPress={() => {
-            onSelect(selectedRef);
-            onClose();
-          }}
+    <>
+      <View style={styles.field}>
+        <SearchField
+          aria-label={t('scripture.referenceLabel')}
+          placeholder={t('scripture.referencePlaceholder')}
+          returnKeyType="done"
+          value={selection.typedText ?? ''}
+          onChangeText={selection.changeTypedText}
+          onSubmitEditing={submitSelection}
         />
+        <FieldMessage errorMessage={error && describeReferenceError(error)} />
+      </View>
+      <StepTabs selection={selection} />
+      <SelectorSteps selection={selection} />
+      {selectedRef && (
+        <KeyboardStickyView offset={{ opened: bottom }} style={styles.footer}>
+          {/* Hidden while typing, which would read a chapter for each digit. */}
+          {!isKeyboardVisible && <Preview passageRef={selectedRef} />}
+          <Button
+            label={t('scripture.usePassage', { reference: formatPassageRef(selectedRef, locale) })}
+            onPress={submitSelection}
+          />
+        </KeyboardStickyView>
       )}
+    </>
+  );
+}
+
+/** The sheet unmounts its content on closing, so each opening starts from `passageRef`. */
+export function PassageSelector({ isOpen, ...contentProps }: PassageSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isTall
+      isOpen={isOpen}
+      title={t('scripture.choosePassage')}
+      onClose={contentProps.onClose}
+    >
+      <SelectorContent {...contentProps} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SCREEN_GUTTER },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.xs },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: SPACING.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import type { ComposerParams } from '@/types/routes';
+
+import { Button, type ButtonProps } from '../ui/Button';
+
+type MeditateButtonProps = Pick<ComposerParams, 'passageRef' | 'targetGroupId'> &
+  Partial<Pick<ButtonProps, 'label' | 'variant' | 'size' | 'icon' | 'style'>>;
+
+/** Opens the composer on a passage. */
+export function MeditateButton({
+  passageRef,
+  targetGroupId,
+  ...buttonProps
+}: MeditateButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label={t('posts.meditateOnPassage')}
+      variant="accent"
+      onPress={() => navigation.navigate('MeditationComposer', { passageRef, targetGroupId })}
+      {...buttonProps}
+    />
+  );
+}

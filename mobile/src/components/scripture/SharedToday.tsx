@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useSharedGroups } from '@/hooks/groups/useMyGroups';
+import type { TodaySharing } from '@/hooks/scripture/useTodaySharing';
+
+import { AvatarStack } from '../profiles/AvatarStack';
+import { AppText } from '../ui/AppText';
+
+function useSharingLabel({ hasWritten, sharerIds, isPartial }: TodaySharing): string | null {
+  const { t } = useTranslation();
+  const groups = useSharedGroups();
+  if (sharerIds.length > 0) {
+    const key = isPartial ? 'scripture.today.partialSharedCount' : 'scripture.today.sharedCount';
+    return t(key, { count: sharerIds.length });
+  }
+  if (hasWritten) return t('scripture.today.written');
+  if (groups?.length === 0) return t('scripture.today.startPrivately');
+  return isPartial ? null : t('scripture.today.beFirst');
+}
+
+/** Who shared a meditation today, or an invitation when nobody has. */
+export function SharedToday({ sharing }: { sharing: TodaySharing }): ReactElement {
+  const label = useSharingLabel(sharing);
+  return (
+    <View style={styles.row}>
+      {sharing.sharerIds.length > 0 && <AvatarStack userIds={sharing.sharerIds} />}
+      <AppText variant="caption" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,26 @@
+import { getBookName } from '@streamside/domain/scripture/books';
+import { MAX_PASSAGE_CHAPTER_COUNT } from '@streamside/domain/scripture/passage';
+import type { TypedReferenceError } from '@streamside/domain/scripture/typedReference';
+
+import { getCurrentLocale, i18n } from '@/i18n/i18n';
+
+/** Psalms has texts of its own, since its chapters are psalms (편, not 장). */
+export function describeReferenceError(error: TypedReferenceError): string {
+  switch (error.reason) {
+    case 'chapterOutOfRange': {
+      const key = error.bookId === 'Ps' ? 'psalmOutOfRange' : error.reason;
+      const book = getBookName(error.bookId, getCurrentLocale());
+      return i18n.t(`scripture.errors.${key}`, { book, count: error.chapterCount });
+    }
+    case 'verseOutOfRange': {
+      const { bookId, chapter, verseCount } = error;
+      const key = bookId === 'Ps' ? 'psalmVerseOutOfRange' : error.reason;
+      const book = getBookName(bookId, getCurrentLocale());
+      return i18n.t(`scripture.errors.${key}`, { book, chapter, count: verseCount });
+    }
+    case 'tooManyChapters':
+      return i18n.t('scripture.errors.tooManyChapters', { count: MAX_PASSAGE_CHAPTER_COUNT });
+    default:
+      return i18n.t(`scripture.errors.${error.reason}`);
+  }
+}

@@ -1,0 +1,51 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+
+import type { Locale } from '@streamside/domain/fields';
+import { listPassageChapters, parsePassageRef } from '@streamside/domain/scripture/passage';
+import { extractPassageText, type PassageText } from '@streamside/domain/scripture/scriptureText';
+
+import { getChapterQuery } from '@/services/scripture/chapterQuery';
+import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
+
+import { useSession } from '../core/appContexts';
+
+export interface PassageTextResult {
+  /** Undefined until it is known; null when no imported translation has it. */
+  text: PassageText | null | undefined;
+  error: Error | null;
+  retry(): void;
+}
+
+/** A cached daily passage brings its own text, so it is readable offline and costs no read. */
+export function usePassageText(passageRef: string, locale: Locale): PassageTextResult {
+  const session = useSession();
+  const { data: dailyText } = useQuery({
+    ...getDailyPassagesQuery(session, locale),
+    enabled: false,
+    select: (passagesByDate) =>
+      Object.values(passagesByDate).find((daily) => daily?.text?.passageRef === passageRef)?.text,
+  });
+
+  const passage = parsePassageRef(passageRef);
+  const chapterQueries =
+    passage && !dailyText
+      ? listPassageChapters(passage).map((chapter) =>
+          getChapterQuery(session, locale, passage.bookId, chapter),
+        )
+      : [];
+
+  return useQueries({
+    queries: chapterQueries,
+    combine(results) {
+      const chapters = results.map(({ data }) => data);
+      const isLoaded = chapters.every((chapter) => chapter !== undefined);
+      return {
+        text: isLoaded
+          ? (dailyText ?? (passage && extractPassageText(passage, chapters)))
+          : undefined,
+        error: results.find(({ error }) => error)?.error ?? null,
+        retry: () => results.forEach(({ refetch }) => void refetch()),
+      };
+    },
+  });
+}

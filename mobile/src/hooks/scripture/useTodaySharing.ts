@@ -1,0 +1,70 @@
+import { notifyManager, type InfiniteData } from '@tanstack/react-query';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+
+import type { Post } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { getDeviceLocalDate } from '@/platform/deviceLocale';
+import type { FeedPage } from '@/services/posts/feedPages';
+import { getFeedQueryKey } from '@/services/posts/postCache';
+
+import { useSession } from '../core/appContexts';
+import { useOwnPosts } from '../posts/useOwnPosts';
+import { useBlockedUserIds } from '../profiles/useRelationships';
+
+const ALL_FEED_QUERY_KEY = getFeedQueryKey({ type: 'all' });
+
+export interface TodaySharing {
+  /** The user has posted a meditation today, in private or not. */
+  hasWritten: boolean;
+  /** Who shared a meditation with one of the user's groups today, the user first. */
+  sharerIds: string[];
+  /** Today's posts go on past the loaded pages, so there may be more sharers. */
+  isPartial: boolean;
+}
+
+/** Watches the cache without observing the query, so it never causes a read. */
+function useCachedAllFeed(): FeedPage[] | undefined {
+  const { queryClient } = useSession();
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    [queryClient],
+  );
+  return useSyncExternalStore(
+    subscribe,
+    () => queryClient.getQueryData<InfiniteData<FeedPage>>(ALL_FEED_QUERY_KEY)?.pages,
+  );
+}
+
+/** `posts` is in feed order, so the scan ends at the first post published before `today`. */
+function findTodayMeditations(posts: Post[], today: string): Post[] {
+  const meditations: Post[] = [];
+  for (const post of posts) {
+    if (post.publishedAt !== null && getDeviceLocalDate(post.publishedAt) < today) break;
+    const isWrittenToday = getDeviceLocalDate(post.createdAt) === today;
+    if (post.kind === 'meditation' && isWrittenToday) meditations.push(post);
+  }
+  return meditations;
+}
+
+export function useTodaySharing(today: string): TodaySharing {
+  const { userId } = useSession();
+  const pages = useCachedAllFeed();
+  const ownPosts = useOwnPosts(({ publishedPosts }) => publishedPosts);
+  const blockedUserIds = useBlockedUserIds();
+
+  return useMemo(() => {
+    const ownMeditations = findTodayMeditations(ownPosts, today);
+    const hasShared = ownMeditations.some((post) => !isPrivatePost(post));
+    const otherIds = findTodayMeditations(pages?.flatMap(({ posts }) => posts) ?? [], today)
+      .map(({ authorId }) => authorId)
+      .filter((authorId) => authorId !== userId && !blockedUserIds.includes(authorId));
+    const cursor = pages?.at(-1)?.nextCursor;
+    return {
+      hasWritten: ownMeditations.length > 0,
+      sharerIds: [...new Set(hasShared ? [userId, ...otherIds] : otherIds)],
+      isPartial: cursor ? getDeviceLocalDate(cursor.publishedAt) >= today : false,
+    };
+  }, [blockedUserIds, ownPosts, pages, today, userId]);
+}

@@ -1,0 +1,104 @@
+// `npm run scripture:import`: loads a translation and refreshes the daily passages.
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+
+import { localeSchema } from '@streamside/domain/fields';
+import type { Translation } from '@streamside/domain/scripture/scriptureText';
+
+import firebaseConfig from '../firebase.json';
+import { listMissingVerses, writeChapters, type BookChapter } from './scripture/chapters';
+import { formatList, readTranslation } from './scripture/readTranslation';
+import { writeDailyPassages } from '../functions/src/scripture/writeDailyPassages';
+
+const USAGE = `Usage: npm run scripture:import -- [options] FILE
+
+  FILE                     UTF-8 text with one verse a line: "창1:1 …" or "Gen 1:1 …"
+  --locale en|ko           The language of the text (required)
+  --translation-name NAME  Shown under every passage (required)
+  --attribution TEXT       The rights holder, shown after the name
+  --project ID             A Firebase project. The default is the emulator of "npm run dev".
+  --dry-run                Validate FILE and write nothing`;
+
+const OPTIONS = {
+  locale: { type: 'string' },
+  'translation-name': { type: 'string', default: '' },
+  attribution: { type: 'string', default: '' },
+  project: { type: 'string', default: 'demo-streamside' },
+  'dry-run': { type: 'boolean', default: false },
+  help: { type: 'boolean', default: false },
+} as const;
+
+const EMULATOR_TIMEOUT_MS = 10_000;
+
+function createTranslation(localeText: string | undefined, name: string, attribution: string) {
+  const locale = localeSchema.safeParse(localeText).data;
+  if (!locale) throw new Error(`--locale (${localeText}) must be en or ko.\n\n${USAGE}`);
+  if (name.trim() === '') throw new Error(`--translation-name is required.\n\n${USAGE}`);
+  return { locale, name: name.trim(), attribution: attribution.trim() } satisfies Translation;
+}
+
+/** A `demo-` project exists only in an emulator. Any other takes Application Default Credentials. */
+async function connectFirestore(projectId: string): Promise<Firestore> {
+  if (projectId.startsWith('demo-')) {
+    const { host, port } = firebaseConfig.emulators.firestore;
+    process.env.FIRESTORE_EMULATOR_HOST ??= `${host}:${port}`;
+  }
+  const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
+  if (emulatorHost) {
+    process.env.METADATA_SERVER_DETECTION = 'none';
+    // The Admin SDK would retry an emulator that is not running for minutes.
+    const signal = AbortSignal.timeout(EMULATOR_TIMEOUT_MS);
+    await fetch(`http://${emulatorHost}`, { signal }).catch((cause: unknown) => {
+      const remedy = 'Start "npm run dev", or pass --project.';
+      throw new Error(`No Firestore emulator answers at ${emulatorHost}. ${remedy}`, { cause });
+    });
+  }
+  console.log(
+    `Writing to ${projectId}${emulatorHost ? ` on the emulator at ${emulatorHost}` : ''}`,
+  );
+  return getFirestore(initializeApp({ projectId }));
+}
+
+function summarizeChapters(chapters: BookChapter[]): string {
+  const bookCount = new Set(chapters.map(({ bookId }) => bookId)).size;
+  const verseCount = chapters.reduce((sum, { verses }) => sum + verses.length, 0);
+  return `books: ${bookCount}, chapters: ${chapters.length}, verses: ${verseCount}`;
+}
+
+async function importScripture(): Promise<void> {
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  if (values.help) return console.log(USAGE);
+  const [fileArgument, extraArgument] = positionals;
+  if (!fileArgument || extraArgument) {
+    throw new Error(`Expected one FILE, received ${positionals.length}.\n\n${USAGE}`);
+  }
+  const translation = createTranslation(
+    values.locale,
+    values['translation-name'],
+    values.attribution,
+  );
+
+  // npm runs a script in the project's root; INIT_CWD is where the operator typed the command.
+  const filePath = resolve(process.env.INIT_CWD ?? '.', fileArgument);
+  const { chapters, titleLines } = await readTranslation(filePath, translation);
+  const missingVerses = listMissingVerses(chapters);
+  if (titleLines.length > 0) console.warn(`Skipped as a title:${formatList(titleLines)}`);
+  if (missingVerses.length > 0) console.warn(`Not in the file:${formatList(missingVerses)}`);
+  if (values['dry-run']) return console.log(`The file is valid (${summarizeChapters(chapters)})`);
+
+  const firestore = await connectFirestore(values.project);
+  await writeChapters(firestore, chapters, (writtenCount) =>
+    console.log(`  ${writtenCount} of ${chapters.length} chapters`),
+  );
+  console.log('Refreshing the daily passages');
+  await writeDailyPassages(firestore, Date.now());
+  console.log(`Imported ${translation.name} (${summarizeChapters(chapters)})`);
+}
+
+importScripture().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

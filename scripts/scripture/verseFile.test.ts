@@ -1,0 +1,47 @@
+import { parseVerseFile } from './verseFile';
+
+const parseText = (text: string) => parseVerseFile(Buffer.from(text));
+
+it.each([
+  ['창1:2 첫 줄', 'Gen', '첫 줄'],
+  ['창세기 1:2 첫 줄'.normalize('NFD'), 'Gen', '첫 줄'],
+  ['요한1서1:2 첫 줄', '1John', '첫 줄'],
+  ['Gen 1:2 A line, at 3:16', 'Gen', 'A line, at 3:16'],
+  ['Genesis 1:2\tA line', 'Gen', 'A line'],
+  ['1 Samuel 1:2 40 days', '1Sam', '40 days'],
+])('reads the line %s', (line, bookId, text) => {
+  expect(parseText(line).verses).toEqual([{ bookId, chapter: 1, verse: 2, text }]);
+});
+
+it.each([
+  ['a BOM', '\uFEFFGen 1:1 One\nGen 1:2 Two'],
+  ['CRLF', 'Gen 1:1 One\r\nGen 1:2 Two\r\n'],
+  ['blank lines', '\nGen 1:1 One\n \n\nGen 1:2 Two\n'],
+  ['a title line', 'Sample Bible (1961)\nGen 1:1 One\nGen 1:2 Two'],
+])('accepts %s', (_variant, text) => {
+  expect(parseText(text)).toMatchObject({ errors: [], verses: [{ text: 'One' }, { text: 'Two' }] });
+});
+
+it.each([
+  ['a line without a reference', 'Gen 1:1 One\n\nwrapped text', /^line 3: expected "BOOK/],
+  ['a duplicate', 'Gen 1:1 One\nGenesis 1:1 Again', /^line 2: Gen 1:1 duplicates line 1/],
+  ['an unknown book', 'Gen 1:1 One\nXyz 1:1 Two', /^line 2: book \(Xyz\) is unknown/],
+  ['a chapter past the end', 'Gen 51:1 One', /^line 1: chapter \(51\) is outside 1-50/],
+  ['a verse past the end', 'Gen 1:32 One', /^line 1: verse \(32\) is outside 1-31/],
+  ['a verse with no text', 'Gen 1:1', /^line 1: the verse has no text/],
+  ['a damaged first verse', '창1;1 첫 줄\n창1:2 둘째 줄', /^line 1: expected "BOOK/],
+  ['a file with no verses', 'Only a title', /no line has the form/],
+])('refuses %s with its line number', (_fault, text, expectedError) => {
+  expect(parseText(text).errors).toEqual([expect.stringMatching(expectedError)]);
+});
+
+it.each([
+  ['EUC-KR', Buffer.from([...Buffer.from('Title\n'), 0xc3, 0xa2, 0x31, 0x20, 0xb0, 0xa1]), 2],
+  ['UTF-16 with a BOM', Buffer.from('\uFEFFGen 1:1 One', 'utf16le'), 1],
+  ['UTF-16 without a BOM', Buffer.from('Gen 1:1 One', 'utf16le'), 1],
+  ['Latin-1', Buffer.from('Gen 1:1 One\nGen 1:2 Naïve', 'latin1'), 2],
+])('refuses %s as not UTF-8', (_encoding, bytes, lineNumber) => {
+  expect(parseVerseFile(bytes).errors).toEqual([
+    `line ${lineNumber}: the encoding is not UTF-8; save the file as UTF-8`,
+  ]);
+});

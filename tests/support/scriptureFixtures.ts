@@ -1,0 +1,27 @@
+import type { Locale } from '@streamside/domain/fields';
+import type { BookId } from '@streamside/domain/scripture/books';
+import { parsePassageRef } from '@streamside/domain/scripture/passage';
+import { extractPassageText } from '@streamside/domain/scripture/scriptureText';
+import { getVerseCount } from '@streamside/domain/scripture/versification';
+
+const TRANSLATIONS = {
+  en: { locale: 'en', name: 'Sample Version', attribution: '' },
+  ko: { locale: 'ko', name: '예시역', attribution: '예시회' },
+} as const;
+
+/** A whole chapter of invented text: `Sample Ps 1:3.` in English, `예시 Ps 1:3.` in Korean. */
+export function createChapterData(locale: Locale, bookId: BookId, chapter: number) {
+  const verses = Array.from({ length: getVerseCount(bookId, chapter, locale) }, (_, index) => ({
+    verse: index + 1,
+    text: `${locale === 'ko' ? '예시' : 'Sample'} ${bookId} ${chapter}:${index + 1}.`,
+  }));
+  return { translation: TRANSLATIONS[locale], bookId, chapter, verses };
+}
+
+/** An English daily passage within one chapter, whose key verse is its last. */
+export function createDailyPassageData(passageRef: string) {
+  const passage = parsePassageRef(passageRef);
+  const chapter = createChapterData('en', passage.bookId, passage.start.chapter);
+  const text = extractPassageText(passage, [chapter]);
+  return { passageRef, text: { ...text, passageRef, keyVerseText: text.verses.at(-1).text } };
+}
