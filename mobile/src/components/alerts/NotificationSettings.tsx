@@ -1,3 +1,87 @@
-export function NotificationSettings(): null {
-  return null;
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import {
+  REMINDER_KINDS,
+  REMINDER_TIME_FIELDS,
+  type ReminderKind,
+} from '@streamside/domain/alerts/reminders';
+
+import {
+  requestNotificationPermission,
+  useNotificationPermission,
+} from '@/hooks/alerts/useNotificationPermission';
+import { useSession } from '@/hooks/core/appContexts';
+
+import { PermissionNotice } from './PermissionNotice';
+import { ReminderTimeRow } from './ReminderTimeRow';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { PendingState } from '../ui/LoadStates';
+import { SwitchRow } from '../ui/SwitchRow';
+
+const REMINDER_ICONS = { dailyWord: 'sunny-outline', meditationReminder: 'alarm-outline' } as const;
+
+export function NotificationSettings(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { state, updateFields, startListener } = session.notificationPrefs;
+  const prefs = useStore(state);
+  const permission = useNotificationPermission();
+  if (!prefs) return <PendingState error={null} onRetry={startListener} />;
+
+  function handleToggle(field: ReminderKind | 'activity', isOn: boolean): void {
+    updateFields({ [field]: isOn });
+    if (!isOn) return;
+    if (field !== 'activity') updateFields({ hasSeenReminderOffer: true });
+    requestNotificationPermission(session);
+  }
+
+  const isAnyOn = prefs.activity || REMINDER_KINDS.some((kind) => prefs[kind]);
+  const isNoticeShown = permission === 'denied' || (permission === 'undetermined' && isAnyOn);
+
+  return (
+    <Card style={styles.card}>
+      {isNoticeShown && (
+        <>
+          <PermissionNotice permission={permission} />
+          <Divider />
+        </>
+      )}
+      {REMINDER_KINDS.map((kind) => (
+        <Fragment key={kind}>
+          <SwitchRow
+            icon={REMINDER_ICONS[kind]}
+            title={t(`alerts.toggles.${kind}`)}
+            isOn={prefs[kind]}
+            onChange={(isOn) => handleToggle(kind, isOn)}
+          />
+          <Divider />
+          {prefs[kind] && (
+            <>
+              <ReminderTimeRow
+                title={t(`alerts.times.${kind}`)}
+                timeOfDay={prefs[REMINDER_TIME_FIELDS[kind]]}
+                onChange={(timeOfDay) => updateFields({ [REMINDER_TIME_FIELDS[kind]]: timeOfDay })}
+              />
+              <Divider />
+            </>
+          )}
+        </Fragment>
+      ))}
+      <SwitchRow
+        icon="heart-outline"
+        title={t('alerts.toggles.activity')}
+        subtitle={t('alerts.activityDescription')}
+        isOn={prefs.activity}
+        onChange={(isOn) => handleToggle('activity', isOn)}
+      />
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+});

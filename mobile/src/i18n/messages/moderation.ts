@@ -1,3 +1,150 @@
 import { defineMessages } from '../defineMessages';
 
-export const moderation = defineMessages({}, {});
+export const moderation = defineMessages(
+  {
+    unnamedUser: 'this person',
+    remove: 'Remove',
+    reasons: {
+      harassment: 'Harassment or hate',
+      inappropriate: 'Sexual or violent content',
+      privacy: 'Shares someone’s private life',
+      spam: 'Spam, selling or asking for money',
+      impersonation: 'Impersonation or recruiting',
+      danger: 'Someone may be in danger',
+      other: 'Something else',
+    },
+    report: {
+      titles: {
+        post: 'Report post',
+        comment: 'Report comment',
+        message: 'Report message',
+        user: 'Report profile',
+      },
+      groupAudience:
+        'Our support team and the group’s leaders will look at it. Only the support team sees who reported it.',
+      supportAudience: 'Only our support team sees this report. {{name}} won’t be told.',
+      reason: 'What’s wrong?',
+      reasonMissing: 'Choose what’s wrong.',
+      emergency: 'If someone is in immediate danger, call your local emergency number first.',
+      details: 'Details for the support team',
+      alsoBlock: 'Also block {{name}}',
+      submit: 'Send report',
+      done: 'Report sent. Thank you for telling us.',
+    },
+    block: {
+      action: 'Block {{name}}',
+      title: 'Block {{name}}?',
+      message:
+        'You won’t see their posts, comments or messages, and you’ll stop following each other. They can’t message you or respond to your posts, but can still read what you share with a group you’re both in. They won’t be notified.',
+      confirm: 'Block',
+      done: 'Blocked {{name}}',
+    },
+    unblock: { action: 'Unblock {{name}}', button: 'Unblock', done: 'Unblocked {{name}}' },
+    blockedUsers: {
+      title: 'Blocked users',
+      message:
+        'You don’t see these people’s posts, comments or messages, and they can’t message you or respond to your posts.',
+      emptyTitle: 'You haven’t blocked anyone',
+      emptyMessage: 'You can block someone from the menu on their profile, post or message.',
+    },
+    postRemoval: {
+      action: 'Remove from {{name}}',
+      title: 'Remove this post from {{name}}?',
+      message: 'The group will no longer see it or its comments. The author keeps the post.',
+      done: 'Removed from {{name}}',
+    },
+    commentRemoval: {
+      action: 'Remove comment',
+      title: 'Remove this comment?',
+      message: 'It’s erased for everyone. This can’t be undone.',
+      done: 'Comment removed',
+    },
+    reports: {
+      title: 'Reports',
+      message: 'Reports are anonymous. Our support team has received these too.',
+      emptyTitle: 'Nothing to review',
+      emptyMessage: 'When a member reports a post, comment or message here, you’ll see it.',
+      leadersOnly: 'Only the group’s leaders can see reports',
+      types: { post: 'Post', comment: 'Comment', message: 'Message' },
+      contentUnavailable: 'It was deleted, or is no longer in this group.',
+      photoCount_one: '{{count}} photo',
+      photoCount_other: '{{count}} photos',
+      dismiss: 'Close report',
+      dismissed: 'Report closed',
+    },
+  },
+  {
+    unnamedUser: '이 사용자',
+    remove: '내리기',
+    reasons: {
+      harassment: '괴롭힘이나 혐오 표현',
+      inappropriate: '성적이거나 폭력적인 내용',
+      privacy: '다른 사람의 사생활 노출',
+      spam: '스팸, 광고, 금전 요구',
+      impersonation: '사칭이나 포섭',
+      danger: '누군가 위험해 보여요',
+      other: '그 밖의 문제',
+    },
+    report: {
+      titles: {
+        post: '글 신고',
+        comment: '댓글 신고',
+        message: '메시지 신고',
+        user: '사용자 신고',
+      },
+      groupAudience: '운영팀과 그룹 리더가 살펴봐요. 누가 신고했는지는 운영팀만 알 수 있어요.',
+      supportAudience: '이 신고는 운영팀만 볼 수 있어요. {{name}}님에게는 알리지 않아요.',
+      reason: '어떤 문제인가요?',
+      reasonMissing: '어떤 문제인지 골라 주세요.',
+      emergency: '지금 위급한 상황이라면 먼저 112나 119 같은 긴급 전화로 연락해 주세요.',
+      details: '운영팀에 전할 내용',
+      alsoBlock: '{{name}}님 차단하기',
+      submit: '신고하기',
+      done: '신고를 보냈어요. 알려 주셔서 고마워요.',
+    },
+    block: {
+      action: '{{name}}님 차단',
+      title: '{{name}}님을 차단할까요?',
+      message:
+        '이분의 글, 댓글, 메시지가 보이지 않고 서로의 팔로우가 끊겨요. 나에게 메시지를 보내거나 내 글에 반응할 수 없지만, 함께 있는 그룹에 나눈 글은 읽을 수 있어요. 차단했다는 알림은 가지 않아요.',
+      confirm: '차단하기',
+      done: '{{name}}님을 차단했어요',
+    },
+    unblock: {
+      action: '{{name}}님 차단 해제',
+      button: '차단 해제',
+      done: '{{name}}님의 차단을 해제했어요',
+    },
+    blockedUsers: {
+      title: '차단한 사용자',
+      message:
+        '차단한 분의 글, 댓글, 메시지는 보이지 않아요. 나에게 메시지를 보내거나 내 글에 반응할 수도 없어요.',
+      emptyTitle: '차단한 사용자가 없어요',
+      emptyMessage: '프로필, 글, 메시지의 메뉴에서 차단할 수 있어요.',
+    },
+    postRemoval: {
+      action: '{{name}}에서 내리기',
+      title: '이 글을 {{name}}에서 내릴까요?',
+      message: '그룹에서는 이 글과 댓글을 더 이상 볼 수 없어요. 글쓴이에게는 글이 남아요.',
+      done: '{{name}}에서 내렸어요',
+    },
+    commentRemoval: {
+      action: '댓글 내리기',
+      title: '이 댓글을 내릴까요?',
+      message: '모두에게서 지워지고 되돌릴 수 없어요.',
+      done: '댓글을 내렸어요',
+    },
+    reports: {
+      title: '신고 내역',
+      message: '신고한 사람은 표시되지 않아요. 운영팀에도 함께 전달됐어요.',
+      emptyTitle: '살펴볼 신고가 없어요',
+      emptyMessage: '멤버가 이 그룹의 글, 댓글, 메시지를 신고하면 여기에 보여요.',
+      leadersOnly: '신고 내역은 그룹 리더만 볼 수 있어요',
+      types: { post: '글', comment: '댓글', message: '메시지' },
+      contentUnavailable: '삭제됐거나 이제 이 그룹에 없는 내용이에요.',
+      photoCount_other: '사진 {{count}}장',
+      dismiss: '확인 완료',
+      dismissed: '신고 확인을 마쳤어요',
+    },
+  },
+);

@@ -1,0 +1,24 @@
+import type { Alert } from '@streamside/domain/alerts/alert';
+
+import type { PushGateway } from '@/platform/pushGateway';
+
+export const FAKE_PUSH_TOKEN = 'fake-push-token';
+
+export interface FakePushGateway extends PushGateway {
+  /** Delivers the scripted alerts, in order, as if they had been pushed. */
+  emitAlerts(alerts: Alert[]): void;
+}
+
+export function createFakePushGateway(): FakePushGateway {
+  const listeners = new Set<(alert: Alert) => void>();
+  return {
+    register: async () => FAKE_PUSH_TOKEN,
+    onReceive(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitAlerts(alerts) {
+      for (const alert of alerts) listeners.forEach((listener) => listener(alert));
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { FieldValue, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { commentSchema } from '@streamside/domain/comments/comment';
+import { groupSchema } from '@streamside/domain/groups/group';
+import { canRemoveComment } from '@streamside/domain/moderation/permissions';
+import { postRecordSchema } from '@streamside/domain/posts/post';
+import { restrictTargets } from '@streamside/domain/posts/postTargets';
+
+import type { Caller } from '../core/callable';
+import { getDocumentRef, parseSnapshot } from '../core/documents';
+import { createFailure } from '../core/failure';
+import { readGroupAsLeader } from '../groups/groupGuards';
+
+function queryReportsOnPost(firestore: Firestore, postId: string): Query {
+  return firestore.collection(COLLECTIONS.reports).where('target.postId', '==', postId);
+}
+
+async function readGroups(firestore: Firestore, transaction: Transaction, groupIds: string[]) {
+  const refs = groupIds.map((groupId) => getDocumentRef(firestore, COLLECTIONS.groups, groupId));
+  const snapshots = await transaction.getAll(...refs);
+  return snapshots.flatMap((snapshot) => parseSnapshot(snapshot, groupSchema) ?? []);
+}
+
+/** Succeeds for a report that another leader has already resolved. */
+export async function deleteReport(
+  caller: Caller,
+  { groupId, reportId }: { groupId: string; reportId: string },
+): Promise<void> {
+  const { firestore } = caller;
+  await firestore.runTransaction(async (transaction) => {
+    await readGroupAsLeader(caller, transaction, groupId);
+    const report = await transaction.get(getDocumentRef(firestore, COLLECTIONS.reports, reportId));
+    if (report.get('groupId') === groupId) transaction.delete(report.ref);
+  });
+}
+
+/** Also resolves the group's reports on the post and its comments. A repeated call succeeds. */
+export async function removePostTarget(
+  caller: Caller,
+  { groupId, postId }: { groupId: string; postId: string },
+): Promise<void> {
+  const { firestore } = caller;
+  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
+  await firestore.runTransaction(async (transaction) => {
+    await readGroupAsLeader(caller, transaction, groupId);
+    const post = parseSnapshot(await transaction.get(postRef), postRecordSchema);
+    const reports = await transaction.get(
+      queryReportsOnPost(firestore, postId).where('groupId', '==', groupId),
+    );
+
+    for (const report of reports.docs) transaction.delete(report.ref);
+    if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return;
+    const otherGroupIds = post.targetGroupIds.filter((targetId) => targetId !== groupId);
+    // `revision` stays, so that an edit queued on the author's phone does not conflict.
+    transaction.update(postRef, {
+      targetGroupIds: restrictTargets(post.targetGroupIds, otherGroupIds, post.authorId),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
+  });
+}
+
+/** Also resolves every report on the comment. A repeated call succeeds. */
+export async function eraseComment(
+  { firestore, userId }: Caller,
+  { postId, commentId }: { postId: string; commentId: string },
+): Promise<void> {
+  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
+  const commentRef = postRef.collection(COLLECTIONS.comments).doc(commentId);
+  await firestore.runTransaction(async (transaction) => {
+    const post = parseSnapshot(await transaction.get(postRef), postRecordSchema);
+    if (post?.status !== 'published') {
+      throw createFailure('contentNotFound', `postId (${postId}) matches no published post`);
+    }
+    const groups = await readGroups(firestore, transaction, post.targetGroupIds);
+    if (!canRemoveComment(post, groups, userId)) {
+      throw createFailure('notAllowed', `userId (${userId}) is neither the author nor a leader`);
+    }
+    const comment = parseSnapshot(await transaction.get(commentRef), commentSchema);
+    const reports = await transaction.get(
+      queryReportsOnPost(firestore, postId).where('target.commentId', '==', commentId),
+    );
+
+    for (const report of reports.docs) transaction.delete(report.ref);
+    if (comment?.deletedAt !== null) return;
+    transaction.update(commentRef, { body: '', deletedAt: FieldValue.serverTimestamp() });
+  });
+}

@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { planReminders } from '@streamside/domain/alerts/reminders';
+
+import { subscribeToForeground } from '@/platform/appActivity';
+import { getDeviceTimezone } from '@/platform/deviceLocale';
+import { createReminderNotification } from '@/services/alerts/reminderNotifications';
+import { enqueueNotifierTask } from '@/stores/alerts/notifierQueue';
+
+import { getChannelNames, useNotificationPermission } from './useNotificationPermission';
+import { useSession } from '../core/appContexts';
+import { useLocale } from '../core/useLocale';
+import { useToday } from '../core/useToday';
+import { useOwnPosts } from '../posts/useOwnPosts';
+
+/** Schedules again on any change and on each foreground. Closing the app leaves the schedule. */
+export function useReminderSchedule(): void {
+  const session = useSession();
+  const prefs = useStore(session.notificationPrefs.state);
+  const permission = useNotificationPermission();
+  const locale = useLocale();
+  const today = useToday();
+  const hasMeditationToday = useOwnPosts(({ publishedPosts }) =>
+    publishedPosts.some(({ kind, localDate }) => kind === 'meditation' && localDate === today),
+  );
+
+  useEffect(() => {
+    if (!permission || !prefs) return;
+    const { dependencies } = session;
+    let isCurrent = true;
+
+    const scheduleReminders = (): Promise<void> =>
+      enqueueNotifierTask(dependencies, async () => {
+        if (!isCurrent || session.isDisposed()) return;
+        if (permission !== 'granted') return dependencies.localNotifier.replaceSchedule([]);
+        const timezone = getDeviceTimezone();
+        const reminders = planReminders({ prefs, nowMs: Date.now(), timezone, hasMeditationToday });
+        await dependencies.localNotifier.activate(getChannelNames());
+        await dependencies.localNotifier.replaceSchedule(reminders.map(createReminderNotification));
+      });
+
+    void scheduleReminders();
+    const unsubscribeFromForeground = subscribeToForeground(scheduleReminders);
+    return () => {
+      isCurrent = false;
+      unsubscribeFromForeground();
+    };
+  }, [hasMeditationToday, locale, permission, prefs, session, today]);
+}

@@ -1,0 +1,91 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { Group } from '@streamside/domain/groups/group';
+import { reportSchema, type Report } from '@streamside/domain/moderation/report';
+
+import {
+  fetchReportedContent,
+  listenToGroupReports,
+  type ReportedContent,
+} from '@/services/moderation/groupReports';
+import { resolveReport } from '@/services/moderation/moderationActions';
+import { getGroupQueryKey } from '@/stores/groups/groupStore';
+import { showToast } from '@/stores/overlayStore';
+
+import { useRemovalActions } from './useRemovalActions';
+import { useSession } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
+import { useAppNavigation } from '../core/useAppNavigation';
+import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';
+import { useGroup } from '../groups/useMyGroups';
+
+const cacheSchema = z.array(reportSchema);
+
+/** The group's open reports, newest first. `ledGroup` is undefined unless the user leads it. */
+export function useGroupReports(
+  groupId: string,
+): LiveQueryResult<Report[]> & { ledGroup: Group | undefined } {
+  const session = useSession();
+  const group = useGroup(groupId);
+  const ledGroup = group?.leaderIds.includes(session.userId) ? group : undefined;
+  const reports = useLiveQuery<Report[]>({
+    queryKey: [...getGroupQueryKey(groupId), 'reports'],
+    cacheSchema,
+    isEnabled: ledGroup !== undefined,
+    listen: (observer) => listenToGroupReports(session, groupId, observer),
+  });
+  return { ...reports, ledGroup };
+}
+
+/** Never stored on the phone, since its author may make it private at any time. */
+export function useReportedContent(report: Report): UseQueryResult<ReportedContent | null> {
+  const session = useSession();
+  return useQuery({
+    queryKey: [...getGroupQueryKey(report.groupId), 'reportedContent', report.id],
+    queryFn: () => fetchReportedContent(session, report),
+    gcTime: 0,
+  });
+}
+
+interface ReportActions {
+  dismissal: Action<[]>;
+  /** Null for a message, which only its sender can erase. */
+  removal: Action<[]> | null;
+  openContent(): void;
+}
+
+export function useReportActions(group: Group, { id, target }: Report): ReportActions {
+  const { t } = useTranslation();
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const { postRemoval, commentRemoval } = useRemovalActions();
+  const dismissal = useAction(async () => {
+    await resolveReport(session, group.id, id);
+    showToast(t('moderation.reports.dismissed'));
+  });
+
+  switch (target.type) {
+    case 'post':
+      return {
+        dismissal,
+        removal: { ...postRemoval, run: () => postRemoval.run(group, target.postId) },
+        openContent: () => navigation.navigate('PostDetail', { postId: target.postId }),
+      };
+    case 'comment': {
+      const { postId, commentId } = target;
+      return {
+        dismissal,
+        removal: { ...commentRemoval, run: () => commentRemoval.run(postId, commentId) },
+        openContent: () => navigation.navigate('PostDetail', { postId, commentId }),
+      };
+    }
+    case 'message':
+      return {
+        dismissal,
+        removal: null,
+        openContent: () => navigation.navigate('Thread', { conversationId: target.conversationId }),
+      };
+  }
+}

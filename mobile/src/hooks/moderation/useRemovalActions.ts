@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Group } from '@streamside/domain/groups/group';
+import { canViewPost, restrictTargets } from '@streamside/domain/posts/postTargets';
+
+import { removeComment, removePostFromGroup } from '@/services/moderation/moderationActions';
+import { getFeedQueryKey } from '@/services/posts/postCache';
+import { requestConfirmation, showToast } from '@/stores/overlayStore';
+import type { Session } from '@/stores/session';
+
+import { useSession } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
+
+interface RemovalActions {
+  postRemoval: Action<[group: Group, postId: string]>;
+  commentRemoval: Action<[postId: string, commentId: string]>;
+}
+
+/** Takes the post out of the group's cached feed, and off the phone unless it is still visible. */
+function removeCachedTarget(session: Session, groupId: string, postId: string): void {
+  const myGroupIds = (session.groups.state.getState().value ?? []).map(({ id }) => id);
+  session.posts.updateCachedPost(postId, (post) => {
+    const otherGroupIds = post.targetGroupIds.filter((targetId) => targetId !== groupId);
+    const targetGroupIds = restrictTargets(post.targetGroupIds, otherGroupIds, post.authorId);
+    const updatedPost = { ...post, targetGroupIds };
+    return canViewPost(updatedPost, session.userId, myGroupIds) ? updatedPost : null;
+  });
+  void session.queryClient.invalidateQueries({
+    queryKey: getFeedQueryKey({ type: 'group', groupId }),
+  });
+}
+
+export function useRemovalActions(): RemovalActions {
+  const { t } = useTranslation();
+  const session = useSession();
+
+  function confirmRemoval(title: string, message: string): Promise<boolean> {
+    const confirmLabel = t('moderation.remove');
+    return requestConfirmation({ title, message, confirmLabel, isDestructive: true });
+  }
+
+  const postRemoval = useAction(async ({ id: groupId, name }: Group, postId: string) => {
+    const title = t('moderation.postRemoval.title', { name });
+    if (!(await confirmRemoval(title, t('moderation.postRemoval.message')))) return;
+    await removePostFromGroup(session, groupId, postId);
+    removeCachedTarget(session, groupId, postId);
+    showToast(t('moderation.postRemoval.done', { name }));
+  });
+
+  const commentRemoval = useAction(async (postId: string, commentId: string) => {
+    const title = t('moderation.commentRemoval.title');
+    if (!(await confirmRemoval(title, t('moderation.commentRemoval.message')))) return;
+    await removeComment(session, postId, commentId);
+    showToast(t('moderation.commentRemoval.done'));
+  });
+
+  return { postRemoval, commentRemoval };
+}

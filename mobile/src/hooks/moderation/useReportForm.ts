@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '@streamside/domain/limits';
+import type { ReportReason, ReportTarget } from '@streamside/domain/moderation/report';
+
+import { reportContent } from '@/services/moderation/moderationActions';
+import { blockUser } from '@/stores/moderation/blocking';
+import { showToast } from '@/stores/overlayStore';
+
+import { useSession } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
+import { useAppNavigation } from '../core/useAppNavigation';
+import { useDiscardGuard } from '../core/useDiscardGuard';
+import { useTextForm, type TextFieldBinding } from '../core/useTextForm';
+
+interface ReportForm {
+  reason: ReportReason | null;
+  setReason(reason: ReportReason): void;
+  detailsField: TextFieldBinding;
+  isBlockChecked: boolean;
+  setIsBlockChecked(isChecked: boolean): void;
+  errorMessage: string | undefined;
+  submit: Action<[]>;
+}
+
+export function useReportForm(target: ReportTarget): ReportForm {
+  const { t } = useTranslation();
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const [isBlockChecked, setIsBlockChecked] = useState(false);
+  const form = useTextForm({ details: '' }, { details: [0, LIMITS.reportDetailsLength] });
+  const allowLeave = useDiscardGuard(form.hasChanges);
+
+  const submit = useAction(
+    async () => {
+      const values = form.validate();
+      if (!values || reason === null) return;
+      // First, because repeating it after a failure is harmless and repeating the report is not.
+      if (isBlockChecked) await blockUser(session, target.userId);
+      await reportContent(session, { target, reason, details: values.details });
+      showToast(t('moderation.report.done'));
+      allowLeave();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  const isReasonMissing = form.isSubmitted && reason === null;
+  return {
+    reason,
+    setReason,
+    detailsField: form.bindField('details'),
+    isBlockChecked,
+    setIsBlockChecked,
+    errorMessage: isReasonMissing ? t('moderation.report.reasonMissing') : submit.errorMessage,
+    submit,
+  };
+}

@@ -1,0 +1,39 @@
+import {
+  collection,
+  doc,
+  query,
+  serverTimestamp,
+  where,
+  type DocumentReference,
+} from 'firebase/firestore';
+import { z } from 'zod';
+
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+
+import { commitTransaction, fetchDocuments } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+
+function getBlockRef({ firestore, userId }: ServiceContext, blockedId: string): DocumentReference {
+  return doc(firestore, COLLECTIONS.blocks, createCompositeId(userId, blockedId));
+}
+
+export function createBlock(context: ServiceContext, blockedId: string): Promise<void> {
+  const ref = getBlockRef(context, blockedId);
+  return commitTransaction(context.firestore, async (transaction) => {
+    if ((await transaction.get(ref)).exists()) return;
+    transaction.set(ref, { blockerId: context.userId, blockedId, createdAt: serverTimestamp() });
+  });
+}
+
+export function deleteBlock(context: ServiceContext, blockedId: string): Promise<void> {
+  return commitTransaction(context.firestore, (transaction) => {
+    transaction.delete(getBlockRef(context, blockedId));
+  });
+}
+
+export function fetchBlockedUserIds({ firestore, userId }: ServiceContext): Promise<string[]> {
+  return fetchDocuments(
+    query(collection(firestore, COLLECTIONS.blocks), where('blockerId', '==', userId)),
+    z.object({ blockedId: z.string() }).transform((block) => block.blockedId),
+  );
+}
