@@ -10,6 +10,7 @@ export const SERVICE_TYPES = [
   'dawn',
   'other',
 ] as const;
+export type ServiceType = (typeof SERVICE_TYPES)[number];
 
 export const noteContentSchema = z.object({
   serviceDate: localDateSchema,
@@ -22,13 +23,32 @@ export const noteContentSchema = z.object({
 });
 export type NoteContent = z.infer<typeof noteContentSchema>;
 
-export const sermonNoteSchema = noteContentSchema.extend({
-  id: z.string(),
-  ownerId: z.string(),
-  status: z.literal('active'),
+/** Every field that the owner's phone decides. */
+export const noteFieldsSchema = noteContentSchema.extend({
   /** Each day on which the note was saved with a change; attendance derives from it. */
   localDates: z.array(localDateSchema),
   createdAt: timestampSchema,
+});
+export type NoteFields = z.infer<typeof noteFieldsSchema>;
+
+export const sermonNoteSchema = noteFieldsSchema.extend({
+  id: z.string(),
+  ownerId: z.string(),
+  status: z.literal('active'),
   ...revisionFields,
 });
 export type SermonNote = z.infer<typeof sermonNoteSchema>;
+
+const noteTombstoneSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  status: z.literal('deleted'),
+  ...revisionFields,
+});
+
+/** A document of the `sermonNotes` collection. */
+export const noteRecordSchema = z.discriminatedUnion('status', [
+  sermonNoteSchema,
+  noteTombstoneSchema,
+]);
+export type NoteRecord = z.infer<typeof noteRecordSchema>;

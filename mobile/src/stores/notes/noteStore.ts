@@ -1,7 +1,92 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import {
+  addLocalDate,
+  isSameNoteContent,
+  trimNoteTexts,
+} from '@streamside/domain/notes/noteContent';
+import {
+  noteRecordSchema,
+  type NoteContent,
+  type NoteRecord,
+  type SermonNote,
+} from '@streamside/domain/notes/sermonNote';
+
+import { getDeviceLocalDate } from '@/platform/deviceLocale';
+import { getConflictCopyId } from '@/services/firebase/revisions';
+
+import { createNoteWriteQueue, type NoteWrite } from './noteWrites';
+import { computeOwnNotes } from './ownNotes';
+import { createDerivedStore } from '../core/derivedStore';
+import { createMirror, type Mirror } from '../core/mirror';
 import type { StoreContext } from '../core/storeContext';
+import type { WriteQueue } from '../core/writeQueue';
+import { SERVER_AUTOSAVE_DELAY_MS } from '../posts/postStore';
 
-export type NoteStore = object;
+/** Names a note and the revision that the user's change starts from; 0 for a new note. */
+export type NoteVersion = Pick<SermonNote, 'id' | 'revision'>;
 
-export async function createNoteStore(_context: StoreContext): Promise<NoteStore> {
-  return {};
+export interface NoteStore {
+  /** Latest service first, with queued changes and without tombstones. */
+  ownNotes: StoreApi<SermonNote[]>;
+  mirror: Mirror<NoteRecord>;
+  queue: WriteQueue<NoteWrite>;
+  findNote(noteId: string): SermonNote | undefined;
+  /** Resolves to whether the phone has stored it. The server gets it after the autosave delay. */
+  saveNote(version: NoteVersion, content: NoteContent): Promise<boolean>;
+  /** Sends a saved note now, without the autosave delay. */
+  sendNote(version: NoteVersion): void;
+  deleteNote(version: NoteVersion): void;
+}
+
+export async function createNoteStore(context: StoreContext): Promise<NoteStore> {
+  const mirror = createMirror(context, {
+    collectionName: COLLECTIONS.sermonNotes,
+    ownerField: 'ownerId',
+    schema: noteRecordSchema,
+  });
+  const queue = await createNoteWriteQueue(context, mirror);
+  const ownNotes = createDerivedStore([mirror.state, queue.state], () =>
+    computeOwnNotes(context.userId, mirror.state.getState(), queue.state.getState()),
+  );
+
+  function findNote(noteId: string): SermonNote | undefined {
+    return ownNotes.getState().find(({ id }) => id === noteId);
+  }
+
+  /** After a conflict, the editor that is still open continues in its conflicted copy. */
+  function resolveVersion(version: NoteVersion): NoteVersion {
+    const stamp = { deviceId: context.deviceId, baseRevision: version.revision };
+    const copyId = getConflictCopyId(version.id, stamp);
+    return findNote(copyId) ? { id: copyId, revision: 0 } : version;
+  }
+
+  return {
+    ownNotes,
+    mirror,
+    queue,
+    findNote,
+
+    saveNote(version, content) {
+      const { id, revision } = resolveVersion(version);
+      const previousNote = findNote(id);
+      const trimmedContent = trimNoteTexts(content);
+      const localDates = previousNote?.localDates ?? [];
+      const isChanged = !previousNote || !isSameNoteContent(previousNote, trimmedContent);
+      const fields = {
+        ...trimmedContent,
+        localDates: isChanged ? addLocalDate(localDates, getDeviceLocalDate()) : localDates,
+        createdAt: previousNote?.createdAt ?? Date.now(),
+      };
+      return queue.enqueueWrite(id, { fields, baseRevision: revision }, SERVER_AUTOSAVE_DELAY_MS);
+    },
+
+    sendNote: (version) => queue.retryWrite(resolveVersion(version).id),
+
+    deleteNote(version) {
+      const { id, revision } = resolveVersion(version);
+      void queue.enqueueWrite(id, { fields: null, baseRevision: revision });
+    },
+  };
 }

@@ -1,0 +1,44 @@
+import { foldText } from './foldText';
+import { createTermPattern, type SearchQuery } from './searchQuery';
+
+/** Short enough that the match stays within two lines on a narrow screen. */
+const LEADING_CONTEXT_LENGTH = 20;
+/** More than any row shows; `numberOfLines` does the visible truncation. */
+const EXCERPT_LENGTH = 240;
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+// Cutting only at whitespace never splits an emoji.
+function findWhitespaceIndex(text: string, fromIndex: number): number {
+  const offset = text.slice(fromIndex).search(/\s/);
+  return offset === -1 ? text.length : fromIndex + offset;
+}
+
+/** The start of `text`, or the part around its first match, on one line. */
+export function createExcerpt(text: string, query: SearchQuery | null): string {
+  const composedText = query ? text.normalize('NFC') : text;
+  const matchIndex = query ? foldText(composedText).search(createTermPattern(query)) : -1;
+  const contextIndex = matchIndex - LEADING_CONTEXT_LENGTH;
+  const startIndex =
+    contextIndex > 0 ? Math.min(findWhitespaceIndex(composedText, contextIndex), matchIndex) : 0;
+  const endIndex = findWhitespaceIndex(composedText, startIndex + EXCERPT_LENGTH);
+  const excerpt = composedText.slice(startIndex, endIndex).replace(/\s+/g, ' ').trim();
+  return startIndex > 0 ? `…${excerpt}` : excerpt;
+}
+
+/** Splits `text` into the parts that match `query` and the parts between them. */
+export function splitByMatches(text: string, query: SearchQuery): TextSegment[] {
+  const composedText = text.normalize('NFC');
+  const segments: TextSegment[] = [];
+  let offset = 0;
+  for (const match of foldText(composedText).matchAll(createTermPattern(query))) {
+    segments.push({ text: composedText.slice(offset, match.index), isMatch: false });
+    offset = match.index + match[0].length;
+    segments.push({ text: composedText.slice(match.index, offset), isMatch: true });
+  }
+  segments.push({ text: composedText.slice(offset), isMatch: false });
+  return segments.filter((segment) => segment.text !== '');
+}

@@ -1,0 +1,139 @@
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { parseLocalDate } from '@streamside/domain/dates/localDate';
+import type { SectionRow } from '@streamside/domain/journal/sections';
+
+import { FLOATING_BUTTON_CLEARANCE, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import type { Search } from '@/hooks/journal/useSearch';
+import { formatDate } from '@/i18n/dateText';
+import { i18n } from '@/i18n/i18n';
+import type { Mirror } from '@/stores/core/mirror';
+
+import { AppText } from '../ui/AppText';
+import { Divider } from '../ui/Divider';
+import { EmptyState } from '../ui/EmptyState';
+import { InlineError, PendingState } from '../ui/LoadStates';
+import { Notice } from '../ui/Notice';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Skeleton } from '../ui/Skeleton';
+
+interface EntryListProps<Item> {
+  label: string;
+  /** The source of the rows. It syncs whenever the screen gains focus. */
+  mirror: Pick<Mirror<unknown>, 'status' | 'syncRecords'>;
+  rows: SectionRow<Item>[];
+  search: Search<Item>;
+  /** Must keep its identity between renders, or each keystroke renders every row. */
+  renderEntry(item: Item): ReactElement;
+  /** Scrolls with the list. */
+  header: ReactNode;
+  emptyState: ReactElement;
+}
+
+const getRowKey = (row: SectionRow<unknown>): string => row.key;
+const getRowType = (row: SectionRow<unknown>): string => row.type;
+
+// FlashList would otherwise hold the old first row in view and hide new results above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+function getSectionTitle(section: string): string {
+  if (section === 'openPrayers' || section === 'answeredPrayers') {
+    return i18n.t(`journal.${section}`);
+  }
+  return formatDate(parseLocalDate(`${section}-01`), 'monthYear');
+}
+
+function SectionHeading({ section }: { section: string }): ReactElement {
+  // Subscribes the heading to language changes.
+  useTranslation();
+  return <SectionTitle title={getSectionTitle(section)} />;
+}
+
+/** A searchable list of the user's own posts or notes, with all of its states. */
+export function EntryList<Item>({
+  label,
+  mirror,
+  rows,
+  search,
+  renderEntry,
+  header,
+  emptyState,
+}: EntryListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { isLoaded, isComplete, syncError } = useStore(mirror.status);
+  const listRef = useRef<FlashListRef<SectionRow<Item>>>(null);
+  useScrollToTop(listRef);
+  useFocusEffect(useCallback(() => void mirror.syncRecords(), [mirror]));
+
+  const renderRow = useCallback<ListRenderItem<SectionRow<Item>>>(
+    ({ item: row }) => (
+      <View style={styles.gutter}>
+        {row.type === 'heading' && <SectionHeading section={row.section} />}
+        {row.type === 'item' && !row.isFirstInSection && <Divider />}
+        {row.type === 'item' && renderEntry(row.item)}
+      </View>
+    ),
+    [renderEntry],
+  );
+
+  function renderEmptyList(): ReactElement {
+    if (!isLoaded) return <Skeleton shape="row" />;
+    if (!isComplete) return <PendingState error={syncError} onRetry={mirror.syncRecords} />;
+    if (!search.query) return emptyState;
+    return (
+      <EmptyState
+        icon="search"
+        title={t('journal.noResults.title')}
+        message={t('journal.noResults.message')}
+      />
+    );
+  }
+
+  const hasRows = rows.length > 0;
+  return (
+    <FlashList
+      ref={listRef}
+      aria-label={label}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {header}
+          {(hasRows || isComplete) && (
+            <InlineError error={syncError} onRetry={mirror.syncRecords} />
+          )}
+          {hasRows && isLoaded && !isComplete && (
+            <Notice
+              icon="cloud-download-outline"
+              message={t('journal.incomplete')}
+              style={styles.note}
+            />
+          )}
+          {hasRows && search.query && (
+            <AppText aria-live="polite" variant="caption" color="textSecondary" style={styles.note}>
+              {t('journal.resultCount', { count: search.results.length })}
+            </AppText>
+          )}
+        </>
+      }
+      ListEmptyComponent={renderEmptyList()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  gutter: { paddingHorizontal: SCREEN_GUTTER },
+  note: { marginHorizontal: SCREEN_GUTTER, marginTop: SPACING.sm },
+});

@@ -1,0 +1,94 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { findOverlongField, NOTE_TEXT_LIMITS } from '@streamside/domain/notes/noteContent';
+
+import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { useFlushOnExit } from '@/hooks/core/useFlushOnExit';
+import { useNoteMenu } from '@/hooks/notes/useNoteMenu';
+import type { NoteEditor } from '@/stores/notes/noteEditorStore';
+
+import { NoteField } from './NoteField';
+import { NoteFooter } from './NoteFooter';
+import { NotePassage } from './NotePassage';
+import { PreacherField } from './PreacherField';
+import { ServiceChips } from './ServiceChips';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { IconButton } from '../ui/IconButton';
+import { KeyboardScrollArea } from '../ui/KeyboardScrollArea';
+import { Notice } from '../ui/Notice';
+import { SaveStatus } from '../ui/SaveStatus';
+import { StackHeader } from '../ui/StackHeader';
+
+export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
+  const { t } = useTranslation();
+  const openMenu = useNoteMenu(editor);
+  const overlongField = useStore(editor.content, findOverlongField);
+  useEffect(() => editor.close, [editor]);
+  useFlushOnExit(editor.flushChanges);
+
+  return (
+    <>
+      <StackHeader
+        title={t('notes.editor.title')}
+        subtitle={<SaveStatus autosave={editor.autosave} />}
+        trailing={
+          <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />
+        }
+      />
+      {overlongField && (
+        <Notice
+          icon="alert-circle-outline"
+          tone="danger"
+          message={t('notes.editor.tooLong', {
+            field: t(`notes.fields.${overlongField}`),
+            maxLength: NOTE_TEXT_LIMITS[overlongField],
+          })}
+          style={styles.notice}
+        />
+      )}
+      <KeyboardScrollArea footer={<NoteFooter editor={editor} />}>
+        <View style={styles.details}>
+          <ServiceChips editor={editor} />
+          <NoteField
+            editor={editor}
+            field="title"
+            variant="title"
+            multiline
+            scrollEnabled={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+            style={styles.title}
+          />
+          <Card style={styles.card}>
+            <PreacherField editor={editor} />
+            <Divider />
+            <NotePassage editor={editor} />
+          </Card>
+        </View>
+        <NoteField
+          editor={editor}
+          field="body"
+          multiline
+          scrollEnabled={false}
+          placeholder={t('notes.editor.bodyPrompt')}
+          style={styles.body}
+        />
+      </KeyboardScrollArea>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.xs },
+  details: { gap: SPACING.sm },
+  title: { minHeight: SIZE.touchTarget, marginTop: SPACING.sm },
+  card: { paddingVertical: 0 },
+  // A tap anywhere in the blank page starts the body.
+  body: { minHeight: 360 },
+});

@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+
+import { findOverlongField } from '@streamside/domain/notes/noteContent';
+import type { SermonNote } from '@streamside/domain/notes/sermonNote';
+
+import { useSession } from '../core/appContexts';
+import { useIsOnline } from '../core/useIsOnline';
+
+export type BackupState = 'waiting' | 'refused' | 'tooLong';
+
+/** Why the server lacks the note's latest text; null when it has it or is about to. */
+export function useBackupState(note: SermonNote): BackupState | null {
+  const { queue } = useSession().notes;
+  const isOnline = useIsOnline();
+  const write = useStore(queue.state, (writes) => writes[note.id]);
+  const hasFailed = useStore(queue.failureCounts, (counts) => note.id in counts);
+  if (!write) return null;
+  if (findOverlongField(note)) return 'tooLong';
+  if (write.isRefused) return 'refused';
+  return isOnline && !hasFailed ? null : 'waiting';
+}

@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
+import { Bytes } from 'firebase/firestore/lite';
+
+import type { ExportFormat } from '@streamside/domain/export/journalExport';
+
+import { createExportFile } from '@/stores/export/exportFile';
+
+import { writeDocuments } from '../support/database';
+import { createPostContent, createTestPost, createTestUser } from '../support/fixtures';
+import { createTestNote } from '../support/noteFixtures';
+import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
+import { startHeadlessApp } from '../support/testPhone';
+
+const POST_TIME = new Date('2026-12-25T12:00:00Z');
+const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 1, 2, 3, 0xff, 0xd9]);
+
+function createComment(author, postId: string, fields: object) {
+  const times = { createdAt: new Date(), editedAt: null, deletedAt: null };
+  return writeDocuments({
+    [`posts/${postId}/comments/${randomUUID()}`]: {
+      postId,
+      authorId: author.userId,
+      parentCommentId: null,
+      ...times,
+      ...fields,
+    },
+  });
+}
+
+async function exportFromNewPhone(user, format: ExportFormat, prepareSession?) {
+  const phone = await startHeadlessApp({ user });
+  await prepareSession?.(phone.getSession());
+  const { uri, omissions } = await createExportFile(phone.getSession(), format);
+  return { omissions, bytes: await phone.fakes.fileStore.readBytes(uri) };
+}
+
+async function createPhotoPost(user, { isStored }: { isStored: boolean }) {
+  const postId = await createTestPost(user, { kind: 'life' }, POST_TIME);
+  const key = `posts/${postId}/photos/photo`;
+  await writeDocuments({
+    [`posts/${postId}`]: { photos: [{ key, width: 800, height: 600, brightness: 0 }] },
+    [key]: isStored
+      ? { ownerId: user.userId, bytes: Bytes.fromUint8Array(PHOTO_BYTES), createdAt: POST_TIME }
+      : null,
+  });
+}
+
+describe('the file', () => {
+  it('holds posts, queued drafts, notes and comments from a former group', async () => {
+    const user = await createTestUser();
+    await createTestPost(user, { rhema: 'My post' });
+    await createTestNote(user, { body: 'My note' });
+    const otherPostId = await createTestPost({ userId: 'other' }, { targetGroupIds: ['former'] });
+    await createComment(user, otherPostId, { body: 'My comment' });
+    await createComment(user, otherPostId, { body: '', deletedAt: new Date() });
+    const draftContent = createPostContent(user.userId, { rhema: 'My draft' });
+
+    const { bytes } = await exportFromNewPhone(user, 'json', ({ posts }) =>
+      posts.saveDraft({ id: randomUUID(), revision: 0 }, draftContent),
+    );
+
+    expect(JSON.parse(strFromU8(bytes))).toMatchObject({
+      omissions: [],
+      posts: [{ rhema: 'My post' }],
+      drafts: [{ rhema: 'My draft' }],
+      sermonNotes: [{ body: 'My note' }],
+      comments: [{ body: 'My comment' }],
+    });
+  });
+
+  it('holds nothing of other users', async () => {
+    const user = await createTestUser();
+    const postId = await createTestPost(user, { reactionUserIds: { amen: ['friend'] } });
+    await createComment({ userId: 'friend' }, postId, { body: 'From a friend' });
+
+    const { bytes } = await exportFromNewPhone(user, 'json');
+
+    expect(strFromU8(bytes)).not.toContain('friend');
+  });
+
+  it('writes Markdown in which the user’s text stays text', async () => {
+    const user = await createTestUser();
+    await createTestPost(user, { rhema: '# 선한 목자', application: '{{count}}' }, POST_TIME);
+    await createTestNote(user, { title: '<b>A & B</b>', preacher: '$t(key)', body: '- 아멘' });
+
+    const { bytes } = await exportFromNewPhone(user, 'markdown');
+
+    expect(strFromU8(bytes).trim().split('\n\n').slice(2)).toEqual([
+      '## Posts',
+      '### Friday, December 25, 2026 · Psalm 1:1–6',
+      '*Meditation · Only me*',
+      '**Rhema**',
+      '\\# 선한 목자',
+      '**Application**',
+      '{{count}}',
+      '## Sermon notes',
+      '### Sunday, January 3, 2027 · \\<b\\>A \\& B\\</b\\>',
+      '*Sunday AM · \\$t(key)*',
+      '\\- 아멘',
+    ]);
+  });
+
+  it('archives each photo where both documents point to it', async () => {
+    const user = await createTestUser();
+    await createPhotoPost(user, { isStored: true });
+    const photoPath = 'photos/2026-12-25-1.jpg';
+
+    const files = unzipSync((await exportFromNewPhone(user, 'zip')).bytes);
+
+    expect([...files[photoPath]]).toEqual([...PHOTO_BYTES]);
+    expect(strFromU8(files['journal.md'])).toContain(`![](${photoPath})`);
+    expect(JSON.parse(strFromU8(files['journal.json'])).posts[0].photos[0].path).toBe(photoPath);
+  });
+
+  it('says when a photo could not be archived', async () => {
+    const user = await createTestUser();
+    await createPhotoPost(user, { isStored: false });
+
+    const { bytes, omissions } = await exportFromNewPhone(user, 'zip');
+
+    expect(omissions).toEqual(['photos']);
+    expect(strFromU8(unzipSync(bytes)['journal.md'])).toContain('Some photos are missing.');
+  });
+});
+
+describe('the Export screen', () => {
+  async function openExport() {
+    const phone = await renderApp({ user: await createTestUser() });
+    await pressTab('Journal');
+    await pressButton('Export your writing');
+    return { phone, shareFile: phone.fakes.shareSheet.shareFile };
+  }
+
+  it('hands the chosen format to the share sheet', async () => {
+    const { shareFile } = await openExport();
+
+    await pressControl('radio', /^JSON/);
+    await pressButton('Export');
+
+    await waitFor(() =>
+      expect(shareFile).toHaveBeenCalledWith(expect.any(String), 'application/json'),
+    );
+  });
+
+  it('offline, names what is missing before it shares the rest', async () => {
+    const { phone, shareFile } = await openExport();
+    act(phone.goOffline);
+
+    await pressButton('Export');
+    await screen.findByText(/Your comments are missing/);
+    expect(shareFile).not.toHaveBeenCalled();
+    await pressButton('Export the rest');
+
+    await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1));
+  });
+});

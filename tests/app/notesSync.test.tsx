@@ -1,0 +1,191 @@
+import { randomUUID } from 'node:crypto';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { getLocalDate } from '@streamside/domain/dates/localDate';
+import { LIMITS } from '@streamside/domain/limits';
+import { sermonNoteSchema } from '@streamside/domain/notes/sermonNote';
+
+import { writeNote } from '@/services/notes/noteDocuments';
+import { createNoteEditor } from '@/stores/notes/noteEditorStore';
+import { clearOverlays, overlayStore } from '@/stores/overlayStore';
+
+import { readDocument, readDocuments, where } from '../support/database';
+import { createTestUser } from '../support/fixtures';
+import { nativeState } from '../support/nativeState';
+import { createNoteContent, createNoteData, createTestNote } from '../support/noteFixtures';
+import { startHeadlessApp } from '../support/testPhone';
+import { waitUntil } from '../support/waitUntil';
+
+const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
+
+beforeEach(clearOverlays);
+
+/** A phone that has synced the user's one note. */
+async function startWithNote() {
+  const user = await createTestUser();
+  const noteId = await createTestNote(user, { body: 'Original' });
+  const phone = await startHeadlessApp({ user });
+  const getNotes = () => phone.getSession().notes;
+  await waitUntil(() => expect(getNotes().mirror.status.getState().isComplete).toBe(true));
+
+  return {
+    user,
+    noteId,
+    phone,
+    getNotes,
+    getBodies: () =>
+      getNotes()
+        .ownNotes.getState()
+        .map(({ body }) => body)
+        .sort(),
+    waitForEmptyQueue: () => waitUntil(() => expect(getNotes().queue.state.getState()).toEqual({})),
+    readStoredBodies: async () =>
+      (await readDocuments('sermonNotes', where('ownerId', '==', user.userId)))
+        .flatMap(({ body }) => body ?? [])
+        .sort(),
+    /** A null `body` deletes the note. */
+    writeFromOtherPhone(body: string | null) {
+      const fields = body && { ...createNoteContent({ body }), localDates: [], createdAt: 0 };
+      const stamp = { writeId: randomUUID(), deviceId: 'other-phone', baseRevision: 1 };
+      return writeNote(user, noteId, fields, stamp);
+    },
+  };
+}
+
+function typeBody(editor, body: string) {
+  editor.updateContent({ body });
+  editor.flushChanges();
+}
+
+const getNoticeTitles = () => overlayStore.getState().dialogs.map(({ title }) => title);
+
+it('sends a note written offline once, after a restart', async () => {
+  const { phone, getNotes, waitForEmptyQueue, readStoredBodies } = await startWithNote();
+  phone.goOffline();
+  typeBody(createNoteEditor(getNotes()), 'Written on the train');
+  await phone.restart();
+
+  phone.goOnline();
+  await waitForEmptyQueue();
+
+  expect(await readStoredBodies()).toEqual(['Original', 'Written on the train']);
+});
+
+it('keeps every day of writing when offline saves coalesce', async () => {
+  const { noteId, phone, getNotes, waitForEmptyQueue } = await startWithNote();
+  const editor = createNoteEditor(getNotes(), noteId);
+  phone.goOffline();
+  const expectedDates: string[] = [];
+
+  // These zones are 25 hours apart, so they never share a calendar day.
+  for (const timezone of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
+    nativeState.timezone = timezone;
+    typeBody(editor, timezone);
+    expectedDates.push(getLocalDate(Date.now(), timezone));
+  }
+  phone.goOnline();
+  await waitForEmptyQueue();
+
+  expect((await readDocument(`sermonNotes/${noteId}`)).localDates).toEqual(expectedDates);
+});
+
+it('records no day for a save that changes nothing', async () => {
+  const { noteId, getNotes } = await startWithNote();
+
+  typeBody(createNoteEditor(getNotes(), noteId), 'Original\n');
+
+  expect(getNotes().findNote(noteId).localDates).toEqual([]);
+});
+
+describe('a note changed on another phone', () => {
+  it('keeps both versions and says so', async () => {
+    const app = await startWithNote();
+    await app.writeFromOtherPhone('Theirs');
+
+    typeBody(createNoteEditor(app.getNotes(), app.noteId), 'Mine');
+    await app.waitForEmptyQueue();
+
+    expect(await app.readStoredBodies()).toEqual(['Mine', 'Theirs']);
+    expect(getNoticeTitles()).toEqual(['This note changed on another phone']);
+  });
+
+  it('lets the open editor continue in its copy, with no second notice', async () => {
+    const app = await startWithNote();
+    const editor = createNoteEditor(app.getNotes(), app.noteId);
+    await app.writeFromOtherPhone('Theirs');
+    typeBody(editor, 'Mine');
+    await app.waitForEmptyQueue();
+    clearOverlays();
+
+    typeBody(editor, 'Mine, continued');
+    await app.waitForEmptyQueue();
+
+    expect(await app.readStoredBodies()).toEqual(['Mine, continued', 'Theirs']);
+    expect(getNoticeTitles()).toEqual([]);
+  });
+
+  it('keeps this phone’s text when the other phone deleted it', async () => {
+    const app = await startWithNote();
+    await app.writeFromOtherPhone(null);
+
+    typeBody(createNoteEditor(app.getNotes(), app.noteId), 'Mine');
+    await app.waitForEmptyQueue();
+
+    expect(await app.readStoredBodies()).toEqual(['Mine']);
+  });
+
+  it('is not deleted by a phone that has not seen the change', async () => {
+    const app = await startWithNote();
+    await app.writeFromOtherPhone('Theirs');
+
+    createNoteEditor(app.getNotes(), app.noteId).deleteNote();
+    await app.waitForEmptyQueue();
+
+    expect(app.getBodies()).toEqual(['Theirs']);
+  });
+});
+
+it('keeps a note past the length limit on the phone across a restart', async () => {
+  const { noteId, phone, getNotes, getBodies } = await startWithNote();
+  const longBody = '말'.repeat(LIMITS.noteBodyLength + 1);
+  typeBody(createNoteEditor(getNotes(), noteId), longBody);
+  await waitUntil(() => expect(getNotes().queue.state.getState()[noteId].isRefused).toBe(true));
+
+  await phone.restart();
+
+  expect(getBodies()).toEqual([longBody]);
+});
+
+it('drops a new note that was emptied before closing', async () => {
+  const { getNotes, getBodies } = await startWithNote();
+  const editor = createNoteEditor(getNotes());
+  typeBody(editor, 'A false start');
+
+  editor.updateContent({ body: '' });
+  editor.close();
+
+  expect(getBodies()).toEqual(['Original']);
+});
+
+it('loads 400 notes of 2,000 syllables offline, from rows that Android can read', async () => {
+  const { user, phone, getNotes, getBodies } = await startWithNote();
+  const noteData = createNoteData(user.userId, {
+    body: '말'.repeat(2000),
+    createdAt: 0,
+    updatedAt: 0,
+  });
+  await getNotes().mirror.putRecords(
+    Array.from({ length: 399 }, (_, index) =>
+      sermonNoteSchema.parse({ ...noteData, id: `${index}` }),
+    ),
+  );
+  phone.goOffline();
+
+  await phone.restart();
+
+  await waitUntil(() => expect(getBodies()).toHaveLength(400));
+  const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const largestRowBytes = Math.max(...rows.map(([, json]) => Buffer.byteLength(json)));
+  expect(largestRowBytes).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
+});
