@@ -13,3 +13,22 @@ export const messageSchema = z.object({
   erasedAt: timestampSchema.nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
+
+/** `queued` and `refused` messages exist only on the sender's phone. */
+export type DeliveryStatus = 'sent' | 'queued' | 'refused';
+
+/** A message that the server does not hold yet. Its `sentAt` is the phone's time. */
+export interface UnsentMessage {
+  message: Message;
+  status: Exclude<DeliveryStatus, 'sent'>;
+}
+
+export const MESSAGE_PAGE_SIZE = 30;
+
+type MessagePosition = Pick<Message, 'id' | 'sentAt'>;
+
+/** Orders messages as the server does: by `sentAt`, then by id. */
+export function compareMessages(first: MessagePosition, second: MessagePosition): number {
+  if (first.sentAt !== second.sentAt) return first.sentAt - second.sentAt;
+  return first.id < second.id ? -1 : Number(first.id > second.id);
+}

@@ -1,1 +1,33 @@
-export {};
+import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
+import { messageSchema } from '@streamside/domain/conversations/message';
+
+import { findOrCreateDirectConversation } from './directConversations';
+import { updateLastMessage } from './lastMessage';
+import { deleteMessagePhoto } from './messagePhoto';
+import { createCallable } from '../core/callable';
+import { parseSnapshot } from '../core/documents';
+
+export const openDirectConversation = createCallable(
+  openDirectConversationContract,
+  findOrCreateDirectConversation,
+);
+
+export const onMessageWritten = onDocumentWritten(
+  {
+    document: `${COLLECTIONS.conversations}/{conversationId}/${COLLECTIONS.messages}/{messageId}`,
+    retry: true,
+  },
+  async ({ data, params }) => {
+    if (!data?.after.exists) return;
+    const firestore = getFirestore();
+    const previousMessage = parseSnapshot(data.before, messageSchema);
+    if (previousMessage && data.after.get('photo') === null) {
+      await deleteMessagePhoto(firestore, previousMessage);
+    }
+    await updateLastMessage(firestore, params.conversationId, params.messageId);
+  },
+);

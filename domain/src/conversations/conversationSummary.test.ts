@@ -1,0 +1,80 @@
+import { createMessagePreview, getDirectConversationId, type Conversation } from './conversation';
+import { isListed, summarizeConversation } from './conversationSummary';
+import { createMessage } from '../../../tests/support/createMessage';
+
+const storedMessage = createMessage('stored', 100);
+const DIRECT_CONVERSATION: Conversation = {
+  id: getDirectConversationId('hannah', 'grace'),
+  kind: 'dm',
+  groupId: null,
+  memberIds: ['grace', 'hannah'],
+  lastMessage: createMessagePreview(storedMessage),
+  lastMessageAt: 100,
+};
+
+function summarize(localState = {}, fields: Partial<Conversation> = {}) {
+  return summarizeConversation(
+    { ...DIRECT_CONVERSATION, ...fields },
+    {
+      userId: 'hannah',
+      blockedUserIds: [],
+      isMuted: false,
+      unreadCount: 0,
+      ownChanges: [],
+      unsentMessages: [],
+      ...localState,
+    },
+  );
+}
+
+describe('summarizeConversation', () => {
+  it('previews a queued message even when the phone’s clock is behind', () => {
+    const unsentMessages = [{ message: createMessage('queued', 50), status: 'queued' }];
+
+    expect(summarize({ unsentMessages })).toMatchObject({
+      lastMessage: { body: 'queued' },
+      lastMessageAt: 100,
+      deliveryStatus: 'queued',
+    });
+  });
+
+  it('previews a sent message before the conversation reflects it', () => {
+    const ownChanges = [createMessage('older', 50), createMessage('newer', 150)];
+
+    expect(summarize({ ownChanges }).lastMessage.body).toBe('newer');
+  });
+
+  it('previews an erasure before the conversation reflects it', () => {
+    const ownChanges = [{ ...storedMessage, body: '', erasedAt: 200 }];
+
+    expect(summarize({ ownChanges }).lastMessage).toMatchObject({ body: '', isErased: true });
+  });
+
+  it('keeps the erasure that another phone made', () => {
+    const lastMessage = createMessagePreview({ ...storedMessage, body: '', erasedAt: 200 });
+
+    expect(summarize({ ownChanges: [storedMessage] }, { lastMessage }).lastMessage.body).toBe('');
+  });
+
+  it('hides the preview of a blocked sender', () => {
+    expect(summarize({ blockedUserIds: ['grace'] }).lastMessage).toBeNull();
+  });
+
+  it('names the partner after their account is deleted', () => {
+    expect(summarize({}, { memberIds: ['hannah'] }).partnerId).toBe('grace');
+  });
+});
+
+describe('isListed', () => {
+  it('lists a group chat without messages', () => {
+    expect(isListed(summarize({}, { kind: 'group', lastMessage: null }), [])).toBe(true);
+  });
+
+  it('leaves out a direct conversation without messages', () => {
+    expect(isListed(summarize({}, { lastMessage: null }), [])).toBe(false);
+  });
+
+  it('leaves out a direct conversation with a blocked user', () => {
+    expect(isListed(summarize(), ['grace'])).toBe(false);
+  });
+});

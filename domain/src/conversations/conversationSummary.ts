@@ -1,0 +1,66 @@
+import { createMessagePreview, getPartnerId, type Conversation } from './conversation';
+import type { DeliveryStatus, Message, UnsentMessage } from './message';
+
+/** A conversation as the user's list shows it. */
+export interface ConversationSummary extends Conversation {
+  partnerId: string | null;
+  isMuted: boolean;
+  unreadCount: number;
+  /** The status of `lastMessage`. */
+  deliveryStatus: DeliveryStatus;
+  /** A blocked user sent the last message, so `lastMessage` is null. */
+  isLastMessageHidden: boolean;
+}
+
+/** What the user's phone knows of a conversation beyond its document. */
+export interface LocalConversationState {
+  userId: string;
+  blockedUserIds: string[];
+  isMuted: boolean;
+  unreadCount: number;
+  /** The user's own sends and erasures, which the document reflects only after a trigger. */
+  ownChanges: Message[];
+  unsentMessages: UnsentMessage[];
+}
+
+function replaceLastMessage(conversation: Conversation, message: Message): Conversation {
+  const lastMessageAt = Math.max(message.sentAt, conversation.lastMessageAt);
+  return { ...conversation, lastMessage: createMessagePreview(message), lastMessageAt };
+}
+
+function applyOwnChange(conversation: Conversation, message: Message): Conversation {
+  const isLatest =
+    message.id === conversation.lastMessage?.id
+      ? message.erasedAt !== null
+      : message.sentAt > conversation.lastMessageAt;
+  return isLatest ? replaceLastMessage(conversation, message) : conversation;
+}
+
+export function summarizeConversation(
+  conversation: Conversation,
+  local: LocalConversationState,
+): ConversationSummary {
+  const stored = local.ownChanges.reduce(applyOwnChange, conversation);
+  const unsent = local.unsentMessages.at(-1);
+  const { lastMessage, lastMessageAt } = unsent
+    ? replaceLastMessage(stored, unsent.message)
+    : stored;
+  const isLastMessageHidden =
+    lastMessage !== null && local.blockedUserIds.includes(lastMessage.senderId);
+  return {
+    ...conversation,
+    lastMessage: isLastMessageHidden ? null : lastMessage,
+    lastMessageAt,
+    partnerId: getPartnerId(conversation, local.userId),
+    isMuted: local.isMuted,
+    unreadCount: local.unreadCount,
+    deliveryStatus: unsent?.status ?? 'sent',
+    isLastMessageHidden,
+  };
+}
+
+/** A direct conversation is listed from its first message on, unless its partner is blocked. */
+export function isListed(summary: ConversationSummary, blockedUserIds: string[]): boolean {
+  const { partnerId, lastMessage } = summary;
+  return partnerId === null || (lastMessage !== null && !blockedUserIds.includes(partnerId));
+}

@@ -1,0 +1,62 @@
+import { compareMessages, MESSAGE_PAGE_SIZE, type Message } from './message';
+
+/** The loaded part of a thread: consecutive messages, oldest first, up to the newest one. */
+export interface MessageHistory {
+  messages: Message[];
+  hasOlder: boolean;
+  /** Increases whenever the loaded messages are replaced rather than extended. */
+  resetCount: number;
+}
+
+export const EMPTY_HISTORY: MessageHistory = { messages: [], hasOlder: false, resetCount: 0 };
+
+/** A message changes only by erasure, so any other copy keeps the identity of the held one. */
+function mergeMessages(heldMessages: Message[], nextMessages: Message[]): Message[] {
+  const messagesById = new Map(heldMessages.map((message) => [message.id, message]));
+  for (const message of nextMessages) {
+    const heldMessage = messagesById.get(message.id);
+    const isNewlyErased = message.erasedAt !== null && heldMessage?.erasedAt === null;
+    if (!heldMessage || isNewlyErased) messagesById.set(message.id, message);
+  }
+  return [...messagesById.values()].sort(compareMessages);
+}
+
+/**
+ * Adds the newest page. A full page that shares no message with the history may follow a gap, so
+ * it replaces the history, and paging reaches the rest again.
+ */
+export function addNewestPage(history: MessageHistory, page: Message[]): MessageHistory {
+  const heldIds = new Set(history.messages.map(({ id }) => id));
+  const isFullPage = page.length >= MESSAGE_PAGE_SIZE;
+  if (!isFullPage || page.some(({ id }) => heldIds.has(id))) {
+    return { ...history, messages: mergeMessages(history.messages, page) };
+  }
+  return { messages: mergeMessages([], page), hasOlder: true, resetCount: history.resetCount + 1 };
+}
+
+/** Adds the page that precedes `cursor`, unless the history no longer starts at `cursor`. */
+export function addOlderPage(
+  history: MessageHistory,
+  cursor: Message,
+  page: Message[],
+): MessageHistory {
+  if (history.messages[0]?.id !== cursor.id) return history;
+  return {
+    ...history,
+    messages: mergeMessages(history.messages, page),
+    hasOlder: page.length >= MESSAGE_PAGE_SIZE,
+  };
+}
+
+/** Applies the `changes` that erase one of `messages` or are newer than all of them. */
+export function applyMessageChanges(messages: Message[], changes: Message[]): Message[] {
+  const heldIds = new Set(messages.map(({ id }) => id));
+  const newestMessage = messages.at(-1);
+  return mergeMessages(
+    messages,
+    changes.filter(
+      (change) =>
+        heldIds.has(change.id) || !newestMessage || compareMessages(change, newestMessage) > 0,
+    ),
+  );
+}

@@ -1,0 +1,65 @@
+import { openDirectConversation } from '@/services/conversations/directConversations';
+
+import {
+  createChatMembers,
+  createDirectChat,
+  storeBlock,
+} from '../../../tests/support/conversationFixtures';
+import { readDocument, writeDocuments } from '../../../tests/support/database';
+import { createTestUser, getRefusalReason } from '../../../tests/support/fixtures';
+
+describe('openDirectConversation', () => {
+  it('gives two users who start at once the same conversation', async () => {
+    const { hannah, grace } = await createChatMembers();
+
+    const [firstId, secondId] = await Promise.all([
+      openDirectConversation(hannah, grace.userId),
+      openDirectConversation(grace, hannah.userId),
+    ]);
+
+    expect(secondId).toBe(firstId);
+    expect(await readDocument(`conversations/${firstId}`)).toMatchObject({
+      kind: 'dm',
+      memberIds: [hannah.userId, grace.userId].sort(),
+    });
+  });
+
+  it('refuses a user who shares no group', async () => {
+    const [user, stranger] = await Promise.all([createTestUser(), createTestUser()]);
+
+    expect(await getRefusalReason(openDirectConversation(user, stranger.userId))).toBe(
+      'noSharedGroup',
+    );
+  });
+
+  it('opens an existing conversation after the shared group is gone', async () => {
+    const { hannah, grace, directChatId } = await createDirectChat();
+    await writeDocuments({ [`accessLists/${grace.userId}`]: { groupIds: [] } });
+
+    expect(await openDirectConversation(hannah, grace.userId)).toBe(directChatId);
+  });
+
+  it('refuses both users when one blocks the other', async () => {
+    const { hannah, grace } = await createChatMembers();
+    await storeBlock(grace, hannah);
+
+    const reasons = await Promise.all([
+      getRefusalReason(openDirectConversation(hannah, grace.userId)),
+      getRefusalReason(openDirectConversation(grace, hannah.userId)),
+    ]);
+
+    expect(reasons).toEqual(['userUnavailable', 'userUnavailable']);
+  });
+
+  it.each([
+    ['the caller', (userId: string) => userId, 'invalidInput'],
+    ['a path', () => 'users/other', 'invalidInput'],
+    ['a user without an account', () => 'deleted-user', 'userUnavailable'],
+  ])('refuses %s as the partner', async (_name, getPartnerId, expectedReason) => {
+    const user = await createTestUser();
+
+    const call = openDirectConversation(user, getPartnerId(user.userId));
+
+    expect(await getRefusalReason(call)).toBe(expectedReason);
+  });
+});

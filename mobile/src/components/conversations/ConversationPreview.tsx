@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ConversationSummary } from '@streamside/domain/conversations/conversationSummary';
+
+import { SPACING } from '@/constants/layout';
+import { useSession } from '@/hooks/core/appContexts';
+import { useDisplayName } from '@/hooks/profiles/useProfile';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+function SenderPrefix({ senderId }: { senderId: string }): string {
+  const { t } = useTranslation();
+  const senderName = useDisplayName(senderId);
+  const name = senderId === useSession().userId ? t('common.you') : senderName;
+  return t('conversations.list.senderPrefix', { name });
+}
+
+/** The last message of a conversation, on one line. */
+export function ConversationPreview({ summary }: { summary: ConversationSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { lastMessage, isLastMessageHidden, deliveryStatus, partnerId, unreadCount } = summary;
+  const color = unreadCount > 0 ? 'text' : 'textSecondary';
+  const hasPrefix = lastMessage && !lastMessage.isErased && lastMessage.senderId !== partnerId;
+
+  function describeMessage(): string {
+    if (isLastMessageHidden) return t('conversations.list.hiddenMessage');
+    if (!lastMessage) return t('conversations.list.noMessages');
+    if (lastMessage.isErased) return t('conversations.message.erased');
+    return lastMessage.body.replace(/\s+/g, ' ') || t('conversations.message.photo');
+  }
+
+  return (
+    <View style={styles.preview}>
+      {deliveryStatus === 'queued' && <Icon name="time-outline" size={15} color="textSecondary" />}
+      {deliveryStatus === 'refused' && <Icon name="alert-circle" size={15} color="danger" />}
+      <AppText variant="secondary" color={color} numberOfLines={1} style={styles.text}>
+        {hasPrefix && <SenderPrefix senderId={lastMessage.senderId} />}
+        {describeMessage()}
+      </AppText>
+      {lastMessage?.hasPhoto && <Icon name="image-outline" size={15} color={color} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flexShrink: 1 },
+});

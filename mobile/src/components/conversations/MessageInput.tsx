@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { getConversationPath } from '@streamside/domain/conversations/conversation';
+import { LIMITS } from '@streamside/domain/limits';
+
+import { SIZE } from '@/constants/layout';
+import { useSession, useTheme } from '@/hooks/core/appContexts';
+import { useUnsentText } from '@/hooks/core/useUnsentText';
+import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
+
+import { IconButton } from '../ui/IconButton';
+import { SendBar } from '../ui/SendBar';
+
+const MAX_PHOTOS_PER_PICK = 5;
+
+interface MessageInputProps {
+  conversationId: string;
+}
+
+/** Each picked photo becomes a message of its own. */
+function PhotoButton({ conversationId }: MessageInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { messages } = useSession();
+  const { openPicker, pendingCount } = usePhotoPicker({
+    parentPath: getConversationPath(conversationId),
+    maxCount: MAX_PHOTOS_PER_PICK,
+    onPick(photos) {
+      for (const photo of photos) void messages.sendMessage(conversationId, '', photo);
+    },
+  });
+
+  if (pendingCount > 0) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.accent}
+        style={styles.spinner}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon="image-outline"
+      color="textSecondary"
+      label={t('conversations.thread.addPhoto')}
+      onPress={openPicker}
+    />
+  );
+}
+
+export function MessageInput({ conversationId }: MessageInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { messages } = useSession();
+  const [text, setText] = useUnsentText(conversationId);
+
+  function handleSend(): void {
+    void messages.sendMessage(conversationId, text);
+    setText('');
+  }
+
+  return (
+    <SendBar
+      text={text}
+      placeholder={t('conversations.thread.placeholder')}
+      maxLength={LIMITS.messageLength}
+      leading={<PhotoButton conversationId={conversationId} />}
+      onChangeText={setText}
+      onSend={handleSend}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { width: SIZE.touchTarget, height: SIZE.touchTarget },
+});

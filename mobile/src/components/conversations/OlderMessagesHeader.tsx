@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { SCREEN_GUTTER, SIZE } from '@/constants/layout';
+import type { LiveMessageHistory } from '@/hooks/conversations/useMessageHistory';
+import { useTheme } from '@/hooks/core/appContexts';
+import { useIsOnline } from '@/hooks/core/useIsOnline';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+
+/** Keeps one height in every state, so that the messages under it stay where they are. */
+export function OlderMessagesHeader({ history }: { history: LiveMessageHistory }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const { isLoaded, hasOlder, isLoadingOlder, hasOlderError, error, loadOlder } = history;
+
+  function renderStatus(): ReactNode {
+    if (isLoaded && !hasOlder) return null;
+    if (!isOnline) {
+      return (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('conversations.thread.olderNeedsConnection')}
+        </AppText>
+      );
+    }
+    if (!isLoaded && error) return null;
+    if (!isLoaded || isLoadingOlder) {
+      return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />;
+    }
+    const label = t(
+      hasOlderError ? 'conversations.thread.loadOlderFailed' : 'conversations.thread.loadOlder',
+    );
+    return <Button label={label} variant="text" size="small" onPress={loadOlder} />;
+  }
+
+  return <View style={styles.header}>{renderStatus()}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZE.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_GUTTER,
+  },
+});

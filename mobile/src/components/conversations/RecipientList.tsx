@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
+import { useRecipients, type Recipient } from '@/hooks/conversations/useRecipients';
+import { useSession, useTheme } from '@/hooks/core/appContexts';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useDisplayName } from '@/hooks/profiles/useProfile';
+
+import { UserAvatar } from '../profiles/UserAvatar';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { PendingState } from '../ui/LoadStates';
+import { Skeleton } from '../ui/Skeleton';
+
+interface RecipientRowProps {
+  recipient: Recipient;
+  isBusy: boolean;
+  onPress(): void;
+}
+
+const getRowKey = ({ userId }: Recipient): string => userId;
+
+// A search's results start at the top.
+const SCROLL_ANCHORING = { disabled: true };
+
+function RecipientRow({ recipient, isBusy, onPress }: RecipientRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      title={useDisplayName(recipient.userId)}
+      subtitle={recipient.groupNames.join(' · ')}
+      leading={<UserAvatar userId={recipient.userId} />}
+      trailing={isBusy && <ActivityIndicator color={colors.accent} />}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The people whom the user can message. Choosing one replaces this screen with their thread. */
+export function RecipientList({ searchText }: { searchText: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { groups } = useSession();
+  const groupsError = useStore(groups.state, ({ error }) => error);
+  const { recipients, isSearching } = useRecipients(searchText);
+  const openConversation = useOpenDirectConversation('replace');
+  const [selectedUserId, setSelectedUserId] = useState<string>();
+
+  function handleSelect({ userId }: Recipient): void {
+    if (openConversation.isPending) return;
+    setSelectedUserId(userId);
+    void openConversation.run(userId);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (isSearching) return <Skeleton shape="row" />;
+    if (searchText.trim() !== '') {
+      return (
+        <EmptyState
+          icon="search"
+          title={t('conversations.newMessage.noResultsTitle')}
+          message={t('conversations.newMessage.noResultsMessage')}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        title={t('conversations.newMessage.emptyTitle')}
+        message={t('conversations.newMessage.emptyMessage')}
+        actions={[
+          {
+            label: t('conversations.list.goToGroups'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }),
+          },
+        ]}
+      />
+    );
+  }
+
+  if (!recipients) return <PendingState error={groupsError} onRetry={groups.startListener} />;
+  return (
+    <FlashList
+      data={recipients}
+      renderItem={({ item }) => (
+        <RecipientRow
+          recipient={item}
+          isBusy={openConversation.isPending && item.userId === selectedUserId}
+          onPress={() => handleSelect(item)}
+        />
+      )}
+      keyExtractor={getRowKey}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={renderEmptyState()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
+
+import { SPACING } from '@/constants/layout';
+import { useSession } from '@/hooks/core/appContexts';
+import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+
+import { MessageInput } from './MessageInput';
+import { Notice } from '../ui/Notice';
+
+/** The message input, or the reason why nothing can be sent. */
+export function ThreadFooter({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const partnerId = getPartnerId(conversation, useSession().userId);
+  const blockedUserIds = useBlockedUserIds();
+  const isPartnerDeleted = partnerId !== null && !conversation.memberIds.includes(partnerId);
+  const isPartnerBlocked = partnerId !== null && blockedUserIds.includes(partnerId);
+
+  if (!isPartnerDeleted && !isPartnerBlocked) {
+    return <MessageInput conversationId={conversation.id} />;
+  }
+  return (
+    <Notice
+      icon="information-circle-outline"
+      message={t(
+        isPartnerDeleted
+          ? 'conversations.thread.partnerDeleted'
+          : 'conversations.thread.partnerBlocked',
+      )}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { margin: SPACING.lg },
+});

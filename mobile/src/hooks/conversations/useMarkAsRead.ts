@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import type { Message } from '@streamside/domain/conversations/message';
+
+import { useSession } from '../core/appContexts';
+
+const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(listener);
+const isAppFocused = () => focusManager.isFocused();
+
+/** Marks the thread as read up to `newestMessage`, but only while the user is looking at it. */
+export function useMarkAsRead(conversationId: string, newestMessage: Message | undefined): void {
+  const { readMarks } = useSession().messages;
+  const isScreenFocused = useIsFocused();
+  const isInForeground = useSyncExternalStore(subscribeToAppFocus, isAppFocused);
+  const sentAt = newestMessage?.sentAt;
+
+  useEffect(() => {
+    if (isScreenFocused && isInForeground && sentAt) readMarks.markAsRead(conversationId, sentAt);
+  }, [conversationId, isInForeground, isScreenFocused, readMarks, sentAt]);
+}

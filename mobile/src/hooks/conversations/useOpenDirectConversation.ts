@@ -1,0 +1,35 @@
+import { getDirectConversationId } from '@streamside/domain/conversations/conversation';
+
+import { openDirectConversation } from '@/services/conversations/directConversations';
+
+import { useSession } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
+import { useAppNavigation } from '../core/useAppNavigation';
+
+/** Opens the thread with a user. Only a first conversation with them needs the server. */
+export function useOpenDirectConversation(
+  transition: 'navigate' | 'replace' = 'navigate',
+): Action<[userId: string]> {
+  const session = useSession();
+  const navigation = useAppNavigation();
+
+  function openThread(conversationId: string): void {
+    if (transition === 'replace') navigation.replace('Thread', { conversationId });
+    else navigation.navigate('Thread', { conversationId });
+  }
+
+  const creation = useAction(async (userId: string) =>
+    openThread(await openDirectConversation(session, userId)),
+  );
+
+  return {
+    ...creation,
+    async run(userId) {
+      const conversationId = getDirectConversationId(session.userId, userId);
+      const { value: conversations } = session.messages.conversations.state.getState();
+      if (!conversations?.some(({ id }) => id === conversationId)) return creation.run(userId);
+      openThread(conversationId);
+      return true;
+    },
+  };
+}

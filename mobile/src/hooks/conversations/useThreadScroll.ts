@@ -1,0 +1,55 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { ThreadRow } from '@streamside/domain/conversations/threadRows';
+
+import { useSession } from '../core/appContexts';
+
+/** The list follows new messages while its end is within this share of its height. */
+export const FOLLOW_THRESHOLD = 0.2;
+
+interface ThreadScroll {
+  listRef: RefObject<FlashListRef<ThreadRow> | null>;
+  isScrolledUp: boolean;
+  /** Messages from others that have arrived since the reader scrolled up. */
+  missedCount: number;
+  handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  scrollToLatest(): void;
+}
+
+export function useThreadScroll(rows: ThreadRow[]): ThreadScroll {
+  const { userId } = useSession();
+  const animated = !useReducedMotion();
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  // The `sentAt` of the newest message when the reader scrolled up; null while at the end.
+  const [seenUntil, setSeenUntil] = useState<number | null>(null);
+  const receivedRows = rows.filter(({ message }) => message.senderId !== userId);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const isAtEnd = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
+    setSeenUntil(isAtEnd ? null : (seenUntil ?? receivedRows.at(-1)?.message.sentAt ?? 0));
+  }
+
+  // Sending takes the reader to their message. One that was queued before this mount does not.
+  const lastRow = rows.at(-1);
+  const queuedId = lastRow?.status === 'queued' ? lastRow.message.id : null;
+  const shownQueuedIdRef = useRef(queuedId);
+  useEffect(() => {
+    if (queuedId === null || queuedId === shownQueuedIdRef.current) return;
+    shownQueuedIdRef.current = queuedId;
+    listRef.current?.scrollToEnd({ animated });
+  }, [animated, queuedId]);
+
+  return {
+    listRef,
+    isScrolledUp: seenUntil !== null,
+    missedCount: receivedRows.filter(({ message }) => message.sentAt > (seenUntil ?? Infinity))
+      .length,
+    handleScroll,
+    scrollToLatest: () => listRef.current?.scrollToEnd({ animated }),
+  };
+}

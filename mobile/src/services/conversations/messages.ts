@@ -1,0 +1,112 @@
+import {
+  collection,
+  doc,
+  documentId,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  startAfter,
+  Timestamp,
+  where,
+  type CollectionReference,
+  type Query,
+} from 'firebase/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import {
+  MESSAGE_PAGE_SIZE,
+  messageSchema,
+  type Message,
+} from '@streamside/domain/conversations/message';
+
+import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
+import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
+import { readBack } from '../firebase/revisions';
+import type { ServiceContext } from '../firebase/serviceContext';
+
+export function getMessagesRef(
+  { firestore }: ServiceContext,
+  conversationId: string,
+): CollectionReference {
+  return collection(firestore, COLLECTIONS.conversations, conversationId, COLLECTIONS.messages);
+}
+
+/** One page, newest first. */
+function createPageQuery(context: ServiceContext, conversationId: string): Query {
+  return query(
+    getMessagesRef(context, conversationId),
+    orderBy('sentAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    limit(MESSAGE_PAGE_SIZE),
+  );
+}
+
+export function listenToNewestMessages(
+  context: ServiceContext,
+  conversationId: string,
+  observer: Observer<Message[]>,
+): Unsubscribe {
+  return listenToQuery(createPageQuery(context, conversationId), messageSchema, observer);
+}
+
+export function fetchOlderMessages(
+  context: ServiceContext,
+  conversationId: string,
+  cursor: Message,
+): Promise<Message[]> {
+  const cursorConstraint = startAfter(Timestamp.fromMillis(cursor.sentAt), cursor.id);
+  return fetchDocuments(
+    query(createPageQuery(context, conversationId), cursorConstraint),
+    messageSchema,
+  );
+}
+
+/** The most recently erased messages, however old they are. */
+export function listenToErasedMessages(
+  context: ServiceContext,
+  conversationId: string,
+  observer: Observer<Message[]>,
+): Unsubscribe {
+  const erasedMessages = query(
+    getMessagesRef(context, conversationId),
+    where('erasedAt', '>', Timestamp.fromMillis(0)),
+    orderBy('erasedAt', 'desc'),
+    limit(MESSAGE_PAGE_SIZE),
+  );
+  return listenToQuery(erasedMessages, messageSchema, observer);
+}
+
+/** Creates the message unless an earlier attempt did, and returns what the server holds. */
+export async function createMessage(
+  context: ServiceContext,
+  conversationId: string,
+  { id, senderId, body, photo }: Message,
+): Promise<Message> {
+  const ref = doc(getMessagesRef(context, conversationId), id);
+  const earlierMessage = await commitTransaction(context.firestore, async (transaction) => {
+    const stored = parseSnapshot(await transaction.get(ref), messageSchema);
+    if (!stored) {
+      transaction.set(ref, { senderId, body, photo, sentAt: serverTimestamp(), erasedAt: null });
+    }
+    return stored;
+  });
+  return earlierMessage ?? readBack(ref, messageSchema);
+}
+
+/** Erases the message's content, and returns what the server holds: null if it never arrived. */
+export async function eraseMessage(
+  context: ServiceContext,
+  conversationId: string,
+  messageId: string,
+): Promise<Message | null> {
+  const ref = doc(getMessagesRef(context, conversationId), messageId);
+  const isStored = await commitTransaction(context.firestore, async (transaction) => {
+    const stored = parseSnapshot(await transaction.get(ref), messageSchema);
+    if (stored?.erasedAt === null) {
+      transaction.update(ref, { body: '', photo: null, erasedAt: serverTimestamp() });
+    }
+    return stored !== null;
+  });
+  return isStored ? readBack(ref, messageSchema) : null;
+}

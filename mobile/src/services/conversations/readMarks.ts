@@ -1,0 +1,36 @@
+import { collection, doc, query, Timestamp, where, type Query } from 'firebase/firestore';
+
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+import { readMarkSchema, type ReadMark } from '@streamside/domain/conversations/readMark';
+
+import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
+import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+
+function createReadMarksQuery({ firestore, userId }: ServiceContext): Query {
+  return query(collection(firestore, COLLECTIONS.readMarks), where('userId', '==', userId));
+}
+
+export function listenToReadMarks(
+  context: ServiceContext,
+  observer: Observer<ReadMark[]>,
+): Unsubscribe {
+  return listenToQuery(createReadMarksQuery(context), readMarkSchema, observer);
+}
+
+export function fetchReadMarks(context: ServiceContext): Promise<ReadMark[]> {
+  return fetchDocuments(createReadMarksQuery(context), readMarkSchema);
+}
+
+/** Never moves the mark back, so a phone that was offline cannot undo another one's reading. */
+export async function advanceReadMark(
+  { firestore, userId }: ServiceContext,
+  { conversationId, lastReadAt }: ReadMark,
+): Promise<void> {
+  const ref = doc(firestore, COLLECTIONS.readMarks, createCompositeId(conversationId, userId));
+  await commitTransaction(firestore, async (transaction) => {
+    const stored = parseSnapshot(await transaction.get(ref), readMarkSchema);
+    if (stored && stored.lastReadAt >= lastReadAt) return;
+    transaction.set(ref, { conversationId, userId, lastReadAt: Timestamp.fromMillis(lastReadAt) });
+  });
+}

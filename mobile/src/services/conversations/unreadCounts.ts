@@ -1,0 +1,88 @@
+import { doc, getCountFromServer, query, Timestamp, where, type Query } from 'firebase/firestore';
+
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
+import { hasMessagesAfter } from '@streamside/domain/conversations/readMark';
+import { membershipSchema } from '@streamside/domain/groups/group';
+
+import { fetchConversations } from './conversations';
+import { getMessagesRef } from './messages';
+import { fetchReadMarks } from './readMarks';
+import { fetchDocument, runWithTimeout } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+
+const MAX_IN_FILTER_SIZE = 30;
+
+async function fetchCount(messages: Query): Promise<number> {
+  return (await runWithTimeout(getCountFromServer(messages))).data().count;
+}
+
+async function fetchCountFromSenders(messages: Query, senderIds: string[]): Promise<number> {
+  let count = 0;
+  for (let offset = 0; offset < senderIds.length; offset += MAX_IN_FILTER_SIZE) {
+    const chunk = senderIds.slice(offset, offset + MAX_IN_FILTER_SIZE);
+    count += await fetchCount(query(messages, where('senderId', 'in', chunk)));
+  }
+  return count;
+}
+
+/** What a group wrote before the user joined it is not unread. */
+async function fetchJoinTime(
+  { firestore, userId }: ServiceContext,
+  { groupId }: Conversation,
+): Promise<number> {
+  if (groupId === null) return 0;
+  const ref = doc(firestore, COLLECTIONS.memberships, createCompositeId(groupId, userId));
+  return (await fetchDocument(ref, membershipSchema))?.joinedAt ?? 0;
+}
+
+/** Counts up to `lastMessageAt`. The user's own and blocked users' messages are left out. */
+export async function fetchUnreadCount(
+  context: ServiceContext,
+  conversation: Conversation,
+  lastReadAt: number | null,
+  blockedUserIds: string[],
+): Promise<number> {
+  if (!hasMessagesAfter(conversation, lastReadAt)) return 0;
+  const startTime = lastReadAt ?? (await fetchJoinTime(context, conversation));
+  const messages = query(
+    getMessagesRef(context, conversation.id),
+    where('sentAt', '>', Timestamp.fromMillis(startTime)),
+    where('sentAt', '<=', Timestamp.fromMillis(conversation.lastMessageAt)),
+  );
+
+  const partnerId = getPartnerId(conversation, context.userId);
+  if (partnerId !== null) {
+    return blockedUserIds.includes(partnerId) ? 0 : fetchCountFromSenders(messages, [partnerId]);
+  }
+  const [totalCount, ignoredCount] = await Promise.all([
+    fetchCount(messages),
+    fetchCountFromSenders(messages, [context.userId, ...blockedUserIds]),
+  ]);
+  return totalCount - ignoredCount;
+}
+
+export interface UnreadConversation {
+  conversation: Conversation;
+  unreadCount: number;
+}
+
+/** For callers that run without the session's listeners. Muted conversations are included. */
+export async function fetchUnreadConversations(
+  context: ServiceContext,
+  blockedUserIds: string[],
+): Promise<UnreadConversation[]> {
+  const [conversations, readMarks] = await Promise.all([
+    fetchConversations(context),
+    fetchReadMarks(context),
+  ]);
+  const results = await Promise.all(
+    conversations.map(async (conversation) => {
+      const readMark = readMarks.find(({ conversationId }) => conversationId === conversation.id);
+      const lastReadAt = readMark?.lastReadAt ?? null;
+      const unreadCount = await fetchUnreadCount(context, conversation, lastReadAt, blockedUserIds);
+      return { conversation, unreadCount };
+    }),
+  );
+  return results.filter(({ unreadCount }) => unreadCount > 0);
+}

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+
+import { getConversationPath } from '@streamside/domain/conversations/conversation';
+import {
+  MESSAGE_PAGE_SIZE,
+  messageSchema,
+  type Message,
+  type UnsentMessage,
+} from '@streamside/domain/conversations/message';
+
+import { i18n } from '@/i18n/i18n';
+import { MediaNotFoundError } from '@/platform/mediaStore';
+import { createMessage, eraseMessage } from '@/services/conversations/messages';
+import { discardStagedPhotos, uploadPhotos } from '@/services/photos/photoFiles';
+
+import type { Records, RecordStore } from '../core/recordStore';
+import type { StoreContext } from '../core/storeContext';
+import { createWriteQueue, type QueuedWrite, type WriteQueue } from '../core/writeQueue';
+import { showToast } from '../overlayStore';
+
+const messageWriteSchema = z.object({
+  conversationId: z.string(),
+  /** With `erasedAt` set, the write erases the message, or cancels it if it never arrived. */
+  message: messageSchema,
+  /** Whether the user has seen the message as sent. */
+  wasSent: z.boolean(),
+});
+export type MessageWrite = z.infer<typeof messageWriteSchema>;
+type MessageWrites = Records<QueuedWrite<MessageWrite>>;
+
+export function getConversationWrites(
+  writes: MessageWrites,
+  conversationId: string,
+): QueuedWrite<MessageWrite>[] {
+  return Object.values(writes)
+    .filter(({ payload }) => payload.conversationId === conversationId)
+    .sort((first, second) => first.sequence - second.sequence);
+}
+
+/** In the order in which they were written. */
+export function getUnsentMessages(writes: MessageWrites, conversationId: string): UnsentMessage[] {
+  return getConversationWrites(writes, conversationId)
+    .filter(({ payload }) => payload.message.erasedAt === null)
+    .map(({ payload, isRefused }) => ({
+      message: payload.message,
+      status: isRefused ? 'refused' : 'queued',
+    }));
+}
+
+export function getQueuedErasures(writes: MessageWrites, conversationId: string): Message[] {
+  return getConversationWrites(writes, conversationId)
+    .filter(({ payload }) => payload.wasSent)
+    .map(({ payload }) => payload.message);
+}
+
+/** Sends each conversation's messages in order, and records each result in `confirmedMessages`. */
+export async function createMessageWriteQueue(
+  context: StoreContext,
+  confirmedMessages: RecordStore<Message[]>,
+): Promise<WriteQueue<MessageWrite>> {
+  async function confirmMessage(conversationId: string, message: Message): Promise<void> {
+    const otherMessages = (confirmedMessages.getRecord(conversationId) ?? []).filter(
+      ({ id }) => id !== message.id,
+    );
+    await confirmedMessages.putRecords({
+      [conversationId]: [...otherMessages, message].slice(-MESSAGE_PAGE_SIZE),
+    });
+  }
+
+  async function deliverMessage(write: QueuedWrite<MessageWrite>): Promise<void> {
+    const { conversationId, message } = write.payload;
+    const photos = message.photo ? [message.photo] : [];
+    await uploadPhotos(context, photos, getConversationPath(conversationId));
+    const isCancelled = queue.state.getState()[message.id]?.writeId !== write.writeId;
+    if (isCancelled) return;
+    await confirmMessage(conversationId, await createMessage(context, conversationId, message));
+    await discardStagedPhotos(context, photos);
+  }
+
+  async function deliverErasure({ conversationId, message }: MessageWrite): Promise<void> {
+    const stored = await eraseMessage(context, conversationId, message.id);
+    if (stored) await confirmMessage(conversationId, stored);
+  }
+
+  async function sendWrite(write: QueuedWrite<MessageWrite>): Promise<void> {
+    if (write.payload.message.erasedAt !== null) return deliverErasure(write.payload);
+    try {
+      await deliverMessage(write);
+    } catch (error) {
+      // No retry brings a lost photo file back, and it would hold up the messages behind it.
+      if (!(error instanceof MediaNotFoundError)) throw error;
+      showToast(i18n.t('conversations.message.refusedToast'));
+    }
+  }
+
+  // A refused message stays in the queue, where the thread shows it with Retry and Delete.
+  function handleRefusal({ documentId, payload }: QueuedWrite<MessageWrite>): void {
+    if (payload.message.erasedAt === null) {
+      return showToast(i18n.t('conversations.message.refusedToast'));
+    }
+    queue.removeWrite(documentId);
+    showToast(i18n.t('conversations.message.deleteRefusedToast'));
+  }
+
+  const queue: WriteQueue<MessageWrite> = await createWriteQueue(context, {
+    name: 'messages',
+    payloadSchema: messageWriteSchema,
+    getOrderingKey: ({ payload }) => payload.conversationId,
+    sendWrite,
+    handleRefusal,
+  });
+  return queue;
+}
