@@ -1,1 +1,44 @@
-export {};
+import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { joinRequestSchema, membershipSchema } from '@streamside/domain/groups/group';
+import { postRecordSchema } from '@streamside/domain/posts/post';
+
+import { notifyOfJoinRequest, notifyOfNewMember } from './groupNotifications';
+import { recheckGroupAccess } from './notificationAccess';
+import { notifyOfPostChange } from './postNotifications';
+import { parseSnapshot } from '../core/documents';
+
+// Reactions and comments notify from their own triggers, after they update the post's counts.
+
+export const notifyOnPostWritten = onDocumentWritten(
+  { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
+  ({ data }) =>
+    notifyOfPostChange(
+      getFirestore(),
+      parseSnapshot(data?.before, postRecordSchema),
+      parseSnapshot(data?.after, postRecordSchema),
+    ),
+);
+
+export const notifyOnJoinRequestWritten = onDocumentWritten(
+  { document: `${COLLECTIONS.joinRequests}/{requestId}`, retry: true },
+  async ({ data, time }) => {
+    const before = parseSnapshot(data?.before, joinRequestSchema);
+    const after = parseSnapshot(data?.after, joinRequestSchema);
+    const request = after ?? (before?.status === 'pending' ? before : null);
+    if (!request || before?.status === after?.status) return;
+    await notifyOfJoinRequest(getFirestore(), request, Date.parse(time));
+  },
+);
+
+export const notifyOnMembershipWritten = onDocumentWritten(
+  { document: `${COLLECTIONS.memberships}/{membershipId}`, retry: true },
+  async ({ data }) => {
+    const before = parseSnapshot(data?.before, membershipSchema);
+    const after = parseSnapshot(data?.after, membershipSchema);
+    if (after && !before) await notifyOfNewMember(getFirestore(), after);
+    if (before && !after) await recheckGroupAccess(getFirestore(), before.groupId, before.userId);
+  },
+);

@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { PostBody } from '@/components/posts/PostBody';
+import { PostWithComments } from '@/components/comments/PostWithComments';
+import { UnsentCommentNotice } from '@/components/comments/UnsentCommentNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { Screen } from '@/components/ui/Screen';
+import { KeyboardScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { SCREEN_GUTTER } from '@/constants/layout';
 import { usePost } from '@/hooks/posts/usePost';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
 import type { ScreenProps } from '@/types/routes';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { post, error, retry } = usePost(route.params.postId);
+  const { postId, commentId, isCommenting = false } = route.params;
+  const { post, error, retry } = usePost(postId);
   const openPostMenu = usePostMenu();
 
   return (
-    <Screen>
+    <KeyboardScreen>
       <StackHeader
         title={post ? t(`posts.kinds.${post.kind}`) : undefined}
         trailing={
@@ -42,20 +42,22 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
         />
       )}
       {post === null && (
-        <UnavailableState
-          title={t('posts.unavailable.title')}
-          message={t('posts.unavailable.message')}
-        />
+        <>
+          <UnavailableState
+            title={t('posts.unavailable.title')}
+            message={t('posts.unavailable.message')}
+          />
+          <UnsentCommentNotice postId={postId} />
+        </>
       )}
       {post && (
-        <ScrollView contentContainerStyle={styles.content}>
-          <PostBody post={post} />
-        </ScrollView>
+        <PostWithComments
+          key={postId}
+          post={post}
+          linkedCommentId={commentId}
+          isCommenting={isCommenting}
+        />
       )}
-    </Screen>
+    </KeyboardScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_GUTTER },
-});

@@ -1,11 +1,19 @@
+import { createReactionStore, type ReactionStore } from './reactionStore';
+import { createCommentStore, type CommentStore } from '../comments/commentStore';
 import type { StoreContext } from '../core/storeContext';
 import type { PostStore } from '../posts/postStore';
 
-export type ResponseStore = object;
+export interface ResponseStore {
+  reactions: ReactionStore;
+  comments: CommentStore;
+}
 
 export async function createResponseStore(
-  _context: StoreContext,
-  _posts: PostStore,
+  context: StoreContext,
+  posts: PostStore,
 ): Promise<ResponseStore> {
-  return {};
+  return {
+    reactions: createReactionStore(context, posts),
+    comments: await createCommentStore(context),
+  };
 }

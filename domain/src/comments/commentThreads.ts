@@ -1,0 +1,42 @@
+import type { Comment } from './comment';
+
+export interface CommentEntry {
+  comment: Comment;
+  isReply: boolean;
+  /** Set when the comment is only listed to hold its replies: why its text is not shown. */
+  placeholder: 'deleted' | 'blocked' | null;
+}
+
+/**
+ * Flattens `comments`, given oldest first, into each thread's comment followed by its replies.
+ * A reply whose parent is not among them is listed as a thread of its own.
+ */
+export function listCommentEntries(comments: Comment[], blockedUserIds: string[]): CommentEntry[] {
+  function createEntry(comment: Comment, isReply: boolean): CommentEntry {
+    if (comment.deletedAt !== null) return { comment, isReply, placeholder: 'deleted' };
+    const isBlocked = blockedUserIds.includes(comment.authorId);
+    return { comment, isReply, placeholder: isBlocked ? 'blocked' : null };
+  }
+
+  const threadsById = new Map<string | null, CommentEntry[]>();
+  for (const comment of comments) {
+    const parentThread = threadsById.get(comment.parentCommentId);
+    const entry = createEntry(comment, parentThread !== undefined);
+    if (!parentThread) threadsById.set(comment.id, [entry]);
+    else if (entry.placeholder === null) parentThread.push(entry);
+  }
+  return [...threadsById.values()]
+    .filter((thread) => thread.some(({ placeholder }) => placeholder === null))
+    .flat();
+}
+
+/** The parents of the replies in `comments` that are not among them. */
+export function findMissingParentIds(comments: Comment[]): string[] {
+  const parentIds = new Set(
+    comments.flatMap(({ parentCommentId, deletedAt }) =>
+      deletedAt === null && parentCommentId !== null ? [parentCommentId] : [],
+    ),
+  );
+  for (const { id } of comments) parentIds.delete(id);
+  return [...parentIds];
+}

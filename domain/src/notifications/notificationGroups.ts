@@ -1,0 +1,36 @@
+import type { ActivityNotification } from './activityNotification';
+import type { ReactionType } from '../reactions/reaction';
+
+/** Notifications of one type about one post or group, which the list shows as one row. */
+export interface NotificationGroup {
+  key: string;
+  latest: ActivityNotification;
+  /** Newest first, once each. */
+  actorIds: string[];
+  /** Null unless all are reactions of the same type. */
+  reactionType: ReactionType | null;
+  isNew: boolean;
+}
+
+/** Takes `notifications` newest first and keeps that order, with the new ones before the others. */
+export function groupNotifications(
+  notifications: ActivityNotification[],
+  isNewNotification: (notification: ActivityNotification) => boolean,
+): NotificationGroup[] {
+  const groupsByKey = new Map<string, NotificationGroup>();
+  for (const notification of notifications) {
+    const { type, postId, groupId, actorId, reactionType } = notification;
+    const isNew = isNewNotification(notification);
+    const key = [type, postId ?? groupId, isNew].join('_');
+    const group = groupsByKey.get(key);
+    if (!group) {
+      groupsByKey.set(key, { key, latest: notification, actorIds: [actorId], reactionType, isNew });
+      continue;
+    }
+    if (!group.actorIds.includes(actorId)) group.actorIds.push(actorId);
+    if (group.reactionType !== reactionType) group.reactionType = null;
+  }
+  return [...groupsByKey.values()].sort(
+    (first, second) => Number(second.isNew) - Number(first.isNew),
+  );
+}

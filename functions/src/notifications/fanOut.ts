@@ -1,0 +1,120 @@
+import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+import {
+  activityNotificationSchema,
+  type ActivityNotification,
+} from '@streamside/domain/notifications/activityNotification';
+import type { Post } from '@streamside/domain/posts/post';
+
+import { findAccess, readSharedPost, recheckPostAccess } from './notificationAccess';
+import { getDocumentRef, parseSnapshot } from '../core/documents';
+
+const RECIPIENTS_PER_TRANSACTION = 100;
+
+// Anything older was imported or restored, and is not news.
+const MAX_ACTIVITY_AGE_MS = 3 * 24 * 60 * 60_000;
+
+/** Something that a user did, and who is told of it. */
+export interface Activity
+  extends
+    Pick<ActivityNotification, 'type' | 'actorId' | 'createdAt'>,
+    Partial<Pick<ActivityNotification, 'commentId' | 'groupId' | 'reactionType'>> {
+  recipientIds: string[];
+  /** Resolves to false once the action is undone, which hides its notifications. */
+  isActive?(transaction: Transaction): Promise<boolean>;
+}
+
+export function isRecent(timeMs: number): boolean {
+  return Date.now() - timeMs < MAX_ACTIVITY_AGE_MS;
+}
+
+function createNotification(
+  { type, actorId, createdAt, commentId = null, groupId = null, reactionType = null }: Activity,
+  postId: string | null,
+  recipientId: string,
+): ActivityNotification {
+  const idParts = [type, postId ?? groupId, commentId, reactionType, actorId, recipientId];
+  return {
+    id: idParts.filter((part) => part !== null).join('_'),
+    type,
+    actorId,
+    recipientId,
+    postId,
+    commentId,
+    groupId,
+    reactionType,
+    createdAt,
+    readAt: null,
+    isHidden: false,
+  };
+}
+
+async function writeNotifications(
+  firestore: Firestore,
+  transaction: Transaction,
+  activity: Activity,
+  post: Post | null,
+): Promise<void> {
+  const { actorId, recipientIds } = activity;
+  const notifications = recipientIds.map((id) =>
+    createNotification(activity, post?.id ?? null, id),
+  );
+  const [actorAccessList, ...snapshots] = await transaction.getAll(
+    getDocumentRef(firestore, COLLECTIONS.accessLists, actorId),
+    ...notifications.flatMap(({ id, recipientId }) => [
+      getDocumentRef(firestore, COLLECTIONS.notifications, id),
+      getDocumentRef(firestore, COLLECTIONS.accessLists, recipientId),
+      getDocumentRef(firestore, COLLECTIONS.blocks, createCompositeId(recipientId, actorId)),
+    ]),
+  );
+  const isActive = actorAccessList?.exists && ((await activity.isActive?.(transaction)) ?? true);
+
+  for (const { id, ...notification } of notifications) {
+    const [storedSnapshot, accessList, block] = snapshots.splice(0, 3);
+    const stored = parseSnapshot(storedSnapshot, activityNotificationSchema);
+    const access = isActive && !block?.exists ? findAccess(notification, accessList, post) : null;
+    const ref = getDocumentRef(firestore, COLLECTIONS.notifications, id);
+    // A repeated reaction notifies once; a later request to join, or a later joining, is new.
+    const isNew = !stored || (!post && notification.createdAt > stored.createdAt);
+
+    if (access && isNew && isRecent(notification.createdAt)) {
+      const createdAt = Timestamp.fromMillis(notification.createdAt);
+      transaction.set(ref, { ...notification, ...access, createdAt });
+    } else if (stored && stored.isHidden !== (access === null)) {
+      transaction.update(ref, { ...access, isHidden: access === null });
+    }
+  }
+}
+
+/** Brings the notifications of `activity` in line with what is stored now. Idempotent. */
+export async function fanOutActivity(
+  firestore: Firestore,
+  activity: Activity,
+  post: Post | null = null,
+): Promise<void> {
+  const remainingIds = [...new Set(activity.recipientIds)].filter((id) => id !== activity.actorId);
+  while (remainingIds.length > 0) {
+    const recipientIds = remainingIds.splice(0, RECIPIENTS_PER_TRANSACTION);
+    await firestore.runTransaction((transaction) =>
+      writeNotifications(firestore, transaction, { ...activity, recipientIds }, post),
+    );
+  }
+}
+
+/** Does nothing unless the post is shared with a group. */
+export async function fanOutPostActivities(
+  firestore: Firestore,
+  postId: string,
+  listActivities: (post: Post) => Promise<Activity[]>,
+): Promise<void> {
+  const post = await readSharedPost(firestore, postId);
+  if (!post) return;
+  for (const activity of await listActivities(post))
+    await fanOutActivity(firestore, activity, post);
+
+  // The post is read outside the transactions, where it would hold up its own reactions. If it
+  // changed meanwhile, its trigger may have run before these notifications existed.
+  const latestPost = await readSharedPost(firestore, postId);
+  if (latestPost?.updatedAt !== post.updatedAt) await recheckPostAccess(firestore, postId);
+}

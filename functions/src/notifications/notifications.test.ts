@@ -1,0 +1,324 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { commentSchema } from '@streamside/domain/comments/comment';
+import { postRecordSchema } from '@streamside/domain/posts/post';
+
+import { fanOutPostActivities } from './fanOut';
+import { notifyOfJoinRequest, notifyOfNewMember } from './groupNotifications';
+import { queryVisibleNotifications, recheckGroupAccess } from './notificationAccess';
+import { notifyOfPostChange } from './postNotifications';
+import {
+  hideCommentNotifications,
+  notifyOfComment,
+  notifyOfReaction,
+} from './responseNotifications';
+import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
+import { createPostData } from '../../../tests/support/fixtures';
+import { createCommentData } from '../../../tests/support/responseFixtures';
+import { parseSnapshot } from '../core/documents';
+import { getReactionRef } from '../reactions/projectReaction';
+
+const PRIVATE = { targetGroupIds: ['personal_grace'] };
+const IN_BOTH_GROUPS = { targetGroupIds: ['tuesday', 'dawn'] };
+
+let firestore: Firestore;
+
+function setGroupIds(userId: string, groupIds: string[]) {
+  return firestore.doc(`accessLists/${userId}`).set({ groupIds });
+}
+
+function createGroup(groupId: string, memberIds: string[]) {
+  return firestore.doc(`groups/${groupId}`).set({
+    name: groupId,
+    churchName: '',
+    description: '',
+    isPersonal: false,
+    ownerId: memberIds[0],
+    memberIds,
+    leaderIds: memberIds.slice(0, 1),
+    createdAt: new Date(),
+    deletedAt: null,
+  });
+}
+
+/** Each as "recipientId type", sorted. */
+async function listVisible(type?: string) {
+  const { docs } = await queryVisibleNotifications(firestore).get();
+  return docs
+    .filter((snapshot) => !type || snapshot.get('type') === type)
+    .map((snapshot) => `${snapshot.get('recipientId')} ${snapshot.get('type')}`)
+    .sort();
+}
+
+async function markAllRead() {
+  const { docs } = await firestore.collection('notifications').get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ readAt: new Date() })));
+}
+
+async function countUnread() {
+  return (await queryVisibleNotifications(firestore).where('readAt', '==', null).get()).size;
+}
+
+/** Merges `fields` into Grace's post, and handles the change as its trigger does. */
+async function changePost(fields) {
+  const ref = firestore.doc('posts/post');
+  const before = parseSnapshot(await ref.get(), postRecordSchema);
+  await ref.set({ updatedAt: new Date(), ...fields }, { merge: true });
+  await notifyOfPostChange(firestore, before, parseSnapshot(await ref.get(), postRecordSchema));
+}
+
+function publishPost(fields = {}, time = new Date()) {
+  return changePost(createPostData('grace', { targetGroupIds: ['tuesday'], ...fields }, time));
+}
+
+async function setReaction(userId: string, isSelected = true, type = 'amen') {
+  const reaction = { userId, type, createdAt: Date.now() };
+  const ref = getReactionRef(firestore, 'post', reaction);
+  await (isSelected ? ref.set(reaction) : ref.delete());
+  await notifyOfReaction(firestore, 'post', reaction);
+}
+
+async function addComment(id: string, authorId: string, parentCommentId: string | null = null) {
+  const ref = firestore.doc(`posts/post/comments/${id}`);
+  await ref.set(createCommentData('post', authorId, { parentCommentId }));
+  const comment = parseSnapshot(await ref.get(), commentSchema);
+  await notifyOfComment(firestore, comment);
+  return comment;
+}
+
+beforeEach(async () => {
+  firestore = createIsolatedFirestore();
+  await Promise.all([
+    createGroup('tuesday', ['hannah', 'grace', 'daniel']),
+    createGroup('dawn', ['hannah', 'grace']),
+    setGroupIds('hannah', ['tuesday', 'dawn']),
+    setGroupIds('grace', ['tuesday', 'dawn']),
+    setGroupIds('daniel', ['tuesday']),
+    setGroupIds('esther', []),
+  ]);
+});
+
+describe('a new post', () => {
+  it('notifies each other member once, however many groups they share', async () => {
+    await publishPost(IN_BOTH_GROUPS);
+    expect(await listVisible()).toEqual(['daniel groupPost', 'hannah groupPost']);
+  });
+
+  it.each([
+    ['is private', PRIVATE, new Date()],
+    ['is a draft', { status: 'draft' }, new Date()],
+    ['was imported with an old date', {}, new Date('2020-01-01')],
+  ])('notifies nobody when it %s', async (_name, fields, time) => {
+    await publishPost(fields, time);
+    expect(await listVisible()).toEqual([]);
+  });
+
+  it.each([
+    ['blocked the author', () => firestore.doc('blocks/daniel_grace').set({})],
+    ['deleted their account', () => firestore.doc('accessLists/daniel').delete()],
+    ['has just left the group', () => setGroupIds('daniel', [])],
+  ])('skips a member who %s', async (_name, arrange) => {
+    await arrange();
+    await publishPost();
+    expect(await listVisible()).toEqual(['hannah groupPost']);
+  });
+
+  it('reaches every member of a group larger than one transaction', async () => {
+    const memberIds = Array.from({ length: 120 }, (_, index) => `user-${index}`);
+    await Promise.all(memberIds.map((userId) => setGroupIds(userId, ['large'])));
+    await createGroup('large', ['grace', ...memberIds]);
+    await publishPost({ targetGroupIds: ['large'] });
+    expect(await listVisible()).toHaveLength(120);
+  });
+
+  it('stays read when its event is duplicated', async () => {
+    await publishPost();
+    await markAllRead();
+    const post = parseSnapshot(await firestore.doc('posts/post').get(), postRecordSchema);
+    await notifyOfPostChange(firestore, null, post);
+    expect(await countUnread()).toBe(0);
+  });
+});
+
+describe('a reaction', () => {
+  beforeEach(() => publishPost());
+
+  it('notifies the author', async () => {
+    await setReaction('daniel');
+    expect(await listVisible('reaction')).toEqual(['grace reaction']);
+  });
+
+  it('notifies nobody when it is the author’s own', async () => {
+    await setReaction('grace');
+    expect(await listVisible('reaction')).toEqual([]);
+  });
+
+  it('notifies nobody when its user has deleted their account', async () => {
+    await setReaction('deleted');
+    expect(await listVisible('reaction')).toEqual([]);
+  });
+
+  it('hides its notification when removed', async () => {
+    await setReaction('daniel');
+    await setReaction('daniel', false);
+    expect(await listVisible('reaction')).toEqual([]);
+  });
+
+  it('notifies once when toggled repeatedly', async () => {
+    await setReaction('daniel');
+    await markAllRead();
+    await setReaction('daniel', false);
+    await setReaction('daniel');
+    expect(await listVisible('reaction')).toEqual(['grace reaction']);
+    expect(await countUnread()).toBe(0);
+  });
+});
+
+describe('a comment', () => {
+  beforeEach(() => publishPost());
+
+  it('notifies the post’s author', async () => {
+    await addComment('first', 'daniel');
+    expect(await listVisible('comment')).toEqual(['grace comment']);
+  });
+
+  it('notifies the writer of the comment that it replies to', async () => {
+    await addComment('first', 'daniel');
+    await addComment('reply', 'grace', 'first');
+    expect(await listVisible('reply')).toEqual(['daniel reply']);
+  });
+
+  it('notifies those who replied earlier in its thread', async () => {
+    await addComment('first', 'daniel');
+    await addComment('reply', 'hannah', 'first');
+    await addComment('answer', 'daniel', 'first');
+    expect(await listVisible('reply')).toEqual(['daniel reply', 'hannah reply']);
+  });
+
+  it('notifies the post’s author once when it replies to them', async () => {
+    await addComment('first', 'grace');
+    await addComment('reply', 'daniel', 'first');
+    expect(await listVisible()).toEqual(['daniel groupPost', 'grace reply', 'hannah groupPost']);
+  });
+
+  it('skips a writer who can no longer read the post', async () => {
+    await addComment('first', 'daniel');
+    await setGroupIds('daniel', []);
+    await addComment('reply', 'grace', 'first');
+    expect(await listVisible('reply')).toEqual([]);
+  });
+
+  it('stays hidden after deletion, even if its creation event arrives again', async () => {
+    const comment = await addComment('first', 'daniel');
+    await firestore.doc('posts/post/comments/first').update({ deletedAt: new Date() });
+    await hideCommentNotifications(firestore, 'post', 'first');
+    await notifyOfComment(firestore, comment);
+    expect(await listVisible('comment')).toEqual([]);
+  });
+});
+
+describe('an answered prayer', () => {
+  beforeEach(async () => {
+    await publishPost({ kind: 'life', category: 'prayer' });
+    await Promise.all([setReaction('daniel', true, 'praying'), setReaction('hannah')]);
+  });
+
+  it('notifies those who tapped Praying', async () => {
+    await changePost({ answeredAt: new Date() });
+    expect(await listVisible('prayerAnswered')).toEqual(['daniel prayerAnswered']);
+  });
+
+  it('skips one who can no longer read the post', async () => {
+    await setGroupIds('daniel', []);
+    await changePost({ answeredAt: new Date() });
+    expect(await listVisible('prayerAnswered')).toEqual([]);
+  });
+
+  it('hides its notifications when the answer is withdrawn', async () => {
+    await changePost({ answeredAt: new Date() });
+    await changePost({ answeredAt: null });
+    expect(await listVisible('prayerAnswered')).toEqual([]);
+  });
+});
+
+describe('losing access to a post', () => {
+  beforeEach(async () => {
+    await publishPost(IN_BOTH_GROUPS);
+    await setReaction('daniel');
+  });
+
+  it.each([
+    ['deleted', { status: 'deleted' }],
+    ['made private', PRIVATE],
+  ])('hides all of its notifications when it is %s', async (_name, fields) => {
+    await changePost(fields);
+    expect(await listVisible()).toEqual([]);
+  });
+
+  it('hides it from the members of a group that it left', async () => {
+    await changePost({ targetGroupIds: ['dawn'] });
+    expect(await listVisible()).toEqual(['grace reaction', 'hannah groupPost']);
+  });
+
+  it('hides it from a member only once they have left all of its groups', async () => {
+    await setGroupIds('hannah', ['dawn']);
+    await recheckGroupAccess(firestore, 'tuesday', 'hannah');
+    expect(await listVisible()).toContain('hannah groupPost');
+
+    await setGroupIds('hannah', []);
+    await recheckGroupAccess(firestore, 'dawn', 'hannah');
+    expect(await listVisible()).not.toContain('hannah groupPost');
+  });
+
+  it('hides a notification that was being written when the post became private', async () => {
+    await fanOutPostActivities(firestore, 'post', async () => {
+      await changePost(PRIVATE);
+      return [{ type: 'reply', actorId: 'grace', createdAt: Date.now(), recipientIds: ['daniel'] }];
+    });
+    expect(await listVisible()).toEqual([]);
+  });
+});
+
+describe('joining a group', () => {
+  async function setRequestStatus(status: string, createdAt = Date.now() - 60_000) {
+    const decidedBy = ['approved', 'rejected'].includes(status) ? 'hannah' : null;
+    const request = { groupId: 'tuesday', userId: 'esther', status, createdAt, decidedBy };
+    await firestore.doc('joinRequests/tuesday_esther').set(request);
+    await notifyOfJoinRequest(firestore, { ...request, id: 'tuesday_esther' }, Date.now());
+  }
+
+  it('notifies the leaders of a pending request', async () => {
+    await setRequestStatus('pending');
+    expect(await listVisible()).toEqual(['hannah joinRequest']);
+  });
+
+  it.each(['rejected', 'cancelled'])('hides a request once it is %s', async (status) => {
+    await setRequestStatus('pending');
+    await setRequestStatus(status);
+    expect(await listVisible()).toEqual([]);
+  });
+
+  it('notifies only the requester of an approval', async () => {
+    await setRequestStatus('pending');
+    await setGroupIds('esther', ['tuesday']);
+    await setRequestStatus('approved');
+    expect(await listVisible()).toEqual(['esther joinApproved']);
+  });
+
+  it('notifies again of a later request', async () => {
+    await setRequestStatus('pending');
+    await markAllRead();
+    await setRequestStatus('rejected');
+    await setRequestStatus('pending', Date.now());
+    expect(await countUnread()).toBe(1);
+  });
+
+  it.each([
+    ['inviteCode', ['hannah memberJoined']],
+    ['joinRequest', []],
+  ])('tells the leaders of a member who joined by %s: %j', async (joinMethod, expectedList) => {
+    const membership = { groupId: 'tuesday', userId: 'daniel', role: 'member', joinMethod };
+    await notifyOfNewMember(firestore, { ...membership, joinedAt: Date.now() });
+    expect(await listVisible()).toEqual(expectedList);
+  });
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Comment } from '@streamside/domain/comments/comment';
+
+import { SPACING } from '@/constants/layout';
+import type { DeliveryState } from '@/hooks/comments/useUnsentComments';
+import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { formatDate, formatRelativeTime } from '@/i18n/dateText';
+
+import { ProfileLink } from '../profiles/ProfileLink';
+import { AppText } from '../ui/AppText';
+
+interface CommentBylineProps {
+  comment: Comment;
+  deliveryState: DeliveryState;
+  isByPostAuthor: boolean;
+  /** A follow-up note is headed by its date in place of a name. */
+  isNote: boolean;
+}
+
+const NAME_HIT_SLOP = { top: SPACING.md, bottom: SPACING.md };
+
+export function CommentByline({
+  comment,
+  deliveryState,
+  isByPostAuthor,
+  isNote,
+}: CommentBylineProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useDisplayName(comment.authorId);
+  const { createdAt, editedAt } = comment;
+  const time = isNote ? formatDate(createdAt, 'time') : formatRelativeTime(createdAt);
+  const details = [
+    isByPostAuthor && !isNote && t('comments.author'),
+    deliveryState === 'sending' && t('comments.sending'),
+    deliveryState === 'stored' && time,
+    editedAt !== null && t('comments.edited'),
+  ];
+
+  return (
+    <View style={styles.byline}>
+      {isNote ? (
+        <AppText variant="secondary" weight="semibold" color="accent">
+          {formatDate(createdAt, 'fullDate')}
+        </AppText>
+      ) : (
+        <ProfileLink userId={comment.authorId} hitSlop={NAME_HIT_SLOP} style={styles.name}>
+          <AppText variant="secondary" weight="semibold" numberOfLines={1}>
+            {name}
+          </AppText>
+        </ProfileLink>
+      )}
+      <AppText variant="caption" color="textSecondary">
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { maxWidth: '100%' },
+});

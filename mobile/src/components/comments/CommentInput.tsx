@@ -1,0 +1,119 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import type { Comment } from '@streamside/domain/comments/comment';
+import { LIMITS } from '@streamside/domain/limits';
+import type { Post } from '@streamside/domain/posts/post';
+
+import type { IconName } from '@/constants/icons';
+import { SIZE, SPACING } from '@/constants/layout';
+import { getCommentWording } from '@/hooks/comments/commentWording';
+import { useCommentInput } from '@/hooks/comments/useCommentInput';
+import { useIsOnline } from '@/hooks/core/useIsOnline';
+import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
+import { useDisplayName } from '@/hooks/profiles/useProfile';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { SendBar } from '../ui/SendBar';
+
+interface CommentInputProps {
+  post: Post;
+  inputRef: Ref<TextInput>;
+  autoFocus: boolean;
+  onCommentAdded(comment: Comment): void;
+}
+
+interface InputBannerProps {
+  icon: IconName;
+  message: string;
+  onCancel?(): void;
+}
+
+function InputBanner({ icon, message, onCancel }: InputBannerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      <Icon name={icon} size={15} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary" style={styles.message}>
+        {message}
+      </AppText>
+      {onCancel && (
+        <IconButton
+          icon="close"
+          size={18}
+          color="textSecondary"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      )}
+    </View>
+  );
+}
+
+function ReplyBanner({ userId, onCancel }: { userId: string; onCancel(): void }): ReactElement {
+  const { t } = useTranslation();
+  const message = t('comments.replyingTo', { name: useDisplayName(userId) });
+  return <InputBanner icon="arrow-undo-outline" message={message} onCancel={onCancel} />;
+}
+
+/** Holds the text itself, so that a keystroke does not render the comments again. */
+export function CommentInput({
+  post,
+  inputRef,
+  autoFocus,
+  onCommentAdded,
+}: CommentInputProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const audience = useAudienceLabel(post.targetGroupIds);
+  const wording = getCommentWording(post);
+  const { text, target, isSaving, setText, clearTarget, submitText } = useCommentInput(
+    post,
+    onCommentAdded,
+  );
+
+  return (
+    <SendBar
+      inputRef={inputRef}
+      autoFocus={autoFocus && isOnline}
+      text={text}
+      placeholder={t(`${wording}.placeholder`, { audience })}
+      maxLength={LIMITS.commentLength}
+      isSendDisabled={!isOnline || isSaving}
+      onChangeText={setText}
+      onSend={submitText}
+      banner={
+        <>
+          {!isOnline && (
+            <InputBanner icon="cloud-offline-outline" message={t(`${wording}.offline`)} />
+          )}
+          {target?.mode === 'reply' && (
+            <ReplyBanner userId={target.userId} onCancel={clearTarget} />
+          )}
+          {target?.mode === 'edit' && (
+            <InputBanner
+              icon="create-outline"
+              message={t(isSaving ? 'common.saveState.saving' : `${wording}.editing`)}
+              onCancel={clearTarget}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: SIZE.touchTarget,
+    marginTop: -SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.sm,
+  },
+  message: { flex: 1 },
+});

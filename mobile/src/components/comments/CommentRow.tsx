@@ -1,0 +1,160 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { CommentEntry } from '@streamside/domain/comments/commentThreads';
+import type { Post } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import type { CommentActions } from '@/hooks/comments/useCommentActions';
+import { useDeliveryState } from '@/hooks/comments/useUnsentComments';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useDisplayName } from '@/hooks/profiles/useProfile';
+
+import { CommentByline } from './CommentByline';
+import { ProfileLink } from '../profiles/ProfileLink';
+import { UserAvatar } from '../profiles/UserAvatar';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { LinkedText } from '../ui/LinkedText';
+import { Touchable } from '../ui/Touchable';
+
+const AVATAR_SIZE = 34;
+const REPLY_AVATAR_SIZE = 30;
+const ACTION_HIT_SLOP = { top: SPACING.sm, bottom: SPACING.sm };
+
+interface CommentRowProps {
+  post: Post;
+  entry: CommentEntry;
+  actions: CommentActions;
+  isHighlighted: boolean;
+}
+
+export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { comment, isReply } = entry;
+  const name = useDisplayName(comment.authorId);
+  const deliveryState = useDeliveryState(comment.id);
+  const isByPostAuthor = comment.authorId === post.authorId;
+  const isPrivate = isPrivatePost(post);
+  const isNote = isPrivate && isByPostAuthor && !isReply;
+
+  return (
+    // Not one accessible element, so that a screen reader reaches the links and buttons inside.
+    <Pressable
+      accessible={false}
+      onLongPress={() => actions.openMenu(comment)}
+      style={({ pressed }) => [
+        styles.row,
+        isReply && styles.reply,
+        pressed && styles.pressed,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
+      {isNote ? (
+        <View style={styles.noteRule} />
+      ) : (
+        <ProfileLink userId={comment.authorId} hitSlop={SPACING.sm} style={styles.avatar}>
+          <UserAvatar userId={comment.authorId} size={isReply ? REPLY_AVATAR_SIZE : AVATAR_SIZE} />
+        </ProfileLink>
+      )}
+      <View style={styles.texts}>
+        <CommentByline
+          comment={comment}
+          deliveryState={deliveryState}
+          isByPostAuthor={isByPostAuthor}
+          isNote={isNote}
+        />
+        <LinkedText
+          text={comment.body}
+          color={deliveryState === 'stored' ? 'text' : 'textSecondary'}
+        />
+        {deliveryState === 'stored' && !isPrivate && (
+          <Touchable
+            aria-label={t('comments.replyTo', { name })}
+            hitSlop={ACTION_HIT_SLOP}
+            onPress={() => actions.startReply(comment)}
+            style={styles.action}
+          >
+            <AppText variant="caption" weight="semibold" color="textSecondary">
+              {t('comments.reply')}
+            </AppText>
+          </Touchable>
+        )}
+        {deliveryState === 'failed' && (
+          <Touchable
+            hitSlop={ACTION_HIT_SLOP}
+            onPress={() => actions.retryComment(comment)}
+            style={styles.action}
+          >
+            <Icon name="alert-circle" size={15} color="danger" />
+            <AppText variant="caption" weight="semibold" color="danger">
+              {`${t('comments.notSent')} · ${t('common.retry')}`}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      <IconButton
+        icon="ellipsis-horizontal"
+        size={16}
+        color="textSecondary"
+        label={t('comments.options', { name })}
+        onPress={() => actions.openMenu(comment)}
+        style={styles.options}
+      />
+    </Pressable>
+  );
+}
+
+/** Holds the position of a deleted or blocked comment above its replies. */
+export function CommentPlaceholder({ reason }: { reason: 'deleted' | 'blocked' }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.placeholder]}>
+      <View style={styles.placeholderIcon}>
+        <Icon name="chatbubble-outline" size={16} color="textSecondary" />
+      </View>
+      <AppText variant="secondary" color="textSecondary" style={styles.texts}>
+        {t(`comments.${reason}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingLeft: SCREEN_GUTTER,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  reply: { paddingLeft: SCREEN_GUTTER + AVATAR_SIZE + SPACING.md },
+  pressed: { backgroundColor: colors.surface },
+  highlighted: { backgroundColor: colors.accentSurface },
+  avatar: { alignSelf: 'flex-start' },
+  noteRule: { width: 3, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  texts: { flex: 1 },
+  action: {
+    minWidth: SIZE.touchTarget,
+    minHeight: 28,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  options: { marginTop: -SPACING.sm, marginLeft: -SPACING.md },
+  placeholder: { alignItems: 'center' },
+  placeholderIcon: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+}));

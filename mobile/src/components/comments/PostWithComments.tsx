@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import type { CommentEntry } from '@streamside/domain/comments/commentThreads';
+import type { Post } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useCommentActions } from '@/hooks/comments/useCommentActions';
+import { useComments } from '@/hooks/comments/useComments';
+import { useScrollToComment } from '@/hooks/comments/useScrollToComment';
+import { useMarkPostAsRead } from '@/hooks/notifications/useUnreadNotifications';
+
+import { CommentInput } from './CommentInput';
+import { CommentListHeader } from './CommentListHeader';
+import { CommentPlaceholder, CommentRow } from './CommentRow';
+import { PostBody } from '../posts/PostBody';
+import { ReactionBar } from '../reactions/ReactionBar';
+import { ReactionSummary } from '../reactions/ReactionSummary';
+
+interface PostWithCommentsProps {
+  post: Post;
+  /** The comment to scroll to and highlight. */
+  linkedCommentId: string | undefined;
+  isCommenting: boolean;
+}
+
+const getEntryKey = ({ comment }: CommentEntry): string => comment.id;
+const getEntryType = ({ placeholder }: CommentEntry): string => placeholder ?? 'comment';
+
+// FlashList would otherwise hold the first comment still, and scroll the post away as others load.
+const SCROLL_ANCHORING = { disabled: true };
+
+/** A post, its reactions and its comments as one list, above the input. */
+export function PostWithComments({
+  post,
+  linkedCommentId,
+  isCommenting,
+}: PostWithCommentsProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const list = useComments(post, linkedCommentId);
+  const actions = useCommentActions(post, () => inputRef.current?.focus());
+  const { listRef, handleListLoad, scrollToComment } = useScrollToComment(
+    list.entries,
+    linkedCommentId,
+  );
+  useMarkPostAsRead(post.id);
+  const isPublished = post.publishedAt !== null;
+
+  function renderEntry({ item: entry }: { item: CommentEntry }): ReactElement {
+    if (entry.placeholder) return <CommentPlaceholder reason={entry.placeholder} />;
+    const isHighlighted = entry.comment.id === linkedCommentId;
+    return <CommentRow post={post} entry={entry} actions={actions} isHighlighted={isHighlighted} />;
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={list.entries}
+        renderItem={renderEntry}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLoad={handleListLoad}
+        ListHeaderComponent={
+          <>
+            <View style={styles.post}>
+              <PostBody post={post} />
+              <View style={styles.reactions}>
+                {isPublished && !isPrivatePost(post) && <ReactionBar post={post} size="large" />}
+                <ReactionSummary post={post} />
+              </View>
+            </View>
+            <CommentListHeader post={post} list={list} />
+          </>
+        }
+      />
+      {isPublished && (
+        <CommentInput
+          post={post}
+          inputRef={inputRef}
+          autoFocus={isCommenting}
+          onCommentAdded={({ id }) => scrollToComment(id)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+  post: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.sm },
+  reactions: { gap: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,86 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { NotificationGroup } from '@streamside/domain/notifications/notificationGroups';
+
+import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useGroup } from '@/hooks/groups/useMyGroups';
+import { useNotificationExcerpt } from '@/hooks/notifications/useNotificationExcerpt';
+import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { formatRelativeTime } from '@/i18n/dateText';
+import { getNotificationRoute } from '@/services/notifications/notificationRoute';
+import { describeActors, describeNotification } from '@/services/notifications/notificationText';
+
+import { NotificationAvatar } from './NotificationAvatar';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+function Excerpt(props: { postId: string; commentId: string | null }): ReactElement {
+  const excerpt = useNotificationExcerpt(props.postId, props.commentId);
+  return (
+    <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+      {excerpt}
+    </AppText>
+  );
+}
+
+export const NotificationRow = memo(function NotificationRow({
+  group: { latest, actorIds, reactionType, isNew },
+}: {
+  group: NotificationGroup;
+}): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const actorName = useDisplayName(latest.actorId);
+  const groupName = useGroup(latest.groupId)?.name;
+  const otherCount = actorIds.length - 1;
+  const actors = describeActors(actorName, otherCount);
+  const sentence = describeNotification({ type: latest.type, reactionType }, actorName, {
+    groupName,
+    otherCount,
+  });
+
+  return (
+    <View style={styles.row}>
+      <NotificationAvatar notification={latest} />
+      <Touchable
+        onPress={() => navigation.navigate(...getNotificationRoute(latest))}
+        style={styles.content}
+      >
+        <View style={styles.texts}>
+          <AppText>
+            <AppText weight="semibold">{actors}</AppText>
+            {sentence.slice(actors.length)}
+          </AppText>
+          {latest.postId !== null && (
+            <Excerpt postId={latest.postId} commentId={latest.commentId} />
+          )}
+          <AppText variant="caption" color={isNew ? 'accent' : 'textSecondary'}>
+            {formatRelativeTime(latest.createdAt)}
+          </AppText>
+        </View>
+        {isNew && <View style={styles.dot} />}
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.lg,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.md,
+  },
+  content: { flex: 1, minHeight: SIZE.touchTarget, flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+  dot: {
+    width: 9,
+    height: 9,
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,110 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Comment } from '@streamside/domain/comments/comment';
+import type { Post } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import type { InputTarget } from '@/stores/comments/commentStore';
+import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+
+import { getCommentWording } from './commentWording';
+import { getCommentInputId } from './useCommentInput';
+import { useSendComment } from './useUnsentComments';
+import { useSession } from '../core/appContexts';
+import { copyText } from '../core/copyText';
+import { useAction } from '../core/useAction';
+import { useModerationActions } from '../moderation/useModerationActions';
+
+export interface CommentActions {
+  startReply(comment: Comment): void;
+  retryComment(comment: Comment): void;
+  openMenu(comment: Comment): void;
+}
+
+export function useCommentActions(post: Post, focusInput: () => void): CommentActions {
+  const { t } = useTranslation();
+  const { userId, unsentTexts, responses } = useSession();
+  const { unsentComments, sendingIds, inputTargets, deleteComment } = responses.comments;
+  const moderationActions = useModerationActions();
+  const sendComment = useSendComment();
+  const wording = getCommentWording(post);
+
+  const deletion = useAction(async (comment: Comment) => {
+    await deleteComment(comment);
+    const target = inputTargets.getRecord(post.id);
+    if (target?.mode === 'edit' && target.commentId === comment.id) {
+      inputTargets.removeRecord(post.id);
+    }
+    unsentTexts.removeRecord(getCommentInputId(post.id, { mode: 'edit', commentId: comment.id }));
+    showToast(t(`${wording}.deletionDone`));
+  });
+
+  function setInputTarget(target: InputTarget): void {
+    void inputTargets.putRecords({ [post.id]: target });
+    focusInput();
+  }
+
+  function startReply({ id, parentCommentId, authorId }: Comment): void {
+    setInputTarget({ mode: 'reply', parentCommentId: parentCommentId ?? id, userId: authorId });
+  }
+
+  function startEdit({ id, body }: Comment): void {
+    const target: InputTarget = { mode: 'edit', commentId: id };
+    const inputId = getCommentInputId(post.id, target);
+    void unsentTexts.putRecords({ [inputId]: unsentTexts.getRecord(inputId) ?? body });
+    setInputTarget(target);
+  }
+
+  function retryComment(comment: Comment): void {
+    if (onlineManager.isOnline()) sendComment(comment);
+    else showToast(t(`${wording}.offline`));
+  }
+
+  function createDeleteAction(performDeletion: () => void): MenuAction {
+    async function confirmDeletion(): Promise<void> {
+      const isConfirmed = await requestConfirmation({
+        title: t(`${wording}.deletionTitle`),
+        message: t('comments.deletionMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (isConfirmed) performDeletion();
+    }
+    const label = t('common.delete');
+    return { label, icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion };
+  }
+
+  function listActions(comment: Comment): MenuAction[] {
+    const copy: MenuAction = {
+      label: t('common.copy'),
+      icon: 'copy-outline',
+      onPress: () => copyText(comment.body),
+    };
+    if (unsentComments.getRecord(comment.id)) {
+      if (sendingIds.getState().includes(comment.id)) return [copy];
+      return [copy, createDeleteAction(() => unsentComments.removeRecord(comment.id))];
+    }
+
+    const reply: MenuAction = {
+      label: t('comments.reply'),
+      icon: 'arrow-undo-outline',
+      onPress: () => startReply(comment),
+    };
+    const commonActions = isPrivatePost(post) ? [copy] : [reply, copy];
+    if (comment.authorId !== userId) {
+      return [...commonActions, ...moderationActions.getCommentActions(post, comment)];
+    }
+    return [
+      ...commonActions,
+      { label: t('common.edit'), icon: 'create-outline', onPress: () => startEdit(comment) },
+      createDeleteAction(() => deletion.run(comment)),
+    ];
+  }
+
+  return {
+    startReply,
+    retryComment,
+    openMenu: (comment) => showMenu({ actions: listActions(comment) }),
+  };
+}

@@ -1,0 +1,92 @@
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  type DocumentReference,
+} from 'firebase/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
+
+import {
+  listenToDocument,
+  listenToQuery,
+  type Observer,
+  type Unsubscribe,
+} from '../firebase/listeners';
+import { commitTransaction } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+import { getPostRef } from '../posts/postDocuments';
+
+export type CommentKey = Pick<Comment, 'postId' | 'id'>;
+
+export function getCommentRef(
+  context: ServiceContext,
+  { postId, id }: CommentKey,
+): DocumentReference {
+  return doc(getPostRef(context, postId), COLLECTIONS.comments, id);
+}
+
+/** Newest first, replies and deleted comments included. */
+export function listenToComments(
+  context: ServiceContext,
+  postId: string,
+  maxCount: number,
+  observer: Observer<Comment[]>,
+): Unsubscribe {
+  const comments = collection(getPostRef(context, postId), COLLECTIONS.comments);
+  const newest = query(comments, orderBy('createdAt', 'desc'), limit(maxCount));
+  return listenToQuery(newest, commentSchema, observer);
+}
+
+export function listenToComment(
+  context: ServiceContext,
+  key: CommentKey,
+  observer: Observer<Comment | null>,
+): Unsubscribe {
+  return listenToDocument(getCommentRef(context, key), commentSchema, observer);
+}
+
+/** Does nothing when a comment with this id is stored, so a retry never duplicates it. */
+export function createComment(
+  context: ServiceContext,
+  { id, postId, parentCommentId, body }: CommentKey & Pick<Comment, 'parentCommentId' | 'body'>,
+): Promise<void> {
+  const ref = getCommentRef(context, { postId, id });
+  return commitTransaction(context.firestore, async (transaction) => {
+    if ((await transaction.get(ref)).exists()) return;
+    transaction.set(ref, {
+      postId,
+      authorId: context.userId,
+      parentCommentId,
+      body,
+      createdAt: serverTimestamp(),
+      editedAt: null,
+      deletedAt: null,
+    });
+  });
+}
+
+export function updateCommentBody(
+  context: ServiceContext,
+  key: CommentKey,
+  body: string,
+): Promise<void> {
+  const ref = getCommentRef(context, key);
+  return commitTransaction(context.firestore, async (transaction) => {
+    if ((await transaction.get(ref)).get('body') === body) return;
+    transaction.update(ref, { body, editedAt: serverTimestamp() });
+  });
+}
+
+/** Erases the text and keeps the document, which its replies refer to. */
+export function eraseComment(context: ServiceContext, key: CommentKey): Promise<void> {
+  const ref = getCommentRef(context, key);
+  return commitTransaction(context.firestore, async (transaction) => {
+    if ((await transaction.get(ref)).get('deletedAt') !== null) return;
+    transaction.update(ref, { body: '', deletedAt: serverTimestamp() });
+  });
+}

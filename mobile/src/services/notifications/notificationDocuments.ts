@@ -1,0 +1,64 @@
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  where,
+  type Query,
+} from 'firebase/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import {
+  activityNotificationSchema,
+  type ActivityNotification,
+} from '@streamside/domain/notifications/activityNotification';
+
+import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
+import { commitTransaction } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+
+const MAX_UNREAD_COUNT = 50;
+
+function queryNewestNotifications({ firestore, userId }: ServiceContext, maxCount: number): Query {
+  return query(
+    collection(firestore, COLLECTIONS.notifications),
+    where('recipientId', '==', userId),
+    where('isHidden', '==', false),
+    orderBy('createdAt', 'desc'),
+    limit(maxCount),
+  );
+}
+
+/** Newest first. */
+export function listenToNotifications(
+  context: ServiceContext,
+  maxCount: number,
+  observer: Observer<ActivityNotification[]>,
+): Unsubscribe {
+  const newest = queryNewestNotifications(context, maxCount);
+  return listenToQuery(newest, activityNotificationSchema, observer);
+}
+
+/** The newest MAX_UNREAD_COUNT, newest first, including those of actors blocked since. */
+export function listenToUnreadNotifications(
+  context: ServiceContext,
+  observer: Observer<ActivityNotification[]>,
+): Unsubscribe {
+  const newest = queryNewestNotifications(context, MAX_UNREAD_COUNT);
+  const unread = query(newest, where('readAt', '==', null));
+  return listenToQuery(unread, activityNotificationSchema, observer);
+}
+
+export function markNotificationsRead(
+  { firestore }: ServiceContext,
+  notificationIds: string[],
+): Promise<void> {
+  return commitTransaction(firestore, (transaction) => {
+    for (const notificationId of notificationIds) {
+      const ref = doc(firestore, COLLECTIONS.notifications, notificationId);
+      transaction.update(ref, { readAt: serverTimestamp() });
+    }
+  });
+}

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
+
+import { createRandomId } from '@/platform/randomId';
+import { addCachedComment, updateCachedComment } from '@/services/comments/commentCache';
+import {
+  createComment,
+  eraseComment,
+  updateCommentBody,
+  type CommentKey,
+} from '@/services/comments/commentDocuments';
+
+import { createRecordStore, type RecordStore } from '../core/recordStore';
+import type { StoreContext } from '../core/storeContext';
+
+const inputTargetSchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.literal('reply'), parentCommentId: z.string(), userId: z.string() }),
+  z.object({ mode: z.literal('edit'), commentId: z.string() }),
+]);
+
+/** What the text in a post's input is for, when it is not a new top-level comment. */
+export type InputTarget = z.infer<typeof inputTargetSchema>;
+
+export interface CommentStore {
+  /** The user's comments that the server has not confirmed, by id. They survive a restart. */
+  unsentComments: RecordStore<Comment>;
+  /** The unsent comments that are in flight. Every other one has failed. */
+  sendingIds: StoreApi<string[]>;
+  /** By post id. Kept like the input's text, so that an unsent reply stays a reply. */
+  inputTargets: RecordStore<InputTarget>;
+  /** Adds to `unsentComments`. */
+  addComment(fields: Pick<Comment, 'postId' | 'parentCommentId' | 'body'>): Comment;
+  /** Rejects when the comment stays unsent. It is safe to call again. */
+  sendComment(comment: Comment): Promise<void>;
+  editComment(key: CommentKey, body: string): Promise<void>;
+  deleteComment(key: CommentKey): Promise<void>;
+}
+
+export async function createCommentStore(context: StoreContext): Promise<CommentStore> {
+  const { userId, queryClient } = context;
+  const unsentComments = createRecordStore(context, 'data', 'unsent-comments', commentSchema);
+  const inputTargets = createRecordStore(context, 'data', 'comment-targets', inputTargetSchema);
+  const sendingIds = createStore<string[]>(() => []);
+  await Promise.all([unsentComments.loadPromise, inputTargets.loadPromise]);
+
+  return {
+    unsentComments,
+    sendingIds,
+    inputTargets,
+
+    addComment({ body, ...fields }) {
+      const comment = {
+        ...fields,
+        id: createRandomId(),
+        authorId: userId,
+        body: body.trim(),
+        createdAt: Date.now(),
+        editedAt: null,
+        deletedAt: null,
+      };
+      void unsentComments.putRecords({ [comment.id]: comment });
+      return comment;
+    },
+
+    async sendComment(comment) {
+      if (sendingIds.getState().includes(comment.id)) return;
+      sendingIds.setState((ids) => [...ids, comment.id], true);
+      try {
+        await createComment(context, comment);
+        if (context.isDisposed()) return;
+        addCachedComment(queryClient, comment);
+        unsentComments.removeRecord(comment.id);
+      } catch (error) {
+        // Only the acknowledgement was lost if a listener has delivered the comment meanwhile.
+        if (unsentComments.getRecord(comment.id) && !context.isDisposed()) throw error;
+      } finally {
+        sendingIds.setState((ids) => ids.filter((id) => id !== comment.id), true);
+      }
+    },
+
+    async editComment(key, text) {
+      const body = text.trim();
+      await updateCommentBody(context, key, body);
+      updateCachedComment(queryClient, key, { body });
+    },
+
+    async deleteComment(key) {
+      await eraseComment(context, key);
+      updateCachedComment(queryClient, key, { body: '', deletedAt: Date.now() });
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { eraseComment } from '@/services/comments/commentDocuments';
+import { writeReaction } from '@/services/reactions/reactionDocuments';
+
+import { readDocuments, where, writeDocuments } from '../support/database';
+import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
+import { pressButton, renderApp } from '../support/renderApp';
+import {
+  createCommentData,
+  createSharedPost,
+  createTestComment,
+} from '../support/responseFixtures';
+import { waitUntil } from '../support/waitUntil';
+
+const UNREAD_BELL = 'Notifications, unread';
+const EMPTY_TITLE = 'No notifications yet';
+
+it('shows a new post in the bell until the list has been opened', async () => {
+  await renderApp({ user: (await createSharedPost()).reader });
+
+  await pressButton(UNREAD_BELL);
+  await screen.findByText('Grace Kim posted in Tuesday QT');
+  await screen.findByText('Grace Kim joined Tuesday QT');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
+it('groups the reactions to a post as they arrive', async () => {
+  const [author, grace, daniel] = await Promise.all(
+    ['Hannah Lee', 'Grace Kim', 'Daniel Park'].map((name) => createTestUser(name)),
+  );
+  const { groupId } = await createTestGroup(daniel, [author, grace]);
+  const postId = await createTestPost(author, { targetGroupIds: [groupId] });
+  await renderApp({ user: author });
+  await pressButton('Notifications');
+  await screen.findByText(EMPTY_TITLE);
+
+  await writeReaction(daniel, postId, 'amen', true);
+  await writeReaction(grace, postId, 'amen', true);
+
+  expect(await screen.findByText('Grace Kim and 1 other said Amen to your post')).toBeOnTheScreen();
+});
+
+it('opens the post at a comment that is older than the first page', async () => {
+  const { author, reader, postId } = await createSharedPost();
+  await createTestComment(postId, reader, { body: 'I needed this' });
+  const laterComments = Array.from({ length: 31 }, (_, index) => [
+    `posts/${postId}/comments/later-${index}`,
+    createCommentData(postId, author.userId, { body: '', deletedAt: new Date() }),
+  ]);
+  await writeDocuments(Object.fromEntries(laterComments));
+  await renderApp({ user: author });
+
+  await pressButton(UNREAD_BELL);
+  await pressButton(/Hannah Lee commented on your post/);
+
+  await screen.findByText('Show earlier comments');
+  expect(await screen.findByText('I needed this')).toBeOnTheScreen();
+});
+
+it('marks a post’s notifications as read when it is opened from the feed', async () => {
+  const { author, reader, postId } = await createSharedPost();
+  await writeReaction(reader, postId, 'heart', true);
+  await renderApp({ user: author });
+  await screen.findByRole('button', { name: UNREAD_BELL });
+
+  await pressButton(/Planted by the water/);
+
+  await waitUntil(async () =>
+    expect(
+      await readDocuments('notifications', where('recipientId', '==', author.userId)),
+    ).toMatchObject([{ readAt: expect.anything() }]),
+  );
+});
+
+it.each([
+  ['the comment is deleted', ({ reader, postId }, id) => eraseComment(reader, { postId, id })],
+  [
+    'the post is deleted',
+    ({ postId }) => writeDocuments({ [`posts/${postId}`]: { status: 'deleted' } }),
+  ],
+  [
+    'its writer is blocked',
+    ({ author: { userId: blockerId }, reader: { userId: blockedId } }) =>
+      writeDocuments({
+        [`blocks/${blockerId}_${blockedId}`]: { blockerId, blockedId, createdAt: new Date() },
+      }),
+  ],
+])('removes a comment’s row when %s', async (_name, undoComment) => {
+  const sharedPost = await createSharedPost();
+  const commentId = await createTestComment(sharedPost.postId, sharedPost.reader);
+  await renderApp({ user: sharedPost.author });
+  await pressButton(UNREAD_BELL);
+  await screen.findByText('Hannah Lee commented on your post');
+
+  await undoComment(sharedPost, commentId);
+
+  await waitFor(() => expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen());
+});
