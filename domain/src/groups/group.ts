@@ -60,3 +60,7 @@ export function getPersonalSpaceId(userId: string): string {
 export function isPersonalSpaceId(groupId: string): boolean {
   return groupId.startsWith(PERSONAL_SPACE_PREFIX);
 }
+
+export function isLastLeader({ leaderIds }: Pick<Group, 'leaderIds'>, userId: string): boolean {
+  return leaderIds.length === 1 && leaderIds[0] === userId;
+}

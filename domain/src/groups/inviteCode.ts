@@ -2,6 +2,7 @@
 export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 8;
 
+const INVITE_LINK_PREFIX = 'streamside://join/';
 const CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
 const LINK_PATTERN = /STREAMSIDE:\/\/JOIN\/([A-Z0-9]+)/g;
 
@@ -15,4 +16,14 @@ export function normalizeInviteCode(input: string): string | null {
 
 export function formatInviteCode(inviteCode: string): string {
   return `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`;
+}
+
+export function createInviteLink(inviteCode: string): string {
+  return `${INVITE_LINK_PREFIX}${inviteCode}`;
+}
+
+/** The text after `join/`, valid or not, so that a damaged link can be explained; else null. */
+export function parseInviteLink(url: string): string | null {
+  const isInviteLink = url.toLowerCase().startsWith(INVITE_LINK_PREFIX);
+  return isInviteLink ? (normalizeInviteCode(url) ?? url.slice(INVITE_LINK_PREFIX.length)) : null;
 }

@@ -1,25 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { GroupInput } from '@streamside/domain/groups/group';
 
+import { updateGroupDetails, writeDirectoryEntry } from './groupDetails';
 import { assertBelowGroupLimit } from './groupGuards';
-import { generateUniqueInviteCode } from './inviteCodes';
+import { generateUniqueInviteCode, getInviteRef } from './inviteCodes';
 import { writeNewGroup } from './membershipWrites';
 import type { Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
+import { hashText } from '../core/hash';
 
+const GROUP_ID_LENGTH = 24;
+
+/** A hash, so that a retry gets the same id and no caller can choose an id. */
+function deriveGroupId(userId: string, requestId: string = randomUUID()): string {
+  return hashText(`${userId}/${requestId}`).slice(0, GROUP_ID_LENGTH);
+}
+
+/** A repeated call applies its details to the group that the first call created. */
 export async function createSharedGroup(
-  { firestore, userId }: Caller,
-  input: GroupInput,
-  groupId: string = firestore.collection(COLLECTIONS.groups).doc().id,
+  caller: Caller,
+  { requestId, ...details }: GroupInput & { requestId?: string },
+  groupId: string = deriveGroupId(caller.userId, requestId),
 ): Promise<{ groupId: string }> {
-  await firestore.runTransaction(async (transaction) => {
+  const { firestore, userId } = caller;
+  const isCreated = await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getDocumentRef(firestore, COLLECTIONS.groups, groupId));
+    if (snapshot.exists) return false;
     await assertBelowGroupLimit(firestore, transaction, userId);
     const inviteCode = await generateUniqueInviteCode(firestore, transaction);
-    writeNewGroup(firestore, transaction, { ...input, id: groupId, ownerId: userId });
-    transaction.create(getDocumentRef(firestore, COLLECTIONS.groupInvites, groupId), {
-      inviteCode,
-      removedUserIds: [],
-    });
+    writeNewGroup(firestore, transaction, { ...details, id: groupId, ownerId: userId });
+    writeDirectoryEntry(firestore, transaction, groupId, details);
+    transaction.create(getInviteRef(firestore, groupId), { inviteCode, removedUserIds: [] });
+    return true;
   });
+  if (!isCreated) await updateGroupDetails(caller, { ...details, groupId });
   return { groupId };
 }

@@ -1,9 +1,18 @@
 import { randomInt } from 'node:crypto';
 
-import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
+import type { GroupTarget } from '@streamside/domain/groups/groupCallables';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@streamside/domain/groups/inviteCode';
+
+import { readGroupAsLeader } from './groupGuards';
+import type { Caller } from '../core/callable';
+import { getDocumentRef } from '../core/documents';
+
+export function getInviteRef(firestore: Firestore, groupId: string): DocumentReference {
+  return getDocumentRef(firestore, COLLECTIONS.groupInvites, groupId);
+}
 
 export function queryInviteByCode(firestore: Firestore, inviteCode: string): Query {
   return firestore
@@ -23,4 +32,17 @@ export async function generateUniqueInviteCode(
     const matches = await transaction.get(queryInviteByCode(firestore, inviteCode));
     if (matches.empty) return inviteCode;
   }
+}
+
+export function replaceInviteCode(
+  caller: Caller,
+  { groupId }: GroupTarget,
+): Promise<{ inviteCode: string }> {
+  const { firestore } = caller;
+  return firestore.runTransaction(async (transaction) => {
+    await readGroupAsLeader(caller, transaction, groupId);
+    const inviteCode = await generateUniqueInviteCode(firestore, transaction);
+    transaction.update(getInviteRef(firestore, groupId), { inviteCode });
+    return { inviteCode };
+  });
 }

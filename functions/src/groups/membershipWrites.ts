@@ -4,6 +4,7 @@ import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import {
   isPersonalSpaceId,
+  type Group,
   type GroupInput,
   type Membership,
 } from '@streamside/domain/groups/group';
@@ -16,8 +17,8 @@ export type MembershipChange =
   | { type: 'remove' };
 
 /**
- * The only writer of memberships. It keeps the membership, the group's id lists, the user's access
- * list and the group's conversation consistent within `transaction`.
+ * Keeps the membership, the group's id lists, the user's access list and the group's conversation
+ * consistent within `transaction`. This module is the only writer of memberships.
  */
 export function writeMembershipChange(
   firestore: Firestore,
@@ -58,6 +59,30 @@ export function writeMembershipChange(
       { memberIds: updateList(userId) },
     );
   }
+}
+
+/** Removes every member of a shared group, with one write to the group and one to its chat. */
+export function writeAllMembershipsRemoval(
+  firestore: Firestore,
+  transaction: Transaction,
+  { id: groupId, memberIds }: Group,
+): void {
+  for (const userId of memberIds) {
+    transaction.delete(
+      getDocumentRef(firestore, COLLECTIONS.memberships, createCompositeId(groupId, userId)),
+    );
+    transaction.update(getDocumentRef(firestore, COLLECTIONS.accessLists, userId), {
+      groupIds: FieldValue.arrayRemove(groupId),
+    });
+  }
+  transaction.update(getDocumentRef(firestore, COLLECTIONS.groups, groupId), {
+    memberIds: [],
+    leaderIds: [],
+  });
+  transaction.update(
+    getDocumentRef(firestore, COLLECTIONS.conversations, getGroupConversationId(groupId)),
+    { memberIds: [] },
+  );
 }
 
 /** Creates a group led by its owner, with a conversation unless it is a personal space. */

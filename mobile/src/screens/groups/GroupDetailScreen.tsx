@@ -1,21 +1,60 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { FeedEmptyState } from '@/components/feed/FeedEmptyState';
-import { FeedList } from '@/components/feed/FeedList';
-import { WriteButton } from '@/components/feed/WriteButton';
+import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+
+import { GroupTabs } from '@/components/groups/GroupTabs';
+import { IconButton } from '@/components/ui/IconButton';
+import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useGroup } from '@/hooks/groups/useMyGroups';
+import { useGroupAccess } from '@/hooks/groups/useGroupAccess';
+import { useGroupMenu } from '@/hooks/groups/useGroupMenu';
 import type { ScreenProps } from '@/types/routes';
 
-export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactElement {
-  const { groupId } = route.params;
-  const filter = useMemo(() => ({ type: 'group' as const, groupId }), [groupId]);
+export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { groupId, tab = 'posts' } = route.params;
+  const { group, error, retry } = useGroupAccess(groupId);
+  const { isExiting, openMenu, confirmDeletion } = useGroupMenu(groupId);
+
+  if (!group || isExiting) {
+    return (
+      <Screen>
+        <StackHeader />
+        {group === null && !isExiting ? (
+          <UnavailableState
+            title={t('groups.unavailable')}
+            message={t('groups.unavailableMessage')}
+          />
+        ) : (
+          <PendingState error={error} onRetry={retry} />
+        )}
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <StackHeader title={useGroup(groupId)?.name} />
-      <FeedList filter={filter} header={null} emptyState={<FeedEmptyState groupId={groupId} />} />
-      <WriteButton targetGroupId={groupId} />
+      <StackHeader
+        trailing={
+          <>
+            <IconButton
+              icon="chatbubble-outline"
+              label={t('groups.openChat')}
+              onPress={() =>
+                navigation.navigate('Thread', { conversationId: getGroupConversationId(groupId) })
+              }
+            />
+            <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />
+          </>
+        }
+      />
+      <GroupTabs
+        group={group}
+        requestedTab={tab}
+        onSelectTab={(selectedTab) => navigation.setParams({ tab: selectedTab })}
+        onDelete={confirmDeletion}
+      />
     </Screen>
   );
 }

@@ -1,31 +1,62 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { FormScreen } from '@/components/ui/FormScreen';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useGroupForm } from '@/hooks/groups/useGroupForm';
+import type { ScreenProps } from '@/types/routes';
 
-export function GroupFormScreen(): ReactElement {
+export function GroupFormScreen({ route }: ScreenProps<'GroupForm'>): ReactElement {
   const { t } = useTranslation();
-  const { form, submit } = useGroupForm();
+  const groupId = route.params?.groupId;
+  const isNew = groupId === undefined;
+  const { form, submit } = useGroupForm(groupId);
+  const churchInputRef = useRef<TextInput>(null);
+  const descriptionInputRef = useRef<TextInput>(null);
+
   return (
     <FormScreen
-      title={t('groups.form.createTitle')}
+      title={t(isNew ? 'groups.form.createTitle' : 'groups.form.editTitle')}
+      message={isNew ? t('groups.form.createMessage') : undefined}
       errorMessage={submit.errorMessage}
       submit={{
-        label: t('groups.form.createSubmit'),
+        label: t(isNew ? 'groups.form.createSubmit' : 'common.save'),
         isBusy: submit.isPending,
         onPress: submit.run,
       }}
     >
-      <TextField label={t('groups.form.name')} autoFocus {...form.bindField('name')} />
-      <TextField label={t('groups.form.church')} isOptional {...form.bindField('churchName')} />
       <TextField
+        label={t('groups.form.name')}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => churchInputRef.current?.focus()}
+        {...form.bindField('name')}
+      />
+      <TextField
+        ref={churchInputRef}
+        label={t('groups.form.church')}
+        isOptional
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => descriptionInputRef.current?.focus()}
+        {...form.bindField('churchName')}
+      />
+      <TextField
+        ref={descriptionInputRef}
         label={t('groups.form.description')}
+        placeholder={t('groups.form.descriptionPlaceholder')}
         isOptional
         multiline
         {...form.bindField('description')}
       />
+      <Notice icon="eye-outline" message={t('groups.form.visibility')} />
     </FormScreen>
   );
 }

@@ -1,50 +1,39 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { GroupShortcuts } from '@/components/groups/GroupShortcuts';
+import { MyGroupList } from '@/components/groups/MyGroupList';
+import { SentRequestList } from '@/components/groups/SentRequestList';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useSharedGroups } from '@/hooks/groups/useMyGroups';
+import { useMyJoinRequests } from '@/hooks/groups/useJoinRequests';
 
 export function GroupsScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const groups = useSharedGroups();
+  const requests = useMyJoinRequests().data ?? [];
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <Screen isTab>
       <TabHeader title={t('common.tabs.Groups')} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <Button label={t('groups.create')} onPress={() => navigation.navigate('GroupForm')} />
-        <Button label={t('groups.joinByCode')} onPress={() => navigation.navigate('JoinGroup')} />
-        <ListRow
-          title={t('common.personalSpace')}
-          subtitle={t('groups.onlyYou')}
-          leading={<IconTile icon="lock-closed" />}
-          hasChevron
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Journal', params: { section: 'personalSpace' } })
-          }
-        />
-        {groups?.map((group) => (
-          <ListRow
-            key={group.id}
-            title={group.name}
-            subtitle={t('groups.memberCount', { count: group.memberIds.length })}
-            leading={<IconTile icon="people" />}
-            hasChevron
-            onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
-          />
-        ))}
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <View style={styles.section}>
+          <GroupShortcuts />
+        </View>
+        <MyGroupList hasEmptyState={requests.length === 0} />
+        <View style={styles.section}>
+          <SentRequestList requests={requests} />
+        </View>
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+  content: { paddingBottom: SPACING.xxl },
+  section: { paddingHorizontal: SCREEN_GUTTER },
 });

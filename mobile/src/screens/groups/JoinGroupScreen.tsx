@@ -1,33 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
-import { useJoinGroup } from '@/hooks/groups/useJoinGroup';
+import { InviteCodeForm } from '@/components/groups/InviteCodeForm';
+import { InviteConfirmation } from '@/components/groups/InviteConfirmation';
+import type { ScreenProps } from '@/types/routes';
 
-export function JoinGroupScreen(): ReactElement {
-  const { t } = useTranslation();
-  const [input, setInput] = useState('');
-  const join = useJoinGroup();
-  return (
-    <FormScreen
-      title={t('groups.join.title')}
-      message={t('groups.join.message')}
-      submit={{
-        label: t('groups.join.submit'),
-        isBusy: join.isPending,
-        onPress: () => join.run(input),
-      }}
-    >
-      <TextField
-        label={t('groups.inviteCode')}
-        value={input}
-        errorMessage={join.errorMessage}
-        autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onChangeText={setInput}
-      />
-    </FormScreen>
-  );
+export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactElement {
+  const inviteCode = route.params?.inviteCode;
+  if (inviteCode === undefined) return <InviteCodeForm />;
+  return <InviteConfirmation key={inviteCode} inviteCode={inviteCode} />;
 }

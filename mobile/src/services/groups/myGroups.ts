@@ -1,20 +1,39 @@
-import { collection, query, where } from 'firebase/firestore';
+import { collection, doc, query, where, type Query } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { groupSchema, type Group } from '@streamside/domain/groups/group';
 
+import { isPermissionDenied } from '../firebase/errors';
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
+import { fetchDocument, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 /** `memberIds` changes in the same transaction as the access list that the rules read. */
+function queryMyGroups({ firestore, userId }: ServiceContext): Query {
+  const groups = collection(firestore, COLLECTIONS.groups);
+  return query(groups, where('memberIds', 'array-contains', userId));
+}
+
 export function listenToMyGroups(
-  { firestore, userId }: ServiceContext,
+  context: ServiceContext,
   observer: Observer<Group[]>,
 ): Unsubscribe {
-  const groups = collection(firestore, COLLECTIONS.groups);
-  return listenToQuery(
-    query(groups, where('memberIds', 'array-contains', userId)),
-    groupSchema,
-    observer,
-  );
+  return listenToQuery(queryMyGroups(context), groupSchema, observer);
+}
+
+export function fetchMyGroups(context: ServiceContext): Promise<Group[]> {
+  return fetchDocuments(queryMyGroups(context), groupSchema);
+}
+
+/** Null unless the user is a member. */
+export async function fetchMyGroup(
+  { firestore }: ServiceContext,
+  groupId: string,
+): Promise<Group | null> {
+  try {
+    return await fetchDocument(doc(firestore, COLLECTIONS.groups, groupId), groupSchema);
+  } catch (error) {
+    if (isPermissionDenied(error)) return null;
+    throw error;
+  }
 }

@@ -1,9 +1,11 @@
-import { collection, query, where } from 'firebase/firestore';
+import { collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
 import { z } from 'zod';
 
-import { COLLECTIONS } from '@streamside/domain/collections';
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+import { followSchema } from '@streamside/domain/profiles/follow';
 
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
+import { commitTransaction } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 export function listenToFolloweeIds(
@@ -12,9 +14,23 @@ export function listenToFolloweeIds(
 ): Unsubscribe {
   return listenToQuery(
     query(collection(firestore, COLLECTIONS.follows), where('followerId', '==', userId)),
-    z.object({ followeeId: z.string() }).transform((follow) => follow.followeeId),
+    followSchema.transform((follow) => follow.followeeId),
     observer,
   );
+}
+
+/** Idempotent, so a retry after a lost acknowledgement succeeds. */
+export function setFollowing(
+  { firestore, userId: followerId }: ServiceContext,
+  followeeId: string,
+  isFollowing: boolean,
+): Promise<void> {
+  const ref = doc(firestore, COLLECTIONS.follows, createCompositeId(followerId, followeeId));
+  return commitTransaction(firestore, async (transaction) => {
+    if ((await transaction.get(ref)).exists() === isFollowing) return;
+    if (isFollowing) transaction.set(ref, { followerId, followeeId, createdAt: serverTimestamp() });
+    else transaction.delete(ref);
+  });
 }
 
 export function listenToBlockedUserIds(

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+import { COLLECTIONS } from '@streamside/domain/collections';
 import { groupSchema, type Group } from '@streamside/domain/groups/group';
 
 import { listenToMyGroups } from '@/services/groups/myGroups';
+import { evictCachedPhotos } from '@/services/photos/photoFiles';
 import { FEEDS_QUERY_KEY, POSTS_QUERY_KEY } from '@/services/posts/postCache';
+import { reloadQueries } from '@/services/storage/reloadQueries';
 
 import { createLiveValue, type LiveValue } from '../core/liveValue';
 import type { StoreContext } from '../core/storeContext';
@@ -30,9 +33,22 @@ export async function createGroupStore(context: StoreContext): Promise<LiveValue
       [FEEDS_QUERY_KEY, POSTS_QUERY_KEY, ...leftGroupIds.map(getGroupQueryKey)].forEach(
         context.evictQueries,
       );
+      void evictCachedPhotos(context, COLLECTIONS.posts);
     } else if (findMissingIds(groups, previousGroups).length > 0) {
-      void context.queryClient.invalidateQueries({ queryKey: FEEDS_QUERY_KEY });
+      void reloadQueries(context.queryClient, FEEDS_QUERY_KEY);
     }
   });
   return myGroups;
+}
+
+/** Applies what the server has confirmed, ahead of the listener. Null means not a member. */
+export function setConfirmedGroup(
+  myGroups: LiveValue<Group[]>,
+  groupId: string,
+  group: Group | null,
+): void {
+  const groups = myGroups.state.getState().value;
+  if (!groups) return;
+  const otherGroups = groups.filter(({ id }) => id !== groupId);
+  myGroups.setValue(group ? [...otherGroups, group] : otherGroups);
 }

@@ -1,0 +1,96 @@
+import { FieldValue, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+import type { Group } from '@streamside/domain/groups/group';
+import type { GroupTarget } from '@streamside/domain/groups/groupCallables';
+import { postSchema } from '@streamside/domain/posts/post';
+import { restrictTargets } from '@streamside/domain/posts/postTargets';
+
+import { readGroupAsLeader } from './groupGuards';
+import { getInviteRef } from './inviteCodes';
+import { writeAllMembershipsRemoval } from './membershipWrites';
+import type { Caller } from '../core/callable';
+import { getDocumentRef } from '../core/documents';
+
+const BATCH_SIZE = 200;
+
+const postTargetsSchema = postSchema.pick({ authorId: true, targetGroupIds: true });
+
+/**
+ * Revokes all access to a shared group and sets `deletedAt`, whose trigger runs `cleanUpGroup`.
+ * It only writes. The access list of each of `group.memberIds` must exist.
+ */
+export function writeGroupDeletion(
+  firestore: Firestore,
+  transaction: Transaction,
+  group: Group,
+): void {
+  writeAllMembershipsRemoval(firestore, transaction, group);
+  transaction.delete(getInviteRef(firestore, group.id));
+  transaction.delete(getDocumentRef(firestore, COLLECTIONS.groupDirectory, group.id));
+  transaction.update(getDocumentRef(firestore, COLLECTIONS.groups, group.id), {
+    deletedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+export function deleteSharedGroup(caller: Caller, { groupId }: GroupTarget): Promise<void> {
+  const { firestore } = caller;
+  return firestore.runTransaction(async (transaction) => {
+    const group = await readGroupAsLeader(caller, transaction, groupId);
+    writeGroupDeletion(firestore, transaction, group);
+  });
+}
+
+/** Removes `groupId` from the targets of one batch of posts, and returns the batch's size. */
+function retargetPostBatch(firestore: Firestore, groupId: string): Promise<number> {
+  const postsQuery = firestore
+    .collection(COLLECTIONS.posts)
+    .where('targetGroupIds', 'array-contains', groupId)
+    .select('authorId', 'targetGroupIds')
+    .limit(BATCH_SIZE);
+  // A transaction, so that it cannot undo an author's concurrent change of targets.
+  return firestore.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(postsQuery);
+    for (const snapshot of docs) {
+      const { authorId, targetGroupIds } = postTargetsSchema.parse(snapshot.data());
+      const otherGroupIds = targetGroupIds.filter((id) => id !== groupId);
+      transaction.update(snapshot.ref, {
+        targetGroupIds: restrictTargets(targetGroupIds, otherGroupIds, authorId),
+        updatedAt: FieldValue.serverTimestamp(),
+      });
+    }
+    return docs.length;
+  });
+}
+
+async function deleteMatches(query: Query): Promise<void> {
+  for (;;) {
+    const { docs } = await query.select().limit(BATCH_SIZE).get();
+    if (docs.length === 0) return;
+    const batch = query.firestore.batch();
+    for (const { ref } of docs) batch.delete(ref);
+    await batch.commit();
+  }
+}
+
+/** Removes what remains of a deleted group. It can be interrupted at any point and run again. */
+export async function cleanUpGroup(firestore: Firestore, groupId: string): Promise<void> {
+  const conversationId = getGroupConversationId(groupId);
+  for (const collectionName of [COLLECTIONS.joinRequests, COLLECTIONS.reports]) {
+    await deleteMatches(firestore.collection(collectionName).where('groupId', '==', groupId));
+  }
+
+  let postCount: number;
+  do {
+    postCount = await retargetPostBatch(firestore, groupId);
+  } while (postCount === BATCH_SIZE);
+
+  await deleteMatches(
+    firestore.collection(COLLECTIONS.readMarks).where('conversationId', '==', conversationId),
+  );
+  await firestore.recursiveDelete(
+    getDocumentRef(firestore, COLLECTIONS.conversations, conversationId),
+  );
+  await getDocumentRef(firestore, COLLECTIONS.groups, groupId).delete();
+}

@@ -1,0 +1,108 @@
+import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+import type { GroupTarget, JoinRequestDecision } from '@streamside/domain/groups/groupCallables';
+
+import {
+  assertBelowGroupLimit,
+  assertBelowMemberLimit,
+  assertNotPersonalSpace,
+  readGroupAsLeader,
+  readSharedGroup,
+} from './groupGuards';
+import { getInviteRef } from './inviteCodes';
+import { writeMembershipChange } from './membershipWrites';
+import type { Caller } from '../core/callable';
+import { getDocumentRef } from '../core/documents';
+import { createFailure } from '../core/failure';
+import { reserveAttempt } from '../core/rateLimit';
+
+// Each request notifies the group's leaders.
+const REQUEST_RATE_LIMIT = { maxCount: 20, windowMs: 60 * 60_000 };
+
+/** The one request that a user can have for a group, stored or not. */
+interface JoinRequestState {
+  ref: DocumentReference;
+  groupId: string;
+  userId: string;
+  isPending: boolean;
+}
+
+export async function readJoinRequest(
+  { firestore, userId }: Caller,
+  transaction: Transaction,
+  groupId: string,
+): Promise<JoinRequestState> {
+  const requestId = createCompositeId(groupId, userId);
+  const ref = getDocumentRef(firestore, COLLECTIONS.joinRequests, requestId);
+  const isPending = (await transaction.get(ref)).get('status') === 'pending';
+  return { ref, groupId, userId, isPending };
+}
+
+export function writePendingRequest(
+  transaction: Transaction,
+  { ref, groupId, userId, isPending }: JoinRequestState,
+): void {
+  if (isPending) return;
+  const createdAt = FieldValue.serverTimestamp();
+  transaction.set(ref, { groupId, userId, status: 'pending', createdAt, decidedBy: null });
+}
+
+export function writeRequestCancellation(
+  transaction: Transaction,
+  request: JoinRequestState,
+): void {
+  if (request.isPending) transaction.update(request.ref, { status: 'cancelled' });
+}
+
+/** Does nothing for a member, or while the caller's request is pending. */
+export async function submitRequest(caller: Caller, { groupId }: GroupTarget): Promise<void> {
+  const { firestore, userId } = caller;
+  const reservation = await reserveAttempt(firestore, [
+    { key: `joinRequest:${userId}`, ...REQUEST_RATE_LIMIT },
+  ]);
+  if (!reservation) throw createFailure('rateLimited', 'join request limit exceeded');
+
+  await firestore.runTransaction(async (transaction) => {
+    const group = await readSharedGroup(firestore, transaction, groupId);
+    if (group.memberIds.includes(userId)) return;
+    assertBelowMemberLimit(group);
+    await assertBelowGroupLimit(firestore, transaction, userId);
+    writePendingRequest(transaction, await readJoinRequest(caller, transaction, groupId));
+  });
+}
+
+export async function cancelRequest(caller: Caller, { groupId }: GroupTarget): Promise<void> {
+  assertNotPersonalSpace(groupId);
+  await caller.firestore.runTransaction(async (transaction) =>
+    writeRequestCancellation(transaction, await readJoinRequest(caller, transaction, groupId)),
+  );
+}
+
+export function decideRequest(
+  caller: Caller,
+  { groupId, userId, decision }: JoinRequestDecision,
+): Promise<void> {
+  const { firestore } = caller;
+  return firestore.runTransaction(async (transaction) => {
+    const group = await readGroupAsLeader(caller, transaction, groupId);
+    const request = await readJoinRequest({ firestore, userId }, transaction, groupId);
+    if (!request.isPending) {
+      throw createFailure('joinRequestNotFound', `userId (${userId}) has no pending request`);
+    }
+    if (decision === 'approved') {
+      assertBelowMemberLimit(group);
+      await assertBelowGroupLimit(firestore, transaction, userId, 'requester');
+      writeMembershipChange(
+        firestore,
+        transaction,
+        { groupId, userId },
+        { type: 'add', role: 'member', joinMethod: 'joinRequest' },
+      );
+      transaction.update(getInviteRef(firestore, groupId), {
+        removedUserIds: FieldValue.arrayRemove(userId),
+      });
+    }
+    transaction.update(request.ref, { status: decision, decidedBy: caller.userId });
+  });
+}

@@ -1,0 +1,41 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Group } from '@streamside/domain/groups/group';
+
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+
+import { FeedEmptyState } from '../feed/FeedEmptyState';
+import { FeedList } from '../feed/FeedList';
+import { WriteButton } from '../feed/WriteButton';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+
+export function PostsTab({ group: { id, description } }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const filter = useMemo(() => ({ type: 'group' as const, groupId: id }), [id]);
+  return (
+    <>
+      <FeedList
+        filter={filter}
+        header={
+          description !== '' && (
+            <Card style={styles.about}>
+              <AppText variant="caption" weight="semibold" color="textSecondary">
+                {t('groups.about')}
+              </AppText>
+              <AppText variant="secondary">{description}</AppText>
+            </Card>
+          )
+        }
+        emptyState={<FeedEmptyState groupId={id} />}
+      />
+      <WriteButton targetGroupId={id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { gap: SPACING.xs, marginHorizontal: SCREEN_GUTTER, marginTop: SPACING.lg },
+});

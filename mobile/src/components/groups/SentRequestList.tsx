@@ -1,0 +1,39 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { JoinRequest } from '@streamside/domain/groups/group';
+
+import { useTheme } from '@/hooks/core/appContexts';
+import { useRequestedGroupName } from '@/hooks/groups/useJoinRequests';
+import { formatRelativeTime } from '@/i18n/dateText';
+
+import { CancelRequestButton } from './CancelRequestButton';
+import { Divider } from '../ui/Divider';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { SectionTitle } from '../ui/SectionTitle';
+
+function SentRequestRow({ request }: { request: JoinRequest }): ReactElement {
+  const { t } = useTranslation();
+  const { tints } = useTheme();
+  const name = useRequestedGroupName(request.groupId);
+  return (
+    <ListRow
+      title={name}
+      subtitle={t('groups.requests.requestedAt', { time: formatRelativeTime(request.createdAt) })}
+      leading={<IconTile icon="hourglass-outline" tint={tints.prayer} />}
+      controls={<CancelRequestButton groupId={request.groupId} name={name} />}
+    />
+  );
+}
+
+/** The user's own pending join requests. */
+export function SentRequestList({ requests }: { requests: JoinRequest[] }): ReactElement[] {
+  const { t } = useTranslation();
+  return requests.map((request, index) => (
+    <Fragment key={request.id}>
+      {index === 0 ? <SectionTitle title={t('groups.requests.waiting')} /> : <Divider />}
+      <SentRequestRow request={request} />
+    </Fragment>
+  ));
+}

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Group } from '@streamside/domain/groups/group';
+
+import { fetchMyGroup } from '@/services/groups/myGroups';
+import { getGroupQueryKey, setConfirmedGroup } from '@/stores/groups/groupStore';
+
+import { useGroup } from './useMyGroups';
+import { useSession } from '../core/appContexts';
+
+interface GroupAccess {
+  /** Undefined while loading; null when it is not a shared group that the user belongs to. */
+  group: Group | null | undefined;
+  error: Error | null;
+  retry(): void;
+}
+
+/** The groups listener can lag a join, so a group that it lacks is checked with the server. */
+export function useGroupAccess(groupId: string): GroupAccess {
+  const session = useSession();
+  const group = useGroup(groupId);
+  const membershipCheck = useQuery({
+    queryKey: [...getGroupQueryKey(groupId), 'isMember'],
+    enabled: !group,
+    staleTime: 0,
+    gcTime: 0,
+    async queryFn() {
+      const fetchedGroup = await fetchMyGroup(session, groupId);
+      if (fetchedGroup) setConfirmedGroup(session.groups, groupId, fetchedGroup);
+      return fetchedGroup !== null;
+    },
+  });
+
+  const isUnavailable = group ? group.isPersonal : membershipCheck.data === false;
+  return {
+    group: isUnavailable ? null : group,
+    error: membershipCheck.isFetching ? null : membershipCheck.error,
+    retry: membershipCheck.refetch,
+  };
+}

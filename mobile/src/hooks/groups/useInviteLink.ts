@@ -1,0 +1,39 @@
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { parseInviteLink } from '@streamside/domain/groups/inviteCode';
+
+import { useAppStore } from '../core/appContexts';
+import { useAppNavigation } from '../core/useAppNavigation';
+
+/**
+ * Stores the code of an invite link on the phone. The app may be killed while the user fetches a
+ * sign-in code from their mail app, so memory is not enough.
+ */
+export function useInviteLinkCapture(): void {
+  const { device } = useAppStore();
+  useEffect(() => {
+    function handleUrl(url: string | null): void {
+      const pendingInviteCode = url && parseInviteLink(url);
+      if (!pendingInviteCode) return;
+      clearInitialURL();
+      device.setState({ pendingInviteCode });
+    }
+    handleUrl(getLinkingURL());
+    const subscription = addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  }, [device]);
+}
+
+/** Opens the confirmation for a stored invite link, once. */
+export function usePendingInvite(): void {
+  const { device } = useAppStore();
+  const navigation = useAppNavigation();
+  const inviteCode = useStore(device, (state) => state.pendingInviteCode);
+  useEffect(() => {
+    if (!inviteCode) return;
+    device.setState({ pendingInviteCode: null });
+    navigation.navigate('JoinGroup', { inviteCode });
+  }, [device, inviteCode, navigation]);
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ProfileInput } from '@streamside/domain/profiles/profile';
+
+import { updateProfile } from '@/services/profiles/profileDocument';
+import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { showToast } from '@/stores/overlayStore';
+
+import { useProfile } from './useProfile';
+import { useProfileForm, type ProfileForm } from './useProfileForm';
+import { useSession } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
+import { useAppNavigation } from '../core/useAppNavigation';
+import { useDiscardGuard } from '../core/useDiscardGuard';
+
+/** The Profile screen, which opens the form, has already loaded the user's profile. */
+export function useEditProfile(): { form: ProfileForm; submit: Action<[]> } {
+  const { t } = useTranslation();
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const { displayName = '', churchName = '' } = useProfile(session.userId) ?? {};
+  const [initialValues] = useState<ProfileInput>({ displayName, churchName });
+  const form = useProfileForm(initialValues);
+  const allowLeaving = useDiscardGuard(form.hasChanges);
+
+  const submit = useAction(
+    async () => {
+      const input = form.validate();
+      if (!input) return;
+      await updateProfile(session, input);
+      session.queryClient.setQueryData(
+        getProfileQuery(session, session.userId).queryKey,
+        (profile) => profile && { ...profile, ...input },
+      );
+      showToast(t('profiles.saved'));
+      allowLeaving();
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    { errorDisplay: 'inline' },
+  );
+  return { form, submit };
+}

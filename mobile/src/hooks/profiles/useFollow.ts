@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '@streamside/domain/limits';
+
+import { playLightHaptic } from '@/platform/haptics';
+import { isPermissionDenied } from '@/services/firebase/errors';
+import { setFollowing } from '@/services/profiles/relationships';
+import { showToast } from '@/stores/overlayStore';
+import { setConfirmedFollow } from '@/stores/profiles/relationshipStore';
+
+import { useFolloweeIds } from './useRelationships';
+import { useSession } from '../core/appContexts';
+import { useAction } from '../core/useAction';
+
+interface FollowState {
+  /** Shows the user's choice at once, and reverts if the server refuses it. */
+  isFollowing: boolean;
+  toggleFollow(): void;
+}
+
+export function useFollow(userId: string): FollowState {
+  const { t } = useTranslation();
+  const session = useSession();
+  const followeeIds = useFolloweeIds();
+  const [lastChoice, setLastChoice] = useState(false);
+
+  const change = useAction(async (shouldFollow: boolean) => {
+    if (shouldFollow && followeeIds.length >= LIMITS.followeeCount) {
+      setLastChoice(false);
+      return showToast(t('profiles.followLimit'));
+    }
+    setLastChoice(shouldFollow);
+    playLightHaptic();
+    try {
+      await setFollowing(session, userId, shouldFollow);
+      setConfirmedFollow(session.followeeIds, userId, shouldFollow);
+    } catch (error) {
+      if (!isPermissionDenied(error)) throw error;
+      // The rules refuse a deleted user and a blocking one alike.
+      showToast(t('errors.reasons.userUnavailable'));
+    }
+  });
+
+  const isFollowing = change.isPending ? lastChoice : followeeIds.includes(userId);
+  return { isFollowing, toggleFollow: () => change.run(!isFollowing) };
+}
