@@ -20,6 +20,7 @@ export interface VerseFile {
 
 const BOOK_NAME_PATTERN = /^\d?\D+(?:\d서)?/;
 const VERSE_PATTERN = /^\s*(\d+):(\d+)(?:\s+(.*))?$/s;
+const VERSE_NUMBER_PATTERN = /\d:\d/;
 // TextDecoder writes U+FFFD for a byte that is not UTF-8. UTF-16 text is full of NUL bytes.
 const INVALID_ENCODING_PATTERN = /[\uFFFD\0]/;
 const EXCERPT_LENGTH = 40;
@@ -44,6 +45,8 @@ function findVerseError({ bookId, chapter, verse, text }: SourceVerse): string |
   if (verse < 1 || verse > verseCount) {
     return `verse (${verse}) is outside 1-${verseCount} for ${bookId} ${chapter}`;
   }
+  if (text.includes('\t')) return 'the text has a tab; delete any column after the text';
+  if (text.includes('""')) return 'the text has doubled quotation marks; save it without quoting';
   return text === '' ? 'the verse has no text; delete the line of an omitted verse' : null;
 }
 
@@ -54,8 +57,9 @@ function parseLine(line: string): ParsedLine {
   const bookId = findCachedBookId(bookName);
   if (!chapter) {
     const cause = `expected "BOOK CHAPTER:VERSE TEXT", found "${line.slice(0, EXCERPT_LENGTH)}"`;
-    // A line that begins with a book and a number is a damaged verse, wherever it is.
-    return { type: 'error', cause, canBeTitle: !bookId || rest === '' };
+    // Even at the top of the file, a line that looks like a verse is a damaged one.
+    const isLikeVerse = (bookId !== null && rest !== '') || VERSE_NUMBER_PATTERN.test(line);
+    return { type: 'error', cause, canBeTitle: !isLikeVerse };
   }
   if (!bookId) return { type: 'error', cause: `book (${bookName.trim()}) is unknown` };
 
@@ -75,9 +79,9 @@ export function parseVerseFile(bytes: Uint8Array): VerseFile {
 
   for (const [lineIndex, rawLine] of lines.entries()) {
     const lineNumber = lineIndex + 1;
-    const line = rawLine.trim();
+    const line = rawLine.replace(/[^\S\t]+/g, ' ').trim();
     if (INVALID_ENCODING_PATTERN.test(line)) {
-      const cause = 'the encoding is not UTF-8; save the file as UTF-8';
+      const cause = 'a byte is NUL or not valid UTF-8; save the file as UTF-8 text';
       return { ...file, errors: [`line ${lineNumber}: ${cause}`] };
     }
     if (line === '') continue;

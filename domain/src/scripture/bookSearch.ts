@@ -60,6 +60,8 @@ function findEnglishBookId(name: string): BookId | null {
 /** Takes a name, an abbreviation or an unambiguous beginning, in either language. */
 export function findBookId(name: string): BookId | null {
   const normalizedName = normalizeName(name);
+  // A lone digit is a chapter without its book, not the beginning of "3 John".
+  if (normalizedName.length < 2) return null;
   const [exactId] = findBookIds((bookName) => bookName === normalizedName);
   const knownId = exactId ?? findEnglishBookId(name.trim());
   if (knownId) return knownId;

@@ -83,3 +83,8 @@ export function isBookId(value: string): value is BookId {
 export function getBookName(bookId: BookId, locale: Locale): string {
   return BOOKS_BY_ID.get(bookId)?.[locale] ?? bookId;
 }
+
+/** The book on its own, which is "Psalms" where a reference says "Psalm 23". */
+export function getBookTitle(bookId: BookId, locale: Locale): string {
+  return bookId === 'Ps' && locale === 'en' ? 'Psalms' : getBookName(bookId, locale);
+}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
@@ -13,36 +12,18 @@ import { useLocale } from '@/hooks/core/useLocale';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
 import { useTodayPassage, type TodayPassage } from '@/hooks/scripture/useTodayPassage';
 import { useTodaySharing, type TodaySharing } from '@/hooks/scripture/useTodaySharing';
-import { formatDate } from '@/i18n/dateText';
 
+import { DailyBanner } from './DailyBanner';
 import { MeditateButton } from './MeditateButton';
 import { PendingText } from './PendingText';
 import { SharedToday } from './SharedToday';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Illustration } from '../ui/Illustration';
 import { Touchable } from '../ui/Touchable';
 
-const BANNER_HEIGHT = 92;
-
-function Banner({ today, title }: { today: string; title: string }): ReactElement {
-  const { t } = useTranslation();
-  const date = formatDate(parseLocalDate(today), 'monthDay');
-  return (
-    <View style={styles.banner}>
-      <View style={StyleSheet.absoluteFill}>
-        <Illustration crop="banner" />
-      </View>
-      <AppText variant="caption" weight="semibold">
-        {t('scripture.today.titleWithDate', { date })}
-      </AppText>
-      <AppText variant="heading">{title}</AppText>
-    </View>
-  );
-}
-
-function KeyVerse({ passageRef, keyVerseText }: { passageRef: string; keyVerseText?: string }) {
+function KeyVerse(props: { passageRef: string; keyVerseText?: string }): ReactElement {
+  const { passageRef, keyVerseText } = props;
   const { text, error, retry } = usePassageText(passageRef, useLocale());
   if (!text) return <PendingText isMissing={text === null} error={error} onRetry={retry} />;
   return (
@@ -63,7 +44,10 @@ function PassageSummary({ today, passage, error, retry }: TodayPassage): ReactEl
     const pendingTitle = isOnline && !error ? '' : t('scripture.today.notLoaded');
     return (
       <>
-        <Banner today={today} title={passage === null ? t('scripture.today.none') : pendingTitle} />
+        <DailyBanner
+          today={today}
+          title={passage === null ? t('scripture.today.none') : pendingTitle}
+        />
         <View style={styles.text}>
           <PendingText
             isMissing={passage === null}
@@ -80,7 +64,7 @@ function PassageSummary({ today, passage, error, retry }: TodayPassage): ReactEl
   const { passageRef, text } = passage;
   return (
     <Touchable onPress={() => navigation.navigate('PassageReader', { passageRef })}>
-      <Banner today={today} title={formatPassageRef(passageRef, locale)} />
+      <DailyBanner today={today} title={formatPassageRef(passageRef, locale)} />
       <View style={styles.text}>
         <KeyVerse
           passageRef={passageRef}
@@ -153,10 +137,10 @@ const styles = StyleSheet.create({
     padding: 0,
     overflow: 'hidden',
   },
-  banner: { minHeight: BANNER_HEIGHT, gap: 2, padding: SPACING.lg },
   text: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,

@@ -4,15 +4,15 @@ import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getBookName } from '@streamside/domain/scripture/books';
+import { getBookTitle } from '@streamside/domain/scripture/books';
 import { formatPassageRef, toPassageRef } from '@streamside/domain/scripture/passage';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useLocale } from '@/hooks/core/useLocale';
-import { describeReferenceError } from '@/hooks/scripture/describeReferenceError';
 import { usePassageSelection, type PassageSelection } from '@/hooks/scripture/usePassageSelection';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
+import { describeReferenceError, formatChapter } from '@/i18n/referenceText';
 
 import { SelectorSteps } from './SelectorSteps';
 import { VerseText } from './VerseText';
@@ -35,12 +35,11 @@ function StepTabs({ selection }: { selection: PassageSelection }): ReactElement 
   const { t } = useTranslation();
   const locale = useLocale();
   const { bookId, passage } = selection;
-  const chapterKey = bookId === 'Ps' ? 'scripture.psalmNumber' : 'scripture.chapterNumber';
-  const chapterLabel = passage && t(chapterKey, { chapter: passage.start.chapter });
+  const chapterLabel = passage && formatChapter(passage.bookId, passage.start.chapter);
   return (
     <UnderlineTabs
       tabs={[
-        { key: 'book', label: bookId ? getBookName(bookId, locale) : t('scripture.book') },
+        { key: 'book', label: bookId ? getBookTitle(bookId, locale) : t('scripture.book') },
         { key: 'chapter', label: chapterLabel ?? t('scripture.chapter'), isDisabled: !bookId },
         { key: 'verses', label: t('scripture.verses'), isDisabled: !passage },
       ]}

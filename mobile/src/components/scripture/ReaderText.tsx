@@ -8,6 +8,7 @@ import { formatCredit } from '@streamside/domain/scripture/scriptureText';
 import { SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
+import { formatChapter } from '@/i18n/referenceText';
 
 import { TextSkeleton } from './TextSkeleton';
 import { VerseText } from './VerseText';
@@ -40,14 +41,13 @@ export function ReaderText({ visibleRef, passage }: ReaderTextProps): ReactEleme
   }
 
   const hasSeveralChapters = passage.start.chapter !== passage.end.chapter;
-  const chapterKey = passage.bookId === 'Ps' ? 'scripture.psalmNumber' : 'scripture.chapterNumber';
   return (
     <View style={styles.verses}>
       {text.verses.map((verse, index) => (
         <View key={`${verse.chapter}:${verse.verse}`}>
           {hasSeveralChapters && verse.chapter !== text.verses[index - 1]?.chapter && (
             <AppText role="heading" variant="subheading" style={styles.chapter}>
-              {t(chapterKey, { chapter: verse.chapter })}
+              {formatChapter(passage.bookId, verse.chapter)}
             </AppText>
           )}
           <VerseText

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { BOOKS, OLD_TESTAMENT_BOOK_COUNT, type BookId } from '@streamside/domain/scripture/books';
+import {
+  BOOKS,
+  getBookTitle,
+  OLD_TESTAMENT_BOOK_COUNT,
+  type BookId,
+} from '@streamside/domain/scripture/books';
 import {
   comparePositions,
   includesPosition,
@@ -18,8 +23,8 @@ import type { PassageSelection } from '@/hooks/scripture/usePassageSelection';
 
 import { SelectorGrid, type GridCell } from './SelectorGrid';
 
-// At the default text size, these fit "1 Thessalonians" and "176".
-const BOOK_CELL_WIDTH = 112;
+// At the default text size, these fit "Thessalonians" and "176".
+const BOOK_CELL_WIDTH = 106;
 const NUMBER_CELL_WIDTH = 42;
 const MAX_COLUMN_COUNT = 6;
 
@@ -47,7 +52,7 @@ function BookStep({ selection }: StepProps): ReactElement {
     books
       .filter(({ id }) => matchingBookIds?.includes(id) ?? true)
       .map((book, index) => ({
-        label: book[locale],
+        label: getBookTitle(book.id, locale),
         state: book.id === bookId ? 'selected' : 'idle',
         caption: index === 0 ? caption : undefined,
         onPress: () => selection.selectBook(book.id),

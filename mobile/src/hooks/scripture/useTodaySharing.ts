@@ -19,7 +19,7 @@ export interface TodaySharing {
   hasWritten: boolean;
   /** Who shared a meditation with one of the user's groups today, the user first. */
   sharerIds: string[];
-  /** Today's posts go on past the loaded pages, so there may be more sharers. */
+  /** The loaded pages do not reach back to yesterday, so there may be more sharers. */
   isPartial: boolean;
 }
 
@@ -64,7 +64,7 @@ export function useTodaySharing(today: string): TodaySharing {
     return {
       hasWritten: ownMeditations.length > 0,
       sharerIds: [...new Set(hasShared ? [userId, ...otherIds] : otherIds)],
-      isPartial: cursor ? getDeviceLocalDate(cursor.publishedAt) >= today : false,
+      isPartial: cursor ? getDeviceLocalDate(cursor.publishedAt) >= today : pages === undefined,
     };
   }, [blockedUserIds, ownPosts, pages, today, userId]);
 }

@@ -1,10 +1,15 @@
-import { getBookName } from '@streamside/domain/scripture/books';
+import { getBookName, type BookId } from '@streamside/domain/scripture/books';
 import { MAX_PASSAGE_CHAPTER_COUNT } from '@streamside/domain/scripture/passage';
 import type { TypedReferenceError } from '@streamside/domain/scripture/typedReference';
 
-import { getCurrentLocale, i18n } from '@/i18n/i18n';
+import { getCurrentLocale, i18n } from './i18n';
 
-/** Psalms has texts of its own, since its chapters are psalms (편, not 장). */
+// Psalms has texts of its own, since its chapters are psalms (편, not 장).
+
+export function formatChapter(bookId: BookId, chapter: number): string {
+  return i18n.t(bookId === 'Ps' ? 'scripture.psalmNumber' : 'scripture.chapterNumber', { chapter });
+}
+
 export function describeReferenceError(error: TypedReferenceError): string {
   switch (error.reason) {
     case 'chapterOutOfRange': {

@@ -1,0 +1,157 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+
+import { createBenchmarkProject } from '../../benchmarks/support/benchmarkProject';
+import { registerCleanup } from '../support/cleanup';
+import { createPostData } from '../support/fixtures';
+import { enterText, pressButton, pressControl, pressTab } from '../support/renderApp';
+import { createChapterData } from '../support/scriptureFixtures';
+
+const REFERENCE_LABEL = 'Passage reference';
+const ENGLISH_CHAPTER = { 'scriptureChapters/en_John_15': createChapterData('en', 'John', 15) };
+const KOREAN_CHAPTER = { 'scriptureChapters/ko_John_15': createChapterData('ko', 'John', 15) };
+
+// Scripture is global data, so each test has a project of its own.
+async function launchWithDocuments(documents = {}) {
+  const project = await createBenchmarkProject();
+  await project.writeDocuments(documents);
+  return project.launchApp();
+}
+
+async function openSelector() {
+  await pressButton('Meditate');
+  await pressButton('Choose a passage');
+}
+
+async function openComposerOn(reference: string) {
+  await openSelector();
+  await enterText(REFERENCE_LABEL, reference);
+  await pressButton(/^Use /);
+}
+
+describe('the selector', () => {
+  it('selects the range between two tapped verses, in either order', async () => {
+    await launchWithDocuments();
+    await openSelector();
+
+    for (const label of ['John', '15', '8', '4']) await pressButton(label);
+
+    expect(await screen.findByRole('button', { name: 'Use John 15:4–8' })).toBeOnTheScreen();
+  });
+
+  it('takes a Korean reference in the English app, offline', async () => {
+    const phone = await launchWithDocuments();
+    phone.goOffline();
+
+    await openComposerOn('요한복음 3장 16~18절');
+
+    expect(await screen.findByText('John 3:16–18')).toBeOnTheScreen();
+    expect(screen.getByText('The text will appear once you’re connected.')).toBeOnTheScreen();
+  });
+
+  it('withdraws the passage and says why when the typed reference becomes invalid', async () => {
+    await launchWithDocuments();
+    await openSelector();
+    await enterText(REFERENCE_LABEL, 'John 3:3');
+
+    await enterText(REFERENCE_LABEL, 'John 3:37');
+
+    expect(await screen.findByText('John 3 has verses 1 to 36.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Use / })).toBeNull();
+  });
+
+  it('opens on the current passage', async () => {
+    const project = await createBenchmarkProject();
+    await project.writeDocuments({ 'posts/own': createPostData(project.userId) });
+    await project.launchApp();
+    await pressButton(/Planted by the water/);
+    await pressButton('Read Psalm 1:1–6');
+    await pressButton('Meditate on this passage');
+
+    await pressButton('Psalm 1:1–6, change passage');
+
+    expect(await screen.findByRole('button', { name: '6', selected: true })).toBeOnTheScreen();
+    await pressTab('Psalms');
+    expect(await screen.findByRole('button', { name: 'Psalms', selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe('the composer’s passage', () => {
+  it('quotes a tapped verse under what the rhema already has', async () => {
+    await launchWithDocuments(ENGLISH_CHAPTER);
+    await openComposerOn('John 15:4-5');
+    await enterText('Rhema', 'My words');
+
+    await pressControl('link', 'Sample John 15:5.');
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('Rhema')).toHaveDisplayValue('My words\nSample John 15:5.', {
+        normalizer: (text) => text,
+      }),
+    );
+  });
+
+  it('shows and credits the other language’s text when this one has none', async () => {
+    await launchWithDocuments(KOREAN_CHAPTER);
+
+    await openComposerOn('John 15:4');
+
+    expect(await screen.findByRole('link', { name: '예시 John 15:4.' })).toBeOnTheScreen();
+    expect(screen.getByText(/^예시역 · 예시회/)).toBeOnTheScreen();
+  });
+
+  it('lets the user post when no translation has the text', async () => {
+    await launchWithDocuments();
+    await openComposerOn('John 15:4');
+    await screen.findByText(/^The text of this passage isn’t available/);
+
+    await enterText('Rhema', 'From my own Bible');
+    await pressButton('Post privately');
+
+    expect(await screen.findByText('Saved to your personal space')).toBeOnTheScreen();
+  });
+
+  it('shows an opened chapter after a restart with no network', async () => {
+    const phone = await launchWithDocuments(ENGLISH_CHAPTER);
+    await openComposerOn('John 15:4');
+    await screen.findByRole('link', { name: 'Sample John 15:4.' });
+    phone.goOffline();
+    await phone.restart();
+
+    await openComposerOn('John 15:9');
+
+    expect(await screen.findByRole('link', { name: 'Sample John 15:9.' })).toBeOnTheScreen();
+  });
+
+  it('shrinks to one line while the keyboard is open', async () => {
+    const useKeyboardStateMock = jest.mocked(useKeyboardState);
+    const selectClosedKeyboard = useKeyboardStateMock.getMockImplementation();
+    useKeyboardStateMock.mockImplementation((select) => select({ isVisible: true }));
+    registerCleanup(() => useKeyboardStateMock.mockImplementation(selectClosedKeyboard));
+    await launchWithDocuments(ENGLISH_CHAPTER);
+
+    await openComposerOn('John 15:4');
+    await screen.findByText('Sample John 15:4.', { includeHiddenElements: true });
+
+    expect(screen.queryByText('Sample John 15:4.')).toBeNull();
+    await pressButton('Read John 15:4');
+    expect(KeyboardController.dismiss).toHaveBeenCalled();
+  });
+});
+
+it('shows a post’s passage in the translation that its author read', async () => {
+  const project = await createBenchmarkProject();
+  const fields = { passageRef: 'John.15.4', passageLocale: 'ko', targetGroupIds: project.groupIds };
+  await project.writeDocuments({
+    ...ENGLISH_CHAPTER,
+    ...KOREAN_CHAPTER,
+    'posts/shared': createPostData(project.otherUserIds[0], fields),
+  });
+  await project.launchApp();
+  await pressButton(/Planted by the water/);
+
+  await pressButton('Read John 15:4');
+
+  expect(await screen.findByText('예시 John 15:4.')).toBeOnTheScreen();
+  expect(screen.getByText('예시역 · 예시회')).toBeOnTheScreen();
+});
