@@ -26,6 +26,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
       ...(config.plugins ?? []),
       './plugins/withAsyncStorageSize',
       'expo-apple-authentication',
+      'expo-image',
       ['@react-native-google-signin/google-signin', { iosUrlScheme: getGoogleUrlScheme() }],
       [
         '@sentry/react-native',

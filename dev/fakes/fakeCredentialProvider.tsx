@@ -27,3 +27,13 @@ export function createFakeCredentialProvider(email = 'new.member@example.com'): 
   };
   return { google, apple: Platform.OS === 'android' ? null : apple };
 }
+
+function CrashingButton(): never {
+  throw new Error('Simulated render error');
+}
+
+/** Makes the sign-in screen throw while rendering, to try the crash screen. */
+export function createCrashingCredentialProvider(): CredentialProvider {
+  const { google } = createFakeCredentialProvider();
+  return { google, apple: { ...google, SignInButton: CrashingButton } };
+}

@@ -34,3 +34,14 @@ test('sign-in and profile setup @main', async ({ app }) => {
   await app.findControl('button', t('setup.decline')).scrollIntoViewIfNeeded();
   await app.capture('profile-setup-invalid');
 });
+
+test('the last used method', async ({ app }) => {
+  const { t } = app;
+  await app.open(null);
+  await app.pressButton(t('auth.continueWith.google'));
+  await app.waitForText(t('setup.personalSpaceTitle'));
+  await app.page.evaluate(() => localStorage.removeItem('firebase:authUser:emulator:[DEFAULT]'));
+  await app.page.reload();
+  await app.waitForText(t('auth.lastUsed'));
+  await app.capture('sign-in-last-used');
+});

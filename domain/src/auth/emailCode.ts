@@ -28,7 +28,11 @@ export const emailCodeInputSchema = z.strictObject({
 
 export const requestEmailCodeContract = defineCallable(
   'requestEmailCode',
-  z.strictObject({ email: emailSchema, locale: localeSchema.default('en') }),
+  z.strictObject({
+    email: emailSchema,
+    // The callable protocol sends an undefined field as null.
+    locale: localeSchema.nullish().transform((locale) => locale ?? 'en'),
+  }),
   emptyOutputSchema,
 );
 

@@ -1,12 +1,17 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
-import { groupSchema, isLastLeader, type Group } from '@streamside/domain/groups/group';
+import {
+  accessListSchema,
+  groupSchema,
+  isLastLeader,
+  type Group,
+} from '@streamside/domain/groups/group';
 
 import { getEmailRateLimitKey } from '../auth/emailCodeLimits';
 import { emailIdentitySchema, queryEmailIdentity } from '../auth/emailIdentities';
 import type { Caller } from '../core/callable';
-import { getDocumentRef } from '../core/documents';
+import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { getRateLimitRef } from '../core/rateLimit';
 import { writeGroupDeletion } from '../groups/deleteGroup';
 import { writeMembershipChange } from '../groups/membershipWrites';
@@ -19,7 +24,11 @@ const COLLECTIONS_KEYED_BY_USER = [
   COLLECTIONS.userSettings,
 ];
 
-function writeGroupExit({ firestore, userId }: Caller, transaction: Transaction, group: Group) {
+function writeGroupExit(
+  { firestore, userId }: Caller,
+  transaction: Transaction,
+  group: Group,
+): void {
   const groupId = group.id;
   const groupRef = getDocumentRef(firestore, COLLECTIONS.groups, groupId);
   const longestStandingId = group.memberIds.find((memberId) => memberId !== userId);
@@ -47,20 +56,23 @@ function writeGroupExit({ firestore, userId }: Caller, transaction: Transaction,
  * Revokes all of the user's access in one transaction, frees their email address, and writes the
  * marker whose trigger erases their content. Does nothing if the marker exists.
  */
-export function closeAccount(caller: Caller): Promise<void> {
+export async function closeAccount(caller: Caller): Promise<void> {
   const { firestore, userId } = caller;
   const markerRef = getDocumentRef(firestore, COLLECTIONS.accountDeletions, userId);
-  const groupsQuery = firestore
-    .collection(COLLECTIONS.groups)
-    .where('memberIds', 'array-contains', userId);
+  const accessListRef = getDocumentRef(firestore, COLLECTIONS.accessLists, userId);
+  const identities = await queryEmailIdentity(caller).get();
 
-  return firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(markerRef)).exists) return;
-    const groups = await transaction.get(groupsQuery);
-    const identities = await transaction.get(queryEmailIdentity(caller));
+  await firestore.runTransaction(async (transaction) => {
+    const [marker, accessList] = await transaction.getAll(markerRef, accessListRef);
+    if (marker?.exists) return;
+    const groupRefs = (parseSnapshot(accessList, accessListSchema)?.groupIds ?? []).map((groupId) =>
+      getDocumentRef(firestore, COLLECTIONS.groups, groupId),
+    );
+    const groupSnapshots = groupRefs.length > 0 ? await transaction.getAll(...groupRefs) : [];
 
-    for (const group of groups.docs) {
-      writeGroupExit(caller, transaction, groupSchema.parse({ ...group.data(), id: group.id }));
+    for (const snapshot of groupSnapshots) {
+      const group = parseSnapshot(snapshot, groupSchema);
+      if (group) writeGroupExit(caller, transaction, group);
     }
     for (const identity of identities.docs) {
       const { email } = emailIdentitySchema.parse(identity.data());

@@ -17,6 +17,7 @@ const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
   [COLLECTIONS.attendance, 'userId'],
   [COLLECTIONS.blocks, 'blockedId'],
   [COLLECTIONS.blocks, 'blockerId'],
+  [COLLECTIONS.emailIdentities, 'userId'],
   [COLLECTIONS.follows, 'followeeId'],
   [COLLECTIONS.follows, 'followerId'],
   [COLLECTIONS.joinRequests, 'userId'],

@@ -38,13 +38,13 @@ export function resolveEmailUserId(firestore: Firestore, email: string): Promise
   });
 }
 
-export function addEmailIdentity(caller: Caller, email: string): Promise<void> {
+export async function addEmailIdentity(caller: Caller, email: string): Promise<void> {
   const { firestore, userId } = caller;
   const ref = getEmailIdentityRef(firestore, email);
-  return firestore.runTransaction(async (transaction) => {
-    if (!(await transaction.get(queryEmailIdentity(caller))).empty) {
-      throw createFailure('signInMethodAlreadyLinked', `userId (${userId}) already has an email`);
-    }
+  if (!(await queryEmailIdentity(caller).get()).empty) {
+    throw createFailure('signInMethodAlreadyLinked', `userId (${userId}) already has an email`);
+  }
+  await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(ref)).exists) {
       throw createFailure('signInMethodInUse', 'email belongs to another account');
     }

@@ -15,7 +15,24 @@ import { createFailure } from '../core/failure';
 import { reserveAttempt } from '../core/rateLimit';
 
 // As long as a callable can run.
-const UNLINK_LOCK_MS = 60_000;
+const LOCK_DURATION_MS = 60_000;
+
+// Auth and Firestore share no transaction. A user's changes run one at a time, so that two phones
+// cannot each remove one of the last two methods, or each add an email.
+async function runWithLock<Result>(
+  { firestore, userId }: Caller,
+  changeMethods: () => Promise<Result>,
+): Promise<Result> {
+  const lock = await reserveAttempt(firestore, [
+    { key: `signInMethods:${userId}`, maxCount: 1, windowMs: LOCK_DURATION_MS },
+  ]);
+  if (!lock) throw createFailure('rateLimited', 'another change of methods is in progress');
+  try {
+    return await changeMethods();
+  } finally {
+    await lock.release();
+  }
+}
 
 export async function readSignInMethods(caller: Caller): Promise<LinkedMethods> {
   const [identities, { providerData }] = await Promise.all([
@@ -38,7 +55,7 @@ export async function linkEmailMethod(
   { email, code }: { email: string; code: string },
 ): Promise<LinkedMethods> {
   await consumeEmailCode(caller.firestore, email, code);
-  await addEmailIdentity(caller, email);
+  await runWithLock(caller, () => addEmailIdentity(caller, email));
   return readSignInMethods(caller);
 }
 
@@ -52,17 +69,11 @@ async function removeMethod(caller: Caller, method: SignInMethod): Promise<void>
   await getAuth().updateUser(caller.userId, { providersToUnlink: [PROVIDER_IDS[method]] });
 }
 
-export async function unlinkMethod(
+export function unlinkMethod(
   caller: Caller,
   { method }: { method: SignInMethod },
 ): Promise<LinkedMethods> {
-  // Auth and Firestore share no transaction. One unlink runs at a time, so that two phones cannot
-  // each remove one of the last two methods.
-  const lock = await reserveAttempt(caller.firestore, [
-    { key: `unlink:${caller.userId}`, maxCount: 1, windowMs: UNLINK_LOCK_MS },
-  ]);
-  if (!lock) throw createFailure('rateLimited', 'another unlink is in progress');
-  try {
+  return runWithLock(caller, async () => {
     const { methods } = await readSignInMethods(caller);
     const otherMethods = methods.filter((linked) => linked.method !== method);
     if (otherMethods.length === 0) {
@@ -70,7 +81,5 @@ export async function unlinkMethod(
     }
     if (otherMethods.length < methods.length) await removeMethod(caller, method);
     return { methods: otherMethods };
-  } finally {
-    await lock.release();
-  }
+  });
 }

@@ -17,6 +17,7 @@ import { useAction } from '@/hooks/core/useAction';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { getSignInMethodsQuery } from '@/services/auth/signInMethods';
+import { requestConfirmation } from '@/stores/overlayStore';
 
 import { RowCard } from './SettingsSection';
 import { AppText } from '../ui/AppText';
@@ -44,12 +45,24 @@ function SignInMethodRow({ method, linkedMethods }: SignInMethodRowProps): React
   const isOnlyMethod = linkedMethod !== undefined && linkedMethods.length === 1;
   const methodName = t(`auth.methods.names.${method}`);
 
-  const toggleLink = useAction(async () => {
-    if (linkedMethod) await unlinkMethod(method);
-    else if (method === 'email') navigation.navigate('LinkEmail');
-    else await linkProvider(method);
-  });
+  const link = useAction(linkProvider);
+  const unlink = useAction(unlinkMethod);
   const actionName = linkedMethod ? 'unlink' : 'link';
+
+  function handleLink(): void {
+    if (method === 'email') navigation.navigate('LinkEmail');
+    else void link.run(method);
+  }
+
+  async function handleUnlink(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.methods.unlinkTitle', { method: methodName }),
+      message: t('auth.methods.unlinkMessage'),
+      confirmLabel: t('auth.methods.unlink'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await unlink.run(method);
+  }
 
   return (
     <ListRow
@@ -63,9 +76,9 @@ function SignInMethodRow({ method, linkedMethods }: SignInMethodRowProps): React
             accessibilityLabel={t(`auth.methods.${actionName}Method`, { method: methodName })}
             variant="text"
             size="small"
-            isBusy={toggleLink.isPending}
+            isBusy={link.isPending || unlink.isPending}
             isDisabled={!isOnline}
-            onPress={toggleLink.run}
+            onPress={linkedMethod ? handleUnlink : handleLink}
             style={styles.action}
           />
         )

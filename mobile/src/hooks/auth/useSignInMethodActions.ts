@@ -13,7 +13,7 @@ import {
   linkProvider,
   unlinkSignInMethod,
 } from '@/services/auth/signInMethods';
-import { requestConfirmation, showToast } from '@/stores/overlayStore';
+import { showToast } from '@/stores/overlayStore';
 
 import { useAppStore, useSession } from '../core/appContexts';
 
@@ -21,7 +21,6 @@ interface SignInMethodActions {
   linkEmail(email: string, code: string): Promise<void>;
   /** Does nothing when the user cancels the provider's prompt. */
   linkProvider(provider: SignInProvider): Promise<void>;
-  /** Asks for confirmation first. */
   unlinkMethod(method: SignInMethod): Promise<void>;
 }
 
@@ -30,7 +29,11 @@ export function useSignInMethodActions(): SignInMethodActions {
   const { device, dependencies } = useAppStore();
   const session = useSession();
 
-  function showChange(change: 'linked' | 'unlinked', method: SignInMethod, result: LinkedMethods) {
+  function showChange(
+    change: 'linked' | 'unlinked',
+    method: SignInMethod,
+    result: LinkedMethods,
+  ): void {
     session.queryClient.setQueryData(getSignInMethodsQuery(session).queryKey, result);
     showToast(t(`auth.methods.${change}`, { method: t(`auth.methods.names.${method}`) }));
   }
@@ -51,13 +54,6 @@ export function useSignInMethodActions(): SignInMethodActions {
     },
 
     async unlinkMethod(method) {
-      const isConfirmed = await requestConfirmation({
-        title: t('auth.methods.unlinkTitle', { method: t(`auth.methods.names.${method}`) }),
-        message: t('auth.methods.unlinkMessage'),
-        confirmLabel: t('auth.methods.unlink'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
       showChange('unlinked', method, await unlinkSignInMethod(session, method));
       // The mark would otherwise lead the user into a new, empty account.
       if (device.getState().lastSignInMethod === method)

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { normalizeSearchText } from '@streamside/domain/search/normalizeSearchText';
 
@@ -26,6 +26,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { t } = useTranslation();
   const [input, setInput] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const deleteAccount = useAction(useAccountDeletion(), { errorDisplay: 'inline' });
   const word = t('accounts.deletion.confirmationWord');
   const isConfirmed = normalizeSearchText(input) === normalizeSearchText(word);
@@ -34,17 +35,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   function handleSubmit(): void {
     setIsSubmitted(true);
     if (isConfirmed) void deleteAccount.run();
+    else inputRef.current?.focus();
   }
 
   return (
     <FormScreen
       title={t('accounts.deletion.title')}
       message={t('accounts.deletion.message')}
-      errorMessage={
-        isMismatchShown
-          ? t('accounts.deletion.confirmationMismatch', { word })
-          : deleteAccount.errorMessage
-      }
+      errorMessage={deleteAccount.errorMessage}
       submit={{
         label: t('accounts.deletion.submit'),
         variant: 'danger',
@@ -69,7 +67,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       ))}
       <TextField
         label={t('accounts.deletion.confirmationLabel', { word })}
+        ref={inputRef}
         value={input}
+        errorMessage={
+          isMismatchShown ? t('accounts.deletion.confirmationMismatch', { word }) : undefined
+        }
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -53,7 +53,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 380, paddingHorizontal: SCREEN_GUTTER },
+  hero: { flexGrow: 1, minHeight: 360, paddingHorizontal: SCREEN_GUTTER },
   panel: {
     gap: SPACING.md,
     marginTop: -RADIUS.sheet,

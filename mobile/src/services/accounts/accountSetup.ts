@@ -1,18 +1,13 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
 
-import {
-  deleteAccountContract,
-  initializeAccountContract,
-} from '@streamside/domain/accounts/accountCallables';
+import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
 import type { DisplaySettings } from '@streamside/domain/accounts/userSettings';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Locale } from '@streamside/domain/fields';
-import { LONG_REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
 import type { ProfileInput } from '@streamside/domain/profiles/profile';
 
 import { getDeviceTimezone } from '@/platform/deviceLocale';
 
-import { getFailureReason } from '../firebase/errors';
 import { commitTransaction, invokeCallable } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
@@ -38,13 +33,4 @@ export function completeProfileSetup(
       faithRecordsConsentedAt: serverTimestamp(),
     });
   });
-}
-
-export async function requestAccountDeletion(context: ServiceContext): Promise<void> {
-  try {
-    await invokeCallable(context, deleteAccountContract, {}, LONG_REQUEST_TIMEOUT_MS);
-  } catch (error) {
-    // An earlier request succeeded, and its response was lost.
-    if (getFailureReason(error) !== 'accountMissing') throw error;
-  }
 }

@@ -1,0 +1,264 @@
+import { randomUUID } from 'node:crypto';
+
+import { signInWithCredential } from 'firebase/auth';
+import { doc, serverTimestamp } from 'firebase/firestore';
+import { getAuth } from 'firebase-admin/auth';
+
+import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
+import { COLLECTIONS } from '@streamside/domain/collections';
+import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
+import { getLocalDate } from '@streamside/domain/dates/localDate';
+import {
+  createJoinRequestContract,
+  removeMemberContract,
+} from '@streamside/domain/groups/groupCallables';
+import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
+
+import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
+import { requestEmailCode } from '@/services/auth/emailSignIn';
+import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
+import { createGroup } from '@/services/groups/groupActions';
+
+import { getAdminFirestore } from '../../../tests/support/adminFirestore';
+import {
+  readDocument,
+  readDocuments,
+  where,
+  writeDocuments,
+} from '../../../tests/support/database';
+import {
+  createPostData,
+  createSignedOutClient,
+  createTestGroup,
+  createTestPost,
+  createTestUser,
+  getRefusalReason,
+} from '../../../tests/support/fixtures';
+import {
+  createProviderCredential,
+  createUserWithMethods,
+} from '../../../tests/support/signInMethods';
+import { waitUntil } from '../../../tests/support/waitUntil';
+import { resolveEmailUserId } from '../auth/emailIdentities';
+
+const WHOLE_ACCOUNT_TIMEOUT_MS = 300_000;
+
+/** Scans the whole database but the Bible for documents whose path or data holds each term. */
+async function findPathsByTerm(...terms: string[]) {
+  const firestore = getAdminFirestore();
+  const rootNames = (await firestore.listCollections()).map(({ id }) => id);
+  const names = new Set([...Object.values(COLLECTIONS), ...rootNames]);
+  names.delete(COLLECTIONS.scriptureChapters);
+  const pathsByTerm = Object.fromEntries(terms.map((term) => [term, [] as string[]]));
+  for (const name of names) {
+    const collection = firestore.collectionGroup(name);
+    const query = name === COLLECTIONS.photos ? collection.select('ownerId') : collection;
+    for (const snapshot of (await query.get()).docs) {
+      const content = snapshot.ref.path + JSON.stringify(snapshot.data());
+      for (const term of terms)
+        if (content.includes(term)) pathsByTerm[term].push(snapshot.ref.path);
+    }
+  }
+  return pathsByTerm;
+}
+
+function waitForAuthDeletion(userId: string) {
+  getAdminFirestore();
+  return waitUntil(() =>
+    expect(getAuth().getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' }),
+  );
+}
+
+function waitForDocument(path: string, expectedFields: object) {
+  return waitUntil(async () => expect(await readDocument(path)).toMatchObject(expectedFields));
+}
+
+/** Everything that the user wrote contains `text`. */
+async function createUserOfEveryFeature() {
+  const [user, friend, stranger] = await Promise.all([
+    createUserWithMethods('email', 'google'),
+    createTestUser('Grace Kim'),
+    createTestUser('Daniel Park'),
+  ]);
+  const { userId } = user;
+  const friendId = friend.userId;
+  const text = randomUUID();
+  const now = new Date();
+
+  const { groupId } = await createTestGroup(user, [friend]);
+  await createTestGroup(user, [], { description: text });
+  const formerGroup = await createTestGroup(stranger, [user]);
+  await invokeCallable(stranger, removeMemberContract, { groupId: formerGroup.groupId, userId });
+  await invokeCallable(user, createJoinRequestContract, { groupId: formerGroup.groupId });
+  const { conversationId } = await invokeCallable(user, openDirectConversationContract, {
+    userId: friendId,
+  });
+
+  const shared = { targetGroupIds: [groupId] };
+  const postId = await createTestPost(user, { ...shared, kind: 'life', body: text });
+  await createTestPost(user, { status: 'draft', rhema: text });
+  const friendPost = `posts/${await createTestPost(friend, shared)}`;
+  const directChat = `conversations/${conversationId}`;
+  const groupChat = `conversations/group_${groupId}`;
+
+  const photo = { ownerId: userId, createdAt: now };
+  const createComment = (postPath, authorId, body, parentCommentId = null) => ({
+    ...{ postId: postPath.split('/')[1], authorId, body, parentCommentId },
+    ...{ createdAt: now, editedAt: null, deletedAt: null },
+  });
+  const createPhotoRef = (parent) => ({
+    key: `${parent}/photos/${text}`,
+    width: 1,
+    height: 1,
+    brightness: 0,
+  });
+  const message = { senderId: userId, body: text, photo: null, sentAt: now, erasedAt: null };
+  await writeDocuments({
+    [`users/${userId}`]: { churchName: text },
+    [`users/${userId}/photos/${text}`]: photo,
+    [`posts/${postId}/photos/${text}`]: photo,
+    [`posts/${postId}/comments/kind`]: createComment(`posts/${postId}`, friendId, 'Amen'),
+    [`${friendPost}/comments/own`]: createComment(friendPost, userId, text),
+    [`${friendPost}/comments/reply`]: createComment(friendPost, friendId, 'Thank you', 'own'),
+    [`${friendPost}/reactions/${userId}_amen`]: { userId, type: 'amen', createdAt: now },
+    [`${friendPost}/reactions/${friendId}_amen`]: {
+      userId: friendId,
+      type: 'amen',
+      createdAt: now,
+    },
+    [`${groupChat}/messages/own`]: message,
+    [`${directChat}/messages/own`]: { ...message, photo: createPhotoRef(directChat) },
+    [`${directChat}/photos/${text}`]: photo,
+    [`readMarks/${conversationId}_${userId}`]: { conversationId, userId, lastReadAt: now },
+    [`follows/${userId}_${friendId}`]: { followerId: userId, followeeId: friendId, createdAt: now },
+    [`follows/${friendId}_${userId}`]: { followerId: friendId, followeeId: userId, createdAt: now },
+    [`blocks/${userId}_${stranger.userId}`]: {
+      blockerId: userId,
+      blockedId: stranger.userId,
+      createdAt: now,
+    },
+    [`blocks/${stranger.userId}_${userId}`]: {
+      blockerId: stranger.userId,
+      blockedId: userId,
+      createdAt: now,
+    },
+    [`sermonNotes/${randomUUID()}`]: {
+      ...{ ownerId: userId, status: 'active', title: text, preacher: '', body: text },
+      ...{ serviceDate: '2027-01-03', serviceType: 'dawn', passageRef: null, passageLocale: null },
+      ...{ localDates: [getLocalDate(now.getTime(), 'UTC')], createdAt: now, updatedAt: now },
+      ...{ revision: 1, writeId: 'write', deviceId: 'device' },
+    },
+  });
+  await invokeCallable(friend, reportContentContract, {
+    target: { type: 'post', userId, postId },
+    reason: 'spam',
+    details: '',
+  });
+
+  // What the triggers derive must exist first, or its absence afterwards would prove nothing.
+  await waitForDocument(friendPost, {
+    commentCount: 2,
+    reactionUserIds: { amen: expect.arrayContaining([userId, friendId]) },
+  });
+  await waitForDocument(`users/${friendId}`, { followerCount: 1, followingCount: 1 });
+  await waitForDocument(`activitySummaries/${userId}`, { longestStreak: 1 });
+  await waitForDocument(directChat, { lastMessage: { body: text } });
+  await waitUntil(async () =>
+    expect(await readDocuments('notifications', where('actorId', '==', userId))).not.toEqual([]),
+  );
+  return { user, friendId, text, friendPost, directChat, groupChat };
+}
+
+describe('deleteAccount', () => {
+  it(
+    'leaves only erased placeholders of a user of every feature, and keeps what others wrote',
+    async () => {
+      const { user, friendId, text, friendPost, directChat, groupChat } =
+        await createUserOfEveryFeature();
+
+      await requestAccountDeletion(user);
+      await waitForAuthDeletion(user.userId);
+
+      await waitForDocument(friendPost, { commentCount: 1, reactionUserIds: { amen: [friendId] } });
+      await waitForDocument(`${friendPost}/comments/reply`, { body: 'Thank you' });
+      await waitForDocument(`users/${friendId}`, { followerCount: 0, followingCount: 0 });
+      await waitForDocument(directChat, { memberIds: [friendId], lastMessage: { isErased: true } });
+      await waitUntil(async () => {
+        const paths = await findPathsByTerm(text, user.email, user.userId);
+        expect([...paths[text], ...paths[user.email]]).toEqual([]);
+        expect(paths[user.userId].sort()).toEqual([
+          `accountDeletions/${user.userId}`,
+          directChat,
+          `${directChat}/messages/own`,
+          groupChat,
+          `${groupChat}/messages/own`,
+          `${friendPost}/comments/own`,
+        ]);
+      });
+    },
+    WHOLE_ACCOUNT_TIMEOUT_MS,
+  );
+
+  it('lets the old token write nothing', async () => {
+    const user = await createTestUser();
+    const draft = {
+      ...createPostData(user.userId, { status: 'draft', publishedAt: null }),
+      updatedAt: serverTimestamp(),
+    };
+    const saveDraft = () =>
+      commitTransaction(user.firestore, (transaction) => {
+        transaction.set(doc(user.firestore, 'posts', randomUUID()), draft);
+      });
+    await saveDraft();
+
+    await requestAccountDeletion(user);
+
+    const reasons = await Promise.all(
+      [
+        saveDraft(),
+        createGroup(user, { name: 'Tuesday QT', churchName: '', description: '' }),
+        invokeCallable(user, initializeAccountContract, { locale: 'en', timezone: 'UTC' }),
+      ].map(getRefusalReason),
+    );
+    expect(reasons).toEqual(['permission-denied', 'accountMissing', 'accountDeleted']);
+  });
+
+  it('lets the same email address sign up again at once', async () => {
+    const user = await createUserWithMethods('email');
+    await requestEmailCode(user, user.email, 'en');
+
+    await requestAccountDeletion(user);
+
+    await requestEmailCode(createSignedOutClient(), user.email, 'en');
+    expect(await resolveEmailUserId(getAdminFirestore(), user.email)).not.toBe(user.userId);
+  });
+
+  it('lets the same Google account sign up again at once', async () => {
+    const user = await createUserWithMethods('google');
+
+    await requestAccountDeletion(user);
+
+    const credential = createProviderCredential('google', user.email);
+    const signIn = await signInWithCredential(createSignedOutClient().auth, credential);
+    expect(signIn.user.uid).not.toBe(user.userId);
+  });
+
+  it('succeeds when repeated after a lost response', async () => {
+    const user = await createTestUser();
+    await requestAccountDeletion(user);
+
+    await expect(requestAccountDeletion(user)).resolves.toBeUndefined();
+  });
+});
+
+describe('deleting the Auth user', () => {
+  it('erases their content too', async () => {
+    const user = await createTestUser();
+    const postId = await createTestPost(user);
+    getAdminFirestore();
+
+    await getAuth().deleteUser(user.userId);
+
+    await waitUntil(async () => expect(await readDocument(`posts/${postId}`)).toBeUndefined());
+  });
+});

@@ -1,0 +1,78 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
+let config;
+let infoPlist;
+let androidResults;
+
+// Introspection runs every config plugin, and writes no native project.
+beforeAll(() => {
+  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    cwd: 'mobile',
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      ...parseEnv(readFileSync('mobile/.env.example', 'utf8')),
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
+  });
+  config = JSON.parse(output);
+  infoPlist = config._internal.modResults.ios.infoPlist;
+  androidResults = config._internal.modResults.android;
+});
+
+describe('the iOS config', () => {
+  it('asks for neither the microphone nor Face ID', () => {
+    expect(infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
+    expect(infoPlist).not.toHaveProperty('NSFaceIDUsageDescription');
+  });
+
+  it.each(['CFBundleDisplayName', 'NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'])(
+    'has %s in both languages',
+    (key) => {
+      expect(infoPlist[key]).toContain('Streamside');
+      expect(config.locales.ko.ios[key]).toMatch(/[가-힣]/);
+    },
+  );
+
+  it('has the entitlement for Sign in with Apple', () => {
+    expect(config.ios.entitlements['com.apple.developer.applesignin']).toEqual(['Default']);
+  });
+
+  it('registers the URL scheme of the Google client', () => {
+    expect(infoPlist.CFBundleURLTypes).toContainEqual({
+      CFBundleURLSchemes: ['com.googleusercontent.apps.your-ios-client'],
+    });
+  });
+
+  it('allows the background task', () => {
+    expect(infoPlist.UIBackgroundModes).toContain('processing');
+  });
+});
+
+describe('the Android config', () => {
+  it.each(['RECORD_AUDIO', 'READ_MEDIA_AUDIO', 'READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO'])(
+    'removes the %s permission',
+    (permission) => {
+      expect(androidResults.manifest.manifest['uses-permission']).toContainEqual({
+        $: { 'android:name': `android.permission.${permission}`, 'tools:node': 'remove' },
+      });
+    },
+  );
+
+  it('raises the size limit of AsyncStorage', () => {
+    expect(androidResults.gradleProperties).toContainEqual(
+      expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '256' }),
+    );
+  });
+});
+
+describe('the images', () => {
+  it('all exist', () => {
+    const paths = JSON.stringify(config).match(/\.\/assets\/[\w-]+\.png/g);
+
+    expect(paths.filter((path) => !existsSync(`mobile/${path}`))).toEqual([]);
+  });
+});
