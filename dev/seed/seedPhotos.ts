@@ -35,7 +35,7 @@ const ANSWER_NOTES = {
   ko: '둘 다 남기로 하니 마음이 평안해졌어요.',
 };
 
-function addPhoto(
+export function addPhoto(
   { firestore, batch }: { firestore: Firestore; batch: WriteBatch },
   { ownerId, parentPath }: { ownerId: string; parentPath: string },
   sceneName: SceneName,

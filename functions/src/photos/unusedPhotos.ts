@@ -13,11 +13,12 @@ export async function deleteUnusedPhotos(
   keptPhotos: Photo[],
 ): Promise<void> {
   const keptKeys = keptPhotos.flatMap(({ key }) => getVariantKeys(key));
-  const parentTimeMs = parent.updateTime?.toMillis() ?? 0;
+  const parentTime = parent.updateTime;
+  if (!parentTime) throw new Error(`parent (${parent.ref.path}) does not exist`);
   // select() leaves the bytes on the server.
   const { docs } = await parent.ref.collection(COLLECTIONS.photos).select().get();
   const unusedPhotos = docs.filter(
-    ({ ref, updateTime }) => !keptKeys.includes(ref.path) && updateTime.toMillis() < parentTimeMs,
+    ({ ref, updateTime }) => !keptKeys.includes(ref.path) && updateTime < parentTime,
   );
   await Promise.all(unusedPhotos.map(({ ref }) => ref.delete()));
 }

@@ -9,8 +9,7 @@ import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { PHOTO_COLORS } from '@/constants/photoColors';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useComposerPhotos } from '@/hooks/lifePosts/useComposerPhotos';
-import type { Composer } from '@/stores/composer/composerStore';
+import type { ComposerPhotosState } from '@/hooks/lifePosts/useComposerPhotos';
 
 import { PhotoEditor } from '../photos/PhotoEditor';
 import { PhotoImage } from '../photos/PhotoImage';
@@ -49,12 +48,11 @@ function PhotoTile({ photo, number, onEdit, onRemove }: PhotoTileProps): ReactEl
   );
 }
 
-export function ComposerPhotos({ composer }: { composer: Composer }): ReactElement {
+export function ComposerPhotos({ state }: { state: ComposerPhotosState }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { photos, pendingCount, addPhotos, removePhoto, getOrigin, applyEdit } =
-    useComposerPhotos(composer);
+  const { photos, pendingCount, addPhotos, removePhoto, getOrigin, applyEdit } = state;
   const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
 
   function handleEdit(photo: Photo): void {

@@ -24,14 +24,14 @@ export function BrightnessSlider({ brightness, onChange }: BrightnessSliderProps
       <Icon name="sunny-outline" />
       <Slider
         accessibilityLabel={t('photos.editor.brightness')}
-        minimumValue={-MAX_BRIGHTNESS}
-        maximumValue={MAX_BRIGHTNESS}
+        // The slider treats a value of 0 as unset, so its range starts at 0 and not below it.
+        maximumValue={MAX_BRIGHTNESS * 2}
         step={2}
-        value={brightness}
+        value={brightness + MAX_BRIGHTNESS}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.text}
-        onValueChange={(value) => onChange(Math.round(value))}
+        onValueChange={(value) => onChange(Math.round(value) - MAX_BRIGHTNESS)}
         style={styles.slider}
       />
       <AppText aria-hidden variant="secondary" weight="semibold" style={styles.value}>

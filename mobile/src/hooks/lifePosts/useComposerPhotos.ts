@@ -25,7 +25,7 @@ interface PhotoOrigin {
   edit: PhotoEdit;
 }
 
-interface ComposerPhotos {
+export interface ComposerPhotosState {
   photos: Photo[];
   pendingCount: number;
   addPhotos(): void;
@@ -34,7 +34,7 @@ interface ComposerPhotos {
   applyEdit(photo: Photo, edit: PhotoEdit): Promise<void>;
 }
 
-export function useComposerPhotos(composer: Composer): ComposerPhotos {
+export function useComposerPhotos(composer: Composer): ComposerPhotosState {
   const { t } = useTranslation();
   const session = useSession();
   const photos = useStore(composer.state, ({ content }) => content.photos);

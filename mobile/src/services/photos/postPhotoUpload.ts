@@ -3,7 +3,7 @@ import { postRecordSchema, type PostFields, type PostRecord } from '@streamside/
 
 import { reparentPhoto, uploadPhotos, type PhotoContext } from './photoFiles';
 import { commitTransaction, parseSnapshot } from '../firebase/requests';
-import type { RevisionStamp } from '../firebase/revisions';
+import { isConflicting, type RevisionStamp } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { getPostRef, writePost } from '../posts/postDocuments';
 
@@ -39,8 +39,8 @@ export async function uploadPostPhotos(
   const postPath = getPostPath(postId);
   const stored = await ensureStoredPost(context, postId, fields, stamp);
 
-  // A deleted post takes no photos; the write that follows reports the conflict.
-  if (stored.status !== 'deleted') {
+  // A post that another phone changed takes no photos; the write that follows reports the conflict.
+  if (stored.status !== 'deleted' && !isConflicting(stored, stamp)) {
     const storedKeys = stored.photos.map(({ key }) => key);
     const newPhotos = fields.photos.filter(
       (photo) => !storedKeys.includes(reparentPhoto(photo, postPath).key),

@@ -1,0 +1,187 @@
+import { expect } from '@playwright/test';
+import { decode, encode } from 'jpeg-js';
+
+import { createEmptyContent } from '@streamside/domain/posts/postContent';
+
+import { test, type AppDriver } from './support/appFixture';
+import { drawLandscape, type SceneName } from '../../dev/seed/drawLandscape';
+import { LIFE_TEXTS } from '../../dev/seed/lifeTexts';
+import { createSeedPost } from '../../dev/seed/seedPosts';
+
+const [PRAYER_TEXT, THANKS_TEXT] = LIFE_TEXTS;
+const LOCATION_MARKER = 'GPS 37.5665N 126.9780E';
+
+const drawPhoto = (sceneName: SceneName) => drawLandscape(sceneName, { width: 600, height: 800 });
+
+/** A JPEG stored sideways, as a phone held upright stores it, with a location in its EXIF. */
+function createSidewaysJpeg(width: number, height: number) {
+  const tiffHeader = '4d4d002a00000008';
+  const orientationDirectory = '0001' + '011200030000000100060000' + '00000000';
+  const exifBuffer = Buffer.concat([
+    Buffer.from('Exif\0\0'),
+    Buffer.from(tiffHeader + orientationDirectory, 'hex'),
+    Buffer.from(LOCATION_MARKER),
+  ]);
+  return encode({ width, height, data: Buffer.alloc(width * height * 4, 128), exifBuffer }).data;
+}
+
+async function openLifeComposer(app: AppDriver) {
+  const userId = await app.createUser();
+  await app.open(userId);
+  await app.pressButton(app.t('feed.write'));
+  await app.pressButton(new RegExp(app.t('feed.lifeDescription')));
+  return userId;
+}
+
+async function chooseFiles(app: AppDriver, buffers: Buffer[]) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(app.t('photos.chooseFromLibrary'));
+  await (
+    await fileChooser
+  ).setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+}
+
+async function drag(
+  app: AppDriver,
+  from: { x: number; y: number },
+  offset: { x: number; y: number },
+) {
+  const { mouse } = app.page;
+  await mouse.move(from.x, from.y);
+  await mouse.down();
+  await mouse.move(from.x + offset.x, from.y + offset.y, { steps: 30 });
+  await mouse.up();
+}
+
+async function publishAndReadPhoto(app: AppDriver, userId: string) {
+  await app.pressButton(app.t('composer.postPrivately'));
+  const postsQuery = app.firestore
+    .collection('posts')
+    .where('authorId', '==', userId)
+    .where('status', '==', 'published');
+  await expect.poll(async () => (await postsQuery.get()).size).toBe(1);
+  const [photo] = (await postsQuery.get()).docs[0].get('photos');
+  const bytes: Buffer = (await app.firestore.doc(photo.key).get()).get('bytes');
+  return { photo, bytes };
+}
+
+async function openOwnPost(app: AppDriver, fields: { body: string }, userId: string) {
+  const content = { ...createEmptyContent('life', [`personal_${userId}`]), ...fields };
+  await app.firestore.doc(`posts/${userId}`).set(createSeedPost(userId, content, 3000));
+  await app.open(userId);
+  await app.page.getByText(fields.body).click();
+}
+
+test('life composer and photo editor @main', async ({ app }) => {
+  const { t, community } = app;
+  const userId = await openLifeComposer(app);
+  await app.capture('life-composer-empty');
+
+  await app.findControl('radio', t('posts.topics.thanks')).click();
+  await app.enterText(t('lifePosts.body'), THANKS_TEXT[community.locale]);
+  await app.pressButton(t('photos.addPhotos'));
+  await app.capture('photo-source-menu');
+  await chooseFiles(app, [drawPhoto('dawn'), drawPhoto('night')]);
+  await app.findControl('button', t('photos.edit', { number: 2 })).waitFor();
+  await app.capture('life-composer');
+
+  await app.pressButton(t('photos.edit', { number: 1 }));
+  await app.findControl('radio', '1:1').click();
+  const cropArea = app.findControl('img', t('photos.editor.cropArea'));
+  await drag(app, await cropArea.boundingBox(), { x: 40, y: 40 });
+  await app
+    .findControl('slider', t('photos.editor.brightness'))
+    .click({ position: { x: 150, y: 22 } });
+  await app.capture('photo-editor');
+  await app.pressButton(t('photos.editor.rotate'));
+  await app.capture('photo-editor-rotated');
+  await app.pressButton(t('common.done'));
+
+  const { photo, bytes } = await publishAndReadPhoto(app, userId);
+  expect(decode(bytes)).toMatchObject({ width: photo.width, height: photo.width });
+  expect(photo.width).toBeLessThan(600);
+});
+
+test('stores a sideways, geotagged photo upright and without its location', async ({ app }) => {
+  test.skip(app.community.locale !== 'en', 'The result does not depend on the language');
+  const userId = await openLifeComposer(app);
+  await app.pressButton(app.t('photos.addPhotos'));
+  await chooseFiles(app, [createSidewaysJpeg(2400, 1800)]);
+  await app.findControl('button', app.t('photos.edit', { number: 1 })).waitFor();
+
+  const { bytes } = await publishAndReadPhoto(app, userId);
+
+  expect(decode(bytes)).toMatchObject({ width: 1536, height: 2048 });
+  expect(bytes.includes(LOCATION_MARKER)).toBe(false);
+});
+
+test('photo post and viewer @main', async ({ app }) => {
+  const { t, page } = app;
+  await app.open();
+  const preview = app.findControl('img', t('photos.count', { count: 3 }));
+  await preview.scrollIntoViewIfNeeded();
+  await app.capture('feed-photo-post');
+
+  await preview.click();
+  await app.capture('post-photos');
+  await app.pressButton(t('photos.open', { number: 1, total: 3 }));
+  await app.capture('photo-viewer');
+
+  const { width, height } = page.viewportSize();
+  await drag(app, { x: width - 20, y: height / 2 }, { x: 40 - width, y: 0 });
+  const secondPosition = page.getByText(t('photos.countOfTotal', { number: 2, total: 3 }));
+  await expect(secondPosition).toBeVisible();
+  await expect(async () => {
+    await drag(app, { x: width / 2, y: height / 2 }, { x: 0, y: 200 });
+    await expect(secondPosition).toBeHidden({ timeout: 2000 });
+  }).toPass({ timeout: 15_000 });
+});
+
+test('photos that fail to load', async ({ app }) => {
+  const userId = await app.createUser();
+  const photos = [0, 1, 2, 3, 4].map((index) => ({
+    key: `posts/${userId}/photos/${index}`,
+    width: 1600,
+    height: 900,
+    brightness: 0,
+  }));
+  await openOwnPost(app, { body: THANKS_TEXT[app.community.locale], photos }, userId);
+  await app.capture('post-photos-failed');
+  await app.pressButton(app.t('photos.open', { number: 1, total: 5 }));
+  await app.waitForText(app.t('photos.viewer.fullSizeFailed'));
+  await app.capture('photo-viewer-failed');
+});
+
+test('answered prayer @main', async ({ app }) => {
+  const { t, community } = app;
+  const fields = { category: 'prayer', body: PRAYER_TEXT[community.locale] };
+  await openOwnPost(app, fields, await app.createUser());
+  await app.capture('prayer-open');
+
+  await app.pressButton(t('lifePosts.markAnswered'));
+  const note = { en: 'The surgery went well. He’s home!', ko: '수술이 잘 끝나서 퇴원하셨어요!' };
+  await app.enterText(t('lifePosts.form.note'), note[community.locale]);
+  await app.capture('prayer-answer-form');
+  await app.pressButton(t('lifePosts.markAnswered'));
+  await app.waitForText(t('lifePosts.editNote'));
+  await app.capture('prayer-answered');
+  await app.pressButton(t('common.back'));
+  await app.capture('feed-answered-prayer');
+});
+
+test('avatar', async ({ app }) => {
+  const userId = await app.createUser();
+  await app.firestore
+    .doc(`userSettings/${userId}`)
+    .update({ guidelinesAcceptedAt: null, faithRecordsConsentedAt: null });
+  await app.open(userId);
+  await app.pressButton(app.t('photos.avatar.add'));
+  await chooseFiles(app, [drawPhoto('noon')]);
+  await app.waitForText(app.t('photos.editor.title'));
+  await app.capture('avatar-editor');
+  await app.pressButton(app.t('common.done'));
+  await app.waitForText(app.t('photos.avatar.change'));
+  await app.capture('avatar-saved');
+});

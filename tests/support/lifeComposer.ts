@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native';
+
+import { createImageUri, selectLibraryImages } from './imageMocks';
+import { pressButton } from './renderApp';
+
+export async function openLifeComposer() {
+  await pressButton('Write');
+  await pressButton(/Grace, thanks or a prayer request/);
+}
+
+export async function chooseFromLibrary(uris: string[]) {
+  selectLibraryImages(uris);
+  await pressButton('Add photos');
+  await pressButton('Choose from library');
+}
+
+/** Attaches 800×600 photos to a composer that has none. */
+export async function attachPhotos(photoCount: number) {
+  await chooseFromLibrary(Array.from({ length: photoCount }, () => createImageUri()));
+  await screen.findByText(`${photoCount} of 5`);
+}
