@@ -20,8 +20,13 @@ export interface Reminder {
   triggerAt: number;
 }
 
+export type ReminderPrefs = Pick<
+  NotificationPrefs,
+  ReminderKind | (typeof REMINDER_TIME_FIELDS)[ReminderKind]
+>;
+
 export interface ReminderConditions {
-  prefs: NotificationPrefs;
+  prefs: ReminderPrefs;
   nowMs: number;
   timezone: string;
   hasMeditationToday: boolean;

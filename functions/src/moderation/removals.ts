@@ -42,12 +42,10 @@ export async function removePostTarget(
 ): Promise<void> {
   const { firestore } = caller;
   const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
+  const reports = await queryReportsOnPost(firestore, postId).where('groupId', '==', groupId).get();
   await firestore.runTransaction(async (transaction) => {
     await readGroupAsLeader(caller, transaction, groupId);
     const post = parseSnapshot(await transaction.get(postRef), postRecordSchema);
-    const reports = await transaction.get(
-      queryReportsOnPost(firestore, postId).where('groupId', '==', groupId),
-    );
 
     for (const report of reports.docs) transaction.delete(report.ref);
     if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return;
@@ -67,6 +65,9 @@ export async function eraseComment(
 ): Promise<void> {
   const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
   const commentRef = postRef.collection(COLLECTIONS.comments).doc(commentId);
+  const reports = await queryReportsOnPost(firestore, postId)
+    .where('target.commentId', '==', commentId)
+    .get();
   await firestore.runTransaction(async (transaction) => {
     const post = parseSnapshot(await transaction.get(postRef), postRecordSchema);
     if (post?.status !== 'published') {
@@ -77,9 +78,6 @@ export async function eraseComment(
       throw createFailure('notAllowed', `userId (${userId}) is neither the author nor a leader`);
     }
     const comment = parseSnapshot(await transaction.get(commentRef), commentSchema);
-    const reports = await transaction.get(
-      queryReportsOnPost(firestore, postId).where('target.commentId', '==', commentId),
-    );
 
     for (const report of reports.docs) transaction.delete(report.ref);
     if (comment?.deletedAt !== null) return;

@@ -7,9 +7,9 @@ import type { Report } from '@streamside/domain/moderation/report';
 
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { useRelativeTime } from '@/hooks/core/useRelativeTime';
 import { useReportActions, useReportedContent } from '@/hooks/moderation/useGroupReports';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { formatRelativeTime } from '@/i18n/dateText';
 
 import { ReportedContentPanel } from './ReportedContentPanel';
 import { ProfileLink } from '../profiles/ProfileLink';
@@ -24,6 +24,7 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
   const { colors } = useTheme();
   const { type, userId } = report.target;
   const authorName = useDisplayName(userId);
+  const relativeTime = useRelativeTime(report.reportedAt);
   const content = useReportedContent(report);
   const { dismissal, removal, openContent } = useReportActions(group, report);
   const reasonTint = { foreground: colors.danger, background: colors.dangerSurface };
@@ -35,7 +36,7 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
         <View style={styles.authorTexts}>
           <AppText variant="label">{authorName}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {`${t(`moderation.reports.types.${type}`)} · ${formatRelativeTime(report.reportedAt)}`}
+            {`${t(`moderation.reports.types.${type}`)} · ${relativeTime}`}
           </AppText>
         </View>
       </ProfileLink>

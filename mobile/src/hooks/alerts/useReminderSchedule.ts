@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { planReminders } from '@streamside/domain/alerts/reminders';
+import { planReminders, type ReminderPrefs } from '@streamside/domain/alerts/reminders';
 
 import { subscribeToForeground } from '@/platform/appActivity';
 import { getDeviceTimezone } from '@/platform/deviceLocale';
@@ -14,10 +15,16 @@ import { useLocale } from '../core/useLocale';
 import { useToday } from '../core/useToday';
 import { useOwnPosts } from '../posts/useOwnPosts';
 
+function selectReminderPrefs(prefs: ReminderPrefs | null | undefined): ReminderPrefs | null {
+  if (!prefs) return null;
+  const { dailyWord, dailyWordTime, meditationReminder, reminderTime } = prefs;
+  return { dailyWord, dailyWordTime, meditationReminder, reminderTime };
+}
+
 /** Schedules again on any change and on each foreground. Closing the app leaves the schedule. */
 export function useReminderSchedule(): void {
   const session = useSession();
-  const prefs = useStore(session.notificationPrefs.state);
+  const prefs = useStore(session.notificationPrefs.state, useShallow(selectReminderPrefs));
   const permission = useNotificationPermission();
   const locale = useLocale();
   const today = useToday();

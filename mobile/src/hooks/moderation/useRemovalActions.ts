@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Group } from '@streamside/domain/groups/group';
 import { canViewPost, restrictTargets } from '@streamside/domain/posts/postTargets';
 
+import { updateCachedComment } from '@/services/comments/commentCache';
 import { removeComment, removePostFromGroup } from '@/services/moderation/moderationActions';
 import { getFeedQueryKey } from '@/services/posts/postCache';
 import { requestConfirmation, showToast } from '@/stores/overlayStore';
@@ -51,6 +52,8 @@ export function useRemovalActions(): RemovalActions {
     const title = t('moderation.commentRemoval.title');
     if (!(await confirmRemoval(title, t('moderation.commentRemoval.message')))) return;
     await removeComment(session, postId, commentId);
+    const erasure = { body: '', deletedAt: Date.now() };
+    updateCachedComment(session.queryClient, { postId, id: commentId }, erasure);
     showToast(t('moderation.commentRemoval.done'));
   });
 

@@ -8,7 +8,7 @@ export const alerts = defineMessages(
       meditationReminder: 'Meditation reminder',
       activity: 'Activity alerts',
     },
-    activityDescription: 'Responses, group posts and messages',
+    activityDescription: 'Responses, posts, messages',
     times: { dailyWord: 'Today’s word time', meditationReminder: 'Reminder time' },
     permission: {
       title: 'Notifications off',
@@ -38,7 +38,7 @@ export const alerts = defineMessages(
   {
     channels: { reminders: '매일 알림', activity: '활동', messages: '메시지' },
     toggles: { dailyWord: '오늘의 말씀', meditationReminder: '묵상 알림', activity: '활동 알림' },
-    activityDescription: '반응과 댓글, 그룹의 새 글, 메시지',
+    activityDescription: '반응, 댓글, 새 글, 메시지',
     times: { dailyWord: '말씀 받을 시간', meditationReminder: '묵상 알림 시간' },
     permission: {
       title: '알림이 꺼져 있어요',

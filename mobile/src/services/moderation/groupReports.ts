@@ -7,10 +7,13 @@ import { reportSchema, type Report } from '@streamside/domain/moderation/report'
 import { postRecordSchema } from '@streamside/domain/posts/post';
 import { getPostTexts } from '@streamside/domain/posts/postContent';
 
+import { getCommentRef } from '../comments/commentDocuments';
+import { getMessagesRef } from '../conversations/messages';
 import { isPermissionDenied } from '../firebase/errors';
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { fetchDocument } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+import { getPostRef } from '../posts/postDocuments';
 
 /** Older reports move into the list as newer ones are resolved. */
 const MAX_LISTED_REPORTS = 100;
@@ -35,25 +38,23 @@ export function listenToGroupReports(
 }
 
 async function fetchContent(
-  { firestore }: ServiceContext,
+  context: ServiceContext,
   { target, groupId }: Report,
 ): Promise<ReportedContent | null> {
   if (target.type === 'message') {
-    const conversationRef = doc(firestore, COLLECTIONS.conversations, target.conversationId);
-    const messageRef = doc(conversationRef, COLLECTIONS.messages, target.messageId);
+    const messageRef = doc(getMessagesRef(context, target.conversationId), target.messageId);
     const message = await fetchDocument(messageRef, messageSchema);
     if (message?.erasedAt !== null) return null;
     return { text: message.body, photoCount: message.photo ? 1 : 0 };
   }
 
-  const postRef = doc(firestore, COLLECTIONS.posts, target.postId);
-  const post = await fetchDocument(postRef, postRecordSchema);
+  const post = await fetchDocument(getPostRef(context, target.postId), postRecordSchema);
   if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return null;
   if (target.type === 'post') {
     return { text: getPostTexts(post).join('\n'), photoCount: post.photos.length };
   }
 
-  const commentRef = doc(postRef, COLLECTIONS.comments, target.commentId);
+  const commentRef = getCommentRef(context, { postId: target.postId, id: target.commentId });
   const comment = await fetchDocument(commentRef, commentSchema);
   return comment?.deletedAt === null ? { text: comment.body, photoCount: 0 } : null;
 }

@@ -1,0 +1,263 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+
+import { createComment } from '@/services/comments/commentDocuments';
+import { openDirectConversation } from '@/services/conversations/directConversations';
+import { createMessage } from '@/services/conversations/messages';
+import { createBlock } from '@/services/moderation/blocks';
+import { writeReaction } from '@/services/reactions/reactionDocuments';
+
+import { openSettings } from '../support/alertFixtures';
+import { readDocument, writeDocuments } from '../support/database';
+import { getRefusalReason } from '../support/fixtures';
+import {
+  createGroupWithPost,
+  createReportedPost,
+  postTestComment,
+  readGroupReports,
+  readReportEmails,
+  REPORTED_POST_BODY,
+  sendTestMessage,
+} from '../support/moderationFixtures';
+import { choosePostAction } from '../support/postActions';
+import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
+
+const SPAM_REASON = 'Spam, selling or asking for money';
+const DETAILS_LABEL = 'Details for the support team';
+
+const waitUntilAbsent = (text: string) =>
+  waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+async function openReportForm() {
+  const group = await createGroupWithPost();
+  const phone = await renderApp({ user: group.member });
+  await choosePostAction(REPORTED_POST_BODY, 'Report post');
+  return { ...group, phone };
+}
+
+async function openGroupReports() {
+  await pressTab(/^Groups/);
+  await pressButton(/Tuesday QT/);
+  await pressTab(/^Admin/);
+  await pressButton(/Reports/);
+}
+
+describe('reporting', () => {
+  it('sends the reason and the details to support', async () => {
+    const { member } = await openReportForm();
+
+    await pressControl('radio', SPAM_REASON);
+    await enterText(DETAILS_LABEL, 'Third time this week');
+    await pressButton('Send report');
+
+    await screen.findByText(/^Report sent/);
+    expect(await readReportEmails(member)).toMatchObject([
+      { subject: expect.stringContaining('spam'), text: expect.stringContaining('Third time') },
+    ]);
+  });
+
+  it('asks for a reason before it sends', async () => {
+    await openReportForm();
+
+    await pressButton('Send report');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Choose what’s wrong.');
+  });
+
+  it('keeps the details and gives the reason when offline', async () => {
+    const { phone } = await openReportForm();
+    await pressControl('radio', SPAM_REASON);
+    await enterText(DETAILS_LABEL, 'Third time this week');
+
+    phone.goOffline();
+    await pressButton('Send report');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/offline/);
+    expect(screen.getByLabelText(DETAILS_LABEL)).toHaveDisplayValue('Third time this week');
+  });
+
+  it('blocks the author too when asked', async () => {
+    const { member, author } = await openReportForm();
+
+    await pressControl('radio', SPAM_REASON);
+    await pressControl('checkbox', 'Also block Marcus Bell');
+    await pressButton('Send report');
+
+    await screen.findByText(/^Report sent/);
+    expect(await readDocument(`blocks/${member.userId}_${author.userId}`)).toBeDefined();
+  });
+
+  it('reports a message from its menu in the group chat', async () => {
+    const { member, author, groupId } = await createGroupWithPost();
+    await sendTestMessage(author, getGroupConversationId(groupId), 'Buy now');
+    await renderApp({ user: member });
+    await pressTab(/^Messages/);
+    await pressButton(/Tuesday QT/);
+
+    fireEvent(await screen.findByText('Buy now'), 'longPress');
+    await pressButton('Report message');
+    await pressControl('radio', SPAM_REASON);
+    await pressButton('Send report');
+
+    await screen.findByText(/^Report sent/);
+    expect(await readGroupReports(groupId)).toMatchObject([{ target: { type: 'message' } }]);
+  });
+});
+
+describe('a leader’s review', () => {
+  it('removes a reported post from the group', async () => {
+    const { leader, author, postId } = await createReportedPost();
+    await renderApp({ user: leader });
+    await openGroupReports();
+    await screen.findByText(SPAM_REASON);
+
+    await pressButton('Remove');
+    await screen.findByText('Remove this post from Tuesday QT?');
+    await pressButton('Remove');
+
+    await screen.findByText('Nothing to review');
+    expect((await readDocument(`posts/${postId}`)).targetGroupIds).toEqual([
+      `personal_${author.userId}`,
+    ]);
+  });
+
+  it('closes a report and leaves the post', async () => {
+    const { leader, groupId, postId } = await createReportedPost();
+    await renderApp({ user: leader });
+    await openGroupReports();
+
+    await pressButton('Close report');
+
+    await screen.findByText('Nothing to review');
+    expect((await readDocument(`posts/${postId}`)).targetGroupIds).toEqual([groupId]);
+  });
+
+  it('does not show a reported post that its author has made private', async () => {
+    const { leader, author, postId } = await createReportedPost();
+    await writeDocuments({
+      [`posts/${postId}`]: { targetGroupIds: [`personal_${author.userId}`] },
+    });
+    await renderApp({ user: leader });
+
+    await openGroupReports();
+
+    await screen.findByText('It was deleted, or is no longer in this group.');
+    expect(screen.queryByText(REPORTED_POST_BODY)).toBeNull();
+  });
+
+  it('takes a post out of the feed from the post’s menu', async () => {
+    const { leader } = await createGroupWithPost();
+    await renderApp({ user: leader });
+
+    await choosePostAction(REPORTED_POST_BODY, 'Remove from Tuesday QT');
+    await pressButton('Remove');
+    await pressButton('Go back');
+
+    await screen.findAllByRole('tab');
+    expect(screen.queryByText(REPORTED_POST_BODY)).toBeNull();
+  });
+});
+
+describe('removal entries', () => {
+  it('lets the post’s author remove a comment', async () => {
+    const { author, member, postId } = await createGroupWithPost();
+    await postTestComment(member, postId, 'An unkind remark');
+    await renderApp({ user: author });
+    await pressButton(new RegExp(REPORTED_POST_BODY));
+
+    await pressButton('Options for Grace Kim’s comment');
+    await pressButton('Remove comment');
+    await pressButton('Remove');
+
+    await screen.findByText('Comment removed');
+    await waitUntilAbsent('An unkind remark');
+  });
+
+  it('offers an ordinary member no removal of a comment', async () => {
+    const { leader, member, postId } = await createGroupWithPost();
+    await postTestComment(leader, postId);
+    await renderApp({ user: member });
+    await pressButton(new RegExp(REPORTED_POST_BODY));
+
+    await pressButton('Options for Hannah Lee’s comment');
+
+    await screen.findByText('Report comment');
+    expect(screen.queryByText('Remove comment')).toBeNull();
+  });
+});
+
+describe('blocking', () => {
+  it('hides the blocked user’s posts at once', async () => {
+    const { member } = await createGroupWithPost();
+    await renderApp({ user: member });
+    await screen.findByText('Marcus Bell');
+
+    await choosePostAction(REPORTED_POST_BODY, 'Block Marcus Bell');
+    await pressButton('Block');
+    await pressButton('Go back');
+
+    await screen.findAllByRole('tab');
+    expect(screen.queryByText(REPORTED_POST_BODY)).toBeNull();
+  });
+
+  it('hides the blocked user’s comments', async () => {
+    const { leader, member, postId } = await createGroupWithPost();
+    await postTestComment(leader, postId, 'From the blocked user');
+    await postTestComment(member, postId, 'From me');
+    await createBlock(member, leader.userId);
+    await renderApp({ user: member });
+
+    await pressButton(new RegExp(REPORTED_POST_BODY));
+
+    await screen.findByText('From me');
+    expect(screen.queryByText('From the blocked user')).toBeNull();
+  });
+
+  it('hides the blocked user’s messages in the group chat', async () => {
+    const { leader, author, member, groupId } = await createGroupWithPost();
+    await sendTestMessage(author, getGroupConversationId(groupId), 'From the blocked user');
+    await sendTestMessage(leader, getGroupConversationId(groupId), 'From the leader');
+    await createBlock(member, author.userId);
+    await renderApp({ user: member });
+
+    await pressTab(/^Messages/);
+    await pressButton(/Tuesday QT/);
+
+    await screen.findByText('From the leader');
+    expect(screen.queryByText('From the blocked user')).toBeNull();
+  });
+
+  it('makes the server refuse the blocked user’s comment, reaction and direct message', async () => {
+    const { author, member, postId } = await createGroupWithPost();
+    const conversationId = await openDirectConversation(member, author.userId);
+    await createBlock(author, member.userId);
+    const message = { id: 'message', senderId: member.userId, body: 'Hello', photo: null };
+
+    const attempts = [
+      createComment(member, { id: 'comment', postId, parentCommentId: null, body: 'Hello' }),
+      writeReaction(member, postId, 'amen', true),
+      createMessage(member, conversationId, { ...message, sentAt: 0, erasedAt: null }),
+    ];
+
+    expect(await Promise.all(attempts.map(getRefusalReason))).toEqual(
+      attempts.map(() => 'permission-denied'),
+    );
+  });
+
+  it('shows the posts again after an unblock in Settings', async () => {
+    const { member, author } = await createGroupWithPost();
+    await createBlock(member, author.userId);
+    await renderApp({ user: member });
+    await openSettings();
+    await pressButton('Blocked users');
+
+    await pressButton('Unblock Marcus Bell');
+    await screen.findByText('You haven’t blocked anyone');
+    await pressButton('Back');
+    await pressButton('Back');
+    await pressTab(/^Feed/);
+
+    expect(await screen.findByText(REPORTED_POST_BODY)).toBeOnTheScreen();
+  });
+});
