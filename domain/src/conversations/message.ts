@@ -25,10 +25,8 @@ export interface UnsentMessage {
 
 export const MESSAGE_PAGE_SIZE = 30;
 
-type MessagePosition = Pick<Message, 'id' | 'sentAt'>;
-
 /** Orders messages as the server does: by `sentAt`, then by id. */
-export function compareMessages(first: MessagePosition, second: MessagePosition): number {
+export function compareMessages(first: Message, second: Message): number {
   if (first.sentAt !== second.sentAt) return first.sentAt - second.sentAt;
   return first.id < second.id ? -1 : Number(first.id > second.id);
 }

@@ -1,45 +1,44 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
+
+import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
-import {
-  conversationSchema,
-  createMessagePreview,
-  type Conversation,
-} from '@streamside/domain/conversations/conversation';
-import {
-  compareMessages,
-  messageSchema,
-  type Message,
-} from '@streamside/domain/conversations/message';
+import { createMessagePreview } from '@streamside/domain/conversations/conversation';
+import { messageSchema } from '@streamside/domain/conversations/message';
 
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 
-function isLatestMessage({ lastMessage, lastMessageAt }: Conversation, message: Message): boolean {
-  return !lastMessage || compareMessages(message, { ...lastMessage, sentAt: lastMessageAt }) >= 0;
-}
+const preconditionErrorSchema = z.object({ code: z.literal(GrpcStatus.FAILED_PRECONDITION) });
 
 /**
- * Copies a message into its conversation's preview, unless a newer one is there. It reads the
- * message again, so that a late event cannot restore the text of an erased one.
+ * Copies the newest message into the conversation's preview, whichever message's event caused the
+ * call. It uses a precondition, not a transaction: a burst of messages would queue on its lock.
  */
 export async function updateLastMessage(
   firestore: Firestore,
   conversationId: string,
-  messageId: string,
 ): Promise<void> {
   const conversationRef = getDocumentRef(firestore, COLLECTIONS.conversations, conversationId);
-  const messageRef = conversationRef.collection(COLLECTIONS.messages).doc(messageId);
-  await firestore.runTransaction(async (transaction) => {
-    const [conversationSnapshot, messageSnapshot] = await transaction.getAll(
-      conversationRef,
-      messageRef,
+  // Read before the message, so that the precondition fails if a newer preview is written since.
+  const conversation = await conversationRef.get();
+  const { docs } = await conversationRef
+    .collection(COLLECTIONS.messages)
+    .orderBy('sentAt', 'desc')
+    .limit(1)
+    .get();
+  const message = parseSnapshot(docs[0], messageSchema);
+  if (!conversation.exists || !message) return;
+
+  const lastMessage = createMessagePreview(message);
+  if (isDeepStrictEqual(conversation.get('lastMessage'), lastMessage)) return;
+  try {
+    await conversationRef.update(
+      { lastMessage, lastMessageAt: docs[0]?.get('sentAt') },
+      { lastUpdateTime: conversation.updateTime },
     );
-    const conversation = parseSnapshot(conversationSnapshot, conversationSchema);
-    const message = parseSnapshot(messageSnapshot, messageSchema);
-    if (!conversation || !message || !isLatestMessage(conversation, message)) return;
-    transaction.update(conversationRef, {
-      lastMessage: createMessagePreview(message),
-      lastMessageAt: messageSnapshot?.get('sentAt'),
-    });
-  });
+  } catch (error) {
+    if (!preconditionErrorSchema.safeParse(error).success) throw error;
+    await updateLastMessage(firestore, conversationId);
+  }
 }

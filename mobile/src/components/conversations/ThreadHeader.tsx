@@ -38,7 +38,7 @@ function GroupHeader({ conversation }: ThreadHeaderProps): ReactElement {
       title={group?.name}
       subtitle={
         <AppText variant="caption" color="textSecondary">
-          {t('conversations.thread.memberCount', { count: conversation.memberIds.length })}
+          {t('groups.memberCount', { count: conversation.memberIds.length })}
         </AppText>
       }
       trailing={

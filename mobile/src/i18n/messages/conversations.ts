@@ -21,8 +21,6 @@ export const conversations = defineMessages(
     },
     thread: {
       placeholder: 'Send a message',
-      memberCount_one: '{{count}} member',
-      memberCount_other: '{{count}} members',
       viewMembers: 'View members',
       viewProfile: 'View profile',
       emptyTitle: 'Say hello',
@@ -80,7 +78,6 @@ export const conversations = defineMessages(
     },
     thread: {
       placeholder: '메시지 보내기',
-      memberCount_other: '{{count}}명',
       viewMembers: '멤버 보기',
       viewProfile: '프로필 보기',
       emptyTitle: '먼저 인사를 건네 보세요',
