@@ -13,7 +13,7 @@ import { findLengthError } from '@streamside/domain/fields';
 import { LIMITS } from '@streamside/domain/limits';
 
 import { createPostData } from '../tests/support/fixtures';
-import { createCommentData, createNotificationData } from '../tests/support/responseFixtures';
+import { createCommentData, createNotificationData } from '../tests/support/responseDocuments';
 import { GROUP_ID, setUpRulesEnvironment } from '../tests/support/rulesEnvironment';
 
 const { seedDocuments, isAllowed, findAllowedRoles } = setUpRulesEnvironment();

@@ -3,11 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readDocument, readDocuments, writeDocuments } from '../support/database';
 import { nativeState } from '../support/nativeState';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
-import {
-  createCommentData,
-  createSharedPost,
-  createTestComment,
-} from '../support/responseFixtures';
+import { createCommentData } from '../support/responseDocuments';
+import { createSharedPost, createTestComment } from '../support/responseFixtures';
 import { waitUntil } from '../support/waitUntil';
 
 const INPUT_LABEL = 'Comment to Tuesday QT…';

@@ -6,11 +6,8 @@ import { writeReaction } from '@/services/reactions/reactionDocuments';
 import { readDocuments, where, writeDocuments } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
 import { pressButton, renderApp } from '../support/renderApp';
-import {
-  createCommentData,
-  createSharedPost,
-  createTestComment,
-} from '../support/responseFixtures';
+import { createCommentData } from '../support/responseDocuments';
+import { createSharedPost, createTestComment } from '../support/responseFixtures';
 import { waitUntil } from '../support/waitUntil';
 
 const UNREAD_BELL = 'Notifications, unread';

@@ -84,11 +84,11 @@ it('rolls a refused reaction back with a message', async () => {
   expect(await findReaction('Amen', false)).toBeOnTheScreen();
 });
 
-it('rolls back with a message when the server cannot be reached', async () => {
+it('rolls back with a message when the request times out', async () => {
   const { reader } = await createSharedPost();
   const phone = await renderApp({ user: reader });
   const button = await findReaction('Amen', false);
-  phone.proxy.setMode('refuse');
+  phone.proxy.setMode('stall');
 
   fireEvent.press(button);
 

@@ -14,7 +14,7 @@ import {
 } from './responseNotifications';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
 import { createPostData } from '../../../tests/support/fixtures';
-import { createCommentData } from '../../../tests/support/responseFixtures';
+import { createCommentData } from '../../../tests/support/responseDocuments';
 import { parseSnapshot } from '../core/documents';
 import { getReactionRef } from '../reactions/projectReaction';
 

@@ -4,7 +4,7 @@ import { getReactionRef, projectReaction } from './projectReaction';
 import { updateResponseFields } from './responseFields';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
 import { createPostData } from '../../../tests/support/fixtures';
-import { createCommentData } from '../../../tests/support/responseFixtures';
+import { createCommentData } from '../../../tests/support/responseDocuments';
 import { recountComments } from '../comments/recountComments';
 
 const TOMBSTONE = { authorId: 'grace', status: 'deleted' };

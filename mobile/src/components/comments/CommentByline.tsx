@@ -5,16 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Comment } from '@streamside/domain/comments/comment';
 
 import { SPACING } from '@/constants/layout';
-import type { DeliveryState } from '@/hooks/comments/useUnsentComments';
+import { useRelativeTime } from '@/hooks/core/useRelativeTime';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { formatDate, formatRelativeTime } from '@/i18n/dateText';
+import { formatDate } from '@/i18n/dateText';
 
 import { ProfileLink } from '../profiles/ProfileLink';
 import { AppText } from '../ui/AppText';
 
 interface CommentBylineProps {
   comment: Comment;
-  deliveryState: DeliveryState;
   isByPostAuthor: boolean;
   /** A follow-up note is headed by its date in place of a name. */
   isNote: boolean;
@@ -24,18 +23,17 @@ const NAME_HIT_SLOP = { top: SPACING.md, bottom: SPACING.md };
 
 export function CommentByline({
   comment,
-  deliveryState,
   isByPostAuthor,
   isNote,
 }: CommentBylineProps): ReactElement {
   const { t } = useTranslation();
   const name = useDisplayName(comment.authorId);
   const { createdAt, editedAt } = comment;
-  const time = isNote ? formatDate(createdAt, 'time') : formatRelativeTime(createdAt);
+  const relativeTime = useRelativeTime(createdAt);
+  const time = isNote ? formatDate(createdAt, 'time') : relativeTime;
   const details = [
     isByPostAuthor && !isNote && t('comments.author'),
-    deliveryState === 'sending' && t('comments.sending'),
-    deliveryState === 'stored' && time,
+    time,
     editedAt !== null && t('comments.edited'),
   ];
 

@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingLeft: SPACING.sm,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: SPACING.sm },
 });

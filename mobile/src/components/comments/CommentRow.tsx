@@ -6,24 +6,23 @@ import type { CommentEntry } from '@streamside/domain/comments/commentThreads';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import type { CommentActions } from '@/hooks/comments/useCommentActions';
 import { useDeliveryState } from '@/hooks/comments/useUnsentComments';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { CommentByline } from './CommentByline';
+import { CommentFooter } from './CommentFooter';
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { LinkedText } from '../ui/LinkedText';
-import { Touchable } from '../ui/Touchable';
 
 const AVATAR_SIZE = 34;
 const REPLY_AVATAR_SIZE = 30;
-const ACTION_HIT_SLOP = { top: SPACING.sm, bottom: SPACING.sm };
 
 interface CommentRowProps {
   post: Post;
@@ -62,40 +61,17 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
         </ProfileLink>
       )}
       <View style={styles.texts}>
-        <CommentByline
-          comment={comment}
-          deliveryState={deliveryState}
-          isByPostAuthor={isByPostAuthor}
-          isNote={isNote}
-        />
+        <CommentByline comment={comment} isByPostAuthor={isByPostAuthor} isNote={isNote} />
         <LinkedText
           text={comment.body}
           color={deliveryState === 'stored' ? 'text' : 'textSecondary'}
         />
-        {deliveryState === 'stored' && !isPrivate && (
-          <Touchable
-            aria-label={t('comments.replyTo', { name })}
-            hitSlop={ACTION_HIT_SLOP}
-            onPress={() => actions.startReply(comment)}
-            style={styles.action}
-          >
-            <AppText variant="caption" weight="semibold" color="textSecondary">
-              {t('comments.reply')}
-            </AppText>
-          </Touchable>
-        )}
-        {deliveryState === 'failed' && (
-          <Touchable
-            hitSlop={ACTION_HIT_SLOP}
-            onPress={() => actions.retryComment(comment)}
-            style={styles.action}
-          >
-            <Icon name="alert-circle" size={15} color="danger" />
-            <AppText variant="caption" weight="semibold" color="danger">
-              {`${t('comments.notSent')} · ${t('common.retry')}`}
-            </AppText>
-          </Touchable>
-        )}
+        <CommentFooter
+          comment={comment}
+          deliveryState={deliveryState}
+          canReply={!isPrivate}
+          actions={actions}
+        />
       </View>
       <IconButton
         icon="ellipsis-horizontal"
@@ -139,14 +115,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   avatar: { alignSelf: 'flex-start' },
   noteRule: { width: 3, borderRadius: RADIUS.pill, backgroundColor: colors.border },
   texts: { flex: 1 },
-  action: {
-    minWidth: SIZE.touchTarget,
-    minHeight: 28,
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
   options: { marginTop: -SPACING.sm, marginLeft: -SPACING.md },
   placeholder: { alignItems: 'center' },
   placeholderIcon: {

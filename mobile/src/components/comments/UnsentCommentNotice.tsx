@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isBlank } from '@streamside/domain/fields';
-
 import { SCREEN_GUTTER } from '@/constants/layout';
 import { getCommentInputId } from '@/hooks/comments/useCommentInput';
 import { useUnsentComments } from '@/hooks/comments/useUnsentComments';
@@ -19,7 +17,7 @@ export function UnsentCommentNotice({ postId }: { postId: string }): ReactElemen
   const [inputText] = useUnsentText(getCommentInputId(postId));
   const failedTexts = useUnsentComments(postId).map(({ body }) => body);
   const text = [...failedTexts, inputText].join('\n\n').trim();
-  if (isBlank(text)) return null;
+  if (text === '') return null;
 
   return (
     <Notice

@@ -6,10 +6,10 @@ import type { NotificationGroup } from '@streamside/domain/notifications/notific
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useRelativeTime } from '@/hooks/core/useRelativeTime';
 import { useGroup } from '@/hooks/groups/useMyGroups';
 import { useNotificationExcerpt } from '@/hooks/notifications/useNotificationExcerpt';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { formatRelativeTime } from '@/i18n/dateText';
 import { getNotificationRoute } from '@/services/notifications/notificationRoute';
 import { describeActors, describeNotification } from '@/services/notifications/notificationText';
 
@@ -35,6 +35,7 @@ export const NotificationRow = memo(function NotificationRow({
   const navigation = useAppNavigation();
   const actorName = useDisplayName(latest.actorId);
   const groupName = useGroup(latest.groupId)?.name;
+  const time = useRelativeTime(latest.createdAt);
   const otherCount = actorIds.length - 1;
   const actors = describeActors(actorName, otherCount);
   const sentence = describeNotification({ type: latest.type, reactionType }, actorName, {
@@ -58,7 +59,7 @@ export const NotificationRow = memo(function NotificationRow({
             <Excerpt postId={latest.postId} commentId={latest.commentId} />
           )}
           <AppText variant="caption" color={isNew ? 'accent' : 'textSecondary'}>
-            {formatRelativeTime(latest.createdAt)}
+            {time}
           </AppText>
         </View>
         {isNew && <View style={styles.dot} />}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -32,8 +33,11 @@ export function useDeliveryState(commentId: string): DeliveryState {
 
 /** Sends an unsent comment, and says why if it fails. */
 export function useSendComment(): (comment: Comment) => void {
+  const { t } = useTranslation();
   const { comments } = useSession().responses;
   return (comment) => {
-    comments.sendComment(comment).catch((error) => showToast(describeError(error)));
+    comments
+      .sendComment(comment)
+      .catch((error) => showToast(t('comments.sendFailed', { reason: describeError(error) })));
   };
 }

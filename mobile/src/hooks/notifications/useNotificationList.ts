@@ -47,9 +47,11 @@ export function useNotificationList(): NotificationList {
       items &&
       groupNotifications(
         items.filter(({ actorId }) => !blockedUserIds.includes(actorId)),
-        ({ id }) => newIds.has(id),
+        ({ id, readAt }) => readAt === null || newIds.has(id),
       ),
     [blockedUserIds, items, newIds],
   );
+  // A page that holds only blocked users has no row whose display would load the next one.
+  if (groups?.length === 0) list.loadMore();
   return { ...list, groups };
 }

@@ -7,7 +7,7 @@ import {
   type ActivityNotification,
 } from '@streamside/domain/notifications/activityNotification';
 
-import { isNetworkError } from '@/services/firebase/errors';
+import { isNetworkError, isPermissionDenied } from '@/services/firebase/errors';
 import {
   listenToUnreadNotifications,
   markNotificationsRead,
@@ -41,9 +41,10 @@ export function useMarkAsRead(notifications: ActivityNotification[]): void {
 
   useEffect(() => {
     if (!isFocused || !isOnline || joinedIds === '') return;
-    // After a failure they stay unread, and the next visit marks them.
+    // After a failure they stay unread until the next visit. A denial means that one of them was
+    // deleted, with its actor's account, after it was cached.
     markNotificationsRead(session, joinedIds.split(',')).catch((error) => {
-      if (isNetworkError(error) || session.isDisposed()) return;
+      if (isNetworkError(error) || isPermissionDenied(error) || session.isDisposed()) return;
       session.dependencies.errorReporter.reportError(error);
     });
   }, [isFocused, isOnline, joinedIds, session]);

@@ -16,7 +16,7 @@ import {
 } from '@streamside/domain/notifications/activityNotification';
 
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
-import { commitTransaction } from '../firebase/requests';
+import { commitTransaction, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 const MAX_UNREAD_COUNT = 50;
@@ -31,6 +31,11 @@ function queryNewestNotifications({ firestore, userId }: ServiceContext, maxCoun
   );
 }
 
+/** Includes the notifications of actors whom the user has blocked since. */
+function queryUnreadNotifications(context: ServiceContext): Query {
+  return query(queryNewestNotifications(context, MAX_UNREAD_COUNT), where('readAt', '==', null));
+}
+
 /** Newest first. */
 export function listenToNotifications(
   context: ServiceContext,
@@ -41,14 +46,15 @@ export function listenToNotifications(
   return listenToQuery(newest, activityNotificationSchema, observer);
 }
 
-/** The newest MAX_UNREAD_COUNT, newest first, including those of actors blocked since. */
 export function listenToUnreadNotifications(
   context: ServiceContext,
   observer: Observer<ActivityNotification[]>,
 ): Unsubscribe {
-  const newest = queryNewestNotifications(context, MAX_UNREAD_COUNT);
-  const unread = query(newest, where('readAt', '==', null));
-  return listenToQuery(unread, activityNotificationSchema, observer);
+  return listenToQuery(queryUnreadNotifications(context), activityNotificationSchema, observer);
+}
+
+export function fetchUnreadNotifications(context: ServiceContext): Promise<ActivityNotification[]> {
+  return fetchDocuments(queryUnreadNotifications(context), activityNotificationSchema);
 }
 
 export function markNotificationsRead(
