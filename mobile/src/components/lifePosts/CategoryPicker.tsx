@@ -68,7 +68,6 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 2,
     paddingVertical: SPACING.md,

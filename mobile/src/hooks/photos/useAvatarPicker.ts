@@ -46,7 +46,10 @@ export function useAvatarPicker(): AvatarPickerState {
   async function saveAvatar(avatar: Photo | null): Promise<void> {
     await writeAvatar(session, avatar);
     const { queryKey } = getProfileQuery(session, session.userId);
+    // The profile may not have loaded yet, or a read from before the change may be in flight.
+    await session.queryClient.cancelQueries({ queryKey });
     session.queryClient.setQueryData(queryKey, (profile) => profile && { ...profile, avatar });
+    void session.queryClient.invalidateQueries({ queryKey });
     showToast(t(avatar ? 'photos.avatar.saved' : 'photos.avatar.removed'));
   }
 

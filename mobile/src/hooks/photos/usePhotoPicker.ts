@@ -26,16 +26,16 @@ interface PhotoPicker {
   pendingCount: number;
 }
 
-export function usePhotoPicker({ parentPath, maxCount, onPick }: PhotoPickerOptions): PhotoPicker {
+export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
   const { t } = useTranslation();
   const session = useSession();
   const [pendingCount, setPendingCount] = useState(0);
-  // Encoding takes seconds, in which the screen can render again or close.
-  const onPickRef = useRef<typeof onPick | null>(null);
+  // The menu and the encoding outlast the render that started them. Null once the screen is closed.
+  const optionsRef = useRef<PhotoPickerOptions | null>(null);
   useEffect(() => {
-    onPickRef.current = onPick;
+    optionsRef.current = options;
     return () => {
-      onPickRef.current = null;
+      optionsRef.current = null;
     };
   });
 
@@ -53,7 +53,7 @@ export function usePhotoPicker({ parentPath, maxCount, onPick }: PhotoPickerOpti
     const photos: Photo[] = [];
     for (const uri of uris) {
       try {
-        photos.push(await stagePhoto(session, uri, parentPath));
+        photos.push(await stagePhoto(session, uri, options.parentPath));
       } catch (error) {
         if (!(error instanceof UnreadableImageError)) throw error;
         showToast(t('photos.unreadable'));
@@ -64,6 +64,7 @@ export function usePhotoPicker({ parentPath, maxCount, onPick }: PhotoPickerOpti
 
   const pickPhotos = useAction(
     async (source: ImageSource) => {
+      const { maxCount } = optionsRef.current ?? options;
       const result = await pickImages(source, maxCount);
       if (result.status === 'denied') return offerSettings(source);
       if (result.uris.length > maxCount) showToast(t('photos.tooManyPicked', { count: maxCount }));
@@ -71,8 +72,8 @@ export function usePhotoPicker({ parentPath, maxCount, onPick }: PhotoPickerOpti
       const uris = result.uris.slice(0, maxCount);
       setPendingCount(uris.length);
       const photos = await stageReadableImages(uris).finally(() => setPendingCount(0));
-      if (!onPickRef.current) await discardStagedPhotos(session, photos);
-      else if (photos.length > 0) onPickRef.current(photos);
+      if (!optionsRef.current) await discardStagedPhotos(session, photos);
+      else if (photos.length > 0) optionsRef.current.onPick(photos);
     },
     { worksOffline: true },
   );
