@@ -39,7 +39,7 @@ describe('the list', () => {
 
     await openNotes({ serviceDate: '2027-01-03' });
 
-    expect(screen.getByRole('button', { name: /^3\s*Sun\s*Good Shepherd/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Good Shepherd/ })).toHaveTextContent(/^3Sun/);
   });
 
   it('finds a note offline by each of its fields, and highlights the match', async () => {

@@ -30,7 +30,7 @@ test('personal space @main', async ({ app }) => {
   await app.setOffline(true);
   await app.pressButton(t('journal.export.action'));
   await app.waitForText(t('journal.export.partial.title'));
-  await app.capture('export-offline');
+  await app.capture('export-offline', { isLoading: true });
 });
 
 test('sermon notes @main', async ({ app }) => {

@@ -8,9 +8,9 @@ import {
   type Passage,
 } from '../scripture/passage';
 
-export function isOverlapping(first: Passage, second: Passage): boolean {
+export function isOverlapping(first: Passage | null, second: Passage): boolean {
   return (
-    first.bookId === second.bookId &&
+    first?.bookId === second.bookId &&
     comparePositions(first.start, second.end) <= 0 &&
     comparePositions(second.start, first.end) <= 0
   );
@@ -27,6 +27,5 @@ export function isPassageMatch(passageRef: string, query: SearchQuery): boolean 
     const labels = foldPassageLabels(passageRef);
     return query.terms.some((term) => hasTerm(labels, term));
   }
-  const passage = parsePassageRef(passageRef);
-  return passage !== null && isOverlapping(passage, query.passage);
+  return isOverlapping(parsePassageRef(passageRef), query.passage);
 }

@@ -1,6 +1,6 @@
 import { foldText } from './foldText';
 import { foldPassageLabels, isOverlapping } from './passageMatch';
-import { hasTerm, type SearchQuery } from './searchQuery';
+import { hasTerm, type SearchQuery, type SearchTerm } from './searchQuery';
 import { parsePassageRef, type Passage } from '../scripture/passage';
 
 interface Searchable {
@@ -37,15 +37,21 @@ export function createIndexer<Item extends Searchable>(
   return (items) => items.map((item) => entriesByItem.get(item) ?? createEntry(item));
 }
 
-function isMatch(entry: IndexEntry<unknown>, { terms, passage }: SearchQuery): boolean {
-  if (!passage) return terms.every((term) => hasTerm(entry.text, term));
-  if (entry.passage && isOverlapping(entry.passage, passage)) return true;
-  // The labels are left out: as text, `John 3` would match `1 John 3:1`.
-  const ownText = entry.text.slice(0, entry.ownTextLength);
-  return terms.every((term) => hasTerm(ownText, term));
+function hasOwnTerm(entry: IndexEntry<unknown>, term: SearchTerm): boolean {
+  return hasTerm(entry.text.slice(0, entry.ownTextLength), term);
 }
 
 /** The matching items, in their original order. */
-export function searchIndex<Item>(index: IndexEntry<Item>[], query: SearchQuery): Item[] {
-  return index.filter((entry) => isMatch(entry, query)).map(({ item }) => item);
+export function searchIndex<Item>(
+  index: IndexEntry<Item>[],
+  { terms, passage }: SearchQuery,
+): Item[] {
+  let entries = index;
+  for (const term of terms) {
+    // A reference skips the passage labels: as text, `John 3` would match `1 John 3:1`.
+    entries = passage
+      ? entries.filter((entry) => isOverlapping(entry.passage, passage) || hasOwnTerm(entry, term))
+      : entries.filter((entry) => hasTerm(entry.text, term));
+  }
+  return entries.map((entry) => entry.item);
 }

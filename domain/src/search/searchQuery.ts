@@ -4,7 +4,7 @@ import type { Passage } from '../scripture/passage';
 import { parseTypedReference } from '../scripture/typedReference';
 
 /** A RegExp only for a term whose spacing is ignored; `includes` is faster for the rest. */
-type SearchTerm = string | RegExp;
+export type SearchTerm = string | RegExp;
 
 export interface SearchQuery {
   /** A text matches when it has every term. */
@@ -35,7 +35,7 @@ export function parseSearchQuery(input: string): SearchQuery | null {
   const text = foldText(input).replace(UNFINISHED_SYLLABLE_PATTERN, '$1').trim();
   if (text === '') return null;
   const words = text.split(/\s+/);
-  const passage = findPassage(text);
+  const passage = /\d/.test(text) ? findPassage(text) : null;
   return { terms: passage ? [words.join(' ')] : words.map(createTerm), passage };
 }
 

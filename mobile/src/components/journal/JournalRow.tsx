@@ -76,7 +76,7 @@ export const JournalRow = memo(function JournalRow({
             <Badge label={t('journal.answered')} icon="checkmark-circle" tint={tints.grace} />
           )}
         </View>
-        <AppText variant="caption" color="textSecondary" style={styles.date}>
+        <AppText variant="caption" color="textSecondary">
           {hasMonth ? formatShortDate(date) : formatDate(date, 'weekdayDay')}
         </AppText>
       </View>
@@ -91,14 +91,15 @@ export const JournalRow = memo(function JournalRow({
 });
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  // On a narrow screen with large text, the date moves under the title.
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   titles: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  date: { paddingTop: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, paddingTop: 2 },
 });

@@ -25,7 +25,9 @@ export function PreacherField({ editor }: { editor: NoteEditor }): ReactElement 
   return (
     <View>
       <View style={styles.row}>
-        <Icon name="person-outline" size={20} color="textSecondary" />
+        <View style={styles.icon}>
+          <Icon name="person-outline" size={20} color="textSecondary" />
+        </View>
         <View style={styles.field}>
           <NoteField
             editor={editor}
@@ -60,7 +62,8 @@ export function PreacherField({ editor }: { editor: NoteEditor }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  icon: { height: SIZE.button, justifyContent: 'center' },
   field: { flex: 1 },
   input: { minHeight: SIZE.button },
   suggestions: {
