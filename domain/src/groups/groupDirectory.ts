@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 
-export const MIN_SEARCH_LENGTH = 2;
+const MIN_SEARCH_LENGTH = 2;
 
 /** What any signed-in user may know about a group. */
 export const directoryEntrySchema = z.object({

@@ -25,11 +25,11 @@ export async function createSharedGroup(
   groupId: string = deriveGroupId(caller.userId, requestId),
 ): Promise<{ groupId: string }> {
   const { firestore, userId } = caller;
+  const inviteCode = await generateUniqueInviteCode(firestore);
   const isCreated = await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(getDocumentRef(firestore, COLLECTIONS.groups, groupId));
     if (snapshot.exists) return false;
     await assertBelowGroupLimit(firestore, transaction, userId);
-    const inviteCode = await generateUniqueInviteCode(firestore, transaction);
     writeNewGroup(firestore, transaction, { ...details, id: groupId, ownerId: userId });
     writeDirectoryEntry(firestore, transaction, groupId, details);
     transaction.create(getInviteRef(firestore, groupId), { inviteCode, removedUserIds: [] });

@@ -1,4 +1,10 @@
-import { FieldValue, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type Firestore,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
@@ -42,36 +48,45 @@ export function deleteSharedGroup(caller: Caller, { groupId }: GroupTarget): Pro
   });
 }
 
-/** Removes `groupId` from the targets of one batch of posts, and returns the batch's size. */
-function retargetPostBatch(firestore: Firestore, groupId: string): Promise<number> {
-  const postsQuery = firestore
-    .collection(COLLECTIONS.posts)
-    .where('targetGroupIds', 'array-contains', groupId)
-    .select('authorId', 'targetGroupIds')
-    .limit(BATCH_SIZE);
-  // A transaction, so that it cannot undo an author's concurrent change of targets.
+/** A transaction, so that it cannot undo an author's concurrent change of targets. */
+function removeTarget(
+  firestore: Firestore,
+  postRefs: DocumentReference[],
+  groupId: string,
+): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(postsQuery);
-    for (const snapshot of docs) {
-      const { authorId, targetGroupIds } = postTargetsSchema.parse(snapshot.data());
-      const otherGroupIds = targetGroupIds.filter((id) => id !== groupId);
+    const fieldMask = Object.keys(postTargetsSchema.shape);
+    for (const snapshot of await transaction.getAll(...postRefs, { fieldMask })) {
+      // The author may have deleted or retargeted the post since the query.
+      if (!snapshot.get('targetGroupIds')?.includes(groupId)) continue;
+      const post = postTargetsSchema.parse(snapshot.data());
+      const otherGroupIds = post.targetGroupIds.filter((id) => id !== groupId);
       transaction.update(snapshot.ref, {
-        targetGroupIds: restrictTargets(targetGroupIds, otherGroupIds, authorId),
+        targetGroupIds: restrictTargets(post.targetGroupIds, otherGroupIds, post.authorId),
         updatedAt: FieldValue.serverTimestamp(),
       });
     }
-    return docs.length;
   });
 }
 
-async function deleteMatches(query: Query): Promise<void> {
+/** `processBatch` must change its documents so that `query` no longer matches them. */
+async function processMatches(
+  query: Query,
+  processBatch: (refs: DocumentReference[]) => Promise<unknown>,
+): Promise<void> {
   for (;;) {
     const { docs } = await query.select().limit(BATCH_SIZE).get();
     if (docs.length === 0) return;
-    const batch = query.firestore.batch();
-    for (const { ref } of docs) batch.delete(ref);
-    await batch.commit();
+    await processBatch(docs.map(({ ref }) => ref));
   }
+}
+
+function deleteMatches(query: Query): Promise<void> {
+  return processMatches(query, (refs) => {
+    const batch = query.firestore.batch();
+    for (const ref of refs) batch.delete(ref);
+    return batch.commit();
+  });
 }
 
 /** Removes what remains of a deleted group. It can be interrupted at any point and run again. */
@@ -80,12 +95,10 @@ export async function cleanUpGroup(firestore: Firestore, groupId: string): Promi
   for (const collectionName of [COLLECTIONS.joinRequests, COLLECTIONS.reports]) {
     await deleteMatches(firestore.collection(collectionName).where('groupId', '==', groupId));
   }
-
-  let postCount: number;
-  do {
-    postCount = await retargetPostBatch(firestore, groupId);
-  } while (postCount === BATCH_SIZE);
-
+  await processMatches(
+    firestore.collection(COLLECTIONS.posts).where('targetGroupIds', 'array-contains', groupId),
+    (postRefs) => removeTarget(firestore, postRefs, groupId),
+  );
   await deleteMatches(
     firestore.collection(COLLECTIONS.readMarks).where('conversationId', '==', conversationId),
   );

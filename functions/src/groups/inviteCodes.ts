@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import type { DocumentReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { GroupTarget } from '@streamside/domain/groups/groupCallables';
@@ -21,28 +21,26 @@ export function queryInviteByCode(firestore: Firestore, inviteCode: string): Que
     .limit(1);
 }
 
-export async function generateUniqueInviteCode(
-  firestore: Firestore,
-  transaction: Transaction,
-): Promise<string> {
+/** Reads outside any transaction, since a query inside one would contend with other groups. */
+export async function generateUniqueInviteCode(firestore: Firestore): Promise<string> {
   for (;;) {
     const inviteCode = Array.from({ length: INVITE_CODE_LENGTH }, () =>
       INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
     ).join('');
-    const matches = await transaction.get(queryInviteByCode(firestore, inviteCode));
+    const matches = await queryInviteByCode(firestore, inviteCode).get();
     if (matches.empty) return inviteCode;
   }
 }
 
-export function replaceInviteCode(
+export async function replaceInviteCode(
   caller: Caller,
   { groupId }: GroupTarget,
 ): Promise<{ inviteCode: string }> {
   const { firestore } = caller;
-  return firestore.runTransaction(async (transaction) => {
+  const inviteCode = await generateUniqueInviteCode(firestore);
+  await firestore.runTransaction(async (transaction) => {
     await readGroupAsLeader(caller, transaction, groupId);
-    const inviteCode = await generateUniqueInviteCode(firestore, transaction);
     transaction.update(getInviteRef(firestore, groupId), { inviteCode });
-    return { inviteCode };
   });
+  return { inviteCode };
 }

@@ -1,5 +1,10 @@
+import { setFollowing } from '@/services/profiles/relationships';
+
 import { recountFollows } from './followCounts';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
+import { readDocument } from '../../../tests/support/database';
+import { createTestUser } from '../../../tests/support/fixtures';
+import { waitUntil } from '../../../tests/support/waitUntil';
 
 const FOLLOW = { followerId: 'hannah', followeeId: 'grace' };
 
@@ -30,4 +35,17 @@ it('recounts the remaining user, and does not restore a deleted one', async () =
 
   expect(await readUser('hannah')).toBeUndefined();
   expect((await readUser('grace')).followerCount).toBe(0);
+});
+
+it('recounts from the trigger after a follow and an unfollow', async () => {
+  const [follower, followee] = await Promise.all([createTestUser(), createTestUser()]);
+  const waitForFollowerCount = (followerCount: number) =>
+    waitUntil(async () =>
+      expect(await readDocument(`users/${followee.userId}`)).toMatchObject({ followerCount }),
+    );
+
+  await setFollowing(follower, followee.userId, true);
+  await waitForFollowerCount(1);
+  await setFollowing(follower, followee.userId, false);
+  await waitForFollowerCount(0);
 });

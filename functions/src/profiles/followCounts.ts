@@ -16,7 +16,8 @@ function recountSide(firestore: Firestore, follow: Follow, side: keyof Follow): 
   return firestore.runTransaction(async (transaction) => {
     const user = await transaction.get(userRef);
     if (!user.exists) return;
-    const { count } = (await transaction.get(countQuery)).data();
+    // The lock on the user orders concurrent recounts, so the count needs no lock of its own.
+    const { count } = (await countQuery.get()).data();
     if (user.get(COUNT_FIELDS[side]) !== count) {
       transaction.update(userRef, { [COUNT_FIELDS[side]]: count });
     }

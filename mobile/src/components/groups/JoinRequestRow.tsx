@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { JoinRequest } from '@streamside/domain/groups/group';
 
+import { useRelativeTime } from '@/hooks/core/useRelativeTime';
 import { useJoinRequestDecision } from '@/hooks/groups/useJoinRequests';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { formatRelativeTime } from '@/i18n/dateText';
 
 import { PersonRow } from '../profiles/PersonRow';
 import { Button } from '../ui/Button';
@@ -40,8 +40,9 @@ function DecisionButtons({ request }: { request: JoinRequest }): ReactElement {
 }
 
 export function JoinRequestRow({ request }: { request: JoinRequest }): ReactElement {
+  const time = useRelativeTime(request.createdAt);
   return (
-    <PersonRow userId={request.userId} subtitle={formatRelativeTime(request.createdAt)}>
+    <PersonRow userId={request.userId} subtitle={time}>
       {/* The key keeps a recycled row from inheriting another request's busy state. */}
       <DecisionButtons key={request.id} request={request} />
     </PersonRow>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { JoinRequest } from '@streamside/domain/groups/group';
 
 import { useTheme } from '@/hooks/core/appContexts';
+import { useRelativeTime } from '@/hooks/core/useRelativeTime';
 import { useRequestedGroupName } from '@/hooks/groups/useJoinRequests';
-import { formatRelativeTime } from '@/i18n/dateText';
 
 import { CancelRequestButton } from './CancelRequestButton';
 import { Divider } from '../ui/Divider';
@@ -17,10 +17,11 @@ function SentRequestRow({ request }: { request: JoinRequest }): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const name = useRequestedGroupName(request.groupId);
+  const time = useRelativeTime(request.createdAt);
   return (
     <ListRow
       title={name}
-      subtitle={t('groups.requests.requestedAt', { time: formatRelativeTime(request.createdAt) })}
+      subtitle={t('groups.requests.requestedAt', { time })}
       leading={<IconTile icon="hourglass-outline" tint={tints.prayer} />}
       controls={<CancelRequestButton groupId={request.groupId} name={name} />}
     />

@@ -18,23 +18,23 @@ interface GroupAccess {
 /** The groups listener can lag a join, so a group that it lacks is checked with the server. */
 export function useGroupAccess(groupId: string): GroupAccess {
   const session = useSession();
-  const group = useGroup(groupId);
-  const membershipCheck = useQuery({
-    queryKey: [...getGroupQueryKey(groupId), 'isMember'],
-    enabled: !group,
+  const listenedGroup = useGroup(groupId);
+  const groupQuery = useQuery({
+    queryKey: [...getGroupQueryKey(groupId), 'document'],
+    enabled: !listenedGroup,
     staleTime: 0,
     gcTime: 0,
     async queryFn() {
       const fetchedGroup = await fetchMyGroup(session, groupId);
       if (fetchedGroup) setConfirmedGroup(session.groups, groupId, fetchedGroup);
-      return fetchedGroup !== null;
+      return fetchedGroup;
     },
   });
 
-  const isUnavailable = group ? group.isPersonal : membershipCheck.data === false;
+  const group = listenedGroup ?? groupQuery.data;
   return {
-    group: isUnavailable ? null : group,
-    error: membershipCheck.isFetching ? null : membershipCheck.error,
-    retry: membershipCheck.refetch,
+    group: group?.isPersonal ? null : group,
+    error: groupQuery.isFetching ? null : groupQuery.error,
+    retry: groupQuery.refetch,
   };
 }

@@ -5,10 +5,12 @@ import { LIMITS } from '@streamside/domain/limits';
 
 import { playLightHaptic } from '@/platform/haptics';
 import { isPermissionDenied } from '@/services/firebase/errors';
+import { getProfileQuery } from '@/services/profiles/profileQuery';
 import { setFollowing } from '@/services/profiles/relationships';
 import { showToast } from '@/stores/overlayStore';
 import { setConfirmedFollow } from '@/stores/profiles/relationshipStore';
 
+import { useProfile } from './useProfile';
 import { useFolloweeIds } from './useRelationships';
 import { useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
@@ -23,7 +25,17 @@ export function useFollow(userId: string): FollowState {
   const { t } = useTranslation();
   const session = useSession();
   const followeeIds = useFolloweeIds();
+  const countBeforeChange = useProfile(userId)?.followerCount ?? 0;
   const [lastChoice, setLastChoice] = useState(false);
+
+  /** The server recounts a moment later. An absolute value is right whichever comes first. */
+  function showFollowerCount(difference: number): void {
+    const followerCount = Math.max(0, countBeforeChange + difference);
+    session.queryClient.setQueryData(
+      getProfileQuery(session, userId).queryKey,
+      (profile) => profile && { ...profile, followerCount },
+    );
+  }
 
   const change = useAction(async (shouldFollow: boolean) => {
     if (shouldFollow && followeeIds.length >= LIMITS.followeeCount) {
@@ -35,6 +47,7 @@ export function useFollow(userId: string): FollowState {
     try {
       await setFollowing(session, userId, shouldFollow);
       setConfirmedFollow(session.followeeIds, userId, shouldFollow);
+      showFollowerCount(shouldFollow ? 1 : -1);
     } catch (error) {
       if (!isPermissionDenied(error)) throw error;
       // The rules refuse a deleted user and a blocking one alike.

@@ -1,0 +1,72 @@
+import { Timestamp } from 'firebase/firestore/lite';
+
+import type { FeedFilter } from './feedFilter';
+import { fetchFeedPage } from './feedPages';
+import { createBenchmarkProject } from '../../../../benchmarks/support/benchmarkProject';
+import { createPostData } from '../../../../tests/support/fixtures';
+
+const POST_COUNT = 45;
+
+/** Posts by the other members in turn, in runs of 15 that share a timestamp. */
+async function createFeed(groupCount: number, nanoseconds: number) {
+  const project = await createBenchmarkProject({ groupCount, memberCount: 4 });
+  const { userId, otherUserIds, groupIds } = project;
+  const posts = Array.from({ length: POST_COUNT }, (_, index) => ({
+    id: `post-${100 + index}`,
+    ...createPostData(otherUserIds[index % otherUserIds.length], { targetGroupIds: [groupIds[0]] }),
+    publishedAt: new Timestamp(1_800_000_000 + Math.floor(index / 15), nanoseconds),
+  }));
+  await project.writeDocuments(
+    Object.fromEntries(posts.map(({ id, ...data }) => [`posts/${id}`, data])),
+  );
+  const context = { firestore: project.connectFirestore(), userId };
+
+  async function fetchAllPostIds(filter: FeedFilter, followeeIds: string[] = []) {
+    const postIds: string[] = [];
+    let cursor = null;
+    do {
+      const page = await fetchFeedPage(context, filter, { groupIds, followeeIds }, cursor);
+      postIds.push(...page.posts.map(({ id }) => id));
+      cursor = page.nextCursor;
+    } while (cursor);
+    return postIds;
+  }
+
+  const getExpectedIds = (authorIds: string[]) =>
+    posts
+      .filter(({ authorId }) => authorIds.includes(authorId))
+      .map(({ id }) => id)
+      .reverse();
+  return { otherUserIds, fetchAllPostIds, getExpectedIds };
+}
+
+describe('paging posts with equal timestamps', () => {
+  it.each([123_000_000, 123_457_000, 999_001_000])(
+    'neither skips nor repeats a post of the All feed at %i ns',
+    async (nanoseconds) => {
+      const { otherUserIds, fetchAllPostIds, getExpectedIds } = await createFeed(1, nanoseconds);
+
+      expect(await fetchAllPostIds({ type: 'all' })).toEqual(getExpectedIds(otherUserIds));
+    },
+  );
+
+  it.each([1, 20])(
+    'neither skips nor repeats a post of the Following feed with %i groups',
+    async (groupCount) => {
+      const { otherUserIds, fetchAllPostIds, getExpectedIds } = await createFeed(groupCount, 0);
+      const silentUserIds = Array.from({ length: 4 }, (_, index) => `silent-${index}`);
+      const followeeIds = [...otherUserIds.slice(0, 2), ...silentUserIds];
+
+      expect(await fetchAllPostIds({ type: 'following' }, followeeIds)).toEqual(
+        getExpectedIds(followeeIds),
+      );
+    },
+  );
+
+  it('gives every post of one author, and no other', async () => {
+    const { otherUserIds, fetchAllPostIds, getExpectedIds } = await createFeed(20, 0);
+    const [authorId] = otherUserIds;
+
+    expect(await fetchAllPostIds({ type: 'author', authorId })).toEqual(getExpectedIds([authorId]));
+  });
+});

@@ -1,0 +1,228 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
+
+import { promoteMember, removeMember } from '@/services/groups/groupActions';
+
+import { readDocument, readDocuments, where } from '../support/database';
+import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
+import { createChurchName, createTuesdayGroup, openTuesdayGroup } from '../support/groupActions';
+import { nativeState } from '../support/nativeState';
+import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
+
+const NO_GROUPS_TITLE = 'Read the Word together';
+
+async function readStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+async function submitInviteCode(text: string) {
+  await pressTab('Groups');
+  await pressButton('Join by code');
+  await enterText('Invite code', text);
+  await pressButton('Join');
+}
+
+describe('creating a group', () => {
+  it('opens the new group at its invite code', async () => {
+    const user = await createTestUser();
+    await renderApp({ user });
+
+    await pressButton('Create one');
+    await enterText('Group name', ' 화요 큐티 ');
+    await pressButton('Create group');
+
+    await screen.findByRole('heading', { name: '화요 큐티' });
+    const groups = await readDocuments('groups', where('ownerId', '==', user.userId));
+    const { inviteCode } = await readDocument(
+      `groupInvites/${groups.find((group) => !group.isPersonal).id}`,
+    );
+    expect(await screen.findByText(formatInviteCode(inviteCode))).toBeOnTheScreen();
+  });
+
+  it('keeps the typed name offline, and says why it cannot be saved', async () => {
+    const phone = await renderApp({ user: await createTestUser() });
+    await pressButton('Create one');
+    await enterText('Group name', 'Tuesday QT');
+
+    phone.goOffline();
+    await pressButton('Create group');
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Tuesday QT');
+  });
+});
+
+describe('joining', () => {
+  it('opens the group for a member who enters its code', async () => {
+    const { member, inviteCode } = await createTuesdayGroup();
+    await renderApp({ user: member });
+
+    await submitInviteCode(formatInviteCode(inviteCode).toLowerCase());
+
+    expect(await screen.findByRole('heading', { name: 'Tuesday QT' })).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: /Admin/ })).toBeNull();
+  });
+
+  it('shows a removed member their request after they enter the code', async () => {
+    const { leader, member, groupId, inviteCode } = await createTuesdayGroup();
+    await removeMember(leader, { groupId, userId: member.userId });
+    await renderApp({ user: member });
+
+    await submitInviteCode(inviteCode);
+    await screen.findByText('A leader needs to approve you');
+    await pressButton('OK');
+
+    expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+  });
+
+  it('offers Request again after the user cancels a request', async () => {
+    const [leader, user] = await Promise.all([createTestUser(), createTestUser()]);
+    const churchName = createChurchName();
+    const { groupId } = await createTestGroup(leader, [], { churchName });
+    await renderApp({ user });
+    await pressTab('Groups');
+    await pressButton('Search');
+    await enterText('Church or group name', churchName);
+    await pressButton('Request to join Tuesday QT');
+    await screen.findByText(`Requested · ${churchName}`);
+
+    await pressButton('Cancel request to join Tuesday QT');
+
+    await screen.findByRole('button', { name: 'Request to join Tuesday QT' });
+    expect((await readDocument(`joinRequests/${groupId}_${user.userId}`)).status).toBe('cancelled');
+  });
+});
+
+describe('a leader', () => {
+  it('copies the code and shares an invitation that holds it', async () => {
+    const { leader, inviteCode } = await createTuesdayGroup();
+    const phone = await renderApp({ user: leader });
+    await openTuesdayGroup(/Admin/);
+
+    await pressButton('Copy invite code');
+    await pressButton('Share');
+
+    expect(nativeState.clipboardText).toBe(inviteCode);
+    expect(phone.fakes.shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`streamside://join/${inviteCode}`),
+    );
+  });
+
+  it('renames the group', async () => {
+    await renderApp({ user: (await createTuesdayGroup()).leader });
+    await openTuesdayGroup(/Admin/);
+
+    await pressButton('Edit group');
+    await enterText('Group name', 'Friday QT');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Friday QT' })).toBeOnTheScreen();
+  });
+
+  it('removes a member', async () => {
+    await renderApp({ user: (await createTuesdayGroup()).leader });
+    await openTuesdayGroup('Members');
+
+    await pressButton('Options for Grace Kim');
+    await pressButton('Remove from group');
+    await pressButton('Remove');
+
+    expect(await screen.findByText('1 member')).toBeOnTheScreen();
+  });
+
+  it('can leave only after promoting another member', async () => {
+    const { leader, member, groupId } = await createTuesdayGroup();
+    await renderApp({ user: leader });
+    await openTuesdayGroup();
+
+    await pressButton('More');
+    await pressButton('Leave group');
+    await pressButton(/Choose another leader/);
+    await pressButton('Options for Grace Kim');
+    await pressButton('Make leader');
+    await screen.findByText('Make Grace Kim a leader?');
+    await pressButton('Make leader');
+    await waitUntil(() => expect(screen.getAllByText('Leader')).toHaveLength(2));
+    await pressButton('More');
+    await pressButton('Leave group');
+    await pressButton('Leave');
+
+    await screen.findByText(NO_GROUPS_TITLE);
+    expect((await readDocument(`groups/${groupId}`)).leaderIds).toEqual([member.userId]);
+  });
+
+  it('deletes the group', async () => {
+    await renderApp({ user: (await createTuesdayGroup()).leader });
+    await openTuesdayGroup(/Admin/);
+
+    await pressButton('Delete group');
+    await pressButton('Delete');
+
+    expect(await screen.findByText(NO_GROUPS_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('losing access', () => {
+  const RHEMA = 'For members only';
+
+  async function openGroupWithCachedPost() {
+    const group = await createTuesdayGroup();
+    await createTestPost(group.leader, { rhema: RHEMA, targetGroupIds: [group.groupId] });
+    const phone = await renderApp({ user: group.member });
+    await openTuesdayGroup();
+    await waitUntil(async () => expect(await readStoredText()).toContain(RHEMA));
+    return { ...group, phone };
+  }
+
+  async function waitUntilPostIsGone() {
+    await waitUntil(async () => {
+      expect(screen.queryByText(RHEMA, { includeHiddenElements: true })).toBeNull();
+      expect(await readStoredText()).not.toContain(RHEMA);
+    });
+  }
+
+  it('takes the posts off the phone of a member who leaves', async () => {
+    await openGroupWithCachedPost();
+
+    await pressButton('More');
+    await pressButton('Leave group');
+    await pressButton('Leave');
+
+    await waitUntilPostIsGone();
+  });
+
+  it('closes the open group of a member who is removed', async () => {
+    const { leader, member, groupId } = await openGroupWithCachedPost();
+
+    await removeMember(leader, { groupId, userId: member.userId });
+
+    expect(await screen.findByText('This group isn’t available')).toBeOnTheScreen();
+    await waitUntilPostIsGone();
+  });
+
+  it('takes the posts off the phone of a member who was removed while the app was closed', async () => {
+    const { leader, member, groupId, phone } = await openGroupWithCachedPost();
+    await phone.quit();
+
+    await removeMember(leader, { groupId, userId: member.userId });
+    await phone.restart();
+
+    await screen.findByText('Join or create a group to see posts');
+    await waitUntilPostIsGone();
+  });
+
+  it('takes the invite code off the phone of a leader who is removed', async () => {
+    const { leader, member, groupId, inviteCode } = await createTuesdayGroup();
+    await promoteMember(leader, { groupId, userId: member.userId });
+    await renderApp({ user: member });
+    await openTuesdayGroup(/Admin/);
+    await waitUntil(async () => expect(await readStoredText()).toContain(inviteCode));
+
+    await removeMember(leader, { groupId, userId: member.userId });
+
+    await waitUntil(async () => expect(await readStoredText()).not.toContain(inviteCode));
+  });
+});
