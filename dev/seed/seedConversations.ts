@@ -16,6 +16,7 @@ import {
 import { SEED_THREADS, type SeedThread } from './conversationTexts';
 import { addPhoto } from './seedPhotos';
 import { findOrCreateDirectConversation } from '../../functions/src/conversations/directConversations';
+import { updateLastMessage } from '../../functions/src/conversations/lastMessage';
 
 const PHOTO_SIZE = { width: 720, height: 510 };
 
@@ -62,6 +63,8 @@ async function seedThread(
     { conversationId, userId, lastReadAt: sentTimes.at(-1 - thread.unreadCount) },
   );
   await batch.commit();
+  // The trigger does this too, but only after the events of the earlier seed steps.
+  await updateLastMessage(firestore, conversationId);
 }
 
 /** Hannah's conversations: two with unread messages, and a muted one. */

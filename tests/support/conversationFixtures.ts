@@ -23,25 +23,35 @@ export function createMessageData(senderId: string, body: string, sentAt = new D
   return { senderId, body, photo: null, sentAt, erasedAt: null };
 }
 
-export function getMessagePath(conversationId: string, body: string) {
-  return `conversations/${conversationId}/messages/${body.replace(/\W/g, '-')}`;
+function getMessageId(body: string) {
+  return body.replace(/\W/g, '-');
 }
 
-/** Stores one message for each of `bodies`, in order, the last one a moment before now. */
+export function getMessagePath(conversationId: string, body: string) {
+  return `conversations/${conversationId}/messages/${getMessageId(body)}`;
+}
+
+/**
+ * Stores one message for each of `bodies`, in order and up to now. It writes the preview as the
+ * trigger will, so that a test need not wait for that.
+ */
 export async function storeMessages(
   conversationId: string,
-  { userId }: { userId: string },
+  { userId: senderId }: { userId: string },
   bodies: string[],
 ) {
   const startTime = Date.now() - bodies.length + 1;
-  await writeDocuments(
-    Object.fromEntries(
-      bodies.map((body, index) => [
-        getMessagePath(conversationId, body),
-        createMessageData(userId, body, new Date(startTime + index)),
-      ]),
-    ),
-  );
+  const dataByPath = {};
+  bodies.forEach((body, index) => {
+    const sentAt = new Date(startTime + index);
+    const id = getMessageId(body);
+    dataByPath[getMessagePath(conversationId, body)] = createMessageData(senderId, body, sentAt);
+    dataByPath[`conversations/${conversationId}`] = {
+      lastMessage: { id, senderId, body, hasPhoto: false, isErased: false },
+      lastMessageAt: sentAt,
+    };
+  });
+  await writeDocuments(dataByPath);
 }
 
 /** Oldest first. */

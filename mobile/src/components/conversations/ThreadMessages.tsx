@@ -64,7 +64,9 @@ function HistoryView({
 export function ThreadMessages({ conversation }: ThreadMessagesProps): ReactElement {
   const history = useMessageHistory(conversation.id);
   useMarkAsRead(conversation.id, history.messages.at(-1));
-  return <HistoryView key={history.resetCount} conversation={conversation} history={history} />;
+  // The key places the "New messages" divider again for the first page and after a gap.
+  const viewKey = `${history.isLoaded}-${history.resetCount}`;
+  return <HistoryView key={viewKey} conversation={conversation} history={history} />;
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,7 @@ export const conversations = defineMessages(
       viewMembers: 'View members',
       viewProfile: 'View profile',
       emptyTitle: 'Say hello',
-      emptyGroupMessage: 'Everyone in this group can read what you write here.',
+      emptyGroupMessage: 'Everyone in this group can read this chat.',
       emptyDirectMessage: 'Only the two of you can read this conversation.',
       newMessages: 'New messages',
       scrollToLatest: 'Go to the latest message',

@@ -7,7 +7,6 @@ import {
   query,
   serverTimestamp,
   startAfter,
-  Timestamp,
   where,
   type CollectionReference,
   type Query,
@@ -24,6 +23,7 @@ import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/list
 import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
 import { readBack } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
+import { createTimestamp } from '../firebase/timestamps';
 
 export function getMessagesRef(
   { firestore }: ServiceContext,
@@ -55,7 +55,7 @@ export function fetchOlderMessages(
   conversationId: string,
   cursor: Message,
 ): Promise<Message[]> {
-  const cursorConstraint = startAfter(Timestamp.fromMillis(cursor.sentAt), cursor.id);
+  const cursorConstraint = startAfter(createTimestamp(cursor.sentAt), cursor.id);
   return fetchDocuments(
     query(createPageQuery(context, conversationId), cursorConstraint),
     messageSchema,
@@ -70,7 +70,7 @@ export function listenToErasedMessages(
 ): Unsubscribe {
   const erasedMessages = query(
     getMessagesRef(context, conversationId),
-    where('erasedAt', '>', Timestamp.fromMillis(0)),
+    where('erasedAt', '>', createTimestamp(0)),
     orderBy('erasedAt', 'desc'),
     limit(MESSAGE_PAGE_SIZE),
   );

@@ -1,4 +1,4 @@
-import { collection, doc, query, Timestamp, where, type Query } from 'firebase/firestore';
+import { collection, doc, query, where, type Query } from 'firebase/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { readMarkSchema, type ReadMark } from '@streamside/domain/conversations/readMark';
@@ -6,6 +6,7 @@ import { readMarkSchema, type ReadMark } from '@streamside/domain/conversations/
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+import { createTimestamp } from '../firebase/timestamps';
 
 function createReadMarksQuery({ firestore, userId }: ServiceContext): Query {
   return query(collection(firestore, COLLECTIONS.readMarks), where('userId', '==', userId));
@@ -31,6 +32,6 @@ export async function advanceReadMark(
   await commitTransaction(firestore, async (transaction) => {
     const stored = parseSnapshot(await transaction.get(ref), readMarkSchema);
     if (stored && stored.lastReadAt >= lastReadAt) return;
-    transaction.set(ref, { conversationId, userId, lastReadAt: Timestamp.fromMillis(lastReadAt) });
+    transaction.set(ref, { conversationId, userId, lastReadAt: createTimestamp(lastReadAt) });
   });
 }

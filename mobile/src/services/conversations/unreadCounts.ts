@@ -1,4 +1,4 @@
-import { doc, getCountFromServer, query, Timestamp, where, type Query } from 'firebase/firestore';
+import { doc, getCountFromServer, query, where, type Query } from 'firebase/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
@@ -10,6 +10,7 @@ import { getMessagesRef } from './messages';
 import { fetchReadMarks } from './readMarks';
 import { fetchDocument, runWithTimeout } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+import { createTimestamp } from '../firebase/timestamps';
 
 const MAX_IN_FILTER_SIZE = 30;
 
@@ -47,8 +48,8 @@ export async function fetchUnreadCount(
   const startTime = lastReadAt ?? (await fetchJoinTime(context, conversation));
   const messages = query(
     getMessagesRef(context, conversation.id),
-    where('sentAt', '>', Timestamp.fromMillis(startTime)),
-    where('sentAt', '<=', Timestamp.fromMillis(conversation.lastMessageAt)),
+    where('sentAt', '>', createTimestamp(startTime)),
+    where('sentAt', '<=', createTimestamp(conversation.lastMessageAt)),
   );
 
   const partnerId = getPartnerId(conversation, context.userId);

@@ -1,0 +1,298 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { LIMITS } from '@streamside/domain/limits';
+
+import { advanceReadMark } from '@/services/conversations/readMarks';
+import { leaveGroup } from '@/services/groups/groupActions';
+
+import {
+  createChatMembers,
+  createDirectChat,
+  getMessagePath,
+  readMessageBodies,
+  readMessages,
+  storeBlock,
+  storeMessages,
+} from '../support/conversationFixtures';
+import { readDocument, writeDocuments } from '../support/database';
+import { createImageUri, selectLibraryImages } from '../support/imageMocks';
+import { nativeState, setAppState } from '../support/nativeState';
+import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
+
+const createBodies = (count: number) =>
+  Array.from({ length: count }, (_, index) => `Message ${index}`);
+
+async function openThread(user, title = /Tuesday QT/) {
+  const phone = await renderApp({ user });
+  await pressTab('Messages');
+  await pressButton(title);
+  return phone;
+}
+
+async function sendText(text: string) {
+  await enterText('Send a message', text);
+  await pressButton('Send');
+}
+
+/** Every loaded message from top to bottom; the list mounts only the rows in view. */
+function getThreadBodies(): string[] {
+  const { data } = screen.UNSAFE_getAllByProps({ testID: 'message-list' })[0].props;
+  return data.map(({ message }) => message.body);
+}
+
+async function waitUntilCached(text: string) {
+  await waitUntil(async () => expect(await readPhoneStorage('newestMessages')).toContain(text));
+}
+
+async function readPhoneStorage(keyPart = '') {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(keyPart));
+  return JSON.stringify(await AsyncStorage.multiGet(keys));
+}
+
+describe('the conversation list', () => {
+  it('shows a new message with its count, and the total on the tab', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await renderApp({ user: hannah });
+    await pressTab('Messages');
+    await screen.findByText('No messages yet');
+
+    await storeMessages(groupChatId, grace, ['Good morning', '<b>{{count}}</b>']);
+
+    expect(await screen.findByText('Grace Kim: <b>{{count}}</b>')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('2 unread')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Messages' })).toHaveAccessibilityValue({
+      text: '2 unread',
+    });
+  });
+
+  it('leaves a muted conversation out of the total', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['Good morning']);
+    await renderApp({ user: hannah });
+    await pressTab('Messages');
+
+    fireEvent(await screen.findByLabelText('1 unread'), 'longPress');
+    await pressButton('Mute');
+
+    expect(await screen.findByLabelText('Muted')).toBeOnTheScreen();
+    expect(within(screen.getByRole('tab', { name: 'Messages' })).queryByText('1')).toBeNull();
+  });
+});
+
+describe('New message', () => {
+  it('finds a member by part of their name, and says when none matches', async () => {
+    const { hannah } = await createChatMembers();
+    await renderApp({ user: hannah });
+    await pressTab('Messages');
+    await pressButton('New message');
+
+    await enterText('Search by name', '(');
+    expect(await screen.findByText('No one by that name')).toBeOnTheScreen();
+    await enterText('Search by name', ' ＫＩＭ');
+    expect(await screen.findByText('Grace Kim')).toBeOnTheScreen();
+  });
+});
+
+describe('a thread', () => {
+  it('puts the day label and the divider above the first unread message', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await advanceReadMark(hannah, { conversationId: groupChatId, lastReadAt: 1 });
+    await storeMessages(groupChatId, grace, ['Unread']);
+
+    await openThread(hannah);
+
+    const list = within(await screen.findByTestId('message-list'));
+    await list.findByText('New messages');
+    const texts = list.getAllByText(/^(Today|New messages|Unread)$/);
+    expect(texts.map((text) => [text.props.children].flat().join(''))).toEqual([
+      'Today',
+      'New messages',
+      'Unread',
+    ]);
+  });
+
+  it('marks its newest message as read', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['Unread']);
+    const [{ sentAt }] = await readMessages(groupChatId);
+
+    await openThread(hannah);
+
+    await waitUntil(async () =>
+      expect(await readDocument(`readMarks/${groupChatId}_${hannah.userId}`)).toMatchObject({
+        lastReadAt: sentAt,
+      }),
+    );
+  });
+
+  it('skips nothing when more than a page arrives in the background', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['First']);
+    const phone = await openThread(hannah);
+    await screen.findByText('First');
+
+    setAppState('background');
+    phone.proxy.setMode('stall');
+    await storeMessages(groupChatId, grace, createBodies(35));
+    phone.proxy.setMode('pass');
+    setAppState('active');
+    await screen.findByText('Message 34');
+    await pressButton('Show earlier messages');
+
+    await waitFor(() => expect(getThreadBodies()).toEqual(['First', ...createBodies(35)]));
+  });
+
+  it('shows the erasure of a message before the newest page', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, createBodies(31));
+    await openThread(hannah);
+    await pressButton('Show earlier messages');
+    await waitFor(() => expect(getThreadBodies()).toHaveLength(31));
+
+    await writeDocuments({
+      [getMessagePath(groupChatId, 'Message 0')]: { body: '', erasedAt: new Date() },
+    });
+
+    await waitFor(() => expect(getThreadBodies()[0]).toBe(''));
+  });
+
+  it('shows recent messages after an offline restart', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['See you at seven']);
+    const phone = await openThread(hannah);
+    await waitUntilCached('See you at seven');
+
+    phone.goOffline();
+    await phone.restart();
+    await pressTab('Messages');
+    await pressButton(/Tuesday QT/);
+
+    expect(await screen.findByText('See you at seven')).toBeOnTheScreen();
+  });
+
+  it('hides the messages of a blocked user', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['Unwelcome']);
+    await openThread(hannah);
+    await screen.findByText('Unwelcome');
+
+    await storeBlock(hannah, grace);
+
+    await waitFor(() => expect(screen.queryByText('Unwelcome')).toBeNull());
+  });
+
+  it('leaves the phone with its group', async () => {
+    const { hannah, grace, groupId, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['For members only']);
+    await openThread(hannah);
+    await waitUntilCached('For members only');
+
+    await leaveGroup(hannah, groupId);
+
+    expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
+    await waitUntil(async () => expect(await readPhoneStorage()).not.toContain('For members only'));
+  });
+
+  it('shows the text of a message that can no longer be sent', async () => {
+    const { hannah, groupId } = await createChatMembers();
+    const phone = await openThread(hannah);
+    phone.goOffline();
+    await sendText('Written offline');
+
+    await leaveGroup(hannah, groupId);
+    phone.goOnline();
+
+    expect(await screen.findByText('Not sent: you’re no longer in that chat')).toBeOnTheScreen();
+    expect(screen.getByText('Written offline')).toBeOnTheScreen();
+  });
+
+  it('has no input once the partner’s account is deleted', async () => {
+    const { hannah, grace, directChatId } = await createDirectChat();
+    await storeMessages(directChatId, hannah, ['Goodbye']);
+    await writeDocuments({
+      [`users/${grace.userId}`]: null,
+      [`conversations/${directChatId}`]: { memberIds: [hannah.userId] },
+    });
+
+    await openThread(hannah, /Deleted user/);
+
+    expect(await screen.findByText(/has deleted their account/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Send a message')).toBeNull();
+  });
+});
+
+describe('a message', () => {
+  it('is copied from its menu', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['Psalm 23']);
+    await openThread(hannah);
+
+    fireEvent(await screen.findByText('Psalm 23'), 'longPress');
+    await pressButton('Copy');
+
+    await waitFor(() => expect(nativeState.clipboardText).toBe('Psalm 23'));
+  });
+
+  it('is deleted for everyone, in the preview too', async () => {
+    const { hannah, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, hannah, ['Wrong chat']);
+    await openThread(hannah);
+
+    fireEvent(await screen.findByText('Wrong chat'), 'longPress');
+    await pressButton('Delete');
+    await screen.findByText('Delete this message?');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+    await waitUntil(async () =>
+      expect(await readDocument(`conversations/${groupChatId}`)).toMatchObject({
+        lastMessage: { body: '', isErased: true },
+      }),
+    );
+    expect(await readMessageBodies(groupChatId)).toEqual(['']);
+  });
+
+  it('stays when it is refused, and is sent by Retry', async () => {
+    const { hannah, grace, directChatId } = await createDirectChat();
+    await storeMessages(directChatId, hannah, ['Hello']);
+    await storeBlock(grace, hannah);
+    await openThread(hannah, /You: Hello/);
+    await sendText('Are you there?');
+    await screen.findByText('Not sent');
+
+    await writeDocuments({ [`blocks/${grace.userId}_${hannah.userId}`]: null });
+    await pressButton('Retry');
+
+    await waitUntil(async () =>
+      expect(await readMessageBodies(directChatId)).toEqual(['Hello', 'Are you there?']),
+    );
+  });
+
+  it('cannot be sent blank or past the limit', async () => {
+    const { hannah } = await createChatMembers();
+    await openThread(hannah);
+
+    await enterText('Send a message', ' \n ');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    await enterText('Send a message', '가'.repeat(LIMITS.messageLength + 1));
+    expect(await screen.findByText('Use at most 2,000 characters.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('carries a photo that was picked offline', async () => {
+    const { hannah, groupChatId } = await createChatMembers();
+    const phone = await openThread(hannah);
+    phone.goOffline();
+    selectLibraryImages([createImageUri()]);
+    await pressButton('Send a photo');
+    await pressButton('Choose from library');
+    await screen.findByRole('button', { name: 'You: Photo' });
+
+    phone.goOnline();
+
+    const photo = await waitUntil(async () => (await readMessages(groupChatId))[0].photo);
+    expect(await phone.getDependencies().mediaStore.urlFor(photo.key)).toEqual(expect.any(String));
+  });
+});

@@ -1,0 +1,99 @@
+import { advanceReadMark } from '@/services/conversations/readMarks';
+import { fetchUnreadConversations } from '@/services/conversations/unreadCounts';
+import { joinGroupByCode } from '@/services/groups/groupActions';
+
+import {
+  createChatMembers,
+  createDirectChat,
+  readMessages,
+  storeBlock,
+  storeMessages,
+} from '../support/conversationFixtures';
+import { readDocument } from '../support/database';
+import { createTestUser } from '../support/fixtures';
+import { startHeadlessApp } from '../support/testPhone';
+import { waitUntil } from '../support/waitUntil';
+
+async function startReader(user) {
+  const phone = await startHeadlessApp({ user });
+  const waitForSummary = (conversationId: string, expectedFields: object) =>
+    waitUntil(() => {
+      const summaries = phone.getSession().messages.summaries.getState();
+      expect(summaries.find(({ id }) => id === conversationId)).toMatchObject(expectedFields);
+    });
+  return { ...phone, waitForSummary };
+}
+
+describe('unread counts', () => {
+  it.each(['groupChatId', 'directChatId'])('leave out my own messages (%s)', async (idName) => {
+    const chat = await createDirectChat();
+    const conversationId = chat[idName];
+    await storeMessages(conversationId, chat.grace, ['One', 'Two']);
+    await storeMessages(conversationId, chat.hannah, ['Mine']);
+
+    const phone = await startReader(chat.hannah);
+
+    await phone.waitForSummary(conversationId, { unreadCount: 2 });
+  });
+
+  it('drop the messages of a user whom I block', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['One']);
+    const phone = await startReader(hannah);
+    await phone.waitForSummary(groupChatId, { unreadCount: 1 });
+
+    await storeBlock(hannah, grace);
+
+    await phone.waitForSummary(groupChatId, { unreadCount: 0, lastMessage: null });
+  });
+
+  it('start at the time of joining a group', async () => {
+    const { grace, groupId, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['Before']);
+    const newMember = await createTestUser();
+    await joinGroupByCode(newMember, (await readDocument(`groupInvites/${groupId}`)).inviteCode);
+    await storeMessages(groupChatId, grace, ['After']);
+
+    const unreadConversations = await fetchUnreadConversations(newMember, []);
+
+    expect(unreadConversations).toMatchObject([
+      { conversation: { id: groupChatId }, unreadCount: 1 },
+    ]);
+  });
+
+  it('follow what I read on another phone', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['One', 'Two', 'Three']);
+    const phone = await startReader(hannah);
+    await phone.waitForSummary(groupChatId, { unreadCount: 3 });
+
+    const [firstMessage] = await readMessages(groupChatId);
+    const lastReadAt = firstMessage.sentAt.toMillis();
+    await advanceReadMark(hannah, { conversationId: groupChatId, lastReadAt });
+
+    await phone.waitForSummary(groupChatId, { unreadCount: 2 });
+  });
+
+  it('are on the phone after an offline restart', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['One']);
+    const phone = await startReader(hannah);
+    await phone.waitForSummary(groupChatId, { unreadCount: 1 });
+
+    phone.goOffline();
+    await phone.restart();
+
+    await phone.waitForSummary(groupChatId, { unreadCount: 1 });
+  });
+});
+
+describe('read marks', () => {
+  it('never move back', async () => {
+    const user = await createTestUser();
+    await advanceReadMark(user, { conversationId: 'chat', lastReadAt: 2000 });
+
+    await advanceReadMark(user, { conversationId: 'chat', lastReadAt: 1000 });
+
+    expect((await readDocument(`readMarks/chat_${user.userId}`)).lastReadAt.toMillis()).toBe(2000);
+  });
+});

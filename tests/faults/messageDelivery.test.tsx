@@ -1,0 +1,107 @@
+import { createDirectChat, readMessageBodies, readMessages } from '../support/conversationFixtures';
+import { startHeadlessApp } from '../support/testPhone';
+import { waitUntil } from '../support/waitUntil';
+
+const BATCH_COUNT = 10;
+const BATCH_SIZE = 10;
+const FAULT_TEST_TIMEOUT_MS = 300_000;
+
+async function startSender() {
+  const { hannah, directChatId } = await createDirectChat();
+  const phone = await startHeadlessApp({ user: hannah });
+  const getMessages = () => phone.getSession().messages;
+  const getQueuedWrites = () => Object.values(getMessages().queue.state.getState());
+  const waitUntilSent = () => waitUntil(() => expect(getQueuedWrites()).toEqual([]));
+  return { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent };
+}
+
+describe('message delivery', () => {
+  it(
+    'stores 100 messages once and in order across disconnects, lost acknowledgements and restarts',
+    async () => {
+      const { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
+        await startSender();
+      const expectedBodies: string[] = [];
+
+      async function sendBatch() {
+        for (let index = 0; index < BATCH_SIZE; index++) {
+          const body = `Message ${expectedBodies.length}`;
+          expectedBodies.push(body);
+          await getMessages().sendMessage(directChatId, body);
+        }
+      }
+      const waitForProgress = () =>
+        waitUntil(() => expect(getQueuedWrites().length).toBeLessThan(BATCH_SIZE));
+
+      const faults = [
+        async function restartWhileOffline() {
+          phone.goOffline();
+          await sendBatch();
+          await phone.restart();
+          phone.goOnline();
+        },
+        async function loseAcknowledgements() {
+          phone.proxy.dropCommitResponses(3);
+          await sendBatch();
+        },
+        async function disconnectWhileSending() {
+          await sendBatch();
+          await waitForProgress();
+          phone.goOffline();
+          phone.goOnline();
+        },
+        async function restartWhileSending() {
+          await sendBatch();
+          await waitForProgress();
+          await phone.restart();
+        },
+        async function restartAfterLostAcknowledgement() {
+          const storedCount = expectedBodies.length;
+          phone.proxy.dropCommitResponses(Infinity);
+          await sendBatch();
+          await waitUntil(async () =>
+            expect(await readMessages(directChatId)).toHaveLength(storedCount + 1),
+          );
+          await phone.quit();
+          phone.proxy.dropCommitResponses(0);
+          await phone.restart();
+        },
+      ];
+      for (let batchIndex = 0; batchIndex < BATCH_COUNT; batchIndex++) {
+        await faults[batchIndex % faults.length]();
+        await waitUntilSent();
+      }
+
+      expect(expectedBodies).toHaveLength(100);
+      expect(await readMessageBodies(directChatId)).toEqual(expectedBodies);
+    },
+    FAULT_TEST_TIMEOUT_MS,
+  );
+
+  it('erases a deleted queued message that the server had already stored', async () => {
+    const { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
+      await startSender();
+    phone.proxy.dropCommitResponses(Infinity);
+    await getMessages().sendMessage(directChatId, 'Sent by mistake');
+    await waitUntil(async () => expect(await readMessages(directChatId)).toHaveLength(1));
+
+    getMessages().deleteMessage(directChatId, getQueuedWrites()[0].payload.message);
+    phone.proxy.dropCommitResponses(0);
+    await waitUntilSent();
+
+    expect(await readMessageBodies(directChatId)).toEqual(['']);
+  });
+
+  it('never sends a message that was deleted offline', async () => {
+    const { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
+      await startSender();
+    phone.goOffline();
+    await getMessages().sendMessage(directChatId, 'Sent by mistake');
+
+    getMessages().deleteMessage(directChatId, getQueuedWrites()[0].payload.message);
+    phone.goOnline();
+    await waitUntilSent();
+
+    expect(await readMessages(directChatId)).toEqual([]);
+  });
+});
