@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createImageUri, selectLibraryImages } from './imageMocks';
 import { pressButton } from './renderApp';
@@ -18,4 +18,10 @@ export async function chooseFromLibrary(uris: string[]) {
 export async function attachPhotos(photoCount: number) {
   await chooseFromLibrary(Array.from({ length: photoCount }, () => createImageUri()));
   await screen.findByText(`${photoCount} of 5`);
+}
+
+/** Presses Done in the photo editor and waits until it closes. */
+export async function finishEdit() {
+  await pressButton('Done');
+  await waitFor(() => expect(screen.queryByText('Rotate')).not.toBeOnTheScreen());
 }

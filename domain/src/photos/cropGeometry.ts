@@ -8,7 +8,7 @@ export interface Rect extends Size {
   y: number;
 }
 
-export interface Offset {
+interface Offset {
   x: number;
   y: number;
 }

@@ -4,7 +4,7 @@ import type { Photo } from './photo';
 export const MAX_BRIGHTNESS = 100;
 
 export const CROP_SHAPES = ['free', '1:1', '4:5', '16:9'] as const;
-export type CropShape = (typeof CROP_SHAPES)[number];
+type CropShape = (typeof CROP_SHAPES)[number];
 
 export const ASPECT_RATIOS: Record<CropShape, number | null> = {
   free: null,

@@ -14,7 +14,7 @@ import type { FileStore } from './fileStore';
 
 const JPEG_QUALITIES = [0.8, 0.65, 0.5, 0.35, 0.2, 0.05];
 
-export interface EncodedImage extends Size {
+interface EncodedImage extends Size {
   bytes: Uint8Array;
 }
 

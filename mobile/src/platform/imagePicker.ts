@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 export type ImageSource = 'library' | 'camera';
 
-export type PickResult = { status: 'picked'; uris: string[] } | { status: 'denied' };
+type PickResult = { status: 'picked'; uris: string[] } | { status: 'denied' };
 
 const permissionErrorSchema = z.object({ code: z.string().includes('PERMISSION') });
 
