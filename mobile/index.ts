@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import type { AppDependencies } from '@/platform/appDependencies';
+import { defineBackgroundTask } from '@/platform/backgroundTask';
 import { phoneFileStore } from '@/platform/fileStore';
 import { createFirebaseClient } from '@/platform/firebaseClient';
 import { createPhoneNotifier } from '@/platform/localNotifier';
@@ -15,6 +16,7 @@ import { createSecurePersistence } from '@/platform/secureStorage';
 import { createSentryErrorReporter } from '@/platform/sentryErrorReporter';
 import { phoneShareSheet } from '@/platform/shareSheet';
 import { phoneSystemUi } from '@/platform/systemUi';
+import { runBackgroundCheck } from '@/stores/alerts/backgroundCheck';
 
 const { firebaseOptions, googleClientIds, sentryDsn, operatorConfig } = readReleaseConfig();
 const errorReporter = createSentryErrorReporter(sentryDsn);
@@ -36,4 +38,5 @@ const dependencies: AppDependencies = {
   operatorConfig,
 };
 
+defineBackgroundTask(() => runBackgroundCheck(dependencies));
 registerRootComponent(() => createElement(App, { dependencies }));

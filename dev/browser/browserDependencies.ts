@@ -6,12 +6,13 @@ import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 import { createEmulatorClient } from '../emulatorClient';
 import { DEVELOPMENT_ENVIRONMENT, TEST_ENVIRONMENT } from '../emulators';
 import { createCommonDependencies } from '../fakes/commonDependencies';
+import { createCrashingCredentialProvider } from '../fakes/fakeCredentialProvider';
 import { createFakeNotifier } from '../fakes/fakeNotifier';
 import { createMemoryFileStore } from '../fakes/memoryFileStore';
 
 /**
- * `?emulators=test` selects the test emulators, `?userId=` signs in as that user, and
- * `?notifications=denied` refuses the notification permission.
+ * `?emulators=test` selects the test emulators, `?userId=` signs in as that user,
+ * `?notifications=denied` refuses the notification permission, and `?crash` shows the crash screen.
  */
 export function createBrowserDependencies(): AppDependencies {
   const params = new URLSearchParams(location.search);
@@ -47,5 +48,9 @@ export function createBrowserDependencies(): AppDependencies {
       },
       openAppSettings: async () => console.info('Opened the system settings'),
     },
+    ...(params.has('crash') && {
+      errorReporter: { reportError: console.error },
+      credentialProvider: createCrashingCredentialProvider(),
+    }),
   };
 }

@@ -1,23 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { readDocuments, readEmailCode, where } from '../support/database';
+import { readDocuments, where } from '../support/database';
 import { createTestEmail } from '../support/fixtures';
-import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
-
-async function signInWithEmail(email: string) {
-  await pressButton('Continue with email');
-  await enterText('Email', email);
-  await pressButton('Send code');
-  await screen.findByText('Check your email');
-  await enterText('Code', await readEmailCode(email));
-}
-
-async function completeProfileSetup() {
-  await enterText('Name', 'Hannah Lee');
-  await pressControl('checkbox', /I agree to the Community Guidelines/);
-  await pressControl('checkbox', /I consent/);
-  await pressButton('Get started');
-}
+import { pressButton, pressTab, renderApp } from '../support/renderApp';
+import { completeProfileSetup, signInWithEmail } from '../support/signUpActions';
 
 describe('Personal space at sign-up', () => {
   it('shows an empty feed and only the personal space to a new account', async () => {

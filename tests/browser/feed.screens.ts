@@ -25,3 +25,19 @@ test('empty feed @main', async ({ app }) => {
   await app.waitForText(app.t('feed.noGroups.title'));
   await app.capture('feed-empty');
 });
+
+test('feed while the server does not answer', async ({ app }) => {
+  const { t, page } = app;
+  await page.clock.install();
+  await app.open(await app.createUser());
+  await app.waitForText(t('feed.noGroups.title'));
+  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+
+  await app.pressTab(t('feed.group'));
+  await app.pressButton(t('common.personalSpace'));
+  await app.capture('feed-loading', { isLoading: true });
+
+  await page.clock.fastForward(16_000);
+  await app.waitForText(t('common.loadFailed'));
+  await app.capture('feed-error');
+});

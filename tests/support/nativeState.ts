@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 function createDefaultState() {
@@ -33,6 +34,7 @@ export async function resetNativeState() {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  focusManager.setFocused(true);
   await AsyncStorage.clear();
 }
 

@@ -1,7 +1,14 @@
 import { once } from 'node:events';
-import { createServer, request as sendRequest, type ServerResponse } from 'node:http';
+import {
+  createServer,
+  request as sendRequest,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { buffer as readBuffer } from 'node:stream/consumers';
 
+import { createChannelTracker } from './channelTracker';
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
 
 /** `refuse` resets every request; `stall` accepts it and never answers. */
@@ -10,35 +17,38 @@ export type ProxyMode = 'pass' | 'refuse' | 'stall';
 /** A loopback proxy between one test phone and the emulators. */
 export async function createNetworkProxy() {
   const openResponses = new Set<ServerResponse>();
+  const { trackRequest, removeListeners } = createChannelTracker();
   let mode: ProxyMode = 'pass';
   let commitResponsesToDrop = 0;
+
+  async function forwardRequest(request: IncomingMessage, response: ServerResponse, port: number) {
+    const { url: path, method, headers } = request;
+    // The channel stays open on the emulator, so that removeListeners can still reach it.
+    if (path.includes('TYPE=terminate')) return response.end();
+    const body = await readBuffer(request);
+    trackRequest(path, body.toString());
+
+    const isDropped = commitResponsesToDrop > 0 && path.includes(':commit');
+    if (isDropped) commitResponsesToDrop -= 1;
+    const options = { host: LOOPBACK_HOST, port, path, method, headers, agent: false };
+    const upstream = sendRequest(options, (upstreamResponse) => {
+      if (isDropped) return response.destroy();
+      response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
+      upstreamResponse.pipe(response);
+    });
+    upstream.on('error', () => response.destroy());
+    // Only a listen stream would stay open; any other request runs to its end on the server.
+    if (method === 'GET') response.once('close', () => upstream.destroy());
+    upstream.end(body);
+  }
 
   async function startServer(targetPort: number) {
     const server = createServer((request, response) => {
       openResponses.add(response);
       response.once('close', () => openResponses.delete(response));
       if (mode === 'refuse') response.destroy();
-      if (mode !== 'pass') return;
-
-      const { url: path, method, headers } = request;
-      const isDropped = commitResponsesToDrop > 0 && path.includes(':commit');
-      if (isDropped) commitResponsesToDrop -= 1;
-      const options = {
-        host: LOOPBACK_HOST,
-        port: targetPort,
-        path,
-        method,
-        headers,
-        agent: false,
-      };
-      const upstream = sendRequest(options, (upstreamResponse) => {
-        if (isDropped) return response.destroy();
-        response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
-        upstreamResponse.pipe(response);
-      });
-      upstream.on('error', () => response.destroy());
-      response.once('close', () => upstream.destroy());
-      request.pipe(upstream);
+      if (mode === 'pass')
+        forwardRequest(request, response, targetPort).catch(() => response.destroy());
     });
     await once(server.listen(0, LOOPBACK_HOST), 'listening');
     return server;
@@ -54,6 +64,7 @@ export async function createNetworkProxy() {
 
   return {
     ports: { ...ports, auth, firestore, functions },
+    removeListeners,
     /** Also ends the open requests, as a change of network does. */
     setMode(nextMode: ProxyMode) {
       if (nextMode === mode) return;

@@ -1,10 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readDocuments, where } from './database';
 import { enterText, pressButton } from './renderApp';
 import { waitUntil } from './waitUntil';
 
+function waitForFeed() {
+  return waitFor(() => expect(screen.queryAllByRole('progressbar')).toHaveLength(0));
+}
+
 export async function openMeditationComposer() {
+  await waitForFeed();
   await pressButton('Write');
   await pressButton(/Reflect on a passage/);
   await screen.findByLabelText('Observation');
@@ -12,12 +17,13 @@ export async function openMeditationComposer() {
 
 export async function choosePassage(reference: string) {
   await pressButton('Choose a passage');
-  await enterText(/^Type one/, reference);
+  await enterText('Passage reference', reference);
   await pressButton(/^Use /);
 }
 
 /** Opens the post whose row shows `text`, then chooses `action` from its menu. */
 export async function choosePostAction(text: string, action: string) {
+  await waitForFeed();
   await pressButton(new RegExp(text));
   await pressButton('More');
   await pressButton(action);

@@ -21,7 +21,9 @@ export interface PhoneOptions {
   /** Already signed in on the phone; omit for a fresh install. */
   user?: { userId: string };
   /** Replaces dependencies. A function is called again at each launch, with that launch's client. */
-  overrides?: Partial<AppDependencies> | ((defaults: AppDependencies) => Partial<AppDependencies>);
+  overrides?:
+    | Partial<AppDependencies>
+    | ((defaults: AppDependencies, firestorePort: number) => Partial<AppDependencies>);
 }
 
 /**
@@ -56,7 +58,7 @@ export async function createTestPhone(
     const defaults = { ...fakes, firebaseClient, mediaStore };
     dependencies = {
       ...defaults,
-      ...(typeof overrides === 'function' ? overrides(defaults) : overrides),
+      ...(typeof overrides === 'function' ? overrides(defaults, proxy.ports.firestore) : overrides),
     };
     if (userId) await signInAs(firebaseClient, userId);
     stopApp = await start(dependencies);
@@ -67,6 +69,7 @@ export async function createTestPhone(
     await stopApp();
     stopApp = undefined;
     await deleteApp(dependencies.firebaseClient.auth.app);
+    await proxy.removeListeners();
   }
 
   registerCleanup(async () => {

@@ -9,7 +9,6 @@ export const activitySummarySchema = z.object({
   attendanceDates: z.array(localDateSchema),
   longestStreak: z.number(),
 });
-export type ActivitySummary = z.infer<typeof activitySummarySchema>;
 
 /**
  * Whether a phone's `localDate` is plausible. One day of slack on each side allows for a phone in

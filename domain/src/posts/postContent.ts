@@ -2,8 +2,7 @@ import { isBlank } from '../fields';
 import { LIMITS } from '../limits';
 import { MEDITATION_PARTS, type LifeCategory, type PostContent, type PostKind } from './post';
 
-export const POST_TEXT_FIELDS = [...MEDITATION_PARTS, 'body'] as const;
-export type PostTextField = (typeof POST_TEXT_FIELDS)[number];
+const POST_TEXT_FIELDS = [...MEDITATION_PARTS, 'body'] as const;
 
 /** What a post's badge and tile show: a meditation, or the category of a life post. */
 export type PostTopic = 'meditation' | LifeCategory;

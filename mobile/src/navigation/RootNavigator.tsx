@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { SessionEffects } from '@/components/app/SessionEffects';
 import { useAccountStartup } from '@/hooks/accounts/useAccountStartup';
 import { SessionContext, useAppStore } from '@/hooks/core/appContexts';
+import { useInviteLinkCapture } from '@/hooks/groups/useInviteLink';
 import { AccountStartupScreen } from '@/screens/accounts/AccountStartupScreen';
 import { PolicyScreen } from '@/screens/accounts/PolicyScreen';
 import { ProfileSetupScreen } from '@/screens/accounts/ProfileSetupScreen';
@@ -37,6 +38,7 @@ function SessionNavigator(): ReactElement {
 }
 
 export function RootNavigator(): ReactElement {
+  useInviteLinkCapture();
   const session = useStore(useAppStore().session);
   if (!session) return <AppStack screens={SIGN_IN_SCREENS} />;
   return (

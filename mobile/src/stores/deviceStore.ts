@@ -18,6 +18,8 @@ const deviceStateSchema = z.object({
   userId: z.string().nullable(),
   /** A copy of the account's settings, so that the first frame already has the right theme. */
   display: displaySettingsSchema,
+  /** From an invite link; kept until the user has signed in and finished setup. */
+  pendingInviteCode: z.string().nullable(),
   lastSignInMethod: z.enum(SIGN_IN_METHODS).nullable(),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
@@ -26,13 +28,14 @@ export type DeviceStore = StoreApi<DeviceState>;
 /** State that belongs to the phone and outlasts sign-out. Every `setState` is persisted. */
 export async function loadDeviceStore({ reportError }: ErrorReporter): Promise<DeviceStore> {
   const table = openTable('data', 'device', 'state');
-  const storedState = parseRecord((await table.readAll()).get('value'), deviceStateSchema);
+  const storedState = parseRecord(await table.read('value'), deviceStateSchema);
   const store = createStore<DeviceState>(
     () =>
       storedState ?? {
         deviceId: createRandomId(),
         userId: null,
         display: { ...DEFAULT_APPEARANCE, locale: getDeviceLocale() },
+        pendingInviteCode: null,
         lastSignInMethod: null,
       },
   );

@@ -33,6 +33,7 @@ export type RootStackParamList = {
   PostDetail: { postId: string; commentId?: string; isCommenting?: boolean };
   MeditationComposer: ComposerParams | undefined;
   LifeComposer: ComposerParams | undefined;
+  AnswerPrayer: { postId: string };
   PassageReader: { passageRef: string };
   Notifications: undefined;
 

@@ -9,6 +9,7 @@ import { TEST_ENVIRONMENT } from '../../../dev/emulators';
 import { getSeedUserId, SEED_TIMEZONE, type Community } from '../../../dev/seed/community';
 import { MEMBER_NAMES } from '../../../dev/seed/members';
 import { createAccount } from '../../../functions/src/accounts/createAccount';
+import { createChannelTracker } from '../../support/channelTracker';
 
 // Sheets and toasts animate in JavaScript, which Playwright cannot wait for.
 const ANIMATION_DURATION_MS = 600;
@@ -77,7 +78,13 @@ export const test = baseTest.extend<{ app: AppDriver }>({
   async app({ page }, runTest, testInfo) {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    const { trackRequest, removeListeners } = createChannelTracker();
+    page.on('response', (response) =>
+      trackRequest(response.url(), response.request().postData() ?? ''),
+    );
     await runTest(createAppDriver(page, testInfo));
+    await page.close();
+    await removeListeners();
     expect(pageErrors).toEqual([]);
   },
 });

@@ -14,5 +14,8 @@ console.warn = (message, ...details) => {
   if (!String(message).includes('scrollable node handle')) logWarning(message, ...details);
 };
 
+// Expo's URL needs the native blob module; the in-memory file store uses Node's blob URLs.
+URL.createObjectURL = require('node:url').URL.createObjectURL;
+
 beforeEach(resetNativeState);
 afterEach(cleanupAsync);

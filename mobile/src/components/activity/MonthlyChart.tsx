@@ -53,7 +53,7 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
       spacing: name === SERIES.at(-1) ? monthGap : BAR_GAP,
     })),
   );
-  const maxValue = Math.ceil(Math.max(1, ...bars.map(({ value }) => value)) / 10) * 10;
+  const maxValue = Math.ceil(Math.max(1, ...bars.map(({ value }) => value)) / 4) * 4;
 
   return (
     <View style={styles.section}>
@@ -69,10 +69,11 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
             width={plotWidth}
             height={CHART_HEIGHT}
             barWidth={barWidth}
-            initialSpacing={monthGap / 2}
+            initialSpacing={0}
             endSpacing={0}
             maxValue={maxValue}
             noOfSections={SECTION_COUNT}
+            yAxisLabelTexts={[0, maxValue / 2, maxValue].map(String)}
             barBorderTopLeftRadius={barWidth / 2}
             barBorderTopRightRadius={barWidth / 2}
             rulesType="solid"
@@ -131,7 +132,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   months: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
   month: { flex: 1 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  legendCard: { flexGrow: 1, minWidth: 104, padding: SPACING.md, borderRadius: RADIUS.button },
+  legendCard: {
+    flexGrow: 1,
+    minWidth: 104,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.button,
+  },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   dot: { width: 9, height: 9, borderRadius: RADIUS.pill },
 }));

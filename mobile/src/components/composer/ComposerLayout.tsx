@@ -23,9 +23,11 @@ interface ComposerLayoutProps {
   composer: Composer;
   /** The fields of this kind of post. */
   children: ReactNode;
+  /** Holds the Post button while an attachment is being prepared. */
+  isBusy?: boolean;
 }
 
-function PostButton({ composer }: { composer: Composer }): ReactElement {
+function PostButton({ composer, isBusy }: Omit<ComposerLayoutProps, 'children'>): ReactElement {
   const { t } = useTranslation();
   const labelKey = useStore(composer.state, ({ content, editedPost }) => {
     if (editedPost) return 'common.save';
@@ -36,6 +38,7 @@ function PostButton({ composer }: { composer: Composer }): ReactElement {
       label={t(labelKey)}
       variant="accent"
       size="small"
+      isBusy={isBusy}
       onPress={usePublish(composer)}
       style={styles.postButton}
     />
@@ -43,7 +46,7 @@ function PostButton({ composer }: { composer: Composer }): ReactElement {
 }
 
 /** What both composers share: the header, the audience, drafts and the reason a post is refused. */
-export function ComposerLayout({ composer, children }: ComposerLayoutProps): ReactElement {
+export function ComposerLayout({ composer, children, isBusy }: ComposerLayoutProps): ReactElement {
   const { t } = useTranslation();
   const kind = useStore(composer.state, ({ content }) => content.kind);
   const publishError = useStore(composer.state, (state) => state.publishError);
@@ -61,7 +64,7 @@ export function ComposerLayout({ composer, children }: ComposerLayoutProps): Rea
             savedLabel={t(isEditing ? 'composer.editing' : 'composer.draftSaved')}
           />
         }
-        trailing={<PostButton composer={composer} />}
+        trailing={<PostButton composer={composer} isBusy={isBusy} />}
       />
       {publishError && (
         <Notice

@@ -9,10 +9,10 @@ import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 import { TOPIC_ICONS } from '@/constants/icons';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { useRelativeTime } from '@/hooks/core/useRelativeTime';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { formatRelativeTime } from '@/i18n/dateText';
 
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
@@ -28,9 +28,8 @@ export function PostHeader({ post }: { post: Post }): ReactElement {
   const audienceLabel = useAudienceLabel(post.targetGroupIds);
   const queuedState = useQueuedState(post.id);
   const topic = getPostTopic(post);
-  const status = queuedState
-    ? t(`posts.queued.${queuedState}`)
-    : formatRelativeTime(Math.min(post.createdAt, post.publishedAt ?? Infinity));
+  const time = useRelativeTime(Math.min(post.createdAt, post.publishedAt ?? Infinity));
+  const status = queuedState ? t(`posts.queued.${queuedState}`) : time;
   const details = `${audienceLabel} · ${status}`;
 
   return (

@@ -24,7 +24,8 @@ export function AppTextInput({
   const inputStyle = {
     ...textStyle,
     color: theme.colors.text,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
     // iOS misplaces the text of a single-line input that has a line height.
     ...(inputProps.multiline && { lineHeight, textAlignVertical: 'top' as const }),
   };

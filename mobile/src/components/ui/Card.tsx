@@ -10,5 +10,10 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  card: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
 }));

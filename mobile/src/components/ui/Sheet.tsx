@@ -34,7 +34,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
-      accessibilityLabel={t('common.close')}
+      accessibilityLabel={t('common.dismiss')}
       accessibilityHint=""
       appearsOnIndex={0}
       disappearsOnIndex={-1}

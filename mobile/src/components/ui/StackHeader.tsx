@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,9 +25,10 @@ export function StackHeader({
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.leading, { width: trailingWidth }]}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           size={26}
@@ -43,7 +44,12 @@ export function StackHeader({
         )}
         {subtitle}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        style={styles.trailing}
+      >
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -56,8 +62,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
-  // Equal minimum widths center the title; a wide trailing control shifts it and is never clipped.
-  side: { flexGrow: 1, minWidth: SIZE.touchTarget * 2, flexDirection: 'row', alignItems: 'center' },
-  titles: { flexShrink: 1, alignItems: 'center' },
-  trailing: { justifyContent: 'flex-end' },
+  // As wide as the trailing side, which centers the title, but it gives way to a long title first.
+  leading: { flexShrink: 100, minWidth: SIZE.touchTarget },
+  titles: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  trailing: { minWidth: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center' },
 });

@@ -57,7 +57,13 @@ export function UnderlineTabs<Key extends string>({
               onPress={() => handlePress(key)}
               style={styles.tab}
             >
-              <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+              <AppText
+                variant="label"
+                color={color}
+                numberOfLines={2}
+                isCentered
+                style={styles.label}
+              >
                 {label}
               </AppText>
               {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

@@ -5,7 +5,6 @@ import {
   orderBy,
   query,
   startAfter,
-  Timestamp,
   where,
 } from 'firebase/firestore';
 import { z } from 'zod';
@@ -14,6 +13,7 @@ import type { CollectionName } from '@streamside/domain/collections';
 
 import { fetchDocuments } from './requests';
 import type { ServiceContext } from './serviceContext';
+import { createTimestamp } from './timestamps';
 
 export const SYNC_PAGE_SIZE = 200;
 
@@ -38,7 +38,7 @@ export function fetchChangedRecords<Stored>(
       where(ownerField, '==', userId),
       orderBy('updatedAt'),
       orderBy(documentId()),
-      ...(cursor ? [startAfter(Timestamp.fromMillis(cursor.updatedAt), cursor.id)] : []),
+      ...(cursor ? [startAfter(createTimestamp(cursor.updatedAt), cursor.id)] : []),
       limit(SYNC_PAGE_SIZE),
     ),
     schema,

@@ -31,7 +31,7 @@ export interface DocumentChange {
   data: DocumentData;
 }
 
-function isConflicting(stored: RevisionedRecord, stamp: RevisionStamp): boolean {
+export function isConflicting(stored: RevisionedRecord, stamp: RevisionStamp): boolean {
   return (
     stored.status === 'deleted' ||
     (stored.revision !== stamp.baseRevision && stored.deviceId !== stamp.deviceId)

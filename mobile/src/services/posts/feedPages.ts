@@ -7,7 +7,6 @@ import {
   orderBy,
   query,
   startAfter,
-  Timestamp,
   where,
   type QueryFilterConstraint,
 } from 'firebase/firestore';
@@ -20,6 +19,7 @@ import { postSchema, type Post } from '@streamside/domain/posts/post';
 import { compareNewestFirst, type FeedFilter } from './feedFilter';
 import { fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+import { createTimestamp } from '../firebase/timestamps';
 
 export const FEED_PAGE_SIZE = 20;
 
@@ -98,7 +98,7 @@ export async function fetchFeedPage(
           and(where('status', '==', 'published'), condition),
           orderBy('publishedAt', 'desc'),
           orderBy(documentId(), 'desc'),
-          ...(cursor ? [startAfter(Timestamp.fromMillis(cursor.publishedAt), cursor.id)] : []),
+          ...(cursor ? [startAfter(createTimestamp(cursor.publishedAt), cursor.id)] : []),
           limit(chunkLimit),
         ),
         postSchema,

@@ -15,6 +15,8 @@ const READ_BATCH_SIZE = 200;
 
 /** One record a key, as `{class}/v{version}/{ownerId}/{name}/{recordId}`. */
 export interface StorageTable {
+  /** The JSON text of one record. */
+  read(recordId: string): Promise<string | undefined>;
   /** The JSON text of every record, by record id. */
   readAll(): Promise<Map<string, string>>;
   write(entries: [recordId: string, json: string][]): Promise<void>;
@@ -40,6 +42,8 @@ async function removeAllCaches(): Promise<void> {
 export function openTable(storageClass: StorageClass, ownerId: string, name: string): StorageTable {
   const prefix = `${getVersionPrefix(storageClass)}${ownerId}/${name}/`;
   return {
+    read: async (recordId) => (await AsyncStorage.getItem(prefix + recordId)) ?? undefined,
+
     async readAll() {
       const keys = await findKeys((key) => key.startsWith(prefix));
       const records = new Map<string, string>();

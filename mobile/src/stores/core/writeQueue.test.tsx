@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { createWriteQueue } from './writeQueue';
@@ -24,6 +24,7 @@ const getSentPayloads = (sendWrite) => sendWrite.mock.calls.map(([write]) => wri
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -38,6 +39,17 @@ describe('createWriteQueue', () => {
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect(getSentPayloads(sendWrite)).toEqual(['second']);
+  });
+
+  it('sends a held autosave when the app goes to the background', async () => {
+    const sendWrite = jest.fn();
+    const queue = await setUpQueue(sendWrite);
+    await queue.enqueueWrite('note', 'text', 30_000);
+
+    focusManager.setFocused(false);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(getSentPayloads(sendWrite)).toEqual(['text']);
   });
 
   it('retries a transient failure without limit', async () => {

@@ -1,8 +1,8 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { subscribeToResume } from '@/platform/appActivity';
+import { subscribeToBackground, subscribeToResume } from '@/platform/appActivity';
 import { createRandomId } from '@/platform/randomId';
 import { isAuthenticated } from '@/services/auth/authState';
 import { calculateRetryDelayMs } from '@/services/firebase/backoff';
@@ -124,7 +124,9 @@ export async function createWriteQueue<Payload>(
       if (write.isRefused || visitedKeys.has(orderingKey)) continue;
       visitedKeys.add(orderingKey);
 
-      const dueTime = Math.max(write.sendAfter, retryTimes.get(write.documentId) ?? 0);
+      // In the background nothing is held back, since the system may end the app there.
+      const sendAfter = focusManager.isFocused() ? write.sendAfter : 0;
+      const dueTime = Math.max(sendAfter, retryTimes.get(write.documentId) ?? 0);
       if (dueTime > Date.now()) {
         nextDueTime = Math.min(nextDueTime, dueTime);
         continue;
@@ -147,6 +149,7 @@ export async function createWriteQueue<Payload>(
 
   await writes.loadPromise;
   context.onDispose(() => clearTimeout(flushTimer));
+  context.onDispose(subscribeToBackground(flushQueue));
   context.onDispose(
     subscribeToResume(() => {
       retryTimes.clear();

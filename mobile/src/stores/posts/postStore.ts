@@ -26,6 +26,7 @@ import type { StoreContext } from '../core/storeContext';
 import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
 import { showNotice } from '../overlayStore';
 import { computeOwnPosts, type OwnPosts } from './ownPosts';
+import { discardUnusedStagedPhotos } from './postPhotos';
 import { createPostWriteQueue, type PostWrite } from './postWrites';
 
 /** How long an autosave is held on the phone before it is sent to the server. */
@@ -81,6 +82,9 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
     }),
     unsavedEdits.loadPromise,
   ]);
+
+  const editedContents = Object.values(unsavedEdits.state.getState()).map(({ content }) => content);
+  await discardUnusedStagedPhotos(context, queue, editedContents);
 
   function enqueuePost(
     { id, revision }: PostVersion,

@@ -1,0 +1,44 @@
+import { httpsCallable } from 'firebase/functions';
+
+import * as deployedFunctions from './index';
+import {
+  createSignedOutClient,
+  createTestUser,
+  getRefusalReason,
+} from '../../tests/support/fixtures';
+
+const PUBLIC_NAMES = ['requestEmailCode', 'verifyEmailCode'];
+const CALLABLE_NAMES = Object.entries(deployedFunctions)
+  .filter(([, handler]) => 'callableTrigger' in handler.__endpoint)
+  .map(([name]) => name);
+
+const OVERSIZED_TEXT = 'a'.repeat(100_000);
+const TEXT_FIELDS = [
+  'email',
+  'timezone',
+  'name',
+  'inviteCode',
+  'groupId',
+  'userId',
+  'postId',
+  'reportId',
+  'method',
+  'authorizationCode',
+];
+
+const callFunction = ({ functions }, name: string, input: unknown) =>
+  getRefusalReason(httpsCallable(functions, name)(input));
+
+describe.each(CALLABLE_NAMES)('%s', (name) => {
+  if (!PUBLIC_NAMES.includes(name)) {
+    it('refuses a signed-out caller', async () => {
+      expect(await callFunction(createSignedOutClient(), name, {})).toBe('unauthenticated');
+    });
+  }
+
+  it('refuses malformed and oversized input', async () => {
+    const user = await createTestUser();
+    const inputs = [null, 'text', ...TEXT_FIELDS.map((field) => ({ [field]: OVERSIZED_TEXT }))];
+    for (const input of inputs) expect(await callFunction(user, name, input)).toBe('invalidInput');
+  });
+});

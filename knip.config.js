@@ -1,0 +1,25 @@
+const mobileManifest = require('./mobile/package.json');
+
+// Tests and the dev entry point run the app, so they use its libraries at the versions it pins.
+const appLibraries = Object.keys(mobileManifest.dependencies);
+
+module.exports = {
+  workspaces: {
+    '.': {
+      entry: [
+        'babel.config.js',
+        'tests/support/jest/*.js',
+        'benchmarks/*.benchmark.tsx',
+        'benchmarks/support/*.js',
+      ],
+      ignoreDependencies: appLibraries,
+    },
+    // Every module is a subpath export, so its exports must be checked like any others.
+    domain: { entry: ['src/**/*.test.ts'], includeEntryExports: true },
+    functions: { entry: ['src/index.ts', 'src/**/*.test.ts'] },
+    mobile: { entry: ['src/**/*.test.{ts,tsx}'] },
+    dev: { ignoreDependencies: [...appLibraries, '@streamside/mobile', /^@types\//] },
+  },
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  rules: { duplicates: 'error' },
+};

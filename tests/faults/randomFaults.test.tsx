@@ -1,0 +1,115 @@
+// FAULT_OPERATIONS=1000 runs the long version; FAULT_SEED picks another sequence.
+import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+import { createEmptyNote } from '@streamside/domain/notes/noteContent';
+
+import { overlayStore } from '@/stores/overlayStore';
+
+import { readDocuments, where } from '../support/database';
+import { createPostContent, createTestGroup, createTestUser } from '../support/fixtures';
+import { setAppState } from '../support/nativeState';
+import { readPostsBy } from '../support/postActions';
+import { createSeededRandom } from '../support/seededRandom';
+import { startHeadlessApp } from '../support/testPhone';
+import { waitUntil } from '../support/waitUntil';
+
+const OPERATION_COUNT = Number(process.env.FAULT_OPERATIONS ?? 80);
+const SEED = Number(process.env.FAULT_SEED ?? 20270110);
+const TIMEOUT_MS = 120_000 + OPERATION_COUNT * 1000;
+const MAX_PAUSE_MS = 120;
+
+const toTextsById = (documents, field: string) =>
+  Object.fromEntries(
+    documents.filter((data) => data.status !== 'deleted').map((data) => [data.id, data[field]]),
+  );
+
+it(
+  `stores ${OPERATION_COUNT} posts, notes and messages exactly once through random faults`,
+  async () => {
+    const { getInteger, pickItem } = createSeededRandom(SEED);
+    const user = await createTestUser();
+    const { groupId } = await createTestGroup(user);
+    const conversationId = getGroupConversationId(groupId);
+    const phone = await startHeadlessApp({ user });
+    const expected = { posts: {}, notes: {}, messages: [] };
+
+    async function pickOwnPost() {
+      const { posts } = phone.getSession();
+      await waitUntil(() => expect(posts.mirror.status.getState().isLoaded).toBe(true));
+      return posts.ownPosts.getState().postsById[pickItem(Object.keys(expected.posts))];
+    }
+
+    const operations = [
+      function publishPost(rhema: string) {
+        const id = crypto.randomUUID();
+        const content = createPostContent(user.userId, { rhema, targetGroupIds: [groupId] });
+        phone.getSession().posts.publishPost({ id, revision: 0 }, content);
+        expected.posts[id] = rhema;
+      },
+      async function changePost(rhema: string) {
+        const post = await pickOwnPost();
+        if (!post) return expect(expected.posts).toEqual({});
+        if (getInteger(4) === 0) {
+          phone.getSession().posts.deletePost(post);
+          delete expected.posts[post.id];
+        } else {
+          phone.getSession().posts.editPost(post, { rhema });
+          expected.posts[post.id] = rhema;
+        }
+      },
+      async function saveNote(body: string) {
+        const { notes } = phone.getSession();
+        await waitUntil(() => expect(notes.mirror.status.getState().isLoaded).toBe(true));
+        const id =
+          (getInteger(2) === 0 && pickItem(Object.keys(expected.notes))) || crypto.randomUUID();
+        const version = notes.findNote(id) ?? { id, revision: 0 };
+        await notes.saveNote(version, { ...createEmptyNote('2027-01-03', 'other'), body });
+        notes.sendNote(version);
+        expected.notes[id] = body;
+      },
+      async function sendMessage(body: string) {
+        await phone.getSession().messages.sendMessage(conversationId, body);
+        expected.messages.push(body);
+      },
+    ];
+
+    const faults = [
+      phone.goOffline,
+      phone.restart,
+      () => phone.proxy.setMode('stall'),
+      () => phone.proxy.setMode('refuse'),
+      () => phone.proxy.dropCommitResponses(1 + getInteger(3)),
+    ];
+
+    function restoreNetwork() {
+      phone.goOnline();
+      setAppState('background');
+      setAppState('active');
+    }
+
+    for (let operationIndex = 0; operationIndex < OPERATION_COUNT; operationIndex++) {
+      await pickItem(operations)(`Text ${operationIndex}`);
+      // A random pause lets the fault strike at any point of a request.
+      await new Promise((resolve) => setTimeout(resolve, getInteger(MAX_PAUSE_MS)));
+      const roll = getInteger(10);
+      if (roll < 3) await pickItem(faults)();
+      else if (roll < 6) restoreNetwork();
+    }
+    phone.proxy.dropCommitResponses(0);
+    restoreNetwork();
+    const { posts, notes, messages } = phone.getSession();
+    await waitUntil(() => {
+      for (const { queue } of [posts, notes, messages]) expect(queue.state.getState()).toEqual({});
+    }, TIMEOUT_MS);
+
+    const storedNotes = await readDocuments('sermonNotes', where('ownerId', '==', user.userId));
+    const storedMessages = await readDocuments(`conversations/${conversationId}/messages`);
+    storedMessages.sort((first, second) => first.sentAt.toMillis() - second.sentAt.toMillis());
+    expect({
+      posts: toTextsById(await readPostsBy(user), 'rhema'),
+      notes: toTextsById(storedNotes, 'body'),
+      messages: storedMessages.map(({ body }) => body),
+    }).toEqual(expected);
+    expect(overlayStore.getState().dialogs).toEqual([]);
+  },
+  TIMEOUT_MS,
+);

@@ -1,0 +1,75 @@
+import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
+
+const FIRESTORE_ORIGIN = `http://${LOOPBACK_HOST}:${TEST_ENVIRONMENT.ports.firestore}`;
+const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
+
+interface Channel {
+  database: string;
+  messageCount: number;
+  targetIds: Set<number>;
+}
+
+function applyMessages(channel: Channel, body: string) {
+  const form = new URLSearchParams(body);
+  const count = Number(form.get('count'));
+  channel.messageCount = Math.max(channel.messageCount, Number(form.get('ofs')) + count);
+  for (let index = 0; index < count; index++) {
+    const { addTarget, removeTarget } = JSON.parse(form.get(`req${index}___data__`));
+    if (addTarget) channel.targetIds.add(addTarget.targetId);
+    else channel.targetIds.delete(removeTarget);
+  }
+}
+
+async function removeTargets(sessionId: string, { database, messageCount, targetIds }: Channel) {
+  if (targetIds.size === 0) return;
+  const form = new URLSearchParams({ count: String(targetIds.size), ofs: String(messageCount) });
+  [...targetIds].forEach((removeTarget, index) =>
+    form.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
+  );
+  const query = new URLSearchParams({
+    VER: '8',
+    database,
+    SID: sessionId,
+    RID: '999999',
+    AID: '0',
+  });
+  const response = await fetch(`${FIRESTORE_ORIGIN}${LISTEN_PATH}?${query}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: form.toString(),
+  });
+  await response.text();
+}
+
+/**
+ * Removes the listeners that one client leaves behind. The emulator keeps the listeners of a closed
+ * channel and runs their queries on every later commit, which slows down the whole test run.
+ */
+export function createChannelTracker() {
+  const channels = new Map<string, Channel>();
+  // The request that opens a channel has no session id; the client's next request reveals it.
+  let openingChannel: Channel | undefined;
+
+  return {
+    /** Call with each request that reaches the emulator. */
+    trackRequest(url: string, body: string) {
+      const { pathname, searchParams } = new URL(url, FIRESTORE_ORIGIN);
+      if (pathname !== LISTEN_PATH) return;
+      const sessionId = searchParams.get('SID');
+      if (!sessionId) {
+        const database = searchParams.get('database');
+        openingChannel = { database, messageCount: 0, targetIds: new Set() };
+      } else if (openingChannel && !channels.has(sessionId)) {
+        channels.set(sessionId, openingChannel);
+        openingChannel = undefined;
+      }
+      const channel = sessionId ? channels.get(sessionId) : openingChannel;
+      if (channel && body) applyMessages(channel, body);
+    },
+
+    async removeListeners() {
+      await Promise.all([...channels].map((entry) => removeTargets(...entry)));
+      channels.clear();
+    },
+  };
+}
