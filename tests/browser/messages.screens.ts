@@ -106,6 +106,7 @@ test('messages @main', async ({ app }) => {
     .set({ blockerId, blockedId: userId, createdAt: new Date() });
   await sendReply();
   await app.waitForText(t('conversations.message.refused'));
+  await expect(page.getByText(t('conversations.message.refusedToast'))).toHaveCount(0);
   await app.capture('thread-direct-refused');
   await app.pressButton(t('common.back'));
 
@@ -141,6 +142,8 @@ test('a reader who has scrolled up stays in place', async ({ app }) => {
   const list = page.getByTestId('message-list');
   const findBubble = (index: number) => list.getByText(`#${index}`, { exact: true });
   await expect(findBubble(33)).toBeInViewport();
+  await app.waitForText(MEMBER_NAMES.sujin[app.community.locale]);
+  await app.waitForText(MEMBER_NAMES.esther[app.community.locale]);
 
   // Offline, the top can be reached without loading the next page.
   await app.setOffline(true);
