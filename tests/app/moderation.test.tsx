@@ -150,7 +150,7 @@ describe('a leader’s review', () => {
     const { leader } = await createGroupWithPost();
     await renderApp({ user: leader });
 
-    await choosePostAction(REPORTED_POST_BODY, 'Remove from Tuesday QT');
+    await choosePostAction(REPORTED_POST_BODY, 'Remove post from Tuesday QT');
     await pressButton('Remove');
     await pressButton('Go back');
 

@@ -54,7 +54,7 @@ async function postMeditation() {
   await openMeditationComposer();
   await choosePassage('John 15:4');
   await enterText('Rhema', 'Remain in me');
-  await pressButton('Post');
+  await pressButton('Post privately');
 }
 
 function setToggle(name: string, isOn: boolean) {

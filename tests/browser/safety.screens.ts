@@ -15,6 +15,7 @@ test('report and block @main', async ({ app }) => {
   const { t, community } = app;
   const name = MEMBER_NAMES.daniel[community.locale];
   await app.open();
+  await app.waitForText(name);
   await app.page.getByText(LIFE_TEXTS[0][community.locale]).first().click();
   await app.pressButton(t('common.more'));
   await app.capture('moderation-menu');

@@ -2,7 +2,7 @@ import { FieldValue, type Firestore, type Query, type Transaction } from 'fireba
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { commentSchema } from '@streamside/domain/comments/comment';
-import { groupSchema } from '@streamside/domain/groups/group';
+import { groupSchema, type Group } from '@streamside/domain/groups/group';
 import { canRemoveComment } from '@streamside/domain/moderation/permissions';
 import { postRecordSchema } from '@streamside/domain/posts/post';
 import { restrictTargets } from '@streamside/domain/posts/postTargets';
@@ -16,7 +16,11 @@ function queryReportsOnPost(firestore: Firestore, postId: string): Query {
   return firestore.collection(COLLECTIONS.reports).where('target.postId', '==', postId);
 }
 
-async function readGroups(firestore: Firestore, transaction: Transaction, groupIds: string[]) {
+async function readGroups(
+  firestore: Firestore,
+  transaction: Transaction,
+  groupIds: string[],
+): Promise<Group[]> {
   const refs = groupIds.map((groupId) => getDocumentRef(firestore, COLLECTIONS.groups, groupId));
   const snapshots = await transaction.getAll(...refs);
   return snapshots.flatMap((snapshot) => parseSnapshot(snapshot, groupSchema) ?? []);

@@ -36,7 +36,7 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
         <View style={styles.authorTexts}>
           <AppText variant="label">{authorName}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {`${t(`moderation.reports.types.${type}`)} · ${relativeTime}`}
+            {`${t(`moderation.reports.authorRoles.${type}`)} · ${relativeTime}`}
           </AppText>
         </View>
       </ProfileLink>

@@ -48,7 +48,7 @@ export const moderation = defineMessages(
       emptyMessage: 'You can block someone from the menu on their profile, post or message.',
     },
     postRemoval: {
-      action: 'Remove from {{name}}',
+      action: 'Remove post from {{name}}',
       title: 'Remove this post from {{name}}?',
       message: 'The group will no longer see it or its comments. The author keeps the post.',
       done: 'Removed from {{name}}',
@@ -65,7 +65,7 @@ export const moderation = defineMessages(
       emptyTitle: 'Nothing to review',
       emptyMessage: 'When a member reports a post, comment or message here, you’ll see it.',
       leadersOnly: 'Only the group’s leaders can see reports',
-      types: { post: 'Post', comment: 'Comment', message: 'Message' },
+      authorRoles: { post: 'Post author', comment: 'Comment author', message: 'Message sender' },
       contentUnavailable: 'It was deleted, or is no longer in this group.',
       photoCount_one: '{{count}} photo',
       photoCount_other: '{{count}} photos',
@@ -74,7 +74,7 @@ export const moderation = defineMessages(
     },
   },
   {
-    unnamedUser: '이 사용자',
+    unnamedUser: '이 회원',
     remove: '내리기',
     reasons: {
       harassment: '괴롭힘이나 혐오 표현',
@@ -123,7 +123,7 @@ export const moderation = defineMessages(
       emptyMessage: '프로필, 글, 메시지의 메뉴에서 차단할 수 있어요.',
     },
     postRemoval: {
-      action: '{{name}}에서 내리기',
+      action: '{{name}}에서 글 내리기',
       title: '이 글을 {{name}}에서 내릴까요?',
       message: '그룹에서는 이 글과 댓글을 더 이상 볼 수 없어요. 글쓴이에게는 글이 남아요.',
       done: '{{name}}에서 내렸어요',
@@ -140,7 +140,7 @@ export const moderation = defineMessages(
       emptyTitle: '살펴볼 신고가 없어요',
       emptyMessage: '멤버가 이 그룹의 글, 댓글, 메시지를 신고하면 여기에 보여요.',
       leadersOnly: '신고 내역은 그룹 리더만 볼 수 있어요',
-      types: { post: '글', comment: '댓글', message: '메시지' },
+      authorRoles: { post: '글 작성자', comment: '댓글 작성자', message: '메시지 보낸 사람' },
       contentUnavailable: '삭제됐거나 이제 이 그룹에 없는 내용이에요.',
       photoCount_other: '사진 {{count}}장',
       dismiss: '확인 완료',
