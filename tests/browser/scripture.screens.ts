@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { getLocalDate } from '@streamside/domain/dates/localDate';
 import { getBookName } from '@streamside/domain/scripture/books';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
@@ -30,6 +32,7 @@ test('today’s passage and the reader @main', async ({ app }) => {
   await app.page.getByText(newestRhema).first().click();
   const reference = formatPassageRef(MEDITATION_TEXTS[0].passageRef, community.locale);
   await app.pressButton(t('scripture.readPassage', { reference }));
+  await app.findControl('button', t('posts.meditateOnPassage')).scrollIntoViewIfNeeded();
   await app.capture('scripture-post');
 });
 
@@ -60,6 +63,12 @@ test('the selector and the composer’s passage @main', async ({ app }) => {
   await app.page.keyboard.press('Enter');
   await app.waitForText(t('scripture.textOffline'));
   await app.capture('scripture-composer-offline');
+
+  const psalmReference = formatPassageRef('Ps.119.105-Ps.119.112', community.locale);
+  await app.pressButton(t('scripture.changePassage', { reference: psalmReference }));
+  await expect(app.findControl('button', '105')).toBeInViewport();
+  await app.capture('scripture-selector-reopened');
+  await app.pressButton(t('scripture.usePassage', { reference: psalmReference }));
 
   await app.setOffline(false);
   await app.pressButton(t('composer.postPrivately'));

@@ -110,7 +110,7 @@ export function ComposerPassage({ composer }: { composer: Composer }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { paddingHorizontal: 0, paddingVertical: 0 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

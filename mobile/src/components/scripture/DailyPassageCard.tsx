@@ -134,7 +134,8 @@ const styles = StyleSheet.create({
   card: {
     marginHorizontal: SCREEN_GUTTER,
     marginBottom: SPACING.xs,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
     overflow: 'hidden',
   },
   text: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },

@@ -38,6 +38,6 @@ export function PassagePanel({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { paddingHorizontal: 0, paddingVertical: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });
