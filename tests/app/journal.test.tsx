@@ -42,7 +42,7 @@ it('adds shared posts on request, labelled with their group', async () => {
   await pressButton('Include shared posts');
 
   const row = await getJournal().findByRole('button', { name: /Told the group/ });
-  expect(row).toHaveTextContent(/Tuesday QT/);
+  expect(await within(row).findByText('Tuesday QT')).toBeOnTheScreen();
 });
 
 it('filters to prayers, with open requests before answered ones', async () => {

@@ -1,4 +1,5 @@
 import { test, type AppDriver } from './support/appFixture';
+import { SEED_GROUPS } from '../../dev/seed/members';
 import { NOTE_TEXTS } from '../../dev/seed/noteTexts';
 
 const POST_SEARCHES = { en: 'the', ko: '마음' };
@@ -17,6 +18,7 @@ test('personal space @main', async ({ app }) => {
 
   await app.pressButton(t('journal.includeShared'));
   await app.findControl('radio', t('journal.filters.prayer')).click();
+  await app.waitForText(SEED_GROUPS.tuesday.name[community.locale]);
   await app.capture('journal-prayers');
 
   await app.findControl('radio', t('journal.filters.all')).click();

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   notice: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.xs },
   details: { gap: SPACING.sm },
   title: { minHeight: SIZE.touchTarget, marginTop: SPACING.sm },
-  card: { padding: 0, paddingHorizontal: SPACING.lg },
+  card: { paddingTop: 0, paddingBottom: 0 },
   // A tap anywhere in the blank page starts the body.
   body: { minHeight: 360 },
 });
