@@ -1,8 +1,6 @@
-import { setFollowing } from '@/services/profiles/relationships';
-
 import { recountFollows } from './followCounts';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
-import { readDocument } from '../../../tests/support/database';
+import { readDocument, writeDocuments } from '../../../tests/support/database';
 import { createTestUser } from '../../../tests/support/fixtures';
 import { waitUntil } from '../../../tests/support/waitUntil';
 
@@ -39,13 +37,15 @@ it('recounts the remaining user, and does not restore a deleted one', async () =
 
 it('recounts from the trigger after a follow and an unfollow', async () => {
   const [follower, followee] = await Promise.all([createTestUser(), createTestUser()]);
+  const follow = { followerId: follower.userId, followeeId: followee.userId };
+  const followPath = `follows/${follower.userId}_${followee.userId}`;
   const waitForFollowerCount = (followerCount: number) =>
     waitUntil(async () =>
       expect(await readDocument(`users/${followee.userId}`)).toMatchObject({ followerCount }),
     );
 
-  await setFollowing(follower, followee.userId, true);
+  await writeDocuments({ [followPath]: { ...follow, createdAt: new Date() } });
   await waitForFollowerCount(1);
-  await setFollowing(follower, followee.userId, false);
+  await writeDocuments({ [followPath]: null });
   await waitForFollowerCount(0);
 });
