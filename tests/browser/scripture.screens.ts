@@ -32,8 +32,12 @@ test('today’s passage and the reader @main', async ({ app }) => {
   await app.page.getByText(newestRhema).first().click();
   const reference = formatPassageRef(MEDITATION_TEXTS[0].passageRef, community.locale);
   await app.pressButton(t('scripture.readPassage', { reference }));
-  await app.findControl('button', t('posts.meditateOnPassage')).scrollIntoViewIfNeeded();
   await app.capture('scripture-post');
+
+  await app.pressButton(t('posts.meditateOnPassage'));
+  await expect(
+    app.findControl('button', t('scripture.changePassage', { reference })),
+  ).toBeVisible();
 });
 
 test('the selector and the composer’s passage @main', async ({ app }) => {
