@@ -133,7 +133,7 @@ describe('the sign-in methods in Settings', () => {
 
     phone.goOffline();
 
-    await screen.findByText(/Try again once you’re connected/);
+    await screen.findByText(/once you’re back online/);
     expect(screen.getByRole('button', { name: 'Link Google' })).toBeDisabled();
   });
 });

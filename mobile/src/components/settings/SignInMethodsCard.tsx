@@ -110,7 +110,7 @@ export function SignInMethodsCard(): ReactElement {
       </RowCard>
       {(!isOnline || data.methods.length === 1) && (
         <AppText variant="caption" color="textSecondary">
-          {t(isOnline ? 'auth.methods.onlyMethodHint' : 'common.needsConnection')}
+          {t(isOnline ? 'auth.methods.onlyMethodHint' : 'auth.methods.offlineHint')}
         </AppText>
       )}
     </>

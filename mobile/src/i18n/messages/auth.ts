@@ -16,6 +16,7 @@ export const auth = defineMessages(
       names: { email: 'Email', apple: 'Apple', google: 'Google' },
       onlyMethodHint:
         'Your only method can’t be unlinked. Link another so you can always get back in.',
+      offlineHint: 'You can link or unlink a method once you’re back online.',
       link: 'Link',
       linkMethod: 'Link {{method}}',
       linked: '{{method}} is now linked',
@@ -60,6 +61,7 @@ export const auth = defineMessages(
       names: { email: '이메일', apple: 'Apple', google: 'Google' },
       onlyMethodHint:
         '하나뿐인 방법은 해제할 수 없어요. 하나 더 연결해 두면 계정을 잃을 걱정이 없어요.',
+      offlineHint: '인터넷에 연결되면 로그인 방법을 바꿀 수 있어요.',
       link: '연결',
       linkMethod: '{{method}} 연결',
       linked: '{{method}} 로그인을 연결했어요',
