@@ -10,7 +10,8 @@ import {
   type SeedStep,
 } from './community';
 import type { MemberKey } from './members';
-import { getReactionRef } from '../../functions/src/reactions/projectReaction';
+import { recountComments } from '../../functions/src/comments/recountComments';
+import { getReactionRef, projectReaction } from '../../functions/src/reactions/projectReaction';
 
 interface SeedComment extends Record<Locale, string> {
   author: MemberKey;
@@ -99,6 +100,7 @@ export const SEED_RESPONSES: SeedResponses[] = [
 
 export const seedResponses: SeedStep = async (firestore, community) => {
   const batch = firestore.batch();
+  const projections: (() => Promise<void>)[] = [];
   for (const { postIndex, reactionMinutesAgo, reactions, comments } of SEED_RESPONSES) {
     const postId = getSeedPostId(community, postIndex);
     const postRef = firestore.collection(COLLECTIONS.posts).doc(postId);
@@ -109,8 +111,10 @@ export const seedResponses: SeedStep = async (firestore, community) => {
         const reaction = { userId: getSeedUserId(community, member), type };
         const createdAt = getTimestampMinutesAgo(reactionMinutesAgo + memberIndex);
         batch.set(getReactionRef(firestore, postId, reaction), { ...reaction, createdAt });
+        projections.push(() => projectReaction(firestore, postId, reaction));
       });
     }
+    projections.push(() => recountComments(firestore, postId));
     comments.forEach(({ author, minutesAgo, parentIndex, ...bodies }, commentIndex) => {
       batch.set(postRef.collection(COLLECTIONS.comments).doc(getCommentId(commentIndex)), {
         postId,
@@ -124,4 +128,6 @@ export const seedResponses: SeedStep = async (firestore, community) => {
     });
   }
   await batch.commit();
+  // The triggers do the same, but only after those of every seeded post have run.
+  for (const runProjection of projections) await runProjection();
 };
