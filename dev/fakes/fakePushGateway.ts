@@ -4,7 +4,7 @@ import type { PushGateway } from '@/platform/pushGateway';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Delivers the scripted alerts, in order, as if they had been pushed. */
   emitAlerts(alerts: Alert[]): void;
 }

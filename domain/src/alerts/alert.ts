@@ -33,7 +33,7 @@ export const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
-export interface AlertPolicy {
+interface AlertPolicy {
   isActivityOn: boolean;
   mutedConversationIds: string[];
   blockedUserIds: string[];

@@ -8,7 +8,7 @@ import { registerBackgroundTask, unregisterBackgroundTask } from './backgroundTa
 /** `undetermined` means that the system would still show its prompt. */
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
 
-export type ChannelId = 'reminders' | 'activity' | 'messages';
+type ChannelId = 'reminders' | 'activity' | 'messages';
 /** What Android's settings call each channel. */
 export type ChannelNames = Record<ChannelId, string>;
 

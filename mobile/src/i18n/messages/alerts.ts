@@ -12,8 +12,8 @@ export const alerts = defineMessages(
     times: { dailyWord: 'Today’s word time', meditationReminder: 'Reminder time' },
     permission: {
       title: 'Notifications off',
-      denied: 'Allow them for Streamside in your phone’s settings.',
-      undetermined: 'Streamside needs your permission to notify you.',
+      denied: 'Allow them in your phone’s settings.',
+      undetermined: 'We need your permission first.',
       openSettings: 'Open settings',
       allow: 'Allow notifications',
     },
@@ -42,7 +42,7 @@ export const alerts = defineMessages(
     times: { dailyWord: '말씀 받을 시간', meditationReminder: '묵상 알림 시간' },
     permission: {
       title: '알림이 꺼져 있어요',
-      denied: '휴대폰 설정에서 시냇가의 알림을 허용해 주세요.',
+      denied: '휴대폰 설정에서 허용해 주세요.',
       undetermined: '알림을 받으려면 허용이 필요해요.',
       openSettings: '설정 열기',
       allow: '알림 허용하기',

@@ -82,7 +82,7 @@ export const moderation = defineMessages(
       privacy: '다른 사람의 사생활 노출',
       spam: '스팸, 광고, 금전 요구',
       impersonation: '사칭이나 포섭',
-      danger: '누군가 위험해 보여요',
+      danger: '위험에 처한 사람이 있어요',
       other: '그 밖의 문제',
     },
     report: {
