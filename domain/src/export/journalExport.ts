@@ -25,7 +25,7 @@ export interface JournalExport {
   omissions: Omission[];
 }
 
-export interface ArchivePhoto {
+interface ArchivePhoto {
   photo: Photo;
   path: string;
 }

@@ -6,7 +6,7 @@ const LEADING_CONTEXT_LENGTH = 20;
 /** More than any row shows; `numberOfLines` does the visible truncation. */
 const EXCERPT_LENGTH = 240;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

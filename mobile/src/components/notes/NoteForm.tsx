@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { findOverlongField, NOTE_TEXT_LIMITS } from '@streamside/domain/notes/noteContent';
 
-import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useFlushOnExit } from '@/hooks/core/useFlushOnExit';
 import { useNoteMenu } from '@/hooks/notes/useNoteMenu';
 import type { NoteEditor } from '@/stores/notes/noteEditorStore';
@@ -16,7 +17,6 @@ import { NoteFooter } from './NoteFooter';
 import { NotePassage } from './NotePassage';
 import { PreacherField } from './PreacherField';
 import { ServiceChips } from './ServiceChips';
-import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 import { KeyboardScrollArea } from '../ui/KeyboardScrollArea';
@@ -26,6 +26,7 @@ import { StackHeader } from '../ui/StackHeader';
 
 export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const openMenu = useNoteMenu(editor);
   const overlongField = useStore(editor.content, findOverlongField);
   useEffect(() => editor.close, [editor]);
@@ -65,11 +66,11 @@ export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
             onSubmitEditing={() => KeyboardController.setFocusTo('next')}
             style={styles.title}
           />
-          <Card style={styles.card}>
+          <View style={styles.card}>
             <PreacherField editor={editor} />
             <Divider />
             <NotePassage editor={editor} />
-          </Card>
+          </View>
         </View>
         <NoteField
           editor={editor}
@@ -84,11 +85,15 @@ export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   notice: { marginHorizontal: SCREEN_GUTTER, marginBottom: SPACING.xs },
   details: { gap: SPACING.sm },
   title: { minHeight: SIZE.touchTarget, marginTop: SPACING.sm },
-  card: { paddingTop: 0, paddingBottom: 0 },
+  card: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
   // A tap anywhere in the blank page starts the body.
   body: { minHeight: 360 },
-});
+}));

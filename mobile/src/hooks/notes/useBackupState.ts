@@ -6,7 +6,7 @@ import type { SermonNote } from '@streamside/domain/notes/sermonNote';
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';
 
-export type BackupState = 'waiting' | 'refused' | 'tooLong';
+type BackupState = 'waiting' | 'refused' | 'tooLong';
 
 /** Why the server lacks the note's latest text; null when it has it or is about to. */
 export function useBackupState(note: SermonNote): BackupState | null {

@@ -40,7 +40,7 @@ interface ArchiveOptions {
   signal?: AbortSignal;
 }
 
-export interface ExportFile {
+interface ExportFile {
   uri: string;
   mimeType: string;
   /** The file states them too. */

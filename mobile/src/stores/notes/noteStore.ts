@@ -25,7 +25,7 @@ import type { WriteQueue } from '../core/writeQueue';
 import { SERVER_AUTOSAVE_DELAY_MS } from '../posts/postStore';
 
 /** Names a note and the revision that the user's change starts from; 0 for a new note. */
-export type NoteVersion = Pick<SermonNote, 'id' | 'revision'>;
+type NoteVersion = Pick<SermonNote, 'id' | 'revision'>;
 
 export interface NoteStore {
   /** Latest service first, with queued changes and without tombstones. */
