@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ThreadRow } from '@streamside/domain/conversations/threadRows';
 import type { Photo } from '@streamside/domain/photos/photo';
@@ -8,6 +8,7 @@ import type { Photo } from '@streamside/domain/photos/photo';
 import { SPACING } from '@/constants/layout';
 import { useMessageActions } from '@/hooks/conversations/useMessageActions';
 import { useSession } from '@/hooks/core/appContexts';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { formatDate } from '@/i18n/dateText';
 
@@ -30,6 +31,7 @@ interface MessageRowProps extends ThreadRow {
 }
 
 function SenderName({ userId }: { userId: string }): ReactElement {
+  const styles = useStyles();
   return (
     <ProfileLink userId={userId} style={styles.senderName}>
       <AppText variant="caption" color="textSecondary" numberOfLines={1}>
@@ -45,6 +47,7 @@ function DeliveryMark({
   hasTime,
 }: Pick<ThreadRow, 'message' | 'status' | 'hasTime'>): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   if (status === 'refused') return <Icon name="alert-circle" size={18} color="danger" />;
   if (status === 'queued') {
     return (
@@ -68,6 +71,7 @@ export const MessageRow = memo(function MessageRow({
   ...row
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { message, status, dayLabel, isFirstUnread, isGroupStart } = row;
   const { senderId } = message;
   const isOwn = senderId === useSession().userId;
@@ -123,7 +127,7 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ textScale }) => ({
   row: { paddingHorizontal: SPACING.lg },
   message: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
   groupStart: { paddingTop: SPACING.md },
@@ -133,9 +137,9 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   ownLine: { flexDirection: 'row-reverse' },
   // The width is kept without a time too, so a bubble wraps the same when its mark changes.
-  mark: { minWidth: 54, paddingBottom: SPACING.xs },
+  mark: { minWidth: 54 * textScale, paddingBottom: SPACING.xs },
   ownMark: { alignItems: 'flex-end' },
-  time: { fontSize: 11, lineHeight: 15 },
+  time: { fontSize: Math.round(11 * textScale), lineHeight: Math.round(15 * textScale) },
   refusal: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -144,4 +148,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-});
+}));
