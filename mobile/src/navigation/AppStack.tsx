@@ -8,6 +8,7 @@ import { useMemo, useState, type ComponentType, type ReactElement, type ReactNod
 
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useTheme } from '@/hooks/core/appContexts';
+import { closeDialog, overlayStore } from '@/stores/overlayStore';
 import type { RootStackParamList } from '@/types/routes';
 
 import type { ScreenMap } from './screenMap';
@@ -28,6 +29,12 @@ interface AppStackProps {
   children?: ReactNode;
 }
 
+/** A menu would cover a screen that a link or a notification opens. Other dialogs await an answer. */
+function closeMenus(): void {
+  const menus = overlayStore.getState().dialogs.filter(({ type }) => type === 'menu');
+  menus.forEach(closeDialog);
+}
+
 export function AppStack({ screens, children }: AppStackProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const [isReady, setIsReady] = useState(false);
@@ -41,7 +48,11 @@ export function AppStack({ screens, children }: AppStackProps): ReactElement {
   }, [colors, colorScheme]);
 
   return (
-    <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+      onStateChange={closeMenus}
+    >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (

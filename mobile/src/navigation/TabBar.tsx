@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CountBadge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { TabButton } from '@/components/ui/TabButton';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 import { useTotalUnreadCount } from '@/hooks/conversations/useTotalUnreadCount';
@@ -43,9 +43,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         }
 
         return (
-          <Touchable
+          <TabButton
             key={route.key}
-            role="tab"
             aria-label={label}
             aria-selected={isActive}
             aria-valuetext={count > 0 ? t('common.unreadCount', { count }) : undefined}
@@ -70,7 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {label}
             </AppText>
-          </Touchable>
+          </TabButton>
         );
       })}
     </View>

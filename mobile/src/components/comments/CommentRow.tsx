@@ -40,12 +40,13 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
   const isByPostAuthor = comment.authorId === post.authorId;
   const isPrivate = isPrivatePost(post);
   const isNote = isPrivate && isByPostAuthor && !isReply;
+  const openMenu = (): void => actions.openMenu(comment);
 
   return (
     // Not one accessible element, so that a screen reader reaches the links and buttons inside.
     <Pressable
       accessible={false}
-      onLongPress={() => actions.openMenu(comment)}
+      onLongPress={openMenu}
       style={({ pressed }) => [
         styles.row,
         isReply && styles.reply,
@@ -65,6 +66,7 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
         <LinkedText
           text={comment.body}
           color={deliveryState === 'stored' ? 'text' : 'textSecondary'}
+          onLinkLongPress={openMenu}
         />
         <CommentFooter
           comment={comment}
@@ -78,7 +80,7 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
         size={16}
         color="textSecondary"
         label={t('comments.options', { name })}
-        onPress={() => actions.openMenu(comment)}
+        onPress={openMenu}
         style={styles.options}
       />
     </Pressable>

@@ -6,7 +6,7 @@ import type { CommentEntry } from '@streamside/domain/comments/commentThreads';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useCommentActions } from '@/hooks/comments/useCommentActions';
 import { useComments } from '@/hooks/comments/useComments';
 import { useScrollToComment } from '@/hooks/comments/useScrollToComment';
@@ -28,9 +28,6 @@ interface PostWithCommentsProps {
 
 const getEntryKey = ({ comment }: CommentEntry): string => comment.id;
 const getEntryType = ({ placeholder }: CommentEntry): string => placeholder ?? 'comment';
-
-// FlashList would otherwise hold the first comment still, and scroll the post away as others load.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** A post, its reactions and its comments as one list, above the input. */
 export function PostWithComments({
@@ -62,7 +59,7 @@ export function PostWithComments({
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import type { ConversationSummary } from '@streamside/domain/conversations/conversationSummary';
 
-import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
@@ -21,9 +21,6 @@ const renderRow: ListRenderItem<ConversationSummary> = ({ item }) => (
 );
 const getRowKey = ({ id }: ConversationSummary): string => id;
 const getRowType = ({ kind }: ConversationSummary): string => kind;
-
-// A conversation that moves to the top must appear there, not above the visible rows.
-const SCROLL_ANCHORING = { disabled: true };
 
 export function ConversationList(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +41,7 @@ export function ConversationList(): ReactElement {
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 
 import type { Message } from '@streamside/domain/conversations/message';
 import type { Photo } from '@streamside/domain/photos/photo';
@@ -12,7 +12,7 @@ import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { PhotoImage } from '../photos/PhotoImage';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { LinkedText } from '../ui/LinkedText';
+import { LinkedText, listLinkUrls, openLink } from '../ui/LinkedText';
 import { Touchable } from '../ui/Touchable';
 
 const PHOTO_WIDTH = 210;
@@ -56,13 +56,26 @@ export function MessageBubble({
   const prefix = t('conversations.list.senderPrefix', {
     name: isOwn ? t('common.you') : senderName,
   });
+  // The bubble is one accessible element, so a screen reader opens its links through actions.
+  const linkUrls = listLinkUrls(body);
+
+  function handleAccessibilityAction({
+    nativeEvent: { actionName },
+  }: AccessibilityActionEvent): void {
+    if (linkUrls.includes(actionName)) openLink(actionName);
+    else onOpenMenu();
+  }
+
   return (
     <Touchable
       role={photo ? 'button' : undefined}
       aria-label={prefix + (body || t('conversations.message.photo'))}
-      accessibilityActions={[{ name: 'longpress', label: t('conversations.message.options') }]}
+      accessibilityActions={[
+        { name: 'longpress', label: t('conversations.message.options') },
+        ...linkUrls.map((url) => ({ name: url, label: t('common.openLink', { url }) })),
+      ]}
       hitSlop={BUBBLE_HIT_SLOP}
-      onAccessibilityAction={onOpenMenu}
+      onAccessibilityAction={handleAccessibilityAction}
       onLongPress={onOpenMenu}
       onPress={photo ? () => onOpenPhoto(photo) : undefined}
       style={[styles.shrinkable, styles.content]}
@@ -75,7 +88,11 @@ export function MessageBubble({
       )}
       {body !== '' && (
         <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
-          <LinkedText text={body} color={isOwn ? 'onAccent' : 'text'} />
+          <LinkedText
+            text={body}
+            color={isOwn ? 'onAccent' : 'text'}
+            onLinkLongPress={onOpenMenu}
+          />
         </View>
       )}
     </Touchable>

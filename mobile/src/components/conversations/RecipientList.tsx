@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import { useRecipients, type Recipient } from '@/hooks/conversations/useRecipients';
 import { useSession, useTheme } from '@/hooks/core/appContexts';
@@ -24,9 +24,6 @@ interface RecipientRowProps {
 }
 
 const getRowKey = ({ userId }: Recipient): string => userId;
-
-// A search's results start at the top.
-const SCROLL_ANCHORING = { disabled: true };
 
 function RecipientRow({ recipient, isBusy, onPress }: RecipientRowProps): ReactElement {
   const { colors } = useTheme();
@@ -94,7 +91,7 @@ export function RecipientList({ searchText }: { searchText: string }): ReactNode
         />
       )}
       keyExtractor={getRowKey}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -6,7 +6,7 @@ import { RefreshControl, StyleSheet } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 
-import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
+import { FLOATING_BUTTON_CLEARANCE, NO_SCROLL_ANCHORING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useFeed } from '@/hooks/feed/useFeed';
@@ -27,9 +27,6 @@ interface FeedListProps {
 const renderPost: ListRenderItem<Post> = ({ item }) => <PostRow post={item} />;
 const getPostKey = (post: Post): string => post.id;
 const getRowType = (post: Post): string => (post.photos.length > 0 ? 'photo' : post.kind);
-
-// FlashList would otherwise hold the old first row in view and hide a new post above it.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** A paged list of posts with all of its states. */
 export function FeedList({ filter, header, emptyState }: FeedListProps): ReactElement {
@@ -63,7 +60,7 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
       renderItem={renderPost}
       keyExtractor={getPostKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       onEndReached={feed.loadMore}
       onEndReachedThreshold={1}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Group, JoinRequest } from '@streamside/domain/groups/group';
 
-import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import type { LiveQueryResult } from '@/hooks/core/useLiveQuery';
 
@@ -26,9 +26,6 @@ interface AdminTabProps {
   onDelete(): void;
 }
 
-// FlashList would otherwise hold the old first row in view and hide a new request above it.
-const SCROLL_ANCHORING = { disabled: true };
-
 export function AdminTab({
   group,
   requests,
@@ -43,7 +40,7 @@ export function AdminTab({
       keyExtractor={(request) => request.id}
       renderItem={({ item }) => <JoinRequestRow request={item} />}
       ItemSeparatorComponent={Divider}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<SectionTitle title={t('groups.requests.title')} />}
       ListEmptyComponent={

@@ -8,7 +8,12 @@ import { useStore } from 'zustand';
 import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import type { SectionRow } from '@streamside/domain/journal/sections';
 
-import { FLOATING_BUTTON_CLEARANCE, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  NO_SCROLL_ANCHORING,
+  SCREEN_GUTTER,
+  SPACING,
+} from '@/constants/layout';
 import type { Search } from '@/hooks/journal/useSearch';
 import { formatDate } from '@/i18n/dateText';
 import { i18n } from '@/i18n/i18n';
@@ -37,9 +42,6 @@ interface EntryListProps<Item> {
 
 const getRowKey = (row: SectionRow<unknown>): string => row.key;
 const getRowType = (row: SectionRow<unknown>): string => row.type;
-
-// FlashList would otherwise hold the old first row in view and hide new results above it.
-const SCROLL_ANCHORING = { disabled: true };
 
 function getSectionTitle(section: string): string {
   if (section === 'openPrayers' || section === 'answeredPrayers') {
@@ -103,7 +105,7 @@ export function EntryList<Item>({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

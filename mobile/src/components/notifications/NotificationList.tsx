@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { NotificationGroup } from '@streamside/domain/notifications/notificationGroups';
 
-import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useNotificationList } from '@/hooks/notifications/useNotificationList';
@@ -17,9 +17,6 @@ import { InlineError, PendingState } from '../ui/LoadStates';
 import { Skeleton } from '../ui/Skeleton';
 
 const getGroupKey = ({ key }: NotificationGroup): string => key;
-
-// FlashList would otherwise hold the old first row in view and hide a new one above it.
-const SCROLL_ANCHORING = { disabled: true };
 
 export function NotificationList(): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +43,7 @@ export function NotificationList(): ReactElement {
         data={groups}
         renderItem={renderGroup}
         keyExtractor={getGroupKey}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReached={loadMore}
         ListEmptyComponent={
           <EmptyState

@@ -11,6 +11,7 @@ import type { Photo } from '@streamside/domain/photos/photo';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { PHOTO_COLORS } from '@/constants/photoColors';
+import { useScreenBlur } from '@/hooks/core/useScreenBlur';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 
 import { DarkModal } from './DarkModal';
@@ -60,6 +61,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
     opacity: 1 - Math.min(0.7, pullDistance.get() / (CLOSE_DISTANCE * 3)),
   }));
   const currentPhoto = photos[index];
+  useScreenBlur(onClose);
 
   function handleVerticalPull({ translateY, velocityY, released }: VerticalPullOptions): void {
     'worklet';

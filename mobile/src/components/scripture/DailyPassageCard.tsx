@@ -22,22 +22,41 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-function KeyVerse(props: { passageRef: string; keyVerseText?: string }): ReactElement {
-  const { passageRef, keyVerseText } = props;
-  const { text, error, retry } = usePassageText(passageRef, useLocale());
-  if (!text) return <PendingText isMissing={text === null} error={error} onRetry={retry} />;
+interface PassagePreviewProps {
+  today: TodayPassage['today'];
+  passageRef: string;
+  keyVerseText?: string;
+}
+
+function PassagePreview({ today, passageRef, keyVerseText }: PassagePreviewProps): ReactElement {
+  const locale = useLocale();
+  const navigation = useAppNavigation();
+  const { text, error, retry } = usePassageText(passageRef, locale);
   return (
-    <AppText variant="scripture" numberOfLines={2}>
-      {keyVerseText ?? text.verses[0]?.text}
-    </AppText>
+    <>
+      <Touchable onPress={() => navigation.navigate('PassageReader', { passageRef })}>
+        <DailyBanner today={today} title={formatPassageRef(passageRef, locale)} />
+        {text && (
+          <View style={styles.text}>
+            <AppText variant="scripture" numberOfLines={2}>
+              {keyVerseText ?? text.verses[0]?.text}
+            </AppText>
+          </View>
+        )}
+      </Touchable>
+      {/* Outside the Touchable, which would hide the Retry button from screen readers. */}
+      {!text && (
+        <View style={styles.text}>
+          <PendingText isMissing={text === null} error={error} onRetry={retry} />
+        </View>
+      )}
+    </>
   );
 }
 
 /** The picture and the key verse, which open the reader; or why there is no passage to open. */
 function PassageSummary({ today, passage, error, retry }: TodayPassage): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
 
   if (!passage) {
@@ -63,15 +82,11 @@ function PassageSummary({ today, passage, error, retry }: TodayPassage): ReactEl
 
   const { passageRef, text } = passage;
   return (
-    <Touchable onPress={() => navigation.navigate('PassageReader', { passageRef })}>
-      <DailyBanner today={today} title={formatPassageRef(passageRef, locale)} />
-      <View style={styles.text}>
-        <KeyVerse
-          passageRef={passageRef}
-          keyVerseText={text?.passageRef === passageRef ? text.keyVerseText : undefined}
-        />
-      </View>
-    </Touchable>
+    <PassagePreview
+      today={today}
+      passageRef={passageRef}
+      keyVerseText={text?.passageRef === passageRef ? text.keyVerseText : undefined}
+    />
   );
 }
 

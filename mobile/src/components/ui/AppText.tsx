@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
@@ -6,6 +6,7 @@ import { FONTS, getSerifFont, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/core/appContexts';
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
   weight?: 'regular' | 'semibold' | 'bold';

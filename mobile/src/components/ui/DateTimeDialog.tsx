@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -18,6 +18,32 @@ interface DateTimeDialogProps {
   onClose(): void;
 }
 
+type AndroidDialogProps = Omit<DateTimeDialogProps, 'isOpen' | 'title'>;
+
+/** The library resets its open dialog whenever `value` or a callback changes, so none of them does. */
+function AndroidDialog({ mode, value, onChange, onClose }: AndroidDialogProps): ReactElement {
+  const [initialValue] = useState(value);
+  const callbacksRef = useRef({ onChange, onClose });
+  useEffect(() => {
+    callbacksRef.current = { onChange, onClose };
+  });
+
+  const handleDismiss = useCallback(() => callbacksRef.current.onClose(), []);
+  const handleValueChange = useCallback((_event: unknown, date: Date) => {
+    callbacksRef.current.onClose();
+    callbacksRef.current.onChange(date);
+  }, []);
+
+  return (
+    <DateTimePicker
+      mode={mode}
+      value={initialValue}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
+    />
+  );
+}
+
 /** The system's picker: Android's own dialog, or iOS's control in a sheet. */
 export function DateTimeDialog({
   isOpen,
@@ -31,21 +57,9 @@ export function DateTimeDialog({
   const { colors, colorScheme } = useTheme();
   const locale = useLocale();
 
-  function handleAndroidChange(_event: unknown, date: Date): void {
-    onClose();
-    onChange(date);
-  }
-
   if (Platform.OS === 'android') {
     if (!isOpen) return null;
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={value}
-        onValueChange={handleAndroidChange}
-        onDismiss={onClose}
-      />
-    );
+    return <AndroidDialog mode={mode} value={value} onChange={onChange} onClose={onClose} />;
   }
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>

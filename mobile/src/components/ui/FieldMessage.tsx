@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useIosAnnouncement } from '@/hooks/core/useIosAnnouncement';
 import { describeLengthError } from '@/i18n/lengthText';
 
 import { AppText } from './AppText';
@@ -26,6 +27,7 @@ export function FieldMessage({
   const { length } = text.trim();
   const message = errorMessage ?? describeLengthError(text, 0, maxLength);
   const hasCounter = length >= maxLength * COUNTER_THRESHOLD;
+  useIosAnnouncement(message);
   if (!message && !hasCounter) return null;
 
   return (

@@ -1,10 +1,15 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { useKeyboardEvent } from '@/hooks/core/useKeyboardEvent';
 
 interface KeyboardScrollAreaProps {
   children: ReactNode;
@@ -22,10 +27,15 @@ export function KeyboardScrollArea({
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // Content above the field can collapse as the keyboard opens, after the field was measured.
+  useKeyboardEvent('keyboardDidShow', () => scrollViewRef.current?.assureFocusedInputVisible());
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + SPACING.xxxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}

@@ -10,20 +10,44 @@ import { AppText, type AppTextProps } from './AppText';
 
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
-function openLink(url: string): void {
+interface LinkedTextProps extends AppTextProps {
+  text: string;
+  /** A link captures the touch, so an ancestor's `onLongPress` does not fire on it. */
+  onLinkLongPress?(): void;
+}
+
+export function openLink(url: string): void {
   openURL(url).catch(() => showToast(i18n.t('errors.unknown')));
 }
 
+function splitLinks(text: string): { content: string; url: string | null }[] {
+  return tokenize(text).map((token) => {
+    const url = token.toHref('https');
+    const isWebLink = token.isLink && WEB_URL_PATTERN.test(url);
+    return { content: token.toString(), url: isWebLink ? url : null };
+  });
+}
+
+/** The distinct addresses that `LinkedText` makes tappable in `text`. */
+export function listLinkUrls(text: string): string[] {
+  return [...new Set(splitLinks(text).flatMap(({ url }) => url ?? []))];
+}
+
 /** A user's text, with its web addresses tappable. Other schemes stay plain text. */
-export function LinkedText({ text, ...textProps }: AppTextProps & { text: string }): ReactElement {
+export function LinkedText({ text, onLinkLongPress, ...textProps }: LinkedTextProps): ReactElement {
   return (
     <AppText {...textProps}>
-      {tokenize(text).map((token, index) => {
-        const url = token.toHref('https');
-        if (!token.isLink || !WEB_URL_PATTERN.test(url)) return token.toString();
+      {splitLinks(text).map(({ content, url }, index) => {
+        if (url === null) return content;
         return (
-          <Text key={index} role="link" onPress={() => openLink(url)} style={styles.link}>
-            {token.toString()}
+          <Text
+            key={index}
+            role="link"
+            onPress={() => openLink(url)}
+            onLongPress={onLinkLongPress}
+            style={styles.link}
+          >
+            {content}
           </Text>
         );
       })}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { useIosAnnouncement } from '@/hooks/core/useIosAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function Notice({
     warning: tints.thanks,
     danger: { foreground: colors.danger, background: colors.dangerSurface },
   }[tone];
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor }, style]}>

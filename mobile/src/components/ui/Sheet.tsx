@@ -1,24 +1,27 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useScreenBlur } from '@/hooks/core/useScreenBlur';
 
 import { AppText } from './AppText';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 const TALL_SNAP_POINTS = ['92%'];
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called when the user drags the sheet down, taps outside it or presses Android's back. */
+  /** Called on a drag down, a tap outside, Android's back, or when its screen loses focus. */
   onClose(): void;
   title?: string;
   children: ReactNode;
@@ -27,19 +30,6 @@ interface SheetProps {
    * BottomSheetScrollView). Any other sheet fits its children and scrolls them.
    */
   isTall?: boolean;
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint=""
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-    />
-  );
 }
 
 /** Its children render at the app's root, so they get no context from the screen. */
@@ -53,26 +43,47 @@ export function Sheet({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const contentRef = useRef<View>(null);
+  const titleRef = useRef<Text>(null);
   const closeSheet = useEffectEvent(onClose);
   const isPresentedRef = useRef(false);
 
+  // Not in a cleanup: that would run before the content has rendered as closed, and a dismissing
+  // sheet renders nothing new.
+  useEffect(() => {
+    // Dismissing a sheet that is not presented would keep it from opening.
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    if (isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.present();
+    } else {
+      sheetRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
   useEffect(() => {
     if (!isOpen) return;
-    const sheet = sheetRef.current;
-    Keyboard.dismiss();
-    sheet?.present();
-    isPresentedRef.current = true;
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
-    return () => {
-      backSubscription.remove();
-      // Dismissing a sheet that the user has already dismissed would keep it from opening again.
-      if (isPresentedRef.current) sheet?.dismiss();
-      isPresentedRef.current = false;
-    };
+    return () => backSubscription.remove();
   }, [isOpen]);
+
+  // A link or a notification can open another screen, which the sheet would cover.
+  useScreenBlur(() => {
+    if (isOpen) onClose();
+  });
+
+  // VoiceOver focuses a container's first element; TalkBack needs the element itself.
+  const moveAccessibilityFocus = useCallback((snapIndex: number) => {
+    const target = Platform.select<View | Text | null>({
+      ios: contentRef.current,
+      android: titleRef.current,
+    });
+    if (snapIndex === 0 && target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
+  }, []);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -83,6 +94,7 @@ export function Sheet({
   // While it slides away, the content takes no taps and is hidden from screen readers.
   const content = (
     <View
+      ref={contentRef}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
@@ -93,7 +105,12 @@ export function Sheet({
       ]}
     >
       {title && (
-        <AppText role="heading" variant="heading" style={[styles.title, isTall && styles.content]}>
+        <AppText
+          ref={titleRef}
+          role="heading"
+          variant="heading"
+          style={[styles.title, isTall && styles.content]}
+        >
           {title}
         </AppText>
       )}
@@ -111,9 +128,12 @@ export function Sheet({
       topInset={top}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      backdropComponent={Backdrop}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={moveAccessibilityFocus}
       onDismiss={handleDismiss}
     >
       {isTall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}

@@ -60,7 +60,12 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  labels: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.sm },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingBottom: SPACING.sm,
+  },
   input: {
     minHeight: SIZE.button,
     paddingHorizontal: SPACING.lg,

@@ -10,7 +10,7 @@ import { playLightHaptic } from '@/platform/haptics';
 import { AppText } from './AppText';
 import { CountBadge } from './Badge';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { TabButton } from './TabButton';
 
 export interface TabItem<Key extends string> {
   key: Key;
@@ -49,9 +49,8 @@ export function UnderlineTabs<Key extends string>({
         {tabs.map(({ key, label, trailingIcon, count = 0, isDisabled }) => {
           const color = key === selectedKey ? 'text' : 'textSecondary';
           return (
-            <Touchable
+            <TabButton
               key={key}
-              role="tab"
               aria-selected={key === selectedKey}
               disabled={isDisabled}
               onPress={() => handlePress(key)}
@@ -68,7 +67,7 @@ export function UnderlineTabs<Key extends string>({
               </AppText>
               {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
               <CountBadge count={count} />
-            </Touchable>
+            </TabButton>
           );
         })}
         <Animated.View style={[styles.underline, { width: `${widthPercent}%` }, underlineStyle]} />

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { ThreadRow } from '@streamside/domain/conversations/threadRows';
 
 import { useSession } from '../core/appContexts';
+import { useKeyboardEvent } from '../core/useKeyboardEvent';
 
 /** The list follows new messages while its end is within this share of its height. */
 export const FOLLOW_THRESHOLD = 0.2;
@@ -43,6 +44,15 @@ export function useThreadScroll(rows: ThreadRow[]): ThreadScroll {
     shownQueuedIdRef.current = queuedId;
     listRef.current?.scrollToEnd({ animated });
   }, [animated, queuedId]);
+
+  // Recorded before the keyboard shrinks the list, which moves its end out of view.
+  const wasAtEndRef = useRef(false);
+  useKeyboardEvent('keyboardWillShow', () => {
+    wasAtEndRef.current = seenUntil === null;
+  });
+  useKeyboardEvent('keyboardDidShow', () => {
+    if (wasAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+  });
 
   return {
     listRef,

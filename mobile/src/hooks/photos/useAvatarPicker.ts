@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { Photo } from '@streamside/domain/photos/photo';
 import type { PhotoEdit } from '@streamside/domain/photos/photoEdit';
@@ -13,8 +14,13 @@ import { showToast, type MenuAction } from '@/stores/overlayStore';
 import { usePhotoPicker } from './usePhotoPicker';
 import { useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
+import { useDebouncedValue } from '../core/useDebouncedValue';
 import { useIsOnline } from '../core/useIsOnline';
 import { useProfile } from '../profiles/useProfile';
+
+// On iOS the picker resolves while it is still dismissing and reports no end of that animation.
+// UIKit refuses to present the editor's modal until then.
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 700 : 0;
 
 interface AvatarPickerState {
   hasAvatar: boolean;
@@ -33,6 +39,8 @@ export function useAvatarPicker(): AvatarPickerState {
   const hasAvatar = Boolean(useProfile(session.userId)?.avatar);
   const parentPath = getUserPath(session.userId);
   const [pickedPhoto, setPickedPhoto] = useState<Photo>();
+  const isPickerDismissed = useDebouncedValue(pickedPhoto, PICKER_DISMISSAL_MS) === pickedPhoto;
+  const isEditorPending = pickedPhoto !== undefined && !isPickerDismissed;
   const { openPicker, pendingCount } = usePhotoPicker({
     parentPath,
     maxCount: 1,
@@ -63,8 +71,8 @@ export function useAvatarPicker(): AvatarPickerState {
 
   return {
     hasAvatar,
-    pickedPhoto,
-    isBusy: pendingCount > 0 || removeAvatar.isPending,
+    pickedPhoto: isEditorPending ? undefined : pickedPhoto,
+    isBusy: pendingCount > 0 || isEditorPending || removeAvatar.isPending,
     closeEditor: () => setPickedPhoto(undefined),
 
     openMenu() {

@@ -12,13 +12,10 @@ import { KeyboardScreen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useGroupSearch } from '@/hooks/groups/useGroupSearch';
 import { useMyJoinRequests } from '@/hooks/groups/useJoinRequests';
 import type { ScreenProps } from '@/types/routes';
-
-// FlashList would otherwise keep a row of the previous results in view.
-const SCROLL_ANCHORING = { disabled: true };
 
 export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +66,7 @@ export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): R
         )}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReached={search.loadMore}
         ListEmptyComponent={emptyStates[search.status]}
         ListFooterComponent={
