@@ -59,7 +59,12 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
 
 /** A message that stays until dismissed, for news that the user must not miss. */
 export function showNotice(title: string, message?: string): void {
-  const isShown = overlayStore.getState().dialogs.some((dialog) => dialog.title === title);
+  const isShown = overlayStore
+    .getState()
+    .dialogs.some(
+      (dialog) =>
+        dialog.type === 'confirmation' && dialog.title === title && dialog.message === message,
+    );
   if (!isShown) void requestConfirmation({ title, message });
 }
 

@@ -63,6 +63,8 @@ export function useFeed(filter: FeedFilter): Feed {
     refetchOnReconnect: isShortFeed,
     refetchOnWindowFocus: isShortFeed,
     queryFn: ({ pageParam }) => {
+      // The mirror is merged into the feed, so it must be as fresh as the first page.
+      if (pageParam === null) void postStore.mirror.syncRecords();
       const audience = {
         groupIds: (groups.state.getState().value ?? []).map(({ id }) => id),
         followeeIds: followeeIds.state.getState().value ?? [],

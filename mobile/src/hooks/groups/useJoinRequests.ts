@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -21,12 +22,15 @@ import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';
 
 const cacheSchema = z.array(joinRequestSchema);
 
+// The Groups tab stays mounted, so both listeners run only while their screen is focused.
+
 /** The user's own pending requests. */
 export function useMyJoinRequests(): LiveQueryResult<JoinRequest[]> {
   const session = useSession();
   return useLiveQuery<JoinRequest[]>({
     queryKey: ['myJoinRequests'],
     cacheSchema,
+    isEnabled: useIsFocused(),
     listen: (observer) => listenToPendingRequests(session, 'userId', session.userId, observer),
   });
 }
@@ -37,7 +41,7 @@ export function useGroupJoinRequests(group: Group): LiveQueryResult<JoinRequest[
   return useLiveQuery<JoinRequest[]>({
     queryKey: [...getGroupQueryKey(group.id), 'joinRequests'],
     cacheSchema,
-    isEnabled: group.leaderIds.includes(session.userId),
+    isEnabled: useIsFocused() && group.leaderIds.includes(session.userId),
     listen: (observer) => listenToPendingRequests(session, 'groupId', group.id, observer),
   });
 }

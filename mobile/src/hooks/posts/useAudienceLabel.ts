@@ -9,6 +9,7 @@ export function useAudienceLabel(targetGroupIds: string[]): string {
   const { t } = useTranslation();
   const groups = useSharedGroups();
   if (isPrivatePost({ targetGroupIds })) return t('common.onlyMe');
+  if (!groups) return '…';
   const name =
     groups?.find(({ id }) => targetGroupIds.includes(id))?.name ?? t('posts.formerGroup');
   const count = targetGroupIds.length - 1;

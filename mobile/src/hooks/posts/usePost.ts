@@ -41,7 +41,10 @@ export function usePost(postId: string): PostResult {
         session.posts.updateCachedPost(postId, () => post);
       }
       return listenToPost(session, postId, {
-        onData: (record) => handlePost(record?.status === 'published' ? record : null),
+        onData(record) {
+          if (record?.authorId === session.userId) void session.posts.mirror.putRecords([record]);
+          handlePost(record?.status === 'published' ? record : null);
+        },
         onError: (cause) =>
           isPermissionDenied(cause) ? handlePost(null) : observer.onError(cause),
       });

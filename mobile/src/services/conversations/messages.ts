@@ -9,7 +9,6 @@ import {
   startAfter,
   where,
   type CollectionReference,
-  type DocumentReference,
   type Query,
 } from 'firebase/firestore';
 
@@ -20,7 +19,6 @@ import {
   type Message,
 } from '@streamside/domain/conversations/message';
 
-import { isPermissionDenied } from '../firebase/errors';
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
 import { readBack } from '../firebase/revisions';
@@ -79,10 +77,13 @@ export function listenToErasedMessages(
   return listenToQuery(erasedMessages, messageSchema, observer);
 }
 
-async function createIfAbsent(
-  ref: DocumentReference,
-  { senderId, body, photo }: Message,
+/** Creates the message unless an earlier attempt did, and returns what the server holds. */
+export async function createMessage(
+  context: ServiceContext,
+  conversationId: string,
+  { id, senderId, body, photo }: Message,
 ): Promise<Message> {
+  const ref = doc(getMessagesRef(context, conversationId), id);
   const earlierMessage = await commitTransaction(ref.firestore, async (transaction) => {
     const stored = parseSnapshot(await transaction.get(ref), messageSchema);
     if (!stored) {
@@ -91,23 +92,6 @@ async function createIfAbsent(
     return stored;
   });
   return earlierMessage ?? readBack(ref, messageSchema);
-}
-
-/** Creates the message unless an earlier attempt did, and returns what the server holds. */
-export async function createMessage(
-  context: ServiceContext,
-  conversationId: string,
-  message: Message,
-): Promise<Message> {
-  const ref = doc(getMessagesRef(context, conversationId), message.id);
-  try {
-    return await createIfAbsent(ref, message);
-  } catch (error) {
-    // An earlier attempt that lands between the read and the commit makes this one an overwrite,
-    // which the rules deny. Only a second denial means that the message is refused.
-    if (!isPermissionDenied(error)) throw error;
-    return createIfAbsent(ref, message);
-  }
 }
 
 /** Erases the message's content, and returns what the server holds: null if it never arrived. */

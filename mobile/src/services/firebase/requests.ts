@@ -16,7 +16,7 @@ import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
 
 import type { FirebaseClient } from '@/platform/firebaseClient';
 
-import { RequestTimeoutError } from './errors';
+import { isPermissionDenied, RequestTimeoutError } from './errors';
 
 export function runWithTimeout<Result>(
   request: Promise<Result>,
@@ -73,11 +73,14 @@ export async function commitTransaction<Result>(
     if (isAbandoned) throw new RequestTimeoutError(timeoutMs);
     return result;
   };
+  const runUpdate = () => runTransaction(firestore, updateUnlessAbandoned, { maxAttempts: 2 });
+  // An earlier attempt that lands between the read and the commit makes the rules deny this one.
+  // Only a second denial means that the write is refused.
+  const request = runUpdate().catch((error: unknown) =>
+    isPermissionDenied(error) ? runUpdate() : Promise.reject(error),
+  );
   try {
-    return await runWithTimeout(
-      runTransaction(firestore, updateUnlessAbandoned, { maxAttempts: 2 }),
-      timeoutMs,
-    );
+    return await runWithTimeout(request, timeoutMs);
   } finally {
     isAbandoned = true;
   }

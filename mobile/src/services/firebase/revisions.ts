@@ -87,3 +87,13 @@ export function getConflictCopyId(
 ): string {
   return `${documentId.slice(-40)}-${stamp.deviceId.slice(0, 8)}-${stamp.baseRevision}`;
 }
+
+/** After a conflict, an editor that is still open continues in its conflicted copy. */
+export function resolveEditedVersion(
+  version: Pick<RevisionedRecord, 'id' | 'revision'>,
+  deviceId: string,
+  isOpenRecord: (recordId: string) => boolean,
+): Pick<RevisionedRecord, 'id' | 'revision'> {
+  const copyId = getConflictCopyId(version.id, { deviceId, baseRevision: version.revision });
+  return isOpenRecord(copyId) ? { id: copyId, revision: 0 } : version;
+}

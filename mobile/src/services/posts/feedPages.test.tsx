@@ -2,14 +2,14 @@ import { Timestamp } from 'firebase/firestore/lite';
 
 import type { FeedFilter } from './feedFilter';
 import { fetchFeedPage } from './feedPages';
-import { createBenchmarkProject } from '../../../../benchmarks/support/benchmarkProject';
 import { createPostData } from '../../../../tests/support/fixtures';
+import { createMemberProject } from '../../../../tests/support/memberProject';
 
 const POST_COUNT = 45;
 
 /** Posts by the other members in turn, in runs of 15 that share a timestamp. */
 async function createFeed(groupCount: number, nanoseconds: number) {
-  const project = await createBenchmarkProject({ groupCount, memberCount: 4 });
+  const project = await createMemberProject({ groupCount, memberCount: 4 });
   const { userId, otherUserIds, groupIds } = project;
   const posts = Array.from({ length: POST_COUNT }, (_, index) => ({
     id: `post-${100 + index}`,

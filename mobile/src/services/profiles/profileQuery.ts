@@ -2,6 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { doc } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
+import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
 import { profileSchema } from '@streamside/domain/profiles/profile';
 
 import { fetchDocument } from '../firebase/requests';
@@ -15,6 +16,8 @@ export function getProfileQuery({ firestore }: ServiceContext, userId: string) {
     queryKey: ['profile', userId],
     queryFn: () => fetchDocument(doc(firestore, COLLECTIONS.users, userId), profileSchema),
     staleTime: PROFILE_STALE_TIME_MS,
+    // A name has no Retry button of its own.
+    refetchInterval: ({ state }) => (state.error ? REQUEST_TIMEOUT_MS : false),
     meta: { cacheSchema: profileSchema.nullable() },
   });
 }

@@ -15,11 +15,13 @@ import {
 } from '@streamside/domain/posts/postContent';
 import { restrictTargets } from '@streamside/domain/posts/postTargets';
 
-import { getCurrentLocale } from '@/i18n/i18n';
+import { getCurrentLocale, i18n } from '@/i18n/i18n';
 import { createRandomId } from '@/platform/randomId';
+import { findCachedPost } from '@/services/posts/postCache';
 import type { ComposerParams } from '@/types/routes';
 
 import { createAutosave, type Autosave, type SaveState } from '../core/autosave';
+import { showNotice } from '../overlayStore';
 import type { PostVersion } from '../posts/postStore';
 import type { Session } from '../session';
 
@@ -70,6 +72,9 @@ function createCopyContent({ groups, userId }: Session, source: Post): PostConte
   return {
     ...postContentSchema.parse(source),
     targetGroupIds: [onlyGroupId ?? getPersonalSpaceId(userId)],
+    // The composer does not show the answer, so a copy would share it unseen.
+    answeredAt: null,
+    answerNote: '',
     sourcePostId: source.sourcePostId ?? source.id,
   };
 }
@@ -89,18 +94,28 @@ function createInitialState(
   params: ComposerParams,
 ): ComposerState {
   const { postsById } = session.posts.ownPosts.getState();
-  const post = params.postId ? postsById[params.postId] : undefined;
-  const source = params.sourcePostId ? postsById[params.sourcePostId] : undefined;
+  // A post from another phone can be in a feed before the mirror has it.
+  const findPost = (postId?: string): Post | undefined =>
+    postId ? (postsById[postId] ?? findCachedPost(session.queryClient, postId)) : undefined;
+  const post = findPost(params.postId);
+  const source = findPost(params.sourcePostId);
   const defaults = { editedPost: null, hasChanges: false, publishError: null };
 
   if (post?.status === 'draft') return { ...defaults, ...createDraftState(session, post) };
   if (post) {
     const unsavedEdit = session.posts.unsavedEdits.getRecord(post.id);
+    const content = unsavedEdit?.content ?? postContentSchema.parse(post);
+    // The post may have been made private since the edit was left unsaved.
+    const targetGroupIds = restrictTargets(
+      content.targetGroupIds,
+      post.targetGroupIds,
+      post.authorId,
+    );
     return {
       ...defaults,
       editedPost: post,
       version: { id: post.id, revision: unsavedEdit?.revision ?? post.revision },
-      content: unsavedEdit?.content ?? postContentSchema.parse(post),
+      content: { ...content, targetGroupIds },
       hasChanges: unsavedEdit !== undefined,
     };
   }
@@ -114,7 +129,8 @@ function createInitialState(
 export function createComposer(session: Session, kind: PostKind, params: ComposerParams): Composer {
   const { posts, settings } = session;
   const state = createStore<ComposerState>(() => createInitialState(session, kind, params));
-  let isPublished = false;
+  // A field can still report text while the screen closes, as when a Hangul syllable commits.
+  let isFinished = false;
 
   const hasStoredDraft = (): boolean =>
     posts.ownPosts.getState().postsById[state.getState().version.id]?.status === 'draft';
@@ -130,6 +146,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
   const autosave = createAutosave(saveContent);
 
   function discardEdit(): void {
+    isFinished = true;
     autosave.cancelSave();
     posts.unsavedEdits.removeRecord(state.getState().version.id);
   }
@@ -140,6 +157,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
     discardEdit,
 
     updateContent(changes) {
+      if (isFinished) return;
       const content = { ...state.getState().content, ...changes };
       state.setState({ content, hasChanges: true, publishError: null });
       autosave.scheduleSave();
@@ -154,12 +172,15 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
       const { version, content, editedPost } = state.getState();
       const publishError = findPublishError(content);
       state.setState({ publishError });
-      if (publishError || isPublished) return false;
+      if (publishError || isFinished) return false;
 
-      isPublished = true;
       discardEdit();
-      if (editedPost) {
-        posts.editPost({ ...editedPost, revision: version.revision }, content);
+      if (editedPost?.revision === version.revision) {
+        posts.editPost(editedPost, content);
+      } else if (editedPost) {
+        // The edit was restored after the post had changed, and must not overwrite that change.
+        void posts.saveDraft({ id: createRandomId(), revision: 0 }, content);
+        showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.copyKept'));
       } else {
         posts.publishPost(version, content);
         settings.updateFields({ lastTargetGroupIds: content.targetGroupIds });

@@ -91,6 +91,8 @@ export async function createMessageStore(
     const unsentBodies = getUnsentMessages(writes, conversationId).map(
       ({ message }) => message.body || i18n.t('conversations.message.photo'),
     );
+    const inputText = unsentTexts.getRecord(conversationId)?.trim();
+    if (inputText) unsentBodies.push(inputText);
     if (unsentBodies.length > 0) {
       showNotice(i18n.t('conversations.message.lostAccessTitle'), unsentBodies.join('\n'));
     }

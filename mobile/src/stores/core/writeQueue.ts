@@ -67,7 +67,7 @@ export async function createWriteQueue<Payload>(
   const schema = queuedWriteSchema.extend({ payload: handler.payloadSchema }) as z.ZodType<Write>;
   const writes = createRecordStore(context, 'data', `queue-${handler.name}`, schema);
   const failureCounts = createStore<Records<number>>(() => ({}));
-  const retryTimes = new Map<string, number>();
+  const nextAttemptTimes = new Map<string, number>();
   const activeOrderingKeys = new Set<string>();
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -81,7 +81,7 @@ export async function createWriteQueue<Payload>(
   function clearFailures(documentId: string): void {
     const { [documentId]: failureCount, ...otherCounts } = failureCounts.getState();
     if (failureCount) failureCounts.setState(otherCounts, true);
-    retryTimes.delete(documentId);
+    nextAttemptTimes.delete(documentId);
   }
 
   function removeWrite(documentId: string): void {
@@ -95,7 +95,7 @@ export async function createWriteQueue<Payload>(
       context.dependencies.errorReporter.reportError(error);
     }
     failureCounts.setState({ [documentId]: failureCount });
-    retryTimes.set(documentId, Date.now() + calculateRetryDelayMs(failureCount));
+    nextAttemptTimes.set(documentId, Date.now() + calculateRetryDelayMs(failureCount));
   }
 
   async function sendWrite(write: Write): Promise<void> {
@@ -126,7 +126,7 @@ export async function createWriteQueue<Payload>(
 
       // In the background nothing is held back, since the system may end the app there.
       const sendAfter = focusManager.isFocused() ? write.sendAfter : 0;
-      const dueTime = Math.max(sendAfter, retryTimes.get(write.documentId) ?? 0);
+      const dueTime = Math.max(sendAfter, nextAttemptTimes.get(write.documentId) ?? 0);
       if (dueTime > Date.now()) {
         nextDueTime = Math.min(nextDueTime, dueTime);
         continue;
@@ -152,7 +152,7 @@ export async function createWriteQueue<Payload>(
   context.onDispose(subscribeToBackground(flushQueue));
   context.onDispose(
     subscribeToResume(() => {
-      retryTimes.clear();
+      nextAttemptTimes.clear();
       flushQueue();
     }),
   );

@@ -14,7 +14,7 @@ import {
 } from '@streamside/domain/notes/sermonNote';
 
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
-import { getConflictCopyId } from '@/services/firebase/revisions';
+import { resolveEditedVersion } from '@/services/firebase/revisions';
 
 import { createNoteWriteQueue, type NoteWrite } from './noteWrites';
 import { computeOwnNotes } from './ownNotes';
@@ -55,12 +55,8 @@ export async function createNoteStore(context: StoreContext): Promise<NoteStore>
     return ownNotes.getState().find(({ id }) => id === noteId);
   }
 
-  /** After a conflict, the editor that is still open continues in its conflicted copy. */
-  function resolveVersion(version: NoteVersion): NoteVersion {
-    const stamp = { deviceId: context.deviceId, baseRevision: version.revision };
-    const copyId = getConflictCopyId(version.id, stamp);
-    return findNote(copyId) ? { id: copyId, revision: 0 } : version;
-  }
+  const resolveVersion = (version: NoteVersion): NoteVersion =>
+    resolveEditedVersion(version, context.deviceId, (noteId) => findNote(noteId) !== undefined);
 
   return {
     ownNotes,

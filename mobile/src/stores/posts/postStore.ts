@@ -16,6 +16,7 @@ import { trimPostTexts } from '@streamside/domain/posts/postContent';
 
 import { i18n } from '@/i18n/i18n';
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
+import { resolveEditedVersion } from '@/services/firebase/revisions';
 import { updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
@@ -86,6 +87,22 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
   const editedContents = Object.values(unsavedEdits.state.getState()).map(({ content }) => content);
   await discardUnusedStagedPhotos(context, queue, editedContents);
 
+  const ownPosts = createDerivedStore([mirror.state, queue.state, privacyQueue.state], () =>
+    computeOwnPosts(
+      context.userId,
+      mirror.state.getState(),
+      queue.state.getState(),
+      Object.keys(privacyQueue.state.getState()),
+    ),
+  );
+
+  const resolveVersion = (version: PostVersion): PostVersion =>
+    resolveEditedVersion(
+      version,
+      context.deviceId,
+      (postId) => ownPosts.getState().postsById[postId]?.status === 'draft',
+    );
+
   function enqueuePost(
     { id, revision }: PostVersion,
     fields: PostFields | null,
@@ -107,20 +124,17 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
     privacyQueue,
     unsavedEdits,
     editPost,
-    ownPosts: createDerivedStore([mirror.state, queue.state, privacyQueue.state], () =>
-      computeOwnPosts(
-        context.userId,
-        mirror.state.getState(),
-        queue.state.getState(),
-        Object.keys(privacyQueue.state.getState()),
-      ),
-    ),
+    ownPosts,
 
     saveDraft: (version, content) =>
-      enqueuePost(version, createFields(content, 'draft'), SERVER_AUTOSAVE_DELAY_MS),
+      enqueuePost(
+        resolveVersion(version),
+        createFields(content, 'draft'),
+        SERVER_AUTOSAVE_DELAY_MS,
+      ),
 
     publishPost(version, content) {
-      void enqueuePost(version, createFields(trimPostTexts(content), 'published'));
+      void enqueuePost(resolveVersion(version), createFields(trimPostTexts(content), 'published'));
     },
 
     makePostPrivate(post) {

@@ -1,0 +1,86 @@
+import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+
+import { createComposer } from './composerStore';
+import { writeDocuments } from '../../../../tests/support/database';
+import {
+  createPostContent,
+  createTestPost,
+  createTestUser,
+} from '../../../../tests/support/fixtures';
+import { waitForStoredPosts } from '../../../../tests/support/postActions';
+import { startHeadlessApp } from '../../../../tests/support/testPhone';
+import { waitUntil } from '../../../../tests/support/waitUntil';
+
+async function setUpPost(fields = {}) {
+  const user = await createTestUser();
+  const postId = await createTestPost(user, fields);
+  const phone = await startHeadlessApp({ user });
+  const session = phone.getSession();
+  await waitUntil(() => expect(session.posts.ownPosts.getState().postsById[postId]).toBeTruthy());
+  return { user, postId, phone, session };
+}
+
+describe('createComposer', () => {
+  it('leaves the answer note out of a shared copy', async () => {
+    const answer = { answeredAt: new Date(), answerNote: 'For my eyes only' };
+    const { postId, session } = await setUpPost({ kind: 'life', category: 'prayer', ...answer });
+
+    const composer = createComposer(session, 'life', { sourcePostId: postId });
+
+    expect(composer.state.getState().content).toMatchObject({ answeredAt: null, answerNote: '' });
+  });
+
+  it('keeps a post published when a field reports text after Post', async () => {
+    const { postId, phone, session } = await setUpPost({ status: 'draft', publishedAt: null });
+    phone.goOffline();
+    const composer = createComposer(session, 'meditation', { postId });
+
+    composer.publish();
+    composer.updateContent({ rhema: 'Committed on blur' });
+    composer.close();
+
+    expect(session.posts.ownPosts.getState().postsById[postId].status).toBe('published');
+  });
+
+  it('restores an unsaved edit without a group that the post has left', async () => {
+    const { user, postId, session } = await setUpPost();
+    const content = createPostContent(user.userId, { targetGroupIds: ['tuesday'] });
+    await session.posts.unsavedEdits.putRecords({ [postId]: { content, revision: 1 } });
+
+    const composer = createComposer(session, 'meditation', { postId });
+
+    expect(composer.state.getState().content.targetGroupIds).toEqual([
+      getPersonalSpaceId(user.userId),
+    ]);
+  });
+
+  it('saves a restored edit as a draft when the post has changed since', async () => {
+    const { user, postId, session } = await setUpPost({ rhema: 'Newer words', revision: 3 });
+    const content = createPostContent(user.userId, { rhema: 'Older edit' });
+    await session.posts.unsavedEdits.putRecords({ [postId]: { content, revision: 1 } });
+
+    createComposer(session, 'meditation', { postId }).publish();
+
+    expect(session.posts.ownPosts.getState()).toMatchObject({
+      publishedPosts: [{ rhema: 'Newer words' }],
+      drafts: [{ rhema: 'Older edit' }],
+    });
+  });
+
+  it('posts from the conflicted copy after another phone changed the open draft', async () => {
+    const { user, postId, session } = await setUpPost({ status: 'draft', publishedAt: null });
+    const composer = createComposer(session, 'meditation', { postId });
+    await writeDocuments({ [`posts/${postId}`]: { rhema: 'From the tablet', revision: 2 } });
+    composer.updateContent({ rhema: 'From the phone' });
+    composer.autosave.flushSave();
+    session.posts.queue.retryWrite(postId);
+    await waitForStoredPosts(user, [{ rhema: 'From the tablet' }, { rhema: 'From the phone' }]);
+
+    composer.publish();
+
+    await waitForStoredPosts(user, [
+      { rhema: 'From the tablet', status: 'draft' },
+      { rhema: 'From the phone', status: 'published' },
+    ]);
+  });
+});
