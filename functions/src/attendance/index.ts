@@ -3,20 +3,9 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { sermonNoteSchema } from '@streamside/domain/notes/sermonNote';
-import { postSchema } from '@streamside/domain/posts/post';
 
 import { recordAttendance } from './recordAttendance';
 import { parseSnapshot } from '../core/documents';
-
-export const recordPostAttendance = onDocumentWritten(
-  { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
-  async ({ data }) => {
-    const isPublication =
-      data?.after.get('status') === 'published' && data.before.get('status') !== 'published';
-    const post = isPublication ? parseSnapshot(data.after, postSchema) : null;
-    if (post) await recordAttendance(getFirestore(), post.authorId, [post.localDate], post.kind);
-  },
-);
 
 export const recordNoteAttendance = onDocumentWritten(
   { document: `${COLLECTIONS.sermonNotes}/{noteId}`, retry: true },

@@ -3,24 +3,12 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { joinRequestSchema, membershipSchema } from '@streamside/domain/groups/group';
-import { postRecordSchema } from '@streamside/domain/posts/post';
 
 import { notifyOfJoinRequest, notifyOfNewMember } from './groupNotifications';
 import { recheckGroupAccess } from './notificationAccess';
-import { notifyOfPostChange } from './postNotifications';
 import { parseSnapshot } from '../core/documents';
 
-// Reactions and comments notify from their own triggers, after they update the post's counts.
-
-export const notifyOnPostWritten = onDocumentWritten(
-  { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
-  ({ data }) =>
-    notifyOfPostChange(
-      getFirestore(),
-      parseSnapshot(data?.before, postRecordSchema),
-      parseSnapshot(data?.after, postRecordSchema),
-    ),
-);
+// Posts, reactions and comments notify from their own triggers.
 
 export const notifyOnJoinRequestWritten = onDocumentWritten(
   { document: `${COLLECTIONS.joinRequests}/{requestId}`, retry: true },

@@ -3,11 +3,10 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 
-export const onPostDeleted = onDocumentWritten(
+import { handlePostChange } from './postChange';
+
+// One trigger for all areas, since every reaction and comment count also fires it.
+export const onPostWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
-  async ({ data }) => {
-    if (data?.after.get('status') !== 'deleted' || data.before.get('status') === 'deleted') return;
-    const subcollections = await data.after.ref.listCollections();
-    await Promise.all(subcollections.map((child) => getFirestore().recursiveDelete(child)));
-  },
+  ({ data }) => data && handlePostChange(getFirestore(), data.before, data.after),
 );
