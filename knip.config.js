@@ -1,5 +1,8 @@
 const mobileManifest = require('./mobile/package.json');
 
+// knip loads mobile/app.config.ts, which needs the release variables.
+process.loadEnvFile('mobile/.env.example');
+
 // Tests and the dev entry point run the app, so they use its libraries at the versions it pins.
 const appLibraries = Object.keys(mobileManifest.dependencies);
 
@@ -10,6 +13,7 @@ module.exports = {
         'babel.config.js',
         'tests/support/jest/*.js',
         'benchmarks/*.benchmark.tsx',
+        'benchmarks/jest.config.js',
         'benchmarks/support/*.js',
       ],
       ignoreDependencies: appLibraries,
@@ -21,5 +25,4 @@ module.exports = {
     dev: { ignoreDependencies: [...appLibraries, '@streamside/mobile', /^@types\//] },
   },
   ignoreExportsUsedInFile: { interface: true, type: true },
-  rules: { duplicates: 'error' },
 };

@@ -8,7 +8,7 @@ import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { localeSchema } from '@streamside/domain/fields';
 import type { Translation } from '@streamside/domain/scripture/scriptureText';
 
-import firebaseConfig from '../firebase.json';
+import firebaseJson from '../firebase.json';
 import { listMissingVerses, writeChapters, type BookChapter } from './scripture/chapters';
 import { formatList, readTranslation } from './scripture/readTranslation';
 import { writeDailyPassages } from '../functions/src/scripture/writeDailyPassages';
@@ -43,7 +43,7 @@ function createTranslation(localeText: string | undefined, name: string, attribu
 /** A `demo-` project exists only in an emulator. Any other takes Application Default Credentials. */
 async function connectFirestore(projectId: string): Promise<Firestore> {
   if (projectId.startsWith('demo-')) {
-    const { host, port } = firebaseConfig.emulators.firestore;
+    const { host, port } = firebaseJson.emulators.firestore;
     process.env.FIRESTORE_EMULATOR_HOST ??= `${host}:${port}`;
   }
   const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;

@@ -1,7 +1,7 @@
 // `npm run dev`: the emulators, a local SMTP server, the seed, and Expo on the dev entry point.
 import { writeFile } from 'node:fs/promises';
 
-import firebaseConfig from '../../firebase.json';
+import firebaseJson from '../../firebase.json';
 import { DEVELOPMENT_ENVIRONMENT, LOOPBACK_HOST } from '../emulators';
 import { assertPortsFree } from './prerequisites';
 import { runMain, startProcess, waitForExit } from './processes';
@@ -15,7 +15,7 @@ const EXPO_PORT = 8081;
 /** Writes a copy of firebase.json whose emulators a phone on the same network can reach. */
 async function writeNetworkConfig(): Promise<string> {
   const configPath = 'firebase.json.local';
-  await writeFile(configPath, JSON.stringify(firebaseConfig).replaceAll(LOOPBACK_HOST, '0.0.0.0'));
+  await writeFile(configPath, JSON.stringify(firebaseJson).replaceAll(LOOPBACK_HOST, '0.0.0.0'));
   return configPath;
 }
 

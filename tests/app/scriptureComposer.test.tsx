@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
-import { createBenchmarkProject } from '../../benchmarks/support/benchmarkProject';
 import { registerCleanup } from '../support/cleanup';
 import { createPostData } from '../support/fixtures';
+import { createMemberProject } from '../support/memberProject';
 import { enterText, pressButton, pressControl, pressTab } from '../support/renderApp';
 import { createChapterData } from '../support/scriptureFixtures';
 
@@ -13,7 +13,7 @@ const KOREAN_CHAPTER = { 'scriptureChapters/ko_John_15': createChapterData('ko',
 
 // Scripture is global data, so each test has a project of its own.
 async function launchWithDocuments(documents = {}) {
-  const project = await createBenchmarkProject();
+  const project = await createMemberProject();
   await project.writeDocuments(documents);
   return project.launchApp();
 }
@@ -61,7 +61,7 @@ describe('the selector', () => {
   });
 
   it('opens on the current passage', async () => {
-    const project = await createBenchmarkProject();
+    const project = await createMemberProject();
     await project.writeDocuments({ 'posts/own': createPostData(project.userId) });
     await project.launchApp();
     await pressButton(/Planted by the water/);
@@ -140,7 +140,7 @@ describe('the composer’s passage', () => {
 });
 
 it('shows a post’s passage in the translation that its author read', async () => {
-  const project = await createBenchmarkProject();
+  const project = await createMemberProject();
   const fields = { passageRef: 'John.15.4', passageLocale: 'ko', targetGroupIds: project.groupIds };
   await project.writeDocuments({
     ...ENGLISH_CHAPTER,

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { addLocalDays, getLocalDate } from '@streamside/domain/dates/localDate';
 
-import { createBenchmarkProject } from '../../benchmarks/support/benchmarkProject';
 import { registerCleanup } from '../support/cleanup';
 import { createPostData } from '../support/fixtures';
+import { createMemberProject } from '../support/memberProject';
 import { setAppState } from '../support/nativeState';
 import { enterText, pressButton } from '../support/renderApp';
 import { createChapterData, createDailyPassageData } from '../support/scriptureFixtures';
@@ -13,7 +13,7 @@ const DAY_MS = 24 * 60 * 60_000;
 
 /** The passage of the day `dayIndex` days from today is the first three verses of Psalm 1, 2, … */
 async function createProjectWithPassages(dayCount = 1) {
-  const project = await createBenchmarkProject();
+  const project = await createMemberProject();
   const today = getLocalDate(Date.now(), 'UTC');
   const entries = Array.from({ length: dayCount }, (_, dayIndex) => [
     `dailyPassages/${addLocalDays(today, dayIndex)}_en`,

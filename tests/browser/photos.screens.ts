@@ -105,7 +105,6 @@ test('life composer and photo editor @main', async ({ app }) => {
 });
 
 test('stores a sideways, geotagged photo upright and without its location', async ({ app }) => {
-  test.skip(app.community.locale !== 'en', 'The result does not depend on the language');
   const userId = await openLifeComposer(app);
   await app.pressButton(app.t('photos.addPhotos'));
   await chooseFiles(app, [createSidewaysJpeg(2400, 1800)]);

@@ -20,25 +20,16 @@ function applyMessages(channel: Channel, body: string) {
   }
 }
 
-async function removeTargets(sessionId: string, { database, messageCount, targetIds }: Channel) {
-  if (targetIds.size === 0) return;
+async function closeChannel(sessionId: string, { database, messageCount, targetIds }: Channel) {
+  const query = new URLSearchParams({ VER: '8', database, SID: sessionId, RID: '999999' });
+  const url = `${FIRESTORE_ORIGIN}${LISTEN_PATH}?${query}`;
   const form = new URLSearchParams({ count: String(targetIds.size), ofs: String(messageCount) });
   [...targetIds].forEach((removeTarget, index) =>
     form.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
   );
-  const query = new URLSearchParams({
-    VER: '8',
-    database,
-    SID: sessionId,
-    RID: '999999',
-    AID: '0',
-  });
-  const response = await fetch(`${FIRESTORE_ORIGIN}${LISTEN_PATH}?${query}`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/x-www-form-urlencoded' },
-    body: form.toString(),
-  });
-  await response.text();
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  await (await fetch(`${url}&AID=0`, { method: 'POST', headers, body: String(form) })).text();
+  await (await fetch(`${url}&TYPE=terminate`)).text();
 }
 
 /**
@@ -67,9 +58,12 @@ export function createChannelTracker() {
       if (channel && body) applyMessages(channel, body);
     },
 
-    async removeListeners() {
-      await Promise.all([...channels].map((entry) => removeTargets(...entry)));
-      channels.clear();
+    /** Closes the channel that `url` names, or every channel. */
+    async removeListeners(url?: string) {
+      const sessionId = url && new URL(url, FIRESTORE_ORIGIN).searchParams.get('SID');
+      const openChannels = [...channels].filter(([id]) => !sessionId || id === sessionId);
+      for (const [id] of openChannels) channels.delete(id);
+      await Promise.all(openChannels.map((entry) => closeChannel(...entry)));
     },
   };
 }

@@ -23,8 +23,6 @@ export async function createNetworkProxy() {
 
   async function forwardRequest(request: IncomingMessage, response: ServerResponse, port: number) {
     const { url: path, method, headers } = request;
-    // The channel stays open on the emulator, so that removeListeners can still reach it.
-    if (path.includes('TYPE=terminate')) return response.end();
     const body = await readBuffer(request);
     trackRequest(path, body.toString());
 
@@ -44,6 +42,9 @@ export async function createNetworkProxy() {
 
   async function startServer(targetPort: number) {
     const server = createServer((request, response) => {
+      if (request.url.includes('TYPE=terminate')) {
+        return void removeListeners(request.url).finally(() => response.end());
+      }
       openResponses.add(response);
       response.once('close', () => openResponses.delete(response));
       if (mode === 'refuse') response.destroy();

@@ -68,7 +68,8 @@ export async function createTestPhone(
     if (!stopApp) return;
     await stopApp();
     stopApp = undefined;
-    await deleteApp(dependencies.firebaseClient.auth.app);
+    const { auth, firestore } = dependencies.firebaseClient;
+    await Promise.all([...new Set([auth.app, firestore.app])].map(deleteApp));
     await proxy.removeListeners();
   }
 

@@ -1,20 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-
 import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import { DEFAULT_NOTIFICATION_PREFS } from '@streamside/domain/notifications/notificationPrefs';
 
-import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
-
-import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
-import { registerCleanup } from '../../tests/support/cleanup';
-import { writeDocuments } from '../../tests/support/database';
-import { nativeState } from '../../tests/support/nativeState';
-import { renderApp } from '../../tests/support/renderApp';
+import { createIsolatedProject } from './isolatedProject';
+import { nativeState } from './nativeState';
+import { renderApp } from './renderApp';
 
 const createdAt = new Date('2015-01-01');
 
@@ -28,14 +21,13 @@ function createGroupData(name: string, memberIds: string[], isPersonal = false) 
  * A Firestore project with the real rules and no triggers, so that bulk data loads quickly. It
  * holds one user, who leads `groupCount` groups ("Group 0", …) of the same `memberCount` members.
  */
-export async function createBenchmarkProject({ groupCount = 1, memberCount = 8 } = {}) {
-  const projectId = `demo-${randomUUID()}`;
+export async function createMemberProject({ groupCount = 1, memberCount = 8 } = {}) {
   const userId = randomUUID();
   const otherUserIds = Array.from({ length: memberCount - 1 }, (_, index) => `member-${index}`);
   const memberIds = [userId, ...otherUserIds];
   const groupIds = Array.from({ length: groupCount }, (_, index) => `group-${index}`);
   const personalSpaceId = getPersonalSpaceId(userId);
-  const write = (dataByPath) => writeDocuments(dataByPath, projectId);
+  const project = createIsolatedProject(userId);
 
   const documents = {
     [`accessLists/${userId}`]: { groupIds: [personalSpaceId, ...groupIds] },
@@ -66,37 +58,17 @@ export async function createBenchmarkProject({ groupCount = 1, memberCount = 8 }
       lastMessageAt: createdAt,
     };
   });
-  await write(documents);
-
-  /** A client of this project, signed in as the user. */
-  function connectFirestore(port = TEST_ENVIRONMENT.ports.firestore) {
-    const app = initializeApp({ projectId }, randomUUID());
-    const firestore = getFirestore(app);
-    connectFirestoreEmulator(firestore, LOOPBACK_HOST, port, {
-      mockUserToken: { user_id: userId },
-    });
-    registerCleanup(() => deleteApp(app));
-    return firestore;
-  }
+  await project.writeDocuments(documents);
 
   return {
+    ...project,
     userId,
     otherUserIds,
     groupIds,
-    connectFirestore,
-    writeDocuments: write,
     /** Renders the app on this project, with list rows of `rowHeight` points. */
     launchApp({ rowHeight = 180 } = {}) {
       nativeState.listRowHeight = rowHeight;
-      return renderApp({
-        user: { userId },
-        overrides(defaults, firestorePort) {
-          const firestore = connectFirestore(firestorePort);
-          const firebaseClient = { ...defaults.firebaseClient, firestore };
-          const mediaStore = createFirestoreMediaStore(firebaseClient, defaults.fileStore);
-          return { firebaseClient, mediaStore };
-        },
-      });
+      return renderApp(project.phoneOptions);
     },
   };
 }

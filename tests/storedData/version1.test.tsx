@@ -1,0 +1,140 @@
+// The fixtures are what version 1.0 stored. Every later version must open them.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { userSettingsSchema } from '@streamside/domain/accounts/userSettings';
+import { activitySummarySchema } from '@streamside/domain/attendance/attendance';
+import { commentSchema } from '@streamside/domain/comments/comment';
+import { conversationSchema } from '@streamside/domain/conversations/conversation';
+import { messageSchema } from '@streamside/domain/conversations/message';
+import { readMarkSchema } from '@streamside/domain/conversations/readMark';
+import {
+  accessListSchema,
+  groupInviteSchema,
+  groupSchema,
+  joinRequestSchema,
+  membershipSchema,
+} from '@streamside/domain/groups/group';
+import { directoryEntrySchema } from '@streamside/domain/groups/groupDirectory';
+import { reportSchema } from '@streamside/domain/moderation/report';
+import { noteRecordSchema } from '@streamside/domain/notes/sermonNote';
+import { activityNotificationSchema } from '@streamside/domain/notifications/activityNotification';
+import { notificationPrefsSchema } from '@streamside/domain/notifications/notificationPrefs';
+import { postRecordSchema } from '@streamside/domain/posts/post';
+import { profileSchema } from '@streamside/domain/profiles/profile';
+import { reactionSchema } from '@streamside/domain/reactions/reaction';
+
+import firestoreFixture from './firestore.v1.json';
+import phoneFixture from './phone.v1.json';
+import { createIsolatedProject } from '../support/isolatedProject';
+import { pressButton, pressTab, renderApp } from '../support/renderApp';
+import { startHeadlessApp } from '../support/testPhone';
+import { waitUntil } from '../support/waitUntil';
+
+const SCHEMAS_BY_COLLECTION = {
+  accessLists: accessListSchema,
+  activitySummaries: activitySummarySchema,
+  comments: commentSchema,
+  conversations: conversationSchema,
+  groupDirectory: directoryEntrySchema,
+  groupInvites: groupInviteSchema,
+  groups: groupSchema,
+  joinRequests: joinRequestSchema,
+  memberships: membershipSchema,
+  messages: messageSchema,
+  notificationPrefs: notificationPrefsSchema,
+  notifications: activityNotificationSchema,
+  posts: postRecordSchema,
+  reactions: reactionSchema,
+  readMarks: readMarkSchema,
+  reports: reportSchema,
+  sermonNotes: noteRecordSchema,
+  userSettings: userSettingsSchema,
+  users: profileSchema,
+};
+
+/** The fixture writes a time as `{ "timestamp": ISO }`. */
+function decodeDocuments(createTime: (isoTime: string) => unknown): Record<string, object> {
+  return JSON.parse(JSON.stringify(firestoreFixture), (_key, value) =>
+    value?.timestamp ? createTime(value.timestamp) : value,
+  );
+}
+
+async function restoreProject() {
+  const project = createIsolatedProject('hannah');
+  await project.writeDocuments(decodeDocuments((isoTime) => new Date(isoTime)));
+  return project;
+}
+
+async function startOfflineFromFixture() {
+  const phone = await startHeadlessApp((await restoreProject()).phoneOptions);
+  await phone.quit();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(
+    Object.entries(phoneFixture).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
+  phone.goOffline();
+  await phone.restart();
+  return phone;
+}
+
+describe('Firestore data of version 1.0', () => {
+  it.each(Object.entries(SCHEMAS_BY_COLLECTION))('parses in %s', (collectionId, schema) => {
+    const documents = Object.entries(decodeDocuments(Date.parse))
+      .filter(([path]) => path.split('/').at(-2) === collectionId)
+      .map(([path, data]) => ({ ...data, id: path.split('/').at(-1) }));
+
+    expect(documents).not.toHaveLength(0);
+    expect(documents.flatMap((data) => schema.safeParse(data).error?.issues ?? [])).toEqual([]);
+  });
+
+  it('opens on a new phone', async () => {
+    await renderApp((await restoreProject()).phoneOptions);
+
+    await pressButton(/Stored meditation/);
+    expect(await screen.findByText('Stored comment')).toBeOnTheScreen();
+    await pressButton('Back');
+    await pressTab('Messages');
+    expect(await screen.findByText(/Stored message/)).toBeOnTheScreen();
+    await pressTab('Journal');
+    await pressTab('Sermon notes');
+    expect(await screen.findByText('Stored note')).toBeOnTheScreen();
+  });
+});
+
+describe('phone data of version 1.0', () => {
+  it('opens whole without a connection', async () => {
+    const { posts, notes, messages, responses, unsentTexts, settings, notificationPrefs } = (
+      await startOfflineFromFixture()
+    ).getSession();
+    const listRecords = ({ state }) => Object.values(state.getState());
+
+    expect(posts.ownPosts.getState().publishedPosts[0].rhema).toBe('Queued meditation');
+    expect(posts.ownPosts.getState().drafts).toMatchObject([{ body: 'Queued draft' }]);
+    expect(listRecords(posts.privacyQueue)).toMatchObject([{ documentId: 'shared' }]);
+    expect(listRecords(posts.unsavedEdits)).toMatchObject([{ content: { rhema: 'Unsaved edit' } }]);
+    expect(notes.ownNotes.getState()[0].title).toBe('Queued note');
+    expect(JSON.stringify(listRecords(messages.queue))).toContain('Queued message');
+    expect(listRecords(responses.comments.unsentComments)).toMatchObject([
+      { body: 'Unsent comment' },
+    ]);
+    expect(listRecords(responses.comments.inputTargets)).toMatchObject([{ mode: 'reply' }]);
+    expect(listRecords(unsentTexts)).toEqual(['Unsent text']);
+    expect(settings.state.getState().colorTheme).toBe('olive');
+    expect(notificationPrefs.state.getState().reminderTime).toBe('20:30');
+  });
+
+  it('has only queued writes that the rules accept', async () => {
+    const phone = await startOfflineFromFixture();
+
+    phone.goOnline();
+
+    // Every queue empties, and nothing has come back as a refused write or a draft.
+    await waitUntil(async () =>
+      expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('/queue-'))).toEqual(
+        [],
+      ),
+    );
+    expect(phone.getSession().posts.ownPosts.getState().drafts).toHaveLength(1);
+  });
+});
