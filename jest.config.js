@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Keeps Node's fetch: jest-expo would install expo/fetch, whose native module is a stub.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // Firebase updates state outside act(), so tests/support/jest/setupApp.js does the cleanup itself.
@@ -34,6 +36,8 @@ function createAppProject(platform, testMatch) {
 /** A `.test.tsx` file runs in React Native, a `.test.ts` file in plain Node. */
 module.exports = {
   testTimeout: 120_000,
+  // Tests spend much of their time waiting for the emulators, which need cores of their own.
+  maxWorkers: availableParallelism() > 2 ? 3 : 2,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createAppProject('ios', ['**/*.test.tsx', '!**/*.android.test.tsx']),

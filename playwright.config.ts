@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
@@ -11,10 +12,9 @@ export default defineConfig({
   testDir: 'tests/browser',
   testMatch: '*.screens.ts',
   globalSetup: './tests/browser/support/startPreview.ts',
-  outputDir: `test-results/${process.ppid}`,
   timeout: 120_000,
   expect: { timeout: 30_000 },
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

@@ -1,11 +1,15 @@
 import { httpsCallable } from 'firebase/functions';
 
 import * as deployedFunctions from './index';
+import { TEST_ENVIRONMENT } from '../../dev/emulators';
 import {
   createSignedOutClient,
   createTestUser,
   getRefusalReason,
 } from '../../tests/support/fixtures';
+
+// The definition of the Auth trigger reads the project id.
+process.env.GCLOUD_PROJECT = TEST_ENVIRONMENT.projectId;
 
 const PUBLIC_NAMES = ['requestEmailCode', 'verifyEmailCode'];
 const CALLABLE_NAMES = Object.entries(deployedFunctions)

@@ -4,10 +4,18 @@ import { App } from '@/App';
 
 import { createTestPhone, type PhoneOptions } from './testPhone';
 
+// A failed `expect(element)` would print React's whole fiber tree, which takes seconds, and
+// `waitFor` fails once for each poll.
+function describeElement(this: { type: unknown; props: { children?: unknown } }) {
+  const { children } = this.props;
+  return `<${String(this.type)}>${typeof children === 'string' ? children : ''}`;
+}
+
 /** Launches the whole app. With a `user`, it resolves once the tabs are on screen. */
 export async function renderApp(options: PhoneOptions = {}) {
   const phone = await createTestPhone(options, async (dependencies) => {
-    const { unmountAsync } = render(<App dependencies={dependencies} />);
+    const { unmountAsync, UNSAFE_root } = render(<App dependencies={dependencies} />);
+    Object.getPrototypeOf(UNSAFE_root).toJSON = describeElement;
     return unmountAsync;
   });
   if (options.user) await screen.findAllByRole('tab');
