@@ -1,6 +1,13 @@
-import { test } from './support/appFixture';
+import { test, type AppDriver } from './support/appFixture';
 import { MEDITATION_TEXTS } from '../../dev/seed/meditationTexts';
 import { SEED_GROUPS } from '../../dev/seed/members';
+
+// In Korean the Groups tab, which comes later, has the same name.
+const openGroupPicker = ({ page, t }: AppDriver) =>
+  page
+    .getByRole('tab', { name: t('feed.group'), exact: true })
+    .first()
+    .click();
 
 test('feed @main', async ({ app }) => {
   const { t, community } = app;
@@ -9,7 +16,7 @@ test('feed @main', async ({ app }) => {
   await app.waitForText(newestRhema);
   await app.capture('feed');
 
-  await app.pressTab(t('feed.group'));
+  await openGroupPicker(app);
   await app.capture('feed-group-picker');
   await app.pressButton(SEED_GROUPS.tuesday.name[community.locale]);
   await app.capture('feed-group');
@@ -32,7 +39,7 @@ test('feed while the server does not answer', async ({ app }) => {
   await app.waitForText(t('feed.noGroups.title'));
   await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
 
-  await app.pressTab(t('feed.group'));
+  await openGroupPicker(app);
   await app.pressButton(t('common.personalSpace'));
   await app.capture('feed-loading', { isLoading: true });
 

@@ -38,10 +38,7 @@ export function PostWithComments({
   const inputRef = useRef<TextInput>(null);
   const list = useComments(post, linkedCommentId);
   const actions = useCommentActions(post, () => inputRef.current?.focus());
-  const { listRef, handleListLoad, scrollToComment } = useScrollToComment(
-    list.entries,
-    linkedCommentId,
-  );
+  const { listProps, scrollToComment } = useScrollToComment(list.entries, linkedCommentId);
   useMarkPostAsRead(post.id);
   const isPublished = post.publishedAt !== null;
 
@@ -54,7 +51,7 @@ export function PostWithComments({
   return (
     <>
       <FlashList
-        ref={listRef}
+        {...listProps}
         data={list.entries}
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
@@ -63,7 +60,6 @@ export function PostWithComments({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLoad={handleListLoad}
         ListHeaderComponent={
           <>
             <View style={styles.post}>

@@ -1,36 +1,48 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 
 import type { CommentEntry } from '@streamside/domain/comments/commentThreads';
 
 export interface CommentScroller {
-  listRef: RefObject<FlashListRef<CommentEntry> | null>;
-  /** The list's `onLoad`. It cannot scroll before it has measured its rows. */
-  handleListLoad(): void;
+  /** Spread onto the list. */
+  listProps: {
+    ref: RefObject<FlashListRef<CommentEntry> | null>;
+    onLoad(): void;
+    onContentSizeChange(): void;
+    onTouchStart(): void;
+  };
   /** Scrolls once the comment is in the list. */
   scrollToComment(commentId: string): void;
 }
 
+/** Keeps a comment in view while the content above it loads, until the user touches the list. */
 export function useScrollToComment(
   entries: CommentEntry[],
   linkedCommentId: string | undefined,
 ): CommentScroller {
   const listRef = useRef<FlashListRef<CommentEntry>>(null);
+  // The list cannot scroll before it has measured its rows.
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [addedCommentId, setAddedCommentId] = useState<string>();
-  const scrolledIdRef = useRef<string>(undefined);
+  const releasedIdRef = useRef<string>(undefined);
   const commentId = addedCommentId ?? linkedCommentId;
   const index = entries.findIndex(({ comment }) => comment.id === commentId);
 
-  useEffect(() => {
-    if (!isListLoaded || index === -1 || scrolledIdRef.current === commentId) return;
-    scrolledIdRef.current = commentId;
+  const revealComment = useCallback(() => {
+    if (!isListLoaded || index === -1 || releasedIdRef.current === commentId) return;
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   }, [commentId, index, isListLoaded]);
+  useEffect(revealComment, [revealComment]);
 
   return {
-    listRef,
-    handleListLoad: () => setIsListLoaded(true),
+    listProps: {
+      ref: listRef,
+      onLoad: () => setIsListLoaded(true),
+      onContentSizeChange: revealComment,
+      onTouchStart() {
+        releasedIdRef.current = commentId;
+      },
+    },
     scrollToComment: setAddedCommentId,
   };
 }
