@@ -4,7 +4,14 @@ export const SCREEN_GUTTER = 20;
 
 export const RADIUS = { badge: 8, tile: 12, button: 16, card: 20, sheet: 24, pill: 999 } as const;
 
-export const SIZE = { button: 52, touchTarget: 44, tile: 46, avatar: 40, chip: 34 } as const;
+export const SIZE = {
+  header: 56,
+  button: 52,
+  touchTarget: 44,
+  tile: 46,
+  avatar: 40,
+  chip: 34,
+} as const;
 
 /** Brings a chip up to the minimum touch target. */
 export const CHIP_HIT_SLOP = { top: 5, bottom: 5, left: 2, right: 2 };

@@ -69,7 +69,8 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
             width={plotWidth}
             height={CHART_HEIGHT}
             barWidth={barWidth}
-            initialSpacing={0}
+            // The chart applies this spacing twice.
+            initialSpacing={monthGap / 4}
             endSpacing={0}
             maxValue={maxValue}
             noOfSections={SECTION_COUNT}

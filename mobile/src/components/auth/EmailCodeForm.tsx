@@ -8,6 +8,7 @@ import {
   normalizeEmailCode,
 } from '@streamside/domain/auth/emailCode';
 
+import { SPACING } from '@/constants/layout';
 import { useRequestEmailCode } from '@/hooks/auth/useRequestEmailCode';
 import { useAction } from '@/hooks/core/useAction';
 import { useCountdown } from '@/hooks/core/useCountdown';
@@ -76,22 +77,24 @@ export function EmailCodeForm({ email, onSubmit }: EmailCodeFormProps): ReactEle
         <AppText variant="secondary" color="textSecondary" isCentered>
           {t('auth.code.spamHint')}
         </AppText>
-        <Button
-          variant="text"
-          label={
-            remainingSeconds > 0
-              ? t('auth.code.resendIn', { count: remainingSeconds })
-              : t('auth.code.resend')
-          }
-          isDisabled={remainingSeconds > 0}
-          isBusy={requestCode.isPending}
-          onPress={handleResend}
-        />
+        {remainingSeconds > 0 ? (
+          <AppText variant="label" color="textSecondary" isCentered style={styles.countdown}>
+            {t('auth.code.resendIn', { count: remainingSeconds })}
+          </AppText>
+        ) : (
+          <Button
+            variant="text"
+            label={t('auth.code.resend')}
+            isBusy={requestCode.isPending}
+            onPress={handleResend}
+          />
+        )}
       </View>
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.lg },
   code: { letterSpacing: 6, textAlign: 'center' },
 });

@@ -23,7 +23,7 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactEl
       style={styles.row}
     >
       <Icon
-        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+        name={isChecked ? 'checkbox' : 'square-outline'}
         size={26}
         color={isChecked ? 'accent' : 'textSecondary'}
       />

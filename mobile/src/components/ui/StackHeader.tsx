@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -25,6 +26,7 @@ export function StackHeader({
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const fontSize = useFittedFontSize('subheading', 0.054);
   const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View style={styles.header}>
@@ -38,7 +40,14 @@ export function StackHeader({
       </View>
       <View style={styles.titles}>
         {title && (
-          <AppText role="heading" variant="subheading" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.6}
+            style={{ fontSize }}
+          >
             {title}
           </AppText>
         )}
@@ -56,7 +65,7 @@ export function StackHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: SIZE.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

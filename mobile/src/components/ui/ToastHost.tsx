@@ -4,7 +4,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { overlayStore } from '@/stores/overlayStore';
 
@@ -12,7 +12,7 @@ import { AppText } from './AppText';
 
 const TOAST_DURATION_MS = 4000;
 
-/** At the top, where neither the keyboard nor the floating button covers it. */
+/** Under the header, where neither the keyboard nor the floating button covers it. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -26,7 +26,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return (
-    <View style={[styles.container, { top: top + SPACING.sm }]}>
+    <View style={[styles.container, { top: top + SIZE.header + SPACING.xs }]}>
       {toast && (
         <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.toast}>
           <AppText variant="secondary" weight="semibold" color="onInverse" isCentered>

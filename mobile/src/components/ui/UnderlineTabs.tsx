@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { IconName } from '@/constants/icons';
 import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
 import { playLightHaptic } from '@/platform/haptics';
 
 import { AppText } from './AppText';
@@ -32,6 +33,7 @@ export function UnderlineTabs<Key extends string>({
   onSelect,
 }: UnderlineTabsProps<Key>): ReactElement {
   const styles = useStyles();
+  const fontSize = useFittedFontSize('label', 0.046);
   const widthPercent = 100 / tabs.length;
   const leftPercent = widthPercent * tabs.findIndex((tab) => tab.key === selectedKey);
   const underlineStyle = useAnimatedStyle(() => ({
@@ -59,9 +61,10 @@ export function UnderlineTabs<Key extends string>({
               <AppText
                 variant="label"
                 color={color}
-                numberOfLines={2}
+                numberOfLines={trailingIcon ? 1 : 2}
+                adjustsFontSizeToFit
                 isCentered
-                style={styles.label}
+                style={[styles.label, { fontSize }]}
               >
                 {label}
               </AppText>

@@ -79,7 +79,7 @@ export const common = defineMessages(
     offlineMessage: '이전에 불러온 내용이에요',
     needsConnection: '지금은 오프라인이에요. 연결된 뒤에 다시 해 주세요.',
     loadFailed: '불러오지 못했어요',
-    optional: '선택',
+    optional: '(선택)',
     characterCount: '{{length, number}} / {{maxLength, number}}',
     deletedUser: '탈퇴한 사용자',
     you: '나',

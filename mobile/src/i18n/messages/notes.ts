@@ -5,7 +5,7 @@ export const notes = defineMessages(
     title: 'Sermon notes',
     newNote: 'New note',
     untitled: 'Untitled note',
-    search: 'Search title, preacher, passage, notes',
+    search: 'Search title or text',
     sundayAbbreviation: 'Sun',
     serviceTypes: {
       sundayMorning: 'Sunday AM',

@@ -112,7 +112,7 @@ export const photos = defineMessages(
       free: '자유',
       brightness: '밝기',
       rotate: '회전',
-      reset: '처음으로',
+      reset: '초기화',
     },
     avatar: {
       add: '사진 추가',

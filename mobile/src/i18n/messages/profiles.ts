@@ -44,7 +44,7 @@ export const profiles = defineMessages(
     settings: '설정',
     edit: '프로필 수정',
     saved: '프로필을 고쳤어요',
-    posts: '나눈 글',
+    posts: '작성한 글',
     ownPostsNote: '다른 사람에게는 함께 있는 그룹에 나눈 글만 보여요.',
     noPosts: '아직 볼 수 있는 글이 없어요',
     noPostsMessage: '{{name}}님이 내 그룹에 나눈 글이 여기에 보여요.',

@@ -84,7 +84,7 @@ export const scripture = defineMessages(
     today: {
       title: '오늘의 말씀',
       titleWithDate: '오늘의 말씀 · {{date}}',
-      none: '오늘은 말씀이 없어요',
+      none: '오늘은 정해진 본문이 없어요',
       notLoaded: '아직 못 불러왔어요',
       chooseOwn: '묵상할 본문을 직접 고를 수 있어요.',
       offline: '연결되면 오늘의 말씀이 보여요. 본문을 직접 고를 수도 있어요.',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SignInButtons } from '@/components/auth/SignInButtons';
@@ -14,11 +14,12 @@ import type { ScreenProps } from '@/types/routes';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
 
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
-      <View style={[styles.hero, { paddingTop: top + 56 }]}>
+      <View style={[styles.hero, { paddingTop: top + height * 0.05 }]}>
         <View style={StyleSheet.absoluteFill}>
           <Illustration crop="full" />
         </View>
