@@ -55,6 +55,13 @@ export async function createNetworkProxy() {
     return server;
   }
 
+  /** Also ends the open requests, as a change of network does. */
+  function setMode(nextMode: ProxyMode) {
+    if (nextMode === mode) return;
+    mode = nextMode;
+    for (const response of openResponses) response.destroy();
+  }
+
   const { ports } = TEST_ENVIRONMENT;
   const servers = await Promise.all(
     [ports.auth, ports.firestore, ports.functions].map(startServer),
@@ -66,11 +73,13 @@ export async function createNetworkProxy() {
   return {
     ports: { ...ports, auth, firestore, functions },
     removeListeners,
-    /** Also ends the open requests, as a change of network does. */
-    setMode(nextMode: ProxyMode) {
-      if (nextMode === mode) return;
-      mode = nextMode;
-      for (const response of openResponses) response.destroy();
+    setMode,
+    /** Refuses the requests that it would stall, until `action` has settled. */
+    async runWithoutStall(action: () => Promise<void>) {
+      if (mode !== 'stall') return action();
+      setMode('refuse');
+      await action();
+      setMode('stall');
     },
     /** The server stores the next `count` commits, but the phone never hears of it. */
     dropCommitResponses(count: number) {

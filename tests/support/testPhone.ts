@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase/app';
+import { terminate } from 'firebase/firestore';
 
 import type { AppDependencies } from '@/platform/appDependencies';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
@@ -69,6 +70,8 @@ export async function createTestPhone(
     await stopApp();
     stopApp = undefined;
     const { auth, firestore } = dependencies.firebaseClient;
+    // A Firestore client that is still starting waits for Auth, so Auth must outlive it.
+    await proxy.runWithoutStall(() => terminate(firestore));
     await Promise.all([...new Set([auth.app, firestore.app])].map(deleteApp));
     await proxy.removeListeners();
   }
