@@ -27,9 +27,10 @@ async function closeChannel(sessionId: string, { database, messageCount, targetI
   [...targetIds].forEach((removeTarget, index) =>
     form.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
   );
-  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  // The emulator closes keep-alive sockets that fetch would then reuse.
+  const headers = { 'content-type': 'application/x-www-form-urlencoded', connection: 'close' };
   await (await fetch(`${url}&AID=0`, { method: 'POST', headers, body: String(form) })).text();
-  await (await fetch(`${url}&TYPE=terminate`)).text();
+  await (await fetch(`${url}&TYPE=terminate`, { headers })).text();
 }
 
 /**
