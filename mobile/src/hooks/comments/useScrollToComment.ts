@@ -15,7 +15,7 @@ export interface CommentScroller {
   scrollToComment(commentId: string): void;
 }
 
-/** Keeps a comment in view while the content above it loads, until the user touches the list. */
+/** A linked comment stays in view while the post above it loads, until the list is touched. */
 export function useScrollToComment(
   entries: CommentEntry[],
   linkedCommentId: string | undefined,
@@ -24,23 +24,30 @@ export function useScrollToComment(
   // The list cannot scroll before it has measured its rows.
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [addedCommentId, setAddedCommentId] = useState<string>();
-  const releasedIdRef = useRef<string>(undefined);
+  const scrolledIdRef = useRef<string>(undefined);
+  const isTouchedRef = useRef(false);
   const commentId = addedCommentId ?? linkedCommentId;
   const index = entries.findIndex(({ comment }) => comment.id === commentId);
 
   const revealComment = useCallback(() => {
-    if (!isListLoaded || index === -1 || releasedIdRef.current === commentId) return;
+    if (!isListLoaded || index === -1) return;
+    scrolledIdRef.current = commentId;
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   }, [commentId, index, isListLoaded]);
-  useEffect(revealComment, [revealComment]);
+
+  useEffect(() => {
+    if (scrolledIdRef.current !== commentId) revealComment();
+  }, [commentId, revealComment]);
 
   return {
     listProps: {
       ref: listRef,
       onLoad: () => setIsListLoaded(true),
-      onContentSizeChange: revealComment,
+      onContentSizeChange() {
+        if (addedCommentId === undefined && !isTouchedRef.current) revealComment();
+      },
       onTouchStart() {
-        releasedIdRef.current = commentId;
+        isTouchedRef.current = true;
       },
     },
     scrollToComment: setAddedCommentId,
