@@ -15,7 +15,7 @@ export interface CommentScroller {
   scrollToComment(commentId: string): void;
 }
 
-/** A linked comment stays in view while the post above it loads, until the list is touched. */
+/** The last comment stays in view while the content above it loads, until the list is touched. */
 export function useScrollToComment(
   entries: CommentEntry[],
   linkedCommentId: string | undefined,
@@ -25,29 +25,30 @@ export function useScrollToComment(
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [addedCommentId, setAddedCommentId] = useState<string>();
   const scrolledIdRef = useRef<string>(undefined);
-  const isTouchedRef = useRef(false);
+  const releasedIdRef = useRef<string>(undefined);
   const commentId = addedCommentId ?? linkedCommentId;
   const index = entries.findIndex(({ comment }) => comment.id === commentId);
+  const isLast = index === entries.length - 1;
 
   const revealComment = useCallback(() => {
-    if (!isListLoaded || index === -1) return;
+    if (!isListLoaded || index === -1 || releasedIdRef.current === commentId) return;
+    if (isLast) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    } else if (scrolledIdRef.current !== commentId) {
+      // Only once: scrollToIndex takes several steps, and overlapping calls end at a wrong offset.
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    }
     scrolledIdRef.current = commentId;
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
-  }, [commentId, index, isListLoaded]);
-
-  useEffect(() => {
-    if (scrolledIdRef.current !== commentId) revealComment();
-  }, [commentId, revealComment]);
+  }, [commentId, index, isLast, isListLoaded]);
+  useEffect(revealComment, [revealComment]);
 
   return {
     listProps: {
       ref: listRef,
       onLoad: () => setIsListLoaded(true),
-      onContentSizeChange() {
-        if (addedCommentId === undefined && !isTouchedRef.current) revealComment();
-      },
+      onContentSizeChange: revealComment,
       onTouchStart() {
-        isTouchedRef.current = true;
+        releasedIdRef.current = commentId;
       },
     },
     scrollToComment: setAddedCommentId,
