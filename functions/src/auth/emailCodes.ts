@@ -27,9 +27,16 @@ function getEmailCodeRef(firestore: Firestore, email: string): DocumentReference
   return getDocumentRef(firestore, COLLECTIONS.emailCodes, hashText(email));
 }
 
+export function generateEmailCode(): string {
+  return String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+}
+
 /** Replaces any earlier code for `email`. Only a salted hash is stored. */
-export async function issueEmailCode(firestore: Firestore, email: string): Promise<string> {
-  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+export async function storeEmailCode(
+  firestore: Firestore,
+  email: string,
+  code: string,
+): Promise<void> {
   const salt = randomBytes(16).toString('hex');
   await getEmailCodeRef(firestore, email).set({
     salt,
@@ -37,7 +44,6 @@ export async function issueEmailCode(firestore: Firestore, email: string): Promi
     attemptCount: 0,
     expiresAt: Timestamp.fromMillis(Date.now() + EMAIL_CODE_LIFETIME_MS),
   });
-  return code;
 }
 
 /** Deletes the stored code if `code` matches it; otherwise counts the attempt and throws. */

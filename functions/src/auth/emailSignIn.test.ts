@@ -9,10 +9,11 @@ import {
 import { invokeCallable } from '@/services/firebase/requests';
 
 import { getEmailCodeRateLimits, getEmailRateLimitKey } from './emailCodeLimits';
-import { consumeEmailCode, issueEmailCode } from './emailCodes';
+import { consumeEmailCode } from './emailCodes';
 import { UNDELIVERABLE_DOMAIN } from '../../../dev/server/smtpServer';
 import { createIsolatedFirestore, getAdminFirestore } from '../../../tests/support/adminFirestore';
 import { readEmailCode, readEmails } from '../../../tests/support/database';
+import { issueEmailCode } from '../../../tests/support/emailCodes';
 import {
   createSignedOutClient,
   createTestEmail,
@@ -64,6 +65,15 @@ describe('requestEmailCode', () => {
     await getRefusalReason(requestCode(email));
 
     expect(await getRefusalReason(requestCode(email))).toBe('emailSendFailed');
+  });
+
+  it('keeps the earlier code valid after a failed resend', async () => {
+    const email = createTestEmail().replace('example.com', UNDELIVERABLE_DOMAIN);
+    const earlierCode = await issueEmailCode(getAdminFirestore(), email);
+
+    await getRefusalReason(requestCode(email));
+
+    expect(await getRefusalReason(signInWithCode(email, earlierCode))).toBe('accepted');
   });
 
   it.each(['hannah@', 'a@example.com, b@example.com', 'a@example.com\nBcc: b@example.com'])(

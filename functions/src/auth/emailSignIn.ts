@@ -10,7 +10,7 @@ import {
 
 import { getEmailCodeRateLimits } from './emailCodeLimits';
 import { createEmailCodeMessage } from './emailCodeMessage';
-import { consumeEmailCode, issueEmailCode } from './emailCodes';
+import { consumeEmailCode, generateEmailCode, storeEmailCode } from './emailCodes';
 import { resolveEmailUserId } from './emailIdentities';
 import { createPublicCallable } from '../core/callable';
 import { createFailure } from '../core/failure';
@@ -34,7 +34,7 @@ export const requestEmailCode = createPublicCallable(
     );
     if (!reservation) throw createFailure('emailCodeRateLimited', 'request rate limit exceeded');
 
-    const code = await issueEmailCode(firestore, email);
+    const code = generateEmailCode();
     try {
       await sendEmail({ to: email, ...createEmailCodeMessage(code, locale) });
     } catch (error) {
@@ -42,6 +42,8 @@ export const requestEmailCode = createPublicCallable(
       await reservation.release();
       throw createFailure('emailSendFailed', 'the SMTP server did not accept the message');
     }
+    // After the send, so that a failed resend leaves the earlier code and its attemptCount.
+    await storeEmailCode(firestore, email, code);
   },
   { secrets: [smtpPassword] },
 );

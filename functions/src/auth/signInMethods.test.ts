@@ -7,9 +7,9 @@ import {
   unlinkSignInMethod,
 } from '@/services/auth/signInMethods';
 
-import { issueEmailCode } from './emailCodes';
 import { resolveEmailUserId } from './emailIdentities';
 import { getAdminFirestore } from '../../../tests/support/adminFirestore';
+import { issueEmailCode } from '../../../tests/support/emailCodes';
 import {
   createSignedOutClient,
   createTestEmail,
