@@ -1,9 +1,16 @@
-import { secureStorage } from './secureStorage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createSecureStorage } from './secureStorage';
 import { nativeState } from '../../../tests/support/nativeState';
 
 const SESSION_KEY = 'firebase:authUser:KEY:[DEFAULT]';
 
-describe('secureStorage', () => {
+describe('createSecureStorage', () => {
+  let secureStorage;
+  beforeEach(() => {
+    secureStorage = createSecureStorage();
+  });
+
   it.each(['a', '한', '😀'])('restores a 5,000-character session of %s', async (character) => {
     const value = character.repeat(5000);
     await secureStorage.setItem(SESSION_KEY, value);
@@ -14,6 +21,18 @@ describe('secureStorage', () => {
     await secureStorage.setItem(SESSION_KEY, 'a'.repeat(5000));
     await secureStorage.setItem(SESSION_KEY, 'short');
     expect(await secureStorage.getItem(SESSION_KEY)).toBe('short');
+  });
+
+  it('keeps the session across a restart', async () => {
+    await secureStorage.setItem(SESSION_KEY, 'session');
+    await AsyncStorage.setItem('data/v1/device/state/value', '{}');
+    expect(await createSecureStorage().getItem(SESSION_KEY)).toBe('session');
+  });
+
+  it('drops the session that an uninstalled app left in the keychain', async () => {
+    await secureStorage.setItem(SESSION_KEY, 'session');
+    await AsyncStorage.clear();
+    expect(await createSecureStorage().getItem(SESSION_KEY)).toBeNull();
   });
 
   it('leaves no part behind after removal', async () => {

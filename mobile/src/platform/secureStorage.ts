@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import {
   getReactNativePersistence,
@@ -25,35 +26,53 @@ async function deleteKeys(keys: string[]): Promise<void> {
   await Promise.all(keys.map((key) => SecureStore.deleteItemAsync(key, OPTIONS)));
 }
 
-/** Holds the Firebase session in the keychain or keystore. */
-export const secureStorage: ReactNativeAsyncStorage = {
-  async getItem(key) {
-    const partKeys = await readPartKeys(key);
-    const parts = await Promise.all(
-      partKeys.map((partKey) => SecureStore.getItemAsync(partKey, OPTIONS)),
-    );
-    return parts.length === 0 || parts.includes(null) ? null : parts.join('');
-  },
+async function readItem(key: string): Promise<string | null> {
+  const partKeys = await readPartKeys(key);
+  const parts = await Promise.all(
+    partKeys.map((partKey) => SecureStore.getItemAsync(partKey, OPTIONS)),
+  );
+  return parts.length === 0 || parts.includes(null) ? null : parts.join('');
+}
 
-  async setItem(key, value) {
-    const oldPartKeys = await readPartKeys(key);
-    const slot = oldPartKeys[0]?.endsWith('.a0') ? 'b' : 'a';
-    const partKeys = await Promise.all(
-      (value.match(PART_PATTERN) ?? ['']).map(async (part, partIndex) => {
-        const partKey = `${getManifestKey(key)}.${slot}${partIndex}`;
-        await SecureStore.setItemAsync(partKey, part, OPTIONS);
-        return partKey;
-      }),
-    );
-    await SecureStore.setItemAsync(getManifestKey(key), partKeys.join(' '), OPTIONS);
-    await deleteKeys(oldPartKeys);
-  },
+async function writeItem(key: string, value: string): Promise<void> {
+  const oldPartKeys = await readPartKeys(key);
+  const slot = oldPartKeys[0]?.endsWith('.a0') ? 'b' : 'a';
+  const partKeys = await Promise.all(
+    (value.match(PART_PATTERN) ?? ['']).map(async (part, partIndex) => {
+      const partKey = `${getManifestKey(key)}.${slot}${partIndex}`;
+      await SecureStore.setItemAsync(partKey, part, OPTIONS);
+      return partKey;
+    }),
+  );
+  await SecureStore.setItemAsync(getManifestKey(key), partKeys.join(' '), OPTIONS);
+  await deleteKeys(oldPartKeys);
+}
 
-  async removeItem(key) {
-    await deleteKeys([getManifestKey(key), ...(await readPartKeys(key))]);
-  },
-};
+async function removeItem(key: string): Promise<void> {
+  await deleteKeys([getManifestKey(key), ...(await readPartKeys(key))]);
+}
+
+/**
+ * Holds the Firebase session in the keychain or keystore. The iOS keychain outlasts an uninstall,
+ * so a new installation drops the items that it finds there. An empty AsyncStorage identifies a
+ * new installation: call this before the app stores anything.
+ */
+export function createSecureStorage(): ReactNativeAsyncStorage {
+  const isNewInstallationPromise = AsyncStorage.getAllKeys().then((keys) => keys.length === 0);
+  const writtenKeys = new Set<string>();
+  return {
+    async getItem(key) {
+      if ((await isNewInstallationPromise) && !writtenKeys.has(key)) await removeItem(key);
+      return readItem(key);
+    },
+    setItem(key, value) {
+      writtenKeys.add(key);
+      return writeItem(key, value);
+    },
+    removeItem,
+  };
+}
 
 export function createSecurePersistence(): Persistence {
-  return getReactNativePersistence(secureStorage);
+  return getReactNativePersistence(createSecureStorage());
 }
