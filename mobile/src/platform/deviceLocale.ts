@@ -11,7 +11,11 @@ export function getDeviceLocale(): Locale {
 
 /** Asks the system each time: Hermes keeps the zone that the app started in. */
 export function getDeviceTimezone(): string {
-  return getCalendars()[0]?.timeZone ?? 'UTC';
+  const timezone = getCalendars()[0]?.timeZone ?? 'UTC';
+  // A phone can report an offset such as `GMT+9` or `GMT+09:00`, which Intl rejects.
+  const [, sign, hours] = /^GMT([+-])(\d\d?)/.exec(timezone) ?? [];
+  // The sign of an `Etc/GMT` zone is inverted.
+  return sign ? `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}` : timezone;
 }
 
 export function getDeviceLocalDate(timeMs: number = Date.now()): string {
