@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,6 +8,7 @@ import { planReminders, type ReminderPrefs } from '@streamside/domain/alerts/rem
 import { subscribeToForeground } from '@/platform/appActivity';
 import { getDeviceTimezone } from '@/platform/deviceLocale';
 import { createReminderNotification } from '@/services/alerts/reminderNotifications';
+import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
 import { enqueueNotifierTask } from '@/stores/alerts/notifierQueue';
 
 import { getChannelNames, useNotificationPermission } from './useNotificationPermission';
@@ -28,6 +30,7 @@ export function useReminderSchedule(): void {
   const permission = useNotificationPermission();
   const locale = useLocale();
   const today = useToday();
+  const passagesByDate = useQuery(getDailyPassagesQuery(session, locale)).data;
   const hasMeditationToday = useOwnPosts(({ publishedPosts }) =>
     publishedPosts.some(({ kind, localDate }) => kind === 'meditation' && localDate === today),
   );
@@ -44,7 +47,9 @@ export function useReminderSchedule(): void {
         const timezone = getDeviceTimezone();
         const reminders = planReminders({ prefs, nowMs: Date.now(), timezone, hasMeditationToday });
         await dependencies.localNotifier.activate(getChannelNames());
-        await dependencies.localNotifier.replaceSchedule(reminders.map(createReminderNotification));
+        await dependencies.localNotifier.replaceSchedule(
+          reminders.map((reminder) => createReminderNotification(reminder, passagesByDate)),
+        );
       });
 
     void scheduleReminders();
@@ -53,5 +58,5 @@ export function useReminderSchedule(): void {
       isCurrent = false;
       unsubscribeFromForeground();
     };
-  }, [hasMeditationToday, locale, permission, prefs, session, today]);
+  }, [hasMeditationToday, locale, passagesByDate, permission, prefs, session, today]);
 }

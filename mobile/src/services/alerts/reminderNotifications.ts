@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getReminderId, type Reminder } from '@streamside/domain/alerts/reminders';
 import { COLLECTIONS } from '@streamside/domain/collections';
-import { formatPassageRef } from '@streamside/domain/scripture/passage';
+import { formatPassageRef, parsePassageRef } from '@streamside/domain/scripture/passage';
 import { getPlanPassageRef } from '@streamside/domain/scripture/readingPlan';
 
 import { getCurrentLocale, i18n } from '@/i18n/i18n';
@@ -11,10 +11,17 @@ import type { ScheduledNotification } from '@/platform/localNotifier';
 
 import { fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+import type { PassagesByDate } from '../scripture/dailyPassagesQuery';
 
-export function createReminderNotification(reminder: Reminder): ScheduledNotification {
+/** Names the day's stored passage, or the reading plan's where `passagesByDate` has none. */
+export function createReminderNotification(
+  reminder: Reminder,
+  passagesByDate: PassagesByDate = {},
+): ScheduledNotification {
   const { kind, localDate, triggerAt } = reminder;
-  const passageRef = getPlanPassageRef(localDate);
+  const storedRef = passagesByDate[localDate]?.passageRef;
+  const passageRef =
+    storedRef && parsePassageRef(storedRef) ? storedRef : getPlanPassageRef(localDate);
   const reference = formatPassageRef(passageRef, getCurrentLocale());
   return {
     id: getReminderId(reminder),

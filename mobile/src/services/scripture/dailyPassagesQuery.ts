@@ -18,7 +18,7 @@ const MISSING_PASSAGE_STALE_TIME_MS = 10 * 60_000;
 
 /** Each requested date, the first being the day of the request; null where it has no passage. */
 const passagesByDateSchema = z.record(z.string(), dailyPassageSchema.nullable());
-type PassagesByDate = z.infer<typeof passagesByDateSchema>;
+export type PassagesByDate = z.infer<typeof passagesByDateSchema>;
 
 async function fetchDailyPassages(
   { firestore }: ServiceContext,
