@@ -73,7 +73,8 @@ service cloud.firestore {
     }
 
     function isLocalDate(value) {
-      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
     }
 
     function isTimeOfDay(value) {
@@ -524,7 +525,8 @@ service cloud.firestore {
         allow update: if isUser(resource.data.ownerId)
           && isPhotoUpload(request.resource.data)
           && canSend(getConversation());
-        allow delete: if isOwner(resource.data.ownerId);
+        // A missing photo can be deleted, so that a retry succeeds.
+        allow delete: if resource == null ? hasAccount() : isOwner(resource.data.ownerId);
       }
     }
 

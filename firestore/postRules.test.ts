@@ -108,6 +108,7 @@ describe('creating a post', () => {
     ['forged reactions', { reactionUserIds: { amen: ['member'] } }],
     ['an unknown field', { isPremium: true }],
     ['a malformed localDate', { localDate: '2027-13-40' }],
+    ['a localDate that its month lacks', { localDate: '2027-02-31' }],
     [
       'the photo of another post',
       { kind: 'life', photos: [{ key: 'posts/x/photos/1', width: 1, height: 1, brightness: 0 }] },

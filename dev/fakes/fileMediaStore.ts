@@ -14,5 +14,7 @@ export function createFileMediaStore(fileStore: FileStore): MediaStore {
       if (!uri) throw new MediaNotFoundError(key);
       return uri;
     },
+
+    remove: (key) => fileStore.deletePath('document', getPath(key)),
   };
 }

@@ -29,5 +29,7 @@ export function createMemoryFileStore(): FileStore {
         if (`${storedPath}/`.startsWith(`${area}/${path}/`)) filesByPath.delete(storedPath);
       }
     },
+
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   };
 }

@@ -25,17 +25,16 @@ const SEED_STEPS: Record<string, SeedStep> = {
   seedReports,
 };
 
-/** Runs each step once for each community. `RESEED=seedNotes` runs the named steps again. */
+/** Runs each step once for each community. */
 export async function seedDatabase(
   environment: EmulatorEnvironment,
   communities: Community[] = DEFAULT_COMMUNITIES,
 ): Promise<void> {
   const firestore = connectAdminFirestore(environment);
-  const repeatedSteps = process.env.RESEED?.split(',') ?? [];
   for (const community of communities) {
     for (const [stepName, runStep] of Object.entries(SEED_STEPS)) {
       const markerRef = firestore.doc(`seedSteps/${community.id}-${stepName}`);
-      if ((await markerRef.get()).exists && !repeatedSteps.includes(stepName)) continue;
+      if ((await markerRef.get()).exists) continue;
       await runStep(firestore, community);
       await markerRef.set({});
     }

@@ -40,7 +40,6 @@ export const failureReasonSchema = z.enum([
   'groupFull',
   'groupLimitReached',
   'personalSpace',
-  'notMember',
   'notLeader',
   'lastLeader',
   'joinRequestNotFound',

@@ -66,6 +66,18 @@ function returnToApp() {
   setAppState('active');
 }
 
+it('does not offer the draft of an open composer in the one that a reminder opens', async () => {
+  const { notifier } = await launchAtNoon();
+  await openMeditationComposer();
+  await enterText('Rhema', 'Still being written');
+  returnToApp();
+
+  act(() => notifier.tapNotification(findScheduled(notifier, `meditationReminder-${getToday()}`)));
+
+  await waitUntil(() => expect(screen.getByLabelText('Rhema')).toHaveDisplayValue(''));
+  expect(screen.queryByText('Still being written')).toBeNull();
+});
+
 describe('the schedule', () => {
   it('gives each day’s word that day’s reference', async () => {
     const { notifier } = await launchAtNoon();

@@ -1,7 +1,13 @@
+import { getConversationPath } from '@streamside/domain/conversations/conversation';
+
 import { createMessage as deliverMessage } from '@/services/conversations/messages';
+import { stagePhoto } from '@/services/photos/photoFiles';
+import { overlayStore } from '@/stores/overlayStore';
 
 import { createDirectChat, readMessageBodies, readMessages } from '../support/conversationFixtures';
 import { createMessage } from '../support/createMessage';
+import { readDocuments } from '../support/database';
+import { createImageUri } from '../support/imageMocks';
 import { startHeadlessApp } from '../support/testPhone';
 import { waitUntil } from '../support/waitUntil';
 
@@ -105,6 +111,33 @@ describe('message delivery', () => {
     await waitUntilSent();
 
     expect(await readMessageBodies(directChatId)).toEqual(['']);
+  });
+
+  it('deletes the uploaded photo of a message that is cancelled before it arrives', async () => {
+    const { hannah, directChatId } = await createDirectChat();
+    const conversationPath = getConversationPath(directChatId);
+    const phone = await startHeadlessApp({
+      user: hannah,
+      overrides: ({ mediaStore }) => ({
+        mediaStore: {
+          ...mediaStore,
+          put: (...args) => mediaStore.put(...args).then(cancelMessage),
+        },
+      }),
+    });
+    const { messages } = phone.getSession();
+    const cancelMessage = jest.fn(() => {
+      const [{ payload }] = Object.values(messages.queue.state.getState());
+      messages.deleteMessage(directChatId, payload.message);
+    });
+    const photo = await stagePhoto(phone.getSession(), createImageUri(), conversationPath);
+
+    await messages.sendMessage(directChatId, '', photo);
+    await waitUntil(() => expect(messages.queue.state.getState()).toEqual({}));
+
+    expect(cancelMessage).toHaveBeenCalled();
+    expect(await readDocuments(`${conversationPath}/photos`)).toEqual([]);
+    expect(overlayStore.getState().toast).toBeNull();
   });
 
   it('never sends a message that was deleted offline', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
+import { createDefaultSettings } from '@streamside/domain/accounts/userSettings';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import { DEFAULT_NOTIFICATION_PREFS } from '@streamside/domain/notifications/notificationPrefs';
@@ -34,13 +34,9 @@ export async function createMemberProject({ groupCount = 1, memberCount = 8 } = 
     [`groups/${personalSpaceId}`]: createGroupData('', [userId], true),
     [`notificationPrefs/${userId}`]: { ...DEFAULT_NOTIFICATION_PREFS, hasSeenReminderOffer: true },
     [`userSettings/${userId}`]: {
-      ...DEFAULT_APPEARANCE,
-      locale: 'en',
-      timezone: 'UTC',
+      ...createDefaultSettings('en', 'UTC'),
       guidelinesAcceptedAt: createdAt,
       faithRecordsConsentedAt: createdAt,
-      mutedConversationIds: [],
-      lastTargetGroupIds: [],
     },
   };
   memberIds.forEach((id, index) => {

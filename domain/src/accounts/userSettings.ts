@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { localeSchema, timestampSchema } from '../fields';
+import { localeSchema, timestampSchema, type Locale } from '../fields';
 
 export const THEME_MODES = ['light', 'dark', 'system'] as const;
 export const COLOR_THEMES = ['lavender', 'olive', 'river', 'clay', 'rose'] as const;
@@ -28,3 +28,15 @@ export const userSettingsSchema = displaySettingsSchema.extend({
   lastTargetGroupIds: z.array(z.string()),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
+
+export function createDefaultSettings(locale: Locale, timezone: string): UserSettings {
+  return {
+    ...DEFAULT_APPEARANCE,
+    locale,
+    timezone,
+    guidelinesAcceptedAt: null,
+    faithRecordsConsentedAt: null,
+    mutedConversationIds: [],
+    lastTargetGroupIds: [],
+  };
+}

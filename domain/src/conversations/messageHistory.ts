@@ -11,8 +11,8 @@ export interface MessageHistory {
 export const EMPTY_HISTORY: MessageHistory = { messages: [], hasOlder: false, resetCount: 0 };
 
 /** A message changes only by erasure, so any other copy keeps the identity of the held one. */
-function mergeMessages(heldMessages: Message[], nextMessages: Message[]): Message[] {
-  const messagesById = new Map(heldMessages.map((message) => [message.id, message]));
+function mergeMessages(loadedMessages: Message[], nextMessages: Message[]): Message[] {
+  const messagesById = new Map(loadedMessages.map((message) => [message.id, message]));
   for (const message of nextMessages) {
     const heldMessage = messagesById.get(message.id);
     const isNewlyErased = message.erasedAt !== null && heldMessage?.erasedAt === null;
@@ -26,9 +26,9 @@ function mergeMessages(heldMessages: Message[], nextMessages: Message[]): Messag
  * it replaces the history, and paging reaches the rest again.
  */
 export function addNewestPage(history: MessageHistory, page: Message[]): MessageHistory {
-  const heldIds = new Set(history.messages.map(({ id }) => id));
+  const loadedIds = new Set(history.messages.map(({ id }) => id));
   const isFullPage = page.length >= MESSAGE_PAGE_SIZE;
-  if (!isFullPage || page.some(({ id }) => heldIds.has(id))) {
+  if (!isFullPage || page.some(({ id }) => loadedIds.has(id))) {
     return { ...history, messages: mergeMessages(history.messages, page) };
   }
   return { messages: mergeMessages([], page), hasOlder: true, resetCount: history.resetCount + 1 };
@@ -50,13 +50,13 @@ export function addOlderPage(
 
 /** Applies the `changes` that erase one of `messages` or are newer than all of them. */
 export function applyMessageChanges(messages: Message[], changes: Message[]): Message[] {
-  const heldIds = new Set(messages.map(({ id }) => id));
+  const loadedIds = new Set(messages.map(({ id }) => id));
   const newestMessage = messages.at(-1);
   return mergeMessages(
     messages,
     changes.filter(
       (change) =>
-        heldIds.has(change.id) || !newestMessage || compareMessages(change, newestMessage) > 0,
+        loadedIds.has(change.id) || !newestMessage || compareMessages(change, newestMessage) > 0,
     ),
   );
 }

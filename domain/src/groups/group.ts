@@ -61,6 +61,10 @@ export function isPersonalSpaceId(groupId: string): boolean {
   return groupId.startsWith(PERSONAL_SPACE_PREFIX);
 }
 
+export function getSharedGroupIds(groupIds: string[]): string[] {
+  return groupIds.filter((groupId) => !isPersonalSpaceId(groupId));
+}
+
 export function isLastLeader({ leaderIds }: Pick<Group, 'leaderIds'>, userId: string): boolean {
   return leaderIds.length === 1 && leaderIds[0] === userId;
 }

@@ -1,7 +1,8 @@
 import { subMonths } from 'date-fns/subMonths';
 
-import { createSectionRows, getMonth, type SectionRow } from './sections';
+import { createSectionRows, type SectionRow } from './sections';
 import { parseLocalDate, toLocalDate } from '../dates/localDate';
+import { getMonth } from '../dates/month';
 import type { Post } from '../posts/post';
 import { getPostTexts, getPostTopic } from '../posts/postContent';
 import { createIndexer } from '../search/searchIndex';

@@ -19,8 +19,3 @@ export function createSectionRows<Item extends { id: string }>(
   }
   return rows;
 }
-
-/** `yyyy-MM` of a `yyyy-MM-dd` day. */
-export function getMonth(localDate: string): string {
-  return localDate.slice(0, 7);
-}

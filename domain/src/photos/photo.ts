@@ -3,10 +3,10 @@ import { z } from 'zod';
 /** A reference to stored JPEG bytes. `key` is the MediaStore key. */
 export const photoSchema = z.object({
   key: z.string(),
-  width: z.number().int(),
-  height: z.number().int(),
+  width: z.number(),
+  height: z.number(),
   /** From -100 to 100; drawn as an overlay wherever the photo is shown. */
-  brightness: z.number().int(),
+  brightness: z.number(),
 });
 export type Photo = z.infer<typeof photoSchema>;
 

@@ -1,5 +1,5 @@
 import type { Post, PostContent } from './post';
-import { getPersonalSpaceId, isPersonalSpaceId } from '../groups/group';
+import { getPersonalSpaceId, getSharedGroupIds, isPersonalSpaceId } from '../groups/group';
 
 export function isPrivatePost(post: Pick<PostContent, 'targetGroupIds'>): boolean {
   return post.targetGroupIds.every(isPersonalSpaceId);
@@ -28,6 +28,16 @@ export function restrictTargets(
   return remainingIds.length > 0 ? remainingIds : [getPersonalSpaceId(authorId)];
 }
 
+/** Removes `groupId` from the targets; with none left, the author's personal space. */
+export function excludeTarget(
+  targetGroupIds: string[],
+  groupId: string,
+  authorId: string,
+): string[] {
+  const otherGroupIds = targetGroupIds.filter((id) => id !== groupId);
+  return restrictTargets(targetGroupIds, otherGroupIds, authorId);
+}
+
 /** The personal space excludes every group, and is what remains when the last group is removed. */
 export function toggleTarget(
   targetGroupIds: string[],
@@ -35,11 +45,7 @@ export function toggleTarget(
   authorId: string,
 ): string[] {
   if (isPersonalSpaceId(groupId)) return [groupId];
-  const sharedIds = targetGroupIds.filter((id) => !isPersonalSpaceId(id));
+  const sharedIds = getSharedGroupIds(targetGroupIds);
   if (!sharedIds.includes(groupId)) return [...sharedIds, groupId];
-  return restrictTargets(
-    sharedIds,
-    sharedIds.filter((id) => id !== groupId),
-    authorId,
-  );
+  return excludeTarget(sharedIds, groupId, authorId);
 }

@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
+import { createDefaultSettings } from '@streamside/domain/accounts/userSettings';
 import { COLLECTIONS, type CollectionName } from '@streamside/domain/collections';
 import type { Locale } from '@streamside/domain/fields';
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
@@ -37,15 +37,10 @@ export function createAccount(
       followingCount: 0,
       createdAt: FieldValue.serverTimestamp(),
     });
-    transaction.create(getUserRef(COLLECTIONS.userSettings), {
-      ...DEFAULT_APPEARANCE,
-      locale,
-      timezone,
-      guidelinesAcceptedAt: null,
-      faithRecordsConsentedAt: null,
-      mutedConversationIds: [],
-      lastTargetGroupIds: [],
-    });
+    transaction.create(
+      getUserRef(COLLECTIONS.userSettings),
+      createDefaultSettings(locale, timezone),
+    );
     transaction.create(getUserRef(COLLECTIONS.notificationPrefs), DEFAULT_NOTIFICATION_PREFS);
     transaction.create(getUserRef(COLLECTIONS.accessLists), { groupIds: [] });
     writeNewGroup(firestore, transaction, {

@@ -75,29 +75,32 @@ function waitForDocument(path: string, expectedFields: object) {
 
 /** Everything that the user wrote contains `text`. */
 async function createUserOfEveryFeature() {
-  const [user, friend, stranger] = await Promise.all([
+  const [user, member, formerLeader] = await Promise.all([
     createUserWithMethods('email', 'google'),
     createTestUser('Grace Kim'),
     createTestUser('Daniel Park'),
   ]);
   const { userId } = user;
-  const friendId = friend.userId;
+  const memberId = member.userId;
   const text = randomUUID();
   const now = new Date();
 
-  const { groupId } = await createTestGroup(user, [friend]);
+  const { groupId } = await createTestGroup(user, [member]);
   await createTestGroup(user, [], { description: text });
-  const formerGroup = await createTestGroup(stranger, [user]);
-  await invokeCallable(stranger, removeMemberContract, { groupId: formerGroup.groupId, userId });
+  const formerGroup = await createTestGroup(formerLeader, [user]);
+  await invokeCallable(formerLeader, removeMemberContract, {
+    groupId: formerGroup.groupId,
+    userId,
+  });
   await invokeCallable(user, createJoinRequestContract, { groupId: formerGroup.groupId });
   const { conversationId } = await invokeCallable(user, openDirectConversationContract, {
-    userId: friendId,
+    userId: memberId,
   });
 
   const shared = { targetGroupIds: [groupId] };
   const postId = await createTestPost(user, { ...shared, kind: 'life', body: text });
   await createTestPost(user, { status: 'draft', rhema: text });
-  const friendPost = `posts/${await createTestPost(friend, shared)}`;
+  const memberPost = `posts/${await createTestPost(member, shared)}`;
   const directChat = `conversations/${conversationId}`;
   const groupChat = `conversations/group_${groupId}`;
 
@@ -106,7 +109,7 @@ async function createUserOfEveryFeature() {
     ...{ postId: postPath.split('/')[1], authorId, body, parentCommentId },
     ...{ createdAt: now, editedAt: null, deletedAt: null },
   });
-  const createPhotoRef = (parent) => ({
+  const createPhoto = (parent) => ({
     key: `${parent}/photos/${text}`,
     width: 1,
     height: 1,
@@ -117,28 +120,28 @@ async function createUserOfEveryFeature() {
     [`users/${userId}`]: { churchName: text },
     [`users/${userId}/photos/${text}`]: photo,
     [`posts/${postId}/photos/${text}`]: photo,
-    [`posts/${postId}/comments/kind`]: createComment(`posts/${postId}`, friendId, 'Amen'),
-    [`${friendPost}/comments/own`]: createComment(friendPost, userId, text),
-    [`${friendPost}/comments/reply`]: createComment(friendPost, friendId, 'Thank you', 'own'),
-    [`${friendPost}/reactions/${userId}_amen`]: { userId, type: 'amen', createdAt: now },
-    [`${friendPost}/reactions/${friendId}_amen`]: {
-      userId: friendId,
+    [`posts/${postId}/comments/kind`]: createComment(`posts/${postId}`, memberId, 'Amen'),
+    [`${memberPost}/comments/own`]: createComment(memberPost, userId, text),
+    [`${memberPost}/comments/reply`]: createComment(memberPost, memberId, 'Thank you', 'own'),
+    [`${memberPost}/reactions/${userId}_amen`]: { userId, type: 'amen', createdAt: now },
+    [`${memberPost}/reactions/${memberId}_amen`]: {
+      userId: memberId,
       type: 'amen',
       createdAt: now,
     },
     [`${groupChat}/messages/own`]: message,
-    [`${directChat}/messages/own`]: { ...message, photo: createPhotoRef(directChat) },
+    [`${directChat}/messages/own`]: { ...message, photo: createPhoto(directChat) },
     [`${directChat}/photos/${text}`]: photo,
     [`readMarks/${conversationId}_${userId}`]: { conversationId, userId, lastReadAt: now },
-    [`follows/${userId}_${friendId}`]: { followerId: userId, followeeId: friendId, createdAt: now },
-    [`follows/${friendId}_${userId}`]: { followerId: friendId, followeeId: userId, createdAt: now },
-    [`blocks/${userId}_${stranger.userId}`]: {
+    [`follows/${userId}_${memberId}`]: { followerId: userId, followeeId: memberId, createdAt: now },
+    [`follows/${memberId}_${userId}`]: { followerId: memberId, followeeId: userId, createdAt: now },
+    [`blocks/${userId}_${formerLeader.userId}`]: {
       blockerId: userId,
-      blockedId: stranger.userId,
+      blockedId: formerLeader.userId,
       createdAt: now,
     },
-    [`blocks/${stranger.userId}_${userId}`]: {
-      blockerId: stranger.userId,
+    [`blocks/${formerLeader.userId}_${userId}`]: {
+      blockerId: formerLeader.userId,
       blockedId: userId,
       createdAt: now,
     },
@@ -149,40 +152,40 @@ async function createUserOfEveryFeature() {
       ...{ revision: 1, writeId: 'write', deviceId: 'device' },
     },
   });
-  await invokeCallable(friend, reportContentContract, {
+  await invokeCallable(member, reportContentContract, {
     target: { type: 'post', userId, postId },
     reason: 'spam',
     details: '',
   });
 
   // What the triggers derive must exist first, or its absence afterwards would prove nothing.
-  await waitForDocument(friendPost, {
+  await waitForDocument(memberPost, {
     commentCount: 2,
-    reactionUserIds: { amen: expect.arrayContaining([userId, friendId]) },
+    reactionUserIds: { amen: expect.arrayContaining([userId, memberId]) },
   });
-  await waitForDocument(`users/${friendId}`, { followerCount: 1, followingCount: 1 });
+  await waitForDocument(`users/${memberId}`, { followerCount: 1, followingCount: 1 });
   await waitForDocument(`activitySummaries/${userId}`, { longestStreak: 1 });
   await waitForDocument(directChat, { lastMessage: { body: text } });
   await waitUntil(async () =>
     expect(await readDocuments('notifications', where('actorId', '==', userId))).not.toEqual([]),
   );
-  return { user, friendId, text, friendPost, directChat, groupChat };
+  return { user, memberId, text, memberPost, directChat, groupChat };
 }
 
 describe('deleteAccount', () => {
   it(
     'leaves only erased placeholders of a user of every feature, and keeps what others wrote',
     async () => {
-      const { user, friendId, text, friendPost, directChat, groupChat } =
+      const { user, memberId, text, memberPost, directChat, groupChat } =
         await createUserOfEveryFeature();
 
       await requestAccountDeletion(user);
       await waitForAuthDeletion(user.userId);
 
-      await waitForDocument(friendPost, { commentCount: 1, reactionUserIds: { amen: [friendId] } });
-      await waitForDocument(`${friendPost}/comments/reply`, { body: 'Thank you' });
-      await waitForDocument(`users/${friendId}`, { followerCount: 0, followingCount: 0 });
-      await waitForDocument(directChat, { memberIds: [friendId], lastMessage: { isErased: true } });
+      await waitForDocument(memberPost, { commentCount: 1, reactionUserIds: { amen: [memberId] } });
+      await waitForDocument(`${memberPost}/comments/reply`, { body: 'Thank you' });
+      await waitForDocument(`users/${memberId}`, { followerCount: 0, followingCount: 0 });
+      await waitForDocument(directChat, { memberIds: [memberId], lastMessage: { isErased: true } });
       await waitUntil(async () => {
         const paths = await findPathsByTerm(text, user.email, user.userId);
         expect([...paths[text], ...paths[user.email]]).toEqual([]);
@@ -192,7 +195,7 @@ describe('deleteAccount', () => {
           `${directChat}/messages/own`,
           groupChat,
           `${groupChat}/messages/own`,
-          `${friendPost}/comments/own`,
+          `${memberPost}/comments/own`,
         ]);
       });
     },

@@ -2,15 +2,13 @@ import {
   FieldValue,
   GrpcStatus,
   type DocumentData,
-  type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, type CollectionName } from '@streamside/domain/collections';
 
 import type { Caller } from '../core/callable';
-
-const PAGE_SIZE = 100;
+import { deleteMatches, forEachMatch } from '../core/queryBatches';
 
 /** Documents that are deleted when the field holds the user's id. */
 const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
@@ -28,23 +26,6 @@ const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
   [COLLECTIONS.sermonNotes, 'ownerId'],
 ];
 
-async function processMatches(
-  query: Query,
-  processMatch: (snapshot: QueryDocumentSnapshot) => Promise<unknown>,
-): Promise<void> {
-  let pageQuery = query.limit(PAGE_SIZE);
-  for (;;) {
-    const { docs } = await pageQuery.get();
-    await Promise.all(docs.map(processMatch));
-    if (docs.length < PAGE_SIZE) return;
-    pageQuery = pageQuery.startAfter(docs.at(-1));
-  }
-}
-
-function deleteMatches(query: Query): Promise<void> {
-  return processMatches(query.select(), ({ ref }) => ref.delete());
-}
-
 /** A document can vanish meanwhile, with a post or group that is being deleted. */
 async function updateIfExists({ ref }: QueryDocumentSnapshot, fields: DocumentData): Promise<void> {
   await ref.update(fields).catch((error: { code?: unknown }) => {
@@ -55,14 +36,14 @@ async function updateIfExists({ ref }: QueryDocumentSnapshot, fields: DocumentDa
 // The erased documents stay, so that other people's replies and chats keep their context.
 async function eraseCommentsAndMessages({ firestore, userId }: Caller): Promise<void> {
   const now = FieldValue.serverTimestamp();
-  await processMatches(
+  await forEachMatch(
     firestore.collectionGroup(COLLECTIONS.comments).where('authorId', '==', userId),
     async (comment) => {
       if (comment.get('deletedAt') !== null) return;
       await updateIfExists(comment, { body: '', deletedAt: now });
     },
   );
-  await processMatches(
+  await forEachMatch(
     firestore.collectionGroup(COLLECTIONS.messages).where('senderId', '==', userId),
     async (message) => {
       if (message.get('erasedAt') !== null) return;
@@ -73,7 +54,7 @@ async function eraseCommentsAndMessages({ firestore, userId }: Caller): Promise<
 
 /** The rules refuse new messages to a conversation with one member; with none, it is deleted. */
 function leaveDirectConversations({ firestore, userId }: Caller): Promise<void> {
-  return processMatches(
+  return forEachMatch(
     firestore.collection(COLLECTIONS.conversations).where('memberIds', 'array-contains', userId),
     (conversation) =>
       conversation.get('memberIds').length === 1
@@ -88,7 +69,7 @@ function leaveDirectConversations({ firestore, userId }: Caller): Promise<void> 
  */
 export async function eraseUserContent(caller: Caller): Promise<void> {
   const { firestore, userId } = caller;
-  await processMatches(
+  await forEachMatch(
     firestore.collection(COLLECTIONS.posts).where('authorId', '==', userId).select(),
     ({ ref }) => firestore.recursiveDelete(ref),
   );
@@ -101,7 +82,7 @@ export async function eraseUserContent(caller: Caller): Promise<void> {
   for (const [collectionName, fieldPath] of USER_ID_FIELDS) {
     await deleteMatches(firestore.collection(collectionName).where(fieldPath, '==', userId));
   }
-  await processMatches(
+  await forEachMatch(
     firestore
       .collection(COLLECTIONS.groupInvites)
       .where('removedUserIds', 'array-contains', userId),

@@ -7,7 +7,7 @@ import { sermonNoteSchema } from '@streamside/domain/notes/sermonNote';
 import { recordAttendance } from './recordAttendance';
 import { parseSnapshot } from '../core/documents';
 
-export const recordNoteAttendance = onDocumentWritten(
+export const onSermonNoteWritten = onDocumentWritten(
   { document: `${COLLECTIONS.sermonNotes}/{noteId}`, retry: true },
   async ({ data }) => {
     const isActive = data?.after.get('status') === 'active';

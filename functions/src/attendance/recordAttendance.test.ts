@@ -17,7 +17,7 @@ async function setUpAccount() {
     .update({ createdAt: new Date(getDate(-ACCOUNT_AGE_DAYS)) });
   return {
     firestore,
-    record: (dayOffset: number, source = 'meditation') =>
+    recordDay: (dayOffset: number, source = 'meditation') =>
       recordAttendance(firestore, USER_ID, [getDate(dayOffset)], source),
     readRows: async () =>
       (await firestore.collection('attendance').get()).docs.map((row) => row.data()),
@@ -27,15 +27,15 @@ async function setUpAccount() {
 
 describe('recordAttendance', () => {
   it('keeps the source of the first record of a day', async () => {
-    const { record, readRows } = await setUpAccount();
-    await record(0, 'life');
-    await record(0, 'sermon');
+    const { recordDay, readRows } = await setUpAccount();
+    await recordDay(0, 'life');
+    await recordDay(0, 'sermon');
     expect(await readRows()).toEqual([{ userId: USER_ID, localDate: getDate(0), source: 'life' }]);
   });
 
   it('writes one row a day for concurrent records', async () => {
-    const { record, readRows, readSummary } = await setUpAccount();
-    await Promise.all([0, -1, 0, -1].map((dayOffset) => record(dayOffset)));
+    const { recordDay, readRows, readSummary } = await setUpAccount();
+    await Promise.all([0, -1, 0, -1].map((dayOffset) => recordDay(dayOffset)));
     expect(await readRows()).toHaveLength(2);
     expect(await readSummary()).toEqual({
       attendanceDates: [getDate(-1), getDate(0)],
@@ -44,8 +44,8 @@ describe('recordAttendance', () => {
   });
 
   it('joins two runs when the day between them arrives late', async () => {
-    const { record, readSummary } = await setUpAccount();
-    for (const dayOffset of [-9, -8, -6, -5, 0, -7]) await record(dayOffset);
+    const { recordDay, readSummary } = await setUpAccount();
+    for (const dayOffset of [-9, -8, -6, -5, 0, -7]) await recordDay(dayOffset);
     expect((await readSummary()).longestStreak).toBe(5);
   });
 
@@ -55,15 +55,15 @@ describe('recordAttendance', () => {
     [-ACCOUNT_AGE_DAYS - 1, 1],
     [-ACCOUNT_AGE_DAYS - 2, 0],
   ])('for a date %i days from today writes %i rows', async (dayOffset, expectedCount) => {
-    const { record, readRows } = await setUpAccount();
-    await record(dayOffset);
+    const { recordDay, readRows } = await setUpAccount();
+    await recordDay(dayOffset);
     expect(await readRows()).toHaveLength(expectedCount);
   });
 
   it('writes nothing for a deleted account', async () => {
-    const { firestore, record, readSummary } = await setUpAccount();
+    const { firestore, recordDay, readSummary } = await setUpAccount();
     await firestore.doc(`accessLists/${USER_ID}`).delete();
-    await record(0);
+    await recordDay(0);
     expect(await readSummary()).toBeUndefined();
   });
 });

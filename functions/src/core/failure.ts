@@ -13,7 +13,6 @@ const CODES_BY_REASON: Partial<Record<FailureReason, FunctionsErrorCode>> = {
   groupNotFound: 'not-found',
   joinRequestNotFound: 'not-found',
   contentNotFound: 'not-found',
-  notMember: 'permission-denied',
   notLeader: 'permission-denied',
   notAllowed: 'permission-denied',
 };

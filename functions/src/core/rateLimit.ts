@@ -19,7 +19,7 @@ export interface RateLimit {
 }
 
 export interface RateLimitReservation {
-  /** Takes the attempt off the count, for an attempt that should not be held against the caller. */
+  /** Removes this attempt from `attemptTimes`, so that it does not count toward the limit. */
   release(): Promise<void>;
 }
 

@@ -2,7 +2,6 @@ import {
   FieldValue,
   type DocumentReference,
   type Firestore,
-  type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
 
@@ -11,15 +10,14 @@ import { getGroupConversationId } from '@streamside/domain/conversations/convers
 import type { Group } from '@streamside/domain/groups/group';
 import type { GroupTarget } from '@streamside/domain/groups/groupCallables';
 import { postSchema } from '@streamside/domain/posts/post';
-import { restrictTargets } from '@streamside/domain/posts/postTargets';
+import { excludeTarget } from '@streamside/domain/posts/postTargets';
 
 import { readGroupAsLeader } from './groupGuards';
 import { getInviteRef } from './inviteCodes';
 import { writeAllMembershipsRemoval } from './membershipWrites';
 import type { Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
-
-const BATCH_SIZE = 200;
+import { deleteMatches, forEachBatch } from '../core/queryBatches';
 
 const postTargetsSchema = postSchema.pick({ authorId: true, targetGroupIds: true });
 
@@ -60,32 +58,11 @@ function removeTarget(
       // The author may have deleted or retargeted the post since the query.
       if (!snapshot.get('targetGroupIds')?.includes(groupId)) continue;
       const post = postTargetsSchema.parse(snapshot.data());
-      const otherGroupIds = post.targetGroupIds.filter((id) => id !== groupId);
       transaction.update(snapshot.ref, {
-        targetGroupIds: restrictTargets(post.targetGroupIds, otherGroupIds, post.authorId),
+        targetGroupIds: excludeTarget(post.targetGroupIds, groupId, post.authorId),
         updatedAt: FieldValue.serverTimestamp(),
       });
     }
-  });
-}
-
-/** `processBatch` must change its documents so that `query` no longer matches them. */
-async function processMatches(
-  query: Query,
-  processBatch: (refs: DocumentReference[]) => Promise<unknown>,
-): Promise<void> {
-  for (;;) {
-    const { docs } = await query.select().limit(BATCH_SIZE).get();
-    if (docs.length === 0) return;
-    await processBatch(docs.map(({ ref }) => ref));
-  }
-}
-
-function deleteMatches(query: Query): Promise<void> {
-  return processMatches(query, (refs) => {
-    const batch = query.firestore.batch();
-    for (const ref of refs) batch.delete(ref);
-    return batch.commit();
   });
 }
 
@@ -95,9 +72,17 @@ export async function cleanUpGroup(firestore: Firestore, groupId: string): Promi
   for (const collectionName of [COLLECTIONS.joinRequests, COLLECTIONS.reports]) {
     await deleteMatches(firestore.collection(collectionName).where('groupId', '==', groupId));
   }
-  await processMatches(
-    firestore.collection(COLLECTIONS.posts).where('targetGroupIds', 'array-contains', groupId),
-    (postRefs) => removeTarget(firestore, postRefs, groupId),
+  await forEachBatch(
+    firestore
+      .collection(COLLECTIONS.posts)
+      .where('targetGroupIds', 'array-contains', groupId)
+      .select(),
+    (posts) =>
+      removeTarget(
+        firestore,
+        posts.map(({ ref }) => ref),
+        groupId,
+      ),
   );
   await deleteMatches(
     firestore.collection(COLLECTIONS.readMarks).where('conversationId', '==', conversationId),

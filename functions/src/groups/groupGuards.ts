@@ -3,6 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import {
   accessListSchema,
+  getSharedGroupIds,
   groupSchema,
   isPersonalSpaceId,
   type Group,
@@ -63,7 +64,7 @@ export async function assertBelowGroupLimit(
   const ref = getDocumentRef(firestore, COLLECTIONS.accessLists, userId);
   const accessList = parseSnapshot(await transaction.get(ref), accessListSchema);
   if (!accessList) throw createFailure(reasons.missing, `userId (${userId}) has no account`);
-  const groupCount = accessList.groupIds.filter((groupId) => !isPersonalSpaceId(groupId)).length;
+  const groupCount = getSharedGroupIds(accessList.groupIds).length;
   if (groupCount >= LIMITS.joinedGroupCount) {
     throw createFailure(reasons.atLimit, `groupCount (${groupCount}) is at the limit`);
   }

@@ -16,7 +16,8 @@ async function createPendingRequest() {
   return {
     ...group,
     readRequest: () => readData(`joinRequests/${groupId}_outsider`),
-    decide: (decision) => decideRequest(leader, { groupId, userId: 'outsider', decision }),
+    decidePendingRequest: (decision) =>
+      decideRequest(leader, { groupId, userId: 'outsider', decision }),
   };
 }
 
@@ -24,9 +25,9 @@ it.each([
   ['approved', MEMBER_RECORDS],
   ['rejected', NON_MEMBER_RECORDS],
 ])('applies the decision %s', async (decision, expectedRecords) => {
-  const { decide, readRequest, readMembershipRecords } = await createPendingRequest();
+  const { decidePendingRequest, readRequest, readMembershipRecords } = await createPendingRequest();
 
-  await decide(decision);
+  await decidePendingRequest(decision);
 
   expect(await readRequest()).toMatchObject({ status: decision, decidedBy: 'leader' });
   expect(await readMembershipRecords('outsider')).toEqual(expectedRecords);
@@ -42,8 +43,8 @@ it('leaves a pending request as it is when the user asks again', async () => {
 });
 
 it('lets a rejected user ask again', async () => {
-  const { outsider, groupId, decide, readRequest } = await createPendingRequest();
-  await decide('rejected');
+  const { outsider, groupId, decidePendingRequest, readRequest } = await createPendingRequest();
+  await decidePendingRequest('rejected');
 
   await submitRequest(outsider, { groupId });
 
@@ -59,24 +60,26 @@ it('creates no request for a member', async () => {
 });
 
 it('cannot approve a cancelled request', async () => {
-  const { outsider, groupId, decide } = await createPendingRequest();
+  const { outsider, groupId, decidePendingRequest } = await createPendingRequest();
 
   await cancelRequest(outsider, { groupId });
 
-  expect(await getRefusalReason(decide('approved'))).toBe('joinRequestNotFound');
+  expect(await getRefusalReason(decidePendingRequest('approved'))).toBe('joinRequestNotFound');
 });
 
 it('tells the leader when the requester has since reached the group limit', async () => {
-  const { firestore, decide } = await createPendingRequest();
+  const { firestore, decidePendingRequest } = await createPendingRequest();
   const groupIds = createIds('group', LIMITS.joinedGroupCount);
   await firestore.doc('accessLists/outsider').set({ groupIds });
 
-  expect(await getRefusalReason(decide('approved'))).toBe('requesterGroupLimitReached');
+  expect(await getRefusalReason(decidePendingRequest('approved'))).toBe(
+    'requesterGroupLimitReached',
+  );
 });
 
 it('tells the leader when the requester has deleted their account', async () => {
-  const { firestore, decide } = await createPendingRequest();
+  const { firestore, decidePendingRequest } = await createPendingRequest();
   await firestore.doc('accessLists/outsider').delete();
 
-  expect(await getRefusalReason(decide('approved'))).toBe('userUnavailable');
+  expect(await getRefusalReason(decidePendingRequest('approved'))).toBe('userUnavailable');
 });

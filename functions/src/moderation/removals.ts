@@ -5,7 +5,7 @@ import { commentSchema } from '@streamside/domain/comments/comment';
 import { groupSchema, type Group } from '@streamside/domain/groups/group';
 import { canRemoveComment } from '@streamside/domain/moderation/permissions';
 import { postRecordSchema } from '@streamside/domain/posts/post';
-import { restrictTargets } from '@streamside/domain/posts/postTargets';
+import { excludeTarget } from '@streamside/domain/posts/postTargets';
 
 import type { Caller } from '../core/callable';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
@@ -53,10 +53,9 @@ export async function removePostTarget(
 
     for (const report of reports.docs) transaction.delete(report.ref);
     if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return;
-    const otherGroupIds = post.targetGroupIds.filter((targetId) => targetId !== groupId);
     // `revision` stays, so that an edit queued on the author's phone does not conflict.
     transaction.update(postRef, {
-      targetGroupIds: restrictTargets(post.targetGroupIds, otherGroupIds, post.authorId),
+      targetGroupIds: excludeTarget(post.targetGroupIds, groupId, post.authorId),
       updatedAt: FieldValue.serverTimestamp(),
     });
   });

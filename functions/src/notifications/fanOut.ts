@@ -12,7 +12,7 @@ import { getDocumentRef, parseSnapshot } from '../core/documents';
 
 const RECIPIENTS_PER_TRANSACTION = 100;
 
-// Anything older was imported or restored, and is not news.
+// Older activity (imported or restored) creates no notification.
 const MAX_ACTIVITY_AGE_MS = 3 * 24 * 60 * 60_000;
 
 /** Something that a user did, and who is told of it. */
@@ -87,7 +87,7 @@ async function writeNotifications(
   }
 }
 
-/** Brings the notifications of `activity` in line with what is stored now. Idempotent. */
+/** Creates, hides or unhides the notifications of `activity`. Idempotent. */
 export async function fanOutActivity(
   firestore: Firestore,
   activity: Activity,

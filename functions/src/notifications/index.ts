@@ -10,7 +10,7 @@ import { parseSnapshot } from '../core/documents';
 
 // Posts, reactions and comments notify from their own triggers.
 
-export const notifyOnJoinRequestWritten = onDocumentWritten(
+export const onJoinRequestWritten = onDocumentWritten(
   { document: `${COLLECTIONS.joinRequests}/{requestId}`, retry: true },
   async ({ data, time }) => {
     const before = parseSnapshot(data?.before, joinRequestSchema);
@@ -21,7 +21,7 @@ export const notifyOnJoinRequestWritten = onDocumentWritten(
   },
 );
 
-export const notifyOnMembershipWritten = onDocumentWritten(
+export const onMembershipWritten = onDocumentWritten(
   { document: `${COLLECTIONS.memberships}/{membershipId}`, retry: true },
   async ({ data }) => {
     const before = parseSnapshot(data?.before, membershipSchema);

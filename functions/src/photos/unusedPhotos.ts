@@ -5,20 +5,20 @@ import type { Photo } from '@streamside/domain/photos/photo';
 import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
 
 /**
- * Deletes the photos under `parent` that are not in `keptPhotos`: removed ones, and uploads that
+ * Deletes the photos under `parent` that are not in `referencedPhotos`: removed ones, and uploads that
  * no write came to use. A photo uploaded after this version of `parent` belongs to a later write.
  */
 export async function deleteUnusedPhotos(
   parent: DocumentSnapshot,
-  keptPhotos: Photo[],
+  referencedPhotos: Photo[],
 ): Promise<void> {
-  const keptKeys = keptPhotos.flatMap(({ key }) => getVariantKeys(key));
+  const referencedKeys = referencedPhotos.flatMap(({ key }) => getVariantKeys(key));
   const parentTime = parent.updateTime;
   if (!parentTime) throw new Error(`parent (${parent.ref.path}) does not exist`);
   // select() leaves the bytes on the server.
   const { docs } = await parent.ref.collection(COLLECTIONS.photos).select().get();
   const unusedPhotos = docs.filter(
-    ({ ref, updateTime }) => !keptKeys.includes(ref.path) && updateTime < parentTime,
+    ({ ref, updateTime }) => !referencedKeys.includes(ref.path) && updateTime < parentTime,
   );
   await Promise.all(unusedPhotos.map(({ ref }) => ref.delete()));
 }

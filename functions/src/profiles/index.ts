@@ -7,7 +7,7 @@ import { followSchema } from '@streamside/domain/profiles/follow';
 import { recountFollows } from './followCounts';
 import { parseSnapshot } from '../core/documents';
 
-export const onFollowCountChanged = onDocumentWritten(
+export const onFollowWritten = onDocumentWritten(
   { document: `${COLLECTIONS.follows}/{followId}`, retry: true },
   async ({ data }) => {
     const follow =

@@ -7,6 +7,7 @@ import {
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
 import { DialogHost } from '@/components/ui/DialogHost';
+import { SheetUnderlay } from '@/components/ui/SheetUnderlay';
 import { useTheme } from '@/hooks/core/appContexts';
 import { closeDialog, overlayStore } from '@/stores/overlayStore';
 import type { RootStackParamList } from '@/types/routes';
@@ -54,16 +55,18 @@ export function AppStack({ screens, children }: AppStackProps): ReactElement {
       onStateChange={closeMenus}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries(screens).map(([name, component]) => (
-            <Stack.Screen
-              key={name}
-              name={name as keyof RootStackParamList}
-              component={component as ComponentType}
-              options={MODAL_SCREEN_NAMES.includes(name) ? MODAL_OPTIONS : undefined}
-            />
-          ))}
-        </Stack.Navigator>
+        <SheetUnderlay>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(screens).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof RootStackParamList}
+                component={component as ComponentType}
+                options={MODAL_SCREEN_NAMES.includes(name) ? MODAL_OPTIONS : undefined}
+              />
+            ))}
+          </Stack.Navigator>
+        </SheetUnderlay>
         <DialogHost />
         {isReady && children}
       </BottomSheetModalProvider>

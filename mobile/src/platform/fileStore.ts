@@ -14,6 +14,8 @@ export interface FileStore {
   appendBytes(area: FileArea, path: string, bytes: Uint8Array): Promise<string>;
   /** Deletes a file or a whole directory, if it exists. */
   deletePath(area: FileArea, path: string): Promise<void>;
+  /** Deletes a file that a native module left in the cache directory; ignores any other `uri`. */
+  deleteTemporaryFile(uri: string): Promise<void>;
 }
 
 export const phoneFileStore: FileStore = {
@@ -41,5 +43,9 @@ export const phoneFileStore: FileStore = {
     const uri = Paths.join(Paths[area], path);
     const { exists, isDirectory } = Paths.info(uri);
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  },
+
+  async deleteTemporaryFile(uri) {
+    if (uri.startsWith(Paths.cache.uri) && Paths.info(uri).exists) new File(uri).delete();
   },
 };

@@ -52,6 +52,7 @@ function encodeJpeg(
     for (const compress of JPEG_QUALITIES) {
       const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
       const bytes = await fileStore.readBytes(uri);
+      await fileStore.deleteTemporaryFile(uri);
       if (bytes.length <= LIMITS.photoBytes) return { ...size, bytes };
     }
     throw new Error(`The JPEG exceeds photoBytes (${LIMITS.photoBytes}) at the lowest quality`);

@@ -3,6 +3,8 @@ export interface MediaStore {
   put(localUri: string, key: string): Promise<void>;
   /** Rejects with MediaNotFoundError when nothing is stored under `key`. */
   urlFor(key: string): Promise<string>;
+  /** Succeeds when nothing is stored under `key`. */
+  remove(key: string): Promise<void>;
 }
 
 export class MediaNotFoundError extends Error {

@@ -1,4 +1,11 @@
-import { Bytes, doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+import {
+  Bytes,
+  doc,
+  getDocFromServer,
+  runTransaction,
+  serverTimestamp,
+  type Transaction,
+} from 'firebase/firestore';
 
 import type { FileStore } from './fileStore';
 import type { FirebaseClient } from './firebaseClient';
@@ -21,16 +28,16 @@ export function createFirestoreMediaStore(
   const getCachePath = (userId: string, key: string): string =>
     `${getMediaCachePath(userId, key)}.jpg`;
 
+  // Unlike setDoc, a transaction fails offline, which leaves retries to the write queue.
+  async function commitOnce(write: (transaction: Transaction) => void): Promise<void> {
+    await runTransaction(firestore, async (transaction) => write(transaction), { maxAttempts: 1 });
+  }
+
   return {
     async put(localUri, key) {
       const [ownerId, bytes] = await Promise.all([getUserId(), fileStore.readBytes(localUri)]);
       const data = { ownerId, bytes: Bytes.fromUint8Array(bytes), createdAt: serverTimestamp() };
-      // Unlike setDoc, a transaction fails offline, which leaves retries to the write queue.
-      await runTransaction(
-        firestore,
-        async (transaction) => transaction.set(doc(firestore, key), data),
-        { maxAttempts: 1 },
-      );
+      await commitOnce((transaction) => transaction.set(doc(firestore, key), data));
       await fileStore.writeBytes('cache', getCachePath(ownerId, key), bytes);
     },
 
@@ -42,6 +49,11 @@ export function createFirestoreMediaStore(
       const bytes: unknown = (await getDocFromServer(doc(firestore, key))).get('bytes');
       if (!(bytes instanceof Bytes)) throw new MediaNotFoundError(key);
       return fileStore.writeBytes('cache', cachePath, bytes.toUint8Array());
+    },
+
+    async remove(key) {
+      await commitOnce((transaction) => transaction.delete(doc(firestore, key)));
+      await fileStore.deletePath('cache', getCachePath(await getUserId(), key));
     },
   };
 }

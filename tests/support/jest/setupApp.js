@@ -1,3 +1,5 @@
+const { createObjectURL, revokeObjectURL } = require('node:url').URL;
+
 const { cleanupAsync, configure } = require('@testing-library/react-native');
 const { setLogLevel } = require('firebase/firestore');
 
@@ -15,7 +17,7 @@ console.warn = (message, ...details) => {
 };
 
 // Expo's URL needs the native blob module; the in-memory file store uses Node's blob URLs.
-URL.createObjectURL = require('node:url').URL.createObjectURL;
+Object.assign(URL, { createObjectURL, revokeObjectURL });
 
 beforeEach(resetNativeState);
 afterEach(cleanupAsync);

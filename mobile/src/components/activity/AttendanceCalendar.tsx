@@ -40,7 +40,7 @@ interface AttendanceCalendarProps {
   activity: ActivityRecord;
   /** `yyyy-MM`. */
   month: string;
-  onMoveMonth(monthCount: number): void;
+  onMoveMonth(monthDelta: number): void;
 }
 
 export function AttendanceCalendar({
@@ -52,7 +52,12 @@ export function AttendanceCalendar({
   return (
     <View>
       <View style={styles.header}>
-        <AppText role="heading" variant="subheading" aria-live="polite" style={styles.fill}>
+        <AppText
+          role="heading"
+          variant="subheading"
+          accessibilityLiveRegion="polite"
+          style={styles.fill}
+        >
           {formatDate(parseMonth(month), 'monthYear')}
         </AppText>
         <IconButton

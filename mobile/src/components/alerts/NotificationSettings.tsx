@@ -1,6 +1,5 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import {
@@ -17,9 +16,8 @@ import { useSession } from '@/hooks/core/appContexts';
 
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderTimeRow } from './ReminderTimeRow';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { PendingState } from '../ui/LoadStates';
+import { RowCard } from '../ui/RowCard';
 import { SwitchRow } from '../ui/SwitchRow';
 
 const REMINDER_ICONS = { dailyWord: 'sunny-outline', meditationReminder: 'alarm-outline' } as const;
@@ -43,34 +41,25 @@ export function NotificationSettings(): ReactElement {
   const isNoticeShown = permission === 'denied' || (permission === 'undetermined' && isAnyOn);
 
   return (
-    <Card style={styles.card}>
-      {isNoticeShown && (
-        <>
-          <PermissionNotice permission={permission} />
-          <Divider />
-        </>
-      )}
-      {REMINDER_KINDS.map((kind) => (
-        <Fragment key={kind}>
-          <SwitchRow
-            icon={REMINDER_ICONS[kind]}
-            title={t(`alerts.toggles.${kind}`)}
-            isOn={prefs[kind]}
-            onChange={(isOn) => handleToggle(kind, isOn)}
+    <RowCard>
+      {isNoticeShown && <PermissionNotice permission={permission} />}
+      {REMINDER_KINDS.map((kind) => [
+        <SwitchRow
+          key="switch"
+          icon={REMINDER_ICONS[kind]}
+          title={t(`alerts.toggles.${kind}`)}
+          isOn={prefs[kind]}
+          onChange={(isOn) => handleToggle(kind, isOn)}
+        />,
+        prefs[kind] && (
+          <ReminderTimeRow
+            key="time"
+            title={t(`alerts.times.${kind}`)}
+            timeOfDay={prefs[REMINDER_TIME_FIELDS[kind]]}
+            onChange={(timeOfDay) => updateFields({ [REMINDER_TIME_FIELDS[kind]]: timeOfDay })}
           />
-          <Divider />
-          {prefs[kind] && (
-            <>
-              <ReminderTimeRow
-                title={t(`alerts.times.${kind}`)}
-                timeOfDay={prefs[REMINDER_TIME_FIELDS[kind]]}
-                onChange={(timeOfDay) => updateFields({ [REMINDER_TIME_FIELDS[kind]]: timeOfDay })}
-              />
-              <Divider />
-            </>
-          )}
-        </Fragment>
-      ))}
+        ),
+      ])}
       <SwitchRow
         icon="heart-outline"
         title={t('alerts.toggles.activity')}
@@ -78,10 +67,6 @@ export function NotificationSettings(): ReactElement {
         isOn={prefs.activity}
         onChange={(isOn) => handleToggle('activity', isOn)}
       />
-    </Card>
+    </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
-});

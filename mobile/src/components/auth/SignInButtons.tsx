@@ -66,7 +66,7 @@ export function SignInButtons({ onPressEmail }: { onPressEmail(): void }): React
         <ActivityIndicator
           size="large"
           color={colors.accent}
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -35,7 +35,7 @@ interface InputBannerProps {
 function InputBanner({ icon, message, onCancel }: InputBannerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View aria-live="polite" collapsable={false} style={styles.banner}>
       <Icon name={icon} size={15} color="textSecondary" />
       <AppText variant="caption" color="textSecondary" style={styles.message}>
         {message}

@@ -2,14 +2,13 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Post } from '@streamside/domain/posts/post';
 import { getPostTexts, getPostTopic } from '@streamside/domain/posts/postContent';
-import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { SPACING } from '@/constants/layout';
 import { useDraftPrompt } from '@/hooks/composer/useDraftPrompt';
 import { useLocale } from '@/hooks/core/useLocale';
 import { formatRelativeTime } from '@/i18n/dateText';
+import { formatPostSubject } from '@/i18n/postText';
 import type { Composer } from '@/stores/composer/composerStore';
 
 import { TopicTile } from '../posts/TopicTile';
@@ -24,23 +23,15 @@ export function DraftPrompt({ composer }: { composer: Composer }): ReactElement 
   const locale = useLocale();
   const { isOpen, drafts, resumeDraft, confirmDiscard, dismiss } = useDraftPrompt(composer);
 
-  function getTitle(draft: Post): string {
-    const subject = draft.passageRef
-      ? formatPassageRef(draft.passageRef, locale)
-      : t(`posts.topics.${getPostTopic(draft)}`);
-    return `${subject} · ${formatRelativeTime(draft.createdAt)}`;
-  }
-
   return (
     <Sheet isOpen={isOpen} title={t('composer.drafts.title')} onClose={dismiss}>
       {drafts.map((draft, index) => (
         <Fragment key={draft.id}>
           {index > 0 && <Divider />}
           <ListRow
-            title={getTitle(draft)}
+            title={`${formatPostSubject(draft, locale)} · ${formatRelativeTime(draft.createdAt)}`}
             subtitle={
-              getPostTexts(draft).join(' ') ||
-              t('composer.drafts.photoCount', { count: draft.photos.length })
+              getPostTexts(draft).join(' ') || t('photos.count', { count: draft.photos.length })
             }
             leading={<TopicTile topic={getPostTopic(draft)} />}
             controls={

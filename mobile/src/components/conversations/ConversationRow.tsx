@@ -48,8 +48,8 @@ function StatusText({ summary }: ConversationRowProps): ReactElement | null {
 function RowLayout({
   summary,
   title,
-  picture,
-}: ConversationRowProps & { title: string; picture: ReactNode }): ReactElement {
+  leading,
+}: ConversationRowProps & { title: string; leading: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { messages } = useSession();
@@ -78,7 +78,7 @@ function RowLayout({
       onPress={() => navigation.navigate('Thread', { conversationId })}
       style={styles.row}
     >
-      {picture}
+      {leading}
       <View style={styles.texts}>
         <View style={styles.line}>
           <View style={styles.heading}>
@@ -86,7 +86,7 @@ function RowLayout({
               {title}
             </AppText>
             {isMuted && (
-              <View role="img" aria-label={t('conversations.list.muted')}>
+              <View collapsable={false} role="img" aria-label={t('conversations.list.muted')}>
                 <Icon name="notifications-off-outline" size={15} color="textSecondary" />
               </View>
             )}
@@ -96,7 +96,11 @@ function RowLayout({
         <View style={styles.line}>
           <ConversationPreview summary={summary} />
           {unreadCount > 0 && (
-            <View role="img" aria-label={t('common.unreadCount', { count: unreadCount })}>
+            <View
+              collapsable={false}
+              role="img"
+              aria-label={t('common.unreadCount', { count: unreadCount })}
+            >
               <CountBadge count={unreadCount} />
             </View>
           )}
@@ -108,16 +112,16 @@ function RowLayout({
 
 function GroupRow({ summary }: ConversationRowProps): ReactElement {
   const title = useGroup(summary.groupId)?.name ?? '…';
-  const picture = <GroupTile groupId={summary.groupId ?? summary.id} />;
-  return <RowLayout summary={summary} title={title} picture={picture} />;
+  const leading = <GroupTile groupId={summary.groupId ?? summary.id} />;
+  return <RowLayout summary={summary} title={title} leading={leading} />;
 }
 
 function DirectRow({
   summary,
   partnerId,
 }: ConversationRowProps & { partnerId: string }): ReactElement {
-  const picture = <UserAvatar userId={partnerId} size={SIZE.tile} />;
-  return <RowLayout summary={summary} title={useDisplayName(partnerId)} picture={picture} />;
+  const leading = <UserAvatar userId={partnerId} size={SIZE.tile} />;
+  return <RowLayout summary={summary} title={useDisplayName(partnerId)} leading={leading} />;
 }
 
 export const ConversationRow = memo(function ConversationRow({

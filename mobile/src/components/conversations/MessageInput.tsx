@@ -35,7 +35,7 @@ function PhotoButton({ conversationId }: MessageInputProps): ReactElement {
   if (pendingCount > 0) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={colors.accent}
         style={styles.spinner}
       />

@@ -33,11 +33,9 @@ interface MessageRowProps extends ThreadRow {
 function SenderName({ userId }: { userId: string }): ReactElement {
   const styles = useStyles();
   return (
-    <ProfileLink userId={userId} style={styles.senderName}>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-        {useDisplayName(userId)}
-      </AppText>
-    </ProfileLink>
+    <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.senderName}>
+      {useDisplayName(userId)}
+    </AppText>
   );
 }
 

@@ -28,7 +28,7 @@ export function OlderMessagesHeader({ history }: { history: LiveMessageHistory }
     }
     if (!isLoaded && error) return null;
     if (!isLoaded || isLoadingOlder) {
-      return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />;
+      return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accent} />;
     }
     const label = t(
       hasOlderError ? 'conversations.thread.loadOlderFailed' : 'conversations.thread.loadOlder',

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Conversation } from '@streamside/domain/conversations/conversation';
 
-import { useMarkAsRead } from '@/hooks/conversations/useMarkAsRead';
+import { useMarkThreadAsRead } from '@/hooks/conversations/useMarkThreadAsRead';
 import {
   useMessageHistory,
   type LiveMessageHistory,
@@ -63,7 +63,7 @@ function HistoryView({
 /** The messages of a thread with all of their states. */
 export function ThreadMessages({ conversation }: ThreadMessagesProps): ReactElement {
   const history = useMessageHistory(conversation.id);
-  useMarkAsRead(conversation.id, history.messages.at(-1));
+  useMarkThreadAsRead(conversation.id, history.messages.at(-1));
   // The key places the "New messages" divider again for the first page and after a gap.
   const viewKey = `${history.isLoaded}-${history.resetCount}`;
   return <HistoryView key={viewKey} conversation={conversation} history={history} />;

@@ -7,6 +7,7 @@ import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
 
 import { SPACING } from '@/constants/layout';
 import { copyText } from '@/hooks/core/copyText';
+import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
 import { useInviteCode } from '@/hooks/groups/useInviteCode';
 
 import { AppText } from '../ui/AppText';
@@ -19,6 +20,7 @@ import { Skeleton } from '../ui/Skeleton';
 export function InviteCodeCard({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const { data: inviteCode, error, retry, regenerate, share } = useInviteCode(group);
+  const fontSize = useFittedFontSize('title', 0.08);
   if (!inviteCode) {
     const skeleton = <Skeleton shape="post" count={1} />;
     return <PendingState error={error} onRetry={retry} skeleton={skeleton} />;
@@ -34,8 +36,10 @@ export function InviteCodeCard({ group }: { group: Group }): ReactNode {
         <AppText
           aria-label={[...inviteCode].join(' ')}
           variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           isCentered
-          style={styles.code}
+          style={[styles.code, { fontSize }]}
         >
           {formatInviteCode(inviteCode)}
         </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
@@ -10,6 +10,9 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/FormScreen';
 import { TextField } from '../ui/TextField';
+
+// Android has no `ascii-capable`, and would open the Hangul keyboard.
+const LATIN_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export function InviteCodeForm(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +34,7 @@ export function InviteCodeForm(): ReactElement {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          keyboardType="ascii-capable"
+          keyboardType={LATIN_KEYBOARD_TYPE}
           returnKeyType="join"
           onChangeText={form.changeInput}
           onSubmitEditing={form.submit}

@@ -31,7 +31,10 @@ function GroupRow({ group }: { group: Group }): ReactElement {
       leading={<GroupTile groupId={group.id} />}
       trailing={
         requestCount > 0 && (
-          <View aria-label={t('groups.requests.count', { count: requestCount })}>
+          <View
+            collapsable={false}
+            aria-label={t('groups.requests.count', { count: requestCount })}
+          >
             <CountBadge count={requestCount} />
           </View>
         )

@@ -123,7 +123,12 @@ export function EntryList<Item>({
             />
           )}
           {hasRows && search.query && (
-            <AppText aria-live="polite" variant="caption" color="textSecondary" style={styles.note}>
+            <AppText
+              accessibilityLiveRegion="polite"
+              variant="caption"
+              color="textSecondary"
+              style={styles.note}
+            >
               {t('journal.resultCount', { count: search.results.length })}
             </AppText>
           )}

@@ -7,10 +7,10 @@ import { JOURNAL_FILTERS } from '@streamside/domain/journal/journalPosts';
 import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import type { Journal } from '@/hooks/journal/useJournal';
 
-import { IconCaption } from './IconCaption';
 import { MemoryCard } from './MemoryCard';
 import { AppText } from '../ui/AppText';
 import { Chip, ChipRow } from '../ui/Chip';
+import { IconCaption } from '../ui/IconCaption';
 import { SearchField } from '../ui/SearchField';
 import { Touchable } from '../ui/Touchable';
 

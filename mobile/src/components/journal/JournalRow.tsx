@@ -19,10 +19,10 @@ import { formatDate, formatShortDate } from '@/i18n/dateText';
 
 import { EntryRow } from './EntryRow';
 import { HighlightedPassage, HighlightedText } from './HighlightedText';
-import { IconCaption } from './IconCaption';
 import { TopicTile } from '../posts/TopicTile';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
+import { IconCaption } from '../ui/IconCaption';
 
 interface JournalRowProps {
   post: Post;
@@ -40,7 +40,7 @@ function PostDetails({ post }: { post: Post }): ReactElement | null {
   return (
     <View style={styles.details}>
       {!isPrivatePost(post) && <IconCaption icon="people" color="accent" text={audienceLabel} />}
-      {count > 0 && <IconCaption icon="image-outline" text={t('journal.photoCount', { count })} />}
+      {count > 0 && <IconCaption icon="image-outline" text={t('photos.count', { count })} />}
       {queuedState && <IconCaption icon="time-outline" text={t(`posts.queued.${queuedState}`)} />}
     </View>
   );

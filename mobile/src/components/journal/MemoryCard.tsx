@@ -3,25 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Memory } from '@streamside/domain/journal/journalPosts';
-import { getPostTexts, getPostTopic } from '@streamside/domain/posts/postContent';
-import { formatPassageRef } from '@streamside/domain/scripture/passage';
+import { getPostTexts } from '@streamside/domain/posts/postContent';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useLocale } from '@/hooks/core/useLocale';
+import { formatPostSubject } from '@/i18n/postText';
 
-import { IconCaption } from './IconCaption';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { IconCaption } from '../ui/IconCaption';
 import { Touchable } from '../ui/Touchable';
 
 export function MemoryCard({ memory: { post, age } }: { memory: Memory }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useAppNavigation();
-  const subject = post.passageRef
-    ? formatPassageRef(post.passageRef, locale)
-    : t(`posts.topics.${getPostTopic(post)}`);
+  const subject = formatPostSubject(post, locale);
 
   return (
     <Touchable

@@ -83,7 +83,10 @@ export function ComposerPhotos({ state }: { state: ComposerPhotosState }): React
         {Array.from({ length: pendingCount }, (_, index) => (
           <View key={index} style={styles.cell}>
             <View style={styles.tile}>
-              <ActivityIndicator aria-label={t('photos.preparing')} color={colors.textSecondary} />
+              <ActivityIndicator
+                accessibilityLabel={t('photos.preparing')}
+                color={colors.textSecondary}
+              />
             </View>
           </View>
         ))}

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,10 +7,9 @@ import { REPORT_REASONS, type ReportReason } from '@streamside/domain/moderation
 import { SPACING } from '@/constants/layout';
 
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+import { RowCard } from '../ui/RowCard';
 import { Touchable } from '../ui/Touchable';
 
 interface ReasonPickerProps {
@@ -25,30 +24,28 @@ export function ReasonPicker({ selectedReason, onSelect }: ReasonPickerProps): R
       <AppText variant="secondary" weight="semibold">
         {t('moderation.report.reason')}
       </AppText>
-      <Card role="radiogroup" aria-label={t('moderation.report.reason')} style={styles.card}>
-        {REPORT_REASONS.map((reason, index) => {
+      <RowCard role="radiogroup" aria-label={t('moderation.report.reason')}>
+        {REPORT_REASONS.map((reason) => {
           const isSelected = reason === selectedReason;
           return (
-            <Fragment key={reason}>
-              {index > 0 && <Divider />}
-              <Touchable
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => onSelect(reason)}
-                style={styles.option}
-              >
-                <AppText weight={isSelected ? 'semibold' : 'regular'} style={styles.label}>
-                  {t(`moderation.reasons.${reason}`)}
-                </AppText>
-                <Icon
-                  name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                  color={isSelected ? 'accent' : 'textSecondary'}
-                />
-              </Touchable>
-            </Fragment>
+            <Touchable
+              key={reason}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(reason)}
+              style={styles.option}
+            >
+              <AppText weight={isSelected ? 'semibold' : 'regular'} style={styles.label}>
+                {t(`moderation.reasons.${reason}`)}
+              </AppText>
+              <Icon
+                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+                color={isSelected ? 'accent' : 'textSecondary'}
+              />
+            </Touchable>
           );
         })}
-      </Card>
+      </RowCard>
       {selectedReason === 'danger' && (
         <Notice icon="call-outline" tone="warning" message={t('moderation.report.emergency')} />
       )}
@@ -58,7 +55,6 @@ export function ReasonPicker({ selectedReason, onSelect }: ReasonPickerProps): R
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.sm },
-  card: { paddingVertical: 0 },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Group } from '@streamside/domain/groups/group';
 import type { Report } from '@streamside/domain/moderation/report';
 
-import { SPACING } from '@/constants/layout';
+import { SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useRelativeTime } from '@/hooks/core/useRelativeTime';
 import { useReportActions, useReportedContent } from '@/hooks/moderation/useGroupReports';
@@ -74,7 +74,12 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, marginBottom: SPACING.md },
-  author: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  author: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   authorTexts: { flex: 1 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   reason: { maxWidth: '100%' },

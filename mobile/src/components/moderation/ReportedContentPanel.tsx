@@ -32,7 +32,7 @@ export function ReportedContentPanel({ content, onOpen }: ReportedContentPanelPr
           {data.text !== '' && <AppText numberOfLines={8}>{data.text}</AppText>}
           {data.photoCount > 0 && (
             <AppText variant="secondary" color="textSecondary">
-              {t('moderation.reports.photoCount', { count: data.photoCount })}
+              {t('photos.count', { count: data.photoCount })}
             </AppText>
           )}
         </View>
@@ -43,7 +43,7 @@ export function ReportedContentPanel({ content, onOpen }: ReportedContentPanelPr
   if (isLoading) {
     return (
       <View style={styles.panel}>
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.textSecondary} />
       </View>
     );
   }

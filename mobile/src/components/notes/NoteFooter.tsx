@@ -11,10 +11,10 @@ import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useLocale } from '@/hooks/core/useLocale';
 import type { NoteEditor } from '@/stores/notes/noteEditorStore';
 
-import { IconCaption } from '../journal/IconCaption';
 import { PassageText } from '../scripture/PassageText';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { IconCaption } from '../ui/IconCaption';
 import { Sheet } from '../ui/Sheet';
 
 /** Above the keyboard it keeps the passage one tap away, however far the note has scrolled. */

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { createSectionRows, getMonth } from '@streamside/domain/journal/sections';
+import { getMonth } from '@streamside/domain/dates/month';
+import { createSectionRows } from '@streamside/domain/journal/sections';
 import { indexNotes } from '@streamside/domain/notes/noteSearch';
 import type { SermonNote } from '@streamside/domain/notes/sermonNote';
 

@@ -16,8 +16,8 @@ import { formatDate } from '@/i18n/dateText';
 
 import { EntryRow } from '../journal/EntryRow';
 import { HighlightedPassage, HighlightedText } from '../journal/HighlightedText';
-import { IconCaption } from '../journal/IconCaption';
 import { AppText } from '../ui/AppText';
+import { IconCaption } from '../ui/IconCaption';
 
 const SEPARATOR = ' · ';
 

@@ -7,7 +7,7 @@ import { PHOTO_COLORS } from '@/constants/photoColors';
 
 const MAX_OPACITY = 0.5;
 
-/** The one place that draws brightness, so that readers see what the author saw in the editor. */
+/** The only component that renders brightness, so that a post matches the editor's preview. */
 export function BrightnessOverlay({ brightness }: { brightness: number }): ReactElement | null {
   if (brightness === 0) return null;
   const backgroundColor = brightness > 0 ? PHOTO_COLORS.lighten : PHOTO_COLORS.darken;

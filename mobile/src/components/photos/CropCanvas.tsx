@@ -5,7 +5,7 @@ import { rotateSize, type Rect, type Size } from '@streamside/domain/photos/crop
 import type { Photo } from '@streamside/domain/photos/photo';
 import { ASPECT_RATIOS, type PhotoEdit } from '@streamside/domain/photos/photoEdit';
 
-import { CropFrame, HANDLE_REACH } from './CropFrame';
+import { CropFrame, HANDLE_INSET } from './CropFrame';
 import { PhotoImage } from './PhotoImage';
 
 interface CropCanvasProps {
@@ -15,11 +15,11 @@ interface CropCanvasProps {
   onCropChange(crop: Rect): void;
 }
 
-/** The photo as `edit` turns and lights it, as large as the space allows, under the crop frame. */
+/** The photo with the rotation and brightness of `edit`, scaled to fit, under the crop frame. */
 export function CropCanvas({ photo, edit, isRound, onCropChange }: CropCanvasProps): ReactElement {
   const [canvasSize, setCanvasSize] = useState<Size>({ width: 0, height: 0 });
   const bounds = rotateSize(photo, edit.quarterTurns);
-  const margin = HANDLE_REACH * 2;
+  const margin = HANDLE_INSET * 2;
   const scale = Math.min(
     (canvasSize.width - margin) / bounds.width,
     (canvasSize.height - margin) / bounds.height,

@@ -11,7 +11,7 @@ import { PHOTO_COLORS } from '@/constants/photoColors';
 import { useCropGestures, type CropOptions } from '@/hooks/photos/useCropGestures';
 
 /** How far a corner's touch target reaches beyond the crop. */
-export const HANDLE_REACH = SIZE.touchTarget / 2;
+export const HANDLE_INSET = SIZE.touchTarget / 2;
 
 const CORNER_STYLES = {
   topLeft: { top: 0, left: 0 },
@@ -26,7 +26,7 @@ interface CropFrameProps extends CropOptions {
 }
 
 /**
- * Covers a parent that is HANDLE_REACH larger than the photo on each side: Android delivers no
+ * Covers a parent that is HANDLE_INSET larger than the photo on each side: Android delivers no
  * touch to the part of a view that lies outside its parent.
  */
 export function CropFrame({ isRound, ...options }: CropFrameProps): ReactElement {
@@ -48,8 +48,8 @@ export function CropFrame({ isRound, ...options }: CropFrameProps): ReactElement
     return {
       left: x * scale,
       top: y * scale,
-      width: width * scale + HANDLE_REACH * 2,
-      height: height * scale + HANDLE_REACH * 2,
+      width: width * scale + HANDLE_INSET * 2,
+      height: height * scale + HANDLE_INSET * 2,
     };
   });
 
@@ -88,7 +88,7 @@ export function CropFrame({ isRound, ...options }: CropFrameProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  inner: { position: 'absolute', inset: HANDLE_REACH },
+  inner: { position: 'absolute', inset: HANDLE_INSET },
   shade: { borderColor: PHOTO_COLORS.cropShade },
   frame: { position: 'absolute' },
   outline: { borderWidth: 1.5, borderColor: PHOTO_COLORS.foreground },

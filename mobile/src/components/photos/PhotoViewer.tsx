@@ -106,7 +106,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
               isDisabled={index === 0}
               onPress={() => showPhoto(index - 1)}
             />
-            <AppText aria-live="polite" variant="label">
+            <AppText accessibilityLiveRegion="polite" variant="label">
               {t('photos.countOfTotal', { number: index + 1, total: photos.length })}
             </AppText>
             <IconButton

@@ -18,6 +18,7 @@ export function PostPhotoPreview({ post: { photos } }: { post: Post }): ReactEle
 
   return (
     <View
+      collapsable={false}
       role="img"
       aria-label={t('photos.count', { count: photos.length })}
       style={styles.preview}

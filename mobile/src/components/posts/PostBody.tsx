@@ -20,11 +20,7 @@ export function PostBody({ post }: { post: Post }): ReactElement {
     <View style={styles.body}>
       <PostHeader post={post} />
       {post.passageRef && (
-        <PassagePanel
-          canMeditate
-          passageRef={post.passageRef}
-          passageLocale={post.passageLocale ?? 'en'}
-        />
+        <PassagePanel passageRef={post.passageRef} passageLocale={post.passageLocale ?? 'en'} />
       )}
       {MEDITATION_PARTS.filter((part) => post[part] !== '').map((part) => (
         <View key={part} style={styles.part}>

@@ -43,17 +43,16 @@ function PassageHeader({ passageRef, onOpenSelector, onSelect }: HeaderProps): R
         </AppText>
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      {todayPassage && (
+      {todayPassage ? (
         <Chip
           label={t('scripture.today.title')}
           icon={todayPassage.passageRef === passageRef ? 'checkmark' : undefined}
           isSelected
           onPress={() => onSelect(todayPassage.passageRef)}
         />
-      )}
-      {todayPassage === null && (
+      ) : (
         <AppText variant="caption" color="textSecondary">
-          {t('scripture.today.none')}
+          {t(todayPassage === null ? 'scripture.today.none' : 'scripture.today.unavailable')}
         </AppText>
       )}
     </View>

@@ -8,17 +8,8 @@ import { PassageRow } from './PassageRow';
 import { PassageText, type PassageTextProps } from './PassageText';
 import { Card } from '../ui/Card';
 
-interface PassagePanelProps extends PassageTextProps {
-  /** Offers "Meditate on this passage" under the text. */
-  canMeditate?: boolean;
-}
-
 /** A passage's reference, which expands to its text. */
-export function PassagePanel({
-  passageRef,
-  passageLocale,
-  canMeditate = false,
-}: PassagePanelProps): ReactElement {
+export function PassagePanel({ passageRef, passageLocale }: PassageTextProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card style={styles.card}>
@@ -30,7 +21,7 @@ export function PassagePanel({
       {isExpanded && (
         <View style={styles.content}>
           <PassageText passageRef={passageRef} passageLocale={passageLocale} />
-          {canMeditate && <MeditateButton passageRef={passageRef} size="small" />}
+          <MeditateButton passageRef={passageRef} size="small" />
         </View>
       )}
     </Card>

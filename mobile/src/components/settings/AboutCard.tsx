@@ -7,8 +7,8 @@ import { useAppStore } from '@/hooks/core/appContexts';
 import { copyText } from '@/hooks/core/copyText';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
-import { RowCard } from './SettingsSection';
 import { ListRow } from '../ui/ListRow';
+import { RowCard } from '../ui/RowCard';
 
 export function AboutCard(): ReactElement {
   const { t } = useTranslation();

@@ -11,9 +11,9 @@ import { useAppStore, useSession } from '@/hooks/core/appContexts';
 import { showMenu } from '@/stores/overlayStore';
 
 import { ColorThemePicker } from './ColorThemePicker';
-import { RowCard } from './SettingsSection';
 import { ThemeModePicker } from './ThemeModePicker';
 import { ListRow } from '../ui/ListRow';
+import { RowCard } from '../ui/RowCard';
 
 export function DisplayCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,9 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 
 export function SettingsSection(props: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -18,21 +16,6 @@ export function SettingsSection(props: { title: string; children: ReactNode }): 
   );
 }
 
-/** A card with a divider between its children. */
-export function RowCard({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Card style={styles.card}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  card: { paddingVertical: 0 },
 });

@@ -19,11 +19,11 @@ import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { getSignInMethodsQuery } from '@/services/auth/signInMethods';
 import { requestConfirmation } from '@/stores/overlayStore';
 
-import { RowCard } from './SettingsSection';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { PendingState } from '../ui/LoadStates';
+import { RowCard } from '../ui/RowCard';
 
 const METHOD_ICONS: Record<SignInMethod, IconName> = {
   email: 'mail-outline',

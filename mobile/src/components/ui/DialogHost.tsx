@@ -8,7 +8,6 @@ import { closeDialog, overlayStore, type Dialog, type MenuAction } from '@/store
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
@@ -35,7 +34,7 @@ function DialogSheet({ dialog, isOpen }: { dialog: Dialog; isOpen: boolean }): R
             subtitle={action.description}
             icon={action.icon}
             isDestructive={action.isDestructive}
-            trailing={action.isSelected && <Icon name="checkmark" color="accent" />}
+            isSelected={action.isSelected}
             onPress={() => handleAction(action)}
           />
         ))

@@ -34,7 +34,7 @@ export function FieldMessage({
     <View style={styles.row}>
       <View style={styles.message}>
         {message && (
-          <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
+          <AppText role="alert" accessibilityLiveRegion="polite" variant="secondary" color="danger">
             {message}
           </AppText>
         )}

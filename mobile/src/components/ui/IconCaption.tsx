@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
 
-import { AppText, type AppTextProps } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
+import { AppText, type AppTextProps } from './AppText';
+import { Icon } from './Icon';
 
 interface IconCaptionProps extends Pick<AppTextProps, 'color' | 'weight'> {
   icon: IconName;

@@ -23,6 +23,8 @@ interface ListRowProps {
   controls?: ReactNode;
   hasChevron?: boolean;
   isDestructive?: boolean;
+  /** Marks the current choice of a menu. */
+  isSelected?: boolean;
   onPress?(): void;
 }
 
@@ -37,6 +39,7 @@ export function ListRow({
   controls,
   hasChevron = false,
   isDestructive = false,
+  isSelected,
   onPress,
 }: ListRowProps): ReactElement {
   const content = (
@@ -59,6 +62,7 @@ export function ListRow({
         </AppText>
       )}
       {trailing}
+      {isSelected && <Icon name="checkmark" color="accent" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
@@ -66,7 +70,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.content}>
           {content}
         </Touchable>
       ) : (

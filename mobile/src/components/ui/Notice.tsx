@@ -37,7 +37,11 @@ export function Notice({
   useIosAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor }, style]}>
+    <View
+      aria-live="polite"
+      collapsable={false}
+      style={[styles.notice, { backgroundColor }, style]}
+    >
       <Icon name={icon} size={18} tintColor={color} />
       <View style={styles.texts}>
         {title && (

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useScreenBlur } from '@/hooks/core/useScreenBlur';
+import { useSheetStack } from '@/hooks/core/useSheetStack';
 
 import { AppText } from './AppText';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
@@ -47,6 +48,7 @@ export function Sheet({
   const titleRef = useRef<Text>(null);
   const closeSheet = useEffectEvent(onClose);
   const isPresentedRef = useRef(false);
+  const { isCovered } = useSheetStack(isOpen);
 
   // Not in a cleanup: that would run before the content has rendered as closed, and a dismissing
   // sheet renders nothing new.
@@ -96,7 +98,7 @@ export function Sheet({
     <View
       ref={contentRef}
       aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-hidden={!isOpen || isCovered}
       onAccessibilityEscape={onClose}
       style={[
         isTall ? styles.tallContent : styles.content,

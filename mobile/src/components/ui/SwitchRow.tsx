@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Switch } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useTheme } from '@/hooks/core/appContexts';
@@ -23,14 +23,21 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       controls={
         <Switch
-          aria-label={rowProps.title}
+          // Switch does not map `aria-label` on a phone.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.border, true: colors.accent }}
           thumbColor={Platform.select({ android: androidThumbColor })}
           ios_backgroundColor={colors.border}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS, Switch sets `alignSelf: 'flex-start'`.
+  switch: { alignSelf: 'center' },
+});

@@ -8,7 +8,9 @@ import { hasWrittenContent } from '@streamside/domain/posts/postContent';
 import type { Composer } from '@/stores/composer/composerStore';
 import { requestConfirmation } from '@/stores/overlayStore';
 
+import { getComposerRoute } from './composerRoute';
 import { useSession } from '../core/appContexts';
+import { useAppNavigation } from '../core/useAppNavigation';
 import { useOwnPosts } from '../posts/useOwnPosts';
 
 interface DraftPrompt {
@@ -25,6 +27,13 @@ export function useDraftPrompt(composer: Composer): DraftPrompt {
   const { posts } = useSession();
   const [isDismissed, setIsDismissed] = useState(false);
   const kind = useStore(composer.state, ({ content }) => content.kind);
+  const navigation = useAppNavigation();
+  // A reminder can open a second composer. If it resumed the first one's draft, the first would
+  // later overwrite that draft with older text.
+  const [isSecondComposer] = useState(
+    () =>
+      navigation.getState().routes.filter(({ name }) => name === getComposerRoute(kind)).length > 1,
+  );
   const isUntouched = useStore(
     composer.state,
     ({ content, hasChanges }) => !hasChanges && !hasWrittenContent(content),
@@ -36,7 +45,7 @@ export function useDraftPrompt(composer: Composer): DraftPrompt {
   useEffect(() => void posts.mirror.syncRecords(), [posts]);
 
   return {
-    isOpen: isUntouched && !isDismissed && drafts.length > 0,
+    isOpen: isUntouched && !isDismissed && !isSecondComposer && drafts.length > 0,
     drafts,
     resumeDraft: composer.resumeDraft,
     dismiss: () => setIsDismissed(true),

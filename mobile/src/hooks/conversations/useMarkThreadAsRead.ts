@@ -10,7 +10,10 @@ const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(lis
 const isAppFocused = () => focusManager.isFocused();
 
 /** Marks the thread as read up to `newestMessage`, but only while the user is looking at it. */
-export function useMarkAsRead(conversationId: string, newestMessage: Message | undefined): void {
+export function useMarkThreadAsRead(
+  conversationId: string,
+  newestMessage: Message | undefined,
+): void {
   const { readMarks } = useSession().messages;
   const isScreenFocused = useIsFocused();
   const isInForeground = useSyncExternalStore(subscribeToAppFocus, isAppFocused);

@@ -34,7 +34,6 @@ export interface Feed {
   posts: Post[];
   /** False until a first page has come from the cache or the server. */
   isLoaded: boolean;
-  hasMore: boolean;
   isLoadingMore: boolean;
   error: Error | null;
   isLoadMoreError: boolean;
@@ -83,19 +82,17 @@ export function useFeed(filter: FeedFilter): Feed {
   );
 
   const pages = query.data?.pages;
-  const posts = useMemo(() => {
-    const isQueued = (postId: string): boolean =>
-      postId in postStore.queue.state.getState() ||
-      postId in postStore.privacyQueue.state.getState();
-    return mergeOwnPosts(pages ?? [], filter, ownPosts, isQueued).filter(
-      (post) => !blockedUserIds.includes(post.authorId),
-    );
-  }, [blockedUserIds, filter, ownPosts, pages, postStore]);
+  const posts = useMemo(
+    () =>
+      mergeOwnPosts(pages ?? [], filter, ownPosts).filter(
+        (post) => !blockedUserIds.includes(post.authorId),
+      ),
+    [blockedUserIds, filter, ownPosts, pages],
+  );
 
   return {
     posts,
     isLoaded: pages !== undefined,
-    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     error: query.isFetching ? null : (query.error ?? groupsError),
     isLoadMoreError: query.isFetchNextPageError,

@@ -31,7 +31,7 @@ export function useReportForm(target: ReportTarget): ReportForm {
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [isBlockChecked, setIsBlockChecked] = useState(false);
   const form = useTextForm({ details: '' }, { details: [0, LIMITS.reportDetailsLength] });
-  const allowLeave = useDiscardGuard(form.hasChanges);
+  const allowLeaving = useDiscardGuard(form.hasChanges);
 
   const submit = useAction(
     async () => {
@@ -41,7 +41,7 @@ export function useReportForm(target: ReportTarget): ReportForm {
       if (isBlockChecked) await blockUser(session, target.userId);
       await reportContent(session, { target, reason, details: values.details });
       showToast(t('moderation.report.done'));
-      allowLeave();
+      allowLeaving();
       if (navigation.isFocused()) navigation.goBack();
     },
     { errorDisplay: 'inline' },

@@ -10,7 +10,7 @@ import { listenToNotifications } from '@/services/notifications/notificationDocu
 
 import {
   notificationListSchema,
-  useMarkAsRead,
+  useMarkNotificationsAsRead,
   useUnreadNotifications,
 } from './useUnreadNotifications';
 import { useSession } from '../core/appContexts';
@@ -40,7 +40,7 @@ export function useNotificationList(): NotificationList {
   if (unreadNotifications.some(({ id }) => !newIds.has(id))) {
     setNewIds(new Set([...newIds, ...unreadNotifications.map(({ id }) => id)]));
   }
-  useMarkAsRead(items && !list.error ? unreadNotifications : []);
+  useMarkNotificationsAsRead(items && !list.error ? unreadNotifications : []);
 
   const groups = useMemo(
     () =>

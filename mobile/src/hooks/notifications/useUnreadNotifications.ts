@@ -33,7 +33,7 @@ export function useUnreadNotifications(): ActivityNotification[] {
 }
 
 /** Marks `notifications` as read while the screen is focused and the phone is online. */
-export function useMarkAsRead(notifications: ActivityNotification[]): void {
+export function useMarkNotificationsAsRead(notifications: ActivityNotification[]): void {
   const session = useSession();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -50,7 +50,7 @@ export function useMarkAsRead(notifications: ActivityNotification[]): void {
   }, [isFocused, isOnline, joinedIds, session]);
 }
 
-/** Reading a post reads its notifications. */
+/** Marks the unread notifications of `postId` as read. */
 export function useMarkPostAsRead(postId: string): void {
-  useMarkAsRead(useUnreadNotifications().filter((unread) => unread.postId === postId));
+  useMarkNotificationsAsRead(useUnreadNotifications().filter((unread) => unread.postId === postId));
 }

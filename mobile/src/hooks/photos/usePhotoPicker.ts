@@ -72,6 +72,8 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
       const uris = result.uris.slice(0, maxCount);
       setPendingCount(uris.length);
       const photos = await stageReadableImages(uris).finally(() => setPendingCount(0));
+      // The picker's copies hold the original's location, and would outlast a sign-out.
+      await Promise.all(result.uris.map(session.dependencies.fileStore.deleteTemporaryFile));
       if (!optionsRef.current) await discardStagedPhotos(session, photos);
       else if (photos.length > 0) optionsRef.current.onPick(photos);
     },

@@ -10,8 +10,7 @@ export function useAudienceLabel(targetGroupIds: string[]): string {
   const groups = useSharedGroups();
   if (isPrivatePost({ targetGroupIds })) return t('common.onlyMe');
   if (!groups) return '…';
-  const name =
-    groups?.find(({ id }) => targetGroupIds.includes(id))?.name ?? t('posts.formerGroup');
+  const name = groups.find(({ id }) => targetGroupIds.includes(id))?.name ?? t('posts.formerGroup');
   const count = targetGroupIds.length - 1;
   return count > 0 ? t('posts.moreGroups', { name, count }) : name;
 }

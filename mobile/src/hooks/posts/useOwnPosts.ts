@@ -13,12 +13,11 @@ export type QueuedState = 'offline' | 'sending' | 'failing';
 
 /** Null when no change to the post is waiting to be sent. */
 export function useQueuedState(postId: string): QueuedState | null {
-  const { queue, privacyQueue } = useSession().posts;
+  const { queue } = useSession().posts;
   const isOnline = useIsOnline();
-  const isWriteQueued = useStore(queue.state, (writes) => postId in writes);
-  const isPrivacyQueued = useStore(privacyQueue.state, (writes) => postId in writes);
+  const isQueued = useOwnPosts(({ queuedPostIds }) => queuedPostIds.has(postId));
   const hasFailed = useStore(queue.failureCounts, (counts) => postId in counts);
-  if (!isWriteQueued && !isPrivacyQueued) return null;
+  if (!isQueued) return null;
   if (!isOnline) return 'offline';
   return hasFailed ? 'failing' : 'sending';
 }

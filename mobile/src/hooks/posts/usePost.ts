@@ -8,7 +8,7 @@ import { findCachedPost, getPostQueryKey } from '@/services/posts/postCache';
 import { listenToPost } from '@/services/posts/postDocuments';
 import { reconcilePost } from '@/stores/posts/mergeOwnPosts';
 
-import { useOwnPosts, useQueuedState } from './useOwnPosts';
+import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
 import { useLiveQuery } from '../core/useLiveQuery';
 import { useBlockedUserIds } from '../profiles/useRelationships';
@@ -26,7 +26,7 @@ export interface PostResult {
 export function usePost(postId: string): PostResult {
   const session = useSession();
   const ownPost = useOwnPosts(({ postsById }) => postsById[postId]);
-  const isQueued = useQueuedState(postId) !== null;
+  const isQueued = useOwnPosts(({ queuedPostIds }) => queuedPostIds.has(postId));
   const blockedUserIds = useBlockedUserIds();
   const groups = useStore(session.groups.state, ({ value }) => value);
   const [feedPost] = useState(() => findCachedPost(session.queryClient, postId));

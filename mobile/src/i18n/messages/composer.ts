@@ -31,8 +31,6 @@ export const composer = defineMessages(
     drafts: {
       title: 'Continue a draft?',
       startNew: 'Start a new one',
-      photoCount_one: '{{count}} photo',
-      photoCount_other: '{{count}} photos',
       discard: 'Discard draft',
       discardTitle: 'Discard this draft?',
       discardMessage: 'Everything you wrote in it is deleted.',
@@ -68,7 +66,6 @@ export const composer = defineMessages(
     drafts: {
       title: '쓰던 글을 이어서 쓸까요?',
       startNew: '새로 쓰기',
-      photoCount_other: '사진 {{count}}장',
       discard: '임시 저장 글 버리기',
       discardTitle: '이 임시 저장 글을 버릴까요?',
       discardMessage: '여기에 쓴 내용이 모두 지워져요.',

@@ -173,7 +173,7 @@ export const groups = defineMessages(
       enterCode: '코드 입력하기',
       joined: '함께하게 되어 반가워요',
       needsApproval: '리더의 승인이 필요해요',
-      needsApprovalMessage: '이전에 내보내진 그룹이라 리더에게 가입 신청을 보냈어요.',
+      needsApprovalMessage: '전에 리더가 내보낸 적이 있어서 가입 신청을 보냈어요.',
     },
     search: {
       action: '검색',

@@ -18,8 +18,6 @@ export const journal = defineMessages(
     openPrayers: 'Still praying',
     answeredPrayers: 'Answered prayers',
     answered: 'Answered',
-    photoCount_one: '{{count}} photo',
-    photoCount_other: '{{count}} photos',
     resultCount_one: '{{count, number}} result',
     resultCount_other: '{{count, number}} results',
     incomplete: 'Not all of your writing is on this phone yet.',
@@ -85,7 +83,6 @@ export const journal = defineMessages(
     openPrayers: '기도하고 있어요',
     answeredPrayers: '응답받은 기도',
     answered: '기도 응답',
-    photoCount_other: '사진 {{count}}장',
     resultCount_other: '검색 결과 {{count, number}}개',
     incomplete: '아직 이 휴대폰에 불러오지 못한 기록이 있어요.',
     empty: {

@@ -51,7 +51,7 @@ export const profiles = defineMessages(
     noOwnPosts: '내가 쓴 글이 여기에 모여요',
     write: '묵상 쓰기',
     blocked: '{{name}}님을 차단했어요',
-    blockedMessage: '이 분의 글과 댓글, 메시지는 보이지 않아요.',
+    blockedMessage: '이분의 글과 댓글, 메시지는 보이지 않아요.',
     deletedMessage: '더 이상 없는 계정이에요.',
     suggestions: {
       title: '가까운 지체의 나눔을 모아 보세요',

@@ -35,7 +35,11 @@ export function AccountStartupScreen({ error, onRetry }: AccountStartupScreenPro
             ]}
           />
         ) : (
-          <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
+          <ActivityIndicator
+            size="large"
+            color={colors.accent}
+            accessibilityLabel={t('common.loading')}
+          />
         )}
       </View>
     </Screen>

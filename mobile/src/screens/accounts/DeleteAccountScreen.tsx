@@ -4,12 +4,12 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { normalizeSearchText } from '@streamside/domain/search/normalizeSearchText';
 
-import { RowCard } from '@/components/settings/SettingsSection';
 import { AppText } from '@/components/ui/AppText';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { useAccountDeletion } from '@/hooks/accounts/useAccountDeletion';

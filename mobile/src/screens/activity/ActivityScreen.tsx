@@ -29,7 +29,7 @@ function ActivityContent({ activity }: { activity: ActivityRecord }): ReactEleme
       <AttendanceCalendar
         activity={activity}
         month={month}
-        onMoveMonth={(monthCount) => setMonthOffset(monthOffset + monthCount)}
+        onMoveMonth={(monthDelta) => setMonthOffset(monthOffset + monthDelta)}
       />
       <MonthlyChart activity={activity} month={month} />
       <AppText variant="caption" color="textSecondary" isCentered>

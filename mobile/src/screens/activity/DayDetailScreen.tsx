@@ -8,6 +8,7 @@ import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import { JournalRow } from '@/components/journal/JournalRow';
 import { NoteRow } from '@/components/notes/NoteRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PendingState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
@@ -20,17 +21,40 @@ import type { ScreenProps } from '@/types/routes';
 export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>): ReactElement {
   const { t } = useTranslation();
   const { localDate } = route.params;
+  const session = useSession();
+  const postStatus = useStore(session.posts.mirror.status);
+  const noteStatus = useStore(session.notes.mirror.status);
   const isToday = useToday() === localDate;
   const posts = useOwnPosts(({ publishedPosts }) => publishedPosts).filter(
     (post) => post.localDate === localDate,
   );
-  const notes = useStore(useSession().notes.ownNotes).filter(
+  const notes = useStore(session.notes.ownNotes).filter(
     (note) => note.serviceDate === localDate || note.localDates.includes(localDate),
   );
   const writeAction = {
     label: t('activity.writeToday'),
     onPress: () => navigation.navigate('MeditationComposer'),
   };
+
+  function syncMirrors(): void {
+    void session.posts.mirror.syncRecords();
+    void session.notes.mirror.syncRecords();
+  }
+
+  function renderEmptyDay(): ReactElement {
+    if (!postStatus.isComplete || !noteStatus.isComplete) {
+      return (
+        <PendingState error={postStatus.syncError ?? noteStatus.syncError} onRetry={syncMirrors} />
+      );
+    }
+    return (
+      <EmptyState
+        title={t('activity.day.emptyTitle')}
+        message={t('activity.day.emptyMessage')}
+        actions={isToday ? [writeAction] : []}
+      />
+    );
+  }
 
   return (
     <Screen>
@@ -42,13 +66,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
         {notes.map((note) => (
           <NoteRow key={note.id} note={note} />
         ))}
-        {posts.length + notes.length === 0 && (
-          <EmptyState
-            title={t('activity.day.emptyTitle')}
-            message={t('activity.day.emptyMessage')}
-            actions={isToday ? [writeAction] : []}
-          />
-        )}
+        {posts.length + notes.length === 0 && renderEmptyDay()}
       </ScrollView>
     </Screen>
   );

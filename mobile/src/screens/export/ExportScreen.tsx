@@ -6,8 +6,8 @@ import { EXPORT_FORMATS, type ExportFormat } from '@streamside/domain/export/jou
 
 import { FormatOption } from '@/components/export/FormatOption';
 import { WritingCounts } from '@/components/export/WritingCounts';
-import { IconCaption } from '@/components/journal/IconCaption';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { IconCaption } from '@/components/ui/IconCaption';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/core/useIsOnline';

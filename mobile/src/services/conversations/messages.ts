@@ -21,7 +21,7 @@ import {
 
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
-import { readBack } from '../firebase/revisions';
+import { fetchCommittedDocument } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { createTimestamp } from '../firebase/timestamps';
 
@@ -91,7 +91,7 @@ export async function createMessage(
     }
     return stored;
   });
-  return earlierMessage ?? readBack(ref, messageSchema);
+  return earlierMessage ?? fetchCommittedDocument(ref, messageSchema);
 }
 
 /** Erases the message's content, and returns what the server holds: null if it never arrived. */
@@ -108,5 +108,5 @@ export async function eraseMessage(
     }
     return stored !== null;
   });
-  return isStored ? readBack(ref, messageSchema) : null;
+  return isStored ? fetchCommittedDocument(ref, messageSchema) : null;
 }

@@ -49,7 +49,7 @@ function formatAnswer({ answeredAt, answerNote }: Post): string {
 function formatPost(post: Post, journal: JournalExport): string {
   const topic = i18n.t(`posts.topics.${getPostTopic(post)}`);
   const count = post.photos.length;
-  const photoCount = count > 0 ? i18n.t('journal.photoCount', { count }) : '';
+  const photoCount = count > 0 ? i18n.t('photos.count', { count }) : '';
   const photoPaths = post.photos.flatMap(({ key }) => journal.photoPathsByKey[key] ?? []);
   return joinBlocks([
     `### ${joinLabels([formatDay(post.localDate), formatPassage(post.passageRef) || topic])}`,

@@ -58,8 +58,8 @@ export async function fetchDocuments<Data>(query: Query, schema: z.ZodType<Data>
 }
 
 /**
- * Every write goes through here. `setDoc` would never settle offline, and would report a stored
- * write as denied after a lost acknowledgement.
+ * Every write but a photo's goes through here. `setDoc` would never settle offline, and would
+ * report a stored write as denied after a lost acknowledgement.
  */
 export async function commitTransaction<Result>(
   firestore: Firestore,

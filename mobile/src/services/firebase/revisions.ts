@@ -62,14 +62,16 @@ export async function writeRevision<Stored extends RevisionedRecord>(
     else transaction.set(ref, revisionData);
     return null;
   });
-  return resultWithoutWrite ?? { isConflict: false, stored: await readBack(ref, schema) };
+  return (
+    resultWithoutWrite ?? { isConflict: false, stored: await fetchCommittedDocument(ref, schema) }
+  );
 }
 
 /**
  * Reads the server timestamps of a committed write. It uses a transaction, since a plain read is
  * answered by an open listener, which may not have seen the commit yet.
  */
-export async function readBack<Stored>(
+export async function fetchCommittedDocument<Stored>(
   ref: DocumentReference,
   schema: z.ZodType<Stored>,
 ): Promise<Stored> {

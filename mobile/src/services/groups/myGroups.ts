@@ -9,7 +9,7 @@ import { fetchDocument, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 /** `memberIds` changes in the same transaction as the access list that the rules read. */
-function queryMyGroups({ firestore, userId }: ServiceContext): Query {
+function createMyGroupsQuery({ firestore, userId }: ServiceContext): Query {
   const groups = collection(firestore, COLLECTIONS.groups);
   return query(groups, where('memberIds', 'array-contains', userId));
 }
@@ -18,11 +18,11 @@ export function listenToMyGroups(
   context: ServiceContext,
   observer: Observer<Group[]>,
 ): Unsubscribe {
-  return listenToQuery(queryMyGroups(context), groupSchema, observer);
+  return listenToQuery(createMyGroupsQuery(context), groupSchema, observer);
 }
 
 export function fetchMyGroups(context: ServiceContext): Promise<Group[]> {
-  return fetchDocuments(queryMyGroups(context), groupSchema);
+  return fetchDocuments(createMyGroupsQuery(context), groupSchema);
 }
 
 /** Null unless the user is a member. */

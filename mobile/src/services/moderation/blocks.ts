@@ -5,6 +5,7 @@ import {
   serverTimestamp,
   where,
   type DocumentReference,
+  type Query,
 } from 'firebase/firestore';
 import { z } from 'zod';
 
@@ -12,6 +13,10 @@ import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 
 import { commitTransaction, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+
+export const blockedIdSchema = z
+  .object({ blockedId: z.string() })
+  .transform((block) => block.blockedId);
 
 function getBlockRef({ firestore, userId }: ServiceContext, blockedId: string): DocumentReference {
   return doc(firestore, COLLECTIONS.blocks, createCompositeId(userId, blockedId));
@@ -31,9 +36,10 @@ export function deleteBlock(context: ServiceContext, blockedId: string): Promise
   });
 }
 
-export function fetchBlockedUserIds({ firestore, userId }: ServiceContext): Promise<string[]> {
-  return fetchDocuments(
-    query(collection(firestore, COLLECTIONS.blocks), where('blockerId', '==', userId)),
-    z.object({ blockedId: z.string() }).transform((block) => block.blockedId),
-  );
+export function createBlocksQuery({ firestore, userId }: ServiceContext): Query {
+  return query(collection(firestore, COLLECTIONS.blocks), where('blockerId', '==', userId));
+}
+
+export function fetchBlockedUserIds(context: ServiceContext): Promise<string[]> {
+  return fetchDocuments(createBlocksQuery(context), blockedIdSchema);
 }

@@ -21,7 +21,10 @@ import type { ServiceContext } from '../firebase/serviceContext';
 
 const MAX_UNREAD_COUNT = 50;
 
-function queryNewestNotifications({ firestore, userId }: ServiceContext, maxCount: number): Query {
+function createNewestNotificationsQuery(
+  { firestore, userId }: ServiceContext,
+  maxCount: number,
+): Query {
   return query(
     collection(firestore, COLLECTIONS.notifications),
     where('recipientId', '==', userId),
@@ -32,8 +35,11 @@ function queryNewestNotifications({ firestore, userId }: ServiceContext, maxCoun
 }
 
 /** Includes the notifications of actors whom the user has blocked since. */
-function queryUnreadNotifications(context: ServiceContext): Query {
-  return query(queryNewestNotifications(context, MAX_UNREAD_COUNT), where('readAt', '==', null));
+function createUnreadNotificationsQuery(context: ServiceContext): Query {
+  return query(
+    createNewestNotificationsQuery(context, MAX_UNREAD_COUNT),
+    where('readAt', '==', null),
+  );
 }
 
 /** Newest first. */
@@ -42,7 +48,7 @@ export function listenToNotifications(
   maxCount: number,
   observer: Observer<ActivityNotification[]>,
 ): Unsubscribe {
-  const newest = queryNewestNotifications(context, maxCount);
+  const newest = createNewestNotificationsQuery(context, maxCount);
   return listenToQuery(newest, activityNotificationSchema, observer);
 }
 
@@ -50,11 +56,15 @@ export function listenToUnreadNotifications(
   context: ServiceContext,
   observer: Observer<ActivityNotification[]>,
 ): Unsubscribe {
-  return listenToQuery(queryUnreadNotifications(context), activityNotificationSchema, observer);
+  return listenToQuery(
+    createUnreadNotificationsQuery(context),
+    activityNotificationSchema,
+    observer,
+  );
 }
 
 export function fetchUnreadNotifications(context: ServiceContext): Promise<ActivityNotification[]> {
-  return fetchDocuments(queryUnreadNotifications(context), activityNotificationSchema);
+  return fetchDocuments(createUnreadNotificationsQuery(context), activityNotificationSchema);
 }
 
 export function markNotificationsRead(

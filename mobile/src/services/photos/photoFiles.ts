@@ -115,6 +115,12 @@ export async function uploadPhotos(
   }
 }
 
+/** For a photo that no stored document refers to, so that no trigger would delete it. */
+export async function removeUploadedPhoto(context: PhotoContext, photoKey: string): Promise<void> {
+  const { mediaStore } = context.dependencies;
+  await runWithTimeout(Promise.all(getVariantKeys(photoKey).map((key) => mediaStore.remove(key))));
+}
+
 /** Deletes every staged file whose key starts with the path `keyPrefix`. It never rejects. */
 export function discardStagedPath(context: PhotoContext, keyPrefix: string): Promise<void> {
   const { fileStore, errorReporter } = context.dependencies;

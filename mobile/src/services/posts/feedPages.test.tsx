@@ -5,13 +5,15 @@ import { fetchFeedPage } from './feedPages';
 import { createPostData } from '../../../../tests/support/fixtures';
 import { createMemberProject } from '../../../../tests/support/memberProject';
 
-const POST_COUNT = 45;
-
 /** Posts by the other members in turn, in runs of 15 that share a timestamp. */
-async function createFeed(groupCount: number, nanoseconds: number) {
-  const project = await createMemberProject({ groupCount, memberCount: 4 });
+async function createFeed(
+  groupCount: number,
+  nanoseconds: number,
+  { postCount = 45, authorCount = 3 } = {},
+) {
+  const project = await createMemberProject({ groupCount, memberCount: authorCount + 1 });
   const { userId, otherUserIds, groupIds } = project;
-  const posts = Array.from({ length: POST_COUNT }, (_, index) => ({
+  const posts = Array.from({ length: postCount }, (_, index) => ({
     id: `post-${100 + index}`,
     ...createPostData(otherUserIds[index % otherUserIds.length], { targetGroupIds: [groupIds[0]] }),
     publishedAt: new Timestamp(1_800_000_000 + Math.floor(index / 15), nanoseconds),
@@ -59,6 +61,25 @@ describe('paging posts with equal timestamps', () => {
 
       expect(await fetchAllPostIds({ type: 'following' }, followeeIds)).toEqual(
         getExpectedIds(followeeIds),
+      );
+    },
+  );
+
+  it.each([
+    ['many', 10],
+    ['few', 1],
+  ])(
+    'neither skips nor repeats a post with 30 follows, who wrote %s of the newest posts',
+    async (_share, activeCount) => {
+      const feed = await createFeed(20, 0, { postCount: 130, authorCount: 20 });
+      const silentUserIds = Array.from(
+        { length: 30 - activeCount },
+        (_, index) => `silent-${index}`,
+      );
+      const followeeIds = [...feed.otherUserIds.slice(0, activeCount), ...silentUserIds];
+
+      expect(await feed.fetchAllPostIds({ type: 'following' }, followeeIds)).toEqual(
+        feed.getExpectedIds(followeeIds),
       );
     },
   );

@@ -13,7 +13,7 @@ import {
 import { z } from 'zod';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
-import { isPersonalSpaceId } from '@streamside/domain/groups/group';
+import { getSharedGroupIds } from '@streamside/domain/groups/group';
 import { postSchema, type Post } from '@streamside/domain/posts/post';
 
 import { compareNewestFirst, type FeedFilter } from './feedFilter';
@@ -26,6 +26,7 @@ export const FEED_PAGE_SIZE = 20;
 // Firestore's limit on the product of `in` and `array-contains-any` values in one query.
 const MAX_DISJUNCTIONS = 30;
 const MIN_CHUNK_LIMIT = 4;
+const SCAN_LIMIT = 100;
 
 const feedCursorSchema = z.object({ publishedAt: z.number(), id: z.string() });
 export type FeedCursor = z.infer<typeof feedCursorSchema>;
@@ -47,7 +48,7 @@ function createConditions(
   filter: FeedFilter,
   { groupIds, followeeIds }: FeedAudience,
 ): QueryFilterConstraint[] {
-  const sharedGroupIds = groupIds.filter((groupId) => !isPersonalSpaceId(groupId));
+  const sharedGroupIds = getSharedGroupIds(groupIds);
   const isMine = where('authorId', '==', viewerId);
   const isInMyGroups = where('targetGroupIds', 'array-contains-any', sharedGroupIds);
 
@@ -64,6 +65,16 @@ function createConditions(
   });
 }
 
+/** `posts` are in feed order, with no gap between them. */
+function createPage(posts: Post[], hasOlderPosts: boolean): FeedPage {
+  const pagePosts = posts.slice(0, FEED_PAGE_SIZE);
+  const hasMore = hasOlderPosts || pagePosts.length < posts.length;
+  return {
+    posts: pagePosts,
+    nextCursor: hasMore ? feedCursorSchema.parse(pagePosts.at(-1)) : null,
+  };
+}
+
 /** A chunk that reached `chunkLimit` may have more posts, so the page ends at its last one. */
 function mergeChunks(chunks: Post[][], chunkLimit: number): FeedPage {
   const posts = chunks.flat().sort(compareNewestFirst);
@@ -71,39 +82,63 @@ function mergeChunks(chunks: Post[][], chunkLimit: number): FeedPage {
     .flatMap((chunk) => chunk[chunkLimit - 1] ?? [])
     .sort(compareNewestFirst);
   const completeCount = firstBoundary ? posts.indexOf(firstBoundary) + 1 : posts.length;
-  const pagePosts = posts.slice(0, Math.min(completeCount, FEED_PAGE_SIZE));
-  const hasMore = firstBoundary !== undefined || pagePosts.length < posts.length;
-  return {
-    posts: pagePosts,
-    nextCursor: hasMore ? feedCursorSchema.parse(pagePosts.at(-1)) : null,
-  };
+  return createPage(posts.slice(0, completeCount), firstBoundary !== undefined);
+}
+
+function fetchPosts(
+  { firestore }: ServiceContext,
+  condition: QueryFilterConstraint,
+  cursor: FeedCursor | null,
+  maxCount: number,
+): Promise<Post[]> {
+  return fetchDocuments(
+    query(
+      collection(firestore, COLLECTIONS.posts),
+      and(where('status', '==', 'published'), condition),
+      orderBy('publishedAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+      ...(cursor ? [startAfter(createTimestamp(cursor.publishedAt), cursor.id)] : []),
+      limit(maxCount),
+    ),
+    postSchema,
+  );
+}
+
+/**
+ * Filters the newest SCAN_LIMIT posts of the viewer's groups by `followeeIds`, in one query.
+ * Null when followed users wrote too few of them to fill half a page.
+ */
+async function scanFollowingPage(
+  context: ServiceContext,
+  { groupIds, followeeIds }: FeedAudience,
+  cursor: FeedCursor | null,
+): Promise<FeedPage | null> {
+  const condition = where('targetGroupIds', 'array-contains-any', getSharedGroupIds(groupIds));
+  const scannedPosts = await fetchPosts(context, condition, cursor, SCAN_LIMIT);
+  const posts = scannedPosts.filter(({ authorId }) => followeeIds.includes(authorId));
+  const isLastScan = scannedPosts.length < SCAN_LIMIT;
+  if (!isLastScan && posts.length < FEED_PAGE_SIZE / 2) return null;
+  return createPage(posts, !isLastScan);
 }
 
 export async function fetchFeedPage(
-  { firestore, userId }: ServiceContext,
+  context: ServiceContext,
   filter: FeedFilter,
   audience: FeedAudience,
   cursor: FeedCursor | null,
 ): Promise<FeedPage> {
-  const conditions = createConditions(userId, filter, audience);
+  const conditions = createConditions(context.userId, filter, audience);
   const chunkLimit = Math.min(
     FEED_PAGE_SIZE,
     Math.max(MIN_CHUNK_LIMIT, Math.ceil((2 * FEED_PAGE_SIZE) / conditions.length)),
   );
+  // Only the Following feed has enough conditions for a scan to be cheaper.
+  if (conditions.length * chunkLimit > SCAN_LIMIT) {
+    const page = await scanFollowingPage(context, audience, cursor);
+    if (page) return page;
+  }
   const chunks = await Promise.all(
-    conditions.map((condition) =>
-      fetchDocuments(
-        query(
-          collection(firestore, COLLECTIONS.posts),
-          and(where('status', '==', 'published'), condition),
-          orderBy('publishedAt', 'desc'),
-          orderBy(documentId(), 'desc'),
-          ...(cursor ? [startAfter(createTimestamp(cursor.publishedAt), cursor.id)] : []),
-          limit(chunkLimit),
-        ),
-        postSchema,
-      ),
-    ),
+    conditions.map((condition) => fetchPosts(context, condition, cursor, chunkLimit)),
   );
   return mergeChunks(chunks, chunkLimit);
 }

@@ -19,7 +19,7 @@ import { restrictTargets } from '@streamside/domain/posts/postTargets';
 import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction, parseSnapshot } from '../firebase/requests';
 import {
-  readBack,
+  fetchCommittedDocument,
   writeRevision,
   type DocumentChange,
   type RevisionResult,
@@ -89,7 +89,7 @@ export async function writePrivateTarget(
     });
     return true;
   });
-  return isPublished ? readBack(ref, postRecordSchema) : null;
+  return isPublished ? fetchCommittedDocument(ref, postRecordSchema) : null;
 }
 
 export function listenToPost(

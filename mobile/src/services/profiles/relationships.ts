@@ -1,5 +1,4 @@
 import { collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
-import { z } from 'zod';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { followSchema } from '@streamside/domain/profiles/follow';
@@ -7,6 +6,7 @@ import { followSchema } from '@streamside/domain/profiles/follow';
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+import { blockedIdSchema, createBlocksQuery } from '../moderation/blocks';
 
 export function listenToFolloweeIds(
   { firestore, userId }: ServiceContext,
@@ -34,12 +34,8 @@ export function setFollowing(
 }
 
 export function listenToBlockedUserIds(
-  { firestore, userId }: ServiceContext,
+  context: ServiceContext,
   observer: Observer<string[]>,
 ): Unsubscribe {
-  return listenToQuery(
-    query(collection(firestore, COLLECTIONS.blocks), where('blockerId', '==', userId)),
-    z.object({ blockedId: z.string() }).transform((block) => block.blockedId),
-    observer,
-  );
+  return listenToQuery(createBlocksQuery(context), blockedIdSchema, observer);
 }

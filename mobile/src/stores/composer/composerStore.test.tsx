@@ -20,6 +20,16 @@ async function setUpPost(fields = {}) {
   return { user, postId, phone, session };
 }
 
+async function createConflictedComposer({ user, postId, session }) {
+  const composer = createComposer(session, 'meditation', { postId });
+  await writeDocuments({ [`posts/${postId}`]: { rhema: 'From the tablet', revision: 2 } });
+  composer.updateContent({ rhema: 'From the phone' });
+  composer.autosave.flushSave();
+  session.posts.queue.retryWrite(postId);
+  await waitForStoredPosts(user, [{ rhema: 'From the tablet' }, { rhema: 'From the phone' }]);
+  return composer;
+}
+
 describe('createComposer', () => {
   it('leaves the answer note out of a shared copy', async () => {
     const answer = { answeredAt: new Date(), answerNote: 'For my eyes only' };
@@ -67,14 +77,56 @@ describe('createComposer', () => {
     });
   });
 
-  it('posts from the conflicted copy after another phone changed the open draft', async () => {
+  it('applies a restored edit when only this phone has changed the post since', async () => {
+    const { user, postId, session } = await setUpPost();
+    const content = createPostContent(user.userId, { rhema: 'Restored edit' });
+    await session.posts.unsavedEdits.putRecords({ [postId]: { content, revision: 1 } });
+    const getPost = () => session.posts.ownPosts.getState().postsById[postId];
+    session.posts.editPost(getPost(), { observation: 'Changed here' });
+    await waitUntil(() => expect(getPost().revision).toBe(2));
+
+    createComposer(session, 'meditation', { postId }).publish();
+
+    await waitForStoredPosts(user, [{ rhema: 'Restored edit', status: 'published' }]);
+  });
+
+  it('deletes the conflicted copy, not the other phone’s draft, when it is emptied', async () => {
+    const { user, postId, session } = await setUpPost({ status: 'draft', publishedAt: null });
+    const composer = await createConflictedComposer({ user, postId, session });
+
+    composer.updateContent({ rhema: '' });
+    composer.close();
+
+    await waitUntil(() =>
+      expect(session.posts.ownPosts.getState().drafts).toMatchObject([
+        { rhema: 'From the tablet' },
+      ]),
+    );
+  });
+
+  it('puts an autosave made during a conflicting send into the conflicted copy', async () => {
     const { user, postId, session } = await setUpPost({ status: 'draft', publishedAt: null });
     const composer = createComposer(session, 'meditation', { postId });
     await writeDocuments({ [`posts/${postId}`]: { rhema: 'From the tablet', revision: 2 } });
-    composer.updateContent({ rhema: 'From the phone' });
-    composer.autosave.flushSave();
+    function saveRhema(rhema: string) {
+      composer.updateContent({ rhema });
+      composer.autosave.flushSave();
+    }
+    const unsubscribe = session.posts.mirror.state.subscribe(() => {
+      unsubscribe();
+      saveRhema('Second save');
+    });
+
+    saveRhema('First save');
     session.posts.queue.retryWrite(postId);
-    await waitForStoredPosts(user, [{ rhema: 'From the tablet' }, { rhema: 'From the phone' }]);
+
+    await waitForStoredPosts(user, [{ rhema: 'From the tablet' }, { rhema: 'Second save' }]);
+    expect(session.posts.queue.state.getState()[postId]).toBeUndefined();
+  });
+
+  it('posts from the conflicted copy after another phone changed the open draft', async () => {
+    const { user, postId, session } = await setUpPost({ status: 'draft', publishedAt: null });
+    const composer = await createConflictedComposer({ user, postId, session });
 
     composer.publish();
 

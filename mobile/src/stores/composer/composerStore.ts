@@ -126,14 +126,26 @@ function createInitialState(
   };
 }
 
+/** Only the latest revision names its device, so an earlier one counts as another phone's. */
+function hasChangedElsewhere({ deviceId }: Session, post: Post, version: PostVersion): boolean {
+  const ownRevisionCount = post.deviceId === deviceId ? 1 : 0;
+  return post.revision - version.revision > ownRevisionCount;
+}
+
 export function createComposer(session: Session, kind: PostKind, params: ComposerParams): Composer {
   const { posts, settings } = session;
   const state = createStore<ComposerState>(() => createInitialState(session, kind, params));
   // A field can still report text while the screen closes, as when a Hangul syllable commits.
   let isFinished = false;
 
+  // An edit of a published post never continues in a conflicted copy.
+  function getDraftVersion(): PostVersion {
+    const { version, editedPost } = state.getState();
+    return editedPost ? version : posts.resolveVersion(version);
+  }
+
   const hasStoredDraft = (): boolean =>
-    posts.ownPosts.getState().postsById[state.getState().version.id]?.status === 'draft';
+    posts.ownPosts.getState().postsById[getDraftVersion().id]?.status === 'draft';
 
   async function saveContent(): Promise<SaveState> {
     const { version, content, editedPost } = state.getState();
@@ -175,10 +187,10 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
       if (publishError || isFinished) return false;
 
       discardEdit();
-      if (editedPost?.revision === version.revision) {
+      if (editedPost && !hasChangedElsewhere(session, editedPost, version)) {
         posts.editPost(editedPost, content);
       } else if (editedPost) {
-        // The edit was restored after the post had changed, and must not overwrite that change.
+        // The edit was restored after another phone changed the post, and must not overwrite that.
         void posts.saveDraft({ id: createRandomId(), revision: 0 }, content);
         showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.copyKept'));
       } else {
@@ -191,8 +203,8 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
     close() {
       autosave.flushSave();
       if (!hasStoredDraft()) return;
-      const { version, content } = state.getState();
-      if (hasWrittenContent(content)) posts.queue.retryWrite(version.id);
+      const version = getDraftVersion();
+      if (hasWrittenContent(state.getState().content)) posts.queue.retryWrite(version.id);
       else posts.deletePost(version);
     },
   };

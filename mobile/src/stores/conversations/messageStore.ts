@@ -139,12 +139,11 @@ export async function createMessageStore(
   }
 
   // An unchanged summary keeps its identity, so its row does not render again.
-  let latestSummaries: ConversationSummary[] | undefined;
-  const summaries = createDerivedStore(
+  const summaries = createDerivedStore<ConversationSummary[] | undefined>(
     [conversations, unreadCounts, queue, confirmed, settings, blockedUserIds].map(
       ({ state }) => state,
     ),
-    () => (latestSummaries = replaceEqualDeep(latestSummaries, computeSummaries())),
+    (previousSummaries) => replaceEqualDeep(previousSummaries, computeSummaries()),
   );
 
   return {
@@ -172,6 +171,7 @@ export async function createMessageStore(
         conversationId,
         message: { ...message, body: '', photo: null, erasedAt: Date.now() },
         wasSent: queue.state.getState()[message.id] === undefined,
+        erasedPhotoKey: message.photo?.key,
       });
       if (message.photo) void discardStagedPhotos(context, [message.photo]);
     },

@@ -11,7 +11,11 @@ import {
 import { i18n } from '@/i18n/i18n';
 import { MediaNotFoundError } from '@/platform/mediaStore';
 import { createMessage, eraseMessage } from '@/services/conversations/messages';
-import { discardStagedPhotos, uploadPhotos } from '@/services/photos/photoFiles';
+import {
+  discardStagedPhotos,
+  removeUploadedPhoto,
+  uploadPhotos,
+} from '@/services/photos/photoFiles';
 
 import type { Records, RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
@@ -24,6 +28,8 @@ const messageWriteSchema = z.object({
   message: messageSchema,
   /** Whether the user has seen the message as sent. */
   wasSent: z.boolean(),
+  /** The photo of the erased message, which may have been uploaded although it never arrived. */
+  erasedPhotoKey: z.string().optional(),
 });
 export type MessageWrite = z.infer<typeof messageWriteSchema>;
 type MessageWrites = Records<QueuedWrite<MessageWrite>>;
@@ -71,15 +77,16 @@ export async function createMessageWriteQueue(
     const { conversationId, message } = write.payload;
     const photos = message.photo ? [message.photo] : [];
     await uploadPhotos(context, photos, getConversationPath(conversationId));
-    const isCancelled = queue.state.getState()[message.id]?.writeId !== write.writeId;
-    if (isCancelled) return;
+    if (queue.isSuperseded(write)) return;
     await confirmMessage(conversationId, await createMessage(context, conversationId, message));
     await discardStagedPhotos(context, photos);
   }
 
-  async function deliverErasure({ conversationId, message }: MessageWrite): Promise<void> {
+  async function deliverErasure(payload: MessageWrite): Promise<void> {
+    const { conversationId, message, erasedPhotoKey } = payload;
     const stored = await eraseMessage(context, conversationId, message.id);
     if (stored) await confirmMessage(conversationId, stored);
+    else if (erasedPhotoKey) await removeUploadedPhoto(context, erasedPhotoKey);
   }
 
   async function sendWrite(write: QueuedWrite<MessageWrite>): Promise<void> {
@@ -89,7 +96,7 @@ export async function createMessageWriteQueue(
     } catch (error) {
       // No retry brings a lost photo file back, and it would hold up the messages behind it.
       if (!(error instanceof MediaNotFoundError)) throw error;
-      showToast(i18n.t('conversations.message.refusedToast'));
+      if (!queue.isSuperseded(write)) showToast(i18n.t('conversations.message.refusedToast'));
     }
   }
 

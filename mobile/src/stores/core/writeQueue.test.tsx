@@ -75,6 +75,18 @@ describe('createWriteQueue', () => {
     expect(getSentPayloads(sendWrite)).toEqual(['a1', 'b1']);
   });
 
+  it('sends a backlog four writes at a time, in order', async () => {
+    onlineManager.setOnline(false);
+    const sendWrite = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 100)));
+    const queue = await setUpQueue(sendWrite);
+    for (const payload of 'abcdefghij') await queue.enqueueWrite(payload, payload);
+
+    onlineManager.setOnline(true);
+    await jest.advanceTimersByTimeAsync(150);
+
+    expect(getSentPayloads(sendWrite)).toEqual([...'abcdefgh']);
+  });
+
   it('keeps an edit that arrives while the earlier one is being sent', async () => {
     const sendWrite = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 100)));
     const queue = await setUpQueue(sendWrite);

@@ -48,7 +48,12 @@ export interface WriteQueue<Payload> {
   /** Sends a delayed, failing or refused write now. */
   retryWrite(documentId: string): void;
   removeWrite(documentId: string): void;
+  /** True once `write` has been replaced by a later write of its document, or removed. */
+  isSuperseded(write: QueuedWrite<Payload>): boolean;
 }
+
+// A backlog sent all at once would share a slow connection until every write timed out.
+const MAX_CONCURRENT_WRITES = 4;
 
 const queuedWriteSchema = z.object({
   documentId: z.string(),
@@ -75,8 +80,8 @@ export async function createWriteQueue<Payload>(
     handler.getOrderingKey?.(write) ?? write.documentId;
   const getWrites = (): Write[] =>
     Object.values(writes.state.getState()).sort((a, b) => a.sequence - b.sequence);
-  const isCurrent = (write: Write): boolean =>
-    writes.getRecord(write.documentId)?.writeId === write.writeId;
+  const isSuperseded = (write: Write): boolean =>
+    writes.getRecord(write.documentId)?.writeId !== write.writeId;
 
   function clearFailures(documentId: string): void {
     const { [documentId]: failureCount, ...otherCounts } = failureCounts.getState();
@@ -102,11 +107,11 @@ export async function createWriteQueue<Payload>(
     try {
       if (!(await isAuthenticated(context))) throw new Error('auth.currentUser is not userId');
       await handler.sendWrite(write);
-      if (isCurrent(write) && !context.isDisposed()) removeWrite(write.documentId);
+      if (!isSuperseded(write) && !context.isDisposed()) removeWrite(write.documentId);
     } catch (error) {
       // A denial that sign-out caused says nothing about the write.
       const isWriteRefused = isRefusal(error) && (await isAuthenticated(context));
-      if (!isCurrent(write) || context.isDisposed()) return;
+      if (isSuperseded(write) || context.isDisposed()) return;
       if (!isWriteRefused) return scheduleRetry(write, error);
       void writes.putRecords({ [write.documentId]: { ...write, isRefused: true } });
       handler.handleRefusal?.(write);
@@ -120,6 +125,8 @@ export async function createWriteQueue<Payload>(
     const visitedKeys = new Set(activeOrderingKeys);
     let nextDueTime = Infinity;
     for (const write of getWrites()) {
+      // The end of each active write flushes the queue again.
+      if (activeOrderingKeys.size === MAX_CONCURRENT_WRITES) return;
       const orderingKey = getOrderingKey(write);
       if (write.isRefused || visitedKeys.has(orderingKey)) continue;
       visitedKeys.add(orderingKey);
@@ -163,6 +170,7 @@ export async function createWriteQueue<Payload>(
     state: writes.state,
     failureCounts,
     removeWrite,
+    isSuperseded,
 
     enqueueWrite(documentId, payload, delayMs = 0) {
       const queued = writes.getRecord(documentId);

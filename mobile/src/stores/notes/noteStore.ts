@@ -18,11 +18,11 @@ import { resolveEditedVersion } from '@/services/firebase/revisions';
 
 import { createNoteWriteQueue, type NoteWrite } from './noteWrites';
 import { computeOwnNotes } from './ownNotes';
+import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
 import { createDerivedStore } from '../core/derivedStore';
 import { createMirror, type Mirror } from '../core/mirror';
 import type { StoreContext } from '../core/storeContext';
 import type { WriteQueue } from '../core/writeQueue';
-import { SERVER_AUTOSAVE_DELAY_MS } from '../posts/postStore';
 
 /** Names a note and the revision that the user's change starts from; 0 for a new note. */
 type NoteVersion = Pick<SermonNote, 'id' | 'revision'>;

@@ -24,13 +24,13 @@ export function reconcilePost(
 export function mergeOwnPosts(
   pages: FeedPage[],
   filter: FeedFilter,
-  { postsById, publishedPosts }: OwnPosts,
-  isQueued: (postId: string) => boolean,
+  { postsById, publishedPosts, queuedPostIds }: OwnPosts,
 ): Post[] {
   const fetchedPosts = pages.flatMap((page) => page.posts);
   const fetchedIds = new Set(fetchedPosts.map((post) => post.id));
   const currentPosts = fetchedPosts.flatMap((fetchedPost) => {
-    const post = reconcilePost(fetchedPost, postsById[fetchedPost.id], isQueued(fetchedPost.id));
+    const { id } = fetchedPost;
+    const post = reconcilePost(fetchedPost, postsById[id], queuedPostIds.has(id));
     return post && (post === fetchedPost || includesOwnPost(filter, post)) ? post : [];
   });
 

@@ -16,6 +16,8 @@ export interface OwnPosts {
   publishedPosts: Post[];
   /** Newest first. */
   drafts: Post[];
+  /** The posts with a change that is waiting to be sent. */
+  queuedPostIds: ReadonlySet<string>;
 }
 
 function applyWrite(
@@ -41,11 +43,21 @@ function applyWrite(
   });
 }
 
+/** Returns `previousPosts` when they are unchanged, so that an autosave recomputes no list. */
+function selectPosts(posts: Post[], status: Post['status'], previousPosts: Post[] = []): Post[] {
+  const selectedPosts = new Set(posts.filter((post) => post.status === status));
+  const isUnchanged =
+    selectedPosts.size === previousPosts.length &&
+    previousPosts.every((post) => selectedPosts.has(post));
+  return isUnchanged ? previousPosts : [...selectedPosts].sort(compareNewestFirst);
+}
+
 export function computeOwnPosts(
   authorId: string,
   storedRecords: Records<PostRecord>,
   queuedWrites: Records<QueuedWrite<PostWrite>>,
   queuedPrivateIds: string[],
+  previous?: OwnPosts,
 ): OwnPosts {
   const postsById: Record<string, Post | null> = {};
   for (const record of Object.values(storedRecords)) {
@@ -62,7 +74,8 @@ export function computeOwnPosts(
   const posts = Object.values(postsById).filter((post) => post !== null);
   return {
     postsById,
-    publishedPosts: posts.filter((post) => post.status === 'published').sort(compareNewestFirst),
-    drafts: posts.filter((post) => post.status === 'draft').sort(compareNewestFirst),
+    publishedPosts: selectPosts(posts, 'published', previous?.publishedPosts),
+    drafts: selectPosts(posts, 'draft', previous?.drafts),
+    queuedPostIds: new Set([...Object.keys(queuedWrites), ...queuedPrivateIds]),
   };
 }

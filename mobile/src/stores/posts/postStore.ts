@@ -20,6 +20,7 @@ import { resolveEditedVersion } from '@/services/firebase/revisions';
 import { updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
+import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
 import { createDerivedStore } from '../core/derivedStore';
 import { createMirror, type Mirror } from '../core/mirror';
 import { createRecordStore, type RecordStore } from '../core/recordStore';
@@ -30,9 +31,6 @@ import { computeOwnPosts, type OwnPosts } from './ownPosts';
 import { discardUnusedStagedPhotos } from './postPhotos';
 import { createPostWriteQueue, type PostWrite } from './postWrites';
 
-/** How long an autosave is held on the phone before it is sent to the server. */
-export const SERVER_AUTOSAVE_DELAY_MS = 30_000;
-
 /** Names a post and the revision that the user's change starts from. */
 export type PostVersion = Pick<Post, 'id' | 'revision'>;
 
@@ -42,9 +40,10 @@ export interface PostStore {
   ownPosts: StoreApi<OwnPosts>;
   mirror: Mirror<PostRecord>;
   queue: WriteQueue<PostWrite>;
-  privacyQueue: WriteQueue<null>;
   /** Changes to published posts that were typed but not yet saved, by post id. */
   unsavedEdits: RecordStore<z.infer<typeof unsavedEditSchema>>;
+  /** The conflicted copy of `version` if there is one, otherwise `version`. */
+  resolveVersion(version: PostVersion): PostVersion;
   saveDraft(version: PostVersion, content: PostContent): Promise<boolean>;
   publishPost(version: PostVersion, content: PostContent): void;
   editPost(post: Post, changes: Partial<PostContent>): void;
@@ -87,13 +86,16 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
   const editedContents = Object.values(unsavedEdits.state.getState()).map(({ content }) => content);
   await discardUnusedStagedPhotos(context, queue, editedContents);
 
-  const ownPosts = createDerivedStore([mirror.state, queue.state, privacyQueue.state], () =>
-    computeOwnPosts(
-      context.userId,
-      mirror.state.getState(),
-      queue.state.getState(),
-      Object.keys(privacyQueue.state.getState()),
-    ),
+  const ownPosts = createDerivedStore<OwnPosts>(
+    [mirror.state, queue.state, privacyQueue.state],
+    (previous) =>
+      computeOwnPosts(
+        context.userId,
+        mirror.state.getState(),
+        queue.state.getState(),
+        Object.keys(privacyQueue.state.getState()),
+        previous,
+      ),
   );
 
   const resolveVersion = (version: PostVersion): PostVersion =>
@@ -121,10 +123,10 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
   return {
     mirror,
     queue,
-    privacyQueue,
     unsavedEdits,
     editPost,
     ownPosts,
+    resolveVersion,
 
     saveDraft: (version, content) =>
       enqueuePost(

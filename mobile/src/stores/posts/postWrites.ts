@@ -36,16 +36,13 @@ export async function createPostWriteQueue(
     void queue.enqueueWrite(postId, { fields: { ...fields, status: 'draft' }, baseRevision });
   }
 
-  const isSuperseded = ({ documentId, writeId }: QueuedWrite<PostWrite>): boolean =>
-    queue.state.getState()[documentId]?.writeId !== writeId;
-
   const isPublished = (postId: string): boolean =>
     mirror.state.getState()[postId]?.status === 'published';
 
   // No retry can bring the photo back, and the text must not wait for it forever.
   function dropMissingPhoto(write: QueuedWrite<PostWrite>, missingKey: string): void {
     const { documentId: postId, payload } = write;
-    if (!payload.fields || isSuperseded(write)) return;
+    if (!payload.fields || queue.isSuperseded(write)) return;
     const isEdit = isPublished(postId);
     const fields: PostFields = {
       ...payload.fields,
@@ -63,18 +60,22 @@ export async function createPostWriteQueue(
     const fields =
       payload.fields && (await uploadPostPhotos(context, postId, payload.fields, stamp));
     // During the upload the user may have deleted the post or made it private.
-    if (isSuperseded(write)) return;
+    if (queue.isSuperseded(write)) return;
 
     const { isConflict, stored } = await writePost(context, postId, fields, stamp);
     await mirror.putRecords([stored]);
     if (!isConflict) return discardStagedPhotos(context, fields?.photos ?? []);
+    if (context.isDisposed()) return;
 
-    if (payload.fields) {
-      saveAsDraft(getConflictCopyId(postId, stamp), payload.fields, 0);
+    // An autosave may have replaced this write in the meantime; the copy takes the latest text.
+    const { fields: latestFields } = queue.state.getState()[postId]?.payload ?? payload;
+    if (latestFields) {
+      saveAsDraft(getConflictCopyId(postId, stamp), latestFields, 0);
       showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.copyKept'));
     } else if (stored.status !== 'deleted') {
       showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.notDeleted'));
     }
+    queue.removeWrite(postId);
   }
 
   async function sendWrite(write: QueuedWrite<PostWrite>): Promise<void> {

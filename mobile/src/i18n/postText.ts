@@ -1,0 +1,13 @@
+import type { Locale } from '@streamside/domain/fields';
+import type { Post } from '@streamside/domain/posts/post';
+import { getPostTopic } from '@streamside/domain/posts/postContent';
+import { formatPassageRef } from '@streamside/domain/scripture/passage';
+
+import { i18n } from './i18n';
+
+/** The post's passage, or its topic when it has none. */
+export function formatPostSubject(post: Post, locale: Locale): string {
+  return post.passageRef
+    ? formatPassageRef(post.passageRef, locale)
+    : i18n.t(`posts.topics.${getPostTopic(post)}`);
+}

@@ -1,7 +1,0 @@
-import { PassageReaderScreen } from '@/screens/scripture/PassageReaderScreen';
-
-import type { ScreenMap } from '../screenMap';
-
-export const SCRIPTURE_SCREENS: ScreenMap = {
-  PassageReader: PassageReaderScreen,
-};
