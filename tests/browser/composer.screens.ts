@@ -70,6 +70,11 @@ test('my own post', async ({ app }) => {
   await app.pressButton(t('common.cancel'));
 
   await app.pressButton(t('common.more'));
+  await app.pressButton(t('common.edit'));
+  await app.capture('composer-edit');
+  await app.pressButton(t('common.close'));
+
+  await app.pressButton(t('common.more'));
   await app.pressButton(t('posts.shareWithGroup'));
   await app.capture('composer-share-copy');
 });

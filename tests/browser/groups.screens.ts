@@ -128,6 +128,20 @@ test('a new group with a long name', async ({ app }) => {
   await app.waitForText(t('groups.requests.none'));
   await app.waitForText(t('groups.invite.share'));
 
+  await app.pressButton(t('groups.invite.regenerate'));
+  await app.capture('group-regenerate-confirmation');
+  await app.pressButton(t('common.cancel'));
+  await app.pressButton(t('groups.deletion.action'));
+  await app.capture('group-delete-confirmation');
+  await app.pressButton(t('common.cancel'));
+  await app.pressButton(t('groups.form.editTitle'));
+  await app.capture('group-edit');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(new RegExp(t('moderation.reports.title')));
+  await app.waitForText(t('moderation.reports.emptyTitle'));
+  await app.capture('group-reports-empty');
+  await app.pressButton(t('common.back'));
+
   await app.setOffline(true);
   await app.capture('group-admin-offline');
   await app.setOffline(false);

@@ -99,6 +99,9 @@ test('messages @main', async ({ app }) => {
   await app.pressButton(t('conversations.newMessage.title'));
   await app.waitForText(MEMBER_NAMES.esther[locale]);
   await app.capture('new-message');
+  await app.enterText(t('conversations.newMessage.search'), 'Zerubbabel');
+  await app.capture('new-message-no-results');
+  await app.enterText(t('conversations.newMessage.search'), '');
   await app.pressButton(new RegExp(MEMBER_NAMES.grace[locale]));
   const blockerId = getSeedUserId(community, 'grace');
   await firestore
@@ -124,6 +127,9 @@ test('no conversations', async ({ app }) => {
   await app.pressTab(app.t('common.tabs.Messages'));
   await app.waitForText(app.t('conversations.list.emptyTitle'));
   await app.capture('messages-empty');
+  await app.pressButton(app.t('conversations.newMessage.title'));
+  await app.waitForText(app.t('conversations.newMessage.emptyTitle'));
+  await app.capture('new-message-empty');
 });
 
 test('empty and unavailable thread', async ({ app }) => {

@@ -138,6 +138,29 @@ test('photo post and viewer @main', async ({ app }) => {
   }).toPass({ timeout: 15_000 });
 });
 
+test('photo limit', async ({ app }) => {
+  await openLifeComposer(app);
+  await app.pressButton(app.t('photos.addPhotos'));
+  const scenes = ['dawn', 'noon', 'night', 'noon', 'dawn', 'night'] as const;
+  await chooseFiles(app, scenes.map(drawPhoto));
+  await app.findControl('button', app.t('photos.edit', { number: 5 })).waitFor();
+  await app.capture('life-composer-photo-limit');
+});
+
+test('photo permission denied', async ({ app }) => {
+  await openLifeComposer(app);
+  // The browser's picker opens by dispatching a click, and has no permission to deny.
+  await app.page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error('Denied'), { code: 'ERR_MISSING_PERMISSION' });
+    };
+  });
+  await app.pressButton(app.t('photos.addPhotos'));
+  await app.pressButton(app.t('photos.chooseFromLibrary'));
+  await app.waitForText(app.t('photos.permission.library.title'));
+  await app.capture('photo-permission');
+});
+
 test('photos that fail to load', async ({ app }) => {
   const userId = await app.createUser();
   const photos = [0, 1, 2, 3, 4].map((index) => ({
