@@ -1,12 +1,14 @@
-import { execFileSync } from 'node:child_process';
+import { execSync } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
 import { SCREENSHOT_COMMUNITIES } from './tests/browser/support/communities';
 
+// The headless shell is the faster of the two.
+const FIND_CHROMIUM = 'command -v chromium-headless-shell || command -v chromium';
 const executablePath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM, { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'tests/browser',

@@ -16,6 +16,8 @@ const EMULATOR_VARIABLES = {
   // The emulator starts one Node process for each concurrent call.
   FUNCTIONS_EMULATOR_PARALLEL: '6',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The optimizing compiler and the concurrent collector cost a short run more CPU than they save.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
 };
 
 export async function prepareEmulators(environment: EmulatorEnvironment): Promise<void> {

@@ -1,6 +1,9 @@
 // Only native modules are mocked. Their state is in ../nativeState.ts, where tests can change it.
 require('react-native-gesture-handler/jestSetup');
 
+// The preset's is a mock function, which records each of React's millions of calls.
+globalThis.performance.now = Date.now;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

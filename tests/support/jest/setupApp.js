@@ -7,6 +7,8 @@ const { resetNativeState } = require('../nativeState');
 
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 configure({ asyncUtilTimeout: 30_000 });
+// React captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 15;
 // Tests cut the network on purpose, and the SDK logs each failed request.
 setLogLevel('silent');
 

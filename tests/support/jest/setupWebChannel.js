@@ -1,12 +1,13 @@
 // @firebase/webchannel-wrapper reads `self`, which Node does not define.
 globalThis.self ??= globalThis;
 
-// WebChannel never clears the 45 s watchdog timer that it starts on close; unref it so that Jest exits.
-const WEBCHANNEL_WATCHDOG_MS = 45_000;
+// A closed Firebase client leaves its request timeouts and WebChannel's watchdog running. They are
+// unreferenced so that Jest exits.
+const LONG_TIMER_MS = 10_000;
 globalThis.setTimeout = new Proxy(globalThis.setTimeout, {
   apply(target, thisArgument, args) {
     const timer = Reflect.apply(target, thisArgument, args);
-    return args[1] === WEBCHANNEL_WATCHDOG_MS ? timer.unref() : timer;
+    return args[1] >= LONG_TIMER_MS ? timer.unref() : timer;
   },
 });
 

@@ -40,6 +40,7 @@ export interface PostStore {
   ownPosts: StoreApi<OwnPosts>;
   mirror: Mirror<PostRecord>;
   queue: WriteQueue<PostWrite>;
+  privacyQueue: WriteQueue<null>;
   /** Changes to published posts that were typed but not yet saved, by post id. */
   unsavedEdits: RecordStore<z.infer<typeof unsavedEditSchema>>;
   /** The conflicted copy of `version` if there is one, otherwise `version`. */
@@ -123,6 +124,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
   return {
     mirror,
     queue,
+    privacyQueue,
     unsavedEdits,
     editPost,
     ownPosts,
