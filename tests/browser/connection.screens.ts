@@ -37,7 +37,7 @@ test('a group while the server does not answer', async ({ app }) => {
   await stallFirestore(app);
 
   await openSeededGroup(app);
-  await app.capture('group-loading', { isLoading: true });
+  await app.capture('group-own-posts-first', { isLoading: true });
   await app.pressTab(new RegExp(`^${t('groups.tabs.admin')}`));
   await app.pressButton(new RegExp(t('moderation.reports.title')));
   await app.capture('group-reports-loading', { isLoading: true });

@@ -99,18 +99,13 @@ test('finding a group', async ({ app }) => {
 });
 
 test('invite link', async ({ app }) => {
-  const { t, community, firestore, page } = app;
+  const { t, community, firestore } = app;
   const invite = await firestore.doc(`groupInvites/${getSeedGroupId(community, 'tuesday')}`).get();
   await app.open(await app.createUser());
   await app.waitForText(t('feed.noGroups.title'));
 
   // A browser cannot open the app's URL scheme, so this stores the code as a link would.
-  await page.evaluate((pendingInviteCode) => {
-    const key = 'data/v1/device/state/value';
-    const state = JSON.parse(localStorage.getItem(key));
-    localStorage.setItem(key, JSON.stringify({ ...state, pendingInviteCode }));
-  }, invite.get('inviteCode'));
-  await page.reload();
+  await app.updateDeviceState({ pendingInviteCode: invite.get('inviteCode') });
 
   await app.waitForText(t('groups.join.invited'));
   await app.capture('group-invitation');

@@ -154,6 +154,7 @@ test('a reader who has scrolled up stays in place', async ({ app }) => {
   // Offline, the top can be reached without loading the next page.
   await app.setOffline(true);
   await app.capture('thread-long-offline');
+  await expect(findBubble(33)).toBeInViewport();
   await list.hover();
   await expect(async () => {
     await page.mouse.wheel(0, -400);

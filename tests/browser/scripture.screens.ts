@@ -65,6 +65,7 @@ test('the selector and the composer’s passage @main', async ({ app }) => {
   await app.pressButton(t('scripture.changePassage', { reference }));
   await app.enterText(t('scripture.referenceLabel'), 'Ps 119:105-112');
   await app.page.keyboard.press('Enter');
+  await app.findControl('textbox', t('scripture.referenceLabel')).waitFor({ state: 'hidden' });
   await app.waitForText(t('scripture.textOffline'));
   await app.capture('scripture-composer-offline');
 

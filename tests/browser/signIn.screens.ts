@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
+
 import { readEmailCode } from '../support/database';
 import { test } from './support/appFixture';
 
@@ -7,6 +9,9 @@ test('sign-in and profile setup @main', async ({ app }) => {
   const { t } = app;
   const email = `hannah.${randomUUID().slice(0, 4)}@example.com`;
   await app.open(null);
+  await app.waitForText(t('auth.tagline'));
+  const { locale, textSize } = app.community;
+  await app.updateDeviceState({ display: { ...DEFAULT_APPEARANCE, locale, textSize } });
   await app.waitForText(t('auth.tagline'));
   await app.capture('sign-in');
 

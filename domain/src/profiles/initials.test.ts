@@ -5,6 +5,7 @@ describe('getInitials', () => {
     ['Hannah Lee', 'HL'],
     ['mary jane watson', 'MW'],
     ['이한나', '한나'],
+    ['박다니엘', '박'],
     ['이한나'.normalize('NFD'), '한나'],
     ['👨‍👩‍👧‍👦 Park family', 'PF'],
     ['👨‍👩‍👧‍👦', ''],

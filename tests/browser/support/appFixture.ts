@@ -56,6 +56,16 @@ function createAppDriver(page: Page, { project }: TestInfo) {
       return userId;
     },
 
+    /** Changes what the app has stored about this device, and starts it again. */
+    async updateDeviceState(changes: object) {
+      await page.evaluate((fields) => {
+        const key = 'data/v1/device/state/value';
+        const state = JSON.parse(localStorage.getItem(key));
+        localStorage.setItem(key, JSON.stringify({ ...state, ...fields }));
+      }, changes);
+      await page.reload();
+    },
+
     async setOffline(isOffline: boolean) {
       await page.context().setOffline(isOffline);
       // NetInfo listens to the Network Information API, which Playwright does not emulate.

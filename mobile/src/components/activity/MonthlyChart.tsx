@@ -62,6 +62,11 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
           ? t('activity.lastSixMonths')
           : t('activity.sixMonthsUntil', { month: formatDate(parseMonth(month), 'monthYear') })}
       </AppText>
+      {bars.every(({ value }) => value === 0) && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('activity.emptyChart')}
+        </AppText>
+      )}
       <View>
         <View aria-hidden style={styles.plot}>
           <BarChart

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LIMITS } from '@streamside/domain/limits';
@@ -8,6 +8,7 @@ import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { usePublish } from '@/hooks/composer/useComposer';
+import { useScaledWidth } from '@/hooks/core/useScaledWidth';
 import type { Composer } from '@/stores/composer/composerStore';
 
 import { AudienceBar } from './AudienceBar';
@@ -18,6 +19,9 @@ import { Notice } from '../ui/Notice';
 import { SaveStatus } from '../ui/SaveStatus';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
+
+// In a narrower window, "Post privately" leaves no room for the title.
+const MIN_FULL_LABEL_WINDOW_WIDTH = 300;
 
 interface ComposerLayoutProps {
   composer: Composer;
@@ -33,9 +37,12 @@ function PostButton({ composer, isBusy }: Omit<ComposerLayoutProps, 'children'>)
     if (editedPost) return 'common.save';
     return isPrivatePost(content) ? 'composer.postPrivately' : 'composer.post';
   });
+  const isNarrow = useWindowDimensions().width < useScaledWidth(MIN_FULL_LABEL_WINDOW_WIDTH);
+  const isShortened = isNarrow && labelKey === 'composer.postPrivately';
   return (
     <Button
-      label={t(labelKey)}
+      label={t(isShortened ? 'composer.postPrivatelyShort' : labelKey)}
+      accessibilityLabel={t(labelKey)}
       variant="accent"
       size="small"
       isBusy={isBusy}

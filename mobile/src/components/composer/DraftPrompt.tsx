@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +13,7 @@ import type { Composer } from '@/stores/composer/composerStore';
 
 import { TopicTile } from '../posts/TopicTile';
 import { Button } from '../ui/Button';
-import { Divider } from '../ui/Divider';
+import { DividedRows } from '../ui/DividedRows';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
@@ -25,13 +25,13 @@ export function DraftPrompt({ composer }: { composer: Composer }): ReactElement 
 
   return (
     <Sheet isOpen={isOpen} title={t('composer.drafts.title')} onClose={dismiss}>
-      {drafts.map((draft, index) => (
-        <Fragment key={draft.id}>
-          {index > 0 && <Divider />}
+      <DividedRows>
+        {drafts.map((draft) => (
           <ListRow
+            key={draft.id}
             title={`${formatPostSubject(draft, locale)} · ${formatRelativeTime(draft.createdAt)}`}
             subtitle={
-              getPostTexts(draft).join(' ') || t('photos.count', { count: draft.photos.length })
+              getPostTexts(draft).join(' · ') || t('photos.count', { count: draft.photos.length })
             }
             leading={<TopicTile topic={getPostTopic(draft)} />}
             controls={
@@ -45,8 +45,8 @@ export function DraftPrompt({ composer }: { composer: Composer }): ReactElement 
             }
             onPress={() => resumeDraft(draft)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
       <Button
         label={t('composer.drafts.startNew')}
         variant="outline"

@@ -56,7 +56,7 @@ export const JournalRow = memo(function JournalRow({
   const navigation = useAppNavigation();
   const topic = getPostTopic(post);
   const date = parseLocalDate(post.localDate);
-  const excerpt = createExcerpt(getSearchableTexts(post).join('\n'), query);
+  const excerpt = createExcerpt(getSearchableTexts(post).join(' · '), query);
 
   return (
     <EntryRow

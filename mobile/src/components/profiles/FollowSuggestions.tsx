@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { FollowButton } from './FollowButton';
 import { PersonRow } from './PersonRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
+import { DividedRows } from '../ui/DividedRows';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionTitle } from '../ui/SectionTitle';
 
@@ -45,14 +45,13 @@ export function FollowSuggestions(): ReactElement {
         </AppText>
       </Card>
       <SectionTitle title={t('profiles.suggestions.people')} />
-      {suggestions.map(({ userId, groupName }, index) => (
-        <Fragment key={userId}>
-          {index > 0 && <Divider />}
-          <PersonRow userId={userId} subtitle={groupName}>
+      <DividedRows>
+        {suggestions.map(({ userId, groupName }) => (
+          <PersonRow key={userId} userId={userId} subtitle={groupName}>
             <FollowButton userId={userId} size="small" />
           </PersonRow>
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </View>
   );
 }

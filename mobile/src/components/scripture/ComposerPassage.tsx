@@ -8,15 +8,14 @@ import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { SIZE, SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
-import { useTodayPassage } from '@/hooks/scripture/useTodayPassage';
 import type { Composer } from '@/stores/composer/composerStore';
 
 import { PassageRow } from './PassageRow';
 import { PassageSelector } from './PassageSelector';
 import { QuotableText } from './QuotableText';
+import { TodayPassageButton } from './TodayPassageButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -29,7 +28,6 @@ interface HeaderProps {
 function PassageHeader({ passageRef, onOpenSelector, onSelect }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { passage: todayPassage } = useTodayPassage();
   const reference = passageRef && formatPassageRef(passageRef, locale);
   return (
     <View style={styles.header}>
@@ -43,18 +41,7 @@ function PassageHeader({ passageRef, onOpenSelector, onSelect }: HeaderProps): R
         </AppText>
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      {todayPassage ? (
-        <Chip
-          label={t('scripture.today.title')}
-          icon={todayPassage.passageRef === passageRef ? 'checkmark' : undefined}
-          isSelected
-          onPress={() => onSelect(todayPassage.passageRef)}
-        />
-      ) : (
-        <AppText variant="caption" color="textSecondary">
-          {t(todayPassage === null ? 'scripture.today.none' : 'scripture.today.unavailable')}
-        </AppText>
-      )}
+      <TodayPassageButton passageRef={passageRef} onSelect={onSelect} />
     </View>
   );
 }

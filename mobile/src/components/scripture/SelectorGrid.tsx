@@ -96,7 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     minHeight: SIZE.tile,
     justifyContent: 'center',
-    padding: 2,
+    padding: SPACING.xs,
     borderRadius: RADIUS.tile,
   },
   idle: { backgroundColor: colors.surface },

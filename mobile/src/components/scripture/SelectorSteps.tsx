@@ -17,8 +17,8 @@ import {
 import { getChapterCount, getVerseCount } from '@streamside/domain/scripture/versification';
 
 import { SCREEN_GUTTER } from '@/constants/layout';
-import { useTheme } from '@/hooks/core/appContexts';
 import { useLocale } from '@/hooks/core/useLocale';
+import { useScaledWidth } from '@/hooks/core/useScaledWidth';
 import type { PassageSelection } from '@/hooks/scripture/usePassageSelection';
 
 import { SelectorGrid, type GridCell } from './SelectorGrid';
@@ -33,9 +33,8 @@ interface StepProps {
 }
 
 function useColumnCount(cellWidth: number): number {
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale, maxFontSizeMultiplier } = useTheme();
-  const scaledCellWidth = cellWidth * textScale * Math.min(fontScale, maxFontSizeMultiplier);
+  const { width } = useWindowDimensions();
+  const scaledCellWidth = useScaledWidth(cellWidth);
   const fittingCount = Math.floor((width - 2 * SCREEN_GUTTER) / scaledCellWidth);
   return Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
 }

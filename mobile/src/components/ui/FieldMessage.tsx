@@ -49,6 +49,11 @@ export function FieldMessage({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   message: { flex: 1 },
 });

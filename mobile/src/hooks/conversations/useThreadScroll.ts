@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { ThreadRow } from '@streamside/domain/conversations/threadRows';
 
 import { useSession } from '../core/appContexts';
+import { useIsOnline } from '../core/useIsOnline';
 import { useKeyboardEvent } from '../core/useKeyboardEvent';
 
 /** The list follows new messages while its end is within this share of its height. */
@@ -53,6 +54,15 @@ export function useThreadScroll(rows: ThreadRow[]): ThreadScroll {
   useKeyboardEvent('keyboardDidShow', () => {
     if (wasAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
   });
+
+  // The Offline banner shrinks the list too.
+  const isOnline = useIsOnline();
+  const wasOnlineRef = useRef(isOnline);
+  useEffect(() => {
+    const hasGoneOffline = wasOnlineRef.current && !isOnline;
+    wasOnlineRef.current = isOnline;
+    if (hasGoneOffline && seenUntil === null) listRef.current?.scrollToEnd({ animated: false });
+  }, [isOnline, seenUntil]);
 
   return {
     listRef,

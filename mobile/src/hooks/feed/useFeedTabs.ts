@@ -44,7 +44,8 @@ export function useFeedTabs(): FeedTabs {
   return {
     // The user may have left the chosen group.
     filter: filter.type === 'group' && !group ? ALL_FILTER : filter,
-    group,
+    // "Personal space" does not fit in a tab.
+    group: group === personalSpace ? { ...group, name: t('common.onlyMe') } : group,
     selectTab: (type) => (type === 'group' ? openGroupPicker() : setFilter({ type })),
   };
 }

@@ -17,6 +17,7 @@ export const activity = defineMessages(
     weekdayInitials: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
     dayAttended: '{{date}}, attended',
     lastSixMonths: 'Last six months',
+    emptyChart: 'What you write will add up here.',
     sixMonthsUntil: 'Six months to {{month}}',
     series: { meditations: 'Meditations', lifePosts: 'Life posts', attendanceDays: 'Days' },
     monthSummary:
@@ -42,6 +43,7 @@ export const activity = defineMessages(
     weekdayInitials: ['주일', '월', '화', '수', '목', '금', '토'],
     dayAttended: '{{date}}, 출석',
     lastSixMonths: '최근 6개월',
+    emptyChart: '기록을 남기면 여기에 차곡차곡 쌓여요.',
     sixMonthsUntil: '{{month}}까지 6개월',
     series: { meditations: '묵상', lifePosts: '삶 나눔', attendanceDays: '출석일' },
     monthSummary:

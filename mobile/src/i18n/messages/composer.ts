@@ -4,6 +4,7 @@ export const composer = defineMessages(
   {
     post: 'Post',
     postPrivately: 'Post privately',
+    postPrivatelyShort: 'Post',
     posted: 'Posted',
     postedPrivately: 'Saved to your personal space',
     queued: 'Saved. It posts when you’re online.',
@@ -39,6 +40,7 @@ export const composer = defineMessages(
   {
     post: '나누기',
     postPrivately: '나만 보기로 저장',
+    postPrivatelyShort: '저장',
     posted: '글을 나눴어요',
     postedPrivately: '나만의 공간에 저장했어요',
     queued: '저장했어요. 연결되면 게시돼요.',

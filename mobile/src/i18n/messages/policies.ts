@@ -7,7 +7,7 @@ export const policies = defineMessages(
       title: 'Community Guidelines',
       sections: [
         {
-          heading: 'Keep what is shared in the group',
+          heading: 'What’s shared stays in the group',
           body: 'People trust you with their prayers and struggles. Don’t copy, screenshot or retell them without asking.',
         },
         {
@@ -56,7 +56,7 @@ export const policies = defineMessages(
       title: '커뮤니티 가이드라인',
       sections: [
         {
-          heading: '나눈 이야기는 그룹 안에 지켜 주세요',
+          heading: '나눈 이야기는 그룹 안에서만 간직해 주세요',
           body: '기도 제목과 어려움은 서로를 믿고 꺼낸 이야기예요. 허락 없이 복사하거나 캡처하거나 전하지 말아 주세요.',
         },
         {

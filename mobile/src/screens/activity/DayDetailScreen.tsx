@@ -7,6 +7,7 @@ import { parseLocalDate } from '@streamside/domain/dates/localDate';
 
 import { JournalRow } from '@/components/journal/JournalRow';
 import { NoteRow } from '@/components/notes/NoteRow';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PendingState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
@@ -60,12 +61,14 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
     <Screen>
       <StackHeader title={formatDate(parseLocalDate(localDate), 'fullDate')} />
       <ScrollView contentContainerStyle={styles.content}>
-        {posts.map((post) => (
-          <JournalRow key={post.id} post={post} />
-        ))}
-        {notes.map((note) => (
-          <NoteRow key={note.id} note={note} />
-        ))}
+        <DividedRows>
+          {posts.map((post) => (
+            <JournalRow key={post.id} post={post} />
+          ))}
+          {notes.map((note) => (
+            <NoteRow key={note.id} note={note} />
+          ))}
+        </DividedRows>
         {posts.length + notes.length === 0 && renderEmptyDay()}
       </ScrollView>
     </Screen>

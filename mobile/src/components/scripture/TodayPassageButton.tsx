@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTodayPassage } from '@/hooks/scripture/useTodayPassage';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+
+interface TodayPassageButtonProps {
+  /** The passage that is selected now. */
+  passageRef: string | null;
+  onSelect(passageRef: string): void;
+}
+
+/** Selects today's passage, or says why there is none to select. */
+export function TodayPassageButton({
+  passageRef,
+  onSelect,
+}: TodayPassageButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { passage } = useTodayPassage();
+  if (!passage) {
+    return (
+      <AppText variant="caption" color="textSecondary">
+        {t(passage === null ? 'scripture.today.none' : 'scripture.today.unavailable')}
+      </AppText>
+    );
+  }
+
+  const props = { label: t('scripture.today.title'), onPress: () => onSelect(passage.passageRef) };
+  return passage.passageRef === passageRef ? (
+    <Chip {...props} icon="checkmark" isSelected />
+  ) : (
+    <Button {...props} variant="outline" size="small" />
+  );
+}
