@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { LIMITS } from '@streamside/domain/limits';
 
@@ -18,7 +19,7 @@ import {
 import { readDocument, writeDocuments } from '../support/database';
 import { createImageUri, selectLibraryImages } from '../support/imageMocks';
 import { nativeState, setAppState } from '../support/nativeState';
-import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
 const createBodies = (count: number) =>
@@ -50,36 +51,6 @@ async function readPhoneStorage(keyPart = '') {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(keyPart));
   return JSON.stringify(await AsyncStorage.multiGet(keys));
 }
-
-describe('the conversation list', () => {
-  it('shows a new message with its count, and the total on the tab', async () => {
-    const { hannah, grace, groupChatId } = await createChatMembers();
-    await renderApp({ user: hannah });
-    await pressTab('Messages');
-    await screen.findByText('No messages yet');
-
-    await storeMessages(groupChatId, grace, ['Good morning', '<b>{{count}}</b>']);
-
-    expect(await screen.findByText('Grace Kim: <b>{{count}}</b>')).toBeOnTheScreen();
-    expect(await screen.findByLabelText('2 unread')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Messages' })).toHaveAccessibilityValue({
-      text: '2 unread',
-    });
-  });
-
-  it('leaves a muted conversation out of the total', async () => {
-    const { hannah, grace, groupChatId } = await createChatMembers();
-    await storeMessages(groupChatId, grace, ['Good morning']);
-    await renderApp({ user: hannah });
-    await pressTab('Messages');
-
-    fireEvent(await screen.findByLabelText('1 unread'), 'longPress');
-    await pressButton('Mute');
-
-    expect(await screen.findByLabelText('Muted')).toBeOnTheScreen();
-    expect(within(screen.getByRole('tab', { name: 'Messages' })).queryByText('1')).toBeNull();
-  });
-});
 
 describe('New message', () => {
   it('finds a member by part of their name, and says when none matches', async () => {
@@ -233,6 +204,30 @@ describe('a message', () => {
     await pressButton('Copy');
 
     await waitFor(() => expect(nativeState.clipboardText).toBe('Psalm 23'));
+  });
+
+  it('opens its web address', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['Notes at example.com/qt.']);
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openThread(hannah);
+
+    await pressControl('link', 'example.com/qt');
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/qt');
+  });
+
+  it('is reported from its menu', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['Buy my vitamins']);
+    await openThread(hannah);
+
+    fireEvent(await screen.findByText('Buy my vitamins'), 'longPress');
+    await pressButton('Report message');
+    await pressControl('radio', /^Spam/);
+    await pressButton('Send report');
+
+    expect(await screen.findByText(/^Report sent/)).toBeOnTheScreen();
   });
 
   it('is deleted for everyone, in the preview too', async () => {

@@ -4,6 +4,7 @@ import { readDocument, readDocuments, where } from '../support/database';
 import { createTestUser } from '../support/fixtures';
 import { nativeState, setAppState } from '../support/nativeState';
 import { createTestNote } from '../support/noteFixtures';
+import { choosePassage } from '../support/postActions';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
 
 const SEARCH_LABEL = /^Search title/;
@@ -125,6 +126,18 @@ describe('the editor', () => {
 
     await waitFor(async () =>
       expect(await readNotes()).toMatchObject([{ body: 'Typed just before the call' }]),
+    );
+  });
+
+  it('saves the passage that was chosen', async () => {
+    const { readNotes } = await openNotes();
+    await pressButton('Write your first note');
+
+    await choosePassage('John 10:11-18');
+    await pressButton('Back');
+
+    await waitFor(async () =>
+      expect(await readNotes()).toMatchObject([{ passageRef: 'John.10.11-John.10.18' }]),
     );
   });
 

@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { NotificationList } from '@/components/notifications/NotificationList';
 import { eraseComment } from '@/services/comments/commentDocuments';
 import { writeReaction } from '@/services/reactions/reactionDocuments';
 
 import { readDocuments, where, writeDocuments } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
+import { createMemberProject } from '../support/memberProject';
 import { pressButton, renderApp } from '../support/renderApp';
-import { createCommentData } from '../support/responseDocuments';
+import { createCommentData, createNotificationData } from '../support/responseDocuments';
 import { createSharedPost, createTestComment } from '../support/responseFixtures';
 import { waitUntil } from '../support/waitUntil';
 
@@ -22,6 +24,29 @@ it('shows a new post in the bell until the list has been opened', async () => {
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
+it('loads older notifications at the end of the list', async () => {
+  const project = await createMemberProject();
+  const entries = Array.from({ length: 50 }, (_, index) => [
+    `notifications/${index}`,
+    createNotificationData(project.userId, project.otherUserIds[0], {
+      postId: `post-${index}`,
+      groupId: project.groupIds[0],
+      createdAt: new Date(Date.now() - index * 60_000),
+    }),
+  ]);
+  await project.writeDocuments(Object.fromEntries(entries));
+  await project.launchApp();
+  await pressButton(UNREAD_BELL);
+  const getList = () =>
+    screen.UNSAFE_getByType(NotificationList).find(({ props }) => props.onEndReached);
+  await waitFor(() => expect(getList().props.data.length).toBeLessThan(50));
+
+  await waitUntil(() => {
+    getList().props.onEndReached();
+    expect(getList().props.data).toHaveLength(50);
+  });
 });
 
 it('groups the reactions to a post as they arrive', async () => {

@@ -6,6 +6,7 @@ import { getGroupConversationId } from '@streamside/domain/conversations/convers
 
 import { test, type AppDriver } from './support/appFixture';
 import { getSeedGroupId, getSeedUserId } from '../../dev/seed/community';
+import { drawLandscape } from '../../dev/seed/drawLandscape';
 import { MEMBER_NAMES, SEED_GROUPS } from '../../dev/seed/members';
 import { seedConversations } from '../../dev/seed/seedConversations';
 import { seedAccounts } from '../../dev/seed/seedMembers';
@@ -132,10 +133,19 @@ test('no conversations', async ({ app }) => {
   await app.capture('new-message-empty');
 });
 
-test('empty and unavailable thread', async ({ app }) => {
+test('an empty thread, a photo, and lost access', async ({ app }) => {
   const { conversationRef } = await openOwnGroupChat(app, 0);
   await app.waitForText(app.t('conversations.thread.emptyTitle'));
   await app.capture('thread-empty');
+
+  await app.pressButton(app.t('conversations.thread.addPhoto'));
+  await app.choosePhotos([drawLandscape('dawn', { width: 800, height: 600 })]);
+  const photoLabel = new RegExp(`: ${app.t('conversations.message.photo')}$`);
+  await app.findControl('button', photoLabel).waitFor();
+  await app.capture('thread-photo');
+  await app.pressButton(photoLabel);
+  await app.capture('thread-photo-viewer');
+  await app.pressButton(app.t('common.close'));
 
   await conversationRef.update({ memberIds: [] });
   await app.waitForText(app.t('conversations.thread.unavailableTitle'));

@@ -33,16 +33,6 @@ async function openLifeComposer(app: AppDriver) {
   return userId;
 }
 
-async function chooseFiles(app: AppDriver, buffers: Buffer[]) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(app.t('photos.chooseFromLibrary'));
-  await (
-    await fileChooser
-  ).setFiles(
-    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
-  );
-}
-
 async function drag(
   app: AppDriver,
   from: { x: number; y: number },
@@ -83,7 +73,7 @@ test('life composer and photo editor @main', async ({ app }) => {
   await app.enterText(t('lifePosts.body'), THANKS_TEXT[community.locale]);
   await app.pressButton(t('photos.addPhotos'));
   await app.capture('photo-source-menu');
-  await chooseFiles(app, [drawPhoto('dawn'), drawPhoto('night')]);
+  await app.choosePhotos([drawPhoto('dawn'), drawPhoto('night')]);
   await app.findControl('button', t('photos.edit', { number: 2 })).waitFor();
   await app.capture('life-composer');
 
@@ -107,7 +97,7 @@ test('life composer and photo editor @main', async ({ app }) => {
 test('stores a sideways, geotagged photo upright and without its location', async ({ app }) => {
   const userId = await openLifeComposer(app);
   await app.pressButton(app.t('photos.addPhotos'));
-  await chooseFiles(app, [createSidewaysJpeg(2400, 1800)]);
+  await app.choosePhotos([createSidewaysJpeg(2400, 1800)]);
   await app.findControl('button', app.t('photos.edit', { number: 1 })).waitFor();
 
   const { bytes } = await publishAndReadPhoto(app, userId);
@@ -142,7 +132,7 @@ test('photo limit', async ({ app }) => {
   await openLifeComposer(app);
   await app.pressButton(app.t('photos.addPhotos'));
   const scenes = ['dawn', 'noon', 'night', 'noon', 'dawn', 'night'] as const;
-  await chooseFiles(app, scenes.map(drawPhoto));
+  await app.choosePhotos(scenes.map(drawPhoto));
   await app.findControl('button', app.t('photos.edit', { number: 5 })).waitFor();
   await app.capture('life-composer-photo-limit');
 });
@@ -201,7 +191,7 @@ test('avatar', async ({ app }) => {
     .update({ guidelinesAcceptedAt: null, faithRecordsConsentedAt: null });
   await app.open(userId);
   await app.pressButton(app.t('photos.avatar.add'));
-  await chooseFiles(app, [drawPhoto('noon')]);
+  await app.choosePhotos([drawPhoto('noon')]);
   await app.waitForText(app.t('photos.editor.title'));
   await app.capture('avatar-editor');
   await app.pressButton(app.t('common.done'));

@@ -4,6 +4,7 @@ import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
 
 import { readEmailCode } from '../support/database';
 import { test } from './support/appFixture';
+import { getEmailIdentityRef } from '../../functions/src/auth/emailIdentities';
 
 test('sign-in and profile setup @main', async ({ app }) => {
   const { t } = app;
@@ -11,7 +12,13 @@ test('sign-in and profile setup @main', async ({ app }) => {
   await app.open(null);
   await app.waitForText(t('auth.tagline'));
   const { locale, textSize } = app.community;
-  await app.updateDeviceState({ display: { ...DEFAULT_APPEARANCE, locale, textSize } });
+  await app.updateDeviceState({
+    deviceId: randomUUID(),
+    userId: null,
+    display: { ...DEFAULT_APPEARANCE, locale, textSize },
+    pendingInviteCode: null,
+    lastSignInMethod: null,
+  });
   await app.waitForText(t('auth.tagline'));
   await app.capture('sign-in');
 
@@ -34,6 +41,8 @@ test('sign-in and profile setup @main', async ({ app }) => {
 
   await app.enterText(t('auth.code.label'), await readEmailCode(email));
   await app.waitForText(t('setup.personalSpaceTitle'));
+  const identity = await getEmailIdentityRef(app.firestore, email).get();
+  await app.firestore.doc(`userSettings/${identity.get('userId')}`).update({ textSize });
   await app.capture('profile-setup');
   await app.pressButton(t('setup.submit'));
   await app.findControl('button', t('setup.decline')).scrollIntoViewIfNeeded();

@@ -35,6 +35,8 @@ export async function createNetworkProxy() {
       upstreamResponse.pipe(response);
     });
     upstream.on('error', () => response.destroy());
+    // A response that the phone never reads leaves its socket open, and Jest would not exit.
+    upstream.once('socket', (socket) => socket.unref());
     // Only a listen stream would stay open; any other request runs to its end on the server.
     if (method === 'GET') response.once('close', () => upstream.destroy());
     upstream.end(body);

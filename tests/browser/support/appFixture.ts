@@ -18,6 +18,7 @@ function createAppDriver(page: Page, { project }: TestInfo) {
   const community = project.metadata as Community;
   const { locale, textSize } = community;
   const firestore = connectAdminFirestore(TEST_ENVIRONMENT);
+  const t = i18n.getFixedT(locale);
   const findControl = (role, name: string | RegExp) =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).last();
 
@@ -25,7 +26,7 @@ function createAppDriver(page: Page, { project }: TestInfo) {
     page,
     community,
     firestore,
-    t: i18n.getFixedT(locale),
+    t,
     findControl,
     pressButton: (name: string | RegExp) => findControl('button', name).click(),
     pressTab: (name: string | RegExp) => findControl('tab', name).click(),
@@ -54,6 +55,18 @@ function createAppDriver(page: Page, { project }: TestInfo) {
         .doc(`userSettings/${userId}`)
         .update({ textSize, guidelinesAcceptedAt: now, faithRecordsConsentedAt: now });
       return userId;
+    },
+
+    /** Call with the photo source menu open. */
+    async choosePhotos(jpegs: Buffer[]) {
+      const chooserPromise = page.waitForEvent('filechooser');
+      await findControl('button', t('photos.chooseFromLibrary')).click();
+      const files = jpegs.map((buffer, index) => ({
+        name: `${index}.jpg`,
+        mimeType: 'image/jpeg',
+        buffer,
+      }));
+      await (await chooserPromise).setFiles(files);
     },
 
     /** Changes what the app has stored about this device, and starts it again. */
