@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
 import type { ScreenProps } from '@/types/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
@@ -16,6 +17,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  // Both lines are part of the picture, and must stay within its sky.
+  const nameStyle = { fontSize: useFittedFontSize('display', 0.135) };
+  const taglineStyle = { fontSize: useFittedFontSize('body', 0.052) };
 
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
@@ -23,10 +27,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <View style={StyleSheet.absoluteFill}>
           <Illustration crop="full" />
         </View>
-        <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1}>
+        <AppText
+          role="heading"
+          variant="display"
+          isCentered
+          maxFontSizeMultiplier={1}
+          style={nameStyle}
+        >
           {t('common.appName')}
         </AppText>
-        <AppText isCentered>{t('auth.tagline')}</AppText>
+        <AppText isCentered maxFontSizeMultiplier={1} style={taglineStyle}>
+          {t('auth.tagline')}
+        </AppText>
       </View>
       <View style={[styles.panel, { paddingBottom: bottom + SPACING.sm }]}>
         <SignInButtons onPressEmail={() => navigation.navigate('Email')} />
