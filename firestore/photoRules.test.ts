@@ -100,6 +100,13 @@ describe.each([
   });
 });
 
+it('lets only a user with an account delete a chat photo that does not exist', async () => {
+  const allowedRoles = await findAllowedRoles((firestore) =>
+    deleteDoc(doc(firestore, CONVERSATION_PATH, 'photos', 'absent')),
+  );
+  expect(allowedRoles).toEqual(['owner', 'member', 'leader', 'outsider']);
+});
+
 describe('photos of a post', () => {
   it.each([
     ['a draft', { ...SHARED_POST, status: 'draft' }],

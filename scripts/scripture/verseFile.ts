@@ -37,7 +37,7 @@ type ParsedLine =
   | { type: 'error'; cause: string; canBeTitle?: boolean };
 
 function findVerseError({ bookId, chapter, verse, text }: SourceVerse): string | null {
-  // Either numbering is accepted: the KJV, for one, numbers Romans 16 as 개역한글 does.
+  // Either numbering is accepted: some English translations number 3 John as 개역한글 does.
   const verseCount = Math.max(...LOCALES.map((locale) => getVerseCount(bookId, chapter, locale)));
   if (verseCount === 0) {
     return `chapter (${chapter}) is outside 1-${getChapterCount(bookId)} for ${bookId}`;

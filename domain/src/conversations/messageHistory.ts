@@ -10,13 +10,13 @@ export interface MessageHistory {
 
 export const EMPTY_HISTORY: MessageHistory = { messages: [], hasOlder: false, resetCount: 0 };
 
-/** A message changes only by erasure, so any other copy keeps the identity of the held one. */
+/** A message changes only by erasure, so any other copy keeps the identity of the loaded one. */
 function mergeMessages(loadedMessages: Message[], nextMessages: Message[]): Message[] {
   const messagesById = new Map(loadedMessages.map((message) => [message.id, message]));
   for (const message of nextMessages) {
-    const heldMessage = messagesById.get(message.id);
-    const isNewlyErased = message.erasedAt !== null && heldMessage?.erasedAt === null;
-    if (!heldMessage || isNewlyErased) messagesById.set(message.id, message);
+    const loadedMessage = messagesById.get(message.id);
+    const isNewlyErased = message.erasedAt !== null && loadedMessage?.erasedAt === null;
+    if (!loadedMessage || isNewlyErased) messagesById.set(message.id, message);
   }
   return [...messagesById.values()].sort(compareMessages);
 }

@@ -1,7 +1,7 @@
 import type { Locale } from '../fields';
 import type { BookId } from './books';
 
-/** Verses in each chapter of the World English Bible. */
+/** Verses in each chapter of the World English Bible; Romans 16 has the 27 of most translations. */
 const ENGLISH_VERSE_COUNTS: Record<BookId, number[]> = {
   Gen: [
     31, 25, 24, 26, 32, 22, 24, 22, 29, 32, 32, 20, 18, 24, 21, 16, 27, 33, 38, 18, 34, 24, 20, 67,

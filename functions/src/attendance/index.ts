@@ -5,13 +5,12 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { sermonNoteSchema } from '@streamside/domain/notes/sermonNote';
 
 import { recordAttendance } from './recordAttendance';
-import { parseSnapshot } from '../core/documents';
 
 export const onSermonNoteWritten = onDocumentWritten(
   { document: `${COLLECTIONS.sermonNotes}/{noteId}`, retry: true },
-  async ({ data }) => {
-    const isActive = data?.after.get('status') === 'active';
-    const note = isActive ? parseSnapshot(data.after, sermonNoteSchema) : null;
+  async ({ data, params }) => {
+    // Undefined for a deleted note, and for an impossible date, which no retry could record.
+    const note = sermonNoteSchema.safeParse({ ...data?.after.data(), id: params.noteId }).data;
     const earlierDates: string[] = data?.before.get('localDates') ?? [];
     const newDates = note?.localDates.filter((date) => !earlierDates.includes(date)) ?? [];
     if (note && newDates.length > 0) {

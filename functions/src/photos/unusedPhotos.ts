@@ -5,8 +5,8 @@ import type { Photo } from '@streamside/domain/photos/photo';
 import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
 
 /**
- * Deletes the photos under `parent` that are not in `referencedPhotos`: removed ones, and uploads that
- * no write came to use. A photo uploaded after this version of `parent` belongs to a later write.
+ * Deletes the photos under `parent` that are not in `referencedPhotos`: removed ones, and unused
+ * uploads. A photo uploaded after this version of `parent` belongs to a later write.
  */
 export async function deleteUnusedPhotos(
   parent: DocumentSnapshot,

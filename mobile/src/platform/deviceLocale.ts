@@ -14,7 +14,7 @@ export function getDeviceTimezone(): string {
   const timezone = getCalendars()[0]?.timeZone ?? 'UTC';
   // A phone can report an offset such as `GMT+9` or `GMT+09:00`, which Intl rejects.
   const [, sign, hours] = /^GMT([+-])(\d\d?)/.exec(timezone) ?? [];
-  // The sign of an `Etc/GMT` zone is inverted.
+  // An `Etc/GMT` zone has an inverted sign and whole hours, so the minutes are dropped.
   return sign ? `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}` : timezone;
 }
 

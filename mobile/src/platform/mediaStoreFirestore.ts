@@ -29,7 +29,7 @@ export function createFirestoreMediaStore(
     `${getMediaCachePath(userId, key)}.jpg`;
 
   // Unlike setDoc, a transaction fails offline, which leaves retries to the write queue.
-  async function commitOnce(write: (transaction: Transaction) => void): Promise<void> {
+  async function commitWriteOnce(write: (transaction: Transaction) => void): Promise<void> {
     await runTransaction(firestore, async (transaction) => write(transaction), { maxAttempts: 1 });
   }
 
@@ -37,7 +37,7 @@ export function createFirestoreMediaStore(
     async put(localUri, key) {
       const [ownerId, bytes] = await Promise.all([getUserId(), fileStore.readBytes(localUri)]);
       const data = { ownerId, bytes: Bytes.fromUint8Array(bytes), createdAt: serverTimestamp() };
-      await commitOnce((transaction) => transaction.set(doc(firestore, key), data));
+      await commitWriteOnce((transaction) => transaction.set(doc(firestore, key), data));
       await fileStore.writeBytes('cache', getCachePath(ownerId, key), bytes);
     },
 
@@ -52,7 +52,7 @@ export function createFirestoreMediaStore(
     },
 
     async remove(key) {
-      await commitOnce((transaction) => transaction.delete(doc(firestore, key)));
+      await commitWriteOnce((transaction) => transaction.delete(doc(firestore, key)));
       await fileStore.deletePath('cache', getCachePath(await getUserId(), key));
     },
   };

@@ -62,6 +62,12 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
     return photos;
   }
 
+  // The picker's copies hold the original's location, and would outlast a sign-out.
+  function deletePickedFiles(uris: string[]): void {
+    const { fileStore, errorReporter } = session.dependencies;
+    Promise.all(uris.map(fileStore.deleteTemporaryFile)).catch(errorReporter.reportError);
+  }
+
   const pickPhotos = useAction(
     async (source: ImageSource) => {
       const { maxCount } = optionsRef.current ?? options;
@@ -71,9 +77,10 @@ export function usePhotoPicker(options: PhotoPickerOptions): PhotoPicker {
 
       const uris = result.uris.slice(0, maxCount);
       setPendingCount(uris.length);
-      const photos = await stageReadableImages(uris).finally(() => setPendingCount(0));
-      // The picker's copies hold the original's location, and would outlast a sign-out.
-      await Promise.all(result.uris.map(session.dependencies.fileStore.deleteTemporaryFile));
+      const photos = await stageReadableImages(uris).finally(() => {
+        setPendingCount(0);
+        deletePickedFiles(result.uris);
+      });
       if (!optionsRef.current) await discardStagedPhotos(session, photos);
       else if (photos.length > 0) optionsRef.current.onPick(photos);
     },

@@ -18,7 +18,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   // Both lines are part of the picture, and must stay within its sky.
-  const nameStyle = { fontSize: useFittedFontSize('display', 0.135) };
+  const nameSize = useFittedFontSize('display', 0.135);
+  const nameStyle = { fontSize: nameSize, lineHeight: Math.round((nameSize * 4) / 3) };
   const taglineStyle = { fontSize: useFittedFontSize('body', 0.052) };
 
   return (
