@@ -1,5 +1,4 @@
 import { execSync } from 'node:child_process';
-import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
@@ -16,7 +15,7 @@ export default defineConfig({
   globalSetup: './tests/browser/support/startPreview.ts',
   timeout: 120_000,
   expect: { timeout: 30_000 },
-  workers: availableParallelism() > 2 ? 3 : 2,
+  workers: 3,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
