@@ -1,4 +1,5 @@
 import { createWriteStream } from 'node:fs';
+import { availableParallelism } from 'node:os';
 
 import { LOOPBACK_HOST, type EmulatorEnvironment } from '../emulators';
 import { writeFunctionParameters } from './functionParameters';
@@ -16,8 +17,10 @@ const EMULATOR_VARIABLES = {
   // The emulator starts one Node process for each concurrent call.
   FUNCTIONS_EMULATOR_PARALLEL: '6',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-  // The optimizing compiler and the concurrent collector cost a short run more CPU than they save.
-  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+  // The JVM's optimizing compiler and concurrent collector need spare cores.
+  ...(availableParallelism() <= 2 && {
+    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+  }),
 };
 
 export async function prepareEmulators(environment: EmulatorEnvironment): Promise<void> {
