@@ -6,7 +6,16 @@ const typescript = require('typescript-eslint');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'benchmarks/**'];
 
 /** The layers of mobile/src, top first. A layer imports only from those after it. */
-const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'services', 'platform'];
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'tasks',
+  'stores',
+  'services',
+  'platform',
+];
 
 const DEV_IMPORTS = { regex: '(^|/)(dev|tests)(/|$)', message: 'Release code cannot import this.' };
 const DATA_ACCESS_IMPORTS = {

@@ -4,12 +4,12 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { defineBackgroundTask } from '@/platform/backgroundTask';
-import { runBackgroundCheck } from '@/stores/alerts/backgroundCheck';
+import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 
 import { createBrowserDependencies } from './browser/browserDependencies';
 import { BrowserFrame } from './browser/BrowserFrame';
 import { applySwitchStyle } from './browser/switchStyle';
-import { createPhoneDependencies } from './phoneDependencies';
+import { createDeviceDependencies } from './deviceDependencies';
 
 if (Platform.OS === 'web') {
   const dependencies = createBrowserDependencies();
@@ -18,7 +18,7 @@ if (Platform.OS === 'web') {
     createElement(BrowserFrame, null, createElement(App, { dependencies })),
   );
 } else {
-  const dependencies = createPhoneDependencies();
+  const dependencies = createDeviceDependencies();
   defineBackgroundTask(() => runBackgroundCheck(dependencies));
   registerRootComponent(() => createElement(App, { dependencies }));
 }

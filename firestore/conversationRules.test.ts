@@ -146,7 +146,7 @@ describe('messages', () => {
     ['only whitespace', { body: ' \n' }, false],
     ['a photo without text', { body: '', photo: createPhoto(GROUP_CHAT) }, true],
     ['a photo of another conversation', { photo: createPhoto(DIRECT_CHAT) }, false],
-    ['the phone’s time', { sentAt: new Date() }, false],
+    ['the device’s time', { sentAt: new Date() }, false],
     ['an unknown field', { isPinned: true }, false],
   ])('checks a message with %s', async (_name, fields, isExpectedAllowed) => {
     expect(await isAllowed('owner', sendMessage(GROUP_CHAT, fields))).toBe(isExpectedAllowed);

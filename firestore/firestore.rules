@@ -344,7 +344,7 @@ service cloud.firestore {
           && post.updatedAt == request.time;
       }
 
-      function canRespond(post) {
+      function canCommentOrReact(post) {
         return hasAccount()
           && post.status == 'published'
           && canReadPost(post)
@@ -378,7 +378,7 @@ service cloud.firestore {
         }
 
         allow get: if isUser(reactionId.split('_')[0]);
-        allow create, update: if isValidReaction(request.resource.data) && canRespond(getPost());
+        allow create, update: if isValidReaction(request.resource.data) && canCommentOrReact(getPost());
         allow delete: if isOwner(reactionId.split('_')[0]);
       }
 
@@ -414,11 +414,11 @@ service cloud.firestore {
         }
 
         allow read: if canReadPost(getPost());
-        allow create: if isValidNewComment(request.resource.data) && canRespond(getPost());
+        allow create: if isValidNewComment(request.resource.data) && canCommentOrReact(getPost());
         allow update: if isOwner(resource.data.authorId)
           && resource.data.deletedAt == null
           && (isCommentDeletion(request.resource.data)
-            || (isCommentEdit(request.resource.data) && canRespond(getPost())));
+            || (isCommentEdit(request.resource.data) && canCommentOrReact(getPost())));
       }
     }
 

@@ -47,7 +47,7 @@ describe('creating a follow', () => {
     ['of a deleted user', createFollow({ followeeId: 'deleted' }, 'follows/owner_deleted')],
     ['under another id', createFollow({}, 'follows/owner_leader')],
     ['with an extra field', createFollow({ role: 'leader' })],
-    ['with the time of the phone', createFollow({ createdAt: new Date(0) })],
+    ['with the time of the device', createFollow({ createdAt: new Date(0) })],
   ])('is denied %s', async (_description, operation) => {
     expect(await isAllowed('owner', operation)).toBe(false);
   });
@@ -70,28 +70,29 @@ describe('a stored follow', () => {
   beforeEach(() => seedDocuments({ [FOLLOW_PATH]: FOLLOW }));
 
   it('is read by its two users only', async () => {
-    const read = (firestore) => getDocFromServer(doc(firestore, FOLLOW_PATH));
-    expect(await findAllowedRoles(read)).toEqual(['owner', 'member']);
+    const readFollow = (firestore) => getDocFromServer(doc(firestore, FOLLOW_PATH));
+    expect(await findAllowedRoles(readFollow)).toEqual(['owner', 'member']);
   });
 
   it.each(Object.entries(FOLLOW))('is listed by %s for that user only', async (field, userId) => {
-    const list = (firestore) =>
+    const listFollows = (firestore) =>
       getDocsFromServer(query(collection(firestore, 'follows'), where(field, '==', userId)));
-    expect(await findAllowedRoles(list)).toEqual([userId]);
+    expect(await findAllowedRoles(listFollows)).toEqual([userId]);
   });
 
   it('is updated by nobody', async () => {
-    const update = (firestore) => updateDoc(doc(firestore, FOLLOW_PATH), { followeeId: 'leader' });
-    expect(await findAllowedRoles(update)).toEqual([]);
+    const updateDocument = (firestore) =>
+      updateDoc(doc(firestore, FOLLOW_PATH), { followeeId: 'leader' });
+    expect(await findAllowedRoles(updateDocument)).toEqual([]);
   });
 
   it('is deleted by the follower only', async () => {
-    const remove = (firestore) => deleteDoc(doc(firestore, FOLLOW_PATH));
-    expect(await findAllowedRoles(remove)).toEqual(['owner']);
+    const deleteFollow = (firestore) => deleteDoc(doc(firestore, FOLLOW_PATH));
+    expect(await findAllowedRoles(deleteFollow)).toEqual(['owner']);
   });
 });
 
 it.each(['followerCount', 'followingCount'])('lets nobody write %s', async (field) => {
-  const update = (firestore) => updateDoc(doc(firestore, 'users/owner'), { [field]: 99 });
-  expect(await findAllowedRoles(update)).toEqual([]);
+  const updateDocument = (firestore) => updateDoc(doc(firestore, 'users/owner'), { [field]: 99 });
+  expect(await findAllowedRoles(updateDocument)).toEqual([]);
 });

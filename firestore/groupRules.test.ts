@@ -84,16 +84,16 @@ describe('writing', () => {
     [`joinRequests/${GROUP_ID}_outsider`, { status: 'approved' }],
     ['accessLists/outsider', { groupIds: [GROUP_ID] }],
   ])('lets nobody update %s with %j', async (path, fields) => {
-    const update = (firestore) => updateDoc(doc(firestore, path), fields);
-    expect(await findAllowedRoles(update)).toEqual([]);
+    const updateDocument = (firestore) => updateDoc(doc(firestore, path), fields);
+    expect(await findAllowedRoles(updateDocument)).toEqual([]);
   });
 
   it.each(['groups', 'groupInvites', 'groupDirectory', 'memberships', 'joinRequests'])(
     'lets nobody create a document of their own in %s',
     async (name) => {
-      const create = (firestore, userId) =>
+      const createDocument = (firestore, userId) =>
         setDoc(doc(firestore, name, `other_${userId}`), { groupId: 'other', userId });
-      expect(await findAllowedRoles(create)).toEqual([]);
+      expect(await findAllowedRoles(createDocument)).toEqual([]);
     },
   );
 

@@ -35,7 +35,7 @@ describe('blocks', () => {
     ['of oneself', 'blocks/owner_owner', { blockedId: 'owner' }],
     ['under another pair’s id', 'blocks/leader_member', {}],
     ['with an extra field', BLOCK_PATH, { note: 'text' }],
-    ['with the phone’s time', BLOCK_PATH, { createdAt: new Date() }],
+    ['with the device’s time', BLOCK_PATH, { createdAt: new Date() }],
   ])('denies a block %s', async (_description, path, fields) => {
     expect(await isAllowed('owner', writeBlock(path, fields))).toBe(false);
   });

@@ -11,8 +11,8 @@ import {
 } from 'firebase/firestore';
 
 import { addLocalDays } from '@streamside/domain/dates/localDate';
-import { addLocalDate, NOTE_TEXT_LIMITS } from '@streamside/domain/notes/noteContent';
-import { SERVICE_TYPES } from '@streamside/domain/notes/sermonNote';
+import { addLocalDate, NOTE_TEXT_LIMITS } from '@streamside/domain/journal/noteContent';
+import { SERVICE_TYPES } from '@streamside/domain/journal/sermonNote';
 
 import { createNoteData } from '../tests/support/noteFixtures';
 import { setUpRulesEnvironment } from '../tests/support/rulesEnvironment';

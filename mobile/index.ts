@@ -5,18 +5,18 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { defineBackgroundTask } from '@/platform/backgroundTask';
-import { phoneFileStore } from '@/platform/fileStore';
+import { nativeFileStore } from '@/platform/fileStore';
 import { createFirebaseClient } from '@/platform/firebaseClient';
-import { createPhoneNotifier } from '@/platform/localNotifier';
+import { createNativeNotifier } from '@/platform/localNotifier';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 import { createNativeCredentialProvider } from '@/platform/nativeCredentialProvider';
-import { phonePushGateway } from '@/platform/pushGateway';
+import { nativePushGateway } from '@/platform/pushGateway';
 import { readReleaseConfig } from '@/platform/releaseConfig';
 import { createSecurePersistence } from '@/platform/secureStorage';
 import { createSentryErrorReporter } from '@/platform/sentryErrorReporter';
-import { phoneShareSheet } from '@/platform/shareSheet';
-import { phoneSystemUi } from '@/platform/systemUi';
-import { runBackgroundCheck } from '@/stores/alerts/backgroundCheck';
+import { nativeShareSheet } from '@/platform/shareSheet';
+import { nativeSystemUi } from '@/platform/systemUi';
+import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 
 const { firebaseOptions, googleClientIds, sentryDsn, operatorConfig } = readReleaseConfig();
 const errorReporter = createSentryErrorReporter(sentryDsn);
@@ -28,13 +28,13 @@ const firebaseClient = createFirebaseClient(
 const dependencies: AppDependencies = {
   errorReporter,
   firebaseClient,
-  mediaStore: createFirestoreMediaStore(firebaseClient, phoneFileStore),
+  mediaStore: createFirestoreMediaStore(firebaseClient, nativeFileStore),
   credentialProvider: createNativeCredentialProvider(googleClientIds),
-  pushGateway: phonePushGateway,
-  localNotifier: createPhoneNotifier(),
-  fileStore: phoneFileStore,
-  shareSheet: phoneShareSheet,
-  systemUi: phoneSystemUi,
+  pushGateway: nativePushGateway,
+  localNotifier: createNativeNotifier(),
+  fileStore: nativeFileStore,
+  shareSheet: nativeShareSheet,
+  systemUi: nativeSystemUi,
   operatorConfig,
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-// Inputs on a phone grow with their text and draw no focus ring, and lists show no scrollbar.
+// Inputs on a device grow with their text and draw no focus ring, and lists show no scrollbar.
 const PHONE_CSS = `
   textarea { field-sizing: content; }
   input, textarea, [tabindex] { outline: none; }

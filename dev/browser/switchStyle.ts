@@ -1,6 +1,6 @@
 const SWITCH = "div:has(> input[role='switch'])";
 
-/** react-native-web draws a switch that neither phone has; this gives it the shape of iOS's. */
+/** react-native-web draws a switch that neither device has; this gives it the shape of iOS's. */
 export function applySwitchStyle(): void {
   const style = document.createElement('style');
   style.textContent = `

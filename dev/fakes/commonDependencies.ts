@@ -1,11 +1,11 @@
 import type { AppDependencies } from '@/platform/appDependencies';
 
-import { DEVELOPMENT_SUPPORT_EMAIL } from '../emulators';
 import { createFakeCredentialProvider } from './fakeCredentialProvider';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakePushGateway } from './fakePushGateway';
+import { DEVELOPMENT_SUPPORT_EMAIL } from '../emulators';
 
-/** The stand-ins that the phone, the browser preview and the tests have in common. */
+/** The stand-ins that the device, the browser preview and the tests have in common. */
 export function createCommonDependencies() {
   return {
     credentialProvider: createFakeCredentialProvider(),

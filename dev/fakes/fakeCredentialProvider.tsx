@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { PROVIDER_IDS } from '@streamside/domain/auth/signInMethods';
+import { PROVIDER_IDS } from '@streamside/domain/accounts/signInMethods';
 
 import { Button } from '@/components/ui/Button';
 import type { AppleButtonProps, CredentialProvider } from '@/platform/credentialProvider';

@@ -1,4 +1,4 @@
-import type { AlertSubject } from '@streamside/domain/alerts/alert';
+import type { AlertSubject } from '@streamside/domain/notifications/alert';
 
 import type {
   LocalNotification,

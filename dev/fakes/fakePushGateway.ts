@@ -1,4 +1,4 @@
-import type { Alert } from '@streamside/domain/alerts/alert';
+import type { Alert } from '@streamside/domain/notifications/alert';
 
 import type { PushGateway } from '@/platform/pushGateway';
 

@@ -1,7 +1,7 @@
 import type { FileStore } from '@/platform/fileStore';
 import { MediaNotFoundError, type MediaStore } from '@/platform/mediaStore';
 
-/** Keeps media in the document directory, so no other phone can see it. */
+/** Keeps media in the document directory, so no other device can see it. */
 export function createFileMediaStore(fileStore: FileStore): MediaStore {
   const getPath = (key: string): string => `media/${key}.jpg`;
   return {

@@ -1,5 +1,5 @@
 import type { Locale } from '@streamside/domain/fields';
-import type { ServiceType } from '@streamside/domain/notes/sermonNote';
+import type { ServiceType } from '@streamside/domain/journal/sermonNote';
 
 type NoteText = [title: string, preacher: string, body: string];
 

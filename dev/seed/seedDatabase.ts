@@ -1,6 +1,5 @@
-import { connectAdminFirestore } from '../adminFirestore';
-import type { EmulatorEnvironment } from '../emulators';
 import { DEFAULT_COMMUNITIES, type Community, type SeedStep } from './community';
+import { seedComments } from './seedComments';
 import { seedConversations } from './seedConversations';
 import { seedAccounts, seedGroups } from './seedMembers';
 import { seedNotes } from './seedNotes';
@@ -8,8 +7,9 @@ import { seedPhotos } from './seedPhotos';
 import { seedPosts } from './seedPosts';
 import { seedRelationships } from './seedRelationships';
 import { seedReports } from './seedReports';
-import { seedResponses } from './seedResponses';
 import { seedScripture } from './seedScripture';
+import { connectAdminFirestore } from '../adminFirestore';
+import type { EmulatorEnvironment } from '../emulators';
 
 /** In order. Counts, attendance and notifications come from the real triggers. */
 const SEED_STEPS: Record<string, SeedStep> = {
@@ -18,7 +18,7 @@ const SEED_STEPS: Record<string, SeedStep> = {
   seedGroups,
   seedPosts,
   seedRelationships,
-  seedResponses,
+  seedComments,
   seedPhotos,
   seedConversations,
   seedNotes,

@@ -17,7 +17,7 @@ import {
   type GroupKey,
 } from './members';
 import { createAccount } from '../../functions/src/accounts/createAccount';
-import { getEmailIdentityRef } from '../../functions/src/auth/emailIdentities';
+import { getEmailIdentityRef } from '../../functions/src/accounts/emailIdentities';
 import { createSharedGroup } from '../../functions/src/groups/createGroup';
 import { writeMembershipChange } from '../../functions/src/groups/membershipWrites';
 

@@ -1,18 +1,18 @@
 // `npm run dev`: the emulators, a local SMTP server, the seed, and Expo on the dev entry point.
 import { writeFile } from 'node:fs/promises';
 
-import firebaseJson from '../../firebase.json';
-import { DEVELOPMENT_ENVIRONMENT, LOOPBACK_HOST } from '../emulators';
 import { assertPortsFree } from './prerequisites';
 import { runMain, startProcess, waitForExit } from './processes';
 import { startSmtpServer } from './smtpServer';
 import { prepareEmulators, startEmulators } from './startEmulators';
+import firebaseJson from '../../firebase.json';
+import { DEVELOPMENT_ENVIRONMENT, LOOPBACK_HOST } from '../emulators';
 import { TEST_LOGINS } from '../seed/members';
 import { seedDatabase } from '../seed/seedDatabase';
 
 const EXPO_PORT = 8081;
 
-/** Writes a copy of firebase.json whose emulators a phone on the same network can reach. */
+/** Writes a copy of firebase.json whose emulators a device on the same network can reach. */
 async function writeNetworkConfig(): Promise<string> {
   const configPath = 'firebase.json.local';
   await writeFile(configPath, JSON.stringify(firebaseJson).replaceAll(LOOPBACK_HOST, '0.0.0.0'));

@@ -17,7 +17,7 @@ function isFirestoreTimestamp(value: unknown): value is FirestoreTimestamp {
   return typeof value === 'object' && value !== null && 'toMillis' in value;
 }
 
-/** Epoch milliseconds, parsed from a Firestore Timestamp or from the phone's JSON copy of it. */
+/** Epoch milliseconds, parsed from a Firestore Timestamp or from the device's JSON copy of it. */
 export const timestampSchema = z.preprocess(
   (value) => (isFirestoreTimestamp(value) ? value.toMillis() : value),
   z.number(),

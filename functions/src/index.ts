@@ -1,8 +1,6 @@
 import './core/firebase';
-
 export * from './accounts';
-export * from './attendance';
-export * from './auth';
+export * from './activity';
 export * from './comments';
 export * from './conversations';
 export * from './groups';
@@ -11,5 +9,4 @@ export * from './notifications';
 export * from './photos';
 export * from './posts';
 export * from './profiles';
-export * from './reactions';
 export * from './scripture';

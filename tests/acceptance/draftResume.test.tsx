@@ -8,13 +8,13 @@ const TEXT = ' Fruit comes “in its season”,\nnot all year ㅎ';
 
 describe('Draft resume', () => {
   it('offers the draft with its text intact after the app is killed', async () => {
-    const phone = await renderApp({ user: await createTestUser() });
-    phone.goOffline();
+    const device = await renderApp({ user: await createTestUser() });
+    device.goOffline();
     await openMeditationComposer();
     await enterText('Observation', TEXT);
     await screen.findByText('Draft saved');
 
-    await phone.restart();
+    await device.restart();
     await pressButton('Write');
     await pressButton(/Reflect on a passage/);
     await pressButton(/Fruit comes/);

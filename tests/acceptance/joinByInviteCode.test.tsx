@@ -11,7 +11,7 @@ import { enterText, pressButton, pressTab, renderApp } from '../support/renderAp
 describe('Join by invite code', () => {
   it('makes the user a member who sees the group’s feed and chat', async () => {
     const [leader, newMember] = await Promise.all([createTestUser('Grace Kim'), createTestUser()]);
-    const leaderPhone = await renderApp({ user: leader });
+    const leaderDevice = await renderApp({ user: leader });
     await pressTab('Groups');
     await pressButton('Create');
     await enterText('Group name', 'Tuesday QT');
@@ -29,7 +29,7 @@ describe('Join by invite code', () => {
     );
     await createTestPost(leader, { targetGroupIds: [groupId], rhema: 'Remain in me' });
     const { inviteCode } = await readDocument(`groupInvites/${groupId}`);
-    await leaderPhone.quit();
+    await leaderDevice.terminateApp();
     await resetNativeState();
 
     await renderApp({ user: newMember });

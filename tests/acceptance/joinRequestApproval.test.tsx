@@ -10,13 +10,13 @@ describe('Join request approval', () => {
     const [leader, requester] = await Promise.all([createTestUser(), createTestUser('Joseph Oh')]);
     const churchName = createChurchName();
     await createTestGroup(leader, [], { churchName });
-    const requesterPhone = await renderApp({ user: requester });
+    const requesterDevice = await renderApp({ user: requester });
     await pressTab('Groups');
     await pressButton('Search');
     await enterText('Church or group name', churchName);
     await pressButton('Request to join Tuesday QT');
     await screen.findByText(`Requested · ${churchName}`);
-    await requesterPhone.quit();
+    await requesterDevice.terminateApp();
     await resetNativeState();
 
     await renderApp({ user: leader });

@@ -40,10 +40,10 @@ describe('Language and theme', () => {
   });
 
   it('shows English labels and dark colors on every tab after a restart', async () => {
-    const phone = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
+    const device = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
     await chooseEnglishAndDarkMode();
 
-    await phone.restart();
+    await device.restart();
 
     for (const tabName of ['Feed', 'Groups', 'Journal', 'Messages', 'Activity']) {
       await pressTab(tabName);
@@ -56,13 +56,13 @@ describe('Language and theme', () => {
   });
 
   it('starts in dark mode with no light frame, after a change made offline', async () => {
-    const phone = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
-    phone.goOffline();
+    const device = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
+    device.goOffline();
     await chooseEnglishAndDarkMode();
-    const { applyTheme } = phone.fakes.systemUi;
+    const { applyTheme } = device.fakes.systemUi;
     applyTheme.mockClear();
 
-    await phone.restart();
+    await device.restart();
 
     await screen.findByRole('heading', { name: 'Feed' });
     expect(applyTheme.mock.calls).toEqual([['dark', dark.background]]);
@@ -70,11 +70,11 @@ describe('Language and theme', () => {
 
   it('stores a change made offline with the account on reconnect', async () => {
     const user = await createTestUser('Hannah Lee', { locale: 'ko' });
-    const phone = await renderApp({ user });
-    phone.goOffline();
+    const device = await renderApp({ user });
+    device.goOffline();
     await chooseEnglishAndDarkMode();
 
-    phone.goOnline();
+    device.goOnline();
 
     await waitUntil(async () =>
       expect(await readDocument(`userSettings/${user.userId}`)).toMatchObject({

@@ -9,7 +9,7 @@ describe('Meditation sharing', () => {
   it('shows a posted meditation in the feed of a second member', async () => {
     const [author, reader] = await Promise.all([createTestUser('Grace Kim'), createTestUser()]);
     await createTestGroup(author, [reader]);
-    const authorPhone = await renderApp({ user: author });
+    const authorDevice = await renderApp({ user: author });
 
     await pressButton('Write');
     await pressButton(/Reflect on a passage/);
@@ -24,7 +24,7 @@ describe('Meditation sharing', () => {
     await waitFor(async () =>
       expect(await readDocuments('posts', where('authorId', '==', author.userId))).toHaveLength(1),
     );
-    await authorPhone.quit();
+    await authorDevice.terminateApp();
     await resetNativeState();
     await renderApp({ user: reader });
 

@@ -8,23 +8,23 @@ import { enterText, pressButton, pressTab, renderApp } from '../support/renderAp
 describe('Offline message', () => {
   it('shows a direct message as queued, keeps it over a restart and delivers it once', async () => {
     const { hannah, grace } = await createChatMembers();
-    const phone = await renderApp({ user: hannah });
+    const device = await renderApp({ user: hannah });
     await pressTab('Messages');
     await pressButton('New message');
     await pressButton(/Grace Kim/);
     await screen.findByText('Say hello');
 
-    phone.goOffline();
+    device.goOffline();
     await enterText('Send a message', 'Praying for you');
     await pressButton('Send');
     expect(await screen.findByRole('img', { name: 'Queued' })).toBeOnTheScreen();
 
-    await phone.restart();
+    await device.restart();
     await pressTab('Messages');
     await pressButton(/You: Praying for you/);
     expect(await screen.findByRole('img', { name: 'Queued' })).toBeOnTheScreen();
 
-    phone.goOnline();
+    device.goOnline();
     await waitFor(() => expect(screen.queryByRole('img', { name: 'Queued' })).toBeNull());
     expect(screen.getAllByText('Praying for you')).toHaveLength(1);
     const conversationId = getDirectConversationId(hannah.userId, grace.userId);

@@ -13,14 +13,14 @@ describe('Personal post privacy', () => {
     await createTestPost(author, { rhema: 'For the group', targetGroupIds: [groupId] });
     const follow = { followerId: reader.userId, followeeId: author.userId, createdAt: new Date() };
     await writeDocuments({ [`follows/${reader.userId}_${author.userId}`]: follow });
-    const authorPhone = await renderApp({ user: author });
+    const authorDevice = await renderApp({ user: author });
     await openMeditationComposer();
     await choosePassage('John 15:4');
     await enterText('Rhema', 'For my eyes only');
     await pressButton('Post privately');
     await screen.findByText('For my eyes only');
     await waitForStoredPosts(author, [{ rhema: 'For the group' }, { rhema: 'For my eyes only' }]);
-    await authorPhone.quit();
+    await authorDevice.terminateApp();
     await resetNativeState();
 
     await renderApp({ user: reader });

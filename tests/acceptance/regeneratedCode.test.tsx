@@ -12,14 +12,14 @@ describe('Regenerated code', () => {
   it('refuses the old code and accepts the new one', async () => {
     const [leader, newcomer] = await Promise.all([createTestUser(), createTestUser('Joseph Oh')]);
     const { groupId, inviteCode: oldCode } = await createTestGroup(leader);
-    const leaderPhone = await renderApp({ user: leader });
+    const leaderDevice = await renderApp({ user: leader });
     await openTuesdayGroup(/Admin/);
     await pressButton('Regenerate');
     await pressButton('Replace code');
     await screen.findByText('New invite code ready');
     const { inviteCode: newCode } = await readDocument(`groupInvites/${groupId}`);
     await screen.findByText(formatInviteCode(newCode));
-    await leaderPhone.quit();
+    await leaderDevice.terminateApp();
     await resetNativeState();
 
     await renderApp({ user: newcomer });

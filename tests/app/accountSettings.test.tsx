@@ -12,9 +12,9 @@ import { waitUntil } from '../support/waitUntil';
 
 async function renderSettings() {
   const user = await createTestUser();
-  const phone = await renderApp({ user });
+  const device = await renderApp({ user });
   await openSettings();
-  return { phone, userId: user.userId };
+  return { device, userId: user.userId };
 }
 
 async function findStorageKeys(text: string) {
@@ -40,7 +40,7 @@ describe('display settings', () => {
     await waitUntil(() => expect(screen.getByText('Language')).toHaveStyle({ fontSize: 21 }));
   });
 
-  it('follow a change made on another phone', async () => {
+  it('follow a change made on another device', async () => {
     const { userId } = await renderSettings();
 
     await writeDocuments({ [`userSettings/${userId}`]: { locale: 'ko' } });
@@ -57,7 +57,7 @@ describe('signing out', () => {
     await screen.findByRole('button', { name: 'Continue with email' });
   }
 
-  it('removes the user’s cache from the phone', async () => {
+  it('removes the user’s cache from the device', async () => {
     const { userId } = await renderSettings();
     expect(await findStorageKeys(`cache/v1/${userId}`)).not.toEqual([]);
 
@@ -67,14 +67,14 @@ describe('signing out', () => {
   });
 
   it('works offline and lasts across a restart', async () => {
-    const { phone } = await renderSettings();
-    phone.goOffline();
+    const { device } = await renderSettings();
+    device.goOffline();
     await signOut();
     await waitUntil(() =>
-      expect(phone.getDependencies().firebaseClient.auth.currentUser).toBeNull(),
+      expect(device.getDependencies().firebaseClient.auth.currentUser).toBeNull(),
     );
 
-    await phone.restart();
+    await device.restart();
 
     expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('deleting the account', () => {
     expect(await readDocument(`users/${userId}`)).toBeDefined();
   });
 
-  it('returns to sign-in with nothing of the user on the phone', async () => {
+  it('returns to sign-in with nothing of the user on the device', async () => {
     const { userId } = await renderSettings();
     await pressButton('Delete account');
 
@@ -105,10 +105,10 @@ describe('deleting the account', () => {
   });
 
   it('shows a failed request and stays signed in', async () => {
-    const { phone } = await renderSettings();
+    const { device } = await renderSettings();
     await pressButton('Delete account');
     await enterText('Type DELETE to confirm', 'DELETE');
-    phone.proxy.setMode('refuse');
+    device.proxy.setMode('refuse');
 
     await pressButton('Delete my account');
 
@@ -121,10 +121,10 @@ describe('the crash screen', () => {
   async function renderCrashedApp() {
     const logError = jest.spyOn(console, 'error').mockImplementation();
     const credentialProvider = createCrashingCredentialProvider();
-    const phone = await renderApp({ overrides: { credentialProvider } });
+    const device = await renderApp({ overrides: { credentialProvider } });
     await screen.findByText('Something went wrong');
     logError.mockRestore();
-    return phone;
+    return device;
   }
 
   it('reports the error', async () => {
@@ -136,8 +136,8 @@ describe('the crash screen', () => {
   });
 
   it('shows the screens again on Retry', async () => {
-    const phone = await renderCrashedApp();
-    phone.getDependencies().credentialProvider.apple = null;
+    const device = await renderCrashedApp();
+    device.getDependencies().credentialProvider.apple = null;
 
     await pressButton('Retry');
 

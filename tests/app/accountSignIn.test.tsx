@@ -8,7 +8,7 @@ import { openSettings } from '../support/settingsActions';
 import { createUserWithMethods } from '../support/signInMethods';
 import { waitUntil } from '../support/waitUntil';
 
-/** The phone's Apple and Google accounts have the address `email`. */
+/** The device's Apple and Google accounts have the address `email`. */
 function renderAppWithAccounts(email: string, user?: { userId: string }) {
   return renderApp({
     user,
@@ -54,18 +54,18 @@ describe('signing in with a provider', () => {
   });
 
   it('shows a failure and allows a retry', async () => {
-    const phone = await renderAppWithAccounts(createTestEmail());
-    phone.proxy.setMode('refuse');
+    const device = await renderAppWithAccounts(createTestEmail());
+    device.proxy.setMode('refuse');
     await pressButton('Continue with Google');
     await screen.findByText(/We couldn’t reach the server/);
 
-    phone.proxy.setMode('pass');
+    device.proxy.setMode('pass');
     await pressButton('Continue with Google');
 
     expect(await screen.findByText('Your personal space is ready')).toBeOnTheScreen();
   });
 
-  it('marks the method last used on this phone', async () => {
+  it('marks the method last used on this device', async () => {
     const { email } = await createUserWithMethods('google');
     await renderAppWithAccounts(email);
     await pressButton('Continue with Google');
@@ -127,11 +127,11 @@ describe('the sign-in methods in Settings', () => {
   });
 
   it('are disabled offline', async () => {
-    const phone = await renderApp({ user: await createUserWithMethods('email') });
+    const device = await renderApp({ user: await createUserWithMethods('email') });
     await openSettings();
     await screen.findByRole('button', { name: 'Link Google' });
 
-    phone.goOffline();
+    device.goOffline();
 
     await screen.findByText(/once you’re back online/);
     expect(screen.getByRole('button', { name: 'Link Google' })).toBeDisabled();

@@ -17,16 +17,16 @@ async function openActivity(dayOffsets: number[], arrange = async (_user) => {})
   const summary = { attendanceDates: dayOffsets.map(getDate), longestStreak: dayOffsets.length };
   await writeDocuments({ [`activitySummaries/${user.userId}`]: summary });
   await arrange(user);
-  const phone = await renderApp({ user });
+  const device = await renderApp({ user });
   await pressTab('Activity');
-  return { user, phone };
+  return { user, device };
 }
 
 describe('Activity', () => {
   it('counts a post that is still queued', async () => {
-    const { phone } = await openActivity([-1]);
+    const { device } = await openActivity([-1]);
     await screen.findByText('1-day streak');
-    phone.goOffline();
+    device.goOffline();
 
     await pressButton('Write today’s meditation');
     await choosePassage('John 15:4');

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { act, screen } from '@testing-library/react-native';
 
-import type { Alert } from '@streamside/domain/alerts/alert';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+import type { Alert } from '@streamside/domain/notifications/alert';
 
 import { i18n } from '@/i18n/i18n';
 import { openDirectConversation } from '@/services/conversations/directConversations';
 import { createBlock } from '@/services/moderation/blocks';
-import { runBackgroundCheck } from '@/stores/alerts/backgroundCheck';
+import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 
 import { createFakeNotifier } from '../../dev/fakes/fakeNotifier';
 import { getShownBodies, renderAppWithAlerts, writePrefs } from '../support/alertFixtures';
@@ -22,7 +22,7 @@ import {
 import { postTestComment, sendTestMessage } from '../support/moderationFixtures';
 import { setAppState } from '../support/nativeState';
 import { pressButton, pressTab } from '../support/renderApp';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 const COMMENT_ALERT = 'Grace Kim commented on your post';
@@ -73,8 +73,8 @@ function createPush(fields: Partial<Alert>): Alert {
 
 describe('while the app is open', () => {
   async function launchApp(user: TestUser) {
-    const phone = await renderAppWithAlerts(user);
-    const { notifier, fakes } = phone;
+    const device = await renderAppWithAlerts(user);
+    const { notifier, fakes } = device;
     const waitForBody = (body: string) =>
       waitUntil(() => expect(getShownBodies(notifier)).toContain(body));
 
@@ -92,7 +92,7 @@ describe('while the app is open', () => {
       await waitForBody('Marker');
       return getShownBodies(notifier).slice(0, -1);
     }
-    return { ...phone, waitForBody, pushAlerts };
+    return { ...device, waitForBody, pushAlerts };
   }
 
   it('announces a comment, and opens its post on a tap', async () => {
@@ -188,12 +188,12 @@ describe('while the app is open', () => {
 });
 
 describe('the background task', () => {
-  /** A signed-in phone with no screens, as when the system starts the task. */
-  async function startPhone(user: TestUser) {
+  /** A signed-in device with no screens, as when the system starts the task. */
+  async function startDevice(user: TestUser) {
     const notifier = createFakeNotifier('granted');
-    const phone = await startHeadlessApp({ user, overrides: { localNotifier: notifier } });
-    await waitUntil(() => expect(phone.getSession().settings.state.getState()).toBeTruthy());
-    return { ...phone, notifier, runTask: () => runBackgroundCheck(phone.getDependencies()) };
+    const device = await startHeadlessApp({ user, overrides: { localNotifier: notifier } });
+    await waitUntil(() => expect(device.getSession().settings.state.getState()).toBeTruthy());
+    return { ...device, notifier, runTask: () => runBackgroundCheck(device.getDependencies()) };
   }
 
   async function createUnreadItems(settings = {}) {
@@ -205,7 +205,7 @@ describe('the background task', () => {
 
   it('shows each unread item once, across restarts', async () => {
     const { user } = await createUnreadItems();
-    const { notifier, runTask, restart } = await startPhone(user);
+    const { notifier, runTask, restart } = await startDevice(user);
 
     await runTask();
     await restart();
@@ -216,7 +216,7 @@ describe('the background task', () => {
 
   it('announces a further message in the same chat', async () => {
     const { user, friend, chatId } = await createFriends();
-    const { notifier, runTask } = await startPhone(user);
+    const { notifier, runTask } = await startDevice(user);
     await sendAndWait(friend, chatId);
     await runTask();
 
@@ -228,7 +228,7 @@ describe('the background task', () => {
 
   it('writes in the user’s language', async () => {
     const { user } = await createUnreadItems({ locale: 'ko' });
-    const { notifier, runTask } = await startPhone(user);
+    const { notifier, runTask } = await startDevice(user);
     await i18n.changeLanguage('en');
 
     await runTask();
@@ -239,7 +239,7 @@ describe('the background task', () => {
   it('skips a muted chat', async () => {
     const { user, chatId } = await createUnreadItems();
     await writeDocuments({ [`userSettings/${user.userId}`]: { mutedConversationIds: [chatId] } });
-    const { notifier, runTask } = await startPhone(user);
+    const { notifier, runTask } = await startDevice(user);
 
     await runTask();
 
@@ -252,7 +252,7 @@ describe('the background task', () => {
   ])('shows nothing of the unread items when %s', async (_description, arrange) => {
     const friends = await createUnreadItems();
     await arrange(friends);
-    const { notifier, runTask } = await startPhone(friends.user);
+    const { notifier, runTask } = await startDevice(friends.user);
 
     expect(await runTask()).toBe(true);
     expect(notifier.state.shown).toEqual([]);
@@ -260,7 +260,7 @@ describe('the background task', () => {
 
   it('fails quietly offline, and shows the items at its next run', async () => {
     const { user } = await createUnreadItems();
-    const { notifier, runTask, fakes, goOffline, goOnline } = await startPhone(user);
+    const { notifier, runTask, fakes, goOffline, goOnline } = await startDevice(user);
 
     goOffline();
     expect(await runTask()).toBe(false);
@@ -273,7 +273,7 @@ describe('the background task', () => {
 
   it('stops all notifications once the account has been deleted elsewhere', async () => {
     const user = await createTestUser();
-    const { notifier, runTask } = await startPhone(user);
+    const { notifier, runTask } = await startDevice(user);
     notifier.state.isActive = true;
     await writeDocuments({ [`notificationPrefs/${user.userId}`]: null });
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createCommentData } from '../support/commentDocuments';
+import { createSharedPost, createTestComment } from '../support/commentFixtures';
 import { readDocument, readDocuments, writeDocuments } from '../support/database';
 import { nativeState } from '../support/nativeState';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
-import { createCommentData } from '../support/responseDocuments';
-import { createSharedPost, createTestComment } from '../support/responseFixtures';
 import { waitUntil } from '../support/waitUntil';
 
 const INPUT_LABEL = 'Comment to Tuesday QT…';
@@ -13,9 +13,9 @@ const openPost = () => pressButton(/Planted by the water/);
 const readComments = (postId: string) => readDocuments(`posts/${postId}/comments`);
 
 async function launchOnPost(user) {
-  const phone = await renderApp({ user });
+  const device = await renderApp({ user });
   await openPost();
-  return phone;
+  return device;
 }
 
 async function sendText(text: string, inputLabel = INPUT_LABEL) {
@@ -51,8 +51,8 @@ describe('writing a comment', () => {
 
   it('shows it before the server answers', async () => {
     const { reader } = await createSharedPost();
-    const phone = await launchOnPost(reader);
-    phone.proxy.setMode('stall');
+    const device = await launchOnPost(reader);
+    device.proxy.setMode('stall');
 
     await sendText('I needed this');
 
@@ -62,13 +62,13 @@ describe('writing a comment', () => {
 
   it('keeps a failed comment across a restart, and sends it on Retry', async () => {
     const { reader, postId } = await createSharedPost();
-    const phone = await launchOnPost(reader);
-    phone.proxy.setMode('refuse');
+    const device = await launchOnPost(reader);
+    device.proxy.setMode('refuse');
     await sendText('I needed this');
     await screen.findByText('Not sent · Retry');
-    await phone.quit();
-    phone.proxy.setMode('pass');
-    await phone.restart();
+    await device.terminateApp();
+    device.proxy.setMode('pass');
+    await device.restart();
     await openPost();
 
     await pressButton(/Not sent · Retry/);
@@ -78,8 +78,8 @@ describe('writing a comment', () => {
 
   it('stores one comment when the acknowledgement is lost', async () => {
     const { reader, postId } = await createSharedPost();
-    const phone = await launchOnPost(reader);
-    phone.proxy.dropCommitResponses(3);
+    const device = await launchOnPost(reader);
+    device.proxy.dropCommitResponses(3);
 
     await sendText('I needed this');
 
@@ -223,10 +223,10 @@ describe('reading comments', () => {
   it('keeps comments visible offline, and says why sending is disabled', async () => {
     const { author, reader, postId } = await createSharedPost();
     await createTestComment(postId, author, { body: 'One more thought' });
-    const phone = await launchOnPost(reader);
+    const device = await launchOnPost(reader);
     await screen.findByText('One more thought');
-    phone.goOffline();
-    await phone.restart();
+    device.goOffline();
+    await device.restart();
 
     await openPost();
     await enterText(INPUT_LABEL, 'I needed this');

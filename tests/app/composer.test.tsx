@@ -107,7 +107,7 @@ describe('drafts', () => {
     await waitForStoredPosts(user, [{ status: 'draft', observation: 'Half a thought' }]);
   });
 
-  it('offers the drafts of another phone, newest first', async () => {
+  it('offers the drafts of another device, newest first', async () => {
     const user = await createTestUser();
     await createTestPost(user, { ...DRAFT, rhema: 'Older draft' }, new Date(Date.now() - 60_000));
     await createTestPost(user, { ...DRAFT, rhema: 'Newer draft' });
@@ -177,11 +177,11 @@ describe('my own post', () => {
   it('restores an unsaved edit after the app is killed', async () => {
     const user = await createTestUser();
     await createTestPost(user, { rhema: 'First words' });
-    const phone = await renderApp({ user });
+    const device = await renderApp({ user });
     await choosePostAction('First words', 'Edit');
     await enterText('Rhema', 'Better words');
 
-    await phone.restart();
+    await device.restart();
     await choosePostAction('First words', 'Edit');
 
     expect((await screen.findByLabelText('Rhema')).props.value).toBe('Better words');

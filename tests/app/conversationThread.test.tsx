@@ -26,10 +26,10 @@ const createBodies = (count: number) =>
   Array.from({ length: count }, (_, index) => `Message ${index}`);
 
 async function openThread(user, title = /Tuesday QT/) {
-  const phone = await renderApp({ user });
+  const device = await renderApp({ user });
   await pressTab('Messages');
   await pressButton(title);
-  return phone;
+  return device;
 }
 
 async function sendText(text: string) {
@@ -44,10 +44,10 @@ function getThreadBodies(): string[] {
 }
 
 async function waitUntilCached(text: string) {
-  await waitUntil(async () => expect(await readPhoneStorage('newestMessages')).toContain(text));
+  await waitUntil(async () => expect(await readDeviceStorage('newestMessages')).toContain(text));
 }
 
-async function readPhoneStorage(keyPart = '') {
+async function readDeviceStorage(keyPart = '') {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(keyPart));
   return JSON.stringify(await AsyncStorage.multiGet(keys));
 }
@@ -101,13 +101,13 @@ describe('a thread', () => {
   it('skips nothing when more than a page arrives in the background', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['First']);
-    const phone = await openThread(hannah);
+    const device = await openThread(hannah);
     await screen.findByText('First');
 
     setAppState('background');
-    phone.proxy.setMode('stall');
+    device.proxy.setMode('stall');
     await storeMessages(groupChatId, grace, createBodies(35));
-    phone.proxy.setMode('pass');
+    device.proxy.setMode('pass');
     setAppState('active');
     await screen.findByText('Message 34');
     await pressButton('Show earlier messages');
@@ -132,11 +132,11 @@ describe('a thread', () => {
   it('shows recent messages after an offline restart', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['See you at seven']);
-    const phone = await openThread(hannah);
+    const device = await openThread(hannah);
     await waitUntilCached('See you at seven');
 
-    phone.goOffline();
-    await phone.restart();
+    device.goOffline();
+    await device.restart();
     await pressTab('Messages');
     await pressButton(/Tuesday QT/);
 
@@ -154,7 +154,7 @@ describe('a thread', () => {
     await waitFor(() => expect(screen.queryByText('Unwelcome')).toBeNull());
   });
 
-  it('leaves the phone with its group', async () => {
+  it('leaves the device with its group', async () => {
     const { hannah, grace, groupId, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['For members only']);
     await openThread(hannah);
@@ -163,17 +163,19 @@ describe('a thread', () => {
     await leaveGroup(hannah, groupId);
 
     expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
-    await waitUntil(async () => expect(await readPhoneStorage()).not.toContain('For members only'));
+    await waitUntil(async () =>
+      expect(await readDeviceStorage()).not.toContain('For members only'),
+    );
   });
 
   it('shows the text of a message that can no longer be sent', async () => {
     const { hannah, groupId } = await createChatMembers();
-    const phone = await openThread(hannah);
-    phone.goOffline();
+    const device = await openThread(hannah);
+    device.goOffline();
     await sendText('Written offline');
 
     await leaveGroup(hannah, groupId);
-    phone.goOnline();
+    device.goOnline();
 
     expect(await screen.findByText('Not sent: you’re no longer in that chat')).toBeOnTheScreen();
     expect(screen.getByText('Written offline')).toBeOnTheScreen();
@@ -278,16 +280,16 @@ describe('a message', () => {
 
   it('carries a photo that was picked offline', async () => {
     const { hannah, groupChatId } = await createChatMembers();
-    const phone = await openThread(hannah);
-    phone.goOffline();
+    const device = await openThread(hannah);
+    device.goOffline();
     selectLibraryImages([createImageUri()]);
     await pressButton('Send a photo');
     await pressButton('Choose from library');
     await screen.findByRole('button', { name: 'You: Photo' });
 
-    phone.goOnline();
+    device.goOnline();
 
     const photo = await waitUntil(async () => (await readMessages(groupChatId))[0].photo);
-    expect(await phone.getDependencies().mediaStore.urlFor(photo.key)).toEqual(expect.any(String));
+    expect(await device.getDependencies().mediaStore.urlFor(photo.key)).toEqual(expect.any(String));
   });
 });

@@ -11,17 +11,17 @@ import {
 } from '../support/conversationFixtures';
 import { readDocument } from '../support/database';
 import { createTestUser } from '../support/fixtures';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 async function startReader(user) {
-  const phone = await startHeadlessApp({ user });
+  const device = await startHeadlessApp({ user });
   const waitForSummary = (conversationId: string, expectedFields: object) =>
     waitUntil(() => {
-      const summaries = phone.getSession().messages.summaries.getState();
+      const summaries = device.getSession().messages.summaries.getState();
       expect(summaries.find(({ id }) => id === conversationId)).toMatchObject(expectedFields);
     });
-  return { ...phone, waitForSummary };
+  return { ...device, waitForSummary };
 }
 
 describe('unread counts', () => {
@@ -31,20 +31,20 @@ describe('unread counts', () => {
     await storeMessages(conversationId, chat.grace, ['One', 'Two']);
     await storeMessages(conversationId, chat.hannah, ['Mine']);
 
-    const phone = await startReader(chat.hannah);
+    const device = await startReader(chat.hannah);
 
-    await phone.waitForSummary(conversationId, { unreadCount: 2 });
+    await device.waitForSummary(conversationId, { unreadCount: 2 });
   });
 
   it('drop the messages of a user whom I block', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['One']);
-    const phone = await startReader(hannah);
-    await phone.waitForSummary(groupChatId, { unreadCount: 1 });
+    const device = await startReader(hannah);
+    await device.waitForSummary(groupChatId, { unreadCount: 1 });
 
     await storeBlock(hannah, grace);
 
-    await phone.waitForSummary(groupChatId, { unreadCount: 0, lastMessage: null });
+    await device.waitForSummary(groupChatId, { unreadCount: 0, lastMessage: null });
   });
 
   it('start at the time of joining a group', async () => {
@@ -61,29 +61,29 @@ describe('unread counts', () => {
     ]);
   });
 
-  it('follow what I read on another phone', async () => {
+  it('follow what I read on another device', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['One', 'Two', 'Three']);
-    const phone = await startReader(hannah);
-    await phone.waitForSummary(groupChatId, { unreadCount: 3 });
+    const device = await startReader(hannah);
+    await device.waitForSummary(groupChatId, { unreadCount: 3 });
 
     const [firstMessage] = await readMessages(groupChatId);
     const lastReadAt = firstMessage.sentAt.toMillis();
     await advanceReadMark(hannah, { conversationId: groupChatId, lastReadAt });
 
-    await phone.waitForSummary(groupChatId, { unreadCount: 2 });
+    await device.waitForSummary(groupChatId, { unreadCount: 2 });
   });
 
-  it('are on the phone after an offline restart', async () => {
+  it('are on the device after an offline restart', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['One']);
-    const phone = await startReader(hannah);
-    await phone.waitForSummary(groupChatId, { unreadCount: 1 });
+    const device = await startReader(hannah);
+    await device.waitForSummary(groupChatId, { unreadCount: 1 });
 
-    phone.goOffline();
-    await phone.restart();
+    device.goOffline();
+    await device.restart();
 
-    await phone.waitForSummary(groupChatId, { unreadCount: 1 });
+    await device.waitForSummary(groupChatId, { unreadCount: 1 });
   });
 });
 

@@ -4,15 +4,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { Bytes } from 'firebase/firestore/lite';
 
-import type { ExportFormat } from '@streamside/domain/export/journalExport';
+import type { ExportFormat } from '@streamside/domain/journal/journalExport';
 
-import { createExportFile } from '@/stores/export/exportFile';
+import { createExportFile } from '@/tasks/exportFile';
 
 import { writeDocuments } from '../support/database';
 import { createPostContent, createTestPost, createTestUser } from '../support/fixtures';
 import { createTestNote } from '../support/noteFixtures';
 import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 
 const POST_TIME = new Date('2026-12-25T12:00:00Z');
 const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 1, 2, 3, 0xff, 0xd9]);
@@ -30,11 +30,11 @@ function createComment(author, postId: string, fields: object) {
   });
 }
 
-async function exportFromNewPhone(user, format: ExportFormat, prepareSession?) {
-  const phone = await startHeadlessApp({ user });
-  await prepareSession?.(phone.getSession());
-  const { uri, omissions } = await createExportFile(phone.getSession(), format);
-  return { omissions, bytes: await phone.fakes.fileStore.readBytes(uri) };
+async function exportFromNewDevice(user, format: ExportFormat, prepareSession?) {
+  const device = await startHeadlessApp({ user });
+  await prepareSession?.(device.getSession());
+  const { uri, omissions } = await createExportFile(device.getSession(), format);
+  return { omissions, bytes: await device.fakes.fileStore.readBytes(uri) };
 }
 
 async function createPhotoPost(user, { isStored }: { isStored: boolean }) {
@@ -58,7 +58,7 @@ describe('the file', () => {
     await createComment(user, otherPostId, { body: '', deletedAt: new Date() });
     const draftContent = createPostContent(user.userId, { rhema: 'My draft' });
 
-    const { bytes } = await exportFromNewPhone(user, 'json', ({ posts }) =>
+    const { bytes } = await exportFromNewDevice(user, 'json', ({ posts }) =>
       posts.saveDraft({ id: randomUUID(), revision: 0 }, draftContent),
     );
 
@@ -76,7 +76,7 @@ describe('the file', () => {
     const postId = await createTestPost(user, { reactionUserIds: { amen: ['friend'] } });
     await createComment({ userId: 'friend' }, postId, { body: 'From a friend' });
 
-    const { bytes } = await exportFromNewPhone(user, 'json');
+    const { bytes } = await exportFromNewDevice(user, 'json');
 
     expect(strFromU8(bytes)).not.toContain('friend');
   });
@@ -86,7 +86,7 @@ describe('the file', () => {
     await createTestPost(user, { rhema: '# 선한 목자', application: '{{count}}' }, POST_TIME);
     await createTestNote(user, { title: '<b>A & B</b>', preacher: '$t(key)', body: '- 아멘' });
 
-    const { bytes } = await exportFromNewPhone(user, 'markdown');
+    const { bytes } = await exportFromNewDevice(user, 'markdown');
 
     expect(strFromU8(bytes).trim().split('\n\n').slice(2)).toEqual([
       '## Posts',
@@ -108,7 +108,7 @@ describe('the file', () => {
     await createPhotoPost(user, { isStored: true });
     const photoPath = 'photos/2026-12-25-1.jpg';
 
-    const files = unzipSync((await exportFromNewPhone(user, 'zip')).bytes);
+    const files = unzipSync((await exportFromNewDevice(user, 'zip')).bytes);
 
     expect([...files[photoPath]]).toEqual([...PHOTO_BYTES]);
     expect(strFromU8(files['journal.md'])).toContain(`![](${photoPath})`);
@@ -119,7 +119,7 @@ describe('the file', () => {
     const user = await createTestUser();
     await createPhotoPost(user, { isStored: false });
 
-    const { bytes, omissions } = await exportFromNewPhone(user, 'zip');
+    const { bytes, omissions } = await exportFromNewDevice(user, 'zip');
 
     expect(omissions).toEqual(['photos']);
     expect(strFromU8(unzipSync(bytes)['journal.md'])).toContain('Some photos are missing.');
@@ -128,10 +128,10 @@ describe('the file', () => {
 
 describe('the Export screen', () => {
   async function openExport() {
-    const phone = await renderApp({ user: await createTestUser() });
+    const device = await renderApp({ user: await createTestUser() });
     await pressTab('Journal');
     await pressButton('Export your writing');
-    return { phone, shareFile: phone.fakes.shareSheet.shareFile };
+    return { device, shareFile: device.fakes.shareSheet.shareFile };
   }
 
   it('hands the chosen format to the share sheet', async () => {
@@ -146,8 +146,8 @@ describe('the Export screen', () => {
   });
 
   it('offline, names what is missing before it shares the rest', async () => {
-    const { phone, shareFile } = await openExport();
-    act(phone.goOffline);
+    const { device, shareFile } = await openExport();
+    act(device.goOffline);
 
     await pressButton('Export');
     await screen.findByText(/Your comments are missing/);

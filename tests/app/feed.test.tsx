@@ -82,11 +82,11 @@ describe('offline', () => {
   it('starts signed in, with the 20 cached posts and the banner', async () => {
     const { user } = await setUpGroupFeed(20);
     nativeState.listRowHeight = 20;
-    const phone = await renderApp({ user });
+    const device = await renderApp({ user });
     await screen.findByText('Post 19');
 
-    phone.goOffline();
-    await phone.restart();
+    device.goOffline();
+    await device.restart();
 
     await waitFor(() => expect(screen.getAllByText(/^Post \d+$/)).toHaveLength(20));
     expect(screen.getByText('Offline')).toBeOnTheScreen();
@@ -94,10 +94,10 @@ describe('offline', () => {
 
   it('keeps cached posts and offers Retry when the server never answers', async () => {
     const { user } = await setUpGroupFeed(1);
-    const phone = await renderApp({ user });
+    const device = await renderApp({ user });
     await screen.findByText('Post 0');
-    phone.proxy.setMode('stall');
-    await phone.restart();
+    device.proxy.setMode('stall');
+    await device.restart();
     await screen.findByText('Post 0');
 
     await getFeedList().props.refreshControl.props.onRefresh();
@@ -108,9 +108,9 @@ describe('offline', () => {
 
   it('shows a queued post with its state, and sends its edit as one post', async () => {
     const user = await createTestUser();
-    const phone = await renderApp({ user });
+    const device = await renderApp({ user });
     await screen.findByText('Join or create a group to see posts');
-    phone.goOffline();
+    device.goOffline();
     await openMeditationComposer();
     await choosePassage('John 15:4');
     await enterText('Rhema', 'On the train');
@@ -120,7 +120,7 @@ describe('offline', () => {
     await choosePostAction('On the train', 'Edit');
     await enterText('Rhema', 'In the tunnel');
     await pressButton('Save');
-    phone.goOnline();
+    device.goOnline();
 
     await waitForStoredPosts(user, [{ rhema: 'In the tunnel', status: 'published', revision: 1 }]);
   });

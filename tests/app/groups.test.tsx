@@ -43,11 +43,11 @@ describe('creating a group', () => {
   });
 
   it('keeps the typed name offline, and says why it cannot be saved', async () => {
-    const phone = await renderApp({ user: await createTestUser() });
+    const device = await renderApp({ user: await createTestUser() });
     await pressButton('Create one');
     await enterText('Group name', 'Tuesday QT');
 
-    phone.goOffline();
+    device.goOffline();
     await pressButton('Create group');
 
     expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
@@ -99,14 +99,14 @@ describe('joining', () => {
 describe('a leader', () => {
   it('copies the code and shares an invitation that holds it', async () => {
     const { leader, inviteCode } = await createTuesdayGroup();
-    const phone = await renderApp({ user: leader });
+    const device = await renderApp({ user: leader });
     await openTuesdayGroup(/Admin/);
 
     await pressButton('Copy invite code');
     await pressButton('Share');
 
     expect(nativeState.clipboardText).toBe(inviteCode);
-    expect(phone.fakes.shareSheet.shareText).toHaveBeenCalledWith(
+    expect(device.fakes.shareSheet.shareText).toHaveBeenCalledWith(
       expect.stringContaining(`streamside://join/${inviteCode}`),
     );
   });
@@ -171,10 +171,10 @@ describe('losing access', () => {
   async function openGroupWithCachedPost() {
     const group = await createTuesdayGroup();
     await createTestPost(group.leader, { rhema: RHEMA, targetGroupIds: [group.groupId] });
-    const phone = await renderApp({ user: group.member });
+    const device = await renderApp({ user: group.member });
     await openTuesdayGroup();
     await waitUntil(async () => expect(await readStoredText()).toContain(RHEMA));
-    return { ...group, phone };
+    return { ...group, device };
   }
 
   async function waitUntilPostIsGone() {
@@ -184,7 +184,7 @@ describe('losing access', () => {
     });
   }
 
-  it('takes the posts off the phone of a member who leaves', async () => {
+  it('takes the posts off the device of a member who leaves', async () => {
     await openGroupWithCachedPost();
 
     await pressButton('More');
@@ -203,18 +203,18 @@ describe('losing access', () => {
     await waitUntilPostIsGone();
   });
 
-  it('takes the posts off the phone of a member who was removed while the app was closed', async () => {
-    const { leader, member, groupId, phone } = await openGroupWithCachedPost();
-    await phone.quit();
+  it('takes the posts off the device of a member who was removed while the app was closed', async () => {
+    const { leader, member, groupId, device } = await openGroupWithCachedPost();
+    await device.terminateApp();
 
     await removeMember(leader, { groupId, userId: member.userId });
-    await phone.restart();
+    await device.restart();
 
     await screen.findByText('Join or create a group to see posts');
     await waitUntilPostIsGone();
   });
 
-  it('takes the invite code off the phone of a leader who is removed', async () => {
+  it('takes the invite code off the device of a leader who is removed', async () => {
     const { leader, member, groupId, inviteCode } = await createTuesdayGroup();
     await promoteMember(leader, { groupId, userId: member.userId });
     await renderApp({ user: member });

@@ -26,10 +26,10 @@ function openLink(inviteCode: string) {
 it('survives a restart, sign-in and profile setup, then joins on confirmation', async () => {
   const { inviteCode } = await createTuesdayGroup();
   mockLinking.launchUrl = createInviteLink(inviteCode);
-  const phone = await renderApp();
+  const device = await renderApp();
   await screen.findByRole('button', { name: 'Continue with email' });
 
-  await phone.restart();
+  await device.restart();
   await signInWithEmail(createTestEmail());
   await completeProfileSetup();
   await pressButton('Join group');
@@ -42,11 +42,11 @@ it('joins nothing and does not open again after Not now', async () => {
     createTuesdayGroup(),
     createTestUser(),
   ]);
-  const phone = await renderApp({ user });
+  const device = await renderApp({ user });
   openLink(inviteCode);
 
   await pressButton('Not now');
-  await phone.restart();
+  await device.restart();
 
   expect(await screen.findByText('Join or create a group to see posts')).toBeOnTheScreen();
   expect((await readDocument(`groups/${groupId}`)).memberIds).not.toContain(user.userId);

@@ -17,10 +17,10 @@ function getRowOffset(element): number {
 }
 
 async function openJournal(user, expectedText: string | RegExp) {
-  const phone = await renderApp({ user });
+  const device = await renderApp({ user });
   await pressTab('Journal');
   await waitFor(() => expect(getJournal().getByText(expectedText)).toBeOnTheScreen());
-  return phone;
+  return device;
 }
 
 it('invites a new user to write privately', async () => {
@@ -65,9 +65,9 @@ it('searches and highlights after a cold start offline', async () => {
   const user = await createTestUser();
   await createTestPost(user, { rhema: 'Remain in me', application: 'Walk before sunrise' });
   await createTestPost(user, { rhema: 'Be still' });
-  const phone = await openJournal(user, 'Be still');
-  act(phone.goOffline);
-  await phone.restart();
+  const device = await openJournal(user, 'Be still');
+  act(device.goOffline);
+  await device.restart();
   await pressTab('Journal');
 
   await enterText(SEARCH_LABEL, 'SUNRISE');
@@ -86,7 +86,7 @@ it('says when a search has no results', async () => {
   expect(await screen.findByText('No results')).toBeOnTheScreen();
 });
 
-it('shows a post from another phone when the tab regains focus', async () => {
+it('shows a post from another device when the tab regains focus', async () => {
   const user = await createTestUser();
   await openJournal(user, 'A quiet place, just for you');
   await pressTab('Feed');

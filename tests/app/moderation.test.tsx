@@ -3,10 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 
 import { createComment } from '@/services/comments/commentDocuments';
+import { writeReaction } from '@/services/comments/reactionDocuments';
 import { openDirectConversation } from '@/services/conversations/directConversations';
 import { createMessage } from '@/services/conversations/messages';
 import { createBlock } from '@/services/moderation/blocks';
-import { writeReaction } from '@/services/reactions/reactionDocuments';
 
 import { openSettings } from '../support/alertFixtures';
 import { readDocument, writeDocuments } from '../support/database';
@@ -31,9 +31,9 @@ const waitUntilAbsent = (text: string) =>
 
 async function openReportForm() {
   const group = await createGroupWithPost();
-  const phone = await renderApp({ user: group.member });
+  const device = await renderApp({ user: group.member });
   await choosePostAction(REPORTED_POST_BODY, 'Report post');
-  return { ...group, phone };
+  return { ...group, device };
 }
 
 async function openGroupReports() {
@@ -66,11 +66,11 @@ describe('reporting', () => {
   });
 
   it('keeps the details and gives the reason when offline', async () => {
-    const { phone } = await openReportForm();
+    const { device } = await openReportForm();
     await pressControl('radio', SPAM_REASON);
     await enterText(DETAILS_LABEL, 'Third time this week');
 
-    phone.goOffline();
+    device.goOffline();
     await pressButton('Send report');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/offline/);

@@ -12,12 +12,12 @@ const SEARCH_LABEL = /^Search title/;
 async function openNotes(...notes: object[]) {
   const user = await createTestUser();
   const noteIds = await Promise.all(notes.map((fields) => createTestNote(user, fields)));
-  const phone = await renderApp({ user });
+  const device = await renderApp({ user });
   await pressTab('Journal');
   await pressTab('Sermon notes');
   await screen.findAllByText(notes.length > 0 ? /Sunday AM/ : 'Write your first note');
   const readNotes = () => readDocuments('sermonNotes', where('ownerId', '==', user.userId));
-  return { phone, noteIds, readNotes };
+  return { device, noteIds, readNotes };
 }
 
 describe('the list', () => {
@@ -44,7 +44,7 @@ describe('the list', () => {
   });
 
   it('finds a note offline by each of its fields, and highlights the match', async () => {
-    const { phone } = await openNotes(
+    const { device } = await openNotes(
       {
         preacher: 'Pastor Jung',
         passageRef: 'John.10.11-John.10.18',
@@ -52,7 +52,7 @@ describe('the list', () => {
       },
       { title: 'Living Water' },
     );
-    act(phone.goOffline);
+    act(device.goOffline);
 
     for (const [input, expectedMatch] of [
       ['good', 'Good'],
@@ -150,7 +150,7 @@ describe('the editor', () => {
     expect(screen.getByLabelText('Preacher')).toHaveDisplayValue('Rev. Hope Han');
   });
 
-  it('says that a note past a limit is only on this phone', async () => {
+  it('says that a note past a limit is only on this device', async () => {
     await openNotes({});
     await pressButton(/Good Shepherd/);
 

@@ -3,36 +3,36 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getLocalDate } from '@streamside/domain/dates/localDate';
+import { sermonNoteSchema } from '@streamside/domain/journal/sermonNote';
 import { LIMITS } from '@streamside/domain/limits';
-import { sermonNoteSchema } from '@streamside/domain/notes/sermonNote';
 
-import { writeNote } from '@/services/notes/noteDocuments';
-import { createNoteEditor } from '@/stores/notes/noteEditorStore';
+import { writeNote } from '@/services/journal/noteDocuments';
+import { createNoteEditor } from '@/stores/journal/noteEditorStore';
 import { clearOverlays, overlayStore } from '@/stores/overlayStore';
 
 import { readDocument, readDocuments, where } from '../support/database';
 import { createTestUser } from '../support/fixtures';
 import { nativeState } from '../support/nativeState';
 import { createNoteContent, createNoteData, createTestNote } from '../support/noteFixtures';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 
 beforeEach(clearOverlays);
 
-/** A phone that has synced the user's one note. */
+/** A device that has synced the user's one note. */
 async function startWithNote() {
   const user = await createTestUser();
   const noteId = await createTestNote(user, { body: 'Original' });
-  const phone = await startHeadlessApp({ user });
-  const getNotes = () => phone.getSession().notes;
+  const device = await startHeadlessApp({ user });
+  const getNotes = () => device.getSession().notes;
   await waitUntil(() => expect(getNotes().mirror.status.getState().isComplete).toBe(true));
 
   return {
     user,
     noteId,
-    phone,
+    device,
     getNotes,
     getBodies: () =>
       getNotes()
@@ -45,9 +45,9 @@ async function startWithNote() {
         .flatMap(({ body }) => body ?? [])
         .sort(),
     /** A null `body` deletes the note. */
-    writeFromOtherPhone(body: string | null) {
+    writeFromOtherDevice(body: string | null) {
       const fields = body && { ...createNoteContent({ body }), localDates: [], createdAt: 0 };
-      const stamp = { writeId: randomUUID(), deviceId: 'other-phone', baseRevision: 1 };
+      const stamp = { writeId: randomUUID(), deviceId: 'other-device', baseRevision: 1 };
       return writeNote(user, noteId, fields, stamp);
     },
   };
@@ -61,21 +61,21 @@ function typeBody(editor, body: string) {
 const getNoticeTitles = () => overlayStore.getState().dialogs.map(({ title }) => title);
 
 it('sends a note written offline once, after a restart', async () => {
-  const { phone, getNotes, waitForEmptyQueue, readStoredBodies } = await startWithNote();
-  phone.goOffline();
+  const { device, getNotes, waitForEmptyQueue, readStoredBodies } = await startWithNote();
+  device.goOffline();
   typeBody(createNoteEditor(getNotes()), 'Written on the train');
-  await phone.restart();
+  await device.restart();
 
-  phone.goOnline();
+  device.goOnline();
   await waitForEmptyQueue();
 
   expect(await readStoredBodies()).toEqual(['Original', 'Written on the train']);
 });
 
 it('keeps every day of writing when offline saves coalesce', async () => {
-  const { noteId, phone, getNotes, waitForEmptyQueue } = await startWithNote();
+  const { noteId, device, getNotes, waitForEmptyQueue } = await startWithNote();
   const editor = createNoteEditor(getNotes(), noteId);
-  phone.goOffline();
+  device.goOffline();
   const expectedDates: string[] = [];
 
   // These zones are 25 hours apart, so they never share a calendar day.
@@ -84,7 +84,7 @@ it('keeps every day of writing when offline saves coalesce', async () => {
     typeBody(editor, timezone);
     expectedDates.push(getLocalDate(Date.now(), timezone));
   }
-  phone.goOnline();
+  device.goOnline();
   await waitForEmptyQueue();
 
   expect((await readDocument(`sermonNotes/${noteId}`)).localDates).toEqual(expectedDates);
@@ -98,22 +98,22 @@ it('records no day for a save that changes nothing', async () => {
   expect(getNotes().findNote(noteId).localDates).toEqual([]);
 });
 
-describe('a note changed on another phone', () => {
+describe('a note changed on another device', () => {
   it('keeps both versions and says so', async () => {
     const app = await startWithNote();
-    await app.writeFromOtherPhone('Theirs');
+    await app.writeFromOtherDevice('Theirs');
 
     typeBody(createNoteEditor(app.getNotes(), app.noteId), 'Mine');
     await app.waitForEmptyQueue();
 
     expect(await app.readStoredBodies()).toEqual(['Mine', 'Theirs']);
-    expect(getNoticeTitles()).toEqual(['This note changed on another phone']);
+    expect(getNoticeTitles()).toEqual(['This note changed on another device']);
   });
 
   it('lets the open editor continue in its copy, with no second notice', async () => {
     const app = await startWithNote();
     const editor = createNoteEditor(app.getNotes(), app.noteId);
-    await app.writeFromOtherPhone('Theirs');
+    await app.writeFromOtherDevice('Theirs');
     typeBody(editor, 'Mine');
     await app.waitForEmptyQueue();
     clearOverlays();
@@ -125,9 +125,9 @@ describe('a note changed on another phone', () => {
     expect(getNoticeTitles()).toEqual([]);
   });
 
-  it('keeps this phone’s text when the other phone deleted it', async () => {
+  it('keeps this device’s text when the other device deleted it', async () => {
     const app = await startWithNote();
-    await app.writeFromOtherPhone(null);
+    await app.writeFromOtherDevice(null);
 
     typeBody(createNoteEditor(app.getNotes(), app.noteId), 'Mine');
     await app.waitForEmptyQueue();
@@ -135,9 +135,9 @@ describe('a note changed on another phone', () => {
     expect(await app.readStoredBodies()).toEqual(['Mine']);
   });
 
-  it('is not deleted by a phone that has not seen the change', async () => {
+  it('is not deleted by a device that has not seen the change', async () => {
     const app = await startWithNote();
-    await app.writeFromOtherPhone('Theirs');
+    await app.writeFromOtherDevice('Theirs');
 
     createNoteEditor(app.getNotes(), app.noteId).deleteNote();
     await app.waitForEmptyQueue();
@@ -146,13 +146,13 @@ describe('a note changed on another phone', () => {
   });
 });
 
-it('keeps a note past the length limit on the phone across a restart', async () => {
-  const { noteId, phone, getNotes, getBodies } = await startWithNote();
+it('keeps a note past the length limit on the device across a restart', async () => {
+  const { noteId, device, getNotes, getBodies } = await startWithNote();
   const longBody = '말'.repeat(LIMITS.noteBodyLength + 1);
   typeBody(createNoteEditor(getNotes(), noteId), longBody);
   await waitUntil(() => expect(getNotes().queue.state.getState()[noteId].isRefused).toBe(true));
 
-  await phone.restart();
+  await device.restart();
 
   expect(getBodies()).toEqual([longBody]);
 });
@@ -169,7 +169,7 @@ it('drops a new note that was emptied before closing', async () => {
 });
 
 it('loads 400 notes of 2,000 syllables offline, from rows that Android can read', async () => {
-  const { user, phone, getNotes, getBodies } = await startWithNote();
+  const { user, device, getNotes, getBodies } = await startWithNote();
   const noteData = createNoteData(user.userId, {
     body: '말'.repeat(2000),
     createdAt: 0,
@@ -180,9 +180,9 @@ it('loads 400 notes of 2,000 syllables offline, from rows that Android can read'
       sermonNoteSchema.parse({ ...noteData, id: `${index}` }),
     ),
   );
-  phone.goOffline();
+  device.goOffline();
 
-  await phone.restart();
+  await device.restart();
 
   await waitUntil(() => expect(getBodies()).toHaveLength(400));
   const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

@@ -2,14 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { NotificationList } from '@/components/notifications/NotificationList';
 import { eraseComment } from '@/services/comments/commentDocuments';
-import { writeReaction } from '@/services/reactions/reactionDocuments';
+import { writeReaction } from '@/services/comments/reactionDocuments';
 
+import { createCommentData, createNotificationData } from '../support/commentDocuments';
+import { createSharedPost, createTestComment } from '../support/commentFixtures';
 import { readDocuments, where, writeDocuments } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
 import { createMemberProject } from '../support/memberProject';
 import { pressButton, renderApp } from '../support/renderApp';
-import { createCommentData, createNotificationData } from '../support/responseDocuments';
-import { createSharedPost, createTestComment } from '../support/responseFixtures';
 import { waitUntil } from '../support/waitUntil';
 
 const UNREAD_BELL = 'Notifications, unread';

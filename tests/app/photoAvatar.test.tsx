@@ -12,10 +12,10 @@ import { waitUntil } from '../support/waitUntil';
 describe('the avatar', () => {
   async function launchEditProfile() {
     const user = await createTestUser();
-    const phone = await renderApp({ user });
+    const device = await renderApp({ user });
     await pressButton('My profile');
     await pressButton('Edit profile');
-    return { phone, userPath: `users/${user.userId}` };
+    return { device, userPath: `users/${user.userId}` };
   }
 
   async function chooseAvatar(buttonName: string) {
@@ -51,13 +51,13 @@ describe('the avatar', () => {
   });
 
   it('keeps the editor open with the reason when the upload fails', async () => {
-    const { phone } = await launchEditProfile();
+    const { device } = await launchEditProfile();
     selectLibraryImages([createImageUri()]);
     await pressButton('Add a photo');
     await pressButton('Choose from library');
     await screen.findByText('Edit photo');
 
-    phone.goOffline();
+    device.goOffline();
     await pressButton('Done');
 
     expect(await screen.findByRole('alert', { name: /You’re offline/ })).toBeOnTheScreen();

@@ -21,7 +21,7 @@ const BODY_LABEL = 'What you’d like to share';
 
 async function launchComposer(overrides = {}) {
   const user = await createTestUser();
-  const phone = await renderApp({ user, overrides });
+  const device = await renderApp({ user, overrides });
   await openLifeComposer();
   async function publishPost() {
     await pressButton('Post privately');
@@ -31,7 +31,7 @@ async function launchComposer(overrides = {}) {
       return post;
     });
   }
-  return { phone, publishPost };
+  return { device, publishPost };
 }
 
 describe('the life composer', () => {
@@ -65,8 +65,8 @@ describe('the life composer', () => {
   });
 
   it('holds the Post button while a picked photo is being prepared', async () => {
-    const { phone } = await launchComposer();
-    jest.spyOn(phone.fakes.fileStore, 'writeBytes').mockReturnValueOnce(new Promise(() => {}));
+    const { device } = await launchComposer();
+    jest.spyOn(device.fakes.fileStore, 'writeBytes').mockReturnValueOnce(new Promise(() => {}));
     await chooseFromLibrary([createImageUri()]);
 
     await screen.findByLabelText('Preparing photo');
@@ -121,7 +121,7 @@ describe('permissions', () => {
   ])(
     'links to the settings when "$source" is denied',
     async ({ source, expectedTitle, denyAccess }) => {
-      const { phone } = await launchComposer();
+      const { device } = await launchComposer();
       denyAccess();
       await pressButton('Add photos');
       await pressButton(source);
@@ -129,7 +129,7 @@ describe('permissions', () => {
       await screen.findByText(expectedTitle);
       await pressButton('Open Settings');
 
-      await waitFor(() => expect(phone.fakes.systemUi.openAppSettings).toHaveBeenCalled());
+      await waitFor(() => expect(device.fakes.systemUi.openAppSettings).toHaveBeenCalled());
     },
   );
 });
@@ -243,11 +243,11 @@ describe('viewing photos', () => {
   it('downloads a photo again after its cached file was purged', async () => {
     const { user, storePhotos } = await setUpPhotoPost();
     await storePhotos();
-    const phone = await renderApp({ user });
+    const device = await renderApp({ user });
     const image = await screen.findByTestId('photo-thumbnail');
     const purgedSource = image.props.source;
 
-    await phone.fakes.fileStore.deletePath('cache', user.userId);
+    await device.fakes.fileStore.deletePath('cache', user.userId);
     fireEvent(image, 'error', { nativeEvent: { error: 'No such file' } });
 
     await waitFor(() =>

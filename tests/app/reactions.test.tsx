@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { writeReaction } from '@/services/reactions/reactionDocuments';
-import { REACTION_PROJECTION_DELAY_MS } from '@/stores/reactions/reactionStore';
+import { writeReaction } from '@/services/comments/reactionDocuments';
+import { REACTION_PROJECTION_DELAY_MS } from '@/stores/comments/reactionStore';
 
 import { registerCleanup } from '../support/cleanup';
+import { createSharedPost, createTestComment } from '../support/commentFixtures';
 import { readDocument, readDocuments, writeDocuments } from '../support/database';
 import { setAppState } from '../support/nativeState';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp';
-import { createSharedPost, createTestComment } from '../support/responseFixtures';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 const findReaction = (name: string, checked: boolean) =>
@@ -22,9 +22,9 @@ function waitForReactionUserIds(postId: string, expectedUserIds: Record<string, 
 
 it('changes the count on the tap, before the server answers', async () => {
   const { reader } = await createSharedPost();
-  const phone = await renderApp({ user: reader });
+  const device = await renderApp({ user: reader });
   const button = await findReaction('Amen', false);
-  phone.proxy.setMode('stall');
+  device.proxy.setMode('stall');
 
   fireEvent.press(button);
 
@@ -86,9 +86,9 @@ it('rolls a refused reaction back with a message', async () => {
 
 it('rolls back with a message when the request times out', async () => {
   const { reader } = await createSharedPost();
-  const phone = await renderApp({ user: reader });
+  const device = await renderApp({ user: reader });
   const button = await findReaction('Amen', false);
-  phone.proxy.setMode('stall');
+  device.proxy.setMode('stall');
 
   fireEvent.press(button);
 
@@ -98,9 +98,9 @@ it('rolls back with a message when the request times out', async () => {
 
 it('says why a reaction is disabled offline', async () => {
   const { reader } = await createSharedPost();
-  const phone = await renderApp({ user: reader });
+  const device = await renderApp({ user: reader });
   await findReaction('Amen', false);
-  phone.goOffline();
+  device.goOffline();
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Amen', disabled: true }));
 
@@ -122,7 +122,7 @@ it('lists who reacted, by type, from the summary line', async () => {
   expect(await screen.findByText('Hannah Lee')).toBeOnTheScreen();
 });
 
-it('keeps all responses when the author edits the post', async () => {
+it('keeps all reactions and comments when the author edits the post', async () => {
   const { author, reader, postId } = await createSharedPost();
   await renderApp({ user: author });
   await pressButton(/Planted by the water/);
@@ -131,21 +131,21 @@ it('keeps all responses when the author edits the post', async () => {
   await enterText('Rhema', 'Rooted');
   await writeReaction(reader, postId, 'amen', true);
   await createTestComment(postId, reader);
-  const responses = { reactionUserIds: { amen: [reader.userId] }, commentCount: 1 };
+  const aggregates = { reactionUserIds: { amen: [reader.userId] }, commentCount: 1 };
   const readPost = () => readDocument(`posts/${postId}`);
-  await waitUntil(async () => expect(await readPost()).toMatchObject(responses));
+  await waitUntil(async () => expect(await readPost()).toMatchObject(aggregates));
 
   await pressButton('Save');
 
   await waitUntil(async () => expect((await readPost()).rhema).toBe('Rooted'));
-  expect(await readPost()).toMatchObject(responses);
+  expect(await readPost()).toMatchObject(aggregates);
   expect(await readDocuments(`posts/${postId}/comments`)).toHaveLength(1);
 });
 
 it('follows the server again once the app returns from a long absence', async () => {
   const { reader, postId } = await createSharedPost();
-  const phone = await startHeadlessApp({ user: reader });
-  const { choices, toggleReaction } = phone.getSession().responses.reactions;
+  const device = await startHeadlessApp({ user: reader });
+  const { choices, toggleReaction } = device.getSession().reactions;
   await toggleReaction(
     { id: postId, reactionUserIds: { amen: [], heart: [], praying: [] } },
     'amen',

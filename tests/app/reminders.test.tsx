@@ -5,7 +5,7 @@ import { addLocalDays, getLocalDate } from '@streamside/domain/dates/localDate';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 import { getPlanPassageRef } from '@streamside/domain/scripture/readingPlan';
 
-import { runBackgroundCheck } from '@/stores/alerts/backgroundCheck';
+import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 
 import type { FakeNotifier } from '../../dev/fakes/fakeNotifier';
 import { FAKE_PUSH_TOKEN } from '../../dev/fakes/fakePushGateway';
@@ -39,15 +39,15 @@ function waitForPrefs({ userId }: TestUser, expectedPrefs: object) {
   );
 }
 
-/** Puts the phone in a zone where it is now about noon, so that today's 21:00 is still to come. */
+/** Puts the device in a zone where it is now about noon, so that today's 21:00 is still to come. */
 async function launchAtNoon() {
   const offsetHours = new Date().getUTCHours() - 12;
   nativeState.timezone = `Etc/GMT${offsetHours < 0 ? '' : '+'}${offsetHours}`;
   const user = await createTestUser();
   await writePrefs(user, { dailyWord: true, meditationReminder: true });
-  const phone = await renderAppWithAlerts(user);
-  await waitForScheduled(phone.notifier, `meditationReminder-${getToday()}`);
-  return { ...phone, user };
+  const device = await renderAppWithAlerts(user);
+  await waitForScheduled(device.notifier, `meditationReminder-${getToday()}`);
+  return { ...device, user };
 }
 
 async function postMeditation() {
@@ -95,7 +95,7 @@ describe('the schedule', () => {
     await waitForScheduled(notifier, `dailyWord-${getTomorrow()}`, { title: '오늘의 말씀' });
   });
 
-  it('follows the phone to another zone on the next foreground', async () => {
+  it('follows the device to another zone on the next foreground', async () => {
     const { notifier } = await launchAtNoon();
 
     nativeState.timezone = 'Asia/Kathmandu';
@@ -116,7 +116,7 @@ describe('the schedule', () => {
     );
   });
 
-  it('drops today’s reminder in the background after a meditation on another phone', async () => {
+  it('drops today’s reminder in the background after a meditation on another device', async () => {
     const { notifier, user, getDependencies } = await launchAtNoon();
     await createTestPost(user, { localDate: getToday() });
 
@@ -235,11 +235,11 @@ describe('the offer', () => {
   async function postFirstMeditation() {
     const user = await createTestUser();
     await writePrefs(user, { hasSeenReminderOffer: false });
-    const phone = await renderApp({ user });
+    const device = await renderApp({ user });
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
     await postMeditation();
     await screen.findByText(OFFER_TITLE);
-    return { user, notifier: phone.fakes.localNotifier, restart: phone.restart };
+    return { user, notifier: device.fakes.localNotifier, restart: device.restart };
   }
 
   it('turns on both reminders and asks for permission when accepted', async () => {

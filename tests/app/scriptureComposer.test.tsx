@@ -40,8 +40,8 @@ describe('the selector', () => {
   });
 
   it('takes a Korean reference in the English app, offline', async () => {
-    const phone = await launchWithDocuments();
-    phone.goOffline();
+    const device = await launchWithDocuments();
+    device.goOffline();
 
     await openComposerOn('요한복음 3장 16~18절');
 
@@ -112,11 +112,11 @@ describe('the composer’s passage', () => {
   });
 
   it('shows an opened chapter after a restart with no network', async () => {
-    const phone = await launchWithDocuments(ENGLISH_CHAPTER);
+    const device = await launchWithDocuments(ENGLISH_CHAPTER);
     await openComposerOn('John 15:4');
     await screen.findByRole('link', { name: 'Sample John 15:4.' });
-    phone.goOffline();
-    await phone.restart();
+    device.goOffline();
+    await device.restart();
 
     await openComposerOn('John 15:9');
 

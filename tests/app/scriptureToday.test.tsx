@@ -94,12 +94,12 @@ it.each([
   [13, 'Sample Ps 14:3.'],
   [14, /^Today’s passage will appear once you’re connected/],
 ])('after %i days offline, shows %s', async (dayCount, expectedText) => {
-  const phone = await (await createProjectWithPassages(15)).launchApp();
+  const device = await (await createProjectWithPassages(15)).launchApp();
   await screen.findByText('Psalm 1:1–3');
-  phone.goOffline();
+  device.goOffline();
   advanceClock(dayCount);
 
-  await phone.restart();
+  await device.restart();
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ const LOCATION_MARKER = 'GPS 37.5665N 126.9780E';
 
 const drawPhoto = (sceneName: SceneName) => drawLandscape(sceneName, { width: 600, height: 800 });
 
-/** A JPEG stored sideways, as a phone held upright stores it, with a location in its EXIF. */
+/** A JPEG stored sideways, as a device held upright stores it, with a location in its EXIF. */
 function createSidewaysJpeg(width: number, height: number) {
   const tiffHeader = '4d4d002a00000008';
   const orientationDirectory = '0001' + '011200030000000100060000' + '00000000';
@@ -33,7 +33,7 @@ async function openLifeComposer(app: AppDriver) {
   return userId;
 }
 
-async function drag(
+async function dragPointer(
   app: AppDriver,
   from: { x: number; y: number },
   offset: { x: number; y: number },
@@ -80,7 +80,7 @@ test('life composer and photo editor @main', async ({ app }) => {
   await app.pressButton(t('photos.edit', { number: 1 }));
   await app.findControl('radio', '1:1').click();
   const cropArea = app.findControl('img', t('photos.editor.cropArea'));
-  await drag(app, await cropArea.boundingBox(), { x: 40, y: 40 });
+  await dragPointer(app, await cropArea.boundingBox(), { x: 40, y: 40 });
   await app
     .findControl('slider', t('photos.editor.brightness'))
     .click({ position: { x: 150, y: 22 } });
@@ -119,11 +119,11 @@ test('photo post and viewer @main', async ({ app }) => {
   await app.capture('photo-viewer');
 
   const { width, height } = page.viewportSize();
-  await drag(app, { x: width - 20, y: height / 2 }, { x: 40 - width, y: 0 });
+  await dragPointer(app, { x: width - 20, y: height / 2 }, { x: 40 - width, y: 0 });
   const secondPosition = page.getByText(t('photos.countOfTotal', { number: 2, total: 3 }));
   await expect(secondPosition).toBeVisible();
   await expect(async () => {
-    await drag(app, { x: width / 2, y: height / 2 }, { x: 0, y: 200 });
+    await dragPointer(app, { x: width / 2, y: height / 2 }, { x: 0, y: 200 });
     await expect(secondPosition).toBeHidden({ timeout: 2000 });
   }).toPass({ timeout: 15_000 });
 });

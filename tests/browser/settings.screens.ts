@@ -5,7 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { COLOR_THEMES } from '@streamside/domain/accounts/userSettings';
 
 import { test, type AppDriver } from './support/appFixture';
-import { getEmailIdentityRef } from '../../functions/src/auth/emailIdentities';
+import { getEmailIdentityRef } from '../../functions/src/accounts/emailIdentities';
 
 async function openSettings(app: AppDriver, { hasGoogle = false } = {}) {
   const userId = await app.createUser();

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
 
-import { readEmailCode } from '../support/database';
 import { test } from './support/appFixture';
-import { getEmailIdentityRef } from '../../functions/src/auth/emailIdentities';
+import { getEmailIdentityRef } from '../../functions/src/accounts/emailIdentities';
+import { readEmailCode } from '../support/database';
 
 test('sign-in and profile setup @main', async ({ app }) => {
   const { t } = app;

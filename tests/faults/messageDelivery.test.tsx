@@ -8,7 +8,7 @@ import { createDirectChat, readMessageBodies, readMessages } from '../support/co
 import { createMessage } from '../support/createMessage';
 import { readDocuments } from '../support/database';
 import { createImageUri } from '../support/imageMocks';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 const BATCH_COUNT = 10;
@@ -17,18 +17,18 @@ const FAULT_TEST_TIMEOUT_MS = 480_000;
 
 async function startSender() {
   const { hannah, directChatId } = await createDirectChat();
-  const phone = await startHeadlessApp({ user: hannah });
-  const getMessages = () => phone.getSession().messages;
+  const device = await startHeadlessApp({ user: hannah });
+  const getMessages = () => device.getSession().messages;
   const getQueuedWrites = () => Object.values(getMessages().queue.state.getState());
   const waitUntilSent = () => waitUntil(() => expect(getQueuedWrites()).toEqual([]));
-  return { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent };
+  return { device, directChatId, getMessages, getQueuedWrites, waitUntilSent };
 }
 
 describe('message delivery', () => {
   it(
     'stores 100 messages once and in order across disconnects, lost acknowledgements and restarts',
     async () => {
-      const { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
+      const { device, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
         await startSender();
       const expectedBodies: string[] = [];
 
@@ -44,36 +44,36 @@ describe('message delivery', () => {
 
       const faults = [
         async function restartWhileOffline() {
-          phone.goOffline();
+          device.goOffline();
           await sendBatch();
-          await phone.restart();
-          phone.goOnline();
+          await device.restart();
+          device.goOnline();
         },
         async function loseAcknowledgements() {
-          phone.proxy.dropCommitResponses(3);
+          device.proxy.dropCommitResponses(3);
           await sendBatch();
         },
         async function disconnectWhileSending() {
           await sendBatch();
           await waitForProgress();
-          phone.goOffline();
-          phone.goOnline();
+          device.goOffline();
+          device.goOnline();
         },
         async function restartWhileSending() {
           await sendBatch();
           await waitForProgress();
-          await phone.restart();
+          await device.restart();
         },
         async function restartAfterLostAcknowledgement() {
           const storedCount = expectedBodies.length;
-          phone.proxy.dropCommitResponses(Infinity);
+          device.proxy.dropCommitResponses(Infinity);
           await sendBatch();
           await waitUntil(async () =>
             expect(await readMessages(directChatId)).toHaveLength(storedCount + 1),
           );
-          await phone.quit();
-          phone.proxy.dropCommitResponses(0);
-          await phone.restart();
+          await device.terminateApp();
+          device.proxy.dropCommitResponses(0);
+          await device.restart();
         },
       ];
       for (let batchIndex = 0; batchIndex < BATCH_COUNT; batchIndex++) {
@@ -100,14 +100,14 @@ describe('message delivery', () => {
   });
 
   it('erases a deleted queued message that the server had already stored', async () => {
-    const { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
+    const { device, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
       await startSender();
-    phone.proxy.dropCommitResponses(Infinity);
+    device.proxy.dropCommitResponses(Infinity);
     await getMessages().sendMessage(directChatId, 'Sent by mistake');
     await waitUntil(async () => expect(await readMessages(directChatId)).toHaveLength(1));
 
     getMessages().deleteMessage(directChatId, getQueuedWrites()[0].payload.message);
-    phone.proxy.dropCommitResponses(0);
+    device.proxy.dropCommitResponses(0);
     await waitUntilSent();
 
     expect(await readMessageBodies(directChatId)).toEqual(['']);
@@ -116,7 +116,7 @@ describe('message delivery', () => {
   it('deletes the uploaded photo of a message that is cancelled before it arrives', async () => {
     const { hannah, directChatId } = await createDirectChat();
     const conversationPath = getConversationPath(directChatId);
-    const phone = await startHeadlessApp({
+    const device = await startHeadlessApp({
       user: hannah,
       overrides: ({ mediaStore }) => ({
         mediaStore: {
@@ -125,12 +125,12 @@ describe('message delivery', () => {
         },
       }),
     });
-    const { messages } = phone.getSession();
+    const { messages } = device.getSession();
     const cancelMessage = jest.fn(() => {
       const [{ payload }] = Object.values(messages.queue.state.getState());
       messages.deleteMessage(directChatId, payload.message);
     });
-    const photo = await stagePhoto(phone.getSession(), createImageUri(), conversationPath);
+    const photo = await stagePhoto(device.getSession(), createImageUri(), conversationPath);
 
     await messages.sendMessage(directChatId, '', photo);
     await waitUntil(() => expect(messages.queue.state.getState()).toEqual({}));
@@ -141,13 +141,13 @@ describe('message delivery', () => {
   });
 
   it('never sends a message that was deleted offline', async () => {
-    const { phone, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
+    const { device, directChatId, getMessages, getQueuedWrites, waitUntilSent } =
       await startSender();
-    phone.goOffline();
+    device.goOffline();
     await getMessages().sendMessage(directChatId, 'Sent by mistake');
 
     getMessages().deleteMessage(directChatId, getQueuedWrites()[0].payload.message);
-    phone.goOnline();
+    device.goOnline();
     await waitUntilSent();
 
     expect(await readMessages(directChatId)).toEqual([]);

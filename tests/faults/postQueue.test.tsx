@@ -15,16 +15,16 @@ import {
 } from '../support/fixtures';
 import { nativeState } from '../support/nativeState';
 import { readPostsBy, waitForStoredPosts } from '../support/postActions';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
-const OTHER_PHONE_EDIT = { rhema: 'From the other phone', revision: 2, deviceId: 'other-phone' };
+const OTHER_PHONE_EDIT = { rhema: 'From the other device', revision: 2, deviceId: 'other-device' };
 
-async function setUpPhone(user) {
-  const phone = await startHeadlessApp({ user });
-  const getPosts = () => phone.getSession().posts;
+async function setUpDevice(user) {
+  const device = await startHeadlessApp({ user });
+  const getPosts = () => device.getSession().posts;
   return {
-    ...phone,
+    ...device,
     getPosts,
     publishPost(fields = {}) {
       const id = crypto.randomUUID();
@@ -43,9 +43,9 @@ async function setUpPhone(user) {
 
 const getNoticeTitles = () => overlayStore.getState().dialogs.map(({ title }) => title);
 
-function publishAt(phone, time: string) {
+function publishAt(device, time: string) {
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(time));
-  phone.publishPost();
+  device.publishPost();
   clock.mockRestore();
 }
 
@@ -53,12 +53,12 @@ describe('a queued post', () => {
   it('survives a restart and counts for the day on which it was written', async () => {
     const user = await createTestUser();
     const yesterday = addLocalDays(getLocalDate(Date.now(), 'UTC'), -1);
-    const phone = await setUpPhone(user);
-    phone.goOffline();
-    publishAt(phone, `${yesterday}T23:50Z`);
+    const device = await setUpDevice(user);
+    device.goOffline();
+    publishAt(device, `${yesterday}T23:50Z`);
 
-    await phone.restart();
-    phone.goOnline();
+    await device.restart();
+    device.goOnline();
 
     await waitForStoredPosts(user, [{ localDate: yesterday }]);
     await waitUntil(async () =>
@@ -68,27 +68,27 @@ describe('a queued post', () => {
     );
   });
 
-  it('takes its date from the zone that the phone has moved to', async () => {
+  it('takes its date from the zone that the device has moved to', async () => {
     const user = await createTestUser();
     nativeState.timezone = 'Asia/Seoul';
-    const phone = await setUpPhone(user);
+    const device = await setUpDevice(user);
 
     nativeState.timezone = 'America/Los_Angeles';
-    publishAt(phone, '2027-01-10T03:00Z');
+    publishAt(device, '2027-01-10T03:00Z');
 
     await waitForStoredPosts(user, [{ localDate: '2027-01-09' }]);
   });
 
   it('is stored once, with its reactions, when the acknowledgement is lost', async () => {
     const user = await createTestUser();
-    const phone = await setUpPhone(user);
-    phone.proxy.dropCommitResponses(Infinity);
-    const postId = phone.publishPost();
+    const device = await setUpDevice(user);
+    device.proxy.dropCommitResponses(Infinity);
+    const postId = device.publishPost();
     await waitForStoredPosts(user, [{ revision: 1 }]);
     await writeDocuments({ [`posts/${postId}`]: { reactionUserIds: { amen: ['grace'] } } });
 
-    phone.proxy.dropCommitResponses(0);
-    await phone.waitForEmptyQueue();
+    device.proxy.dropCommitResponses(0);
+    await device.waitForEmptyQueue();
 
     expect(await readPostsBy(user)).toMatchObject([
       { revision: 1, reactionUserIds: { amen: ['grace'] } },
@@ -99,9 +99,9 @@ describe('a queued post', () => {
   it('returns to drafts, with a message, when its author is not in the target group', async () => {
     const user = await createTestUser();
     const { groupId } = await createTestGroup(await createTestUser());
-    const phone = await setUpPhone(user);
+    const device = await setUpDevice(user);
 
-    phone.publishPost({ rhema: 'Not lost', targetGroupIds: [groupId] });
+    device.publishPost({ rhema: 'Not lost', targetGroupIds: [groupId] });
 
     await waitForStoredPosts(user, [{ status: 'draft', rhema: 'Not lost' }]);
     expect(getNoticeTitles()).toEqual(['Your post wasn’t shared']);
@@ -110,104 +110,106 @@ describe('a queued post', () => {
   it('never reaches its group when it is made private first', async () => {
     const user = await createTestUser();
     const { groupId } = await createTestGroup(user);
-    const phone = await setUpPhone(user);
-    phone.goOffline();
-    const postId = phone.publishPost({ targetGroupIds: [groupId] });
+    const device = await setUpDevice(user);
+    device.goOffline();
+    const postId = device.publishPost({ targetGroupIds: [groupId] });
 
-    phone.getPosts().makePostPrivate(await phone.waitForMirroredPost(postId));
+    device.getPosts().makePostPrivate(await device.waitForMirroredPost(postId));
 
-    const { fields } = phone.getPosts().queue.state.getState()[postId].payload;
+    const { fields } = device.getPosts().queue.state.getState()[postId].payload;
     expect(fields.targetGroupIds).toEqual([getPersonalSpaceId(user.userId)]);
   });
 
   it('is hidden from the next user, and sent when its author signs in again', async () => {
     const [author, nextUser] = await Promise.all([createTestUser(), createTestUser()]);
-    const phone = await setUpPhone(author);
+    const device = await setUpDevice(author);
     const signIn = async ({ userId }) => {
-      await signInAs(phone.getDependencies().firebaseClient, userId);
-      await waitUntil(() => expect(phone.getSession()?.userId).toBe(userId));
+      await signInAs(device.getDependencies().firebaseClient, userId);
+      await waitUntil(() => expect(device.getSession()?.userId).toBe(userId));
     };
-    phone.goOffline();
-    phone.publishPost();
-    await phone.getAppStore().signOut();
-    phone.goOnline();
+    device.goOffline();
+    device.publishPost();
+    await device.getAppStore().signOut();
+    device.goOnline();
 
     await signIn(nextUser);
-    await phone.getPosts().mirror.syncRecords();
-    expect(phone.getPosts().ownPosts.getState().publishedPosts).toEqual([]);
+    await device.getPosts().mirror.syncRecords();
+    expect(device.getPosts().ownPosts.getState().publishedPosts).toEqual([]);
     expect(await readPostsBy(author)).toEqual([]);
 
-    await phone.getAppStore().signOut();
+    await device.getAppStore().signOut();
     await signIn(author);
     await waitForStoredPosts(author, [{ status: 'published' }]);
   });
 });
 
-describe('a post that another phone changed', () => {
-  async function setUpStaleCopy(otherPhoneChange: (userId: string) => object) {
+describe('a post that another device changed', () => {
+  async function setUpStaleCopy(otherDeviceChange: (userId: string) => object) {
     const user = await createTestUser();
     const { groupId } = await createTestGroup(user);
     const postId = await createTestPost(user, { targetGroupIds: [groupId] });
-    const phone = await setUpPhone(user);
-    const stalePost = await phone.waitForMirroredPost(postId);
-    await writeDocuments({ [`posts/${postId}`]: otherPhoneChange(user.userId) });
-    return { user, phone, stalePost, privateTargets: [getPersonalSpaceId(user.userId)] };
+    const device = await setUpDevice(user);
+    const stalePost = await device.waitForMirroredPost(postId);
+    await writeDocuments({ [`posts/${postId}`]: otherDeviceChange(user.userId) });
+    return { user, device, stalePost, privateTargets: [getPersonalSpaceId(user.userId)] };
   }
 
   it('stays as stored, and this edit becomes a draft', async () => {
-    const { user, phone, stalePost } = await setUpStaleCopy(() => OTHER_PHONE_EDIT);
+    const { user, device, stalePost } = await setUpStaleCopy(() => OTHER_PHONE_EDIT);
 
-    phone.getPosts().editPost(stalePost, { rhema: 'From this phone' });
+    device.getPosts().editPost(stalePost, { rhema: 'From this device' });
 
     await waitForStoredPosts(user, [
-      { status: 'published', rhema: 'From the other phone' },
-      { status: 'draft', rhema: 'From this phone' },
+      { status: 'published', rhema: 'From the other device' },
+      { status: 'draft', rhema: 'From this device' },
     ]);
-    expect(getNoticeTitles()).toEqual(['This post changed on another phone']);
+    expect(getNoticeTitles()).toEqual(['This post changed on another device']);
   });
 
   it('can still be made private', async () => {
-    const { user, phone, stalePost, privateTargets } = await setUpStaleCopy(() => OTHER_PHONE_EDIT);
+    const { user, device, stalePost, privateTargets } = await setUpStaleCopy(
+      () => OTHER_PHONE_EDIT,
+    );
 
-    phone.getPosts().makePostPrivate(stalePost);
+    device.getPosts().makePostPrivate(stalePost);
 
     await waitForStoredPosts(user, [
-      { rhema: 'From the other phone', targetGroupIds: privateTargets },
+      { rhema: 'From the other device', targetGroupIds: privateTargets },
     ]);
   });
 
   it('is not shared again by an edit that began before it became private', async () => {
-    const { user, phone, stalePost, privateTargets } = await setUpStaleCopy((userId) => ({
+    const { user, device, stalePost, privateTargets } = await setUpStaleCopy((userId) => ({
       targetGroupIds: [getPersonalSpaceId(userId)],
     }));
 
-    phone.getPosts().editPost(stalePost, { rhema: 'Edited' });
+    device.getPosts().editPost(stalePost, { rhema: 'Edited' });
 
     await waitForStoredPosts(user, [{ rhema: 'Edited', targetGroupIds: privateTargets }]);
   });
 });
 
-describe('the storage of the phone', () => {
+describe('the storage of the device', () => {
   it('recovers a corrupt mirrored post from the server', async () => {
     const user = await createTestUser();
     const postId = await createTestPost(user, { rhema: 'Whole again' });
-    const phone = await setUpPhone(user);
-    await phone.getPosts().mirror.syncRecords();
-    await phone.quit();
+    const device = await setUpDevice(user);
+    await device.getPosts().mirror.syncRecords();
+    await device.terminateApp();
     const [key] = (await AsyncStorage.getAllKeys()).filter((name) => name.endsWith(postId));
     await AsyncStorage.setItem(key, '{"id":');
 
-    await phone.restart();
+    await device.restart();
 
-    expect((await phone.waitForMirroredPost(postId)).rhema).toBe('Whole again');
+    expect((await device.waitForMirroredPost(postId)).rhema).toBe('Whole again');
   });
 
   it('holds no cached data of a user who signed out', async () => {
     const user = await createTestUser();
-    const phone = await setUpPhone(user);
-    await phone.waitForMirroredPost(await createTestPost(user).finally(phone.restart));
+    const device = await setUpDevice(user);
+    await device.waitForMirroredPost(await createTestPost(user).finally(device.restart));
 
-    await phone.getAppStore().signOut();
+    await device.getAppStore().signOut();
 
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache/'))).toEqual([]);
   });

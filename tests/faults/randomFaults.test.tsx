@@ -1,6 +1,6 @@
 // FAULT_OPERATIONS=1000 runs the long version; FAULT_SEED picks another sequence.
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
-import { createEmptyNote } from '@streamside/domain/notes/noteContent';
+import { createEmptyNote } from '@streamside/domain/journal/noteContent';
 
 import { overlayStore } from '@/stores/overlayStore';
 
@@ -9,7 +9,7 @@ import { createPostContent, createTestGroup, createTestUser } from '../support/f
 import { setAppState } from '../support/nativeState';
 import { readPostsBy } from '../support/postActions';
 import { createSeededRandom } from '../support/seededRandom';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 const OPERATION_COUNT = Number(process.env.FAULT_OPERATIONS ?? 80);
@@ -30,11 +30,11 @@ it(
     const user = await createTestUser();
     const { groupId } = await createTestGroup(user);
     const conversationId = getGroupConversationId(groupId);
-    const phone = await startHeadlessApp({ user });
+    const device = await startHeadlessApp({ user });
     const expected = { posts: {}, notes: {}, messages: [] };
 
     async function pickOwnPost() {
-      const { posts } = phone.getSession();
+      const { posts } = device.getSession();
       await waitUntil(() => expect(posts.mirror.status.getState().isLoaded).toBe(true));
       return posts.ownPosts.getState().postsById[pickItem(Object.keys(expected.posts))];
     }
@@ -43,22 +43,22 @@ it(
       function publishPost(rhema: string) {
         const id = crypto.randomUUID();
         const content = createPostContent(user.userId, { rhema, targetGroupIds: [groupId] });
-        phone.getSession().posts.publishPost({ id, revision: 0 }, content);
+        device.getSession().posts.publishPost({ id, revision: 0 }, content);
         expected.posts[id] = rhema;
       },
       async function changePost(rhema: string) {
         const post = await pickOwnPost();
         if (!post) return expect(expected.posts).toEqual({});
         if (getInteger(4) === 0) {
-          phone.getSession().posts.deletePost(post);
+          device.getSession().posts.deletePost(post);
           delete expected.posts[post.id];
         } else {
-          phone.getSession().posts.editPost(post, { rhema });
+          device.getSession().posts.editPost(post, { rhema });
           expected.posts[post.id] = rhema;
         }
       },
       async function saveNote(body: string) {
-        const { notes } = phone.getSession();
+        const { notes } = device.getSession();
         await waitUntil(() => expect(notes.mirror.status.getState().isLoaded).toBe(true));
         const id =
           (getInteger(2) === 0 && pickItem(Object.keys(expected.notes))) || crypto.randomUUID();
@@ -68,29 +68,29 @@ it(
         expected.notes[id] = body;
       },
       async function sendMessage(body: string) {
-        await phone.getSession().messages.sendMessage(conversationId, body);
+        await device.getSession().messages.sendMessage(conversationId, body);
         expected.messages.push(body);
       },
     ];
 
     const faults = [
-      phone.goOffline,
-      phone.restart,
-      () => phone.proxy.setMode('stall'),
-      () => phone.proxy.setMode('refuse'),
-      () => phone.proxy.dropCommitResponses(1 + getInteger(3)),
+      device.goOffline,
+      device.restart,
+      () => device.proxy.setMode('stall'),
+      () => device.proxy.setMode('refuse'),
+      () => device.proxy.dropCommitResponses(1 + getInteger(3)),
     ];
 
     function restoreNetwork() {
-      phone.goOnline();
+      device.goOnline();
       setAppState('background');
       setAppState('active');
     }
 
     async function sendBacklog() {
-      phone.proxy.dropCommitResponses(0);
+      device.proxy.dropCommitResponses(0);
       restoreNetwork();
-      const { posts, notes, messages } = phone.getSession();
+      const { posts, notes, messages } = device.getSession();
       const getQueuedIds = () =>
         [posts, notes, messages].flatMap(({ queue }) => Object.keys(queue.state.getState()));
       await waitUntil(() => expect(getQueuedIds()).toEqual([]), TIMEOUT_MS);

@@ -120,7 +120,7 @@ it(
         };
         await writePost(user, post.id, fields, {
           writeId: post.id,
-          deviceId: 'phone',
+          deviceId: 'device',
           baseRevision: 0,
         });
         model.posts.push(post);

@@ -3,8 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { userSettingsSchema } from '@streamside/domain/accounts/userSettings';
-import { activitySummarySchema } from '@streamside/domain/attendance/attendance';
+import { activitySummarySchema } from '@streamside/domain/activity/attendance';
 import { commentSchema } from '@streamside/domain/comments/comment';
+import { reactionSchema } from '@streamside/domain/comments/reaction';
 import { conversationSchema } from '@streamside/domain/conversations/conversation';
 import { messageSchema } from '@streamside/domain/conversations/message';
 import { readMarkSchema } from '@streamside/domain/conversations/readMark';
@@ -16,19 +17,18 @@ import {
   membershipSchema,
 } from '@streamside/domain/groups/group';
 import { directoryEntrySchema } from '@streamside/domain/groups/groupDirectory';
+import { noteRecordSchema } from '@streamside/domain/journal/sermonNote';
 import { reportSchema } from '@streamside/domain/moderation/report';
-import { noteRecordSchema } from '@streamside/domain/notes/sermonNote';
 import { activityNotificationSchema } from '@streamside/domain/notifications/activityNotification';
 import { notificationPrefsSchema } from '@streamside/domain/notifications/notificationPrefs';
 import { postRecordSchema } from '@streamside/domain/posts/post';
 import { profileSchema } from '@streamside/domain/profiles/profile';
-import { reactionSchema } from '@streamside/domain/reactions/reaction';
 
 import firestoreFixture from './firestore.v1.json';
-import phoneFixture from './phone.v1.json';
+import deviceFixture from './phone.v1.json';
 import { createIsolatedProject } from '../support/isolatedProject';
 import { pressButton, pressTab, renderApp } from '../support/renderApp';
-import { startHeadlessApp } from '../support/testPhone';
+import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
 const SCHEMAS_BY_COLLECTION = {
@@ -67,15 +67,15 @@ async function restoreProject() {
 }
 
 async function startOfflineFromFixture() {
-  const phone = await startHeadlessApp((await restoreProject()).phoneOptions);
-  await phone.quit();
+  const device = await startHeadlessApp((await restoreProject()).deviceOptions);
+  await device.terminateApp();
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(
-    Object.entries(phoneFixture).map(([key, value]) => [key, JSON.stringify(value)]),
+    Object.entries(deviceFixture).map(([key, value]) => [key, JSON.stringify(value)]),
   );
-  phone.goOffline();
-  await phone.restart();
-  return phone;
+  device.goOffline();
+  await device.restart();
+  return device;
 }
 
 describe('Firestore data of version 1.0', () => {
@@ -88,8 +88,8 @@ describe('Firestore data of version 1.0', () => {
     expect(documents.flatMap((data) => schema.safeParse(data).error?.issues ?? [])).toEqual([]);
   });
 
-  it('opens on a new phone', async () => {
-    await renderApp((await restoreProject()).phoneOptions);
+  it('opens on a new device', async () => {
+    await renderApp((await restoreProject()).deviceOptions);
 
     await pressButton(/Stored meditation/);
     expect(await screen.findByText('Stored comment')).toBeOnTheScreen();
@@ -102,9 +102,9 @@ describe('Firestore data of version 1.0', () => {
   });
 });
 
-describe('phone data of version 1.0', () => {
+describe('device data of version 1.0', () => {
   it('opens whole without a connection', async () => {
-    const { posts, notes, messages, responses, unsentTexts, settings, notificationPrefs } = (
+    const { posts, notes, messages, comments, unsentTexts, settings, notificationPrefs } = (
       await startOfflineFromFixture()
     ).getSession();
     const listRecords = ({ state }) => Object.values(state.getState());
@@ -115,19 +115,17 @@ describe('phone data of version 1.0', () => {
     expect(listRecords(posts.unsavedEdits)).toMatchObject([{ content: { rhema: 'Unsaved edit' } }]);
     expect(notes.ownNotes.getState()[0].title).toBe('Queued note');
     expect(JSON.stringify(listRecords(messages.queue))).toContain('Queued message');
-    expect(listRecords(responses.comments.unsentComments)).toMatchObject([
-      { body: 'Unsent comment' },
-    ]);
-    expect(listRecords(responses.comments.inputTargets)).toMatchObject([{ mode: 'reply' }]);
+    expect(listRecords(comments.unsentComments)).toMatchObject([{ body: 'Unsent comment' }]);
+    expect(listRecords(comments.inputTargets)).toMatchObject([{ mode: 'reply' }]);
     expect(listRecords(unsentTexts)).toEqual(['Unsent text']);
     expect(settings.state.getState().colorTheme).toBe('olive');
     expect(notificationPrefs.state.getState().reminderTime).toBe('20:30');
   });
 
   it('has only queued writes that the rules accept', async () => {
-    const phone = await startOfflineFromFixture();
+    const device = await startOfflineFromFixture();
 
-    phone.goOnline();
+    device.goOnline();
 
     // Every queue empties, and nothing has come back as a refused write or a draft.
     await waitUntil(async () =>
@@ -135,6 +133,6 @@ describe('phone data of version 1.0', () => {
         [],
       ),
     );
-    expect(phone.getSession().posts.ownPosts.getState().drafts).toHaveLength(1);
+    expect(device.getSession().posts.ownPosts.getState().drafts).toHaveLength(1);
   });
 });

@@ -10,12 +10,12 @@ export function writePrefs({ userId }: TestUser, prefs: object) {
   return writeDocuments({ [`notificationPrefs/${userId}`]: prefs });
 }
 
-/** Launches the app on a phone that allows notifications, and waits until they have started. */
+/** Launches the app on a device that allows notifications, and waits until they have started. */
 export async function renderAppWithAlerts(user: TestUser) {
   const notifier = createFakeNotifier('granted');
-  const phone = await renderApp({ user, overrides: { localNotifier: notifier } });
+  const device = await renderApp({ user, overrides: { localNotifier: notifier } });
   await waitUntil(() => expect(notifier.state.isActive).toBe(true));
-  return { ...phone, notifier };
+  return { ...device, notifier };
 }
 
 export function getShownBodies({ state }: FakeNotifier) {

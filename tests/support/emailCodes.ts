@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { generateEmailCode, storeEmailCode } from '../../functions/src/auth/emailCodes';
+import { generateEmailCode, storeEmailCode } from '../../functions/src/accounts/emailCodes';
 
 /** Stores a new code for `email` without sending it, and returns the code. */
 export async function issueEmailCode(firestore: Firestore, email: string) {

@@ -31,7 +31,7 @@ export function createIsolatedProject(userId: string) {
     },
     writeDocuments: (dataByPath) => writeDocuments(dataByPath, projectId),
     /** For `renderApp` or `startHeadlessApp`. */
-    phoneOptions: {
+    deviceOptions: {
       user: { userId },
       overrides(defaults: AppDependencies, firestorePort: number) {
         const firebaseClient = {

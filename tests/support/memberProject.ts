@@ -64,7 +64,7 @@ export async function createMemberProject({ groupCount = 1, memberCount = 8 } = 
     /** Renders the app on this project, with list rows of `rowHeight` points. */
     launchApp({ rowHeight = 180 } = {}) {
       nativeState.listRowHeight = rowHeight;
-      return renderApp(project.phoneOptions);
+      return renderApp(project.deviceOptions);
     },
   };
 }

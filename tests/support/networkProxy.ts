@@ -14,7 +14,7 @@ import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
 /** `refuse` resets every request; `stall` accepts it and never answers. */
 export type ProxyMode = 'pass' | 'refuse' | 'stall';
 
-/** A loopback proxy between one test phone and the emulators. */
+/** A loopback proxy between one test device and the emulators. */
 export async function createNetworkProxy() {
   const openResponses = new Set<ServerResponse>();
   const { trackRequest, removeListeners } = createChannelTracker();
@@ -35,7 +35,7 @@ export async function createNetworkProxy() {
       upstreamResponse.pipe(response);
     });
     upstream.on('error', () => response.destroy());
-    // A response that the phone never reads leaves its socket open, and Jest would not exit.
+    // A response that the device never reads leaves its socket open, and Jest would not exit.
     upstream.once('socket', (socket) => socket.unref());
     // Only a listen stream would stay open; any other request runs to its end on the server.
     if (method === 'GET') response.once('close', () => upstream.destroy());
@@ -83,7 +83,7 @@ export async function createNetworkProxy() {
       await action();
       setMode('stall');
     },
-    /** The server stores the next `count` commits, but the phone never hears of it. */
+    /** The server stores the next `count` commits, but the device never hears of it. */
     dropCommitResponses(count: number) {
       commitResponsesToDrop = count;
     },

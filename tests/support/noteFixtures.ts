@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createEmptyNote } from '@streamside/domain/notes/noteContent';
-import type { NoteContent } from '@streamside/domain/notes/sermonNote';
+import { createEmptyNote } from '@streamside/domain/journal/noteContent';
+import type { NoteContent } from '@streamside/domain/journal/sermonNote';
 
 import { writeDocuments } from './database';
 

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 
-import { createTestPhone, type PhoneOptions } from './testPhone';
+import { createTestDevice, type DeviceOptions } from './testDevice';
 
 // A failed `expect(element)` would print React's whole fiber tree, which takes seconds, and
 // `waitFor` fails once for each poll.
@@ -12,14 +12,14 @@ function describeElement(this: { type: unknown; props: { children?: unknown } })
 }
 
 /** Launches the whole app. With a `user`, it resolves once the tabs are on screen. */
-export async function renderApp(options: PhoneOptions = {}) {
-  const phone = await createTestPhone(options, async (dependencies) => {
+export async function renderApp(options: DeviceOptions = {}) {
+  const device = await createTestDevice(options, async (dependencies) => {
     const { unmountAsync, UNSAFE_root } = render(<App dependencies={dependencies} />);
     Object.getPrototypeOf(UNSAFE_root).toJSON = describeElement;
     return unmountAsync;
   });
   if (options.user) await screen.findAllByRole('tab');
-  return phone;
+  return device;
 }
 
 /** Waits for the control, then presses it. Of several matches it takes the topmost, the last. */

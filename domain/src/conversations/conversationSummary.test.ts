@@ -12,7 +12,7 @@ const DIRECT_CONVERSATION: Conversation = {
   lastMessageAt: 100,
 };
 
-function summarize(localState = {}, fields: Partial<Conversation> = {}) {
+function createSummary(localState = {}, fields: Partial<Conversation> = {}) {
   return summarizeConversation(
     { ...DIRECT_CONVERSATION, ...fields },
     {
@@ -28,10 +28,10 @@ function summarize(localState = {}, fields: Partial<Conversation> = {}) {
 }
 
 describe('summarizeConversation', () => {
-  it('previews a queued message even when the phone’s clock is behind', () => {
+  it('previews a queued message even when the device’s clock is behind', () => {
     const unsentMessages = [{ message: createMessage('queued', 50), status: 'queued' }];
 
-    expect(summarize({ unsentMessages })).toMatchObject({
+    expect(createSummary({ unsentMessages })).toMatchObject({
       lastMessage: { body: 'queued' },
       lastMessageAt: 100,
       deliveryStatus: 'queued',
@@ -41,40 +41,42 @@ describe('summarizeConversation', () => {
   it('previews a sent message before the conversation reflects it', () => {
     const ownChanges = [createMessage('older', 50), createMessage('newer', 150)];
 
-    expect(summarize({ ownChanges }).lastMessage.body).toBe('newer');
+    expect(createSummary({ ownChanges }).lastMessage.body).toBe('newer');
   });
 
   it('previews an erasure before the conversation reflects it', () => {
     const ownChanges = [{ ...storedMessage, body: '', erasedAt: 200 }];
 
-    expect(summarize({ ownChanges }).lastMessage).toMatchObject({ body: '', isErased: true });
+    expect(createSummary({ ownChanges }).lastMessage).toMatchObject({ body: '', isErased: true });
   });
 
-  it('keeps the erasure that another phone made', () => {
+  it('keeps the erasure that another device made', () => {
     const lastMessage = createMessagePreview({ ...storedMessage, body: '', erasedAt: 200 });
 
-    expect(summarize({ ownChanges: [storedMessage] }, { lastMessage }).lastMessage.body).toBe('');
+    expect(createSummary({ ownChanges: [storedMessage] }, { lastMessage }).lastMessage.body).toBe(
+      '',
+    );
   });
 
   it('hides the preview of a blocked sender', () => {
-    expect(summarize({ blockedUserIds: ['grace'] }).lastMessage).toBeNull();
+    expect(createSummary({ blockedUserIds: ['grace'] }).lastMessage).toBeNull();
   });
 
   it('names the partner after their account is deleted', () => {
-    expect(summarize({}, { memberIds: ['hannah'] }).partnerId).toBe('grace');
+    expect(createSummary({}, { memberIds: ['hannah'] }).partnerId).toBe('grace');
   });
 });
 
 describe('isListed', () => {
   it('lists a group chat without messages', () => {
-    expect(isListed(summarize({}, { kind: 'group', lastMessage: null }), [])).toBe(true);
+    expect(isListed(createSummary({}, { kind: 'group', lastMessage: null }), [])).toBe(true);
   });
 
   it('leaves out a direct conversation without messages', () => {
-    expect(isListed(summarize({}, { lastMessage: null }), [])).toBe(false);
+    expect(isListed(createSummary({}, { lastMessage: null }), [])).toBe(false);
   });
 
   it('leaves out a direct conversation with a blocked user', () => {
-    expect(isListed(summarize(), ['grace'])).toBe(false);
+    expect(isListed(createSummary(), ['grace'])).toBe(false);
   });
 });

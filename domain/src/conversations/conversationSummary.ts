@@ -12,7 +12,7 @@ export interface ConversationSummary extends Conversation {
   isLastMessageHidden: boolean;
 }
 
-/** What the user's phone knows of a conversation beyond its document. */
+/** What the user's device knows of a conversation beyond its document. */
 export interface LocalConversationState {
   userId: string;
   blockedUserIds: string[];

@@ -14,10 +14,10 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-/** `queued` and `refused` messages exist only on the sender's phone. */
+/** `queued` and `refused` messages exist only on the sender's device. */
 export type DeliveryStatus = 'sent' | 'queued' | 'refused';
 
-/** A message that the server does not hold yet. Its `sentAt` is the phone's time. */
+/** A message that the server does not hold yet. Its `sentAt` is the device's time. */
 export interface UnsentMessage {
   message: Message;
   status: Exclude<DeliveryStatus, 'sent'>;

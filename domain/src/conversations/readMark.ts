@@ -5,7 +5,7 @@ import { timestampSchema } from '../fields';
 
 export const readMarkSchema = z.object({
   conversationId: z.string(),
-  /** The `sentAt` of the newest message that the user has seen, so no phone clock is involved. */
+  /** The `sentAt` of the newest message that the user has seen, so no device clock is involved. */
   lastReadAt: timestampSchema,
 });
 export type ReadMark = z.infer<typeof readMarkSchema>;

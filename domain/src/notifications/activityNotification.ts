@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { reactionTypeSchema } from '../comments/reaction';
 import { timestampSchema } from '../fields';
-import { reactionTypeSchema } from '../reactions/reaction';
 
 export const activityNotificationSchema = z.object({
   id: z.string(),

@@ -1,5 +1,5 @@
 import type { ActivityNotification } from './activityNotification';
-import type { ReactionType } from '../reactions/reaction';
+import type { ReactionType } from '../comments/reaction';
 
 /** Notifications of one type about one post or group, which the list shows as one row. */
 export interface NotificationGroup {

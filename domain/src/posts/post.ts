@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { reactionUserIdsSchema } from '../comments/reaction';
 import { localDateSchema, localeSchema, revisionFields, timestampSchema } from '../fields';
 import { photoSchema } from '../photos/photo';
-import { reactionUserIdsSchema } from '../reactions/reaction';
 
 export const MEDITATION_PARTS = ['rhema', 'observation', 'interpretation', 'application'] as const;
 export type MeditationPart = (typeof MEDITATION_PARTS)[number];
@@ -30,10 +30,10 @@ export const postContentSchema = z.object({
 export type PostContent = z.infer<typeof postContentSchema>;
 export type PostKind = PostContent['kind'];
 
-/** Every field that the author's phone decides. */
+/** Every field that the author's device decides. */
 export const postFieldsSchema = postContentSchema.extend({
   status: z.enum(['draft', 'published']),
-  /** The phone's time when Post was tapped, or when a draft was last saved. */
+  /** The device's time when Post was tapped, or when a draft was last saved. */
   createdAt: timestampSchema,
   localDate: localDateSchema,
 });

@@ -8,8 +8,8 @@ import {
   type Group,
 } from '@streamside/domain/groups/group';
 
-import { getEmailRateLimitKey } from '../auth/emailCodeLimits';
-import { emailIdentitySchema, queryEmailIdentity } from '../auth/emailIdentities';
+import { getEmailRateLimitKey } from './emailCodeLimits';
+import { emailIdentitySchema, queryEmailIdentity } from './emailIdentities';
 import type { Caller } from '../core/callable';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { getRateLimitRef } from '../core/rateLimit';

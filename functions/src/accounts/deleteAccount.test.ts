@@ -15,10 +15,11 @@ import {
 import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
 
 import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
-import { requestEmailCode } from '@/services/auth/emailSignIn';
+import { requestEmailCode } from '@/services/accounts/emailSignIn';
 import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
 import { createGroup } from '@/services/groups/groupActions';
 
+import { resolveEmailUserId } from './emailIdentities';
 import { getAdminFirestore } from '../../../tests/support/adminFirestore';
 import {
   readDocument,
@@ -39,7 +40,6 @@ import {
   createUserWithMethods,
 } from '../../../tests/support/signInMethods';
 import { waitUntil } from '../../../tests/support/waitUntil';
-import { resolveEmailUserId } from '../auth/emailIdentities';
 
 const WHOLE_ACCOUNT_TIMEOUT_MS = 300_000;
 

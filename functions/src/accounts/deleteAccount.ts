@@ -1,8 +1,8 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 
+import { revokeAppleToken } from './appleTokens';
 import { closeAccount } from './closeAccount';
 import { eraseUserContent } from './eraseUserContent';
-import { revokeAppleToken } from '../auth/appleTokens';
 import type { Caller } from '../core/callable';
 
 function ignoreMissingUser(error: unknown): void {

@@ -6,13 +6,20 @@ import {
   deleteAccountContract,
   initializeAccountContract,
 } from '@streamside/domain/accounts/accountCallables';
+import {
+  linkEmailContract,
+  listSignInMethodsContract,
+  storeAppleTokenContract,
+  unlinkSignInMethodContract,
+} from '@streamside/domain/accounts/signInMethods';
 import { FUNCTIONS_REGION } from '@streamside/domain/callable';
 import { COLLECTIONS } from '@streamside/domain/collections';
 
+import { applePrivateKey, exchangeAppleCode } from './appleTokens';
 import { closeAccount } from './closeAccount';
 import { createAccount } from './createAccount';
 import { finishAccountDeletion, startAccountDeletion } from './deleteAccount';
-import { applePrivateKey } from '../auth/appleTokens';
+import { linkEmailMethod, readSignInMethods, unlinkMethod } from './signInMethods';
 import { createCallable } from '../core/callable';
 
 export const initializeAccount = createCallable(initializeAccountContract, createAccount, {
@@ -36,3 +43,14 @@ export const onAuthUserDeleted = region(FUNCTIONS_REGION)
   .runWith({ failurePolicy: true })
   .auth.user()
   .onDelete(({ uid }) => closeAccount({ firestore: getFirestore(), userId: uid }));
+
+export { requestEmailCode, verifyEmailCode } from './emailSignIn';
+
+export const listSignInMethods = createCallable(listSignInMethodsContract, readSignInMethods);
+export const linkEmail = createCallable(linkEmailContract, linkEmailMethod);
+export const unlinkSignInMethod = createCallable(unlinkSignInMethodContract, unlinkMethod, {
+  secrets: [applePrivateKey],
+});
+export const storeAppleToken = createCallable(storeAppleTokenContract, exchangeAppleCode, {
+  secrets: [applePrivateKey],
+});

@@ -3,10 +3,16 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { commentSchema } from '@streamside/domain/comments/comment';
+import { reactionSchema } from '@streamside/domain/comments/reaction';
 
+import { projectReaction } from './projectReaction';
 import { recountComments } from './recountComments';
 import { parseSnapshot } from '../core/documents';
-import { hideCommentNotifications, notifyOfComment } from '../notifications/responseNotifications';
+import {
+  hideCommentNotifications,
+  notifyOfComment,
+  notifyOfReaction,
+} from '../notifications/commentNotifications';
 
 export const onCommentWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}/${COLLECTIONS.comments}/{commentId}`, retry: true },
@@ -18,5 +24,17 @@ export const onCommentWritten = onDocumentWritten(
     await recountComments(getFirestore(), postId);
     if (isCounted) await notifyOfComment(getFirestore(), comment);
     else await hideCommentNotifications(getFirestore(), postId, commentId);
+  },
+);
+
+export const onReactionWritten = onDocumentWritten(
+  { document: `${COLLECTIONS.posts}/{postId}/${COLLECTIONS.reactions}/{reactionId}`, retry: true },
+  async ({ data, params: { postId } }) => {
+    const before = parseSnapshot(data?.before, reactionSchema);
+    const after = parseSnapshot(data?.after, reactionSchema);
+    const reaction = after ?? before;
+    if (!reaction || (before && after)) return;
+    await projectReaction(getFirestore(), postId, reaction);
+    await notifyOfReaction(getFirestore(), postId, reaction);
   },
 );

@@ -2,8 +2,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 
+import { updatePostAggregates } from './postAggregates';
 import { getDocumentRef } from '../core/documents';
-import { updateResponseFields } from '../reactions/responseFields';
 
 /** Counts again instead of incrementing, so events may repeat or be reordered. */
 export function recountComments(firestore: Firestore, postId: string): Promise<void> {
@@ -12,7 +12,7 @@ export function recountComments(firestore: Firestore, postId: string): Promise<v
     .collection(COLLECTIONS.comments)
     .where('deletedAt', '==', null)
     .count();
-  return updateResponseFields(postRef, async (transaction) => ({
+  return updatePostAggregates(postRef, async (transaction) => ({
     commentCount: (await transaction.get(countQuery)).data().count,
   }));
 }

@@ -104,7 +104,7 @@ describe('cleanUpGroup', () => {
     expect(documents.filter(Boolean)).toEqual([]);
   });
 
-  it('moves the post of a former member to their personal space, where their phone syncs it', async () => {
+  it('moves the post of a former member to their personal space, where their device syncs it', async () => {
     const { firestore, leader, member, groupId, readData } = await createIsolatedGroup();
     const postData = createPostData('member', { targetGroupIds: [groupId] }, new Date(1000));
     await firestore.doc('posts/post').set(postData);

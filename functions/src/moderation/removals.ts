@@ -53,7 +53,7 @@ export async function removePostTarget(
 
     for (const report of reports.docs) transaction.delete(report.ref);
     if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return;
-    // `revision` stays, so that an edit queued on the author's phone does not conflict.
+    // `revision` stays, so that an edit queued on the author's device does not conflict.
     transaction.update(postRef, {
       targetGroupIds: excludeTarget(post.targetGroupIds, groupId, post.authorId),
       updatedAt: FieldValue.serverTimestamp(),

@@ -3,20 +3,20 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { commentSchema } from '@streamside/domain/comments/comment';
 import { postRecordSchema } from '@streamside/domain/posts/post';
 
-import { fanOutPostActivities } from './fanOut';
-import { notifyOfJoinRequest, notifyOfNewMember } from './groupNotifications';
-import { queryVisibleNotifications, recheckGroupAccess } from './notificationAccess';
-import { notifyOfPostChange } from './postNotifications';
 import {
   hideCommentNotifications,
   notifyOfComment,
   notifyOfReaction,
-} from './responseNotifications';
+} from './commentNotifications';
+import { fanOutPostActivities } from './fanOut';
+import { notifyOfJoinRequest, notifyOfNewMember } from './groupNotifications';
+import { queryVisibleNotifications, recheckGroupAccess } from './notificationAccess';
+import { notifyOfPostChange } from './postNotifications';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
+import { createCommentData } from '../../../tests/support/commentDocuments';
 import { createPostData } from '../../../tests/support/fixtures';
-import { createCommentData } from '../../../tests/support/responseDocuments';
+import { getReactionRef } from '../comments/projectReaction';
 import { parseSnapshot } from '../core/documents';
-import { getReactionRef } from '../reactions/projectReaction';
 
 const PRIVATE = { targetGroupIds: ['personal_grace'] };
 const IN_BOTH_GROUPS = { targetGroupIds: ['tuesday', 'dawn'] };

@@ -28,7 +28,7 @@ async function readAnswer(firestore: Firestore, post: Post): Promise<Activity> {
   return {
     type: 'prayerAnswered',
     actorId: post.authorId,
-    // answeredAt is the phone's time, which can be days old after an offline edit.
+    // answeredAt is the device's time, which can be days old after an offline edit.
     createdAt: post.updatedAt,
     recipientIds: docs.map((reaction) => reaction.get('userId')),
   };

@@ -2,7 +2,7 @@ import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-ad
 
 import { postRecordSchema } from '@streamside/domain/posts/post';
 
-import { recordAttendance } from '../attendance/recordAttendance';
+import { recordAttendance } from '../activity/recordAttendance';
 import { parseSnapshot } from '../core/documents';
 import { notifyOfPostChange } from '../notifications/postNotifications';
 import { deleteUnusedPhotos } from '../photos/unusedPhotos';

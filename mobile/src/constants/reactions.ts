@@ -1,4 +1,4 @@
-import type { ReactionType } from '@streamside/domain/reactions/reaction';
+import type { ReactionType } from '@streamside/domain/comments/reaction';
 
 export const REACTION_EMOJI: Record<ReactionType, string> = {
   amen: '🙌',

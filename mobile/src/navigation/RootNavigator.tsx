@@ -7,11 +7,11 @@ import { useAccountStartup } from '@/hooks/accounts/useAccountStartup';
 import { SessionContext, useAppStore } from '@/hooks/core/appContexts';
 import { useInviteLinkCapture } from '@/hooks/groups/useInviteLink';
 import { AccountStartupScreen } from '@/screens/accounts/AccountStartupScreen';
+import { EmailCodeScreen } from '@/screens/accounts/EmailCodeScreen';
+import { EmailScreen } from '@/screens/accounts/EmailScreen';
 import { PolicyScreen } from '@/screens/accounts/PolicyScreen';
 import { ProfileSetupScreen } from '@/screens/accounts/ProfileSetupScreen';
-import { EmailCodeScreen } from '@/screens/auth/EmailCodeScreen';
-import { EmailScreen } from '@/screens/auth/EmailScreen';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignInScreen } from '@/screens/accounts/SignInScreen';
 
 import { AppStack } from './AppStack';
 import { MEMBER_SCREENS } from './memberScreens';

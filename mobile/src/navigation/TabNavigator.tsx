@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { ActivityScreen } from '@/screens/activity/ActivityScreen';
 import { MessagesScreen } from '@/screens/conversations/MessagesScreen';
-import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { GroupsScreen } from '@/screens/groups/GroupsScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
+import { FeedScreen } from '@/screens/posts/FeedScreen';
 import type { TabParamList } from '@/types/routes';
 
 import { TabBar } from './TabBar';

@@ -24,7 +24,7 @@ export function subscribeToBackground(listener: () => void): () => void {
   return focusManager.subscribe((isFocused) => !isFocused && listener());
 }
 
-/** Calls `listener` when the app returns to the foreground or the phone reconnects. */
+/** Calls `listener` when the app returns to the foreground or the device reconnects. */
 export function subscribeToResume(listener: () => void): () => void {
   const unsubscribeFromForeground = subscribeToForeground(listener);
   const unsubscribeFromOnline = onlineManager.subscribe((isOnline) => isOnline && listener());

@@ -18,7 +18,7 @@ export interface FileStore {
   deleteTemporaryFile(uri: string): Promise<void>;
 }
 
-export const phoneFileStore: FileStore = {
+export const nativeFileStore: FileStore = {
   async findUri(area, path) {
     const file = new File(Paths[area], path);
     return file.exists ? file.uri : null;

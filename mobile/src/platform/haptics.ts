@@ -1,6 +1,6 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 export function playLightHaptic(): void {
-  // allSettled: a phone without a haptic engine rejects, which is not a fault.
+  // allSettled: a device without a haptic engine rejects, which is not a fault.
   void Promise.allSettled([impactAsync(ImpactFeedbackStyle.Light)]);
 }

@@ -11,11 +11,11 @@ import {
 
 const SIDEWAYS_IMAGE: TestImage = { width: 4032, height: 3024, exifOrientation: 6 };
 
-const encode = (image: TestImage, transform = null) =>
+const encodeTestImage = (image: TestImage, transform = null) =>
   encodeImage(createMemoryFileStore(), createImageUri(image), transform);
 
 it('stores a 4032×3024 image with orientation 6 upright', async () => {
-  expect(await encode(SIDEWAYS_IMAGE)).toMatchObject({
+  expect(await encodeTestImage(SIDEWAYS_IMAGE)).toMatchObject({
     full: { width: 1536, height: 2048 },
     thumbnail: { width: 540, height: 720 },
   });
@@ -23,7 +23,7 @@ it('stores a 4032×3024 image with orientation 6 upright', async () => {
 
 it('crops the upright image, then rotates it', async () => {
   const transform = { crop: { x: 0, y: 3032, width: 2000, height: 1000 }, quarterTurns: 1 };
-  expect((await encode(SIDEWAYS_IMAGE, transform)).full).toMatchObject({
+  expect((await encodeTestImage(SIDEWAYS_IMAGE, transform)).full).toMatchObject({
     width: 1000,
     height: 2000,
   });
@@ -32,13 +32,13 @@ it('crops the upright image, then rotates it', async () => {
 it.each([{ format: 'jpeg', hasLocation: true }, { format: 'heic' }] as const)(
   'encodes an unedited 800×600 image with %j again, at its own size',
   async (fields) => {
-    const { full } = await encode({ width: 800, height: 600, ...fields });
+    const { full } = await encodeTestImage({ width: 800, height: 600, ...fields });
     expect(parseTestImage(full.bytes)).toEqual({ width: 800, height: 600, format: 'jpeg' });
   },
 );
 
 it('lowers the quality only until the photo fits photoBytes', async () => {
-  const { full } = await encode({ width: 2000, height: 1000, bytesPerPixel: 0.7 });
+  const { full } = await encodeTestImage({ width: 2000, height: 1000, bytesPerPixel: 0.7 });
   expect(full.bytes.length).toBeLessThanOrEqual(LIMITS.photoBytes);
   expect(full.bytes.length).toBeGreaterThan(LIMITS.photoBytes * 0.8);
 });

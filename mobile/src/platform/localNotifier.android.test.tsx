@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import { createPhoneNotifier } from './localNotifier';
-import { phonePushGateway } from './pushGateway';
+import { createNativeNotifier } from './localNotifier';
+import { nativePushGateway } from './pushGateway';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
@@ -29,7 +29,7 @@ function createNativeNotification(triggerType: string, data: object) {
 
 beforeEach(() => jest.clearAllMocks());
 
-describe('the phone notifier', () => {
+describe('the device notifier', () => {
   it('creates the channels before it shows the permission prompt', async () => {
     let channelCountAtPrompt: number;
     nativeModule.requestPermissionsAsync.mockImplementation(async () => {
@@ -37,7 +37,7 @@ describe('the phone notifier', () => {
       return { granted: true };
     });
 
-    await createPhoneNotifier().requestPermission(CHANNEL_NAMES);
+    await createNativeNotifier().requestPermission(CHANNEL_NAMES);
 
     expect(channelCountAtPrompt).toBe(3);
   });
@@ -49,7 +49,7 @@ describe('the phone notifier', () => {
   ])('reads the permission %j as %s', async (status, expectedPermission) => {
     nativeModule.getPermissionsAsync.mockResolvedValue(status);
 
-    expect(await createPhoneNotifier().getPermission()).toBe(expectedPermission);
+    expect(await createNativeNotifier().getPermission()).toBe(expectedPermission);
   });
 
   it('delivers the tap that launched the app, and clears it', () => {
@@ -57,7 +57,7 @@ describe('the phone notifier', () => {
     nativeModule.getLastNotificationResponse.mockReturnValue({ notification });
     const listener = jest.fn();
 
-    createPhoneNotifier().subscribeToTaps(listener);
+    createNativeNotifier().subscribeToTaps(listener);
 
     expect(listener.mock.calls).toEqual([[SUBJECT]]);
     expect(nativeModule.clearLastNotificationResponse).toHaveBeenCalled();
@@ -67,7 +67,7 @@ describe('the phone notifier', () => {
     ['date', true],
     ['push', false],
   ])('in the foreground, gives a %s notification a banner: %s', async (triggerType, isShown) => {
-    createPhoneNotifier();
+    createNativeNotifier();
     const [{ handleNotification }] = nativeModule.setNotificationHandler.mock.calls[0];
 
     const behavior = await handleNotification(createNativeNotification(triggerType, {}));
@@ -76,11 +76,11 @@ describe('the phone notifier', () => {
   });
 });
 
-describe('the phone push gateway', () => {
+describe('the device push gateway', () => {
   it('asks for no token without permission', async () => {
     nativeModule.getPermissionsAsync.mockResolvedValue({ granted: false });
 
-    expect(await phonePushGateway.register()).toBeNull();
+    expect(await nativePushGateway.register()).toBeNull();
     expect(nativeModule.getDevicePushTokenAsync).not.toHaveBeenCalled();
   });
 
@@ -88,12 +88,12 @@ describe('the phone push gateway', () => {
     nativeModule.getPermissionsAsync.mockResolvedValue({ granted: true });
     nativeModule.getDevicePushTokenAsync.mockRejectedValue(new Error('FirebaseApp is missing'));
 
-    expect(await phonePushGateway.register()).toBeNull();
+    expect(await nativePushGateway.register()).toBeNull();
   });
 
   it('delivers only the pushes that hold an alert', () => {
     const listener = jest.fn();
-    phonePushGateway.onReceive(listener);
+    nativePushGateway.onReceive(listener);
     const [handleNotification] = nativeModule.addNotificationReceivedListener.mock.calls[0];
 
     handleNotification(createNativeNotification('push', ALERT));

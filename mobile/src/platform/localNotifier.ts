@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { alertSubjectSchema, type AlertSubject } from '@streamside/domain/alerts/alert';
+import { alertSubjectSchema, type AlertSubject } from '@streamside/domain/notifications/alert';
 
 import { registerBackgroundTask, unregisterBackgroundTask } from './backgroundTask';
 
@@ -86,7 +86,7 @@ function subscribeToTaps(listener: (subject: AlertSubject) => void): () => void 
   return () => subscription.remove();
 }
 
-export function createPhoneNotifier(): LocalNotifier {
+export function createNativeNotifier(): LocalNotifier {
   // In the foreground a push goes to PushGateway, and the app decides whether to show it.
   Notifications.setNotificationHandler({
     async handleNotification(notification) {

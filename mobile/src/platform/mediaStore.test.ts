@@ -14,8 +14,8 @@ import { createTestGroup, createTestPost, createTestUser } from '../../../tests/
 
 const createFakeStore = (_client, fileStore) => createFileMediaStore(fileStore);
 
-/** A store on a phone of its own. */
-function createPhone(user, createStore = createFirestoreMediaStore) {
+/** A store on a device of its own. */
+function createDevice(user, createStore = createFirestoreMediaStore) {
   const fileStore = createMemoryFileStore();
   const mediaStore = createStore(user, fileStore);
   return {
@@ -32,13 +32,13 @@ describe.each([
   ['the Firestore store', createFirestoreMediaStore],
   ['the fake', createFakeStore],
 ])('the MediaStore contract, with %s', (_name, createStore) => {
-  async function setUpPhone() {
+  async function setUpDevice() {
     const user = await createTestUser();
-    return { ...createPhone(user, createStore), key: `users/${user.userId}/photos/photo`, user };
+    return { ...createDevice(user, createStore), key: `users/${user.userId}/photos/photo`, user };
   }
 
   it('returns the bytes of each key', async () => {
-    const { putBytes, readBytes, key } = await setUpPhone();
+    const { putBytes, readBytes, key } = await setUpDevice();
     await putBytes(key, Buffer.from('full'));
     await putBytes(`${key}-thumbnail`, Buffer.from('thumbnail'));
 
@@ -47,7 +47,7 @@ describe.each([
   });
 
   it('accepts a repeated put', async () => {
-    const { putBytes, readBytes, key } = await setUpPhone();
+    const { putBytes, readBytes, key } = await setUpDevice();
     await putBytes(key, Buffer.from('photo'));
     await putBytes(key, Buffer.from('photo'));
 
@@ -55,7 +55,7 @@ describe.each([
   });
 
   it('still has the bytes after the cache is purged', async () => {
-    const { putBytes, readBytes, key, fileStore, user } = await setUpPhone();
+    const { putBytes, readBytes, key, fileStore, user } = await setUpDevice();
     await putBytes(key, Buffer.from('photo'));
     await fileStore.deletePath('cache', user.userId);
 
@@ -63,19 +63,19 @@ describe.each([
   });
 
   it('rejects a key that was never stored', async () => {
-    const { readBytes, key } = await setUpPhone();
+    const { readBytes, key } = await setUpDevice();
     await expect(readBytes(key)).rejects.toThrow(MediaNotFoundError);
   });
 });
 
-describe('the Firestore store across phones', () => {
+describe('the Firestore store across devices', () => {
   async function sharePhoto(byteCount = 100) {
     const [author, member] = await Promise.all([createTestUser(), createTestUser()]);
     const { groupId } = await createTestGroup(author, [member]);
     const postId = await createTestPost(author, { kind: 'life', targetGroupIds: [groupId] });
     const key = `posts/${postId}/photos/photo`;
     const bytes = randomBytes(byteCount);
-    await createPhone(author).putBytes(key, bytes);
+    await createDevice(author).putBytes(key, bytes);
     return { author, member, groupId, key, bytes };
   }
 
@@ -83,22 +83,22 @@ describe('the Firestore store across phones', () => {
     'gives a second member the same %i bytes',
     async (byteCount) => {
       const { member, key, bytes } = await sharePhoto(byteCount);
-      expect((await createPhone(member).readBytes(key)).equals(bytes)).toBe(true);
+      expect((await createDevice(member).readBytes(key)).equals(bytes)).toBe(true);
     },
   );
 
   it('downloads a file once', async () => {
     const { member, key, bytes } = await sharePhoto();
-    const phone = createPhone(member);
-    await phone.readBytes(key);
+    const device = createDevice(member);
+    await device.readBytes(key);
     await writeDocuments({ [key]: null });
 
-    expect(await phone.readBytes(key)).toEqual(bytes);
+    expect(await device.readBytes(key)).toEqual(bytes);
   });
 
   it('denies an outsider', async () => {
     const [{ key }, outsider] = await Promise.all([sharePhoto(), createTestUser()]);
-    await expect(createPhone(outsider).readBytes(key)).rejects.toMatchObject({
+    await expect(createDevice(outsider).readBytes(key)).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
@@ -107,7 +107,7 @@ describe('the Firestore store across phones', () => {
     const { author, member, groupId, key } = await sharePhoto();
     await invokeCallable(author, removeMemberContract, { groupId, userId: member.userId });
 
-    await expect(createPhone(member).readBytes(key)).rejects.toMatchObject({
+    await expect(createDevice(member).readBytes(key)).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });

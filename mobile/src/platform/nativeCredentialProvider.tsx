@@ -12,7 +12,7 @@ import { GoogleAuthProvider, OAuthProvider } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { PROVIDER_IDS } from '@streamside/domain/auth/signInMethods';
+import { PROVIDER_IDS } from '@streamside/domain/accounts/signInMethods';
 
 import { RADIUS, SIZE } from '@/constants/layout';
 

@@ -4,7 +4,7 @@ import {
   getPermissionsAsync,
 } from 'expo-notifications';
 
-import { alertSchema, type Alert } from '@streamside/domain/alerts/alert';
+import { alertSchema, type Alert } from '@streamside/domain/notifications/alert';
 
 import { isRemoteNotification } from './localNotifier';
 
@@ -16,7 +16,7 @@ export interface PushGateway {
 }
 
 /** A sender puts the fields of `Alert` in the push's data. */
-export const phonePushGateway: PushGateway = {
+export const nativePushGateway: PushGateway = {
   async register() {
     if (!(await getPermissionsAsync()).granted) return null;
     // Rejects on an Android build that has no FCM configuration.

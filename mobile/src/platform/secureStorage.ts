@@ -9,7 +9,7 @@ import {
 // SecureStore values must stay under 2,048 bytes; a code point takes at most 4.
 const PART_PATTERN = /[^]{1,500}/gu;
 
-// The background task reads the session while the phone is locked.
+// The background task reads the session while the device is locked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Lists the keys of a value's parts. It is written last, so an interrupted write keeps the old value. */

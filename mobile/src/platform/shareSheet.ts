@@ -6,7 +6,7 @@ export interface ShareSheet {
   shareFile(uri: string, mimeType: string): Promise<void>;
 }
 
-export const phoneShareSheet: ShareSheet = {
+export const nativeShareSheet: ShareSheet = {
   async shareText(message) {
     await Share.share({ message });
   },

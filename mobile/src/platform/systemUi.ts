@@ -10,7 +10,7 @@ export interface SystemUi {
   openAppSettings(): Promise<void>;
 }
 
-export const phoneSystemUi: SystemUi = {
+export const nativeSystemUi: SystemUi = {
   applyTheme(themeMode, backgroundColor) {
     Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
     return setBackgroundColorAsync(backgroundColor);

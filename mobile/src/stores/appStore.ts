@@ -6,10 +6,10 @@ import { displaySettingsSchema } from '@streamside/domain/accounts/userSettings'
 import { i18n } from '@/i18n/i18n';
 import { trackAppActivity } from '@/platform/appActivity';
 import type { AppDependencies } from '@/platform/appDependencies';
-import { signOutUser, subscribeToUserId } from '@/services/auth/authState';
-import { eraseUserStorage, removeOutdatedCaches } from '@/services/storage/keyValueStorage';
+import { eraseUserStorage, removeOutdatedCaches } from '@/platform/keyValueStorage';
+import { signOutUser, subscribeToUserId } from '@/services/accounts/authState';
+import { clearNotifications } from '@/services/notifications/notifierQueue';
 
-import { clearNotifications } from './alerts/notifierQueue';
 import { loadDeviceStore, type DeviceStore } from './deviceStore';
 import { clearOverlays } from './overlayStore';
 import { createSession, type Session } from './session';
@@ -31,7 +31,7 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
   const stopTrackingActivity = trackAppActivity();
   let lastTransition: Promise<void> = Promise.resolve();
 
-  function followAccountDisplay({ settings }: Session): void {
+  function syncDisplaySettings({ settings }: Session): void {
     settings.state.subscribe((userSettings) => {
       // Before profile setup, the account has only the default settings.
       if (!userSettings?.guidelinesAcceptedAt) return;
@@ -56,7 +56,7 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
     device.setState({ userId });
     if (userId === null) return;
     const session = await createSession(dependencies, userId, device.getState().deviceId);
-    followAccountDisplay(session);
+    syncDisplaySettings(session);
     sessionStore.setState(session, true);
   }
 

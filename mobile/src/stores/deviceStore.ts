@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { SIGN_IN_METHODS } from '@streamside/domain/accounts/signInMethods';
 import {
   DEFAULT_APPEARANCE,
   displaySettingsSchema,
 } from '@streamside/domain/accounts/userSettings';
-import { SIGN_IN_METHODS } from '@streamside/domain/auth/signInMethods';
 
 import { getDeviceLocale } from '@/platform/deviceLocale';
 import type { ErrorReporter } from '@/platform/errorReporter';
+import { openTable, parseRecord } from '@/platform/keyValueStorage';
 import { createRandomId } from '@/platform/randomId';
-import { openTable, parseRecord } from '@/services/storage/keyValueStorage';
 
 const deviceStateSchema = z.object({
   deviceId: z.string(),
@@ -25,7 +25,7 @@ const deviceStateSchema = z.object({
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 export type DeviceStore = StoreApi<DeviceState>;
 
-/** State that belongs to the phone and outlasts sign-out. Every `setState` is persisted. */
+/** State that belongs to the device and outlasts sign-out. Every `setState` is persisted. */
 export async function loadDeviceStore({ reportError }: ErrorReporter): Promise<DeviceStore> {
   const table = openTable('data', 'device', 'state');
   const storedState = parseRecord(await table.read('value'), deviceStateSchema);

@@ -57,7 +57,7 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   return new Promise((resolve) => openDialog({ type: 'confirmation', resolve, ...confirmation }));
 }
 
-/** A message that stays until dismissed, for news that the user must not miss. */
+/** A modal message that stays until it is dismissed. */
 export function showNotice(title: string, message?: string): void {
   const isShown = overlayStore
     .getState()

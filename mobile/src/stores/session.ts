@@ -11,17 +11,21 @@ import {
 import type { AppDependencies } from '@/platform/appDependencies';
 import { createQueryClient } from '@/services/storage/queryClient';
 import { createQueryPersister } from '@/services/storage/queryPersister';
+import {
+  createUserDocumentStore,
+  type UserDocumentStore,
+} from '@/stores/accounts/userDocumentStore';
+import { createCommentStore, type CommentStore } from '@/stores/comments/commentStore';
+import { createReactionStore, type ReactionStore } from '@/stores/comments/reactionStore';
+import { createNoteStore, type NoteStore } from '@/stores/journal/noteStore';
 
 import { createMessageStore, type MessageStore } from './conversations/messageStore';
 import type { LiveValue } from './core/liveValue';
 import { createRecordStore, type RecordStore } from './core/recordStore';
 import type { StoreContext } from './core/storeContext';
 import { createGroupStore } from './groups/groupStore';
-import { createNoteStore, type NoteStore } from './notes/noteStore';
 import { createPostStore, type PostStore } from './posts/postStore';
 import { createBlockStore, createFolloweeStore } from './profiles/relationshipStore';
-import { createResponseStore, type ResponseStore } from './reactions/responseStore';
-import { createUserDocumentStore, type UserDocumentStore } from './settings/userDocumentStore';
 
 /** Everything that belongs to one signed-in user. It is created at sign-in and never shared. */
 export interface Session extends StoreContext {
@@ -31,7 +35,8 @@ export interface Session extends StoreContext {
   followeeIds: LiveValue<string[]>;
   blockedUserIds: LiveValue<string[]>;
   posts: PostStore;
-  responses: ResponseStore;
+  reactions: ReactionStore;
+  comments: CommentStore;
   notes: NoteStore;
   messages: MessageStore;
   /** Text typed into a comment or message input and not sent, keyed by that input. */
@@ -81,7 +86,8 @@ export async function createSession(
     ...context,
     ...liveStores,
     posts,
-    responses: await createResponseStore(context, posts),
+    reactions: createReactionStore(context, posts),
+    comments: await createCommentStore(context),
     notes,
     unsentTexts,
     startListeners() {

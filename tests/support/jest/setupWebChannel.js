@@ -19,7 +19,7 @@ globalThis.fetch = (input, init) => {
   return nodeFetch(request);
 };
 
-// Transactions and count queries use XMLHttpRequest, which a phone has and Node lacks.
+// Transactions and count queries use XMLHttpRequest, which a device has and Node lacks.
 globalThis.XMLHttpRequest = require('xhr2');
 globalThis.XMLHttpRequest.nodejsSet({
   httpAgent: new (require('node:http').Agent)({ keepAlive: false }),

@@ -6,7 +6,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import {
   createEmptyMonthCounts,
   type MonthCounts,
-} from '@streamside/domain/attendance/activityCounts';
+} from '@streamside/domain/activity/activityCounts';
 import { getMonth, parseMonth, shiftMonth } from '@streamside/domain/dates/month';
 
 import { CHART_COLORS } from '@/constants/colors';

@@ -1,6 +1,6 @@
 import { useTimezoneSync } from '@/hooks/accounts/useTimezoneSync';
-import { useAlerts } from '@/hooks/alerts/useAlerts';
 import { usePendingInvite } from '@/hooks/groups/useInviteLink';
+import { useAlerts } from '@/hooks/notifications/useAlerts';
 
 /** Runs what must go on whichever screen is open, for a member who has finished setup. */
 export function SessionEffects(): null {

@@ -8,11 +8,11 @@ import type { Post } from '@streamside/domain/posts/post';
 
 import type { IconName } from '@/constants/icons';
 import { SIZE, SPACING } from '@/constants/layout';
-import { getCommentWording } from '@/hooks/comments/commentWording';
 import { useCommentInput } from '@/hooks/comments/useCommentInput';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { getCommentTextPrefix } from '@/i18n/commentText';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -69,7 +69,7 @@ export function CommentInput({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const audience = useAudienceLabel(post.targetGroupIds);
-  const wording = getCommentWording(post);
+  const textPrefix = getCommentTextPrefix(post);
   const { text, target, isSaving, setText, clearTarget, submitText } = useCommentInput(
     post,
     onCommentAdded,
@@ -80,7 +80,7 @@ export function CommentInput({
       inputRef={inputRef}
       autoFocus={autoFocus && isOnline}
       text={text}
-      placeholder={t(`${wording}.placeholder`, { audience })}
+      placeholder={t(`${textPrefix}.placeholder`, { audience })}
       maxLength={LIMITS.commentLength}
       isSendDisabled={!isOnline || isSaving}
       onChangeText={setText}
@@ -88,7 +88,7 @@ export function CommentInput({
       banner={
         <>
           {!isOnline && (
-            <InputBanner icon="cloud-offline-outline" message={t(`${wording}.offline`)} />
+            <InputBanner icon="cloud-offline-outline" message={t(`${textPrefix}.offline`)} />
           )}
           {target?.mode === 'reply' && (
             <ReplyBanner userId={target.userId} onCancel={clearTarget} />
@@ -96,7 +96,7 @@ export function CommentInput({
           {target?.mode === 'edit' && (
             <InputBanner
               icon="create-outline"
-              message={t(isSaving ? 'common.saveState.saving' : `${wording}.editing`)}
+              message={t(isSaving ? 'common.saveState.saving' : `${textPrefix}.editing`)}
               onCancel={clearTarget}
             />
           )}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Post } from '@streamside/domain/posts/post';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
-import { getCommentWording } from '@/hooks/comments/commentWording';
 import type { CommentList } from '@/hooks/comments/useComments';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
+import { getCommentTextPrefix } from '@/i18n/commentText';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -19,12 +19,12 @@ import { Skeleton } from '../ui/Skeleton';
 export function CommentListHeader({ post, list }: { post: Post; list: CommentList }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const wording = getCommentWording(post);
+  const textPrefix = getCommentTextPrefix(post);
   const { commentCount: count, isLoaded, hasMore, error } = list;
 
   function getHint(): string | undefined {
     if (post.publishedAt === null) return t('comments.postQueued');
-    if (count === 0) return t(`${wording}.empty`);
+    if (count === 0) return t(`${textPrefix}.empty`);
     return isLoaded || isOnline ? undefined : t('common.needsConnection');
   }
 
@@ -34,7 +34,7 @@ export function CommentListHeader({ post, list }: { post: Post; list: CommentLis
       <View style={styles.header}>
         <Divider />
         <AppText role="heading" variant="subheading" weight="bold" style={styles.title}>
-          {count > 0 ? t(`${wording}.count`, { count }) : t(`${wording}.title`)}
+          {count > 0 ? t(`${textPrefix}.count`, { count }) : t(`${textPrefix}.title`)}
         </AppText>
         {hint && (
           <AppText variant="secondary" color="textSecondary">
@@ -43,7 +43,7 @@ export function CommentListHeader({ post, list }: { post: Post; list: CommentLis
         )}
         {hasMore && (
           <Button
-            label={t(`${wording}.showEarlier`)}
+            label={t(`${textPrefix}.showEarlier`)}
             variant="outline"
             size="small"
             isBusy={list.isLoadingMore && isOnline && !error}

@@ -15,9 +15,9 @@ import { useMarkPostAsRead } from '@/hooks/notifications/useUnreadNotifications'
 import { CommentInput } from './CommentInput';
 import { CommentListHeader } from './CommentListHeader';
 import { CommentPlaceholder, CommentRow } from './CommentRow';
+import { ReactionBar } from './ReactionBar';
+import { ReactionSummary } from './ReactionSummary';
 import { PostBody } from '../posts/PostBody';
-import { ReactionBar } from '../reactions/ReactionBar';
-import { ReactionSummary } from '../reactions/ReactionSummary';
 
 interface PostWithCommentsProps {
   post: Post;

@@ -19,7 +19,7 @@ const FADE_DURATION_MS = 150;
 interface PhotoLayerProps {
   photo: Photo;
   variant: PhotoVariant;
-  /** Shown until the photo is on the phone. */
+  /** Shown until the photo is downloaded. */
   renderFallback?(hasFailed: boolean): ReactNode;
 }
 
@@ -70,7 +70,7 @@ function PhotoPlaceholder({ hasFailed }: { hasFailed: boolean }): ReactElement {
 
 interface PhotoImageProps {
   photo: Photo;
-  /** `full` shows the thumbnail until the full-size file is on the phone. */
+  /** `full` shows the thumbnail until the full-size file is downloaded. */
   variant?: PhotoVariant;
   /** Sets the size, which stays the same while the photo loads. The photo covers it. */
   style: StyleProp<ViewStyle>;

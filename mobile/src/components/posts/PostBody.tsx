@@ -7,13 +7,13 @@ import { MEDITATION_PARTS, type Post } from '@streamside/domain/posts/post';
 import { SPACING } from '@/constants/layout';
 
 import { PostHeader } from './PostHeader';
-import { PrayerAnswer } from '../lifePosts/PrayerAnswer';
+import { PrayerAnswer } from './PrayerAnswer';
 import { PostPhotoGallery } from '../photos/PostPhotoGallery';
 import { PassagePanel } from '../scripture/PassagePanel';
 import { AppText } from '../ui/AppText';
 import { LinkedText } from '../ui/LinkedText';
 
-/** The whole post, as Post Detail shows it above the responses. */
+/** The whole post, as Post Detail shows it above the reactions and comments. */
 export function PostBody({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -5,15 +5,15 @@ import type { Post } from '@streamside/domain/posts/post';
 import { getPostTexts } from '@streamside/domain/posts/postContent';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
+import { PostFooter } from '@/components/comments/PostFooter';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useLocale } from '@/hooks/core/useLocale';
 
+import { AnsweredPanel } from './AnsweredPanel';
 import { PostHeader } from './PostHeader';
-import { AnsweredPanel } from '../lifePosts/AnsweredPanel';
 import { PostPhotoPreview } from '../photos/PostPhotoPreview';
-import { PostResponseRow } from '../reactions/PostResponseRow';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
@@ -48,7 +48,7 @@ export const PostRow = memo(function PostRow({ post }: { post: Post }): ReactEle
         <PostPhotoPreview post={post} />
         <AnsweredPanel post={post} />
       </Touchable>
-      <PostResponseRow post={post} />
+      <PostFooter post={post} />
     </View>
   );
 });

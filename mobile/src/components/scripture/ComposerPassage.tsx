@@ -8,7 +8,7 @@ import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { SIZE, SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
-import type { Composer } from '@/stores/composer/composerStore';
+import type { Composer } from '@/stores/posts/composerStore';
 
 import { PassageRow } from './PassageRow';
 import { PassageSelector } from './PassageSelector';

@@ -10,7 +10,7 @@ import { hasQuote, toggleQuote } from '@streamside/domain/scripture/verseQuotes'
 import { SIZE, SPACING } from '@/constants/layout';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
 import { playLightHaptic } from '@/platform/haptics';
-import type { Composer } from '@/stores/composer/composerStore';
+import type { Composer } from '@/stores/posts/composerStore';
 
 import type { PassageTextProps } from './PassageText';
 import { PendingText } from './PendingText';

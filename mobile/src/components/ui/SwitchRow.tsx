@@ -23,7 +23,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       controls={
         <Switch
-          // Switch does not map `aria-label` on a phone.
+          // Switch does not map `aria-label` on a device.
           accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}

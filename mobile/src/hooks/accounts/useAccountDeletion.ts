@@ -5,7 +5,7 @@ import { showToast } from '@/stores/overlayStore';
 
 import { useAppStore, useSession } from '../core/appContexts';
 
-/** Returns the function that deletes the account, and then its data on this phone. */
+/** Returns the function that deletes the account, and then its data on this device. */
 export function useAccountDeletion(): () => Promise<void> {
   const { t } = useTranslation();
   const { device, signOut } = useAppStore();

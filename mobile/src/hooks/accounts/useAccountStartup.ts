@@ -6,7 +6,7 @@ import type { UserSettings } from '@streamside/domain/accounts/userSettings';
 
 import { getCurrentLocale } from '@/i18n/i18n';
 import { initializeAccount } from '@/services/accounts/accountSetup';
-import { isAuthenticated } from '@/services/auth/authState';
+import { isAuthenticated } from '@/services/accounts/authState';
 import { getFailureReason } from '@/services/firebase/errors';
 
 import { useAppStore, useSession } from '../core/appContexts';
@@ -24,7 +24,7 @@ function getStage(settings: UserSettings | null | undefined): AccountStage {
   return settings.guidelinesAcceptedAt && settings.faithRecordsConsentedAt ? 'ready' : 'setup';
 }
 
-/** With settings on the phone the account opens at once; without, it is initialized first. */
+/** With settings on the device the account opens at once; without, it is initialized first. */
 export function useAccountStartup(): AccountStartup {
   const { signOut } = useAppStore();
   const session = useSession();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { completeProfileSetup } from '@/services/accounts/accountSetup';
-import { getProviderDisplayName } from '@/services/auth/authState';
+import { getProviderDisplayName } from '@/services/accounts/authState';
 import { getProfileQuery } from '@/services/profiles/profileQuery';
 import { requestConfirmation } from '@/stores/overlayStore';
 

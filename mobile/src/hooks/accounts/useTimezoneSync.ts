@@ -5,7 +5,7 @@ import { getDeviceTimezone } from '@/platform/deviceLocale';
 
 import { useSession } from '../core/appContexts';
 
-/** Keeps the account's timezone equal to the phone's; the server checks attendance dates with it. */
+/** Keeps the account's timezone equal to the device's; the server checks attendance dates with it. */
 export function useTimezoneSync(): void {
   const { settings } = useSession();
   useEffect(() => {

@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { countActivity, type ActivityCounts } from '@streamside/domain/attendance/activityCounts';
+import { countActivity, type ActivityCounts } from '@streamside/domain/activity/activityCounts';
 import {
   calculateCurrentStreak,
   calculateLongestStreak,
-} from '@streamside/domain/attendance/streaks';
+} from '@streamside/domain/activity/streaks';
 
 import { getActivitySummaryQuery } from '@/services/activity/activitySummary';
 
@@ -22,7 +22,7 @@ export interface ActivityRecord extends ActivityCounts {
 }
 
 interface ActivityResult {
-  /** Undefined until the phone holds the server's summary or a full copy of the user's posts. */
+  /** Undefined until the device holds the server's summary or a full copy of the user's posts. */
   activity: ActivityRecord | undefined;
   error: Error | null;
   refresh(): void;

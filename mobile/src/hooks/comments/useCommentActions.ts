@@ -5,10 +5,10 @@ import type { Comment } from '@streamside/domain/comments/comment';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
+import { getCommentTextPrefix } from '@/i18n/commentText';
 import type { InputTarget } from '@/stores/comments/commentStore';
 import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
-import { getCommentWording } from './commentWording';
 import { getCommentInputId } from './useCommentInput';
 import { useSendComment } from './useUnsentComments';
 import { useSession } from '../core/appContexts';
@@ -24,11 +24,11 @@ export interface CommentActions {
 
 export function useCommentActions(post: Post, focusInput: () => void): CommentActions {
   const { t } = useTranslation();
-  const { userId, unsentTexts, responses } = useSession();
-  const { unsentComments, sendingIds, inputTargets, deleteComment } = responses.comments;
+  const { userId, unsentTexts, comments } = useSession();
+  const { unsentComments, sendingIds, inputTargets, deleteComment } = comments;
   const moderationActions = useModerationActions();
   const sendComment = useSendComment();
-  const wording = getCommentWording(post);
+  const textPrefix = getCommentTextPrefix(post);
 
   const deletion = useAction(async (comment: Comment) => {
     await deleteComment(comment);
@@ -37,7 +37,7 @@ export function useCommentActions(post: Post, focusInput: () => void): CommentAc
       inputTargets.removeRecord(post.id);
     }
     unsentTexts.removeRecord(getCommentInputId(post.id, { mode: 'edit', commentId: comment.id }));
-    showToast(t(`${wording}.deletionDone`));
+    showToast(t(`${textPrefix}.deletionDone`));
   });
 
   function setInputTarget(target: InputTarget): void {
@@ -58,13 +58,13 @@ export function useCommentActions(post: Post, focusInput: () => void): CommentAc
 
   function retryComment(comment: Comment): void {
     if (onlineManager.isOnline()) sendComment(comment);
-    else showToast(t(`${wording}.offline`));
+    else showToast(t(`${textPrefix}.offline`));
   }
 
   function createDeleteAction(performDeletion: () => void): MenuAction {
     async function confirmDeletion(): Promise<void> {
       const isConfirmed = await requestConfirmation({
-        title: t(`${wording}.deletionTitle`),
+        title: t(`${textPrefix}.deletionTitle`),
         message: t('comments.deletionMessage'),
         confirmLabel: t('common.delete'),
         isDestructive: true,

@@ -30,7 +30,7 @@ export function useCommentInput(
   post: Post,
   onCommentAdded: (comment: Comment) => void,
 ): CommentInputState {
-  const { comments } = useSession().responses;
+  const { comments } = useSession();
   const storedTarget = useStore(comments.inputTargets.state, (targets) => targets[post.id]);
   const target = storedTarget?.mode === 'reply' && isPrivatePost(post) ? undefined : storedTarget;
   const [text, setText] = useUnsentText(getCommentInputId(post.id, target));

@@ -31,7 +31,7 @@ function useNewestComments(post: Post): LiveList<Comment> {
   const session = useSession();
 
   function applyServerComments(comments: Comment[], isComplete: boolean): void {
-    for (const { id } of comments) session.responses.comments.unsentComments.removeRecord(id);
+    for (const { id } of comments) session.comments.unsentComments.removeRecord(id);
     if (!isComplete) return;
     // The server's count follows later, perhaps after the user has gone back to the feed.
     const commentCount = comments.filter(({ deletedAt }) => deletedAt === null).length;

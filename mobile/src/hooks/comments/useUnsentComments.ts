@@ -14,7 +14,7 @@ export type DeliveryState = 'stored' | 'sending' | 'failed';
 /** The user's comments on the post that are in flight or have failed, oldest first. */
 export function useUnsentComments(postId: string): Comment[] {
   return useStore(
-    useSession().responses.comments.unsentComments.state,
+    useSession().comments.unsentComments.state,
     useShallow((comments) =>
       Object.values(comments)
         .filter((comment) => comment.postId === postId)
@@ -24,7 +24,7 @@ export function useUnsentComments(postId: string): Comment[] {
 }
 
 export function useDeliveryState(commentId: string): DeliveryState {
-  const { unsentComments, sendingIds } = useSession().responses.comments;
+  const { unsentComments, sendingIds } = useSession().comments;
   const isUnsent = useStore(unsentComments.state, (comments) => commentId in comments);
   const isSending = useStore(sendingIds, (ids) => ids.includes(commentId));
   if (!isUnsent) return 'stored';
@@ -34,7 +34,7 @@ export function useDeliveryState(commentId: string): DeliveryState {
 /** Sends an unsent comment, and says why if it fails. */
 export function useSendComment(): (comment: Comment) => void {
   const { t } = useTranslation();
-  const { comments } = useSession().responses;
+  const { comments } = useSession();
   return (comment) => {
     comments
       .sendComment(comment)

@@ -29,7 +29,7 @@ import { useLiveQuery } from '../core/useLiveQuery';
 const pageSchema = z.array(messageSchema);
 
 export interface LiveMessageHistory extends MessageHistory {
-  /** False until the phone has a copy or the server answers. */
+  /** False until the cache or the server provides data. */
   isLoaded: boolean;
   error: Error | null;
   retry(): void;
@@ -38,7 +38,7 @@ export interface LiveMessageHistory extends MessageHistory {
   loadOlder(): void;
 }
 
-/** The newest page is live and cached on the phone; older pages last while the thread is open. */
+/** The newest page is live and persisted locally; older pages last while the thread is open. */
 export function useMessageHistory(conversationId: string): LiveMessageHistory {
   const session = useSession();
   const isOnline = useIsOnline();

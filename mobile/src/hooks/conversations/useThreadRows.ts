@@ -20,7 +20,7 @@ import { useBlockedUserIds } from '../profiles/useRelationships';
 
 interface ThreadRows {
   rows: ThreadRow[];
-  /** True while the phone's copy lacks messages that were unread when the thread opened. */
+  /** True while the device's copy lacks messages that were unread when the thread opened. */
   isAwaitingUnread: boolean;
 }
 

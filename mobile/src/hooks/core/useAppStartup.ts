@@ -18,7 +18,7 @@ const FONT_SOURCES = {
   [FONTS.hangulSerif]: GowunBatang_400Regular,
 };
 
-/** Null until the fonts and the phone's stored state are loaded. Nothing here needs the network. */
+/** Null until the fonts and the device's stored state are loaded. Nothing here needs the network. */
 export function useAppStartup(dependencies: AppDependencies): AppStore | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [appStore, setAppStore] = useState<AppStore | null>(null);

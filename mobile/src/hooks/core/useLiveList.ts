@@ -16,7 +16,7 @@ interface LiveListOptions<Item> {
 }
 
 export interface LiveList<Item> {
-  /** Undefined until the phone has a copy or the server answers. */
+  /** Undefined until the cache or the server provides data. */
   items: Item[] | undefined;
   hasMore: boolean;
   isLoadingMore: boolean;

@@ -13,13 +13,13 @@ interface LiveQueryOptions<Data> {
 }
 
 export interface LiveQueryResult<Data> {
-  /** Undefined until the phone has a copy or the server answers. */
+  /** Undefined until the cache or the server provides data. */
   data: Data | undefined;
   error: Error | null;
   retry(): void;
 }
 
-/** Server data that a listener keeps current while the component is mounted, cached on the phone. */
+/** Server data that a listener keeps current while the component is mounted, persisted locally. */
 export function useLiveQuery<Data>({
   queryKey,
   cacheSchema,

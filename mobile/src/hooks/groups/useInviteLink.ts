@@ -8,7 +8,7 @@ import { useAppStore } from '../core/appContexts';
 import { useAppNavigation } from '../core/useAppNavigation';
 
 /**
- * Stores the code of an invite link on the phone. The app may be killed while the user fetches a
+ * Stores the code of an invite link on the device. The app may be killed while the user fetches a
  * sign-in code from their mail app, so memory is not enough.
  */
 export function useInviteLinkCapture(): void {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { blockUser, unblockUser } from '@/stores/moderation/blocking';
 import { requestConfirmation, showToast } from '@/stores/overlayStore';
+import { blockUser, unblockUser } from '@/tasks/blocking';
 
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';

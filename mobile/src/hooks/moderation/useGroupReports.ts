@@ -39,7 +39,7 @@ export function useGroupReports(
   return { ...reports, ledGroup };
 }
 
-/** Never stored on the phone, since its author may make it private at any time. */
+/** Never stored on the device, since its author may make it private at any time. */
 export function useReportedContent(report: Report): UseQueryResult<ReportedContent | null> {
   const session = useSession();
   return useQuery({

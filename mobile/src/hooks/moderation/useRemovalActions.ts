@@ -17,7 +17,7 @@ interface RemovalActions {
   commentRemoval: Action<[postId: string, commentId: string]>;
 }
 
-/** Takes the post out of the group's cached feed, and off the phone unless it is still visible. */
+/** Removes `groupId` from the cached post, and evicts the post unless it is still visible. */
 function removeCachedTarget(session: Session, groupId: string, postId: string): void {
   const myGroupIds = (session.groups.state.getState().value ?? []).map(({ id }) => id);
   session.posts.updateCachedPost(postId, (post) => {

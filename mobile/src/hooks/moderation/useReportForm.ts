@@ -5,8 +5,8 @@ import { LIMITS } from '@streamside/domain/limits';
 import type { ReportReason, ReportTarget } from '@streamside/domain/moderation/report';
 
 import { reportContent } from '@/services/moderation/moderationActions';
-import { blockUser } from '@/stores/moderation/blocking';
 import { showToast } from '@/stores/overlayStore';
+import { blockUser } from '@/tasks/blocking';
 
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';

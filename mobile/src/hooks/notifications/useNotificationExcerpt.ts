@@ -8,7 +8,7 @@ import { findCachedPost } from '@/services/posts/postCache';
 import { useSession } from '../core/appContexts';
 import { useOwnPosts } from '../posts/useOwnPosts';
 
-/** Empty while loading. A post that is already on the phone costs no read. */
+/** Empty while loading. A post that is already cached costs no read. */
 export function useNotificationExcerpt(
   postId: string,
   commentId: ActivityNotification['commentId'],

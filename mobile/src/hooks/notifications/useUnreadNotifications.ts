@@ -32,7 +32,7 @@ export function useUnreadNotifications(): ActivityNotification[] {
   return data ?? NO_NOTIFICATIONS;
 }
 
-/** Marks `notifications` as read while the screen is focused and the phone is online. */
+/** Marks `notifications` as read while the screen is focused and the device is online. */
 export function useMarkNotificationsAsRead(notifications: ActivityNotification[]): void {
   const session = useSession();
   const isFocused = useIsFocused();

@@ -24,7 +24,7 @@ export function usePhotoUri(photoKey: string, variant: PhotoVariant): PhotoUri {
     queryKey: ['photoUri', key],
     queryFn: () => resolvePhotoUri(session, key),
     staleTime: Infinity,
-    // A file that is already on the phone resolves offline.
+    // A file that is already cached resolves offline.
     networkMode: 'always',
     refetchOnReconnect: true,
   });

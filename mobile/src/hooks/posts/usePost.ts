@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { postSchema, type Post } from '@streamside/domain/posts/post';
 
 import { isPermissionDenied } from '@/services/firebase/errors';
+import { reconcilePost } from '@/services/posts/mergeOwnPosts';
 import { findCachedPost, getPostQueryKey } from '@/services/posts/postCache';
 import { listenToPost } from '@/services/posts/postDocuments';
-import { reconcilePost } from '@/stores/posts/mergeOwnPosts';
 
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
@@ -61,7 +61,7 @@ export function usePost(postId: string): PostResult {
     return isInMyGroups && !blockedUserIds.includes(fetchedPost.authorId) ? fetchedPost : null;
   }, [blockedUserIds, data, feedPost, groups, isQueued, ownPost, session.userId]);
 
-  // Comments of a post that can no longer be read must not stay on the phone.
+  // Comments of a post that can no longer be read are evicted.
   useEffect(() => {
     if (data === null) session.evictQueries([...getPostQueryKey(postId), 'comments']);
   }, [data, postId, session]);

@@ -6,7 +6,7 @@ import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
-import { getComposerRoute } from '../composer/composerRoute';
+import { getComposerRoute } from './composerRoute';
 import { useSession } from '../core/appContexts';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useSharedGroups } from '../groups/useMyGroups';

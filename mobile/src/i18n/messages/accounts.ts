@@ -9,7 +9,7 @@ export const accounts = defineMessages(
       exportMessage: 'Export your writing',
       effects: {
         records: 'Your posts, drafts, sermon notes, photos and streak are erased.',
-        responses: 'Your comments, reactions and messages are erased. Chats show “Deleted user”.',
+        comments: 'Your comments, reactions and messages are erased. Chats show “Deleted user”.',
         groups:
           'A group that only you lead passes to its longest-standing member. One with nobody else is deleted.',
       },
@@ -28,7 +28,7 @@ export const accounts = defineMessages(
       exportMessage: '내 기록 내보내기',
       effects: {
         records: '내 글, 임시 저장 글, 설교 노트, 사진, 출석 기록이 지워져요.',
-        responses: '내 댓글, 반응, 메시지가 지워지고 대화에는 ‘탈퇴한 사용자’로 표시돼요.',
+        comments: '내 댓글, 반응, 메시지가 지워지고 대화에는 ‘탈퇴한 사용자’로 표시돼요.',
         groups:
           '나 혼자 리더인 그룹은 가장 오래된 멤버가 리더가 돼요. 다른 멤버가 없는 그룹은 삭제돼요.',
       },

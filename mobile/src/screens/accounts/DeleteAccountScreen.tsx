@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/types/routes';
 
 const EFFECTS = [
   { name: 'records', icon: 'book-outline' },
-  { name: 'responses', icon: 'chatbubble-outline' },
+  { name: 'comments', icon: 'chatbubble-outline' },
   { name: 'groups', icon: 'people-outline' },
 ] as const;
 

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { parseLocalDate } from '@streamside/domain/dates/localDate';
 
 import { JournalRow } from '@/components/journal/JournalRow';
-import { NoteRow } from '@/components/notes/NoteRow';
+import { NoteRow } from '@/components/journal/NoteRow';
 import { DividedRows } from '@/components/ui/DividedRows';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PendingState } from '@/components/ui/LoadStates';

@@ -2,8 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoteList } from '@/components/journal/NoteList';
 import { PersonalSpaceList } from '@/components/journal/PersonalSpaceList';
-import { NoteList } from '@/components/notes/NoteList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';

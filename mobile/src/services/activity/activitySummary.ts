@@ -1,10 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { activitySummarySchema } from '@streamside/domain/attendance/attendance';
+import { activitySummarySchema } from '@streamside/domain/activity/attendance';
 import { COLLECTIONS } from '@streamside/domain/collections';
 
+import { fetchUserDocument } from '@/services/accounts/userDocuments';
+
 import type { ServiceContext } from '../firebase/serviceContext';
-import { fetchUserDocument } from '../settings/userDocuments';
 
 const SOURCE = { collectionName: COLLECTIONS.activitySummaries, schema: activitySummarySchema };
 

@@ -23,7 +23,7 @@ export function fetchReadMarks(context: ServiceContext): Promise<ReadMark[]> {
   return fetchDocuments(createReadMarksQuery(context), readMarkSchema);
 }
 
-/** Never moves the mark back, so a phone that was offline cannot undo another one's reading. */
+/** Never moves the mark back, so a device that was offline cannot undo another one's reading. */
 export async function advanceReadMark(
   { firestore, userId }: ServiceContext,
   { conversationId, lastReadAt }: ReadMark,

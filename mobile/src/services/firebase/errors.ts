@@ -42,6 +42,6 @@ export function isNetworkError(error: unknown): boolean {
 }
 
 /** True when sending the same write again cannot succeed. */
-export function isRefusal(error: unknown): boolean {
+export function isPermanentError(error: unknown): boolean {
   return isPermissionDenied(error) || getErrorCode(error) === 'invalid-argument';
 }

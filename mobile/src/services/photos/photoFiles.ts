@@ -41,7 +41,7 @@ function getUploadMarkerPath(context: PhotoContext, key: string): string {
   return `${getStagingPath(context, key)}/uploaded`;
 }
 
-/** Encodes an image and keeps it on the phone under a new key. It needs no network. */
+/** Encodes an image and keeps it on the device under a new key. It needs no network. */
 export async function stagePhoto(
   context: PhotoContext,
   sourceUri: string,
@@ -99,7 +99,7 @@ async function uploadFile(context: PhotoContext, sourceKey: string, key: string)
 /**
  * Stores `photos` under `parentPath`, copying those that belong to another parent. A second call
  * uploads only the files that are missing. Rejects with MediaNotFoundError when a photo's bytes
- * are neither on the phone nor in the store.
+ * are neither on the device nor in the store.
  */
 export async function uploadPhotos(
   context: PhotoContext,

@@ -39,7 +39,7 @@ export async function uploadPostPhotos(
   const postPath = getPostPath(postId);
   const stored = await ensureStoredPost(context, postId, fields, stamp);
 
-  // A post that another phone changed takes no photos; the write that follows reports the conflict.
+  // A post that another device changed takes no photos; the write that follows reports the conflict.
   if (stored.status !== 'deleted' && !isConflicting(stored, stamp)) {
     const storedKeys = stored.photos.map(({ key }) => key);
     const newPhotos = fields.photos.filter(

@@ -42,7 +42,7 @@ function getStaleTimeMs(passagesByDate: PassagesByDate = {}): number {
   return passagesByDate[today] ? STALE_TIME_MS : MISSING_PASSAGE_STALE_TIME_MS;
 }
 
-/** The key has no date, so that a phone that is offline on a later day finds the cached days. */
+/** The key has no date, so that a device that is offline on a later day finds the cached days. */
 export function getDailyPassagesQuery(context: ServiceContext, locale: Locale) {
   return queryOptions({
     queryKey: ['dailyPassages', locale],

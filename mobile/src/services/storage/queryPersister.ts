@@ -7,8 +7,7 @@ import {
 import { z } from 'zod';
 
 import type { ErrorReporter } from '@/platform/errorReporter';
-
-import { openTable, parseRecord } from './keyValueStorage';
+import { openTable, parseRecord } from '@/platform/keyValueStorage';
 
 const MAX_CACHE_LENGTH = 2_000_000;
 const MAX_ENTRY_LENGTH = 500_000;
@@ -22,7 +21,7 @@ export function createPagedCacheSchema(pageSchema: z.ZodType): z.ZodType {
 }
 
 export interface QueryPersister {
-  /** Removes the data of every query under `queryKey` from memory and from the phone. */
+  /** Removes the data of every query under `queryKey` from memory and from the device. */
   evictQueries(queryKey: QueryKey): void;
   /** Writes what is pending and stops persisting. */
   dispose(): Promise<void>;

@@ -27,6 +27,7 @@ import {
   discardStagedPhotos,
   evictCachedPhotos,
 } from '@/services/photos/photoFiles';
+import type { UserDocumentStore } from '@/stores/accounts/userDocumentStore';
 
 import {
   createMessageWriteQueue,
@@ -43,7 +44,6 @@ import { createRecordStore, type Records, type RecordStore } from '../core/recor
 import type { StoreContext } from '../core/storeContext';
 import type { WriteQueue } from '../core/writeQueue';
 import { showNotice } from '../overlayStore';
-import type { UserDocumentStore } from '../settings/userDocumentStore';
 
 interface MessageStoreSources {
   settings: UserDocumentStore<UserSettings>;
@@ -60,7 +60,7 @@ export interface MessageStore {
   queue: WriteQueue<MessageWrite>;
   /** The latest sends and erasures by conversation id, which a listener may not have seen yet. */
   confirmedMessages: StoreApi<Records<Message[]>>;
-  /** Resolves to whether the phone has stored the message. It shows at once. */
+  /** Resolves to whether the device has stored the message. It shows at once. */
   sendMessage(conversationId: string, body: string, photo?: Photo): Promise<boolean>;
   /** Erases one of the user's messages for everyone, or cancels it if it is unsent. */
   deleteMessage(conversationId: string, message: Message): void;
@@ -85,7 +85,7 @@ export async function createMessageStore(
     createUnreadCountStore(context, { conversations, readMarks, blockedUserIds }),
   ]);
 
-  /** Takes a conversation off the phone. Text that can no longer be sent is shown once more. */
+  /** Evicts a conversation from local storage. Text that can no longer be sent is shown once more. */
   function evictConversation(conversationId: string): void {
     const writes = queue.state.getState();
     const unsentBodies = getUnsentMessages(writes, conversationId).map(
@@ -176,7 +176,7 @@ export async function createMessageStore(
       if (message.photo) void discardStagedPhotos(context, [message.photo]);
     },
 
-    // The summary's time can be a phone's, so the mark comes from the stored conversation.
+    // The summary's time can be a device's, so the mark comes from the stored conversation.
     markAllAsRead(conversationId) {
       const stored = conversations.state.getState().value?.find(({ id }) => id === conversationId);
       if (stored) readMarks.markAsRead(conversationId, stored.lastMessageAt);

@@ -94,7 +94,7 @@ export async function createMessageWriteQueue(
     try {
       await deliverMessage(write);
     } catch (error) {
-      // No retry brings a lost photo file back, and it would hold up the messages behind it.
+      // A missing photo file is a permanent error, and would block the later messages.
       if (!(error instanceof MediaNotFoundError)) throw error;
       if (!queue.isSuperseded(write)) showToast(i18n.t('conversations.message.refusedToast'));
     }

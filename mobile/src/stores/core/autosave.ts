@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const AUTOSAVE_IDLE_DELAY_MS = 3000;
 export const AUTOSAVE_MAX_DELAY_MS = 10_000;
-/** How long an autosave is held on the phone before it is sent to the server. */
+/** How long an autosave is delayed before it is sent to the server. */
 export const SERVER_AUTOSAVE_DELAY_MS = 30_000;
 
 export type SaveState = 'untouched' | 'saving' | 'saved' | 'failed';

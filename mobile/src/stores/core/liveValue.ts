@@ -8,12 +8,12 @@ import { createRecordStore } from './recordStore';
 import type { StoreContext } from './storeContext';
 
 export interface LiveValueState<Value> {
-  /** Undefined until the phone has a copy or the server answers. */
+  /** Undefined until the cache or the server provides data. */
   value: Value | undefined;
   error: Error | null;
 }
 
-/** Server data that one listener keeps current for the whole session, cached on the phone. */
+/** Server data that one listener keeps current for the whole session, persisted locally. */
 export interface LiveValue<Value> {
   state: StoreApi<LiveValueState<Value>>;
   /** Starts the listener, or restarts it after an error. */

@@ -14,14 +14,14 @@ import { createRecordStore, type Records } from './recordStore';
 import type { StoreContext } from './storeContext';
 
 export interface MirrorStatus {
-  /** The phone's copy has been read into memory. */
+  /** The device's copy has been read into memory. */
   isLoaded: boolean;
   /** A sync has reached the end, in this run of the app or an earlier one. */
   isComplete: boolean;
   syncError: Error | null;
 }
 
-/** The phone's full copy of the user's own documents in one collection, tombstones included. */
+/** The device's full copy of the user's own documents in one collection, tombstones included. */
 export interface Mirror<Stored> {
   state: StoreApi<Records<Stored>>;
   status: StoreApi<MirrorStatus>;

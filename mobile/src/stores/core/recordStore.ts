@@ -2,10 +2,10 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { i18n } from '@/i18n/i18n';
-import { openTable, parseRecord, type StorageClass } from '@/services/storage/keyValueStorage';
+import { openTable, parseRecord, type StorageClass } from '@/platform/keyValueStorage';
 
-import { showToast } from '../overlayStore';
 import type { StoreContext } from './storeContext';
+import { showToast } from '../overlayStore';
 
 export type Records<Value> = Readonly<Record<string, Value>>;
 
@@ -15,7 +15,7 @@ export interface RecordStore<Value> {
   /** Resolves to the number of stored records once they are in `state`. */
   loadPromise: Promise<number>;
   getRecord(recordId: string): Value | undefined;
-  /** Resolves to false when the phone could not store the records; the user has then been told. */
+  /** Resolves to false when the device could not store the records; the user has then been told. */
   putRecords(records: Records<Value>): Promise<boolean>;
   removeRecord(recordId: string): void;
 }

@@ -4,9 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { subscribeToBackground, subscribeToResume } from '@/platform/appActivity';
 import { createRandomId } from '@/platform/randomId';
-import { isAuthenticated } from '@/services/auth/authState';
+import { isAuthenticated } from '@/services/accounts/authState';
 import { calculateRetryDelayMs } from '@/services/firebase/backoff';
-import { isNetworkError, isRefusal } from '@/services/firebase/errors';
+import { isNetworkError, isPermanentError } from '@/services/firebase/errors';
 
 import { createRecordStore, type Records } from './recordStore';
 import type { StoreContext } from './storeContext';
@@ -16,9 +16,9 @@ export interface QueuedWrite<Payload> {
   /** New for each payload; a document that stores it has already received this write. */
   writeId: string;
   sequence: number;
-  /** Epoch milliseconds before which the write is held back, to batch autosaves. */
+  /** Epoch milliseconds before which the write is delayed, to batch autosaves. */
   sendAfter: number;
-  /** The server refused it. It stays on the phone until it is retried, replaced or removed. */
+  /** The server refused it. It stays on the device until it is retried, replaced or removed. */
   isRefused: boolean;
   payload: Payload;
 }
@@ -43,7 +43,7 @@ export interface WriteQueue<Payload> {
   state: StoreApi<Records<QueuedWrite<Payload>>>;
   /** Consecutive failed attempts by document id, since the app started. */
   failureCounts: StoreApi<Records<number>>;
-  /** Resolves to whether the phone has stored the write. The state changes at once. */
+  /** Resolves to whether the device has stored the write. The state changes at once. */
   enqueueWrite(documentId: string, payload: Payload, delayMs?: number): Promise<boolean>;
   /** Sends a delayed, failing or refused write now. */
   retryWrite(documentId: string): void;
@@ -110,7 +110,7 @@ export async function createWriteQueue<Payload>(
       if (!isSuperseded(write) && !context.isDisposed()) removeWrite(write.documentId);
     } catch (error) {
       // A denial that sign-out caused says nothing about the write.
-      const isWriteRefused = isRefusal(error) && (await isAuthenticated(context));
+      const isWriteRefused = isPermanentError(error) && (await isAuthenticated(context));
       if (isSuperseded(write) || context.isDisposed()) return;
       if (!isWriteRefused) return scheduleRetry(write, error);
       void writes.putRecords({ [write.documentId]: { ...write, isRefused: true } });
@@ -131,7 +131,7 @@ export async function createWriteQueue<Payload>(
       if (write.isRefused || visitedKeys.has(orderingKey)) continue;
       visitedKeys.add(orderingKey);
 
-      // In the background nothing is held back, since the system may end the app there.
+      // In the background nothing is delayed, since the system may end the app there.
       const sendAfter = focusManager.isFocused() ? write.sendAfter : 0;
       const dueTime = Math.max(sendAfter, nextAttemptTimes.get(write.documentId) ?? 0);
       if (dueTime > Date.now()) {
@@ -175,13 +175,13 @@ export async function createWriteQueue<Payload>(
     enqueueWrite(documentId, payload, delayMs = 0) {
       const queued = writes.getRecord(documentId);
       const now = Date.now();
-      // A write that is still held back keeps its time, so continuous edits cannot postpone it.
-      const heldUntil = queued && queued.sendAfter > now ? queued.sendAfter : Infinity;
+      // A write that is still delayed keeps its time, so continuous edits cannot postpone it.
+      const scheduledTime = queued && queued.sendAfter > now ? queued.sendAfter : Infinity;
       return storeWrite({
         documentId,
         writeId: createRandomId(),
         sequence: queued?.sequence ?? (getWrites().at(-1)?.sequence ?? 0) + 1,
-        sendAfter: delayMs === 0 ? 0 : Math.min(now + delayMs, heldUntil),
+        sendAfter: delayMs === 0 ? 0 : Math.min(now + delayMs, scheduledTime),
         isRefused: false,
         payload: queued ? (handler.mergePayloads?.(queued.payload, payload) ?? payload) : payload,
       });

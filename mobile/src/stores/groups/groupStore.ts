@@ -20,7 +20,7 @@ function findMissingIds(groups: Group[], otherGroups: Group[]): string[] {
   return groups.map(({ id }) => id).filter((id) => !otherGroups.some((other) => other.id === id));
 }
 
-/** The user's groups and personal space. Leaving a group takes its content off the phone. */
+/** The user's groups and personal space. Leaving a group evicts its cached content. */
 export async function createGroupStore(context: StoreContext): Promise<LiveValue<Group[]>> {
   const myGroups = await createLiveValue(context, 'groups', z.array(groupSchema), (observer) =>
     listenToMyGroups(context, observer),

@@ -16,16 +16,16 @@ import {
   createTestUser,
 } from '../../../../tests/support/fixtures';
 import { createImageUri } from '../../../../tests/support/imageMocks';
-import { startHeadlessApp } from '../../../../tests/support/testPhone';
+import { startHeadlessApp } from '../../../../tests/support/testDevice';
 import { waitUntil } from '../../../../tests/support/waitUntil';
 import { overlayStore } from '../overlayStore';
 
-/** A phone with a new life post in its composer. `beforePut` and `afterPut` surround each upload. */
+/** A device with a new life post in its composer. `beforePut` and `afterPut` surround each upload. */
 async function setUpPhotoPost(photoCount: number) {
   const user = await createTestUser();
   const beforePut = jest.fn(async (_key: string) => {});
   const afterPut = jest.fn();
-  const phone = await startHeadlessApp({
+  const device = await startHeadlessApp({
     user,
     overrides: ({ mediaStore }) => ({
       mediaStore: {
@@ -38,33 +38,33 @@ async function setUpPhotoPost(photoCount: number) {
     }),
   });
   const postId = randomUUID();
-  const stageNewPhoto = () => stagePhoto(phone.getSession(), createImageUri(), `posts/${postId}`);
+  const stageNewPhoto = () => stagePhoto(device.getSession(), createImageUri(), `posts/${postId}`);
   const photos = await Promise.all(Array.from({ length: photoCount }, stageNewPhoto));
-  const getPosts = () => phone.getSession().posts;
+  const getPosts = () => device.getSession().posts;
   const waitUntilSent = () =>
     waitUntil(() => expect(getPosts().queue.state.getState()).toEqual({}));
 
-  function publish(fields = {}, id = postId) {
+  function publishLifePost(fields = {}, id = postId) {
     const content = createPostContent(user.userId, { kind: 'life', photos, ...fields });
     getPosts().publishPost({ id, revision: 0 }, content);
   }
 
   return {
     user,
-    phone,
+    device,
     postId,
     photos,
     beforePut,
     afterPut,
     stageNewPhoto,
     getPosts,
-    publish,
+    publishLifePost,
     waitUntilSent,
     readPosts: () => readDocuments('posts', where('authorId', '==', user.userId)),
     findStagedUri: ({ key }) =>
-      phone.fakes.fileStore.findUri('document', `${user.userId}/staged/${key}/image.jpg`),
+      device.fakes.fileStore.findUri('document', `${user.userId}/staged/${key}/image.jpg`),
     async publishAndWait() {
-      publish();
+      publishLifePost();
       await waitUntilSent();
       return getPosts().ownPosts.getState().postsById[postId];
     },
@@ -81,15 +81,15 @@ async function readStoredKeys(postId: string) {
 
 describe('publishing a post with photos', () => {
   it('sends five photos written offline once, after a restart and a cache purge', async () => {
-    const { user, phone, postId, photos, publish, waitUntilSent, readPosts } =
+    const { user, device, postId, photos, publishLifePost, waitUntilSent, readPosts } =
       await setUpPhotoPost(5);
-    phone.goOffline();
-    publish();
-    await phone.quit();
-    await phone.fakes.fileStore.deletePath('cache', user.userId);
-    await phone.restart();
+    device.goOffline();
+    publishLifePost();
+    await device.terminateApp();
+    await device.fakes.fileStore.deletePath('cache', user.userId);
+    await device.restart();
 
-    phone.goOnline();
+    device.goOnline();
     await waitUntilSent();
 
     expect(await readPosts()).toMatchObject([{ id: postId, status: 'published', photos }]);
@@ -97,26 +97,26 @@ describe('publishing a post with photos', () => {
   });
 
   it('keeps the post queued and unpublished while an upload fails', async () => {
-    const { postId, beforePut, publish, getPosts, readPosts } = await setUpPhotoPost(1);
+    const { postId, beforePut, publishLifePost, getPosts, readPosts } = await setUpPhotoPost(1);
     beforePut.mockRejectedValue({ code: 'unavailable' });
 
-    publish();
+    publishLifePost();
 
     await waitUntil(() => expect(getPosts().queue.failureCounts.getState()).toHaveProperty(postId));
     expect(await readPosts()).toMatchObject([{ status: 'draft', photos: [] }]);
   });
 
   it('uploads only the missing photos after a failure and a restart', async () => {
-    const { phone, photos, beforePut, publish, waitUntilSent } = await setUpPhotoPost(2);
+    const { device, photos, beforePut, publishLifePost, waitUntilSent } = await setUpPhotoPost(2);
     beforePut.mockImplementation(async (key) => {
       if (key === photos[1].key) throw { code: 'unavailable' };
     });
-    publish();
+    publishLifePost();
     await waitUntil(() => expect(beforePut).toHaveBeenCalledWith(photos[1].key));
-    await phone.quit();
+    await device.terminateApp();
     beforePut.mockReset().mockResolvedValue();
 
-    await phone.restart();
+    await device.restart();
     await waitUntilSent();
 
     expect(beforePut.mock.calls.flat().sort()).toEqual(getKeys([photos[1]]));
@@ -126,9 +126,9 @@ describe('publishing a post with photos', () => {
     ['an upload', 1],
     ['the publication', 2],
   ])('stores the post once when the acknowledgement of %s is lost', async (_step, putCount) => {
-    const { phone, postId, photos, afterPut, publishAndWait, readPosts } = await setUpPhotoPost(1);
+    const { device, postId, photos, afterPut, publishAndWait, readPosts } = await setUpPhotoPost(1);
     afterPut.mockImplementation(() => {
-      if (afterPut.mock.calls.length === putCount) phone.proxy.dropCommitResponses(1);
+      if (afterPut.mock.calls.length === putCount) device.proxy.dropCommitResponses(1);
     });
 
     await publishAndWait();
@@ -151,10 +151,10 @@ describe('publishing a post with photos', () => {
   });
 
   it('returns a refused post to drafts with its photos', async () => {
-    const { postId, photos, publish, waitUntilSent, readPosts } = await setUpPhotoPost(1);
+    const { postId, photos, publishLifePost, waitUntilSent, readPosts } = await setUpPhotoPost(1);
     const { groupId } = await createTestGroup(await createTestUser());
 
-    publish({ targetGroupIds: [groupId] });
+    publishLifePost({ targetGroupIds: [groupId] });
     await waitUntilSent();
 
     expect(await readPosts()).toMatchObject([{ status: 'draft', photos }]);
@@ -162,9 +162,11 @@ describe('publishing a post with photos', () => {
   });
 
   it('keeps the rest as a draft when a photo no longer exists', async () => {
-    const { postId, photos, publish, waitUntilSent, readPosts } = await setUpPhotoPost(1);
+    const { postId, photos, publishLifePost, waitUntilSent, readPosts } = await setUpPhotoPost(1);
 
-    publish({ photos: [{ ...photos[0], key: `posts/${postId}/photos/absent` }, ...photos] });
+    publishLifePost({
+      photos: [{ ...photos[0], key: `posts/${postId}/photos/absent` }, ...photos],
+    });
     await waitUntilSent();
 
     expect(await readPosts()).toMatchObject([{ status: 'draft', photos }]);
@@ -174,11 +176,12 @@ describe('publishing a post with photos', () => {
 
 describe('copies', () => {
   it('stores the photos of a shared copy under the copy', async () => {
-    const { postId, photos, publish, publishAndWait, waitUntilSent } = await setUpPhotoPost(1);
+    const { postId, photos, publishLifePost, publishAndWait, waitUntilSent } =
+      await setUpPhotoPost(1);
     await publishAndWait();
     const copyId = randomUUID();
 
-    publish({ sourcePostId: postId }, copyId);
+    publishLifePost({ sourcePostId: postId }, copyId);
     await waitUntilSent();
 
     const copy = await readDocument(`posts/${copyId}`);
@@ -189,7 +192,7 @@ describe('copies', () => {
   });
 
   it.each([
-    ['edited', { body: 'From the other phone' }],
+    ['edited', { body: 'From the other device' }],
     ['deleted', { status: 'deleted' }],
   ])('keeps all photos in a conflicted copy of a post %s elsewhere', async (_change, fields) => {
     const {
@@ -234,20 +237,20 @@ describe('deleting bytes', () => {
   });
 
   it('moves a sent photo from the staging directory to the cache', async () => {
-    const { phone, photos, findStagedUri, publishAndWait } = await setUpPhotoPost(1);
+    const { device, photos, findStagedUri, publishAndWait } = await setUpPhotoPost(1);
 
     await publishAndWait();
-    phone.goOffline();
+    device.goOffline();
 
     expect(await findStagedUri(photos[0])).toBeNull();
-    expect(await resolvePhotoUri(phone.getSession(), photos[0].key)).toEqual(expect.any(String));
+    expect(await resolvePhotoUri(device.getSession(), photos[0].key)).toEqual(expect.any(String));
   });
 
   it('deletes a staged photo that no post uses at the next start', async () => {
-    const { phone, photos, findStagedUri } = await setUpPhotoPost(1);
+    const { device, photos, findStagedUri } = await setUpPhotoPost(1);
     expect(await findStagedUri(photos[0])).not.toBeNull();
 
-    await phone.restart();
+    await device.restart();
 
     expect(await findStagedUri(photos[0])).toBeNull();
   });

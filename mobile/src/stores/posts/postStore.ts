@@ -20,6 +20,9 @@ import { resolveEditedVersion } from '@/services/firebase/revisions';
 import { updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
+import { computeOwnPosts, type OwnPosts } from './ownPosts';
+import { discardUnusedStagedPhotos } from './postPhotos';
+import { createPostWriteQueue, type PostWrite } from './postWrites';
 import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
 import { createDerivedStore } from '../core/derivedStore';
 import { createMirror, type Mirror } from '../core/mirror';
@@ -27,9 +30,6 @@ import { createRecordStore, type RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
 import { showNotice } from '../overlayStore';
-import { computeOwnPosts, type OwnPosts } from './ownPosts';
-import { discardUnusedStagedPhotos } from './postPhotos';
-import { createPostWriteQueue, type PostWrite } from './postWrites';
 
 /** Names a post and the revision that the user's change starts from. */
 export type PostVersion = Pick<Post, 'id' | 'revision'>;
@@ -68,7 +68,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
   const unsavedEdits = createRecordStore(context, 'data', 'post-edits', unsavedEditSchema);
   const [queue, privacyQueue] = await Promise.all([
     createPostWriteQueue(context, mirror),
-    // Separate from the post queue, so that neither a conflict nor a slow upload can hold it up.
+    // Separate from the post queue, so that neither a conflict nor a slow upload can block it.
     createWriteQueue(context, {
       name: 'post-privacy',
       payloadSchema: z.null(),

@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+
+import type { AppDependencies } from '@/platform/appDependencies';
+import { nativeFileStore } from '@/platform/fileStore';
+import { createNativeNotifier } from '@/platform/localNotifier';
+import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
+import { createSecurePersistence } from '@/platform/secureStorage';
+import { nativeShareSheet } from '@/platform/shareSheet';
+import { nativeSystemUi } from '@/platform/systemUi';
+
+import { createEmulatorClient } from './emulatorClient';
+import { DEVELOPMENT_ENVIRONMENT, LOOPBACK_HOST } from './emulators';
+import { createCommonDependencies } from './fakes/commonDependencies';
+import { createFileMediaStore } from './fakes/fileMediaStore';
+
+export function createDeviceDependencies(): AppDependencies {
+  // The emulators run on the computer that serves the bundle.
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+  const persistence = createSecurePersistence();
+  const firebaseClient = createEmulatorClient({ ...DEVELOPMENT_ENVIRONMENT, host, persistence });
+  return {
+    ...createCommonDependencies(),
+    firebaseClient,
+    // The fake keeps photos on this device, so it cannot show seeded ones or another member's.
+    mediaStore:
+      process.env.EXPO_PUBLIC_MEDIA_STORE === 'fake'
+        ? createFileMediaStore(nativeFileStore)
+        : createFirestoreMediaStore(firebaseClient, nativeFileStore),
+    localNotifier: createNativeNotifier(),
+    fileStore: nativeFileStore,
+    shareSheet: nativeShareSheet,
+    systemUi: nativeSystemUi,
+  };
+}

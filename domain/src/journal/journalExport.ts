@@ -1,0 +1,45 @@
+import type { SermonNote } from './sermonNote';
+import type { Comment } from '../comments/comment';
+import type { Photo } from '../photos/photo';
+import type { Post } from '../posts/post';
+
+export const EXPORT_FORMATS = ['markdown', 'json', 'zip'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+/** A part of the user's writing that could not be read in full. */
+export type Omission = 'posts' | 'notes' | 'comments' | 'photos';
+
+/** Everything that one user wrote. Each list is oldest first. */
+export interface JournalExport {
+  exportedAt: number;
+  posts: Post[];
+  drafts: Post[];
+  /** Published posts with the changes that the user typed and did not save. */
+  unsavedEdits: Post[];
+  notes: SermonNote[];
+  comments: Comment[];
+  /** Of the groups that the user still belongs to. */
+  groupNamesById: Record<string, string>;
+  /** The path in the archive of each photo that it holds, by photo key. */
+  photoPathsByKey: Record<string, string>;
+  omissions: Omission[];
+}
+
+interface ArchivePhoto {
+  photo: Photo;
+  path: string;
+}
+
+/** Each photo once, named by the day of its post: `photos/2027-01-03-2.jpg`. */
+export function listArchivePhotos({ posts, drafts, unsavedEdits }: JournalExport): ArchivePhoto[] {
+  const photosByKey = new Map<string, ArchivePhoto>();
+  const countsByDate = new Map<string, number>();
+  for (const { photos, localDate } of [...posts, ...drafts, ...unsavedEdits]) {
+    for (const photo of photos.filter(({ key }) => !photosByKey.has(key))) {
+      const count = (countsByDate.get(localDate) ?? 0) + 1;
+      countsByDate.set(localDate, count);
+      photosByKey.set(photo.key, { photo, path: `photos/${localDate}-${count}.jpg` });
+    }
+  }
+  return [...photosByKey.values()];
+}

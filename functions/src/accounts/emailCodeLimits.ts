@@ -1,0 +1,19 @@
+import { EMAIL_CODE_RESEND_DELAY_MS } from '@streamside/domain/accounts/emailCode';
+
+import type { RateLimit } from '../core/rateLimit';
+
+const HOUR_MS = 3_600_000;
+
+export function getEmailRateLimitKey(email: string): string {
+  return `emailCode:${email}`;
+}
+
+export function getEmailCodeRateLimits(email: string, clientAddress: string): RateLimit[] {
+  const key = getEmailRateLimitKey(email);
+  return [
+    { key, maxCount: 1, windowMs: EMAIL_CODE_RESEND_DELAY_MS },
+    { key, maxCount: 5, windowMs: HOUR_MS },
+    // High, because a whole church may share one address.
+    { key: `emailCodeIp:${clientAddress}`, maxCount: 300, windowMs: HOUR_MS },
+  ];
+}

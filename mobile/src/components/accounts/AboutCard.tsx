@@ -1,0 +1,50 @@
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
+import { useAppStore } from '@/hooks/core/appContexts';
+import { copyText } from '@/hooks/core/copyText';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+
+export function AboutCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { supportEmail } = useAppStore().dependencies.operatorConfig;
+
+  function handlePressSupport(): void {
+    // A device with no mail app rejects the link.
+    openURL(`mailto:${supportEmail}`).catch(() => copyText(supportEmail));
+  }
+
+  return (
+    <RowCard>
+      <ListRow
+        icon="people-outline"
+        title={t('policies.guidelines.title')}
+        hasChevron
+        onPress={() => navigation.navigate('Policy', { document: 'guidelines' })}
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title={t('policies.privacy.title')}
+        hasChevron
+        onPress={() => navigation.navigate('Policy', { document: 'privacy' })}
+      />
+      <ListRow
+        icon="help-circle-outline"
+        title={t('settings.support')}
+        subtitle={supportEmail}
+        hasChevron
+        onPress={handlePressSupport}
+      />
+      <ListRow
+        icon="information-circle-outline"
+        title={t('settings.version')}
+        value={Constants.expoConfig?.version}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { emailSchema } from '@streamside/domain/accounts/emailCode';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { TextField } from '@/components/ui/TextField';
+import { useRequestEmailCode } from '@/hooks/accounts/useRequestEmailCode';
+
+/** Asks for an address and sends a code to it. */
+export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }): ReactElement {
+  const { t } = useTranslation();
+  const [input, setInput] = useState('');
+  const [isInvalid, setIsInvalid] = useState(false);
+  const requestCode = useRequestEmailCode();
+
+  function handleChange(text: string): void {
+    setInput(text);
+    setIsInvalid(false);
+    requestCode.clearError();
+  }
+
+  async function handleSubmit(): Promise<void> {
+    const email = emailSchema.safeParse(input).data;
+    setIsInvalid(email === undefined);
+    if (email && (await requestCode.run(email))) onCodeSent(email);
+  }
+
+  return (
+    <FormScreen
+      title={t('auth.email.title')}
+      message={t('auth.email.message')}
+      submit={{
+        label: t('auth.email.submit'),
+        isBusy: requestCode.isPending,
+        onPress: handleSubmit,
+      }}
+    >
+      <TextField
+        label={t('auth.email.label')}
+        value={input}
+        errorMessage={isInvalid ? t('auth.email.invalid') : requestCode.errorMessage}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        keyboardType="email-address"
+        returnKeyType="send"
+        onChangeText={handleChange}
+        onSubmitEditing={handleSubmit}
+      />
+    </FormScreen>
+  );
+}

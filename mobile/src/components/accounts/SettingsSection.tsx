@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/layout';
+
+export function SettingsSection(props: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="secondary" weight="semibold" color="textSecondary">
+        {props.title}
+      </AppText>
+      {props.children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+});

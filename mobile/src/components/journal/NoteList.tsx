@@ -1,0 +1,69 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { getMonth } from '@streamside/domain/dates/month';
+import { indexNotes } from '@streamside/domain/journal/noteSearch';
+import { createSectionRows } from '@streamside/domain/journal/sections';
+import type { SermonNote } from '@streamside/domain/journal/sermonNote';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useSession } from '@/hooks/core/appContexts';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useSearch } from '@/hooks/journal/useSearch';
+
+import { EntryList } from './EntryList';
+import { NoteRow } from './NoteRow';
+
+export function NoteList(): ReactElement {
+  const { t } = useTranslation();
+  const { notes } = useSession();
+  const navigation = useAppNavigation();
+  const search = useSearch(useStore(notes.ownNotes), indexNotes);
+  const rows = useMemo(
+    () => createSectionRows(search.results, (note) => getMonth(note.serviceDate)),
+    [search.results],
+  );
+  const renderNote = useCallback(
+    (note: SermonNote) => <NoteRow note={note} query={search.query} />,
+    [search.query],
+  );
+  const openNewNote = () => navigation.navigate('NoteEditor');
+
+  return (
+    <>
+      <EntryList
+        label={t('notes.title')}
+        mirror={notes.mirror}
+        rows={rows}
+        search={search}
+        renderEntry={renderNote}
+        header={
+          <View style={styles.search}>
+            <SearchField
+              placeholder={t('notes.search')}
+              value={search.input}
+              onChangeText={search.setInput}
+            />
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            title={t('notes.empty.title')}
+            message={t('notes.empty.message')}
+            actions={[{ label: t('notes.empty.action'), onPress: openNewNote }]}
+          />
+        }
+      />
+      <FloatingButton label={t('notes.newNote')} onPress={openNewNote} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.lg },
+});

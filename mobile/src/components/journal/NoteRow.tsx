@@ -1,0 +1,88 @@
+import { isSunday } from 'date-fns/isSunday';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { parseLocalDate } from '@streamside/domain/dates/localDate';
+import type { SermonNote } from '@streamside/domain/journal/sermonNote';
+import { createExcerpt } from '@streamside/domain/search/excerpt';
+import type { SearchQuery } from '@streamside/domain/search/searchQuery';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconCaption } from '@/components/ui/IconCaption';
+import { RADIUS, SIZE, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useBackupState } from '@/hooks/journal/useBackupState';
+import { formatDate } from '@/i18n/dateText';
+
+import { EntryRow } from './EntryRow';
+import { HighlightedPassage, HighlightedText } from './HighlightedText';
+
+const SEPARATOR = ' · ';
+
+interface NoteRowProps {
+  note: SermonNote;
+  query?: SearchQuery | null;
+}
+
+function DateTile({ localDate }: { localDate: string }): ReactElement {
+  const { t } = useTranslation();
+  const date = parseLocalDate(localDate);
+  return (
+    <View style={useStyles().tile}>
+      <AppText variant="subheading">{date.getDate()}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {isSunday(date) ? t('notes.sundayAbbreviation') : formatDate(date, 'shortWeekday')}
+      </AppText>
+    </View>
+  );
+}
+
+export const NoteRow = memo(function NoteRow({ note, query = null }: NoteRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const backupState = useBackupState(note);
+  const excerpt = createExcerpt(note.body, query);
+
+  return (
+    <EntryRow
+      tile={<DateTile localDate={note.serviceDate} />}
+      onPress={() => navigation.navigate('NoteEditor', { noteId: note.id })}
+    >
+      <AppText variant="label" color={note.title ? 'text' : 'textSecondary'} numberOfLines={2}>
+        {note.title ? <HighlightedText text={note.title} query={query} /> : t('notes.untitled')}
+      </AppText>
+      <AppText variant="caption" weight="semibold" color="accent" numberOfLines={3}>
+        {t(`notes.serviceTypes.${note.serviceType}`)}
+        {note.passageRef && SEPARATOR}
+        {note.passageRef && <HighlightedPassage passageRef={note.passageRef} query={query} />}
+        {note.preacher !== '' && SEPARATOR}
+        <HighlightedText text={note.preacher} query={query} />
+      </AppText>
+      {excerpt !== '' && (
+        <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+          <HighlightedText text={excerpt} query={query} />
+        </AppText>
+      )}
+      {backupState && (
+        <IconCaption
+          icon={backupState === 'waiting' ? 'time-outline' : 'alert-circle-outline'}
+          color={backupState === 'waiting' ? 'textSecondary' : 'danger'}
+          text={t(`notes.backup.${backupState}`)}
+        />
+      )}
+    </EntryRow>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, textScale }) => ({
+  tile: {
+    minWidth: SIZE.tile * textScale,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xs + 2,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.surface,
+  },
+}));

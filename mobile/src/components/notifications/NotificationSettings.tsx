@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import {
+  REMINDER_KINDS,
+  REMINDER_TIME_FIELDS,
+  type ReminderKind,
+} from '@streamside/domain/notifications/reminders';
+
+import { PendingState } from '@/components/ui/LoadStates';
+import { RowCard } from '@/components/ui/RowCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useSession } from '@/hooks/core/appContexts';
+import {
+  requestNotificationPermission,
+  useNotificationPermission,
+} from '@/hooks/notifications/useNotificationPermission';
+
+import { PermissionNotice } from './PermissionNotice';
+import { ReminderTimeRow } from './ReminderTimeRow';
+
+const REMINDER_ICONS = { dailyWord: 'sunny-outline', meditationReminder: 'alarm-outline' } as const;
+
+export function NotificationSettings(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { state, updateFields, startListener } = session.notificationPrefs;
+  const prefs = useStore(state);
+  const permission = useNotificationPermission();
+  if (!prefs) return <PendingState error={null} onRetry={startListener} />;
+
+  function handleToggle(field: ReminderKind | 'activity', isOn: boolean): void {
+    updateFields({ [field]: isOn });
+    if (!isOn) return;
+    if (field !== 'activity') updateFields({ hasSeenReminderOffer: true });
+    requestNotificationPermission(session);
+  }
+
+  const isAnyOn = prefs.activity || REMINDER_KINDS.some((kind) => prefs[kind]);
+  const isNoticeShown = permission === 'denied' || (permission === 'undetermined' && isAnyOn);
+
+  return (
+    <RowCard>
+      {isNoticeShown && <PermissionNotice permission={permission} />}
+      {REMINDER_KINDS.map((kind) => [
+        <SwitchRow
+          key="switch"
+          icon={REMINDER_ICONS[kind]}
+          title={t(`alerts.toggles.${kind}`)}
+          isOn={prefs[kind]}
+          onChange={(isOn) => handleToggle(kind, isOn)}
+        />,
+        prefs[kind] && (
+          <ReminderTimeRow
+            key="time"
+            title={t(`alerts.times.${kind}`)}
+            timeOfDay={prefs[REMINDER_TIME_FIELDS[kind]]}
+            onChange={(timeOfDay) => updateFields({ [REMINDER_TIME_FIELDS[kind]]: timeOfDay })}
+          />
+        ),
+      ])}
+      <SwitchRow
+        icon="heart-outline"
+        title={t('alerts.toggles.activity')}
+        subtitle={t('alerts.activityDescription')}
+        isOn={prefs.activity}
+        onChange={(isOn) => handleToggle('activity', isOn)}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+
+import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatTimeOfDay, parseTimeOfDay, toTimeOfDay } from '@/hooks/notifications/timeOfDay';
+
+interface ReminderTimeRowProps {
+  title: string;
+  /** As `HH:mm`. */
+  timeOfDay: string;
+  onChange(timeOfDay: string): void;
+}
+
+export function ReminderTimeRow({
+  title,
+  timeOfDay,
+  onChange,
+}: ReminderTimeRowProps): ReactElement {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="time-outline"
+        title={title}
+        value={formatTimeOfDay(timeOfDay)}
+        hasChevron
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <DateTimeDialog
+        isOpen={isPickerOpen}
+        mode="time"
+        title={title}
+        value={parseTimeOfDay(timeOfDay)}
+        onChange={(date) => onChange(toTimeOfDay(date))}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

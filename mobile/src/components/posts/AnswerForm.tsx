@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '@streamside/domain/limits';
+import type { Post } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { TextField } from '@/components/ui/TextField';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
+import { useTextForm } from '@/hooks/core/useTextForm';
+import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
+import { playLightHaptic } from '@/platform/haptics';
+
+/** Marks the user's prayer request as answered, or changes the note of an answered one. */
+export function AnswerForm({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const saveAnswer = useSaveAnswer(post);
+  const form = useTextForm(
+    { answerNote: post.answerNote },
+    { answerNote: [0, LIMITS.answerNoteLength] },
+  );
+  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const isAnswered = post.answeredAt !== null;
+  const isNotifying = !isAnswered && !isPrivatePost(post);
+
+  function handleSubmit(): void {
+    const values = form.validate();
+    if (!values) return;
+    saveAnswer({ ...values, answeredAt: post.answeredAt ?? Date.now() });
+    playLightHaptic();
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('lifePosts.form.title')}
+      message={t(isNotifying ? 'lifePosts.form.sharedMessage' : 'lifePosts.form.message')}
+      submit={{
+        label: t(isAnswered ? 'common.save' : 'lifePosts.markAnswered'),
+        onPress: handleSubmit,
+      }}
+    >
+      {post.body !== '' && (
+        <Card>
+          <AppText color="textSecondary" numberOfLines={3}>
+            {post.body}
+          </AppText>
+        </Card>
+      )}
+      <TextField
+        label={t('lifePosts.form.note')}
+        placeholder={t('lifePosts.form.notePrompt')}
+        isOptional
+        multiline
+        {...form.bindField('answerNote')}
+      />
+    </FormScreen>
+  );
+}

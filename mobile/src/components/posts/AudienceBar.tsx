@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
+import { useTargetChoices } from '@/hooks/posts/useTargetChoices';
+import type { Composer } from '@/stores/posts/composerStore';
+
+function dismissKeyboard(): void {
+  void KeyboardController.dismiss();
+}
+
+/** Above the keyboard: the audience in one chip, and the field controls. */
+function KeyboardBar({ composer }: { composer: Composer }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const targetGroupIds = useStore(composer.state, ({ content }) => content.targetGroupIds);
+  const hasSeveralFields = useStore(composer.state, ({ content }) => content.kind === 'meditation');
+  return (
+    <View style={[styles.bar, styles.keyboardBar]}>
+      <View style={styles.audience}>
+        <Chip
+          label={useAudienceLabel(targetGroupIds)}
+          icon={isPrivatePost({ targetGroupIds }) ? 'lock-closed' : 'people'}
+          trailingIcon="chevron-down"
+          isSelected
+          onPress={dismissKeyboard}
+        />
+      </View>
+      {hasSeveralFields && (
+        <>
+          <IconButton
+            icon="chevron-up"
+            label={t('composer.previousField')}
+            onPress={() => KeyboardController.setFocusTo('prev')}
+          />
+          <IconButton
+            icon="chevron-down"
+            label={t('composer.nextField')}
+            onPress={() => KeyboardController.setFocusTo('next')}
+          />
+        </>
+      )}
+      <Button label={t('common.done')} variant="text" size="small" onPress={dismissKeyboard} />
+    </View>
+  );
+}
+
+/** Who will see the post. It is on screen at all times while the user writes. */
+export function AudienceBar({ composer }: { composer: Composer }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const choices = useTargetChoices(composer);
+  const isEditing = useStore(composer.state, ({ editedPost }) => editedPost !== null);
+  if (isKeyboardVisible) return <KeyboardBar composer={composer} />;
+
+  return (
+    <View style={styles.bar}>
+      <AppText variant="caption" weight="semibold" color="textSecondary" style={styles.label}>
+        {t(isEditing && choices.length > 1 ? 'composer.audienceLocked' : 'composer.shareWith')}
+      </AppText>
+      <ChipRow>
+        {choices.map(({ groupId, label, isPersonal, isSelected, toggle }) => (
+          <Chip
+            key={groupId}
+            role="checkbox"
+            label={label}
+            icon={(isPersonal && 'lock-closed') || (isSelected && 'checkmark') || undefined}
+            isSelected={isSelected}
+            onPress={toggle}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { paddingVertical: SPACING.xs, borderTopWidth: 1, borderTopColor: colors.border },
+  keyboardBar: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
+  audience: { flex: 1, flexDirection: 'row' },
+  label: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 6, paddingBottom: SPACING.xs },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getPostTexts, getPostTopic } from '@streamside/domain/posts/postContent';
+
+import { Button } from '@/components/ui/Button';
+import { DividedRows } from '@/components/ui/DividedRows';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/layout';
+import { useLocale } from '@/hooks/core/useLocale';
+import { useDraftPrompt } from '@/hooks/posts/useDraftPrompt';
+import { formatRelativeTime } from '@/i18n/dateText';
+import { formatPostSubject } from '@/i18n/postText';
+import type { Composer } from '@/stores/posts/composerStore';
+
+import { TopicTile } from './TopicTile';
+
+export function DraftPrompt({ composer }: { composer: Composer }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { isOpen, drafts, resumeDraft, confirmDiscard, dismiss } = useDraftPrompt(composer);
+
+  return (
+    <Sheet isOpen={isOpen} title={t('composer.drafts.title')} onClose={dismiss}>
+      <DividedRows>
+        {drafts.map((draft) => (
+          <ListRow
+            key={draft.id}
+            title={`${formatPostSubject(draft, locale)} · ${formatRelativeTime(draft.createdAt)}`}
+            subtitle={
+              getPostTexts(draft).join(' · ') || t('photos.count', { count: draft.photos.length })
+            }
+            leading={<TopicTile topic={getPostTopic(draft)} />}
+            controls={
+              <IconButton
+                icon="trash-outline"
+                size={20}
+                color="textSecondary"
+                label={t('composer.drafts.discard')}
+                onPress={() => confirmDiscard(draft)}
+              />
+            }
+            onPress={() => resumeDraft(draft)}
+          />
+        ))}
+      </DividedRows>
+      <Button
+        label={t('composer.drafts.startNew')}
+        variant="outline"
+        onPress={dismiss}
+        style={styles.button}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginTop: SPACING.md },
+});

@@ -1,0 +1,100 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet } from 'react-native';
+
+import type { Post } from '@streamside/domain/posts/post';
+
+import { InlineError, PendingState } from '@/components/ui/LoadStates';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { FLOATING_BUTTON_CLEARANCE, NO_SCROLL_ANCHORING } from '@/constants/layout';
+import { useTheme } from '@/hooks/core/appContexts';
+import { useIsOnline } from '@/hooks/core/useIsOnline';
+import { useFeed } from '@/hooks/posts/useFeed';
+import type { FeedFilter } from '@/services/posts/feedFilter';
+
+import { PostRow } from './PostRow';
+
+interface FeedListProps {
+  /** Must keep its identity between renders. */
+  filter: FeedFilter;
+  /** Scrolls with the list. */
+  header: ReactNode;
+  emptyState: ReactElement;
+}
+
+const renderPost: ListRenderItem<Post> = ({ item }) => <PostRow post={item} />;
+const getPostKey = (post: Post): string => post.id;
+const getRowType = (post: Post): string => (post.photos.length > 0 ? 'photo' : post.kind);
+
+/** A paged list of posts with all of its states. */
+export function FeedList({ filter, header, emptyState }: FeedListProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const feed = useFeed(filter);
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useScrollToTop(listRef);
+
+  async function handleRefresh(): Promise<void> {
+    if (!isOnline) return;
+    setIsRefreshing(true);
+    await feed.refresh();
+    setIsRefreshing(false);
+  }
+
+  function renderFooter(): ReactNode {
+    if (feed.isLoadMoreError) return <InlineError error={feed.error} onRetry={feed.loadMore} />;
+    const isWaiting = feed.isLoadingMore || (!feed.isLoaded && !feed.error && isOnline);
+    return isWaiting && feed.posts.length > 0 && <Skeleton shape="post" count={1} />;
+  }
+
+  const hasRefreshError = !feed.isLoadMoreError && (feed.isLoaded || feed.posts.length > 0);
+  return (
+    <FlashList
+      ref={listRef}
+      aria-label={t('feed.posts')}
+      data={feed.posts}
+      renderItem={renderPost}
+      keyExtractor={getPostKey}
+      getItemType={getRowType}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
+      onEndReached={feed.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surfaceRaised}
+          onRefresh={handleRefresh}
+        />
+      }
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasRefreshError && <InlineError error={feed.error} onRetry={feed.refresh} />}
+        </>
+      }
+      ListEmptyComponent={
+        feed.isLoaded ? (
+          emptyState
+        ) : (
+          <PendingState
+            error={feed.error}
+            onRetry={feed.refresh}
+            skeleton={<Skeleton shape="post" />}
+          />
+        )
+      }
+      ListFooterComponent={<>{renderFooter()}</>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

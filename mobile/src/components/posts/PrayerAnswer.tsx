@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Post } from '@streamside/domain/posts/post';
+
+import { Button } from '@/components/ui/Button';
+import { SPACING } from '@/constants/layout';
+import { useSession } from '@/hooks/core/appContexts';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
+import { requestConfirmation } from '@/stores/overlayStore';
+
+import { AnsweredPanel } from './AnsweredPanel';
+
+/** The answer of a prayer request in Post Detail, and for its author the controls to change it. */
+export function PrayerAnswer({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const navigation = useAppNavigation();
+  const saveAnswer = useSaveAnswer(post);
+  const openForm = (): void => navigation.navigate('AnswerPrayer', { postId: post.id });
+
+  async function handleUnmark(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('lifePosts.unmark.title'),
+      message: t('lifePosts.unmark.message'),
+      confirmLabel: t('lifePosts.unmark.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) saveAnswer({ answeredAt: null, answerNote: '' });
+  }
+
+  if (post.category !== 'prayer' || post.authorId !== userId) {
+    return <AnsweredPanel post={post} isExpanded />;
+  }
+  if (post.answeredAt === null) {
+    return (
+      <Button
+        label={t('lifePosts.markAnswered')}
+        icon="checkmark-circle-outline"
+        variant="outline"
+        onPress={openForm}
+      />
+    );
+  }
+  return (
+    <View style={styles.answer}>
+      <AnsweredPanel post={post} isExpanded />
+      <View style={styles.actions}>
+        <Button
+          label={t(post.answerNote === '' ? 'lifePosts.addNote' : 'lifePosts.editNote')}
+          variant="text"
+          size="small"
+          onPress={openForm}
+        />
+        <Button
+          label={t('lifePosts.unmark.action')}
+          variant="text"
+          size="small"
+          onPress={handleUnmark}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { gap: SPACING.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});

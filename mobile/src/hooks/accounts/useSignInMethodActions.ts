@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import type {
+  LinkedMethods,
+  SignInMethod,
+  SignInProvider,
+} from '@streamside/domain/accounts/signInMethods';
+
+import { useAppStore, useSession } from '@/hooks/core/appContexts';
+import { storeAppleToken } from '@/services/accounts/providerSignIn';
+import {
+  getSignInMethodsQuery,
+  linkEmail,
+  linkProvider,
+  unlinkSignInMethod,
+} from '@/services/accounts/signInMethods';
+import { showToast } from '@/stores/overlayStore';
+
+interface SignInMethodActions {
+  linkEmail(email: string, code: string): Promise<void>;
+  /** Does nothing when the user cancels the provider's prompt. */
+  linkProvider(provider: SignInProvider): Promise<void>;
+  unlinkMethod(method: SignInMethod): Promise<void>;
+}
+
+export function useSignInMethodActions(): SignInMethodActions {
+  const { t } = useTranslation();
+  const { device, dependencies } = useAppStore();
+  const session = useSession();
+
+  function showChange(
+    change: 'linked' | 'unlinked',
+    method: SignInMethod,
+    result: LinkedMethods,
+  ): void {
+    session.queryClient.setQueryData(getSignInMethodsQuery(session).queryKey, result);
+    showToast(t(`auth.methods.${change}`, { method: t(`auth.methods.names.${method}`) }));
+  }
+
+  return {
+    async linkEmail(email, code) {
+      showChange('linked', 'email', await linkEmail(session, email, code));
+    },
+
+    async linkProvider(provider) {
+      const result = await dependencies.credentialProvider[provider]?.requestCredential();
+      if (!result) return;
+      showChange('linked', provider, await linkProvider(session, provider, result.credential));
+      if (!result.authorizationCode) return;
+      storeAppleToken(session, result.authorizationCode).catch(
+        dependencies.errorReporter.reportError,
+      );
+    },
+
+    async unlinkMethod(method) {
+      showChange('unlinked', method, await unlinkSignInMethod(session, method));
+      // The mark would otherwise lead the user into a new, empty account.
+      if (device.getState().lastSignInMethod === method)
+        device.setState({ lastSignInMethod: null });
+    },
+  };
+}

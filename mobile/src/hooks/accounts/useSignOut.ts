@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore, useSession } from '@/hooks/core/appContexts';
+import { useAction } from '@/hooks/core/useAction';
+import { requestConfirmation } from '@/stores/overlayStore';
+import { clearPushToken } from '@/tasks/pushToken';
+
+export function useSignOut(): { isPending: boolean; confirmSignOut(): Promise<void> } {
+  const { t } = useTranslation();
+  const appStore = useAppStore();
+  const session = useSession();
+  const signOut = useAction(
+    async () => {
+      await clearPushToken(session);
+      await appStore.signOut();
+    },
+    { worksOffline: true },
+  );
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutMessage'),
+      confirmLabel: t('settings.signOut'),
+    });
+    if (isConfirmed) await signOut.run();
+  }
+
+  return { isPending: signOut.isPending, confirmSignOut };
+}

@@ -1,0 +1,41 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import {
+  applyReactionChoices,
+  REACTION_TYPES,
+  type ReactionType,
+  type ReactionUserIds,
+} from '@streamside/domain/comments/reaction';
+import type { Post } from '@streamside/domain/posts/post';
+
+import { useSession } from '@/hooks/core/appContexts';
+import { describeError } from '@/hooks/core/describeError';
+import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import { playLightHaptic } from '@/platform/haptics';
+import { showToast } from '@/stores/overlayStore';
+
+/** Who reacted, with the user's latest choices applied and without the users they blocked. */
+export function useReactionUserIds(post: Post): ReactionUserIds {
+  const { userId, reactions } = useSession();
+  const choices = useStore(reactions.choices, (state) => state[post.id]);
+  const blockedUserIds = useBlockedUserIds();
+  const reactionUserIds = applyReactionChoices(post.reactionUserIds, userId, choices ?? {});
+  for (const type of REACTION_TYPES) {
+    reactionUserIds[type] = reactionUserIds[type].filter((id) => !blockedUserIds.includes(id));
+  }
+  return reactionUserIds;
+}
+
+export function useToggleReaction(post: Post): (type: ReactionType) => void {
+  const { t } = useTranslation();
+  const { reactions } = useSession();
+  return (type) => {
+    if (!onlineManager.isOnline()) return showToast(t('reactions.offline'));
+    playLightHaptic();
+    reactions
+      .toggleReaction(post, type)
+      .catch((error) => showToast(t('reactions.notSaved', { reason: describeError(error) })));
+  };
+}

@@ -1,0 +1,112 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useInfiniteQuery, type InfiniteData, type Query } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Post } from '@streamside/domain/posts/post';
+
+import { useSession } from '@/hooks/core/appContexts';
+import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import type { FeedFilter } from '@/services/posts/feedFilter';
+import {
+  feedPageSchema,
+  fetchFeedPage,
+  type FeedCursor,
+  type FeedPage,
+} from '@/services/posts/feedPages';
+import { mergeOwnPosts } from '@/services/posts/mergeOwnPosts';
+import { getFeedQueryKey } from '@/services/posts/postCache';
+import { createPagedCacheSchema } from '@/services/storage/queryPersister';
+
+import { useOwnPosts } from './useOwnPosts';
+
+const cacheSchema = createPagedCacheSchema(feedPageSchema);
+
+// A refetch reads every loaded page again, so a long scroll is refreshed only on request.
+const MAX_AUTOMATIC_REFETCH_PAGES = 3;
+
+function isShortFeed({ state }: Pick<Query, 'state'>): boolean {
+  const pageCount = (state.data as InfiniteData<FeedPage> | undefined)?.pages.length ?? 0;
+  return pageCount <= MAX_AUTOMATIC_REFETCH_PAGES;
+}
+
+export interface Feed {
+  posts: Post[];
+  /** False until a first page has come from the cache or the server. */
+  isLoaded: boolean;
+  isLoadingMore: boolean;
+  error: Error | null;
+  isLoadMoreError: boolean;
+  loadMore(): void;
+  /** Reads the first page again and drops the others. */
+  refresh(): Promise<void>;
+}
+
+/** `filter` must keep its identity between renders. */
+export function useFeed(filter: FeedFilter): Feed {
+  const session = useSession();
+  const { queryClient, groups, followeeIds, posts: postStore } = session;
+  const queryKey = useMemo(() => getFeedQueryKey(filter), [filter]);
+  const areGroupsKnown = useStore(groups.state, ({ value }) => value !== undefined);
+  const groupsError = useStore(groups.state, ({ value, error }) => (value ? null : error));
+  const ownPosts = useOwnPosts((state) => state);
+  const blockedUserIds = useBlockedUserIds();
+
+  const query = useInfiniteQuery({
+    queryKey,
+    enabled: areGroupsKnown,
+    meta: { cacheSchema },
+    initialPageParam: null as FeedCursor | null,
+    getNextPageParam: (page: FeedPage) => page.nextCursor,
+    refetchOnMount: isShortFeed,
+    refetchOnReconnect: isShortFeed,
+    refetchOnWindowFocus: isShortFeed,
+    queryFn: ({ pageParam }) => {
+      // The mirror is merged into the feed, so it must be as fresh as the first page.
+      if (pageParam === null) void postStore.mirror.syncRecords();
+      const audience = {
+        groupIds: (groups.state.getState().value ?? []).map(({ id }) => id),
+        followeeIds: followeeIds.state.getState().value ?? [],
+      };
+      return fetchFeedPage(session, filter, audience, pageParam);
+    },
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey, stale: true, predicate: isShortFeed },
+        { cancelRefetch: false },
+      );
+    }, [queryClient, queryKey]),
+  );
+
+  const pages = query.data?.pages;
+  const posts = useMemo(
+    () =>
+      mergeOwnPosts(pages ?? [], filter, ownPosts).filter(
+        (post) => !blockedUserIds.includes(post.authorId),
+      ),
+    [blockedUserIds, filter, ownPosts, pages],
+  );
+
+  return {
+    posts,
+    isLoaded: pages !== undefined,
+    isLoadingMore: query.isFetchingNextPage,
+    error: query.isFetching ? null : (query.error ?? groupsError),
+    isLoadMoreError: query.isFetchNextPageError,
+    loadMore() {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    async refresh() {
+      if (!areGroupsKnown) return groups.startListener();
+      queryClient.setQueryData<InfiniteData<FeedPage>>(
+        queryKey,
+        (feed) =>
+          feed && { pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1) },
+      );
+      await query.refetch();
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+import { toggleTarget } from '@streamside/domain/posts/postTargets';
+
+import { useSession } from '@/hooks/core/appContexts';
+import { useSharedGroups } from '@/hooks/groups/useMyGroups';
+import type { Composer } from '@/stores/posts/composerStore';
+
+export interface TargetChoice {
+  groupId: string;
+  label: string;
+  isPersonal: boolean;
+  isSelected: boolean;
+  toggle(): void;
+}
+
+/** "Only me", then the user's groups. A published post offers only the groups that it is in. */
+export function useTargetChoices(composer: Composer): TargetChoice[] {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const groups = useSharedGroups() ?? [];
+  const selectedIds = useStore(composer.state, ({ content }) => content.targetGroupIds);
+  const publishedIds = useStore(composer.state, ({ editedPost }) => editedPost?.targetGroupIds);
+  const personalSpaceId = getPersonalSpaceId(userId);
+  const groupIds = publishedIds ?? [...groups.map(({ id }) => id), ...selectedIds];
+
+  function getLabel(groupId: string): string {
+    if (groupId === personalSpaceId) return t('common.onlyMe');
+    return groups.find(({ id }) => id === groupId)?.name ?? t('posts.formerGroup');
+  }
+
+  return [...new Set([personalSpaceId, ...groupIds])].map((groupId) => ({
+    groupId,
+    label: getLabel(groupId),
+    isPersonal: groupId === personalSpaceId,
+    isSelected: selectedIds.includes(groupId),
+    toggle: () =>
+      composer.updateContent({ targetGroupIds: toggleTarget(selectedIds, groupId, userId) }),
+  }));
+}

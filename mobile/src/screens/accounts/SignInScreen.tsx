@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SignInButtons } from '@/components/accounts/SignInButtons';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Illustration } from '@/components/ui/Illustration';
+import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
+import type { ScreenProps } from '@/types/routes';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  // Both lines are part of the picture, and must stay within its sky.
+  const nameSize = useFittedFontSize('display', 0.135);
+  const nameStyle = { fontSize: nameSize, lineHeight: Math.round((nameSize * 4) / 3) };
+  const taglineStyle = { fontSize: useFittedFontSize('body', 0.052) };
+
+  return (
+    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
+      <View style={[styles.hero, { paddingTop: top + height * 0.05 }]}>
+        <View style={StyleSheet.absoluteFill}>
+          <Illustration crop="full" />
+        </View>
+        <AppText
+          role="heading"
+          variant="display"
+          isCentered
+          maxFontSizeMultiplier={1}
+          style={nameStyle}
+        >
+          {t('common.appName')}
+        </AppText>
+        <AppText isCentered maxFontSizeMultiplier={1} style={taglineStyle}>
+          {t('auth.tagline')}
+        </AppText>
+      </View>
+      <View style={[styles.panel, { paddingBottom: bottom + SPACING.sm }]}>
+        <SignInButtons onPressEmail={() => navigation.navigate('Email')} />
+        <View>
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {t('auth.agreement')}
+          </AppText>
+          <View style={styles.links}>
+            {(['guidelines', 'privacy'] as const).map((document) => (
+              <Button
+                key={document}
+                label={t(`policies.${document}.title`)}
+                variant="text"
+                size="small"
+                onPress={() => navigation.navigate('Policy', { document })}
+              />
+            ))}
+          </View>
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, minHeight: 360, paddingHorizontal: SCREEN_GUTTER },
+  panel: {
+    gap: SPACING.md,
+    marginTop: -RADIUS.sheet,
+    padding: SPACING.xxl,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+}));

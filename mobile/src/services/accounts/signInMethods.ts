@@ -1,0 +1,89 @@
+import { queryOptions } from '@tanstack/react-query';
+import { linkWithCredential, unlink, type AuthCredential, type User } from 'firebase/auth';
+
+import {
+  linkedMethodsSchema,
+  linkEmailContract,
+  listSignInMethodsContract,
+  PROVIDER_IDS,
+  unlinkSignInMethodContract,
+  type LinkedMethods,
+  type SignInMethod,
+  type SignInProvider,
+} from '@streamside/domain/accounts/signInMethods';
+import type { FailureReason } from '@streamside/domain/callable';
+
+import { getErrorCode } from '@/services/firebase/errors';
+import { invokeCallable, runWithTimeout } from '@/services/firebase/requests';
+import type { ServiceContext } from '@/services/firebase/serviceContext';
+
+const METHOD_IN_USE_CODES = ['auth/credential-already-in-use', 'auth/email-already-in-use'];
+
+/** Has the shape of a callable's failure, so that both get the same message. */
+class LinkError extends Error {
+  readonly details: { reason: FailureReason };
+
+  constructor(reason: FailureReason) {
+    super(`The provider was not linked (${reason})`);
+    this.details = { reason };
+  }
+}
+
+function fetchSignInMethods(context: ServiceContext): Promise<LinkedMethods> {
+  return invokeCallable(context, listSignInMethodsContract, {});
+}
+
+export function getSignInMethodsQuery(context: ServiceContext) {
+  return queryOptions({
+    queryKey: ['signInMethods'],
+    queryFn: () => fetchSignInMethods(context),
+    meta: { cacheSchema: linkedMethodsSchema },
+  });
+}
+
+// The SDK's reload() only adds to `providerData`. A provider that the server unlinked stays
+// listed, and linkWithCredential() refuses it until the client has unlinked it too.
+async function removeStaleProvider(
+  context: ServiceContext,
+  user: User,
+  provider: SignInProvider,
+): Promise<void> {
+  if (!user.providerData.some(({ providerId }) => providerId === PROVIDER_IDS[provider])) return;
+  const { methods } = await fetchSignInMethods(context);
+  if (methods.some(({ method }) => method === provider)) return;
+  await runWithTimeout(unlink(user, PROVIDER_IDS[provider]));
+}
+
+export async function linkProvider(
+  context: ServiceContext,
+  provider: SignInProvider,
+  credential: AuthCredential,
+): Promise<LinkedMethods> {
+  const user = context.auth.currentUser;
+  if (!user) throw new LinkError('unauthenticated');
+  await removeStaleProvider(context, user, provider);
+  try {
+    await runWithTimeout(linkWithCredential(user, credential));
+  } catch (error) {
+    const code = getErrorCode(error) ?? '';
+    if (METHOD_IN_USE_CODES.includes(code)) throw new LinkError('signInMethodInUse');
+    if (code === 'auth/provider-already-linked') throw new LinkError('signInMethodAlreadyLinked');
+    throw error;
+  }
+  return fetchSignInMethods(context);
+}
+
+export function linkEmail(
+  context: ServiceContext,
+  email: string,
+  code: string,
+): Promise<LinkedMethods> {
+  return invokeCallable(context, linkEmailContract, { email, code });
+}
+
+export function unlinkSignInMethod(
+  context: ServiceContext,
+  method: SignInMethod,
+): Promise<LinkedMethods> {
+  return invokeCallable(context, unlinkSignInMethodContract, { method });
+}

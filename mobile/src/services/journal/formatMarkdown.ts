@@ -1,0 +1,102 @@
+import type { Comment } from '@streamside/domain/comments/comment';
+import { parseLocalDate } from '@streamside/domain/dates/localDate';
+import { isBlank } from '@streamside/domain/fields';
+import { escapeMarkdownBlock, escapeMarkdownLine } from '@streamside/domain/journal/escapeMarkdown';
+import type { JournalExport } from '@streamside/domain/journal/journalExport';
+import type { SermonNote } from '@streamside/domain/journal/sermonNote';
+import { MEDITATION_PARTS, type Post } from '@streamside/domain/posts/post';
+import { getPostTopic } from '@streamside/domain/posts/postContent';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+import { formatPassageRef } from '@streamside/domain/scripture/passage';
+
+import { formatDate } from '@/i18n/dateText';
+import { getCurrentLocale, i18n } from '@/i18n/i18n';
+
+/** Empty strings are dropped, here and in `joinLabels`. */
+function joinBlocks(blocks: string[]): string {
+  return blocks.filter(Boolean).join('\n\n');
+}
+
+function joinLabels(labels: string[]): string {
+  return escapeMarkdownLine(labels.filter(Boolean).join(' · '));
+}
+
+function formatDay(localDate: string): string {
+  return formatDate(parseLocalDate(localDate), 'weekdayFullDate');
+}
+
+function formatPassage(passageRef: string | null): string {
+  return passageRef ? formatPassageRef(passageRef, getCurrentLocale()) : '';
+}
+
+function formatLabeledText(label: string, text: string): string {
+  return joinBlocks([`**${label}**`, escapeMarkdownBlock(text)]);
+}
+
+function formatAudience(post: Post, { groupNamesById }: JournalExport): string {
+  if (isPrivatePost(post)) return i18n.t('common.onlyMe');
+  return post.targetGroupIds
+    .map((groupId) => groupNamesById[groupId] ?? i18n.t('posts.formerGroup'))
+    .join(', ');
+}
+
+function formatAnswer({ answeredAt, answerNote }: Post): string {
+  if (answeredAt === null) return '';
+  const label = joinLabels([i18n.t('journal.answered'), formatDate(answeredAt, 'fullDate')]);
+  return formatLabeledText(label, answerNote);
+}
+
+function formatPost(post: Post, journal: JournalExport): string {
+  const topic = i18n.t(`posts.topics.${getPostTopic(post)}`);
+  const count = post.photos.length;
+  const photoCount = count > 0 ? i18n.t('photos.count', { count }) : '';
+  const photoPaths = post.photos.flatMap(({ key }) => journal.photoPathsByKey[key] ?? []);
+  return joinBlocks([
+    `### ${joinLabels([formatDay(post.localDate), formatPassage(post.passageRef) || topic])}`,
+    `*${joinLabels([topic, formatAudience(post, journal), photoCount])}*`,
+    ...MEDITATION_PARTS.filter((part) => !isBlank(post[part])).map((part) =>
+      formatLabeledText(i18n.t(`posts.parts.${part}`), post[part]),
+    ),
+    escapeMarkdownBlock(post.body),
+    ...photoPaths.map((path) => `![](${path})`),
+    formatAnswer(post),
+  ]);
+}
+
+function formatNote(note: SermonNote): string {
+  const serviceType = i18n.t(`notes.serviceTypes.${note.serviceType}`);
+  return joinBlocks([
+    `### ${joinLabels([formatDay(note.serviceDate), note.title])}`,
+    `*${joinLabels([serviceType, formatPassage(note.passageRef), note.preacher])}*`,
+    escapeMarkdownBlock(note.body),
+  ]);
+}
+
+function formatComment({ createdAt, body }: Comment): string {
+  const time = [formatDate(createdAt, 'weekdayFullDate'), formatDate(createdAt, 'time')];
+  return joinBlocks([`### ${joinLabels(time)}`, escapeMarkdownBlock(body)]);
+}
+
+function formatSection(title: string, entries: string[]): string {
+  return entries.length > 0 ? joinBlocks([`## ${title}`, ...entries]) : '';
+}
+
+/** One document in the app's current language. */
+export function formatMarkdown(journal: JournalExport): string {
+  const formatPosts = (posts: Post[]) => posts.map((post) => formatPost(post, journal));
+  const date = formatDate(journal.exportedAt, 'fullDate');
+  const document = joinBlocks([
+    `# ${i18n.t('journal.export.document.title')}`,
+    i18n.t('journal.export.document.exportedOn', { date }),
+    ...journal.omissions.map((omission) => `> ${i18n.t(`journal.export.omissions.${omission}`)}`),
+    formatSection(i18n.t('journal.export.sections.posts'), formatPosts(journal.posts)),
+    formatSection(i18n.t('journal.export.sections.drafts'), formatPosts(journal.drafts)),
+    formatSection(
+      i18n.t('journal.export.sections.unsavedEdits'),
+      formatPosts(journal.unsavedEdits),
+    ),
+    formatSection(i18n.t('journal.export.sections.notes'), journal.notes.map(formatNote)),
+    formatSection(i18n.t('journal.export.sections.comments'), journal.comments.map(formatComment)),
+  ]);
+  return `${document}\n`;
+}

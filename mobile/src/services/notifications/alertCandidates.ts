@@ -1,0 +1,78 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Conversation } from '@streamside/domain/conversations/conversation';
+import type { Group } from '@streamside/domain/groups/group';
+import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
+import { alertSubjectSchema, type Alert } from '@streamside/domain/notifications/alert';
+
+import { i18n } from '@/i18n/i18n';
+import type { ServiceContext } from '@/services/firebase/serviceContext';
+import { getProfileQuery } from '@/services/profiles/profileQuery';
+
+import { describeNotification } from './notificationText';
+
+/** An alert whose text is fetched only if it is to be shown. */
+export interface AlertCandidate extends Omit<Alert, 'title' | 'body'> {
+  fetchText(): Promise<Pick<Alert, 'title' | 'body'>>;
+}
+
+type CandidateContext = ServiceContext & { queryClient: QueryClient };
+
+async function fetchDisplayName(context: CandidateContext, userId: string): Promise<string> {
+  const profile = await context.queryClient.fetchQuery(getProfileQuery(context, userId));
+  return profile?.displayName ?? i18n.t('common.deletedUser');
+}
+
+function findGroupName(groups: Group[], groupId: string | null): string | undefined {
+  return groups.find(({ id }) => id === groupId)?.name;
+}
+
+export function createActivityCandidates(
+  context: CandidateContext,
+  notifications: ActivityNotification[],
+  groups: Group[],
+): AlertCandidate[] {
+  return notifications.map((notification) => ({
+    id: notification.id,
+    actorId: notification.actorId,
+    createdAt: notification.createdAt,
+    subject: alertSubjectSchema.parse({ type: 'activity', notification }),
+    async fetchText() {
+      const actorName = await fetchDisplayName(context, notification.actorId);
+      const groupName = findGroupName(groups, notification.groupId);
+      return {
+        title: i18n.t('alerts.activityTitle'),
+        body: describeNotification(notification, actorName, { groupName }),
+      };
+    },
+  }));
+}
+
+/** One for the last message of each conversation. Its text stays off the lock screen. */
+export function createMessageCandidates(
+  context: CandidateContext,
+  conversations: Conversation[],
+  groups: Group[],
+): AlertCandidate[] {
+  return conversations.flatMap(({ id, groupId, lastMessage, lastMessageAt }) => {
+    if (!lastMessage || lastMessage.isErased || lastMessage.senderId === context.userId) return [];
+    return {
+      id,
+      actorId: lastMessage.senderId,
+      createdAt: lastMessageAt,
+      subject: { type: 'conversation', conversationId: id },
+      async fetchText() {
+        const name = await fetchDisplayName(context, lastMessage.senderId);
+        if (groupId === null) return { title: name, body: i18n.t('alerts.directMessage') };
+        return {
+          title: findGroupName(groups, groupId) ?? i18n.t('alerts.channels.messages'),
+          body: i18n.t('alerts.groupMessage', { name }),
+        };
+      },
+    };
+  });
+}
+
+export function createPushCandidate({ title, body, ...fields }: Alert): AlertCandidate {
+  return { ...fields, fetchText: async () => ({ title, body }) };
+}

@@ -1,0 +1,53 @@
+import type { AlertSubject } from '@streamside/domain/notifications/alert';
+
+import type { RootStackParamList } from '@/types/routes';
+
+import { getNotificationRoute, type NotificationRoute } from './notificationRoute';
+
+type AlertRoute =
+  | NotificationRoute
+  | ['Thread', RootStackParamList['Thread']]
+  | ['PassageReader' | 'MeditationComposer', { passageRef: string }];
+
+export interface OpenRoute {
+  name: string;
+  params?: object;
+}
+
+/** The parameters that say what a screen shows, as opposed to where it is scrolled. */
+const SUBJECT_PARAMS = ['postId', 'groupId', 'conversationId', 'passageRef'];
+
+/** The screens that list every item of a type as it arrives. */
+const LIST_SCREEN_NAMES: Partial<Record<AlertSubject['type'], string>> = {
+  activity: 'Notifications',
+  conversation: 'Messages',
+};
+
+export function getAlertRoute(subject: AlertSubject): AlertRoute {
+  switch (subject.type) {
+    case 'activity':
+      return getNotificationRoute(subject.notification);
+    case 'conversation':
+      return ['Thread', { conversationId: subject.conversationId }];
+    case 'passage':
+      return ['PassageReader', { passageRef: subject.passageRef }];
+    case 'meditation':
+      return ['MeditationComposer', { passageRef: subject.passageRef }];
+  }
+}
+
+export function isSubjectOpen(subject: AlertSubject, openRoute: OpenRoute | undefined): boolean {
+  const [name, params] = getAlertRoute(subject);
+  const subjectParams: Record<string, unknown> = { ...params };
+  const openParams: Record<string, unknown> = { ...openRoute?.params };
+  return (
+    openRoute?.name === name &&
+    SUBJECT_PARAMS.every((key) => subjectParams[key] === openParams[key])
+  );
+}
+
+/** True when the open screen already shows what the alert would announce. */
+export function isSubjectVisible(subject: AlertSubject, openRoute: OpenRoute | undefined): boolean {
+  const isListOpen = openRoute !== undefined && openRoute.name === LIST_SCREEN_NAMES[subject.type];
+  return isListOpen || isSubjectOpen(subject, openRoute);
+}

@@ -1,0 +1,94 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createCompositeId } from '@streamside/domain/collections';
+import {
+  applyReactionChoices,
+  type ReactionChoices,
+  type ReactionType,
+} from '@streamside/domain/comments/reaction';
+import type { Post } from '@streamside/domain/posts/post';
+
+import { subscribeToForeground } from '@/platform/appActivity';
+import { writeReaction } from '@/services/comments/reactionDocuments';
+import type { StoreContext } from '@/stores/core/storeContext';
+import type { PostStore } from '@/stores/posts/postStore';
+
+/** By this time after the last write, the server has copied every reaction to its post. */
+export const REACTION_PROJECTION_DELAY_MS = 60_000;
+
+export interface ReactionStore {
+  /**
+   * The user's latest choices by post id. Screens apply them over `post.reactionUserIds`, which the
+   * server updates only some time after a write, so a count never jumps back.
+   */
+  choices: StoreApi<Record<string, ReactionChoices>>;
+  /** Applies at once. Rejects, after rolling back, when the last choice could not be stored. */
+  toggleReaction(post: Pick<Post, 'id' | 'reactionUserIds'>, type: ReactionType): Promise<void>;
+}
+
+export function createReactionStore(context: StoreContext, posts: PostStore): ReactionStore {
+  const { userId } = context;
+  const choices = createStore<Record<string, ReactionChoices>>(() => ({}));
+  const sendingIds = new Set<string>();
+  let lastWriteTime = 0;
+
+  function getChoice(postId: string, type: ReactionType): boolean | undefined {
+    return choices.getState()[postId]?.[type];
+  }
+
+  function setChoice(postId: string, type: ReactionType, isSelected: boolean | undefined): void {
+    choices.setState((state) => ({ [postId]: { ...state[postId], [type]: isSelected } }));
+  }
+
+  function cacheChoices(postId: string, storedChoices: ReactionChoices): void {
+    posts.updateCachedPost(postId, (post) => ({
+      ...post,
+      reactionUserIds: applyReactionChoices(post.reactionUserIds, userId, storedChoices),
+    }));
+  }
+
+  /** Writes the choice, and again if it changed while the request was in flight. */
+  async function sendChoice(postId: string, type: ReactionType): Promise<void> {
+    const isSelected = getChoice(postId, type) ?? false;
+    try {
+      await writeReaction(context, postId, type, isSelected);
+      if (context.isDisposed()) return;
+      lastWriteTime = Date.now();
+      cacheChoices(postId, { [type]: isSelected });
+    } catch (error) {
+      if (context.isDisposed()) return;
+      if (getChoice(postId, type) === isSelected) {
+        setChoice(postId, type, undefined);
+        throw error;
+      }
+    }
+    if (getChoice(postId, type) !== isSelected) await sendChoice(postId, type);
+  }
+
+  // While the app was in the background, the user may have changed a reaction on another device.
+  function clearStoredChoices(): void {
+    if (sendingIds.size > 0 || Date.now() - lastWriteTime < REACTION_PROJECTION_DELAY_MS) return;
+    for (const [postId, postChoices] of Object.entries(choices.getState())) {
+      cacheChoices(postId, postChoices);
+    }
+    choices.setState({}, true);
+  }
+  context.onDispose(subscribeToForeground(clearStoredChoices));
+
+  return {
+    choices,
+    async toggleReaction({ id: postId, reactionUserIds }, type) {
+      const wasSelected = getChoice(postId, type) ?? reactionUserIds[type].includes(userId);
+      setChoice(postId, type, !wasSelected);
+
+      const sendingId = createCompositeId(postId, type);
+      if (sendingIds.has(sendingId)) return;
+      sendingIds.add(sendingId);
+      try {
+        await sendChoice(postId, type);
+      } finally {
+        sendingIds.delete(sendingId);
+      }
+    },
+  };
+}

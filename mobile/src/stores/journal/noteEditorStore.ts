@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  createEmptyNote,
+  hasNoteContent,
+  suggestServiceType,
+} from '@streamside/domain/journal/noteContent';
+import { noteContentSchema, type NoteContent } from '@streamside/domain/journal/sermonNote';
+
+import { getDeviceLocalDate } from '@/platform/deviceLocale';
+import { createRandomId } from '@/platform/randomId';
+import { createAutosave, type Autosave, type SaveState } from '@/stores/core/autosave';
+
+import type { NoteStore } from './noteStore';
+
+/** The state of one open note. Each field subscribes to its own part of `content`. */
+export interface NoteEditor {
+  content: StoreApi<NoteContent>;
+  autosave: Autosave;
+  isNew: boolean;
+  updateContent(changes: Partial<NoteContent>): void;
+  /** Saves what is unsaved and sends it, without waiting for either delay. */
+  flushChanges(): void;
+  deleteNote(): void;
+  /** Deletes a new note that the user has emptied again. */
+  close(): void;
+}
+
+function createNewContent(): NoteContent {
+  const today = getDeviceLocalDate();
+  return createEmptyNote(today, suggestServiceType(today, new Date().getHours()));
+}
+
+/** Starts a new note without `noteId`. Returns null when the user has no note with that id. */
+export function createNoteEditor(notes: NoteStore, noteId?: string): NoteEditor | null {
+  const note = noteId === undefined ? undefined : notes.findNote(noteId);
+  if (noteId !== undefined && !note) return null;
+
+  const isNew = !note;
+  const version = note ?? { id: createRandomId(), revision: 0 };
+  const content = createStore(() => (note ? noteContentSchema.parse(note) : createNewContent()));
+  let isStored = !isNew;
+
+  async function saveContent(): Promise<SaveState> {
+    if (!isStored && !hasNoteContent(content.getState())) return 'untouched';
+    isStored = true;
+    return (await notes.saveNote(version, content.getState())) ? 'saved' : 'failed';
+  }
+  const autosave = createAutosave(saveContent);
+  if (isStored) autosave.state.setState('saved');
+
+  function deleteNote(): void {
+    autosave.cancelSave();
+    if (isStored) notes.deleteNote(version);
+    isStored = false;
+  }
+
+  return {
+    content,
+    autosave,
+    isNew,
+    deleteNote,
+
+    updateContent(changes) {
+      content.setState(changes);
+      autosave.scheduleSave();
+    },
+
+    flushChanges() {
+      autosave.flushSave();
+      notes.sendNote(version);
+    },
+
+    close() {
+      if (isNew && !hasNoteContent(content.getState())) deleteNote();
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { focusManager } from '@tanstack/react-query';
+
+import type { Group } from '@streamside/domain/groups/group';
+import { isAlertAllowed } from '@streamside/domain/notifications/alert';
+
+import { subscribeToForeground } from '@/platform/appActivity';
+import { isNetworkError, isPermissionDenied } from '@/services/firebase/errors';
+import {
+  createActivityCandidates,
+  createMessageCandidates,
+  createPushCandidate,
+  type AlertCandidate,
+} from '@/services/notifications/alertCandidates';
+import { isSubjectVisible, type OpenRoute } from '@/services/notifications/alertRoutes';
+import { deliverAlerts } from '@/services/notifications/deliverAlerts';
+import { listenToUnreadNotifications } from '@/services/notifications/notificationDocuments';
+import type { Session } from '@/stores/session';
+
+/** Shows alerts for activity, messages and pushes while the app runs. Returns the stop function. */
+export function startLiveAlerts(
+  session: Session,
+  getOpenRoute: () => OpenRoute | undefined,
+): () => void {
+  const { pushGateway, errorReporter } = session.dependencies;
+  const { conversations } = session.messages;
+  const getGroups = (): Group[] => session.groups.state.getState().value ?? [];
+  // What arrived before the app was opened is announced by its badges.
+  let foregroundTime = Date.now();
+
+  function shouldShow(candidate: AlertCandidate): boolean {
+    const openRoute = focusManager.isFocused() ? getOpenRoute() : undefined;
+    return (
+      candidate.createdAt >= foregroundTime &&
+      !isSubjectVisible(candidate.subject, openRoute) &&
+      isAlertAllowed(candidate, {
+        isActivityOn: session.notificationPrefs.state.getState()?.activity ?? false,
+        mutedConversationIds: session.settings.state.getState()?.mutedConversationIds ?? [],
+        blockedUserIds: session.blockedUserIds.state.getState().value ?? [],
+      })
+    );
+  }
+
+  // An item that fails stays unhandled, so the next snapshot or the background task retries it.
+  function handleError(error: unknown): void {
+    if (session.isDisposed() || isNetworkError(error) || isPermissionDenied(error)) return;
+    errorReporter.reportError(error);
+  }
+
+  function handleCandidates(candidates: AlertCandidate[]): void {
+    deliverAlerts(session, candidates, shouldShow).catch(handleError);
+  }
+
+  function handleConversations(): void {
+    const { value = [] } = conversations.state.getState();
+    handleCandidates(createMessageCandidates(session, value, getGroups()));
+  }
+
+  handleConversations();
+  const unsubscribes = [
+    subscribeToForeground(() => (foregroundTime = Date.now())),
+    conversations.state.subscribe(handleConversations),
+    listenToUnreadNotifications(session, {
+      onData: (notifications) =>
+        handleCandidates(createActivityCandidates(session, notifications, getGroups())),
+      onError: handleError,
+    }),
+    pushGateway.onReceive((alert) => handleCandidates([createPushCandidate(alert)])),
+  ];
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}
