@@ -19,7 +19,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: process.env.CI ? 1 : 2,
     actionTimeout: 30_000,
     launchOptions: {
       executablePath,

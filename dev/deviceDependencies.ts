@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import type { AppDependencies } from '@/platform/appDependencies';
 import { nativeFileStore } from '@/platform/fileStore';
+import { createKeyValueStorage } from '@/platform/keyValueStorage';
 import { createNativeNotifier } from '@/platform/localNotifier';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 import { createSecurePersistence } from '@/platform/secureStorage';
@@ -16,10 +17,13 @@ import { createFileMediaStore } from './fakes/fileMediaStore';
 export function createDeviceDependencies(): AppDependencies {
   // The emulators run on the computer that serves the bundle.
   const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
-  const persistence = createSecurePersistence();
+  const commonDependencies = createCommonDependencies();
+  const storage = createKeyValueStorage(commonDependencies.errorReporter);
+  const persistence = createSecurePersistence(storage);
   const firebaseClient = createEmulatorClient({ ...DEVELOPMENT_ENVIRONMENT, host, persistence });
   return {
-    ...createCommonDependencies(),
+    ...commonDependencies,
+    storage,
     firebaseClient,
     // The fake keeps photos on this device, so it cannot show seeded ones or another member's.
     mediaStore:

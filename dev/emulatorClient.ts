@@ -3,11 +3,17 @@ import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { createFirebaseClient, type FirebaseClient } from '@/platform/firebaseClient';
+import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
+
+import {
+  createFirebaseClient,
+  type FirebaseClient,
+  type RequestOptions,
+} from '@/platform/firebaseClient';
 
 import type { EmulatorEnvironment } from './emulators';
 
-interface EmulatorClientOptions extends EmulatorEnvironment {
+interface EmulatorClientOptions extends EmulatorEnvironment, Partial<RequestOptions> {
   host: string;
   persistence: Persistence;
   appName?: string;
@@ -16,7 +22,8 @@ interface EmulatorClientOptions extends EmulatorEnvironment {
 export function createEmulatorClient(options: EmulatorClientOptions): FirebaseClient {
   const { projectId, ports, host, persistence, appName } = options;
   const app = initializeApp({ projectId, apiKey: 'emulator' }, appName);
-  const client = createFirebaseClient(app, persistence);
+  const { reportError = console.error, requestTimeoutMs = REQUEST_TIMEOUT_MS } = options;
+  const client = createFirebaseClient(app, persistence, { reportError, requestTimeoutMs });
   connectAuthEmulator(client.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(client.firestore, host, ports.firestore);
   connectFunctionsEmulator(client.functions, host, ports.functions);

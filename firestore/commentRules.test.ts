@@ -60,10 +60,10 @@ describe('reactions', () => {
   it.each([
     ['read', getDocFromServer],
     ['remove', deleteDoc],
-  ])('lets only its user %s a reaction', async (_name, writeDocument) => {
+  ])('lets only its user %s a reaction', async (_name, runOperation) => {
     await seedDocuments({ [REACTION_PATH]: { userId: 'member', type: 'amen' } });
     const roles = await findAllowedRoles((firestore) =>
-      writeDocument(doc(firestore, REACTION_PATH)),
+      runOperation(doc(firestore, REACTION_PATH)),
     );
     expect(roles).toEqual(['member']);
   });
@@ -156,16 +156,16 @@ describe('a stored comment', () => {
   it.each([
     ['edited', editComment],
     ['erased', eraseComment],
-  ])('is %s only by its author', async (_name, writeDocument) => {
-    expect(await findAllowedRoles(writeDocument)).toEqual(['member']);
+  ])('is %s only by its author', async (_name, runOperation) => {
+    expect(await findAllowedRoles(runOperation)).toEqual(['member']);
   });
 
   it.each([
     ['an edit that is not marked', updateAt(COMMENT_PATH, { body: 'Edited' })],
     ['a deletion that keeps the text', updateAt(COMMENT_PATH, { deletedAt: serverTimestamp() })],
     ['removing the document', (firestore) => deleteDoc(doc(firestore, COMMENT_PATH))],
-  ])('denies %s', async (_name, writeDocument) => {
-    expect(await findAllowedRoles(writeDocument)).toEqual([]);
+  ])('denies %s', async (_name, runOperation) => {
+    expect(await findAllowedRoles(runOperation)).toEqual([]);
   });
 
   it('cannot be edited after it is erased', async () => {
@@ -188,8 +188,8 @@ describe('notifications', () => {
   it.each([
     ['read one', (firestore) => getDocFromServer(doc(firestore, path))],
     ['mark one as read', updateAt(path, { readAt: serverTimestamp() })],
-  ])('lets only the recipient %s', async (_name, writeDocument) => {
-    expect(await findAllowedRoles(writeDocument)).toEqual(['owner']);
+  ])('lets only the recipient %s', async (_name, runOperation) => {
+    expect(await findAllowedRoles(runOperation)).toEqual(['owner']);
   });
 
   it.each([
@@ -200,7 +200,7 @@ describe('notifications', () => {
       (firestore, role) =>
         setDoc(doc(firestore, 'notifications/new'), createNotificationData('owner', role)),
     ],
-  ])('lets nobody %s', async (_name, writeDocument) => {
-    expect(await findAllowedRoles(writeDocument)).toEqual([]);
+  ])('lets nobody %s', async (_name, runOperation) => {
+    expect(await findAllowedRoles(runOperation)).toEqual([]);
   });
 });

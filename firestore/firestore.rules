@@ -68,13 +68,36 @@ service cloud.firestore {
       return isText(value, maxLength) && value.trim().size() > 0;
     }
 
+    // Mirrors BLANK_PATTERN in domain/src/fields.ts.
+    function isName(value, maxLength) {
+      return isText(value, maxLength)
+        && !value.matches('[\\p{Z}\\p{Cc}\\p{Cf}\\p{M}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]*');
+    }
+
+    function isId(value) {
+      return value.matches('[\\w-]{1,200}');
+    }
+
+    // Rules have no loop. Only a list of strings is unchanged by joining and splitting it.
+    function isListOf(value, maxCount, itemPattern) {
+      return value is list && value.size() <= maxCount
+        && (value.size() == 0
+          || (value.join(',').split(',') == value
+            && (value.join(',') + ',').matches('((' + itemPattern + '),)+')));
+    }
+
     function isIdList(value, maxCount) {
-      return value is list && value.size() <= maxCount;
+      return isListOf(value, maxCount, '[\\w-]{1,200}');
+    }
+
+    // A calendar day as yyyy-MM-dd: any month's, then February 29 of a leap year.
+    function getDatePattern() {
+      return '\\d{4}-((0[13578]|1[02])-(0[1-9]|[12]\\d|3[01])|(0[469]|11)-(0[1-9]|[12]\\d|30)|02-(0[1-9]|1\\d|2[0-8]))'
+        + '|(\\d\\d([2468][048]|[13579][26]|0[48])|([02468][048]|[13579][26])00)-02-29';
     }
 
     function isLocalDate(value) {
-      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
-        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]);
+      return value.matches(getDatePattern());
     }
 
     function isTimeOfDay(value) {
@@ -117,7 +140,7 @@ service cloud.firestore {
       allow get: if hasAccount();
       allow update: if isOwner(userId)
         && changesOnly(['displayName', 'churchName', 'avatar'])
-        && isNonBlankText(request.resource.data.displayName, 30)
+        && isName(request.resource.data.displayName, 30)
         && isText(request.resource.data.churchName, 40)
         && (request.resource.data.avatar == null
           || isPhoto(request.resource.data.avatar, 'users/' + userId));
@@ -353,7 +376,8 @@ service cloud.firestore {
 
       allow get: if isSignedIn() && (resource == null || canReadPost(resource.data));
       allow list: if canReadPost(resource.data);
-      allow create: if isOwner(request.resource.data.authorId)
+      allow create: if isId(postId)
+        && isOwner(request.resource.data.authorId)
         && isValidRevision(request.resource.data);
       allow update: if isOwner(resource.data.authorId)
         && isUnchanged('authorId')
@@ -384,14 +408,16 @@ service cloud.firestore {
 
       match /comments/{commentId} {
         function isTopLevelComment(parentCommentId) {
-          return get(/databases/$(database)/documents/posts/$(postId)/comments/$(parentCommentId))
-            .data.parentCommentId == null;
+          return isId(parentCommentId)
+            && get(/databases/$(database)/documents/posts/$(postId)/comments/$(parentCommentId))
+              .data.parentCommentId == null;
         }
 
         function isValidNewComment(comment) {
           return hasExactKeys(comment, [
               'postId', 'authorId', 'parentCommentId', 'body', 'createdAt', 'editedAt', 'deletedAt'
             ])
+            && isId(commentId)
             && comment.postId == postId
             && isUser(comment.authorId)
             && isNonBlankText(comment.body, 1000)
@@ -444,8 +470,7 @@ service cloud.firestore {
           && isText(note.preacher, 40)
           && hasValidPassage(note)
           && isText(note.body, 50000)
-          && note.localDates is list && note.localDates.size() <= 366
-          && note.localDates.join(',').matches('([0-9]{4}-[0-9]{2}-[0-9]{2},?)*')
+          && isListOf(note.localDates, 366, getDatePattern())
           && note.createdAt is timestamp;
       }
 
@@ -457,7 +482,7 @@ service cloud.firestore {
 
       allow get: if isSignedIn() && (resource == null || isUser(resource.data.ownerId));
       allow list: if isUser(resource.data.ownerId);
-      allow create: if isValidNoteRevision(request.resource.data);
+      allow create: if isId(noteId) && isValidNoteRevision(request.resource.data);
       allow update: if isUser(resource.data.ownerId)
         && resource.data.status != 'deleted'
         && isValidNoteRevision(request.resource.data);
@@ -496,6 +521,7 @@ service cloud.firestore {
       match /messages/{clientId} {
         function isValidNewMessage(message) {
           return hasExactKeys(message, ['senderId', 'body', 'photo', 'sentAt', 'erasedAt'])
+            && isId(clientId)
             && isUser(message.senderId)
             && (message.photo == null
               ? isNonBlankText(message.body, 2000)
@@ -550,6 +576,11 @@ service cloud.firestore {
       allow update: if isOwner(resource.data.recipientId)
         && changesOnly(['readAt'])
         && request.resource.data.readAt == request.time;
+    }
+
+    // An app reads its minimum version before sign-in too.
+    match /appConfig/release {
+      allow get: if true;
     }
 
     match /dailyPassages/{dailyPassageId} {

@@ -47,6 +47,10 @@ describe('the iOS config', () => {
     });
   });
 
+  it('adopts the scene life cycle, which iOS 27 requires', () => {
+    expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
   it('allows the background task', () => {
     expect(infoPlist.UIBackgroundModes).toContain('processing');
   });

@@ -2,13 +2,10 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
-
 import { localeSchema } from '@streamside/domain/fields';
 import type { Translation } from '@streamside/domain/scripture/scriptureText';
 
-import firebaseJson from '../firebase.json';
+import { connectFirestore } from './connectFirestore';
 import { listMissingVerses, writeChapters, type BookChapter } from './scripture/chapters';
 import { formatList, readTranslation } from './scripture/readTranslation';
 import { writeDailyPassages } from '../functions/src/scripture/writeDailyPassages';
@@ -31,35 +28,11 @@ const OPTIONS = {
   help: { type: 'boolean', default: false },
 } as const;
 
-const EMULATOR_TIMEOUT_MS = 10_000;
-
 function createTranslation(localeText: string | undefined, name: string, attribution: string) {
   const locale = localeSchema.safeParse(localeText).data;
   if (!locale) throw new Error(`--locale (${localeText}) must be en or ko.\n\n${USAGE}`);
   if (name.trim() === '') throw new Error(`--translation-name is required.\n\n${USAGE}`);
   return { locale, name: name.trim(), attribution: attribution.trim() } satisfies Translation;
-}
-
-/** A `demo-` project exists only in an emulator. Any other takes Application Default Credentials. */
-async function connectFirestore(projectId: string): Promise<Firestore> {
-  if (projectId.startsWith('demo-')) {
-    const { host, port } = firebaseJson.emulators.firestore;
-    process.env.FIRESTORE_EMULATOR_HOST ??= `${host}:${port}`;
-  }
-  const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
-  if (emulatorHost) {
-    process.env.METADATA_SERVER_DETECTION = 'none';
-    // The Admin SDK would retry an emulator that is not running for minutes.
-    const signal = AbortSignal.timeout(EMULATOR_TIMEOUT_MS);
-    await fetch(`http://${emulatorHost}`, { signal }).catch((cause: unknown) => {
-      const remedy = 'Start "npm run dev", or pass --project.';
-      throw new Error(`No Firestore emulator answers at ${emulatorHost}. ${remedy}`, { cause });
-    });
-  }
-  console.log(
-    `Writing to ${projectId}${emulatorHost ? ` on the emulator at ${emulatorHost}` : ''}`,
-  );
-  return getFirestore(initializeApp({ projectId }));
 }
 
 function summarizeChapters(chapters: BookChapter[]): string {

@@ -1,6 +1,7 @@
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import { createKeyValueStorage } from '@/platform/keyValueStorage';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 
 import { createEmulatorClient } from '../emulatorClient';
@@ -16,7 +17,10 @@ import { createMemoryFileStore } from '../fakes/memoryFileStore';
  */
 export function createBrowserDependencies(): AppDependencies {
   const params = new URLSearchParams(location.search);
+  // As an uncaught error, which fails the screenshot run.
+  const errorReporter = { reportError: (error: unknown) => window.reportError(error) };
   const firebaseClient = createEmulatorClient({
+    ...errorReporter,
     ...(params.get('emulators') === 'test' ? TEST_ENVIRONMENT : DEVELOPMENT_ENVIRONMENT),
     host: location.hostname,
     persistence: browserLocalPersistence,
@@ -29,8 +33,8 @@ export function createBrowserDependencies(): AppDependencies {
   return {
     ...createCommonDependencies(),
     firebaseClient,
-    // As an uncaught error, which fails the screenshot run.
-    errorReporter: { reportError: (error) => window.reportError(error) },
+    errorReporter,
+    storage: createKeyValueStorage(errorReporter),
     localNotifier: createFakeNotifier(
       params.get('notifications') === 'denied' ? 'denied' : 'granted',
     ),

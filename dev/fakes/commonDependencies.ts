@@ -3,11 +3,13 @@ import type { AppDependencies } from '@/platform/appDependencies';
 import { createFakeCredentialProvider } from './fakeCredentialProvider';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakePushGateway } from './fakePushGateway';
+import appJson from '../../mobile/app.json';
 import { DEVELOPMENT_SUPPORT_EMAIL } from '../emulators';
 
 /** The stand-ins that the device, the browser preview and the tests have in common. */
 export function createCommonDependencies() {
   return {
+    appVersion: appJson.expo.version,
     credentialProvider: createFakeCredentialProvider(),
     pushGateway: createFakePushGateway(),
     localNotifier: createFakeNotifier(),

@@ -48,7 +48,8 @@ void runMain(async () => {
     stdio: 'inherit',
     env: {
       ...process.env,
-      EXPO_OFFLINE: '1',
+      // Expo Go on an iPhone refuses the anonymous manifest of offline mode.
+      ...((expoArgs.includes('--localhost') || !process.stdout.isTTY) && { EXPO_OFFLINE: '1' }),
       EXPO_NO_TELEMETRY: '1',
       ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
     },

@@ -2,6 +2,7 @@ export const COLLECTIONS = {
   accessLists: 'accessLists',
   accountDeletions: 'accountDeletions',
   activitySummaries: 'activitySummaries',
+  appConfig: 'appConfig',
   appleTokens: 'appleTokens',
   attendance: 'attendance',
   blocks: 'blocks',

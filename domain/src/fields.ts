@@ -41,9 +41,21 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodTyp
     });
 }
 
+// Separators, controls, lone marks, and the Hangul and Braille fillers. firestore.rules has a copy.
+const BLANK_PATTERN = /^[\p{Z}\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]*$/u;
+
+/** True when `text` has no visible character. */
 export function isBlank(text: string): boolean {
-  return text.trim() === '';
+  return BLANK_PATTERN.test(text);
 }
+
+/** A stored name, without the line breaks, direction controls and stacked marks that affect a layout. */
+export const nameSchema = z.string().transform((name) =>
+  name
+    .replace(/[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    .replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ')
+    .replace(/(\p{M}{3})[\p{M}\p{Cf}]+/gu, '$1'),
+);
 
 export type LengthError = 'required' | 'tooShort' | 'tooLong';
 
@@ -54,7 +66,7 @@ export function findLengthError(
   maxLength: number,
 ): LengthError | null {
   const { length } = text.trim();
+  if (minLength > 0 && isBlank(text)) return 'required';
   if (length > maxLength) return 'tooLong';
-  if (length >= minLength) return null;
-  return length === 0 ? 'required' : 'tooShort';
+  return length < minLength ? 'tooShort' : null;
 }

@@ -4,7 +4,7 @@ import * as deployedFunctions from './index';
 import { TEST_ENVIRONMENT } from '../../dev/emulators';
 import {
   createSignedOutClient,
-  createTestUser,
+  createSignedInUser,
   getRefusalReason,
 } from '../../tests/support/fixtures';
 
@@ -41,7 +41,7 @@ describe.each(CALLABLE_NAMES)('%s', (name) => {
   }
 
   it('refuses malformed and oversized input', async () => {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
     const inputs = [null, 'text', ...TEXT_FIELDS.map((field) => ({ [field]: OVERSIZED_TEXT }))];
     for (const input of inputs) expect(await callFunction(user, name, input)).toBe('invalidInput');
   });

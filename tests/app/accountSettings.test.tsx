@@ -17,8 +17,8 @@ async function renderSettings() {
   return { device, userId: user.userId };
 }
 
-async function findStorageKeys(text: string) {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(text));
+async function findStorageKeys(pattern: string | RegExp) {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.match(pattern));
 }
 
 describe('display settings', () => {
@@ -59,11 +59,15 @@ describe('signing out', () => {
 
   it('removes the user’s cache from the device', async () => {
     const { userId } = await renderSettings();
-    expect(await findStorageKeys(`cache/v1/${userId}`)).not.toEqual([]);
+    await waitUntil(async () =>
+      expect(await findStorageKeys(new RegExp(`^cache/.+/${userId}/`))).not.toEqual([]),
+    );
 
     await signOut();
 
-    await waitUntil(async () => expect(await findStorageKeys(`cache/v1/${userId}`)).toEqual([]));
+    await waitUntil(async () =>
+      expect(await findStorageKeys(new RegExp(`^cache/.+/${userId}/`))).toEqual([]),
+    );
   });
 
   it('works offline and lasts across a restart', async () => {

@@ -17,6 +17,7 @@ import {
   createTestGroup,
   createTestPost,
   createTestUser,
+  signInUser,
   type TestUser,
 } from '../support/fixtures';
 import { postTestComment, sendTestMessage } from '../support/moderationFixtures';
@@ -108,7 +109,7 @@ describe('while the app is open', () => {
 
   it('announces a direct message without its text', async () => {
     const { user, friend } = await createFriends();
-    const conversationId = await openDirectConversation(friend, user.userId);
+    const conversationId = await openDirectConversation(await signInUser(friend), user.userId);
     const { notifier, waitForBody } = await launchApp(user);
 
     await sendTestMessage(friend, conversationId, 'A private word');
@@ -152,7 +153,7 @@ describe('while the app is open', () => {
 
   it('drops pushes from a blocked user and for a muted chat', async () => {
     const user = await createTestUser('Hannah Lee', { mutedConversationIds: ['muted-chat'] });
-    await createBlock(user, 'blocked-user');
+    await createBlock(await signInUser(user), 'blocked-user');
     const { pushAlerts } = await launchApp(user);
 
     const shownBodies = await pushAlerts([
@@ -177,8 +178,8 @@ describe('while the app is open', () => {
   it('opens the chat of a notification that launched the app', async () => {
     const { user, friend, chatId } = await createFriends();
     await sendAndWait(friend, chatId);
-    const { notifier, quit, restart } = await renderAppWithAlerts(user);
-    await quit();
+    const { notifier, terminateApp, restart } = await renderAppWithAlerts(user);
+    await terminateApp();
 
     notifier.tapNotification({ subject: { type: 'conversation', conversationId: chatId } });
     await restart();
@@ -248,7 +249,10 @@ describe('the background task', () => {
 
   it.each([
     ['activity alerts are off', ({ user }) => writePrefs(user, { activity: false })],
-    ['their sender is blocked', ({ user, friend }) => createBlock(user, friend.userId)],
+    [
+      'their sender is blocked',
+      async ({ user, friend }) => createBlock(await signInUser(user), friend.userId),
+    ],
   ])('shows nothing of the unread items when %s', async (_description, arrange) => {
     const friends = await createUnreadItems();
     await arrange(friends);

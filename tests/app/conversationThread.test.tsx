@@ -17,6 +17,7 @@ import {
   storeMessages,
 } from '../support/conversationFixtures';
 import { readDocument, writeDocuments } from '../support/database';
+import { signInUser } from '../support/fixtures';
 import { createImageUri, selectLibraryImages } from '../support/imageMocks';
 import { nativeState, setAppState } from '../support/nativeState';
 import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
@@ -69,7 +70,7 @@ describe('New message', () => {
 describe('a thread', () => {
   it('puts the day label and the divider above the first unread message', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
-    await advanceReadMark(hannah, { conversationId: groupChatId, lastReadAt: 1 });
+    await advanceReadMark(await signInUser(hannah), { conversationId: groupChatId, lastReadAt: 1 });
     await storeMessages(groupChatId, grace, ['Unread']);
 
     await openThread(hannah);
@@ -160,7 +161,7 @@ describe('a thread', () => {
     await openThread(hannah);
     await waitUntilCached('For members only');
 
-    await leaveGroup(hannah, groupId);
+    await leaveGroup(await signInUser(hannah), groupId);
 
     expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
     await waitUntil(async () =>
@@ -174,7 +175,7 @@ describe('a thread', () => {
     device.goOffline();
     await sendText('Written offline');
 
-    await leaveGroup(hannah, groupId);
+    await leaveGroup(await signInUser(hannah), groupId);
     device.goOnline();
 
     expect(await screen.findByText('Not sent: you’re no longer in that chat')).toBeOnTheScreen();

@@ -10,7 +10,7 @@ import {
   storeMessages,
 } from '../support/conversationFixtures';
 import { readDocument } from '../support/database';
-import { createTestUser } from '../support/fixtures';
+import { createTestUser, signInUser } from '../support/fixtures';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -51,10 +51,13 @@ describe('unread counts', () => {
     const { grace, groupId, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['Before']);
     const newMember = await createTestUser();
-    await joinGroupByCode(newMember, (await readDocument(`groupInvites/${groupId}`)).inviteCode);
+    await joinGroupByCode(
+      await signInUser(newMember),
+      (await readDocument(`groupInvites/${groupId}`)).inviteCode,
+    );
     await storeMessages(groupChatId, grace, ['After']);
 
-    const unreadConversations = await fetchUnreadConversations(newMember, []);
+    const unreadConversations = await fetchUnreadConversations(await signInUser(newMember), []);
 
     expect(unreadConversations).toMatchObject([
       { conversation: { id: groupChatId }, unreadCount: 1 },
@@ -69,7 +72,7 @@ describe('unread counts', () => {
 
     const [firstMessage] = await readMessages(groupChatId);
     const lastReadAt = firstMessage.sentAt.toMillis();
-    await advanceReadMark(hannah, { conversationId: groupChatId, lastReadAt });
+    await advanceReadMark(await signInUser(hannah), { conversationId: groupChatId, lastReadAt });
 
     await device.waitForSummary(groupChatId, { unreadCount: 2 });
   });
@@ -90,9 +93,9 @@ describe('unread counts', () => {
 describe('read marks', () => {
   it('never move back', async () => {
     const user = await createTestUser();
-    await advanceReadMark(user, { conversationId: 'chat', lastReadAt: 2000 });
+    await advanceReadMark(await signInUser(user), { conversationId: 'chat', lastReadAt: 2000 });
 
-    await advanceReadMark(user, { conversationId: 'chat', lastReadAt: 1000 });
+    await advanceReadMark(await signInUser(user), { conversationId: 'chat', lastReadAt: 1000 });
 
     expect((await readDocument(`readMarks/chat_${user.userId}`)).lastReadAt.toMillis()).toBe(2000);
   });

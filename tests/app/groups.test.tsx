@@ -6,7 +6,7 @@ import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
 import { promoteMember, removeMember } from '@/services/groups/groupActions';
 
 import { readDocument, readDocuments, where } from '../support/database';
-import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
+import { createTestGroup, createTestPost, createTestUser, signInUser } from '../support/fixtures';
 import { createChurchName, createTuesdayGroup, openTuesdayGroup } from '../support/groupActions';
 import { nativeState } from '../support/nativeState';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
@@ -68,7 +68,7 @@ describe('joining', () => {
 
   it('shows a removed member their request after they enter the code', async () => {
     const { leader, member, groupId, inviteCode } = await createTuesdayGroup();
-    await removeMember(leader, { groupId, userId: member.userId });
+    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
     await renderApp({ user: member });
 
     await submitInviteCode(inviteCode);
@@ -197,7 +197,7 @@ describe('losing access', () => {
   it('closes the open group of a member who is removed', async () => {
     const { leader, member, groupId } = await openGroupWithCachedPost();
 
-    await removeMember(leader, { groupId, userId: member.userId });
+    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
 
     expect(await screen.findByText('This group isn’t available')).toBeOnTheScreen();
     await waitUntilPostIsGone();
@@ -207,7 +207,7 @@ describe('losing access', () => {
     const { leader, member, groupId, device } = await openGroupWithCachedPost();
     await device.terminateApp();
 
-    await removeMember(leader, { groupId, userId: member.userId });
+    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
     await device.restart();
 
     await screen.findByText('Join or create a group to see posts');
@@ -216,12 +216,12 @@ describe('losing access', () => {
 
   it('takes the invite code off the device of a leader who is removed', async () => {
     const { leader, member, groupId, inviteCode } = await createTuesdayGroup();
-    await promoteMember(leader, { groupId, userId: member.userId });
+    await promoteMember(await signInUser(leader), { groupId, userId: member.userId });
     await renderApp({ user: member });
     await openTuesdayGroup(/Admin/);
     await waitUntil(async () => expect(await readStoredText()).toContain(inviteCode));
 
-    await removeMember(leader, { groupId, userId: member.userId });
+    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
 
     await waitUntil(async () => expect(await readStoredText()).not.toContain(inviteCode));
   });

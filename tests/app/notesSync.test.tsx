@@ -6,12 +6,13 @@ import { getLocalDate } from '@streamside/domain/dates/localDate';
 import { sermonNoteSchema } from '@streamside/domain/journal/sermonNote';
 import { LIMITS } from '@streamside/domain/limits';
 
-import { writeNote } from '@/services/journal/noteDocuments';
+import { writeRevision } from '@/services/firebase/revisions';
+import { NOTE_SOURCE } from '@/services/journal/noteDocuments';
 import { createNoteEditor } from '@/stores/journal/noteEditorStore';
 import { clearOverlays, overlayStore } from '@/stores/overlayStore';
 
 import { readDocument, readDocuments, where } from '../support/database';
-import { createTestUser } from '../support/fixtures';
+import { createTestUser, signInUser } from '../support/fixtures';
 import { nativeState } from '../support/nativeState';
 import { createNoteContent, createNoteData, createTestNote } from '../support/noteFixtures';
 import { startHeadlessApp } from '../support/testDevice';
@@ -45,10 +46,10 @@ async function startWithNote() {
         .flatMap(({ body }) => body ?? [])
         .sort(),
     /** A null `body` deletes the note. */
-    writeFromOtherDevice(body: string | null) {
+    async writeFromOtherDevice(body: string | null) {
       const fields = body && { ...createNoteContent({ body }), localDates: [], createdAt: 0 };
       const stamp = { writeId: randomUUID(), deviceId: 'other-device', baseRevision: 1 };
-      return writeNote(user, noteId, fields, stamp);
+      return writeRevision(await signInUser(user), NOTE_SOURCE, noteId, fields, stamp);
     },
   };
 }
@@ -98,7 +99,7 @@ it('records no day for a save that changes nothing', async () => {
   expect(getNotes().findNote(noteId).localDates).toEqual([]);
 });
 
-describe('a note changed on another device', () => {
+describe('a note changed on another phone', () => {
   it('keeps both versions and says so', async () => {
     const app = await startWithNote();
     await app.writeFromOtherDevice('Theirs');
@@ -107,7 +108,7 @@ describe('a note changed on another device', () => {
     await app.waitForEmptyQueue();
 
     expect(await app.readStoredBodies()).toEqual(['Mine', 'Theirs']);
-    expect(getNoticeTitles()).toEqual(['This note changed on another device']);
+    expect(getNoticeTitles()).toEqual(['This note changed on another phone']);
   });
 
   it('lets the open editor continue in its copy, with no second notice', async () => {

@@ -7,7 +7,7 @@ import { writeReaction } from '@/services/comments/reactionDocuments';
 import { createCommentData, createNotificationData } from '../support/commentDocuments';
 import { createSharedPost, createTestComment } from '../support/commentFixtures';
 import { readDocuments, where, writeDocuments } from '../support/database';
-import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
+import { createTestGroup, createTestPost, createTestUser, signInUser } from '../support/fixtures';
 import { createMemberProject } from '../support/memberProject';
 import { pressButton, renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
@@ -59,8 +59,8 @@ it('groups the reactions to a post as they arrive', async () => {
   await pressButton('Notifications');
   await screen.findByText(EMPTY_TITLE);
 
-  await writeReaction(daniel, postId, 'amen', true);
-  await writeReaction(grace, postId, 'amen', true);
+  await writeReaction(await signInUser(daniel), postId, 'amen', true);
+  await writeReaction(await signInUser(grace), postId, 'amen', true);
 
   expect(await screen.findByText('Grace Kim and 1 other said Amen to your post')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ it('opens the post at a comment that is older than the first page', async () => 
 
 it('marks a post’s notifications as read when it is opened from the feed', async () => {
   const { author, reader, postId } = await createSharedPost();
-  await writeReaction(reader, postId, 'heart', true);
+  await writeReaction(await signInUser(reader), postId, 'heart', true);
   await renderApp({ user: author });
   await screen.findByRole('button', { name: UNREAD_BELL });
 
@@ -98,7 +98,10 @@ it('marks a post’s notifications as read when it is opened from the feed', asy
 });
 
 it.each([
-  ['the comment is deleted', ({ reader, postId }, id) => eraseComment(reader, { postId, id })],
+  [
+    'the comment is deleted',
+    async ({ reader, postId }, id) => eraseComment(await signInUser(reader), { postId, id }),
+  ],
   [
     'the post is deleted',
     ({ postId }) => writeDocuments({ [`posts/${postId}`]: { status: 'deleted' } }),

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { setFollowing } from '@/services/profiles/relationships';
 
 import { readDocument, writeDocuments } from '../support/database';
-import { createTestGroup, createTestPost } from '../support/fixtures';
+import { createTestGroup, createTestPost, signInUser } from '../support/fixtures';
 import { createTuesdayGroup, openTuesdayGroup } from '../support/groupActions';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
 
@@ -76,7 +76,7 @@ describe('following', () => {
 
   it('empties the Following tab after Unfollow', async () => {
     const { leader, member } = await createGroupWithMemberPost();
-    await setFollowing(leader, member.userId, true);
+    await setFollowing(await signInUser(leader), member.userId, true);
     await renderApp({ user: leader });
     await pressTab('Following');
     await screen.findByText('Shared with us');

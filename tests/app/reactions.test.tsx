@@ -6,6 +6,7 @@ import { REACTION_PROJECTION_DELAY_MS } from '@/stores/comments/reactionStore';
 import { registerCleanup } from '../support/cleanup';
 import { createSharedPost, createTestComment } from '../support/commentFixtures';
 import { readDocument, readDocuments, writeDocuments } from '../support/database';
+import { signInUser } from '../support/fixtures';
 import { setAppState } from '../support/nativeState';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { startHeadlessApp } from '../support/testDevice';
@@ -110,7 +111,7 @@ it('says why a reaction is disabled offline', async () => {
 
 it('lists who reacted, by type, from the summary line', async () => {
   const { author, reader, postId } = await createSharedPost();
-  await writeReaction(author, postId, 'heart', true);
+  await writeReaction(await signInUser(author), postId, 'heart', true);
   await renderApp({ user: reader });
   await pressButton(/Planted by the water/);
   await pressControl('checkbox', 'Amen');
@@ -129,7 +130,7 @@ it('keeps all reactions and comments when the author edits the post', async () =
   await pressButton('More');
   await pressButton(/Edit/);
   await enterText('Rhema', 'Rooted');
-  await writeReaction(reader, postId, 'amen', true);
+  await writeReaction(await signInUser(reader), postId, 'amen', true);
   await createTestComment(postId, reader);
   const aggregates = { reactionUserIds: { amen: [reader.userId] }, commentCount: 1 };
   const readPost = () => readDocument(`posts/${postId}`);

@@ -126,9 +126,9 @@ describe('the schedule', () => {
   });
 
   it('stays when the app is closed', async () => {
-    const { notifier, quit } = await launchAtNoon();
+    const { notifier, terminateApp } = await launchAtNoon();
 
-    await quit();
+    await terminateApp();
 
     expect(notifier.state.scheduled).toHaveLength(59);
   });

@@ -1,12 +1,13 @@
 import { getConversationPath } from '@streamside/domain/conversations/conversation';
 
 import { createMessage as deliverMessage } from '@/services/conversations/messages';
-import { stagePhoto } from '@/services/photos/photoFiles';
+import { stagePhoto } from '@/services/photos/stagedPhotos';
 import { overlayStore } from '@/stores/overlayStore';
 
 import { createDirectChat, readMessageBodies, readMessages } from '../support/conversationFixtures';
 import { createMessage } from '../support/createMessage';
 import { readDocuments } from '../support/database';
+import { signInUser } from '../support/fixtures';
 import { createImageUri } from '../support/imageMocks';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -89,11 +90,12 @@ describe('message delivery', () => {
 
   it('reports success to two attempts that race to store one message', async () => {
     const { hannah, directChatId } = await createDirectChat();
+    const sender = await signInUser(hannah);
     const message = createMessage('raced', 0, { senderId: hannah.userId });
 
     const [first, second] = await Promise.all([
-      deliverMessage(hannah, directChatId, message),
-      deliverMessage(hannah, directChatId, message),
+      deliverMessage(sender, directChatId, message),
+      deliverMessage(sender, directChatId, message),
     ]);
 
     expect(second).toEqual(first);

@@ -18,7 +18,7 @@ import { readPostsBy, waitForStoredPosts } from '../support/postActions';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
-const OTHER_PHONE_EDIT = { rhema: 'From the other device', revision: 2, deviceId: 'other-device' };
+const OTHER_DEVICE_EDIT = { rhema: 'From the other device', revision: 2, deviceId: 'other-device' };
 
 async function setUpDevice(user) {
   const device = await startHeadlessApp({ user });
@@ -155,7 +155,7 @@ describe('a post that another device changed', () => {
   }
 
   it('stays as stored, and this edit becomes a draft', async () => {
-    const { user, device, stalePost } = await setUpStaleCopy(() => OTHER_PHONE_EDIT);
+    const { user, device, stalePost } = await setUpStaleCopy(() => OTHER_DEVICE_EDIT);
 
     device.getPosts().editPost(stalePost, { rhema: 'From this device' });
 
@@ -163,12 +163,12 @@ describe('a post that another device changed', () => {
       { status: 'published', rhema: 'From the other device' },
       { status: 'draft', rhema: 'From this device' },
     ]);
-    expect(getNoticeTitles()).toEqual(['This post changed on another device']);
+    expect(getNoticeTitles()).toEqual(['This post changed on another phone']);
   });
 
   it('can still be made private', async () => {
     const { user, device, stalePost, privateTargets } = await setUpStaleCopy(
-      () => OTHER_PHONE_EDIT,
+      () => OTHER_DEVICE_EDIT,
     );
 
     device.getPosts().makePostPrivate(stalePost);

@@ -16,15 +16,16 @@ import {
 import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
 import { isPermissionDenied } from '@/services/firebase/errors';
 import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
+import { writeRevision } from '@/services/firebase/revisions';
 import { joinGroupByCode } from '@/services/groups/groupActions';
 import { fetchFeedPage } from '@/services/posts/feedPages';
-import { writePost, writePrivateTarget } from '@/services/posts/postDocuments';
+import { POST_SOURCE, writePrivateTarget } from '@/services/posts/postDocuments';
 
 import { createVisibilityModel } from './visibilityModel';
 import {
   createPostContent,
+  createSignedInUser,
   createTestGroup,
-  createTestUser,
   type TestUser,
 } from '../support/fixtures';
 import { createSeededRandom } from '../support/seededRandom';
@@ -67,7 +68,7 @@ it(
   async () => {
     const { getInteger, pickItem } = createSeededRandom(SEED);
     const model = createVisibilityModel();
-    const users = await Promise.all(Array.from({ length: USER_COUNT }, () => createTestUser()));
+    const users = await Promise.all(Array.from({ length: USER_COUNT }, () => createSignedInUser()));
     const getLedGroups = ({ userId }) => model.groups.filter(({ leaderId }) => leaderId === userId);
 
     // Each returns false when it does not apply to `user`.
@@ -118,7 +119,7 @@ it(
           createdAt: Date.now(),
           localDate: '2027-01-10',
         };
-        await writePost(user, post.id, fields, {
+        await writeRevision(user, POST_SOURCE, post.id, fields, {
           writeId: post.id,
           deviceId: 'device',
           baseRevision: 0,
@@ -154,7 +155,7 @@ it(
       async deleteAccount(user: TestUser) {
         await requestAccountDeletion(user);
         model.deleteAccount(user.userId);
-        users[users.indexOf(user)] = await createTestUser();
+        users[users.indexOf(user)] = await createSignedInUser();
       },
     };
 

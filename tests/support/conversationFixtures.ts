@@ -1,6 +1,7 @@
-import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
-
-import { openDirectConversation } from '@/services/conversations/directConversations';
+import {
+  getDirectConversationId,
+  getGroupConversationId,
+} from '@streamside/domain/conversations/conversation';
 
 import { readDocuments, writeDocuments } from './database';
 import { createTestGroup, createTestUser } from './fixtures';
@@ -14,7 +15,17 @@ export async function createChatMembers() {
 
 export async function createDirectChat() {
   const members = await createChatMembers();
-  const directChatId = await openDirectConversation(members.hannah, members.grace.userId);
+  const memberIds = [members.hannah.userId, members.grace.userId].sort();
+  const directChatId = getDirectConversationId(...memberIds);
+  await writeDocuments({
+    [`conversations/${directChatId}`]: {
+      kind: 'dm',
+      groupId: null,
+      memberIds,
+      lastMessage: null,
+      lastMessageAt: new Date(),
+    },
+  });
   return { ...members, directChatId };
 }
 

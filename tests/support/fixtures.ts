@@ -1,27 +1,29 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 
-import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
 import { getLocalDate } from '@streamside/domain/dates/localDate';
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@streamside/domain/groups/inviteCode';
 import type { PostContent } from '@streamside/domain/posts/post';
 import { createEmptyContent } from '@streamside/domain/posts/postContent';
 
-import { invokeCallable } from '@/services/firebase/requests';
 import type { ServiceContext } from '@/services/firebase/serviceContext';
-import { createGroup, joinGroupByCode } from '@/services/groups/groupActions';
 
+import { createAccountDocuments, createGroupDocuments } from './accountDocuments';
 import { registerCleanup } from './cleanup';
-import { readDocument, writeDocuments } from './database';
+import { writeDocuments } from './database';
 import { createEmulatorClient } from '../../dev/emulatorClient';
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
 
-/** A signed-in client. It can be passed to any service as its context. */
-export interface TestUser extends ServiceContext {
+export interface TestUser {
+  userId: string;
   displayName: string;
 }
+
+/** It can be passed to any service as its context. */
+export type SignedInUser = TestUser & ServiceContext;
 
 export function createTestEmail() {
   return `${randomUUID()}@example.com`;
@@ -50,36 +52,30 @@ export async function createSignedInClient(userId: string = randomUUID()): Promi
   return { ...client, userId };
 }
 
-/** A member who has finished profile setup and seen the reminder offer. */
+/** A member who has finished profile setup. It only writes the account, and signs in nowhere. */
 export async function createTestUser(displayName = 'Hannah Lee', settings = {}): Promise<TestUser> {
-  const client = await createSignedInClient();
-  await invokeCallable(
-    client,
-    initializeAccountContract,
-    { locale: 'en', timezone: 'UTC' },
-    60_000,
-  );
-  const now = new Date();
-  await writeDocuments({
-    [`users/${client.userId}`]: { displayName },
-    [`notificationPrefs/${client.userId}`]: { hasSeenReminderOffer: true },
-    [`userSettings/${client.userId}`]: {
-      guidelinesAcceptedAt: now,
-      faithRecordsConsentedAt: now,
-      ...settings,
-    },
-  });
-  return { ...client, displayName };
+  const userId = randomUUID();
+  await writeDocuments(createAccountDocuments(userId, displayName, settings));
+  return { userId, displayName };
 }
 
-export async function createTestGroup(
-  leader: TestUser,
-  members: TestUser[] = [],
-  { name = 'Tuesday QT', churchName = '', description = '' } = {},
-) {
-  const groupId = await createGroup(leader, { name, churchName, description });
-  const inviteCode: string = (await readDocument(`groupInvites/${groupId}`)).inviteCode;
-  for (const member of members) await joinGroupByCode(member, inviteCode);
+/** For a test that calls a service or a function as `user`. */
+export async function signInUser(user: TestUser): Promise<SignedInUser> {
+  return { ...user, ...(await createSignedInClient(user.userId)) };
+}
+
+export async function createSignedInUser(displayName?: string, settings = {}) {
+  return signInUser(await createTestUser(displayName, settings));
+}
+
+export async function createTestGroup(leader: TestUser, members: TestUser[] = [], details = {}) {
+  const groupId = randomUUID().replaceAll('-', '');
+  const inviteCode = Array.from(
+    { length: INVITE_CODE_LENGTH },
+    () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
+  ).join('');
+  const memberIds = [leader, ...members].map(({ userId }) => userId);
+  await writeDocuments(createGroupDocuments(groupId, memberIds, { ...details, inviteCode }));
   return { groupId, inviteCode };
 }
 

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { inMemoryPersistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+
+import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import { createFirebaseClient, getRequestOptions } from '@/platform/firebaseClient';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 
 import { registerCleanup } from './cleanup';
@@ -14,9 +18,12 @@ import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
 export function createIsolatedProject(userId: string) {
   const projectId = `demo-${randomUUID()}`;
 
-  function createClient(port: number) {
-    const app = initializeApp({ projectId }, randomUUID());
-    const firestore = getFirestore(app);
+  function createClient(
+    port: number,
+    options = { reportError: jest.fn(), requestTimeoutMs: REQUEST_TIMEOUT_MS },
+  ) {
+    const app = initializeApp({ projectId, apiKey: 'emulator' }, randomUUID());
+    const { firestore } = createFirebaseClient(app, inMemoryPersistence, options);
     connectFirestoreEmulator(firestore, LOOPBACK_HOST, port, {
       mockUserToken: { user_id: userId },
     });
@@ -36,7 +43,10 @@ export function createIsolatedProject(userId: string) {
       overrides(defaults: AppDependencies, firestorePort: number) {
         const firebaseClient = {
           ...defaults.firebaseClient,
-          firestore: createClient(firestorePort),
+          firestore: createClient(
+            firestorePort,
+            getRequestOptions(defaults.firebaseClient.firestore),
+          ),
         };
         const mediaStore = createFirestoreMediaStore(firebaseClient, defaults.fileStore);
         return { firebaseClient, mediaStore };

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { reportContent } from '@/services/moderation/moderationActions';
 
 import { readDocuments, readEmails, where, writeDocuments } from './database';
-import { createTestGroup, createTestPost, createTestUser, type TestUser } from './fixtures';
+import { createTestGroup, createTestPost, createSignedInUser, type TestUser } from './fixtures';
 import { DEVELOPMENT_SUPPORT_EMAIL } from '../../dev/emulators';
 
 export const REPORTED_POST_BODY = 'Half-price vitamins this week';
@@ -11,7 +11,7 @@ export const REPORTED_POST_BODY = 'Half-price vitamins this week';
 /** A group of three, in which `author` has shared one post. */
 export async function createGroupWithPost() {
   const [leader, author, member] = await Promise.all(
-    ['Hannah Lee', 'Marcus Bell', 'Grace Kim'].map((name) => createTestUser(name)),
+    ['Hannah Lee', 'Marcus Bell', 'Grace Kim'].map((name) => createSignedInUser(name)),
   );
   const { groupId } = await createTestGroup(leader, [author, member]);
   const fields = { kind: 'life', body: REPORTED_POST_BODY, targetGroupIds: [groupId] };

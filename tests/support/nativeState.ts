@@ -24,7 +24,8 @@ export function setConnected(isConnected: boolean) {
   for (const listener of netInfoListeners) listener({ isConnected });
 }
 
-export function setAppState(status: 'active' | 'background') {
+export function setAppState(status: 'active' | 'inactive' | 'background') {
+  AppState.currentState = status;
   for (const listener of appStateListeners) listener(status);
 }
 
@@ -34,6 +35,7 @@ export async function resetNativeState() {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  AppState.currentState = 'active';
   focusManager.setFocused(true);
   await AsyncStorage.clear();
 }

@@ -1,7 +1,7 @@
 import { GoogleAuthProvider, linkWithCredential, OAuthProvider } from 'firebase/auth';
 
 import { writeDocuments } from './database';
-import { createTestEmail, createTestUser } from './fixtures';
+import { createTestEmail, createSignedInUser } from './fixtures';
 import { hashText } from '../../functions/src/core/hash';
 
 /** The credential that the fake credential provider gives for `email`. */
@@ -14,7 +14,7 @@ export function createProviderCredential(provider: 'apple' | 'google', email: st
 
 /** A member who can sign in by each of `methods`, all with one address. */
 export async function createUserWithMethods(...methods: ('email' | 'apple' | 'google')[]) {
-  const user = await createTestUser();
+  const user = await createSignedInUser();
   const email = createTestEmail();
   for (const method of methods) {
     if (method === 'email') {

@@ -4,6 +4,7 @@ import { deleteApp } from 'firebase/app';
 import { terminate } from 'firebase/firestore';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import { createKeyValueStorage } from '@/platform/keyValueStorage';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 import { createSecurePersistence } from '@/platform/secureStorage';
 import { createAppStore } from '@/stores/appStore';
@@ -21,6 +22,8 @@ import { createMemoryFileStore } from '../../dev/fakes/memoryFileStore';
 export interface DeviceOptions {
   /** Already signed in on the device; omit for a fresh install. */
   user?: { userId: string };
+  /** For a test that waits for a request to time out. */
+  requestTimeoutMs?: number;
   /** Replaces dependencies. A function is called again at each launch, with that launch's client. */
   overrides?:
     | Partial<AppDependencies>
@@ -32,7 +35,7 @@ export interface DeviceOptions {
  * function that kills it. The mocked storage is global, so only one device runs at a time.
  */
 export async function createTestDevice(
-  { user, overrides = {} }: DeviceOptions,
+  { user, requestTimeoutMs, overrides = {} }: DeviceOptions,
   start: (dependencies: AppDependencies) => Promise<() => Promise<void>>,
 ) {
   const proxy = await createNetworkProxy();
@@ -48,15 +51,18 @@ export async function createTestDevice(
   let stopApp: (() => Promise<void>) | undefined;
 
   async function launchApp(userId?: string) {
+    const storage = createKeyValueStorage(fakes.errorReporter);
     const firebaseClient = createEmulatorClient({
       ...TEST_ENVIRONMENT,
+      ...fakes.errorReporter,
+      requestTimeoutMs,
       ports: proxy.ports,
       host: LOOPBACK_HOST,
-      persistence: createSecurePersistence(),
+      persistence: createSecurePersistence(storage),
       appName,
     });
     const mediaStore = createFirestoreMediaStore(firebaseClient, fakes.fileStore);
-    const defaults = { ...fakes, firebaseClient, mediaStore };
+    const defaults = { ...fakes, firebaseClient, mediaStore, storage };
     dependencies = {
       ...defaults,
       ...(typeof overrides === 'function' ? overrides(defaults, proxy.ports.firestore) : overrides),
@@ -110,7 +116,7 @@ export async function startHeadlessApp(options: DeviceOptions) {
   const device = await createTestDevice(options, async (dependencies) => {
     appStore = await createAppStore(dependencies);
     await waitUntil(() => expect(appStore.session.getState()).not.toBeNull());
-    appStore.session.getState().startListeners();
+    appStore.session.getState().startSync();
     return appStore.dispose;
   });
   return { ...device, getAppStore: () => appStore, getSession: () => appStore.session.getState() };

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { createTextSchema, timestampSchema } from '../fields';
+import { createTextSchema, nameSchema, timestampSchema } from '../fields';
 import { LIMITS } from '../limits';
 
 export const groupSchema = z.object({
   id: z.string(),
-  name: z.string(),
-  churchName: z.string(),
+  name: nameSchema,
+  churchName: nameSchema,
   description: z.string(),
   isPersonal: z.boolean(),
   ownerId: z.string(),

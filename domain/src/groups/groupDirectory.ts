@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { nameSchema } from '../fields';
 import { LIMITS } from '../limits';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 
@@ -8,8 +9,8 @@ const MIN_SEARCH_LENGTH = 2;
 /** What any signed-in user may know about a group. */
 export const directoryEntrySchema = z.object({
   id: z.string(),
-  name: z.string(),
-  churchName: z.string(),
+  name: nameSchema,
+  churchName: nameSchema,
 });
 export type DirectoryEntry = z.infer<typeof directoryEntrySchema>;
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { timestampSchema } from '../fields';
+import { nameSchema, timestampSchema } from '../fields';
 import { photoSchema } from '../photos/photo';
 
 export const profileSchema = z.object({
   id: z.string(),
-  displayName: z.string(),
-  churchName: z.string(),
+  displayName: nameSchema,
+  churchName: nameSchema,
   avatar: photoSchema.nullable(),
   followerCount: z.number(),
   followingCount: z.number(),

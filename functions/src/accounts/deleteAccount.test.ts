@@ -32,7 +32,7 @@ import {
   createSignedOutClient,
   createTestGroup,
   createTestPost,
-  createTestUser,
+  createSignedInUser,
   getRefusalReason,
 } from '../../../tests/support/fixtures';
 import {
@@ -77,8 +77,8 @@ function waitForDocument(path: string, expectedFields: object) {
 async function createUserOfEveryFeature() {
   const [user, member, formerLeader] = await Promise.all([
     createUserWithMethods('email', 'google'),
-    createTestUser('Grace Kim'),
-    createTestUser('Daniel Park'),
+    createSignedInUser('Grace Kim'),
+    createSignedInUser('Daniel Park'),
   ]);
   const { userId } = user;
   const memberId = member.userId;
@@ -203,7 +203,7 @@ describe('deleteAccount', () => {
   );
 
   it('lets the old token write nothing', async () => {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
     const draft = {
       ...createPostData(user.userId, { status: 'draft', publishedAt: null }),
       updatedAt: serverTimestamp(),
@@ -247,7 +247,7 @@ describe('deleteAccount', () => {
   });
 
   it('succeeds when repeated after a lost response', async () => {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
     await requestAccountDeletion(user);
 
     await expect(requestAccountDeletion(user)).resolves.toBeUndefined();
@@ -256,7 +256,7 @@ describe('deleteAccount', () => {
 
 describe('deleting the Auth user', () => {
   it('erases their content too', async () => {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
     const postId = await createTestPost(user);
     getAdminFirestore();
 

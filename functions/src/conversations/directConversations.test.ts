@@ -6,15 +6,18 @@ import {
   storeBlock,
 } from '../../../tests/support/conversationFixtures';
 import { readDocument, writeDocuments } from '../../../tests/support/database';
-import { createTestUser, getRefusalReason } from '../../../tests/support/fixtures';
+import { createSignedInUser, getRefusalReason, signInUser } from '../../../tests/support/fixtures';
+
+const openConversationAs = async (user, partnerId: string) =>
+  openDirectConversation(await signInUser(user), partnerId);
 
 describe('openDirectConversation', () => {
   it('gives two users who start at once the same conversation', async () => {
     const { hannah, grace } = await createChatMembers();
 
     const [firstId, secondId] = await Promise.all([
-      openDirectConversation(hannah, grace.userId),
-      openDirectConversation(grace, hannah.userId),
+      openConversationAs(hannah, grace.userId),
+      openConversationAs(grace, hannah.userId),
     ]);
 
     expect(secondId).toBe(firstId);
@@ -25,7 +28,7 @@ describe('openDirectConversation', () => {
   });
 
   it('refuses a user who shares no group', async () => {
-    const [user, stranger] = await Promise.all([createTestUser(), createTestUser()]);
+    const [user, stranger] = await Promise.all([createSignedInUser(), createSignedInUser()]);
 
     expect(await getRefusalReason(openDirectConversation(user, stranger.userId))).toBe(
       'noSharedGroup',
@@ -36,7 +39,7 @@ describe('openDirectConversation', () => {
     const { hannah, grace, directChatId } = await createDirectChat();
     await writeDocuments({ [`accessLists/${grace.userId}`]: { groupIds: [] } });
 
-    expect(await openDirectConversation(hannah, grace.userId)).toBe(directChatId);
+    expect(await openConversationAs(hannah, grace.userId)).toBe(directChatId);
   });
 
   it('refuses both users when one blocks the other', async () => {
@@ -44,8 +47,8 @@ describe('openDirectConversation', () => {
     await storeBlock(grace, hannah);
 
     const reasons = await Promise.all([
-      getRefusalReason(openDirectConversation(hannah, grace.userId)),
-      getRefusalReason(openDirectConversation(grace, hannah.userId)),
+      getRefusalReason(openConversationAs(hannah, grace.userId)),
+      getRefusalReason(openConversationAs(grace, hannah.userId)),
     ]);
 
     expect(reasons).toEqual(['userUnavailable', 'userUnavailable']);
@@ -56,7 +59,7 @@ describe('openDirectConversation', () => {
     ['a path', () => 'users/other', 'invalidInput'],
     ['a user without an account', () => 'deleted-user', 'userUnavailable'],
   ])('refuses %s as the partner', async (_name, getPartnerId, expectedReason) => {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
 
     const call = openDirectConversation(user, getPartnerId(user.userId));
 

@@ -145,3 +145,14 @@ describe('cleanUpGroup', () => {
     expect(await countPosts(['otherGroup'])).toBe(400);
   });
 });
+
+it('cleans up past a draft with a malformed target', async () => {
+  const { firestore, leader, groupId, readData } = await createIsolatedGroup();
+  const draft = { authorId: 'member', status: 'draft', targetGroupIds: [groupId, 1] };
+  await firestore.doc('posts/draft').set(draft);
+  await deleteSharedGroup(leader, { groupId });
+
+  await cleanUpGroup(firestore, groupId);
+
+  expect(await readData(`conversations/group_${groupId}`)).toBeUndefined();
+});

@@ -9,7 +9,6 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import type { Group } from '@streamside/domain/groups/group';
 import type { GroupTarget } from '@streamside/domain/groups/groupCallables';
-import { postSchema } from '@streamside/domain/posts/post';
 import { excludeTarget } from '@streamside/domain/posts/postTargets';
 
 import { readGroupAsLeader } from './groupGuards';
@@ -19,7 +18,8 @@ import type { Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
 import { deleteMatches, forEachBatch } from '../core/queryBatches';
 
-const postTargetsSchema = postSchema.pick({ authorId: true, targetGroupIds: true });
+// Targets are not validated, so that no malformed post can stop a cleanup.
+const TARGET_FIELDS = ['authorId', 'targetGroupIds'];
 
 /**
  * Revokes all access to a shared group and sets `deletedAt`, whose trigger runs `cleanUpGroup`.
@@ -53,13 +53,13 @@ function removeTarget(
   groupId: string,
 ): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    const fieldMask = Object.keys(postTargetsSchema.shape);
-    for (const snapshot of await transaction.getAll(...postRefs, { fieldMask })) {
+    for (const snapshot of await transaction.getAll(...postRefs, { fieldMask: TARGET_FIELDS })) {
+      const targets: unknown[] = snapshot.get('targetGroupIds') ?? [];
       // The author may have deleted or retargeted the post since the query.
-      if (!snapshot.get('targetGroupIds')?.includes(groupId)) continue;
-      const post = postTargetsSchema.parse(snapshot.data());
+      if (!targets.includes(groupId)) continue;
+      const targetGroupIds = targets.filter((target) => typeof target === 'string');
       transaction.update(snapshot.ref, {
-        targetGroupIds: excludeTarget(post.targetGroupIds, groupId, post.authorId),
+        targetGroupIds: excludeTarget(targetGroupIds, groupId, String(snapshot.get('authorId'))),
         updatedAt: FieldValue.serverTimestamp(),
       });
     }

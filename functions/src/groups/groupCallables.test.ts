@@ -19,7 +19,7 @@ import { readDocument } from '../../../tests/support/database';
 import {
   createTestGroup,
   createTestPost,
-  createTestUser,
+  createSignedInUser,
   getRefusalReason,
   type TestUser,
 } from '../../../tests/support/fixtures';
@@ -49,14 +49,14 @@ async function expectRefusals(user: TestUser, calls, expectedReason: string) {
 
 describe('a shared group', () => {
   it('refuses every leader action from a member', async () => {
-    const [leader, member] = await Promise.all([createTestUser(), createTestUser()]);
+    const [leader, member] = await Promise.all([createSignedInUser(), createSignedInUser()]);
     const { groupId } = await createTestGroup(leader, [member]);
 
     await expectRefusals(member, createLeaderCalls(groupId, member.userId), 'notLeader');
   });
 
   it('refuses a short name, a blank name and a role among its details', async () => {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
     const inputs = [{ name: 'A' }, { name: '   ' }, { name: 'QT', leaderIds: ['other'] }];
 
     await expectRefusals(
@@ -67,7 +67,7 @@ describe('a shared group', () => {
   });
 
   it('is cleaned up by the trigger after its deletion', async () => {
-    const leader = await createTestUser();
+    const leader = await createSignedInUser();
     const { groupId } = await createTestGroup(leader);
     const postId = await createTestPost(leader, { targetGroupIds: [groupId] });
 
@@ -82,7 +82,7 @@ describe('a shared group', () => {
 
 describe('the personal space', () => {
   it('cannot be left, renamed, deleted, given a code or given a member by its owner', async () => {
-    const owner = await createTestUser();
+    const owner = await createSignedInUser();
     const groupId = getPersonalSpaceId(owner.userId);
     const calls = [[leaveGroupContract, { groupId }], ...createLeaderCalls(groupId, 'other')];
 
@@ -90,7 +90,7 @@ describe('the personal space', () => {
   });
 
   it('takes no join request from another user', async () => {
-    const [owner, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
+    const [owner, otherUser] = await Promise.all([createSignedInUser(), createSignedInUser()]);
     const input = { groupId: getPersonalSpaceId(owner.userId) };
     const calls = [
       [createJoinRequestContract, input],
@@ -101,7 +101,7 @@ describe('the personal space', () => {
   });
 
   it('has no invite code, directory entry or chat', async () => {
-    const groupId = getPersonalSpaceId((await createTestUser()).userId);
+    const groupId = getPersonalSpaceId((await createSignedInUser()).userId);
 
     expect(await readDocument(`groups/${groupId}`)).toMatchObject({ isPersonal: true });
     expect(await readDocument(`groupInvites/${groupId}`)).toBeUndefined();

@@ -3,11 +3,11 @@ import { createBlock } from '@/services/moderation/blocks';
 import { deleteFollowsBetween } from './blockFollows';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
 import { readDocument, writeDocuments } from '../../../tests/support/database';
-import { createTestUser } from '../../../tests/support/fixtures';
+import { createSignedInUser } from '../../../tests/support/fixtures';
 import { waitUntil } from '../../../tests/support/waitUntil';
 
 it('ends the follows both ways when one user blocks the other', async () => {
-  const [blocker, blocked] = await Promise.all([createTestUser(), createTestUser()]);
+  const [blocker, blocked] = await Promise.all([createSignedInUser(), createSignedInUser()]);
   const follows = Object.fromEntries(
     [
       [blocker.userId, blocked.userId],

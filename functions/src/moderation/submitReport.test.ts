@@ -9,7 +9,7 @@ import { reportContent } from '@/services/moderation/moderationActions';
 import {
   createTestGroup,
   createTestPost,
-  createTestUser,
+  createSignedInUser,
   getRefusalReason,
   type TestUser,
 } from '../../../tests/support/fixtures';
@@ -109,7 +109,10 @@ describe('a report on anything else', () => {
   });
 
   it('sends a profile to support', async () => {
-    const [reporter, reported] = await Promise.all([createTestUser(), createTestUser('Pastor X')]);
+    const [reporter, reported] = await Promise.all([
+      createSignedInUser(),
+      createSignedInUser('Pastor X'),
+    ]);
 
     await sendReport(reporter, { type: 'user', userId: reported.userId });
 
@@ -156,7 +159,7 @@ describe('a refused report', () => {
   });
 
   it('cannot name the reporter', async () => {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
 
     const report = sendReport(user, { type: 'user', userId: user.userId });
 
@@ -167,7 +170,7 @@ describe('a refused report', () => {
     const details = '가'.repeat(LIMITS.reportDetailsLength + 1);
 
     const report = sendReport(
-      await createTestUser(),
+      await createSignedInUser(),
       { type: 'user', userId: 'other' },
       { details },
     );
@@ -176,7 +179,7 @@ describe('a refused report', () => {
   });
 
   it('is the eleventh within an hour', async () => {
-    const [reporter, { userId }] = await Promise.all([createTestUser(), createTestUser()]);
+    const [reporter, { userId }] = await Promise.all([createSignedInUser(), createSignedInUser()]);
     for (let count = 0; count < 10; count++) await sendReport(reporter, { type: 'user', userId });
 
     const report = sendReport(reporter, { type: 'user', userId });

@@ -1,9 +1,8 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
-import { postRecordSchema } from '@streamside/domain/posts/post';
+import { postRecordSchema, type PostRecord } from '@streamside/domain/posts/post';
 
 import { recordAttendance } from '../activity/recordAttendance';
-import { parseSnapshot } from '../core/documents';
 import { notifyOfPostChange } from '../notifications/postNotifications';
 import { deleteUnusedPhotos } from '../photos/unusedPhotos';
 
@@ -12,14 +11,19 @@ async function deleteSubcollections(ref: DocumentReference): Promise<void> {
   await Promise.all(subcollections.map((child) => ref.firestore.recursiveDelete(child)));
 }
 
+/** Null for a malformed post too: the trigger's retries could never parse it. */
+function parsePost(snapshot: DocumentSnapshot): PostRecord | null {
+  return postRecordSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? null;
+}
+
 /** Does no I/O when only `reactionUserIds` or `commentCount` changed. */
 export async function handlePostChange(
   firestore: Firestore,
   beforeSnapshot: DocumentSnapshot,
   afterSnapshot: DocumentSnapshot,
 ): Promise<void> {
-  const before = parseSnapshot(beforeSnapshot, postRecordSchema);
-  const after = parseSnapshot(afterSnapshot, postRecordSchema);
+  const before = parsePost(beforeSnapshot);
+  const after = parsePost(afterSnapshot);
   const tasks = [notifyOfPostChange(firestore, before, after)];
 
   if (after?.status === 'deleted') {

@@ -1,7 +1,7 @@
 import { recountFollows } from './followCounts';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
 import { readDocument, writeDocuments } from '../../../tests/support/database';
-import { createTestUser } from '../../../tests/support/fixtures';
+import { createSignedInUser } from '../../../tests/support/fixtures';
 import { waitUntil } from '../../../tests/support/waitUntil';
 
 const FOLLOW = { followerId: 'hannah', followeeId: 'grace' };
@@ -36,7 +36,7 @@ it('recounts the remaining user, and does not restore a deleted one', async () =
 });
 
 it('recounts from the trigger after a follow and an unfollow', async () => {
-  const [follower, followee] = await Promise.all([createTestUser(), createTestUser()]);
+  const [follower, followee] = await Promise.all([createSignedInUser(), createSignedInUser()]);
   const follow = { followerId: follower.userId, followeeId: followee.userId };
   const followPath = `follows/${follower.userId}_${followee.userId}`;
   const waitForFollowerCount = (followerCount: number) =>

@@ -1,3 +1,4 @@
+import { i18n } from './i18n';
 import { en, ko } from './resources';
 
 function listTexts(messages: object, prefix = ''): [key: string, text: string][] {
@@ -38,4 +39,8 @@ describe('i18n', () => {
       .map(([key]) => key);
     expect(mismatchedKeys).toEqual([]);
   });
+});
+
+it('isolates a right-to-left name from the sentence around it', () => {
+  expect(i18n.t('notifications.actor', { name: 'שרה' })).toBe('\u2068שרה\u2069');
 });

@@ -11,6 +11,14 @@ import { en, ko } from './resources';
 // therefore carry this private-use character after each `{` and `$` until the text is complete.
 const SEPARATOR = '\uF8FE';
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Also isolates right-to-left text, which would otherwise reorder the sentence around it. */
+function escapeValue(value: string): string {
+  const escapedValue = value.replace(/[{$]/g, `$&${SEPARATOR}`);
+  return RIGHT_TO_LEFT_PATTERN.test(value) ? `\u2068${escapedValue}\u2069` : escapedValue;
+}
+
 export const i18n = createInstance().use({
   type: 'postProcessor',
   name: 'removeSeparators',
@@ -23,7 +31,7 @@ void i18n.init({
   fallbackLng: 'en',
   initAsync: false,
   postProcess: 'removeSeparators',
-  interpolation: { escape: (value) => value.replace(/[{$]/g, `$&${SEPARATOR}`) },
+  interpolation: { escape: escapeValue },
 });
 
 export function getCurrentLocale(): Locale {

@@ -12,6 +12,7 @@ import { EmailScreen } from '@/screens/accounts/EmailScreen';
 import { PolicyScreen } from '@/screens/accounts/PolicyScreen';
 import { ProfileSetupScreen } from '@/screens/accounts/ProfileSetupScreen';
 import { SignInScreen } from '@/screens/accounts/SignInScreen';
+import { UpdateScreen } from '@/screens/accounts/UpdateScreen';
 
 import { AppStack } from './AppStack';
 import { MEMBER_SCREENS } from './memberScreens';
@@ -39,7 +40,9 @@ function SessionNavigator(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   useInviteLinkCapture();
-  const session = useStore(useAppStore().session);
+  const appStore = useAppStore();
+  const session = useStore(appStore.session);
+  if (useStore(appStore.release.isOutdated)) return <UpdateScreen />;
   if (!session) return <AppStack screens={SIGN_IN_SCREENS} />;
   return (
     <SessionContext key={session.userId} value={session}>

@@ -2,14 +2,28 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import type { AppDependencies } from './appDependencies';
+import { resetConnection } from './firebaseClient';
+
 /** Makes TanStack Query's managers the app's one source for connectivity and foreground state. */
-export function trackAppActivity(): () => void {
-  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) =>
-    onlineManager.setOnline(isConnected !== false),
-  );
-  const appStateSubscription = AppState.addEventListener('change', (status) =>
-    focusManager.setFocused(status === 'active'),
-  );
+export function trackAppActivity({ firebaseClient, errorReporter }: AppDependencies): () => void {
+  // Called before a manager changes, so that no subscriber reads through the old connection.
+  const reconnect = (): void =>
+    void resetConnection(firebaseClient.firestore).catch(errorReporter.reportError);
+
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    const isOnline = isConnected !== false;
+    if (isOnline && !onlineManager.isOnline()) reconnect();
+    onlineManager.setOnline(isOnline);
+  });
+  // The manager outlives an Android activity, and iOS can launch the app in the background.
+  focusManager.setFocused(AppState.currentState === 'active');
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    // iOS reports `inactive` for a system prompt or the notification shade.
+    if (status === 'inactive') return;
+    if (status === 'active' && !focusManager.isFocused()) reconnect();
+    focusManager.setFocused(status === 'active');
+  });
   return () => {
     unsubscribeFromNetInfo();
     appStateSubscription.remove();

@@ -2,6 +2,7 @@ import type { CredentialProvider } from './credentialProvider';
 import type { ErrorReporter } from './errorReporter';
 import type { FileStore } from './fileStore';
 import type { FirebaseClient } from './firebaseClient';
+import type { KeyValueStorage } from './keyValueStorage';
 import type { LocalNotifier } from './localNotifier';
 import type { MediaStore } from './mediaStore';
 import type { PushGateway } from './pushGateway';
@@ -16,7 +17,10 @@ export interface OperatorConfig {
 
 /** Everything that an entry point hands to `App`. */
 export interface AppDependencies {
+  /** As `major.minor.patch`. */
+  appVersion: string;
   firebaseClient: FirebaseClient;
+  storage: KeyValueStorage;
   credentialProvider: CredentialProvider;
   mediaStore: MediaStore;
   pushGateway: PushGateway;

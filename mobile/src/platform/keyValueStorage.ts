@@ -1,98 +1,167 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/**
- * `cache` can be read again from the server: it is dropped on sign-out, on a version change and
- * when storage is full. `data` exists only on this device: it is erased only with the account, and
- * a new version needs a migration.
- */
-export type StorageClass = 'cache' | 'data';
+import { splitIntoChunks } from '@streamside/domain/chunks';
 
-const FORMAT_VERSIONS: Record<StorageClass, number> = { cache: 1, data: 1 };
+import type { ErrorReporter } from './errorReporter';
+import { formatKey, getTableVersion, parseKey, type StorageClass } from './storageKeys';
+import { STORAGE_MIGRATIONS, type StorageMigration } from './storageMigrations';
 
 // Android reads a result through a 2 MB window and SQLite allows 999 parameters.
-const READ_BATCH_SIZE = 200;
+const BATCH_SIZE = 200;
+// SQLITE_FULL on Android, NSFileWriteOutOfSpaceError on iOS.
+const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|Code=640|No space left/;
+const agedRecordSchema = z.object({ updatedAt: z.number() });
 
-/** One record a key, as `{class}/v{version}/{ownerId}/{name}/{recordId}`. */
+type Entry = [key: string, json: string];
+
 export interface StorageTable {
-  /** The JSON text of one record. */
-  read(recordId: string): Promise<string | undefined>;
-  /** The JSON text of every record, by record id. */
-  readAll(): Promise<Map<string, string>>;
-  write(entries: [recordId: string, json: string][]): Promise<void>;
-  remove(recordIds: string[]): Promise<void>;
+  /** The JSON text of the records with `recordIds`, or of every record, by record id. */
+  readRecords(recordIds?: string[]): Promise<Map<string, string>>;
+  writeRecords(entries: Entry[]): Promise<void>;
+  removeRecords(recordIds: string[]): Promise<void>;
+  countRecords(): Promise<number>;
 }
 
-function getVersionPrefix(storageClass: StorageClass): string {
-  return `${storageClass}/v${FORMAT_VERSIONS[storageClass]}/`;
+/** AsyncStorage as tables. Every operation waits for the migrations. */
+export interface KeyValueStorage {
+  openTable(storageClass: StorageClass, ownerId: string, table: string): StorageTable;
+  eraseRecords(storageClass: StorageClass, ownerId: string): Promise<void>;
+  isNewInstallation(): Promise<boolean>;
+  /** True once a write has run out of space. */
+  isFull: StoreApi<boolean>;
 }
 
-async function findKeys(isMatch: (key: string) => boolean): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter(isMatch);
-}
-
-async function removeKeys(keys: string[]): Promise<void> {
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-}
-
-async function removeAllCaches(): Promise<void> {
-  await removeKeys(await findKeys((key) => key.startsWith('cache/')));
-}
-
-export function openTable(storageClass: StorageClass, ownerId: string, name: string): StorageTable {
-  const prefix = `${getVersionPrefix(storageClass)}${ownerId}/${name}/`;
-  return {
-    read: async (recordId) => (await AsyncStorage.getItem(prefix + recordId)) ?? undefined,
-
-    async readAll() {
-      const keys = await findKeys((key) => key.startsWith(prefix));
-      const records = new Map<string, string>();
-      for (let offset = 0; offset < keys.length; offset += READ_BATCH_SIZE) {
-        const pairs = await AsyncStorage.multiGet(keys.slice(offset, offset + READ_BATCH_SIZE));
-        for (const [key, json] of pairs) {
-          if (json !== null) records.set(key.slice(prefix.length), json);
-        }
-      }
-      return records;
-    },
-
-    async write(entries) {
-      if (entries.length === 0) return;
-      const pairs = entries.map(([recordId, json]): [string, string] => [prefix + recordId, json]);
-      try {
-        await AsyncStorage.multiSet(pairs);
-      } catch {
-        // Storage is full. A second failure reaches the caller.
-        await removeAllCaches();
-        await AsyncStorage.multiSet(pairs);
-      }
-    },
-
-    remove: (recordIds) => removeKeys(recordIds.map((recordId) => prefix + recordId)),
-  };
-}
-
-/** Returns undefined for a corrupt record, so that it costs only itself. */
+/** Returns undefined for a corrupt record, so that it affects no other record. */
 export function parseRecord<Value>(
   json: string | undefined,
   schema: z.ZodType<Value>,
 ): Value | undefined {
-  if (json === undefined) return undefined;
   try {
-    return schema.parse(JSON.parse(json));
+    return json === undefined ? undefined : schema.parse(JSON.parse(json));
   } catch {
     return undefined;
   }
 }
 
-export async function eraseUserStorage(storageClass: StorageClass, userId: string): Promise<void> {
-  const prefix = `${getVersionPrefix(storageClass)}${userId}/`;
-  await removeKeys(await findKeys((key) => key.startsWith(prefix)));
+async function readEntries(keys: string[]): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  for (const batch of splitIntoChunks(keys, BATCH_SIZE)) {
+    const pairs = await AsyncStorage.multiGet(batch);
+    for (const [key, json] of pairs) if (json !== null) entries.push([key, json]);
+  }
+  return entries;
 }
 
-export async function removeOutdatedCaches(): Promise<void> {
-  const currentPrefix = getVersionPrefix('cache');
-  await removeKeys(
-    await findKeys((key) => key.startsWith('cache/') && !key.startsWith(currentPrefix)),
-  );
+/** Lists the keys once and then tracks them, so a process must create only one. */
+export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueStorage {
+  const keys = new Set<string>();
+  const isFull = createStore(() => false);
+  const findKeys = (isMatch: (key: string) => boolean): string[] => [...keys].filter(isMatch);
+
+  async function removeKeys(removedKeys: string[]): Promise<void> {
+    for (const key of removedKeys) keys.delete(key);
+    if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
+  }
+
+  /**
+   * Frees space for `entries` by removing the older half of the cached queries. With none left, only
+   * a `data` write evicts mirrored records. Returns false when nothing can be evicted.
+   */
+  async function evictRecords(entries: Entry[]): Promise<boolean> {
+    const writtenKeys = entries.map(([key]) => key);
+    let candidates = findKeys(
+      (key) => parseKey(key).table === 'queries' && !writtenKeys.includes(key),
+    );
+    if (candidates.length === 0 && writtenKeys.some((key) => key.startsWith('data/'))) {
+      candidates = findKeys((key) => parseKey(key).table.startsWith('mirror-'));
+    }
+    const times = new Map(
+      (await readEntries(candidates)).map(([key, json]) => [
+        key,
+        parseRecord(json, agedRecordSchema)?.updatedAt,
+      ]),
+    );
+    candidates.sort((first, second) => (times.get(first) ?? 0) - (times.get(second) ?? 0));
+    await removeKeys(candidates.slice(0, Math.ceil(candidates.length / 2)));
+    return candidates.length > 0;
+  }
+
+  async function writeEntries(entries: Entry[]): Promise<void> {
+    if (entries.length === 0) return;
+    try {
+      // Tracked first, so that an erasure includes a write that is still in flight.
+      for (const [key] of entries) keys.add(key);
+      await AsyncStorage.multiSet(entries);
+    } catch (error) {
+      if (!STORAGE_FULL_PATTERN.test(String(error))) throw error;
+      isFull.setState(true);
+      if (!(await evictRecords(entries))) throw error;
+      await writeEntries(entries);
+    }
+  }
+
+  /** Writes each record before it removes the source, so an interrupted run can be repeated. */
+  async function runMigration(migration: StorageMigration): Promise<void> {
+    const { version, sourceTable, targetTable: table, convertRecord } = migration;
+    const sourceKeys = findKeys((key) => key.includes(`/${sourceTable}/`)).filter((key) => {
+      const source = parseKey(key);
+      return source.table === sourceTable && source.version < version;
+    });
+    for (const [key, json] of await readEntries(sourceKeys)) {
+      const target = { ...parseKey(key), version, table };
+      let entry: Entry = [formatKey(target), json];
+      try {
+        if (convertRecord) {
+          const [recordId, value] = convertRecord(JSON.parse(json), target.recordId);
+          entry = [formatKey({ ...target, recordId }), JSON.stringify(value)];
+        }
+      } catch (cause) {
+        reportError(
+          new Error(`A record of sourceTable (${sourceTable}) was not migrated`, { cause }),
+        );
+        continue;
+      }
+      await writeEntries([entry]);
+      await removeKeys([key]);
+    }
+  }
+
+  async function loadKeys(): Promise<{ wasEmpty: boolean }> {
+    for (const key of await AsyncStorage.getAllKeys()) keys.add(key);
+    for (const migration of STORAGE_MIGRATIONS) await runMigration(migration);
+    return { wasEmpty: keys.size === 0 };
+  }
+  const loadPromise = loadKeys();
+
+  function openTable(storageClass: StorageClass, ownerId: string, table: string): StorageTable {
+    const version = getTableVersion(table);
+    const prefix = formatKey({ storageClass, version, ownerId, table, recordId: '' });
+    const addPrefix = (recordId: string): string => prefix + recordId;
+    const listKeys = (): string[] => findKeys((key) => key.startsWith(prefix));
+    return {
+      async readRecords(recordIds) {
+        await loadPromise;
+        const entries = await readEntries(recordIds?.map(addPrefix) ?? listKeys());
+        return new Map(entries.map(([key, json]) => [key.slice(prefix.length), json]));
+      },
+      writeRecords: (entries) =>
+        loadPromise.then(() => writeEntries(entries.map(([id, json]) => [addPrefix(id), json]))),
+      removeRecords: (recordIds) => loadPromise.then(() => removeKeys(recordIds.map(addPrefix))),
+      countRecords: () => loadPromise.then(() => listKeys().length),
+    };
+  }
+
+  return {
+    openTable,
+    isFull,
+    isNewInstallation: async () => (await loadPromise).wasEmpty,
+    async eraseRecords(storageClass, ownerId) {
+      await loadPromise;
+      await removeKeys(
+        findKeys((key) => key.startsWith(storageClass) && parseKey(key).ownerId === ownerId),
+      );
+    },
+  };
 }

@@ -10,7 +10,11 @@ import { createFirestoreMediaStore } from './mediaStoreFirestore';
 import { createFileMediaStore } from '../../../dev/fakes/fileMediaStore';
 import { createMemoryFileStore } from '../../../dev/fakes/memoryFileStore';
 import { writeDocuments } from '../../../tests/support/database';
-import { createTestGroup, createTestPost, createTestUser } from '../../../tests/support/fixtures';
+import {
+  createTestGroup,
+  createTestPost,
+  createSignedInUser,
+} from '../../../tests/support/fixtures';
 
 const createFakeStore = (_client, fileStore) => createFileMediaStore(fileStore);
 
@@ -33,7 +37,7 @@ describe.each([
   ['the fake', createFakeStore],
 ])('the MediaStore contract, with %s', (_name, createStore) => {
   async function setUpDevice() {
-    const user = await createTestUser();
+    const user = await createSignedInUser();
     return { ...createDevice(user, createStore), key: `users/${user.userId}/photos/photo`, user };
   }
 
@@ -70,7 +74,7 @@ describe.each([
 
 describe('the Firestore store across devices', () => {
   async function sharePhoto(byteCount = 100) {
-    const [author, member] = await Promise.all([createTestUser(), createTestUser()]);
+    const [author, member] = await Promise.all([createSignedInUser(), createSignedInUser()]);
     const { groupId } = await createTestGroup(author, [member]);
     const postId = await createTestPost(author, { kind: 'life', targetGroupIds: [groupId] });
     const key = `posts/${postId}/photos/photo`;
@@ -97,7 +101,7 @@ describe('the Firestore store across devices', () => {
   });
 
   it('denies an outsider', async () => {
-    const [{ key }, outsider] = await Promise.all([sharePhoto(), createTestUser()]);
+    const [{ key }, outsider] = await Promise.all([sharePhoto(), createSignedInUser()]);
     await expect(createDevice(outsider).readBytes(key)).rejects.toMatchObject({
       code: 'permission-denied',
     });

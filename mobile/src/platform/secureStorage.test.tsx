@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createKeyValueStorage } from './keyValueStorage';
 import { createSecureStorage } from './secureStorage';
 import { nativeState } from '../../../tests/support/nativeState';
 
@@ -8,7 +9,7 @@ const SESSION_KEY = 'firebase:authUser:KEY:[DEFAULT]';
 describe('createSecureStorage', () => {
   let secureStorage;
   beforeEach(() => {
-    secureStorage = createSecureStorage();
+    secureStorage = createSecureStorage(createKeyValueStorage({ reportError: jest.fn() }));
   });
 
   it.each(['a', '한', '😀'])('restores a 5,000-character session of %s', async (character) => {
@@ -26,13 +27,21 @@ describe('createSecureStorage', () => {
   it('keeps the session across a restart', async () => {
     await secureStorage.setItem(SESSION_KEY, 'session');
     await AsyncStorage.setItem('data/v1/device/state/value', '{}');
-    expect(await createSecureStorage().getItem(SESSION_KEY)).toBe('session');
+    expect(
+      await createSecureStorage(createKeyValueStorage({ reportError: jest.fn() })).getItem(
+        SESSION_KEY,
+      ),
+    ).toBe('session');
   });
 
   it('drops the session that an uninstalled app left in the keychain', async () => {
     await secureStorage.setItem(SESSION_KEY, 'session');
     await AsyncStorage.clear();
-    expect(await createSecureStorage().getItem(SESSION_KEY)).toBeNull();
+    expect(
+      await createSecureStorage(createKeyValueStorage({ reportError: jest.fn() })).getItem(
+        SESSION_KEY,
+      ),
+    ).toBeNull();
   });
 
   it('leaves no part behind after removal', async () => {

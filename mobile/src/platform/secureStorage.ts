@@ -1,10 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import {
   getReactNativePersistence,
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
+
+import type { KeyValueStorage } from './keyValueStorage';
 
 // SecureStore values must stay under 2,048 bytes; a code point takes at most 4.
 const PART_PATTERN = /[^]{1,500}/gu;
@@ -54,15 +55,13 @@ async function removeItem(key: string): Promise<void> {
 
 /**
  * Holds the Firebase session in the keychain or keystore. The iOS keychain outlasts an uninstall,
- * so a new installation drops the items that it finds there. An empty AsyncStorage identifies a
- * new installation: call this before the app stores anything.
+ * so a new installation drops the items that it finds there.
  */
-export function createSecureStorage(): ReactNativeAsyncStorage {
-  const isNewInstallationPromise = AsyncStorage.getAllKeys().then((keys) => keys.length === 0);
+export function createSecureStorage(storage: KeyValueStorage): ReactNativeAsyncStorage {
   const writtenKeys = new Set<string>();
   return {
     async getItem(key) {
-      if ((await isNewInstallationPromise) && !writtenKeys.has(key)) await removeItem(key);
+      if ((await storage.isNewInstallation()) && !writtenKeys.has(key)) await removeItem(key);
       return readItem(key);
     },
     setItem(key, value) {
@@ -73,6 +72,6 @@ export function createSecureStorage(): ReactNativeAsyncStorage {
   };
 }
 
-export function createSecurePersistence(): Persistence {
-  return getReactNativePersistence(createSecureStorage());
+export function createSecurePersistence(storage: KeyValueStorage): Persistence {
+  return getReactNativePersistence(createSecureStorage(storage));
 }

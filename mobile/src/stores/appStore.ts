@@ -4,20 +4,21 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { displaySettingsSchema } from '@streamside/domain/accounts/userSettings';
 
 import { i18n } from '@/i18n/i18n';
-import { trackAppActivity } from '@/platform/appActivity';
+import { subscribeToResume, trackAppActivity } from '@/platform/appActivity';
 import type { AppDependencies } from '@/platform/appDependencies';
-import { eraseUserStorage, removeOutdatedCaches } from '@/platform/keyValueStorage';
 import { signOutUser, subscribeToUserId } from '@/services/accounts/authState';
 import { clearNotifications } from '@/services/notifications/notifierQueue';
 
 import { loadDeviceStore, type DeviceStore } from './deviceStore';
-import { clearOverlays } from './overlayStore';
+import { clearOverlays, showToast } from './overlayStore';
+import { createReleaseStore, type ReleaseStore } from './releaseStore';
 import { createSession, type Session } from './session';
 
 /** The root of the app's state. It opens and closes a Session as the signed-in user changes. */
 export interface AppStore {
   dependencies: AppDependencies;
   device: DeviceStore;
+  release: ReleaseStore;
   session: StoreApi<Session | null>;
   /** Keeps the user's drafts and queued writes for their next sign-in, unless the account is gone. */
   signOut(options?: { isAccountDeleted: boolean }): Promise<void>;
@@ -25,10 +26,13 @@ export interface AppStore {
 }
 
 export async function createAppStore(dependencies: AppDependencies): Promise<AppStore> {
-  const { firebaseClient, errorReporter, fileStore } = dependencies;
-  const device = await loadDeviceStore(errorReporter);
+  const { firebaseClient, errorReporter, fileStore, storage } = dependencies;
+  const device = await loadDeviceStore(dependencies);
+  const release = createReleaseStore(dependencies, device);
   const sessionStore = createStore<Session | null>(() => null);
-  const stopTrackingActivity = trackAppActivity();
+  const stopTrackingActivity = trackAppActivity(dependencies);
+  const unsubscribeFromResume = subscribeToResume(release.checkSupport);
+
   let lastTransition: Promise<void> = Promise.resolve();
 
   function syncDisplaySettings({ settings }: Session): void {
@@ -50,12 +54,12 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
       clearOverlays();
       await previousSession.dispose();
       await clearNotifications(dependencies);
-      await eraseUserStorage('cache', previousSession.userId);
+      await storage.eraseRecords('cache', previousSession.userId);
       await fileStore.deletePath('cache', previousSession.userId);
     }
     device.setState({ userId });
     if (userId === null) return;
-    const session = await createSession(dependencies, userId, device.getState().deviceId);
+    const session = await createSession(dependencies, userId, device.getState().deviceId, release);
     syncDisplaySettings(session);
     sessionStore.setState(session, true);
   }
@@ -72,13 +76,17 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
   device.subscribe(({ display: { locale } }) => {
     if (locale !== i18n.language) void i18n.changeLanguage(locale);
   });
+  const showStorageNotice = (): void => showToast(i18n.t('errors.storageFull'));
+  if (storage.isFull.getState()) showStorageNotice();
+  const unsubscribeFromStorage = storage.isFull.subscribe(showStorageNotice);
   await scheduleSwitch(device.getState().userId);
   const unsubscribeFromAuth = subscribeToUserId(firebaseClient, scheduleSwitch);
-  removeOutdatedCaches().catch(errorReporter.reportError);
+  void release.checkSupport();
 
   return {
     dependencies,
     device,
+    release,
     session: sessionStore,
 
     async signOut(options) {
@@ -86,13 +94,15 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
       await scheduleSwitch(null);
       await signOutUser(firebaseClient);
       if (userId !== null && options?.isAccountDeleted) {
-        await eraseUserStorage('data', userId);
+        await storage.eraseRecords('data', userId);
         await fileStore.deletePath('document', userId);
       }
     },
 
     async dispose() {
       unsubscribeFromAuth();
+      unsubscribeFromResume();
+      unsubscribeFromStorage();
       stopTrackingActivity();
       clearOverlays();
       await lastTransition;

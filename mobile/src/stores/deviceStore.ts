@@ -7,9 +7,9 @@ import {
   displaySettingsSchema,
 } from '@streamside/domain/accounts/userSettings';
 
+import type { AppDependencies } from '@/platform/appDependencies';
 import { getDeviceLocale } from '@/platform/deviceLocale';
-import type { ErrorReporter } from '@/platform/errorReporter';
-import { openTable, parseRecord } from '@/platform/keyValueStorage';
+import { parseRecord } from '@/platform/keyValueStorage';
 import { createRandomId } from '@/platform/randomId';
 
 const deviceStateSchema = z.object({
@@ -21,14 +21,20 @@ const deviceStateSchema = z.object({
   /** From an invite link; kept until the user has signed in and finished setup. */
   pendingInviteCode: z.string().nullable(),
   lastSignInMethod: z.enum(SIGN_IN_METHODS).nullable(),
+  minimumAppVersion: z.string().nullable().default(null),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 export type DeviceStore = StoreApi<DeviceState>;
 
 /** State that belongs to the device and outlasts sign-out. Every `setState` is persisted. */
-export async function loadDeviceStore({ reportError }: ErrorReporter): Promise<DeviceStore> {
-  const table = openTable('data', 'device', 'state');
-  const storedState = parseRecord(await table.read('value'), deviceStateSchema);
+export async function loadDeviceStore({
+  storage,
+  errorReporter: { reportError },
+}: AppDependencies): Promise<DeviceStore> {
+  const table = storage.openTable('data', 'device', 'state');
+  const json = (await table.readRecords(['value'])).get('value');
+  const storedState = parseRecord(json, deviceStateSchema);
+  if (json && !storedState) reportError(new Error('The device state does not match its schema'));
   const store = createStore<DeviceState>(
     () =>
       storedState ?? {
@@ -37,8 +43,11 @@ export async function loadDeviceStore({ reportError }: ErrorReporter): Promise<D
         display: { ...DEFAULT_APPEARANCE, locale: getDeviceLocale() },
         pendingInviteCode: null,
         lastSignInMethod: null,
+        minimumAppVersion: null,
       },
   );
-  store.subscribe((state) => table.write([['value', JSON.stringify(state)]]).catch(reportError));
+  store.subscribe((state) =>
+    table.writeRecords([['value', JSON.stringify(state)]]).catch(reportError),
+  );
   return store;
 }

@@ -9,31 +9,33 @@ import {
 } from '@streamside/domain/notifications/notificationPrefs';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import { listenToBlockedUserIds } from '@/services/profiles/relationships';
 import { createQueryClient } from '@/services/storage/queryClient';
 import { createQueryPersister } from '@/services/storage/queryPersister';
-import {
-  createUserDocumentStore,
-  type UserDocumentStore,
-} from '@/stores/accounts/userDocumentStore';
-import { createCommentStore, type CommentStore } from '@/stores/comments/commentStore';
-import { createReactionStore, type ReactionStore } from '@/stores/comments/reactionStore';
-import { createNoteStore, type NoteStore } from '@/stores/journal/noteStore';
 
+import { createUserDocumentStore, type UserDocumentStore } from './accounts/userDocumentStore';
+import { createCommentStore, type CommentStore } from './comments/commentStore';
+import { createReactionStore, type ReactionStore } from './comments/reactionStore';
 import { createMessageStore, type MessageStore } from './conversations/messageStore';
-import type { LiveValue } from './core/liveValue';
+import { createLiveQueries, type LiveQuery } from './core/liveQueries';
 import { createRecordStore, type RecordStore } from './core/recordStore';
-import type { StoreContext } from './core/storeContext';
+import { getSessionQuery, type StoreContext } from './core/storeContext';
 import { createGroupStore } from './groups/groupStore';
+import { createNoteStore, type NoteStore } from './journal/noteStore';
 import { createPostStore, type PostStore } from './posts/postStore';
-import { createBlockStore, createFolloweeStore } from './profiles/relationshipStore';
+import { createFolloweeStore } from './profiles/relationshipStore';
+import type { ReleaseStore } from './releaseStore';
+
+// The first screen renders before the whole journal is read from storage.
+const MIRROR_LOAD_DELAY_MS = 500;
 
 /** Everything that belongs to one signed-in user. It is created at sign-in and never shared. */
 export interface Session extends StoreContext {
   settings: UserDocumentStore<UserSettings>;
   notificationPrefs: UserDocumentStore<NotificationPrefs>;
-  groups: LiveValue<Group[]>;
-  followeeIds: LiveValue<string[]>;
-  blockedUserIds: LiveValue<string[]>;
+  groups: LiveQuery<Group[]>;
+  followeeIds: LiveQuery<string[]>;
+  blockedUserIds: LiveQuery<string[]>;
   posts: PostStore;
   reactions: ReactionStore;
   comments: CommentStore;
@@ -41,8 +43,8 @@ export interface Session extends StoreContext {
   messages: MessageStore;
   /** Text typed into a comment or message input and not sent, keyed by that input. */
   unsentTexts: RecordStore<string>;
-  /** Starts the session's listeners. The account must exist. */
-  startListeners(): void;
+  /** Starts the listeners and syncs, and returns their stop function. The account must exist. */
+  startSync(): () => void;
   dispose(): Promise<void>;
 }
 
@@ -50,10 +52,12 @@ export async function createSession(
   dependencies: AppDependencies,
   userId: string,
   deviceId: string,
+  release: ReleaseStore,
 ): Promise<Session> {
   const queryClient = createQueryClient();
-  const persister = await createQueryPersister(queryClient, userId, dependencies.errorReporter);
-  const cleanups: (() => void)[] = [];
+  const persister = await createQueryPersister(queryClient, userId, dependencies);
+  const liveQueries = createLiveQueries(queryClient);
+  const cleanups = [liveQueries.dispose];
   let isDisposed = false;
   const context: StoreContext = {
     ...dependencies.firebaseClient,
@@ -61,37 +65,55 @@ export async function createSession(
     deviceId,
     dependencies,
     queryClient,
-    evictQueries: persister.evictQueries,
+    release,
+    getLiveQuery: liveQueries.getLiveQuery,
+    evictQueries(queryKey) {
+      persister.removeQueries(queryKey);
+      void queryClient.resetQueries({ queryKey });
+      liveQueries.restartListeners(queryKey);
+    },
     isDisposed: () => isDisposed,
     onDispose: (cleanup) => cleanups.push(cleanup),
   };
 
-  const unsentTexts = createRecordStore(context, 'data', 'unsent-texts', z.string());
-  const [settings, notificationPrefs, groups, followeeIds, blockedUserIds] = await Promise.all([
+  const groups = createGroupStore(context);
+  const followeeIds = createFolloweeStore(context);
+  const blockedUserIds = getSessionQuery(
+    context,
+    'blocks',
+    z.array(z.string()),
+    listenToBlockedUserIds,
+  );
+  const [settings, notificationPrefs, unsentTexts, posts, notes, comments] = await Promise.all([
     createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
     createUserDocumentStore(context, COLLECTIONS.notificationPrefs, notificationPrefsSchema),
-    createGroupStore(context),
-    createFolloweeStore(context),
-    createBlockStore(context),
-  ]);
-  const [posts, notes, messages] = await Promise.all([
+    createRecordStore(context, 'data', 'unsent-texts', z.string()),
     createPostStore(context),
     createNoteStore(context),
-    createMessageStore(context, { settings, blockedUserIds, unsentTexts }),
-    unsentTexts.loadPromise,
+    createCommentStore(context),
   ]);
+  const messages = await createMessageStore(context, { settings, blockedUserIds, unsentTexts });
   const liveStores = { settings, notificationPrefs, groups, followeeIds, blockedUserIds, messages };
+
+  function syncMirrors(): void {
+    if (!isDisposed) for (const { mirror } of [posts, notes]) void mirror.syncRecords();
+  }
 
   return {
     ...context,
     ...liveStores,
     posts,
     reactions: createReactionStore(context, posts),
-    comments: await createCommentStore(context),
+    comments,
     notes,
     unsentTexts,
-    startListeners() {
-      for (const store of Object.values(liveStores)) store.startListener();
+    startSync() {
+      const unsubscribes = Object.values(liveStores).map((store) => store.start());
+      const timer = setTimeout(syncMirrors, MIRROR_LOAD_DELAY_MS);
+      return () => {
+        clearTimeout(timer);
+        unsubscribes.forEach((unsubscribe) => unsubscribe());
+      };
     },
     async dispose() {
       isDisposed = true;

@@ -7,6 +7,7 @@ import { getReminderId, REMINDER_KINDS } from '@streamside/domain/notifications/
 import { i18n } from '@/i18n/i18n';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
+import { resetConnection } from '@/platform/firebaseClient';
 import { isAuthenticated } from '@/services/accounts/authState';
 import { fetchUserDocument } from '@/services/accounts/userDocuments';
 import { fetchUnreadConversations } from '@/services/conversations/unreadCounts';
@@ -18,7 +19,8 @@ import {
   createActivityCandidates,
   createMessageCandidates,
 } from '@/services/notifications/alertCandidates';
-import { deliverAlerts, type AlertRecipient } from '@/services/notifications/deliverAlerts';
+import { deliverAlerts } from '@/services/notifications/deliverAlerts';
+import type { AlertRecipient } from '@/services/notifications/handledAlerts';
 import { fetchUnreadNotifications } from '@/services/notifications/notificationDocuments';
 import { clearNotifications, enqueueNotifierTask } from '@/services/notifications/notifierQueue';
 import { fetchHasMeditation } from '@/services/notifications/reminderNotifications';
@@ -67,14 +69,15 @@ async function cancelFulfilledReminders(context: BackgroundContext): Promise<voi
 }
 
 async function checkAccount(dependencies: AppDependencies): Promise<void> {
-  const { firebaseClient, errorReporter, localNotifier } = dependencies;
-  const { userId, display } = (await loadDeviceStore(errorReporter)).getState();
+  const { firebaseClient, localNotifier } = dependencies;
+  const { userId, display } = (await loadDeviceStore(dependencies)).getState();
   if (userId === null) return clearNotifications(dependencies);
   if ((await localNotifier.getPermission()) !== 'granted') return;
 
   const isDisposed = (): boolean => firebaseClient.auth.currentUser?.uid !== userId;
   const context = { ...firebaseClient, userId, dependencies, isDisposed };
   if (!(await isAuthenticated(context))) return clearNotifications(dependencies);
+  await resetConnection(firebaseClient.firestore);
   const [settings, prefs] = await Promise.all([
     fetchUserDocument(context, SETTINGS_SOURCE),
     fetchUserDocument(context, PREFS_SOURCE),

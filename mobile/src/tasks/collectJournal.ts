@@ -4,6 +4,7 @@ import type { Comment } from '@streamside/domain/comments/comment';
 import type { JournalExport, Omission } from '@streamside/domain/journal/journalExport';
 import { compareLatestWrittenFirst } from '@streamside/domain/journal/journalPosts';
 import type { Post } from '@streamside/domain/posts/post';
+import { createRecords } from '@streamside/domain/records';
 
 import { isNetworkError } from '@/services/firebase/errors';
 import { fetchOwnComments } from '@/services/journal/ownComments';
@@ -52,7 +53,7 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
     const edit = posts.unsavedEdits.getRecord(post.id);
     return edit ? { ...post, ...edit.content } : [];
   });
-  const joinedGroups = groups.state.getState().value ?? [];
+  const joinedGroups = groups.getData() ?? [];
   return {
     exportedAt: Date.now(),
     posts: sortOldestFirst(publishedPosts),
@@ -60,7 +61,7 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
     unsavedEdits: sortOldestFirst(unsavedEdits),
     notes: [...notes.ownNotes.getState()].reverse(),
     comments: comments ?? [],
-    groupNamesById: Object.fromEntries(joinedGroups.map(({ id, name }) => [id, name])),
+    groupNamesById: createRecords(...joinedGroups.map(({ id, name }) => ({ [id]: name }))),
     photoPathsByKey: {},
     omissions,
   };

@@ -14,7 +14,7 @@ import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { MediaNotFoundError } from '@/platform/mediaStore';
 import { formatMarkdown } from '@/services/journal/formatMarkdown';
 import { createZipWriter } from '@/services/journal/zipWriter';
-import { readPhotoBytes } from '@/services/photos/photoFiles';
+import { readPhotoBytes } from '@/services/photos/stagedPhotos';
 import type { Session } from '@/stores/session';
 
 import { collectJournal } from './collectJournal';

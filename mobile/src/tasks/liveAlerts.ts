@@ -13,7 +13,7 @@ import {
 } from '@/services/notifications/alertCandidates';
 import { isSubjectVisible, type OpenRoute } from '@/services/notifications/alertRoutes';
 import { deliverAlerts } from '@/services/notifications/deliverAlerts';
-import { listenToUnreadNotifications } from '@/services/notifications/notificationDocuments';
+import { getUnreadNotificationsSource } from '@/services/notifications/notificationDocuments';
 import type { Session } from '@/stores/session';
 
 /** Shows alerts for activity, messages and pushes while the app runs. Returns the stop function. */
@@ -23,9 +23,10 @@ export function startLiveAlerts(
 ): () => void {
   const { pushGateway, errorReporter } = session.dependencies;
   const { conversations } = session.messages;
-  const getGroups = (): Group[] => session.groups.state.getState().value ?? [];
+  const unreadNotifications = session.getLiveQuery(getUnreadNotificationsSource(session));
+  const getGroups = (): Group[] => session.groups.getData() ?? [];
   // What arrived before the app was opened is announced by its badges.
-  let foregroundTime = Date.now();
+  let foregroundTime = focusManager.isFocused() ? Date.now() : Infinity;
 
   function shouldShow(candidate: AlertCandidate): boolean {
     const openRoute = focusManager.isFocused() ? getOpenRoute() : undefined;
@@ -35,7 +36,7 @@ export function startLiveAlerts(
       isAlertAllowed(candidate, {
         isActivityOn: session.notificationPrefs.state.getState()?.activity ?? false,
         mutedConversationIds: session.settings.state.getState()?.mutedConversationIds ?? [],
-        blockedUserIds: session.blockedUserIds.state.getState().value ?? [],
+        blockedUserIds: session.blockedUserIds.getData() ?? [],
       })
     );
   }
@@ -47,23 +48,28 @@ export function startLiveAlerts(
   }
 
   function handleCandidates(candidates: AlertCandidate[]): void {
+    // After a launch in the background, waiting items belong to the background task.
+    if (foregroundTime === Infinity) return;
     deliverAlerts(session, candidates, shouldShow).catch(handleError);
   }
 
   function handleConversations(): void {
-    const { value = [] } = conversations.state.getState();
-    handleCandidates(createMessageCandidates(session, value, getGroups()));
+    handleCandidates(createMessageCandidates(session, conversations.getData() ?? [], getGroups()));
+  }
+
+  function handleNotifications(): void {
+    handleCandidates(
+      createActivityCandidates(session, unreadNotifications.getData() ?? [], getGroups()),
+    );
   }
 
   handleConversations();
+  handleNotifications();
   const unsubscribes = [
     subscribeToForeground(() => (foregroundTime = Date.now())),
     conversations.state.subscribe(handleConversations),
-    listenToUnreadNotifications(session, {
-      onData: (notifications) =>
-        handleCandidates(createActivityCandidates(session, notifications, getGroups())),
-      onError: handleError,
-    }),
+    unreadNotifications.start(),
+    unreadNotifications.state.subscribe(handleNotifications),
     pushGateway.onReceive((alert) => handleCandidates([createPushCandidate(alert)])),
   ];
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe());

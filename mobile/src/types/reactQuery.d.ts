@@ -4,7 +4,11 @@ import type { z } from 'zod';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** A query with a `cacheSchema` is persisted, and parsed with it when restored. */
-    queryMeta: { cacheSchema?: z.ZodType };
+    queryMeta: {
+      /** A query that has one is persisted, and parsed with it when restored. */
+      cacheSchema?: z.ZodType;
+      /** The app needs it to start offline, so it is never evicted to free space. */
+      isSessionData?: boolean;
+    };
   }
 }

@@ -88,7 +88,8 @@ function createAppDriver(page: Page, { project }: TestInfo) {
     /** Writes `screenshots/{project}/{name}.png`, once nothing on screen is loading. */
     async capture(name: string, { isLoading = false } = {}) {
       if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      // CI checks the journeys, and nobody opens its pictures.
+      if (!process.env.CI) await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
     },
   };

@@ -3,11 +3,12 @@ import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { RowCard } from '@/components/ui/RowCard';
 import { useAppStore } from '@/hooks/core/appContexts';
 import { copyText } from '@/hooks/core/copyText';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+
+import { ListRow } from '../ui/ListRow';
+import { RowCard } from '../ui/RowCard';
 
 export function AboutCard(): ReactElement {
   const { t } = useTranslation();

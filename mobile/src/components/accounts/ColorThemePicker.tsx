@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLOR_THEMES, type DisplaySettings } from '@streamside/domain/accounts/userSettings';
 
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { ACCENT_COLORS } from '@/constants/colors';
 import { RADIUS, SIZE } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 interface ColorThemePickerProps {
   value: DisplaySettings['colorTheme'];

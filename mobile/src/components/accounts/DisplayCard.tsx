@@ -6,14 +6,14 @@ import { useStore } from 'zustand';
 import { TEXT_SIZES } from '@streamside/domain/accounts/userSettings';
 import { LOCALES } from '@streamside/domain/fields';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { RowCard } from '@/components/ui/RowCard';
 import { SPACING } from '@/constants/layout';
 import { useAppStore, useSession } from '@/hooks/core/appContexts';
 import { showMenu } from '@/stores/overlayStore';
 
 import { ColorThemePicker } from './ColorThemePicker';
 import { ThemeModePicker } from './ThemeModePicker';
+import { ListRow } from '../ui/ListRow';
+import { RowCard } from '../ui/RowCard';
 
 export function DisplayCard(): ReactElement {
   const { t } = useTranslation();

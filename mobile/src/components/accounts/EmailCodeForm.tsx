@@ -8,15 +8,16 @@ import {
   normalizeEmailCode,
 } from '@streamside/domain/accounts/emailCode';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { useRequestEmailCode } from '@/hooks/accounts/useRequestEmailCode';
 import { useAction } from '@/hooks/core/useAction';
 import { useCountdown } from '@/hooks/core/useCountdown';
 import { showToast } from '@/stores/overlayStore';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { FormScreen } from '../ui/FormScreen';
+import { TextField } from '../ui/TextField';
 
 interface EmailCodeFormProps {
   email: string;

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { emailSchema } from '@streamside/domain/accounts/emailCode';
 
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
 import { useRequestEmailCode } from '@/hooks/accounts/useRequestEmailCode';
+
+import { FormScreen } from '../ui/FormScreen';
+import { TextField } from '../ui/TextField';
 
 /** Asks for an address and sends a code to it. */
 export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }): ReactElement {

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 
 // Google's branding guidelines fix the logo and these colors.
 const BUTTON_COLORS = {

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/layout';
+
+import { AppText } from '../ui/AppText';
 
 export function SettingsSection(props: { title: string; children: ReactNode }): ReactElement {
   return (

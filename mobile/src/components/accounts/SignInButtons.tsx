@@ -5,14 +5,14 @@ import { useStore } from 'zustand';
 
 import type { SignInMethod } from '@streamside/domain/accounts/signInMethods';
 
-import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { FieldMessage } from '@/components/ui/FieldMessage';
 import { SPACING } from '@/constants/layout';
 import { useProviderSignIn } from '@/hooks/accounts/useProviderSignIn';
 import { useAppStore, useTheme } from '@/hooks/core/appContexts';
 
 import { GoogleButton } from './GoogleButton';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { FieldMessage } from '../ui/FieldMessage';
 
 /** Marks the method last used on this device, since another one would make a separate account. */
 function MethodSlot(props: { method: SignInMethod; children: ReactNode }): ReactElement {

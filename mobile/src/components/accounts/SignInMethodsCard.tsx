@@ -9,11 +9,6 @@ import {
   type SignInMethod,
 } from '@streamside/domain/accounts/signInMethods';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
-import { PendingState } from '@/components/ui/LoadStates';
-import { RowCard } from '@/components/ui/RowCard';
 import type { IconName } from '@/constants/icons';
 import { SIZE } from '@/constants/layout';
 import { useSignInMethodActions } from '@/hooks/accounts/useSignInMethodActions';
@@ -23,6 +18,12 @@ import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { getSignInMethodsQuery } from '@/services/accounts/signInMethods';
 import { requestConfirmation } from '@/stores/overlayStore';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { PendingState } from '../ui/LoadStates';
+import { RowCard } from '../ui/RowCard';
 
 const METHOD_ICONS: Record<SignInMethod, IconName> = {
   email: 'mail-outline',

@@ -5,12 +5,13 @@ import Svg, { Polygon, Rect } from 'react-native-svg';
 
 import { THEME_MODES, type DisplaySettings } from '@streamside/domain/accounts/userSettings';
 
-import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { NEUTRAL_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 
 type ThemeMode = DisplaySettings['themeMode'];
 

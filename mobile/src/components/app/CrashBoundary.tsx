@@ -1,24 +1,21 @@
 import { Component, type ContextType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppStoreContext } from '@/hooks/core/appContexts';
 
 import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { CenteredScreen } from '../ui/Screen';
 
 function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <View style={styles.content}>
-        <EmptyState
-          title={t('errors.crash.title')}
-          message={t('errors.crash.message')}
-          actions={[{ label: t('common.retry'), onPress: onRetry }]}
-        />
-      </View>
-    </Screen>
+    <CenteredScreen>
+      <EmptyState
+        title={t('errors.crash.title')}
+        message={t('errors.crash.message')}
+        actions={[{ label: t('common.retry'), onPress: onRetry }]}
+      />
+    </CenteredScreen>
   );
 }
 
@@ -41,7 +38,3 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
     return <CrashScreen onRetry={() => this.setState({ hasCrashed: false })} />;
   }
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'center' },
-});

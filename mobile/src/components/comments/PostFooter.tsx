@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { CHIP_HIT_SLOP, SIZE, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { getCommentTextPrefix } from '@/i18n/commentText';
 
 import { ReactionBar } from './ReactionBar';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 /** The reactions and the comment count under a post in a list. */
 export function PostFooter({ post }: { post: Post }): ReactElement | null {

@@ -9,11 +9,12 @@ import Animated, {
 
 import type { ReactionType } from '@streamside/domain/comments/reaction';
 
-import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { CHIP_HIT_SLOP, RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { REACTION_EMOJI } from '@/constants/reactions';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 
 interface ReactionButtonProps {
   type: ReactionType;

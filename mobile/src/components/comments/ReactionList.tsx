@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReactionType } from '@streamside/domain/comments/reaction';
 
-import { ProfileLink } from '@/components/profiles/ProfileLink';
-import { UserAvatar } from '@/components/profiles/UserAvatar';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { SIZE, SPACING } from '@/constants/layout';
 import { REACTION_EMOJI } from '@/constants/reactions';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
+
+import { ProfileLink } from '../profiles/ProfileLink';
+import { UserAvatar } from '../profiles/UserAvatar';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 
 // Each row reads a profile, and a group can have hundreds of members.
 const PAGE_SIZE = 12;

@@ -5,11 +5,6 @@ import { StyleSheet } from 'react-native';
 import { listReactorIds, REACTION_TYPES } from '@streamside/domain/comments/reaction';
 import type { Post } from '@streamside/domain/posts/post';
 
-import { AvatarStack } from '@/components/profiles/AvatarStack';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useReactionUserIds } from '@/hooks/comments/useReactions';
 import { useReactionSummary } from '@/hooks/comments/useReactionSummary';
@@ -17,6 +12,11 @@ import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ReactionList } from './ReactionList';
+import { AvatarStack } from '../profiles/AvatarStack';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Sheet } from '../ui/Sheet';
+import { Touchable } from '../ui/Touchable';
 
 /** One line that names who reacted, and opens the whole list. */
 export function ReactionSummary({ post }: { post: Post }): ReactElement | null {

@@ -31,10 +31,10 @@ export function ConversationList(): ReactElement {
   const listRef = useRef<FlashListRef<ConversationSummary>>(null);
   useScrollToTop(listRef);
 
-  if (!summaries) return <PendingState error={error} onRetry={messages.startListener} />;
+  if (!summaries) return <PendingState error={error} onRetry={messages.conversations.retry} />;
   return (
     <>
-      <InlineError error={error} onRetry={messages.startListener} />
+      <InlineError error={error} onRetry={messages.conversations.retry} />
       <FlashList
         ref={listRef}
         data={summaries}

@@ -7,7 +7,7 @@ import type { ThreadRow } from '@streamside/domain/conversations/threadRows';
 import type { Photo } from '@streamside/domain/photos/photo';
 
 import { SPACING } from '@/constants/layout';
-import type { LiveMessageHistory } from '@/hooks/conversations/useMessageHistory';
+import type { Thread } from '@/hooks/conversations/useThread';
 import { FOLLOW_THRESHOLD, useThreadScroll } from '@/hooks/conversations/useThreadScroll';
 
 import { MessageRow } from './MessageRow';
@@ -17,8 +17,7 @@ import { PhotoViewer } from '../photos/PhotoViewer';
 
 interface MessageListProps {
   conversation: Conversation;
-  history: LiveMessageHistory;
-  rows: ThreadRow[];
+  thread: Thread;
 }
 
 const SCROLL_ANCHORING = {
@@ -30,10 +29,10 @@ const getRowKey = ({ message }: ThreadRow): string => message.id;
 const getRowType = ({ message }: ThreadRow): string => (message.photo ? 'photo' : 'text');
 
 /** Opens at the first unread message if that is loaded, and otherwise at the end. */
-export function MessageList({ conversation, history, rows }: MessageListProps): ReactElement {
-  const { listRef, isScrolledUp, missedCount, handleScroll, scrollToLatest } =
-    useThreadScroll(rows);
-  const [firstUnreadIndex] = useState(() => rows.findIndex(({ isFirstUnread }) => isFirstUnread));
+export function MessageList({ conversation, thread }: MessageListProps): ReactElement {
+  const { rows } = thread;
+  const { listRef, initialIndex, isScrolledUp, missedCount, handleScroll, scrollToLatest } =
+    useThreadScroll(thread);
   const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
   const photos = rows.flatMap(({ message }) => message.photo ?? []);
   const openPhotoIndex = photos.findIndex(({ key }) => key === openPhoto?.key);
@@ -54,15 +53,15 @@ export function MessageList({ conversation, history, rows }: MessageListProps): 
         )}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        initialScrollIndex={firstUnreadIndex >= 0 ? firstUnreadIndex : undefined}
+        initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onScroll={handleScroll}
-        onStartReached={history.loadOlder}
+        onStartReached={thread.loadOlder}
         onStartReachedThreshold={0.5}
-        ListHeaderComponent={<OlderMessagesHeader history={history} />}
+        ListHeaderComponent={<OlderMessagesHeader thread={thread} />}
       />
       {isScrolledUp && <ScrollToLatestButton missedCount={missedCount} onPress={scrollToLatest} />}
       {openPhotoIndex >= 0 && (

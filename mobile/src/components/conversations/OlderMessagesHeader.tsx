@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SCREEN_GUTTER, SIZE } from '@/constants/layout';
-import type { LiveMessageHistory } from '@/hooks/conversations/useMessageHistory';
+import type { Thread } from '@/hooks/conversations/useThread';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 
@@ -11,11 +11,11 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
 /** Keeps one height in every state, so that the messages under it stay where they are. */
-export function OlderMessagesHeader({ history }: { history: LiveMessageHistory }): ReactElement {
+export function OlderMessagesHeader({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const { isLoaded, hasOlder, isLoadingOlder, hasOlderError, error, loadOlder } = history;
+  const { isLoaded, hasOlder, olderPageStatus, error, loadOlder } = thread;
 
   function renderStatus(): ReactNode {
     if (isLoaded && !hasOlder) return null;
@@ -27,11 +27,13 @@ export function OlderMessagesHeader({ history }: { history: LiveMessageHistory }
       );
     }
     if (!isLoaded && error) return null;
-    if (!isLoaded || isLoadingOlder) {
+    if (!isLoaded || olderPageStatus === 'loading') {
       return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accent} />;
     }
     const label = t(
-      hasOlderError ? 'conversations.thread.loadOlderFailed' : 'conversations.thread.loadOlder',
+      olderPageStatus === 'failed'
+        ? 'conversations.thread.loadOlderFailed'
+        : 'conversations.thread.loadOlder',
     );
     return <Button label={label} variant="text" size="small" onPress={loadOlder} />;
   }

@@ -79,7 +79,7 @@ export function RecipientList({ searchText }: { searchText: string }): ReactNode
     );
   }
 
-  if (!recipients) return <PendingState error={groupsError} onRetry={groups.startListener} />;
+  if (!recipients) return <PendingState error={groupsError} onRetry={groups.retry} />;
   return (
     <FlashList
       data={recipients}

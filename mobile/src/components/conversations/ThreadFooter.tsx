@@ -6,7 +6,7 @@ import { getPartnerId, type Conversation } from '@streamside/domain/conversation
 
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 
 import { MessageInput } from './MessageInput';
 import { Notice } from '../ui/Notice';
@@ -15,9 +15,9 @@ import { Notice } from '../ui/Notice';
 export function ThreadFooter({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   const partnerId = getPartnerId(conversation, useSession().userId);
-  const blockedUserIds = useBlockedUserIds();
+
   const isPartnerDeleted = partnerId !== null && !conversation.memberIds.includes(partnerId);
-  const isPartnerBlocked = partnerId !== null && blockedUserIds.includes(partnerId);
+  const isPartnerBlocked = useIsBlocked(partnerId);
 
   if (!isPartnerDeleted && !isPartnerBlocked) {
     return <MessageInput conversationId={conversation.id} />;

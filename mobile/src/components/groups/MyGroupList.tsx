@@ -48,14 +48,14 @@ function GroupRow({ group }: { group: Group }): ReactElement {
 /** The user's shared groups, with the list's loading, error and empty states. */
 export function MyGroupList({ hasEmptyState }: { hasEmptyState: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { state, startListener } = useSession().groups;
+  const { state, retry } = useSession().groups;
   const error = useStore(state, (groupsState) => groupsState.error);
   const groups = useSharedGroups();
 
-  if (!groups) return <PendingState error={error} onRetry={startListener} />;
+  if (!groups) return <PendingState error={error} onRetry={retry} />;
   return (
     <>
-      <InlineError error={error} onRetry={startListener} />
+      <InlineError error={error} onRetry={retry} />
       {groups.length === 0 && hasEmptyState && (
         <EmptyState title={t('groups.empty.title')} message={t('groups.empty.message')} />
       )}

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import type { Group } from '@streamside/domain/groups/group';
 
-import { FeedEmptyState } from '@/components/posts/FeedEmptyState';
-import { FeedList } from '@/components/posts/FeedList';
-import { WriteButton } from '@/components/posts/WriteButton';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 
+import { FeedEmptyState } from '../posts/FeedEmptyState';
+import { FeedList } from '../posts/FeedList';
+import { WriteButton } from '../posts/WriteButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 

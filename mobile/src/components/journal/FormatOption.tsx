@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import type { ExportFormat } from '@streamside/domain/journal/journalExport';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Touchable } from '../ui/Touchable';
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
   markdown: 'document-text',

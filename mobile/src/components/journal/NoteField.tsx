@@ -5,9 +5,10 @@ import { useStore } from 'zustand';
 
 import { NOTE_TEXT_LIMITS, type NoteTextField } from '@streamside/domain/journal/noteContent';
 
-import { AppTextInput, type AppTextInputProps } from '@/components/ui/AppTextInput';
-import { FieldMessage } from '@/components/ui/FieldMessage';
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
+
+import { AppTextInput, type AppTextInputProps } from '../ui/AppTextInput';
+import { FieldMessage } from '../ui/FieldMessage';
 
 interface NoteFieldProps extends AppTextInputProps {
   editor: NoteEditor;

@@ -6,15 +6,16 @@ import { useStore } from 'zustand';
 
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
-import { PassageText } from '@/components/scripture/PassageText';
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { IconCaption } from '@/components/ui/IconCaption';
-import { Sheet } from '@/components/ui/Sheet';
 import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useLocale } from '@/hooks/core/useLocale';
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
+
+import { PassageText } from '../scripture/PassageText';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { IconCaption } from '../ui/IconCaption';
+import { Sheet } from '../ui/Sheet';
 
 /** Above the keyboard it keeps the passage one tap away, however far the note has scrolled. */
 export function NoteFooter({ editor }: { editor: NoteEditor }): ReactElement {

@@ -6,12 +6,6 @@ import { useStore } from 'zustand';
 
 import { findOverlongField, NOTE_TEXT_LIMITS } from '@streamside/domain/journal/noteContent';
 
-import { Divider } from '@/components/ui/Divider';
-import { IconButton } from '@/components/ui/IconButton';
-import { KeyboardScrollArea } from '@/components/ui/KeyboardScrollArea';
-import { Notice } from '@/components/ui/Notice';
-import { SaveStatus } from '@/components/ui/SaveStatus';
-import { StackHeader } from '@/components/ui/StackHeader';
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useFlushOnExit } from '@/hooks/core/useFlushOnExit';
@@ -23,6 +17,12 @@ import { NoteFooter } from './NoteFooter';
 import { NotePassage } from './NotePassage';
 import { PreacherField } from './PreacherField';
 import { ServiceChips } from './ServiceChips';
+import { Divider } from '../ui/Divider';
+import { IconButton } from '../ui/IconButton';
+import { KeyboardScrollArea } from '../ui/KeyboardScrollArea';
+import { Notice } from '../ui/Notice';
+import { SaveStatus } from '../ui/SaveStatus';
+import { StackHeader } from '../ui/StackHeader';
 
 export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
   const { t } = useTranslation();

@@ -8,9 +8,6 @@ import { indexNotes } from '@streamside/domain/journal/noteSearch';
 import { createSectionRows } from '@streamside/domain/journal/sections';
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FloatingButton } from '@/components/ui/FloatingButton';
-import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
@@ -18,6 +15,9 @@ import { useSearch } from '@/hooks/journal/useSearch';
 
 import { EntryList } from './EntryList';
 import { NoteRow } from './NoteRow';
+import { EmptyState } from '../ui/EmptyState';
+import { FloatingButton } from '../ui/FloatingButton';
+import { SearchField } from '../ui/SearchField';
 
 export function NoteList(): ReactElement {
   const { t } = useTranslation();

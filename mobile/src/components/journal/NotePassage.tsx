@@ -5,15 +5,16 @@ import { useStore } from 'zustand';
 
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
-import { PassageSelector } from '@/components/scripture/PassageSelector';
-import { PassageText } from '@/components/scripture/PassageText';
-import { ReadToggle } from '@/components/scripture/ReadToggle';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
+
+import { PassageSelector } from '../scripture/PassageSelector';
+import { PassageText } from '../scripture/PassageText';
+import { ReadToggle } from '../scripture/ReadToggle';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 /** The sermon's passage: its reference opens the selector, and "Read" unfolds its text. */
 export function NotePassage({ editor }: { editor: NoteEditor }): ReactElement {

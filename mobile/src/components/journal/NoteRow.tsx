@@ -8,8 +8,6 @@ import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 import { createExcerpt } from '@streamside/domain/search/excerpt';
 import type { SearchQuery } from '@streamside/domain/search/searchQuery';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconCaption } from '@/components/ui/IconCaption';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
@@ -18,6 +16,8 @@ import { formatDate } from '@/i18n/dateText';
 
 import { EntryRow } from './EntryRow';
 import { HighlightedPassage, HighlightedText } from './HighlightedText';
+import { AppText } from '../ui/AppText';
+import { IconCaption } from '../ui/IconCaption';
 
 const SEPARATOR = ' · ';
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import type { Post } from '@streamside/domain/posts/post';
 
-import { WriteButton } from '@/components/posts/WriteButton';
 import { TOPIC_ICONS } from '@/constants/icons';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
@@ -13,6 +12,7 @@ import { useJournal } from '@/hooks/journal/useJournal';
 import { EntryList } from './EntryList';
 import { JournalHeader } from './JournalHeader';
 import { JournalRow } from './JournalRow';
+import { WriteButton } from '../posts/WriteButton';
 import { EmptyState } from '../ui/EmptyState';
 
 export function PersonalSpaceList(): ReactElement {

@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 
 import { listPreachers, suggestPreachers } from '@streamside/domain/journal/noteSearch';
 
-import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
 
 import { NoteField } from './NoteField';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 
 /** The preacher's name, with the names from recent notes to choose from. */
 export function PreacherField({ editor }: { editor: NoteEditor }): ReactElement {

@@ -7,12 +7,13 @@ import { useStore } from 'zustand';
 import { parseLocalDate, toLocalDate } from '@streamside/domain/dates/localDate';
 import { SERVICE_TYPES } from '@streamside/domain/journal/sermonNote';
 
-import { Chip } from '@/components/ui/Chip';
-import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
 import { SPACING } from '@/constants/layout';
 import { formatDate } from '@/i18n/dateText';
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
 import { showMenu } from '@/stores/overlayStore';
+
+import { Chip } from '../ui/Chip';
+import { DateTimeDialog } from '../ui/DateTimeDialog';
 
 /** The date and the type of the service. */
 export function ServiceChips({ editor }: { editor: NoteEditor }): ReactElement {

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useLocale } from '@/hooks/core/useLocale';
 import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 /** How much of the user's writing is on this device. */
 export function WritingCounts(): ReactElement {

@@ -6,7 +6,7 @@ import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import { useUnblockedItems } from '@/hooks/profiles/useRelationships';
 
 import { IconButton } from '../ui/IconButton';
 
@@ -14,10 +14,7 @@ export function NotificationBell(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const blockedUserIds = useBlockedUserIds();
-  const hasUnread = useUnreadNotifications().some(
-    ({ actorId }) => !blockedUserIds.includes(actorId),
-  );
+  const hasUnread = useUnblockedItems(useUnreadNotifications(), 'actorId').length > 0;
 
   return (
     <View>

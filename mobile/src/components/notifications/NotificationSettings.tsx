@@ -8,9 +8,6 @@ import {
   type ReminderKind,
 } from '@streamside/domain/notifications/reminders';
 
-import { PendingState } from '@/components/ui/LoadStates';
-import { RowCard } from '@/components/ui/RowCard';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSession } from '@/hooks/core/appContexts';
 import {
   requestNotificationPermission,
@@ -19,16 +16,19 @@ import {
 
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderTimeRow } from './ReminderTimeRow';
+import { PendingState } from '../ui/LoadStates';
+import { RowCard } from '../ui/RowCard';
+import { SwitchRow } from '../ui/SwitchRow';
 
 const REMINDER_ICONS = { dailyWord: 'sunny-outline', meditationReminder: 'alarm-outline' } as const;
 
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const { state, updateFields, startListener } = session.notificationPrefs;
+  const { state, updateFields, retry } = session.notificationPrefs;
   const prefs = useStore(state);
   const permission = useNotificationPermission();
-  if (!prefs) return <PendingState error={null} onRetry={startListener} />;
+  if (!prefs) return <PendingState error={null} onRetry={retry} />;
 
   function handleToggle(field: ReminderKind | 'activity', isOn: boolean): void {
     updateFields({ [field]: isOn });

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/layout';
 import { useSession, useTheme } from '@/hooks/core/appContexts';
 import { useAction } from '@/hooks/core/useAction';
 import { requestNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
+
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
 
 export function PermissionNotice({
   permission,

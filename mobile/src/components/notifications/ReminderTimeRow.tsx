@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
-import { ListRow } from '@/components/ui/ListRow';
 import { formatTimeOfDay, parseTimeOfDay, toTimeOfDay } from '@/hooks/notifications/timeOfDay';
+
+import { DateTimeDialog } from '../ui/DateTimeDialog';
+import { ListRow } from '../ui/ListRow';
 
 interface ReminderTimeRowProps {
   title: string;

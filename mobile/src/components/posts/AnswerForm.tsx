@@ -5,15 +5,16 @@ import { LIMITS } from '@streamside/domain/limits';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { TextField } from '@/components/ui/TextField';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useTextForm } from '@/hooks/core/useTextForm';
 import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
 import { playLightHaptic } from '@/platform/haptics';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { FormScreen } from '../ui/FormScreen';
+import { TextField } from '../ui/TextField';
 
 /** Marks the user's prayer request as answered, or changes the note of an answered one. */
 export function AnswerForm({ post }: { post: Post }): ReactElement {

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { LinkedText } from '@/components/ui/LinkedText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { formatShortDate } from '@/i18n/dateText';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { LinkedText } from '../ui/LinkedText';
 
 interface AnsweredPanelProps {
   post: Post;

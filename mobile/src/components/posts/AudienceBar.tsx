@@ -6,15 +6,16 @@ import { useStore } from 'zustand';
 
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useTargetChoices } from '@/hooks/posts/useTargetChoices';
 import type { Composer } from '@/stores/posts/composerStore';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Chip, ChipRow } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 
 function dismissKeyboard(): void {
   void KeyboardController.dismiss();

@@ -5,13 +5,14 @@ import { useStore } from 'zustand';
 
 import { LIFE_CATEGORIES, type LifeCategory } from '@streamside/domain/posts/post';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { TOPIC_ICONS } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import type { Composer } from '@/stores/posts/composerStore';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 export function CategoryPicker({ composer }: { composer: Composer }): ReactElement {
   const { t } = useTranslation();

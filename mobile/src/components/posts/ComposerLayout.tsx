@@ -6,12 +6,6 @@ import { useStore } from 'zustand';
 import { LIMITS } from '@streamside/domain/limits';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { Button } from '@/components/ui/Button';
-import { KeyboardScrollArea } from '@/components/ui/KeyboardScrollArea';
-import { Notice } from '@/components/ui/Notice';
-import { SaveStatus } from '@/components/ui/SaveStatus';
-import { Screen } from '@/components/ui/Screen';
-import { StackHeader } from '@/components/ui/StackHeader';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useScaledWidth } from '@/hooks/core/useScaledWidth';
 import { usePublish } from '@/hooks/posts/useComposer';
@@ -19,6 +13,12 @@ import type { Composer } from '@/stores/posts/composerStore';
 
 import { AudienceBar } from './AudienceBar';
 import { DraftPrompt } from './DraftPrompt';
+import { Button } from '../ui/Button';
+import { KeyboardScrollArea } from '../ui/KeyboardScrollArea';
+import { Notice } from '../ui/Notice';
+import { SaveStatus } from '../ui/SaveStatus';
+import { Screen } from '../ui/Screen';
+import { StackHeader } from '../ui/StackHeader';
 
 // In a narrower window, "Post privately" leaves no room for the title.
 const MIN_FULL_LABEL_WINDOW_WIDTH = 300;

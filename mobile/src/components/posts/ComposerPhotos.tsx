@@ -5,17 +5,18 @@ import { ActivityIndicator, Keyboard, View } from 'react-native';
 import { LIMITS } from '@streamside/domain/limits';
 import type { Photo } from '@streamside/domain/photos/photo';
 
-import { PhotoEditor } from '@/components/photos/PhotoEditor';
-import { PhotoImage } from '@/components/photos/PhotoImage';
-import { PhotoTag } from '@/components/photos/PhotoTag';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { PHOTO_COLORS } from '@/constants/photoColors';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import type { ComposerPhotosState } from '@/hooks/posts/useComposerPhotos';
+
+import { PhotoEditor } from '../photos/PhotoEditor';
+import { PhotoImage } from '../photos/PhotoImage';
+import { PhotoTag } from '../photos/PhotoTag';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 interface PhotoTileProps {
   photo: Photo;

@@ -4,11 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { getPostTexts, getPostTopic } from '@streamside/domain/posts/postContent';
 
-import { Button } from '@/components/ui/Button';
-import { DividedRows } from '@/components/ui/DividedRows';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
 import { useDraftPrompt } from '@/hooks/posts/useDraftPrompt';
@@ -17,6 +12,11 @@ import { formatPostSubject } from '@/i18n/postText';
 import type { Composer } from '@/stores/posts/composerStore';
 
 import { TopicTile } from './TopicTile';
+import { Button } from '../ui/Button';
+import { DividedRows } from '../ui/DividedRows';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
 
 export function DraftPrompt({ composer }: { composer: Composer }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { isPersonalSpaceId } from '@streamside/domain/groups/group';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useSharedGroups } from '@/hooks/groups/useMyGroups';
+
+import { EmptyState } from '../ui/EmptyState';
 
 /** For the All feed, or for the feed of `groupId`. */
 export function FeedEmptyState({ groupId }: { groupId?: string }): ReactElement {

@@ -6,8 +6,6 @@ import { RefreshControl, StyleSheet } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 
-import { InlineError, PendingState } from '@/components/ui/LoadStates';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { FLOATING_BUTTON_CLEARANCE, NO_SCROLL_ANCHORING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
@@ -15,6 +13,9 @@ import { useFeed } from '@/hooks/posts/useFeed';
 import type { FeedFilter } from '@/services/posts/feedFilter';
 
 import { PostRow } from './PostRow';
+import { Button } from '../ui/Button';
+import { InlineError, PendingState } from '../ui/LoadStates';
+import { Skeleton } from '../ui/Skeleton';
 
 interface FeedListProps {
   /** Must keep its identity between renders. */
@@ -48,7 +49,12 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
   function renderFooter(): ReactNode {
     if (feed.isLoadMoreError) return <InlineError error={feed.error} onRetry={feed.loadMore} />;
     const isWaiting = feed.isLoadingMore || (!feed.isLoaded && !feed.error && isOnline);
-    return isWaiting && feed.posts.length > 0 && <Skeleton shape="post" count={1} />;
+    if (isWaiting) return feed.posts.length > 0 && <Skeleton shape="post" count={1} />;
+    return (
+      feed.isLastPageEmpty && (
+        <Button label={t('feed.loadOlder')} variant="text" onPress={feed.loadMore} />
+      )
+    );
   }
 
   const hasRefreshError = !feed.isLoadMoreError && (feed.isLoaded || feed.posts.length > 0);
@@ -62,7 +68,7 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
       getItemType={getRowType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
-      onEndReached={feed.loadMore}
+      onEndReached={feed.isLastPageEmpty ? undefined : feed.loadMore}
       onEndReachedThreshold={1}
       refreshControl={
         <RefreshControl
@@ -80,8 +86,10 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
         </>
       }
       ListEmptyComponent={
-        feed.isLoaded ? (
-          emptyState
+        feed.isLoaded && !feed.isLoadingMore ? (
+          feed.isLastPageEmpty ? null : (
+            emptyState
+          )
         ) : (
           <PendingState
             error={feed.error}

@@ -5,9 +5,10 @@ import { useStore } from 'zustand';
 
 import { LIMITS } from '@streamside/domain/limits';
 
-import { AppTextInput } from '@/components/ui/AppTextInput';
-import { FieldMessage } from '@/components/ui/FieldMessage';
 import type { Composer } from '@/stores/posts/composerStore';
+
+import { AppTextInput } from '../ui/AppTextInput';
+import { FieldMessage } from '../ui/FieldMessage';
 
 export function LifeBodyField({ composer }: { composer: Composer }): ReactElement {
   const { t } = useTranslation();

@@ -7,13 +7,14 @@ import { isBlank } from '@streamside/domain/fields';
 import { LIMITS } from '@streamside/domain/limits';
 import { MEDITATION_PARTS, type MeditationPart } from '@streamside/domain/posts/post';
 
-import { AppText } from '@/components/ui/AppText';
-import { AppTextInput } from '@/components/ui/AppTextInput';
-import { FieldMessage } from '@/components/ui/FieldMessage';
-import { Icon } from '@/components/ui/Icon';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import type { Composer } from '@/stores/posts/composerStore';
+
+import { AppText } from '../ui/AppText';
+import { AppTextInput } from '../ui/AppTextInput';
+import { FieldMessage } from '../ui/FieldMessage';
+import { Icon } from '../ui/Icon';
 
 interface MeditationFieldProps {
   composer: Composer;

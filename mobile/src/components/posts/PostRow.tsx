@@ -5,7 +5,6 @@ import type { Post } from '@streamside/domain/posts/post';
 import { getPostTexts } from '@streamside/domain/posts/postContent';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
-import { PostFooter } from '@/components/comments/PostFooter';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
@@ -13,6 +12,7 @@ import { useLocale } from '@/hooks/core/useLocale';
 
 import { AnsweredPanel } from './AnsweredPanel';
 import { PostHeader } from './PostHeader';
+import { PostFooter } from '../comments/PostFooter';
 import { PostPhotoPreview } from '../photos/PostPhotoPreview';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';

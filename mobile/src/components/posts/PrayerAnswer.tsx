@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 
-import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
@@ -12,6 +11,7 @@ import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
 import { requestConfirmation } from '@/stores/overlayStore';
 
 import { AnsweredPanel } from './AnsweredPanel';
+import { Button } from '../ui/Button';
 
 /** The answer of a prayer request in Post Detail, and for its author the controls to change it. */
 export function PrayerAnswer({ post }: { post: Post }): ReactElement {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { PostKind } from '@streamside/domain/posts/post';
 
-import { FloatingButton } from '@/components/ui/FloatingButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { getComposerRoute } from '@/hooks/posts/composerRoute';
 
 import { TopicTile } from './TopicTile';
+import { FloatingButton } from '../ui/FloatingButton';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
 
 /** The floating button and its choice of post kind. `targetGroupId` presets the audience. */
 export function WriteButton({ targetGroupId }: { targetGroupId?: string }): ReactElement {

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Profile } from '@streamside/domain/profiles/profile';
 
-import { FeedList } from '@/components/posts/FeedList';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ProfileSummary } from './ProfileSummary';
+import { FeedList } from '../posts/FeedList';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';

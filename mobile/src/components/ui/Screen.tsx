@@ -19,6 +19,16 @@ export function Screen({ children, isTab = false }: ScreenProps): ReactElement {
   return <View style={[styles.screen, insetStyle]}>{children}</View>;
 }
 
+/** A screen whose only content is one message. */
+export function CenteredScreen({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Screen>
+      <View style={styles.centered}>{children}</View>
+    </Screen>
+  );
+}
+
 /** A screen that shrinks for the keyboard, so that its last child stays just above it. */
 export function KeyboardScreen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -33,4 +43,5 @@ export function KeyboardScreen({ children }: { children: ReactNode }): ReactElem
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  centered: { flex: 1, justifyContent: 'center' },
 }));

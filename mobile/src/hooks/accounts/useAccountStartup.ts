@@ -45,9 +45,7 @@ export function useAccountStartup(): AccountStartup {
     },
   });
 
-  useEffect(() => {
-    if (isLoaded) session.startListeners();
-  }, [isLoaded, session]);
+  useEffect(() => (isLoaded ? session.startSync() : undefined), [isLoaded, session]);
 
   const isAccountDeleted = isDocumentDeleted || getFailureReason(error) === 'accountDeleted';
   useEffect(() => {

@@ -1,5 +1,6 @@
-import { useAppStore } from '@/hooks/core/appContexts';
 import { signInWithEmailCode } from '@/services/accounts/emailSignIn';
+
+import { useAppStore } from '../core/appContexts';
 
 export function useEmailSignIn(email: string): (code: string) => Promise<void> {
   const { dependencies, device } = useAppStore();

@@ -1,10 +1,11 @@
 import type { SignInProvider } from '@streamside/domain/accounts/signInMethods';
 
-import { useAppStore } from '@/hooks/core/appContexts';
-import { useAction, type Action } from '@/hooks/core/useAction';
 import { getCurrentLocale } from '@/i18n/i18n';
 import { initializeAccount } from '@/services/accounts/accountSetup';
 import { signInWithProvider, storeAppleToken } from '@/services/accounts/providerSignIn';
+
+import { useAppStore } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
 
 export function useProviderSignIn(): Action<[provider: SignInProvider]> {
   const { dependencies, device } = useAppStore();

@@ -1,7 +1,8 @@
-import { useAppStore } from '@/hooks/core/appContexts';
-import { useAction, type Action } from '@/hooks/core/useAction';
 import { getCurrentLocale } from '@/i18n/i18n';
 import { requestEmailCode } from '@/services/accounts/emailSignIn';
+
+import { useAppStore } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
 
 export function useRequestEmailCode(): Action<[email: string]> {
   const { firebaseClient } = useAppStore().dependencies;

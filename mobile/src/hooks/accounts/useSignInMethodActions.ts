@@ -6,7 +6,6 @@ import type {
   SignInProvider,
 } from '@streamside/domain/accounts/signInMethods';
 
-import { useAppStore, useSession } from '@/hooks/core/appContexts';
 import { storeAppleToken } from '@/services/accounts/providerSignIn';
 import {
   getSignInMethodsQuery,
@@ -15,6 +14,8 @@ import {
   unlinkSignInMethod,
 } from '@/services/accounts/signInMethods';
 import { showToast } from '@/stores/overlayStore';
+
+import { useAppStore, useSession } from '../core/appContexts';
 
 interface SignInMethodActions {
   linkEmail(email: string, code: string): Promise<void>;

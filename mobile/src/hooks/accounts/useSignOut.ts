@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore, useSession } from '@/hooks/core/appContexts';
-import { useAction } from '@/hooks/core/useAction';
 import { requestConfirmation } from '@/stores/overlayStore';
 import { clearPushToken } from '@/tasks/pushToken';
+
+import { useAppStore, useSession } from '../core/appContexts';
+import { useAction } from '../core/useAction';
 
 export function useSignOut(): { isPending: boolean; confirmSignOut(): Promise<void> } {
   const { t } = useTranslation();

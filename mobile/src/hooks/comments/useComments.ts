@@ -9,13 +9,13 @@ import {
 } from '@streamside/domain/comments/commentThreads';
 import type { Post } from '@streamside/domain/posts/post';
 
-import { getCommentListQueryKey } from '@/services/comments/commentCache';
-import { listenToComments } from '@/services/comments/commentDocuments';
+import { getCommentListQueryKey, getCommentQueryKey } from '@/services/comments/commentCache';
+import { listenToComment, listenToComments } from '@/services/comments/commentDocuments';
 
-import { useCommentsById } from './useCommentsById';
 import { useUnsentComments } from './useUnsentComments';
 import { useSession } from '../core/appContexts';
 import { useLiveList, type LiveList } from '../core/useLiveList';
+import { useLiveQueries } from '../core/useLiveQuery';
 import { useBlockedUserIds } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZE = 30;
@@ -52,6 +52,17 @@ function useNewestComments(post: Post): LiveList<Comment> {
         },
       }),
   });
+}
+
+function useCommentsById(postId: string, commentIds: string[]): Comment[] {
+  const session = useSession();
+  return useLiveQueries<Comment>(
+    commentIds.map((id) => ({
+      queryKey: getCommentQueryKey({ postId, id }),
+      cacheSchema: commentSchema.nullable(),
+      listen: (observer) => listenToComment(session, { postId, id }, observer),
+    })),
+  );
 }
 
 /**

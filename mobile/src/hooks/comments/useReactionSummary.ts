@@ -1,8 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '@/hooks/core/appContexts';
 import { getProfileQuery } from '@/services/profiles/profileQuery';
+
+import { useSession } from '../core/appContexts';
 
 /** "You", "You and Daniel Park" or "You, Daniel Park and 4 others". */
 export function useReactionSummary(userIds: string[]): string {

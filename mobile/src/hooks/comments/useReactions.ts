@@ -10,11 +10,12 @@ import {
 } from '@streamside/domain/comments/reaction';
 import type { Post } from '@streamside/domain/posts/post';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { describeError } from '@/hooks/core/describeError';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
 import { playLightHaptic } from '@/platform/haptics';
 import { showToast } from '@/stores/overlayStore';
+
+import { useSession } from '../core/appContexts';
+import { describeError } from '../core/describeError';
+import { useBlockedUserIds } from '../profiles/useRelationships';
 
 /** Who reacted, with the user's latest choices applied and without the users they blocked. */
 export function useReactionUserIds(post: Post): ReactionUserIds {

@@ -19,8 +19,8 @@ interface ConversationResult {
 export function useConversation(conversationId: string): ConversationResult {
   const session = useSession();
   const { conversations } = session.messages;
-  const conversation = useStore(conversations.state, ({ value }) =>
-    value?.find(({ id }) => id === conversationId),
+  const conversation = useStore(conversations.state, ({ data }) =>
+    data?.find(({ id }) => id === conversationId),
   );
   const listError = useStore(conversations.state, ({ error }) => error);
   // A conversation that is not in the list may be one that the listener has yet to deliver.
@@ -37,7 +37,7 @@ export function useConversation(conversationId: string): ConversationResult {
     isUnavailable: isPermissionDenied(accessCheck.error),
     error: accessCheck.error ?? listError,
     retry() {
-      conversations.startListener();
+      conversations.retry();
       void accessCheck.refetch();
     },
   };

@@ -26,7 +26,7 @@ export function useOpenDirectConversation(
     ...creation,
     async run(userId) {
       const conversationId = getDirectConversationId(session.userId, userId);
-      const { value: conversations } = session.messages.conversations.state.getState();
+      const conversations = session.messages.conversations.getData();
       if (!conversations?.some(({ id }) => id === conversationId)) return creation.run(userId);
       openThread(conversationId);
       return true;

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ThreadRow } from '@streamside/domain/conversations/threadRows';
 
+import type { Thread } from './useThread';
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';
 import { useKeyboardEvent } from '../core/useKeyboardEvent';
@@ -14,6 +15,8 @@ export const FOLLOW_THRESHOLD = 0.2;
 
 interface ThreadScroll {
   listRef: RefObject<FlashListRef<ThreadRow> | null>;
+  /** The first unread row, if it was loaded when the list mounted. */
+  initialIndex: number | undefined;
   isScrolledUp: boolean;
   /** Messages from others that have arrived since the reader scrolled up. */
   missedCount: number;
@@ -21,7 +24,7 @@ interface ThreadScroll {
   scrollToLatest(): void;
 }
 
-export function useThreadScroll(rows: ThreadRow[]): ThreadScroll {
+export function useThreadScroll({ rows, scrollRequestCount }: Thread): ThreadScroll {
   const { userId } = useSession();
   const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
@@ -35,6 +38,16 @@ export function useThreadScroll(rows: ThreadRow[]): ThreadScroll {
     const isAtEnd = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
     setSeenUntil(isAtEnd ? null : (seenUntil ?? receivedRows.at(-1)?.message.sentAt ?? 0));
   }
+
+  const unreadIndex = rows.findIndex(({ isFirstUnread }) => isFirstUnread);
+  const [initialIndex] = useState(unreadIndex >= 0 ? unreadIndex : undefined);
+  const handledRequestRef = useRef(scrollRequestCount);
+  useEffect(() => {
+    if (handledRequestRef.current === scrollRequestCount) return;
+    handledRequestRef.current = scrollRequestCount;
+    if (unreadIndex >= 0) void listRef.current?.scrollToIndex({ index: unreadIndex });
+    else listRef.current?.scrollToEnd({ animated: false });
+  }, [scrollRequestCount, unreadIndex]);
 
   // Sending takes the reader to their message. One that was queued before this mount does not.
   const lastRow = rows.at(-1);
@@ -66,6 +79,7 @@ export function useThreadScroll(rows: ThreadRow[]): ThreadScroll {
 
   return {
     listRef,
+    initialIndex,
     isScrolledUp: seenUntil !== null,
     missedCount: receivedRows.filter(({ message }) => message.sentAt > (seenUntil ?? Infinity))
       .length,

@@ -1,8 +1,12 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { onlineManager, QueryClient, useMutation } from '@tanstack/react-query';
+import { useId } from 'react';
 
-import { i18n } from '@/i18n/i18n';
-import { getFailureReason, isNetworkError, isPermissionDenied } from '@/services/firebase/errors';
+import {
+  getFailureReason,
+  isNetworkError,
+  isPermissionDenied,
+  OfflineError,
+} from '@/services/firebase/errors';
 import { showToast } from '@/stores/overlayStore';
 
 import { useAppStore } from './appContexts';
@@ -23,40 +27,47 @@ interface ActionOptions {
   worksOffline?: boolean;
 }
 
+// Actions also run before sign-in, where no session provides a client.
+const actionClient = new QueryClient();
+
 /** Wraps something that the user asks for and waits on: its busy state and its error. */
 export function useAction<Args extends unknown[]>(
   perform: (...args: Args) => Promise<unknown>,
   { errorDisplay = 'toast', worksOffline = false }: ActionOptions = {},
 ): Action<Args> {
   const { errorReporter } = useAppStore().dependencies;
-  const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const isRunningRef = useRef(false);
-  const showError = errorDisplay === 'toast' ? showToast : setErrorMessage;
+  const mutationKey = [useId()];
+  const { mutateAsync, isPending, error, reset } = useMutation(
+    {
+      mutationKey,
+      networkMode: 'always',
+      gcTime: 0,
+      async mutationFn(runAction: () => Promise<unknown>) {
+        if (!worksOffline && !onlineManager.isOnline()) throw new OfflineError();
+        await runAction();
+      },
+      onError(cause) {
+        const isExpected =
+          getFailureReason(cause) || isNetworkError(cause) || isPermissionDenied(cause);
+        if (!isExpected) errorReporter.reportError(cause);
+        if (errorDisplay === 'toast') showToast(describeError(cause));
+      },
+    },
+    actionClient,
+  );
+  const isRunning = (): boolean => actionClient.isMutating({ mutationKey }) > 0;
 
-  async function run(...args: Args): Promise<boolean> {
-    if (isRunningRef.current) return false;
-    if (!worksOffline && !onlineManager.isOnline()) {
-      showError(i18n.t('common.needsConnection'));
-      return false;
-    }
-    isRunningRef.current = true;
-    setIsPending(true);
-    setErrorMessage(undefined);
-    try {
-      await perform(...args);
-      return true;
-    } catch (error) {
-      const isExpected =
-        getFailureReason(error) || isNetworkError(error) || isPermissionDenied(error);
-      if (!isExpected) errorReporter.reportError(error);
-      showError(describeError(error));
-      return false;
-    } finally {
-      isRunningRef.current = false;
-      setIsPending(false);
-    }
-  }
-
-  return { run, isPending, errorMessage, clearError: () => setErrorMessage(undefined) };
+  return {
+    isPending,
+    errorMessage: error && errorDisplay === 'inline' ? describeError(error) : undefined,
+    clearError() {
+      if (error) reset();
+    },
+    run: async (...args) =>
+      !isRunning() &&
+      mutateAsync(() => perform(...args)).then(
+        () => true,
+        () => false,
+      ),
+  };
 }

@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
-import { subscribeToBackground } from '@/platform/appActivity';
-
-/** Calls `flushChanges` when the app goes to the background and when the editor closes. */
+/** Calls `flushChanges` when the editor closes or the app stops being active, as in the app switcher. */
 export function useFlushOnExit(flushChanges: () => void): void {
   useEffect(() => {
-    const unsubscribe = subscribeToBackground(flushChanges);
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') flushChanges();
+    });
     return () => {
-      unsubscribe();
+      subscription.remove();
       flushChanges();
     };
   }, [flushChanges]);

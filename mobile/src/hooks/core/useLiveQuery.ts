@@ -1,66 +1,40 @@
-import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { z } from 'zod';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { Observer, Unsubscribe } from '@/services/firebase/listeners';
+import type { LiveQuerySource, LiveQueryState } from '@/stores/core/liveQueries';
 
-interface LiveQueryOptions<Data> {
-  /** The listener restarts when this changes, so it must hold everything that `listen` uses. */
-  queryKey: QueryKey;
-  cacheSchema: z.ZodType<Data>;
-  listen(observer: Observer<Data>): Unsubscribe;
-  isEnabled?: boolean;
-}
+import { useSession } from './appContexts';
 
-export interface LiveQueryResult<Data> {
-  /** Undefined until the cache or the server provides data. */
-  data: Data | undefined;
-  error: Error | null;
+export interface LiveQueryResult<Data> extends LiveQueryState<Data> {
   retry(): void;
 }
 
-/** Server data that a listener keeps current while the component is mounted, persisted locally. */
+/** Runs the query's listener while the component is mounted and `isEnabled`. */
 export function useLiveQuery<Data>({
-  queryKey,
-  cacheSchema,
-  listen,
   isEnabled = true,
-}: LiveQueryOptions<Data>): LiveQueryResult<Data> {
-  const queryClient = useQueryClient();
-  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken, meta: { cacheSchema } });
-  const [retryCount, setRetryCount] = useState(0);
-  const [failure, setFailure] = useState<{ listenerId: string; error: Error } | null>(null);
-  const listenerId = hashKey([queryKey, retryCount, isEnabled]);
+  ...source
+}: LiveQuerySource<Data> & { isEnabled?: boolean }): LiveQueryResult<Data> {
+  const query = useSession().getLiveQuery(source);
+  useEffect(() => (isEnabled ? query.start() : undefined), [isEnabled, query]);
+  return { ...useStore(query.state), retry: query.retry };
+}
 
-  const startListener = useEffectEvent(() =>
-    listen({
-      onData(nextData) {
-        queryClient.setQueryData(queryKey, nextData);
-        setFailure(null);
-      },
-      onError: (error) => setFailure({ listenerId, error }),
-    }),
+/** The data of those `sources` that have any. */
+export function useLiveQueries<Data>(sources: LiveQuerySource<Data | null>[]): Data[] {
+  const { getLiveQuery } = useSession();
+  // `useShallow` returns the previous array while its items are the same.
+  const queries = useShallow(() => sources.map(getLiveQuery))(null);
+  const selectData = useShallow(() => queries.flatMap((query) => query.getData() ?? []));
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribes = queries.flatMap(({ start, state }) => [
+        start(),
+        state.subscribe(listener),
+      ]);
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+    [queries],
   );
-
-  useEffect(() => {
-    if (!isEnabled) return;
-    let unsubscribe = startListener();
-    // An evicted query has no data until its listener delivers again.
-    const unsubscribeFromEvictions = queryClient.getQueryCache().subscribe((event) => {
-      const isReset = event.type === 'updated' && event.action.type === 'setState';
-      if (!isReset || hashKey([event.query.queryKey, retryCount, true]) !== listenerId) return;
-      unsubscribe();
-      unsubscribe = startListener();
-    });
-    return () => {
-      unsubscribeFromEvictions();
-      unsubscribe();
-    };
-  }, [isEnabled, listenerId, queryClient, retryCount]);
-
-  return {
-    data,
-    error: failure?.listenerId === listenerId ? failure.error : null,
-    retry: () => setRetryCount((count) => count + 1),
-  };
+  return useSyncExternalStore(subscribe, () => selectData(null));
 }

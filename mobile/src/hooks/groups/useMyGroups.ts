@@ -7,7 +7,7 @@ import { useSession } from '../core/appContexts';
 
 /** The groups that the user shares with others, by name. Undefined until known. */
 export function useSharedGroups(): Group[] | undefined {
-  const groups = useStore(useSession().groups.state, ({ value }) => value);
+  const groups = useStore(useSession().groups.state, ({ data }) => data);
   return useMemo(
     () =>
       groups
@@ -19,7 +19,5 @@ export function useSharedGroups(): Group[] | undefined {
 
 /** Undefined unless the user is a member. */
 export function useGroup(groupId: string | null | undefined): Group | undefined {
-  return useStore(useSession().groups.state, ({ value }) =>
-    value?.find(({ id }) => id === groupId),
-  );
+  return useStore(useSession().groups.state, ({ data }) => data?.find(({ id }) => id === groupId));
 }

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { findOverlongField } from '@streamside/domain/journal/noteContent';
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useIsOnline } from '@/hooks/core/useIsOnline';
+import { useSession } from '../core/appContexts';
+import { useIsOnline } from '../core/useIsOnline';
 
 type BackupState = 'waiting' | 'refused' | 'tooLong';
 

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ExportFormat, Omission } from '@streamside/domain/journal/journalExport';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useAction, type Action } from '@/hooks/core/useAction';
 import { requestConfirmation } from '@/stores/overlayStore';
 import { createExportFile, type PhotoProgress } from '@/tasks/exportFile';
+
+import { useSession } from '../core/appContexts';
+import { useAction, type Action } from '../core/useAction';
 
 interface Export extends Action<[ExportFormat]> {
   /** Null except while photos are being added. */

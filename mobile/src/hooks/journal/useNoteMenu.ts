@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
 import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+
+import { useAppNavigation } from '../core/useAppNavigation';
 
 /** Returns the function that opens the note editor's menu. */
 export function useNoteMenu(editor: NoteEditor): () => void {

@@ -32,12 +32,12 @@ export function useModerationActions(): ModerationActions {
   const navigation = useAppNavigation();
   const { block, unblock } = useBlockActions();
   const { postRemoval, commentRemoval } = useRemovalActions();
-  const getGroups = (): Group[] => session.groups.state.getState().value ?? [];
+  const getGroups = (): Group[] => session.groups.getData() ?? [];
 
   function getBlockAction(userId: string): MenuAction {
     const profile = session.queryClient.getQueryData(getProfileQuery(session, userId).queryKey);
     const name = profile?.displayName ?? t('moderation.unnamedUser');
-    if (session.blockedUserIds.state.getState().value?.includes(userId)) {
+    if (session.blockedUserIds.getData()?.includes(userId)) {
       return {
         label: t('moderation.unblock.action', { name }),
         icon: 'person-add-outline',

@@ -19,7 +19,7 @@ interface RemovalActions {
 
 /** Removes `groupId` from the cached post, and evicts the post unless it is still visible. */
 function removeCachedTarget(session: Session, groupId: string, postId: string): void {
-  const myGroupIds = (session.groups.state.getState().value ?? []).map(({ id }) => id);
+  const myGroupIds = (session.groups.getData() ?? []).map(({ id }) => id);
   session.posts.updateCachedPost(postId, (post) => {
     const otherGroupIds = post.targetGroupIds.filter((targetId) => targetId !== groupId);
     const targetGroupIds = restrictTargets(post.targetGroupIds, otherGroupIds, post.authorId);

@@ -2,7 +2,6 @@ import { NavigationContainerRefContext, StackActions } from '@react-navigation/n
 import { use, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useSession } from '@/hooks/core/appContexts';
 import { subscribeToForeground } from '@/platform/appActivity';
 import { getAlertRoute, isSubjectOpen } from '@/services/notifications/alertRoutes';
 import { startLiveAlerts } from '@/tasks/liveAlerts';
@@ -11,6 +10,7 @@ import { syncPushToken } from '@/tasks/pushToken';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useReminderOffer } from './useReminderOffer';
 import { useReminderSchedule } from './useReminderSchedule';
+import { useSession } from '../core/appContexts';
 
 function useNotificationTaps(): void {
   const { localNotifier } = useSession().dependencies;
@@ -30,7 +30,7 @@ function useNotificationTaps(): void {
 function useLiveAlerts(isPermitted: boolean): void {
   const session = useSession();
   const navigation = use(NavigationContainerRefContext);
-  const areBlocksKnown = useStore(session.blockedUserIds.state, ({ value }) => value !== undefined);
+  const areBlocksKnown = useStore(session.blockedUserIds.state, ({ data }) => data !== undefined);
   useEffect(() => {
     if (!isPermitted || !areBlocksKnown) return;
     return startLiveAlerts(session, () => navigation?.getCurrentRoute());

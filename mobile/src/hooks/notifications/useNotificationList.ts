@@ -1,6 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
 
-import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
+import {
+  activityNotificationSchema,
+  type ActivityNotification,
+} from '@streamside/domain/notifications/activityNotification';
 import {
   groupNotifications,
   type NotificationGroup,
@@ -8,14 +12,10 @@ import {
 
 import { listenToNotifications } from '@/services/notifications/notificationDocuments';
 
-import {
-  notificationListSchema,
-  useMarkNotificationsAsRead,
-  useUnreadNotifications,
-} from './useUnreadNotifications';
+import { useMarkNotificationsAsRead, useUnreadNotifications } from './useUnreadNotifications';
 import { useSession } from '../core/appContexts';
 import { useLiveList, type LiveList } from '../core/useLiveList';
-import { useBlockedUserIds } from '../profiles/useRelationships';
+import { useUnblockedItems } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZE = 40;
 
@@ -27,10 +27,10 @@ export interface NotificationList extends Omit<LiveList<ActivityNotification>, '
 /** Showing the list marks everything as read. What was unread counts as new until it closes. */
 export function useNotificationList(): NotificationList {
   const session = useSession();
-  const blockedUserIds = useBlockedUserIds();
+
   const { items, ...list } = useLiveList({
     queryKey: ['notifications', 'newest'],
-    cacheSchema: notificationListSchema,
+    cacheSchema: z.array(activityNotificationSchema),
     firstPageSize: FIRST_PAGE_SIZE,
     listen: (maxCount, observer) => listenToNotifications(session, maxCount, observer),
   });
@@ -42,16 +42,15 @@ export function useNotificationList(): NotificationList {
   }
   useMarkNotificationsAsRead(items && !list.error ? unreadNotifications : []);
 
-  const groups = useMemo(
-    () =>
-      items &&
-      groupNotifications(
-        items.filter(({ actorId }) => !blockedUserIds.includes(actorId)),
-        ({ id, readAt }) => readAt === null || newIds.has(id),
-      ),
-    [blockedUserIds, items, newIds],
-  );
+  const visibleItems = useUnblockedItems(items ?? [], 'actorId');
+  const groups =
+    items &&
+    groupNotifications(visibleItems, ({ id, readAt }) => readAt === null || newIds.has(id));
+
   // A page that holds only blocked users has no row whose display would load the next one.
-  if (groups?.length === 0) list.loadMore();
+  const { loadMore } = list;
+  useEffect(() => {
+    if (visibleItems.length === 0) loadMore();
+  });
   return { ...list, groups };
 }

@@ -1,9 +1,10 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { useSession } from '@/hooks/core/appContexts';
 import { i18n } from '@/i18n/i18n';
 import type { ChannelNames, NotificationPermission } from '@/platform/localNotifier';
 import type { Session } from '@/stores/session';
+
+import { useSession } from '../core/appContexts';
 
 function getPermissionQuery({ dependencies }: Session) {
   return queryOptions({

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 import { i18n } from '@/i18n/i18n';
 import { requestConfirmation } from '@/stores/overlayStore';
 import type { Session } from '@/stores/session';
 
 import { formatTimeOfDay } from './timeOfDay';
 import { requestNotificationPermission } from './useNotificationPermission';
+import { useSession } from '../core/appContexts';
+import { useOwnPosts } from '../posts/useOwnPosts';
 
 async function offerReminders(session: Session): Promise<void> {
   const { notificationPrefs } = session;

@@ -5,10 +5,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { planReminders, type ReminderPrefs } from '@streamside/domain/notifications/reminders';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useLocale } from '@/hooks/core/useLocale';
-import { useToday } from '@/hooks/core/useToday';
-import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 import { subscribeToForeground } from '@/platform/appActivity';
 import { getDeviceTimezone } from '@/platform/deviceLocale';
 import { enqueueNotifierTask } from '@/services/notifications/notifierQueue';
@@ -16,6 +12,10 @@ import { createReminderNotification } from '@/services/notifications/reminderNot
 import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
 
 import { getChannelNames, useNotificationPermission } from './useNotificationPermission';
+import { useSession } from '../core/appContexts';
+import { useLocale } from '../core/useLocale';
+import { useToday } from '../core/useToday';
+import { useOwnPosts } from '../posts/useOwnPosts';
 
 function selectReminderPrefs(prefs: ReminderPrefs | null | undefined): ReminderPrefs | null {
   if (!prefs) return null;

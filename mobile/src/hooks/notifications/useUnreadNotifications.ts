@@ -1,15 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { z } from 'zod';
 
-import {
-  activityNotificationSchema,
-  type ActivityNotification,
-} from '@streamside/domain/notifications/activityNotification';
+import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
 
 import { isNetworkError, isPermissionDenied } from '@/services/firebase/errors';
 import {
-  listenToUnreadNotifications,
+  getUnreadNotificationsSource,
   markNotificationsRead,
 } from '@/services/notifications/notificationDocuments';
 
@@ -17,19 +13,10 @@ import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';
 import { useLiveQuery } from '../core/useLiveQuery';
 
-export const notificationListSchema = z.array(activityNotificationSchema);
-
 const NO_NOTIFICATIONS: ActivityNotification[] = [];
 
-/** Firestore serves every component that uses this from one listener. */
 export function useUnreadNotifications(): ActivityNotification[] {
-  const session = useSession();
-  const { data } = useLiveQuery({
-    queryKey: ['notifications', 'unread'],
-    cacheSchema: notificationListSchema,
-    listen: (observer) => listenToUnreadNotifications(session, observer),
-  });
-  return data ?? NO_NOTIFICATIONS;
+  return useLiveQuery(getUnreadNotificationsSource(useSession())).data ?? NO_NOTIFICATIONS;
 }
 
 /** Marks `notifications` as read while the screen is focused and the device is online. */

@@ -7,7 +7,7 @@ import type { PhotoEdit } from '@streamside/domain/photos/photoEdit';
 import { getUserPath } from '@streamside/domain/photos/photoKeys';
 
 import { writeAvatar } from '@/services/photos/avatar';
-import { discardStagedPhotos, stageEditedPhoto } from '@/services/photos/photoFiles';
+import { discardStagedPhotos, stageEditedPhoto } from '@/services/photos/stagedPhotos';
 import { getProfileQuery } from '@/services/profiles/profileQuery';
 import { showToast, type MenuAction } from '@/stores/overlayStore';
 

@@ -5,7 +5,7 @@ import type { Photo } from '@streamside/domain/photos/photo';
 
 import { UnreadableImageError } from '@/platform/imageEncoder';
 import { pickImages, type ImageSource } from '@/platform/imagePicker';
-import { discardStagedPhotos, stagePhoto } from '@/services/photos/photoFiles';
+import { discardStagedPhotos, stagePhoto } from '@/services/photos/stagedPhotos';
 import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { getVariantKey, type PhotoVariant } from '@streamside/domain/photos/photoKeys';
 
-import { resolvePhotoUri } from '@/services/photos/photoFiles';
+import { resolvePhotoUri } from '@/services/photos/stagedPhotos';
 
 import { useSession } from '../core/appContexts';
 

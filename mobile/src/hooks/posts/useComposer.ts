@@ -6,14 +6,15 @@ import { useStore } from 'zustand';
 import type { PostKind } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { useFlushOnExit } from '@/hooks/core/useFlushOnExit';
 import { playLightHaptic } from '@/platform/haptics';
 import { showToast } from '@/stores/overlayStore';
 import { createComposer, type Composer } from '@/stores/posts/composerStore';
 import type { ComposerParams } from '@/types/routes';
+
+import { useSession } from '../core/appContexts';
+import { useAppNavigation } from '../core/useAppNavigation';
+import { useDiscardGuard } from '../core/useDiscardGuard';
+import { useFlushOnExit } from '../core/useFlushOnExit';
 
 /** Creates the composer of the current screen, and saves it on backgrounding and on close. */
 export function useComposer(kind: PostKind, params: ComposerParams = {}): Composer {

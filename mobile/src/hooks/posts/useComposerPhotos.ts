@@ -12,11 +12,12 @@ import {
 } from '@streamside/domain/photos/photoEdit';
 import { getPostPath } from '@streamside/domain/photos/photoKeys';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
-import { stageEditedPhoto } from '@/services/photos/photoFiles';
+import { stageEditedPhoto } from '@/services/photos/stagedPhotos';
 import { showToast } from '@/stores/overlayStore';
 import type { Composer } from '@/stores/posts/composerStore';
+
+import { useSession } from '../core/appContexts';
+import { usePhotoPicker } from '../photos/usePhotoPicker';
 
 /** The photo before any edit in this composer, so that a second edit can undo a crop. */
 interface PhotoOrigin {

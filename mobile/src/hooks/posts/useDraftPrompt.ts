@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 import type { Post } from '@streamside/domain/posts/post';
 import { hasWrittenContent } from '@streamside/domain/posts/postContent';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { requestConfirmation } from '@/stores/overlayStore';
 import type { Composer } from '@/stores/posts/composerStore';
 
 import { getComposerRoute } from './composerRoute';
 import { useOwnPosts } from './useOwnPosts';
+import { useSession } from '../core/appContexts';
+import { useAppNavigation } from '../core/useAppNavigation';
 
 interface DraftPrompt {
   isOpen: boolean;

@@ -5,8 +5,6 @@ import { useStore } from 'zustand';
 
 import type { Post } from '@streamside/domain/posts/post';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
 import type { FeedFilter } from '@/services/posts/feedFilter';
 import {
   feedPageSchema,
@@ -19,6 +17,8 @@ import { getFeedQueryKey } from '@/services/posts/postCache';
 import { createPagedCacheSchema } from '@/services/storage/queryPersister';
 
 import { useOwnPosts } from './useOwnPosts';
+import { useSession } from '../core/appContexts';
+import { useUnblockedItems } from '../profiles/useRelationships';
 
 const cacheSchema = createPagedCacheSchema(feedPageSchema);
 
@@ -37,6 +37,8 @@ export interface Feed {
   isLoadingMore: boolean;
   error: Error | null;
   isLoadMoreError: boolean;
+  /** The last page listed nothing, though older posts exist. Only the user then loads more. */
+  isLastPageEmpty: boolean;
   loadMore(): void;
   /** Reads the first page again and drops the others. */
   refresh(): Promise<void>;
@@ -47,10 +49,9 @@ export function useFeed(filter: FeedFilter): Feed {
   const session = useSession();
   const { queryClient, groups, followeeIds, posts: postStore } = session;
   const queryKey = useMemo(() => getFeedQueryKey(filter), [filter]);
-  const areGroupsKnown = useStore(groups.state, ({ value }) => value !== undefined);
-  const groupsError = useStore(groups.state, ({ value, error }) => (value ? null : error));
+  const areGroupsKnown = useStore(groups.state, ({ data }) => data !== undefined);
+  const groupsError = useStore(groups.state, ({ data, error }) => (data ? null : error));
   const ownPosts = useOwnPosts((state) => state);
-  const blockedUserIds = useBlockedUserIds();
 
   const query = useInfiniteQuery({
     queryKey,
@@ -63,10 +64,10 @@ export function useFeed(filter: FeedFilter): Feed {
     refetchOnWindowFocus: isShortFeed,
     queryFn: ({ pageParam }) => {
       // The mirror is merged into the feed, so it must be as fresh as the first page.
-      if (pageParam === null) void postStore.mirror.syncRecords();
+      if (pageParam === null) void postStore.mirror.syncChanges();
       const audience = {
-        groupIds: (groups.state.getState().value ?? []).map(({ id }) => id),
-        followeeIds: followeeIds.state.getState().value ?? [],
+        groupIds: (groups.getData() ?? []).map(({ id }) => id),
+        followeeIds: followeeIds.getData() ?? [],
       };
       return fetchFeedPage(session, filter, audience, pageParam);
     },
@@ -82,13 +83,12 @@ export function useFeed(filter: FeedFilter): Feed {
   );
 
   const pages = query.data?.pages;
-  const posts = useMemo(
-    () =>
-      mergeOwnPosts(pages ?? [], filter, ownPosts).filter(
-        (post) => !blockedUserIds.includes(post.authorId),
-      ),
-    [blockedUserIds, filter, ownPosts, pages],
+  const mergedPosts = useMemo(
+    () => mergeOwnPosts(pages ?? [], filter, ownPosts),
+    [filter, ownPosts, pages],
   );
+  const posts = useUnblockedItems(mergedPosts, 'authorId');
+  const lastPagePosts = useUnblockedItems(pages?.at(-1)?.posts ?? [], 'authorId');
 
   return {
     posts,
@@ -96,11 +96,12 @@ export function useFeed(filter: FeedFilter): Feed {
     isLoadingMore: query.isFetchingNextPage,
     error: query.isFetching ? null : (query.error ?? groupsError),
     isLoadMoreError: query.isFetchNextPageError,
+    isLastPageEmpty: query.hasNextPage && lastPagePosts.length === 0,
     loadMore() {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },
     async refresh() {
-      if (!areGroupsKnown) return groups.startListener();
+      if (!areGroupsKnown) return groups.retry();
       queryClient.setQueryData<InfiniteData<FeedPage>>(
         queryKey,
         (feed) =>

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useSharedGroups } from '@/hooks/groups/useMyGroups';
 import type { FeedFilter } from '@/services/posts/feedFilter';
 import { showMenu } from '@/stores/overlayStore';
+
+import { useSession } from '../core/appContexts';
+import { useSharedGroups } from '../groups/useMyGroups';
 
 type TabFilter = Exclude<FeedFilter, { type: 'author' }>;
 

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { OwnPosts } from '@/stores/posts/ownPosts';
+import type { OwnPosts } from '@/services/posts/ownPosts';
 
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';

@@ -1,6 +1,6 @@
 import type { Post, PostContent } from '@streamside/domain/posts/post';
 
-import { useSession } from '@/hooks/core/appContexts';
+import { useSession } from '../core/appContexts';
 
 type PrayerAnswerFields = Pick<PostContent, 'answeredAt' | 'answerNote'>;
 

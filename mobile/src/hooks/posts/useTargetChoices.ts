@@ -4,9 +4,10 @@ import { useStore } from 'zustand';
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import { toggleTarget } from '@streamside/domain/posts/postTargets';
 
-import { useSession } from '@/hooks/core/appContexts';
-import { useSharedGroups } from '@/hooks/groups/useMyGroups';
 import type { Composer } from '@/stores/posts/composerStore';
+
+import { useSession } from '../core/appContexts';
+import { useSharedGroups } from '../groups/useMyGroups';
 
 export interface TargetChoice {
   groupId: string;

@@ -10,7 +10,7 @@ import { getFeedQueryKey } from '@/services/posts/postCache';
 
 import { useSession } from '../core/appContexts';
 import { useOwnPosts } from '../posts/useOwnPosts';
-import { useBlockedUserIds } from '../profiles/useRelationships';
+import { useUnblockedItems } from '../profiles/useRelationships';
 
 const ALL_FEED_QUERY_KEY = getFeedQueryKey({ type: 'all' });
 
@@ -52,19 +52,23 @@ export function useTodaySharing(today: string): TodaySharing {
   const { userId } = useSession();
   const pages = useCachedAllFeed();
   const ownPosts = useOwnPosts(({ publishedPosts }) => publishedPosts);
-  const blockedUserIds = useBlockedUserIds();
+  const feedMeditations = useUnblockedItems(
+    useMemo(
+      () => findTodayMeditations(pages?.flatMap(({ posts }) => posts) ?? [], today),
+      [pages, today],
+    ),
+    'authorId',
+  );
 
   return useMemo(() => {
     const ownMeditations = findTodayMeditations(ownPosts, today);
     const hasShared = ownMeditations.some((post) => !isPrivatePost(post));
-    const otherIds = findTodayMeditations(pages?.flatMap(({ posts }) => posts) ?? [], today)
-      .map(({ authorId }) => authorId)
-      .filter((authorId) => authorId !== userId && !blockedUserIds.includes(authorId));
+    const otherIds = feedMeditations.map(({ authorId }) => authorId).filter((id) => id !== userId);
     const cursor = pages?.at(-1)?.nextCursor;
     return {
       hasWritten: ownMeditations.length > 0,
       sharerIds: [...new Set(hasShared ? [userId, ...otherIds] : otherIds)],
       isPartial: cursor ? getDeviceLocalDate(cursor.publishedAt) >= today : pages === undefined,
     };
-  }, [blockedUserIds, ownPosts, pages, today, userId]);
+  }, [feedMeditations, ownPosts, pages, today, userId]);
 }

@@ -9,6 +9,12 @@ export const errors = defineMessages(
     unknown: 'Something went wrong. Please try again.',
     storageFull: 'This phone is out of storage. Free some space so your writing can be saved.',
     settingsNotSaved: 'That setting couldn’t be saved.',
+    update: {
+      title: 'Update Streamside',
+      message:
+        'This version is too old to continue. Everything you wrote is safe on this phone, and will be sent after the update.',
+      action: 'Get the update',
+    },
     crash: {
       title: 'Something went wrong',
       message: 'Your saved writing is safe. Try again, or reopen the app.',
@@ -55,6 +61,12 @@ export const errors = defineMessages(
     unknown: '문제가 생겼어요. 다시 해 주세요.',
     storageFull: '휴대폰 저장 공간이 부족해요. 글을 저장할 수 있게 공간을 비워 주세요.',
     settingsNotSaved: '설정을 저장하지 못했어요.',
+    update: {
+      title: '시냇가를 업데이트해 주세요',
+      message:
+        '이 버전은 더 이상 쓸 수 없어요. 쓰신 글은 이 휴대폰에 그대로 있고, 업데이트하면 이어서 보내져요.',
+      action: '업데이트하기',
+    },
     crash: {
       title: '문제가 생겼어요',
       message: '저장된 글은 안전해요. 다시 시도하거나 앱을 다시 열어 주세요.',

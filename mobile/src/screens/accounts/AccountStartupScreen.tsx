@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { CenteredScreen } from '@/components/ui/Screen';
 import { useAppStore, useTheme } from '@/hooks/core/appContexts';
 import { describeError } from '@/hooks/core/describeError';
 import { useAction } from '@/hooks/core/useAction';
@@ -22,30 +22,24 @@ export function AccountStartupScreen({ error, onRetry }: AccountStartupScreenPro
   const signOut = useAction(useAppStore().signOut, { worksOffline: true });
 
   return (
-    <Screen>
-      <View style={styles.content}>
-        {error || !isOnline ? (
-          <EmptyState
-            icon="cloud-offline-outline"
-            title={t('setup.startFailed')}
-            message={describeError(error)}
-            actions={[
-              { label: t('common.retry'), onPress: onRetry },
-              { label: t('setup.signOut'), onPress: signOut.run },
-            ]}
-          />
-        ) : (
-          <ActivityIndicator
-            size="large"
-            color={colors.accent}
-            accessibilityLabel={t('common.loading')}
-          />
-        )}
-      </View>
-    </Screen>
+    <CenteredScreen>
+      {error || !isOnline ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('setup.startFailed')}
+          message={describeError(error)}
+          actions={[
+            { label: t('common.retry'), onPress: onRetry },
+            { label: t('setup.signOut'), onPress: signOut.run },
+          ]}
+        />
+      ) : (
+        <ActivityIndicator
+          size="large"
+          color={colors.accent}
+          accessibilityLabel={t('common.loading')}
+        />
+      )}
+    </CenteredScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'center' },
-});

@@ -18,9 +18,9 @@ import { useSession } from '@/hooks/core/appContexts';
 function BlockedUserList(): ReactElement {
   const { t } = useTranslation();
   const { blockedUserIds } = useSession();
-  const { value: userIds, error } = useStore(blockedUserIds.state);
+  const { data: userIds, error } = useStore(blockedUserIds.state);
 
-  if (!userIds) return <PendingState error={error} onRetry={blockedUserIds.startListener} />;
+  if (!userIds) return <PendingState error={error} onRetry={blockedUserIds.retry} />;
   if (userIds.length === 0) {
     return (
       <EmptyState

@@ -9,13 +9,13 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useReportForm } from '@/hooks/moderation/useReportForm';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 import type { ScreenProps } from '@/types/routes';
 
 export function ReportScreen({ route: { params: target } }: ScreenProps<'Report'>): ReactElement {
   const { t } = useTranslation();
   const name = useDisplayName(target.userId);
-  const [wasBlocked] = useState(useBlockedUserIds().includes(target.userId));
+  const [wasBlocked] = useState(useIsBlocked(target.userId));
   const form = useReportForm(target);
 
   return (

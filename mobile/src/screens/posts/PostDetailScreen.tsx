@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/types/routes';
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
   const { postId, commentId, isCommenting = false } = route.params;
-  const { post, error, retry } = usePost(postId);
+  const { status, post, error, retry } = usePost(postId);
   const openPostMenu = usePostMenu();
 
   return (
@@ -34,14 +34,14 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
         }
       />
       <OfflineBanner />
-      {post === undefined && (
+      {status === 'loading' && (
         <PendingState
           error={error}
           onRetry={retry}
           skeleton={<Skeleton shape="post" count={1} />}
         />
       )}
-      {post === null && (
+      {status === 'unavailable' && (
         <>
           <UnavailableState
             title={t('posts.unavailable.title')}

@@ -12,8 +12,8 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useSession } from '@/hooks/core/appContexts';
 import { useBlockActions } from '@/hooks/moderation/useBlockActions';
 import { useModerationActions } from '@/hooks/moderation/useModerationActions';
-import { useLiveProfile } from '@/hooks/profiles/useLiveProfile';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import { useLiveProfile } from '@/hooks/profiles/useProfile';
+import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 import { showMenu } from '@/stores/overlayStore';
 import type { ScreenProps } from '@/types/routes';
 
@@ -21,8 +21,8 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const { t } = useTranslation();
   const { userId } = route.params;
   const isOwn = userId === useSession().userId;
-  const isBlocked = useBlockedUserIds().includes(userId);
-  const { profile, error, retry } = useLiveProfile(userId);
+  const isBlocked = useIsBlocked(userId);
+  const { data: profile, error, retry } = useLiveProfile(userId);
   const moderation = useModerationActions();
   const { unblock } = useBlockActions();
 

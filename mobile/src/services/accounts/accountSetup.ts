@@ -5,10 +5,12 @@ import type { DisplaySettings } from '@streamside/domain/accounts/userSettings';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Locale } from '@streamside/domain/fields';
 import type { ProfileInput } from '@streamside/domain/profiles/profile';
+import { RELEASE_DOCUMENT_PATH, releaseSchema } from '@streamside/domain/release';
 
 import { getDeviceTimezone } from '@/platform/deviceLocale';
+import type { FirebaseClient } from '@/platform/firebaseClient';
 
-import { commitTransaction, invokeCallable } from '../firebase/requests';
+import { commitTransaction, fetchDocument, invokeCallable } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 /** Idempotent: creates the user and the personal space on the first sign-in. */
@@ -33,4 +35,14 @@ export function completeProfileSetup(
       faithRecordsConsentedAt: serverTimestamp(),
     });
   });
+}
+
+/** Null when the server has published none. It needs no signed-in user. */
+export async function fetchMinimumAppVersion({
+  firestore,
+}: FirebaseClient): Promise<string | null> {
+  return (
+    (await fetchDocument(doc(firestore, RELEASE_DOCUMENT_PATH), releaseSchema))
+      ?.minimumAppVersion ?? null
+  );
 }

@@ -1,7 +1,8 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import type { FirebaseClient } from '@/platform/firebaseClient';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
+
+import type { ServiceContext } from '../firebase/serviceContext';
 
 export function subscribeToUserId(
   { auth }: FirebaseClient,

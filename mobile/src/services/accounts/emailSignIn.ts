@@ -7,7 +7,8 @@ import {
 import type { Locale } from '@streamside/domain/fields';
 
 import type { FirebaseClient } from '@/platform/firebaseClient';
-import { invokeCallable, runWithTimeout } from '@/services/firebase/requests';
+
+import { invokeCallable, runWithTimeout } from '../firebase/requests';
 
 export async function requestEmailCode(
   client: FirebaseClient,

@@ -4,7 +4,8 @@ import { storeAppleTokenContract } from '@streamside/domain/accounts/signInMetho
 
 import type { ProviderCredential } from '@/platform/credentialProvider';
 import type { FirebaseClient } from '@/platform/firebaseClient';
-import { invokeCallable, runWithTimeout } from '@/services/firebase/requests';
+
+import { invokeCallable, runWithTimeout } from '../firebase/requests';
 
 /** Resolves to the id of the signed-in user. */
 export async function signInWithProvider(

@@ -13,9 +13,9 @@ import {
 } from '@streamside/domain/accounts/signInMethods';
 import type { FailureReason } from '@streamside/domain/callable';
 
-import { getErrorCode } from '@/services/firebase/errors';
-import { invokeCallable, runWithTimeout } from '@/services/firebase/requests';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
+import { getErrorCode } from '../firebase/errors';
+import { invokeCallable, runWithTimeout } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
 
 const METHOD_IN_USE_CODES = ['auth/credential-already-in-use', 'auth/email-already-in-use'];
 

@@ -3,9 +3,9 @@ import type { z } from 'zod';
 
 import type { CollectionName } from '@streamside/domain/collections';
 
-import { listenToDocument, type Observer, type Unsubscribe } from '@/services/firebase/listeners';
-import { commitTransaction, fetchDocument } from '@/services/firebase/requests';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
+import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
+import { commitTransaction, fetchDocument } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
 
 /** A collection that holds one document for each user, keyed by their id. */
 export interface UserDocumentSource<Data> {

@@ -3,8 +3,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { activitySummarySchema } from '@streamside/domain/activity/attendance';
 import { COLLECTIONS } from '@streamside/domain/collections';
 
-import { fetchUserDocument } from '@/services/accounts/userDocuments';
-
+import { fetchUserDocument } from '../accounts/userDocuments';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 const SOURCE = { collectionName: COLLECTIONS.activitySummaries, schema: activitySummarySchema };

@@ -1,7 +1,6 @@
 import {
   collection,
   doc,
-  limit,
   orderBy,
   query,
   serverTimestamp,
@@ -38,8 +37,12 @@ export function listenToComments(
   observer: Observer<Comment[]>,
 ): Unsubscribe {
   const comments = collection(getPostRef(context, postId), COLLECTIONS.comments);
-  const newest = query(comments, orderBy('createdAt', 'desc'), limit(maxCount));
-  return listenToQuery(newest, commentSchema, observer);
+  return listenToQuery(
+    query(comments, orderBy('createdAt', 'desc')),
+    commentSchema,
+    observer,
+    maxCount,
+  );
 }
 
 export function listenToComment(

@@ -3,9 +3,9 @@ import { doc, serverTimestamp } from 'firebase/firestore';
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import type { ReactionType } from '@streamside/domain/comments/reaction';
 
-import { commitTransaction } from '@/services/firebase/requests';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
-import { getPostRef } from '@/services/posts/postDocuments';
+import { commitTransaction } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+import { getPostRef } from '../posts/postDocuments';
 
 export function writeReaction(
   context: ServiceContext,

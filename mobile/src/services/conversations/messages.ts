@@ -20,7 +20,7 @@ import {
 } from '@streamside/domain/conversations/message';
 
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
-import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
+import { commitTransaction, fetchPage, parseSnapshot } from '../firebase/requests';
 import { fetchCommittedDocument } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { createTimestamp } from '../firebase/timestamps';
@@ -32,13 +32,11 @@ export function getMessagesRef(
   return collection(firestore, COLLECTIONS.conversations, conversationId, COLLECTIONS.messages);
 }
 
-/** One page, newest first. */
-function createPageQuery(context: ServiceContext, conversationId: string): Query {
+function createNewestFirstQuery(context: ServiceContext, conversationId: string): Query {
   return query(
     getMessagesRef(context, conversationId),
     orderBy('sentAt', 'desc'),
     orderBy(documentId(), 'desc'),
-    limit(MESSAGE_PAGE_SIZE),
   );
 }
 
@@ -47,7 +45,12 @@ export function listenToNewestMessages(
   conversationId: string,
   observer: Observer<Message[]>,
 ): Unsubscribe {
-  return listenToQuery(createPageQuery(context, conversationId), messageSchema, observer);
+  return listenToQuery(
+    createNewestFirstQuery(context, conversationId),
+    messageSchema,
+    observer,
+    MESSAGE_PAGE_SIZE,
+  );
 }
 
 export function fetchOlderMessages(
@@ -56,9 +59,10 @@ export function fetchOlderMessages(
   cursor: Message,
 ): Promise<Message[]> {
   const cursorConstraint = startAfter(createTimestamp(cursor.sentAt), cursor.id);
-  return fetchDocuments(
-    query(createPageQuery(context, conversationId), cursorConstraint),
+  return fetchPage(
+    query(createNewestFirstQuery(context, conversationId), cursorConstraint),
     messageSchema,
+    MESSAGE_PAGE_SIZE,
   );
 }
 

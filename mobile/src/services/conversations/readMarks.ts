@@ -24,14 +24,15 @@ export function fetchReadMarks(context: ServiceContext): Promise<ReadMark[]> {
 }
 
 /** Never moves the mark back, so a device that was offline cannot undo another one's reading. */
-export async function advanceReadMark(
+export function advanceReadMark(
   { firestore, userId }: ServiceContext,
   { conversationId, lastReadAt }: ReadMark,
-): Promise<void> {
+): Promise<ReadMark> {
   const ref = doc(firestore, COLLECTIONS.readMarks, createCompositeId(conversationId, userId));
-  await commitTransaction(firestore, async (transaction) => {
+  return commitTransaction(firestore, async (transaction) => {
     const stored = parseSnapshot(await transaction.get(ref), readMarkSchema);
-    if (stored && stored.lastReadAt >= lastReadAt) return;
+    if (stored && stored.lastReadAt >= lastReadAt) return stored;
     transaction.set(ref, { conversationId, userId, lastReadAt: createTimestamp(lastReadAt) });
+    return { conversationId, lastReadAt };
   });
 }

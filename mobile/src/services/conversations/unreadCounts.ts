@@ -1,9 +1,12 @@
 import { doc, getCountFromServer, query, where, type Query } from 'firebase/firestore';
 
+import { splitIntoChunks } from '@streamside/domain/chunks';
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
 import { hasMessagesAfter } from '@streamside/domain/conversations/readMark';
 import { membershipSchema } from '@streamside/domain/groups/group';
+
+import { getRequestOptions } from '@/platform/firebaseClient';
 
 import { fetchConversations } from './conversations';
 import { getMessagesRef } from './messages';
@@ -15,13 +18,13 @@ import { createTimestamp } from '../firebase/timestamps';
 const MAX_IN_FILTER_SIZE = 30;
 
 async function fetchCount(messages: Query): Promise<number> {
-  return (await runWithTimeout(getCountFromServer(messages))).data().count;
+  const { requestTimeoutMs } = getRequestOptions(messages.firestore);
+  return (await runWithTimeout(getCountFromServer(messages), requestTimeoutMs)).data().count;
 }
 
 async function fetchCountFromSenders(messages: Query, senderIds: string[]): Promise<number> {
   let count = 0;
-  for (let offset = 0; offset < senderIds.length; offset += MAX_IN_FILTER_SIZE) {
-    const chunk = senderIds.slice(offset, offset + MAX_IN_FILTER_SIZE);
+  for (const chunk of splitIntoChunks(senderIds, MAX_IN_FILTER_SIZE)) {
     count += await fetchCount(query(messages, where('senderId', 'in', chunk)));
   }
   return count;

@@ -1,17 +1,9 @@
-import {
-  collection,
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore';
+import { collection, documentId, orderBy, query, startAfter, where } from 'firebase/firestore';
 import { z } from 'zod';
 
 import type { CollectionName } from '@streamside/domain/collections';
 
-import { fetchDocuments } from './requests';
+import { fetchPage } from './requests';
 import type { ServiceContext } from './serviceContext';
 import { createTimestamp } from './timestamps';
 
@@ -32,15 +24,15 @@ export function fetchChangedRecords<Stored>(
   { collectionName, ownerField, schema }: MirrorSource<Stored>,
   cursor: SyncCursor | undefined,
 ): Promise<Stored[]> {
-  return fetchDocuments(
+  return fetchPage(
     query(
       collection(firestore, collectionName),
       where(ownerField, '==', userId),
       orderBy('updatedAt'),
       orderBy(documentId()),
       ...(cursor ? [startAfter(createTimestamp(cursor.updatedAt), cursor.id)] : []),
-      limit(SYNC_PAGE_SIZE),
     ),
     schema,
+    SYNC_PAGE_SIZE,
   );
 }

@@ -9,6 +9,13 @@ export class RequestTimeoutError extends Error {
   }
 }
 
+export class OfflineError extends Error {
+  constructor() {
+    super('The device is offline');
+    this.name = 'OfflineError';
+  }
+}
+
 const codedErrorSchema = z.object({ code: z.string() });
 const callableErrorSchema = z.object({ details: z.object({ reason: failureReasonSchema }) });
 
@@ -37,7 +44,9 @@ export function isPermissionDenied(error: unknown): boolean {
 
 export function isNetworkError(error: unknown): boolean {
   return (
-    error instanceof RequestTimeoutError || NETWORK_ERROR_CODES.includes(getErrorCode(error) ?? '')
+    error instanceof RequestTimeoutError ||
+    error instanceof OfflineError ||
+    NETWORK_ERROR_CODES.includes(getErrorCode(error) ?? '')
   );
 }
 

@@ -1,20 +1,22 @@
 import {
+  limit,
   onSnapshot,
+  query,
   type DocumentReference,
-  type Query,
   type DocumentSnapshot,
+  type Firestore,
+  type Query,
   type QuerySnapshot,
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
-
 import { subscribeToResume } from '@/platform/appActivity';
+import { getRequestOptions } from '@/platform/firebaseClient';
 
 import { calculateRetryDelayMs } from './backoff';
 import { isPermissionDenied, RequestTimeoutError } from './errors';
-import { parseSnapshot, parseSnapshots } from './requests';
+import { parseSnapshots } from './requests';
 
 export interface Observer<Data> {
   onData(data: Data): void;
@@ -29,11 +31,12 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
  * Delivers server snapshots only. Resubscribes after an error, with backoff, and on resume, since
  * a stream can die in the background with no error. A denied listener waits for the next resume.
  */
-function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata }, Data>(
+function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata }>(
+  firestore: Firestore,
   subscribe: (next: (snapshot: Snapshot) => void, error: (error: Error) => void) => Unsubscribe,
-  parse: (snapshot: Snapshot) => Data,
-  observer: Observer<Data>,
+  { onData, onError }: Observer<Snapshot>,
 ): Unsubscribe {
+  const { requestTimeoutMs } = getRequestOptions(firestore);
   let unsubscribe: Unsubscribe | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -47,7 +50,7 @@ function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata }, Data>(
     if (snapshot.metadata.fromCache) return;
     clearTimeout(timer);
     failureCount = 0;
-    observer.onData(parse(snapshot));
+    onData(snapshot);
   }
 
   function handleError(error: Error): void {
@@ -56,15 +59,12 @@ function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata }, Data>(
       failureCount += 1;
       timer = setTimeout(startListener, calculateRetryDelayMs(failureCount));
     }
-    observer.onError(error);
+    onError(error);
   }
 
   function startListener(): void {
     stopListener();
-    timer = setTimeout(
-      () => observer.onError(new RequestTimeoutError(REQUEST_TIMEOUT_MS)),
-      REQUEST_TIMEOUT_MS,
-    );
+    timer = setTimeout(() => onError(new RequestTimeoutError(requestTimeoutMs)), requestTimeoutMs);
     unsubscribe = subscribe(handleSnapshot, handleError);
   }
 
@@ -79,23 +79,41 @@ function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata }, Data>(
 export function listenToDocument<Data>(
   ref: DocumentReference,
   schema: z.ZodType<Data>,
-  observer: Observer<Data | null>,
+  { onData, onError }: Observer<Data | null>,
 ): Unsubscribe {
-  return listenWithRetry<DocumentSnapshot, Data | null>(
+  function handleSnapshot(snapshot: DocumentSnapshot): void {
+    const [data = null] = parseSnapshots([snapshot], schema);
+    if (data !== null || !snapshot.exists()) onData(data);
+    else onError(new Error(`A document of ${ref.parent.id} does not match its schema`));
+  }
+  return listenWithRetry(
+    ref.firestore,
     (next, error) => onSnapshot(ref, LISTEN_OPTIONS, next, error),
-    (snapshot) => parseSnapshot(snapshot, schema),
-    observer,
+    { onData: handleSnapshot, onError },
   );
 }
 
+/** With `maxCount`, it widens its limit past skipped documents: a shorter result is complete. */
 export function listenToQuery<Data>(
-  query: Query,
+  source: Query,
   schema: z.ZodType<Data>,
-  observer: Observer<Data[]>,
+  { onData, onError }: Observer<Data[]>,
+  maxCount = Infinity,
 ): Unsubscribe {
-  return listenWithRetry<QuerySnapshot, Data[]>(
-    (next, error) => onSnapshot(query, LISTEN_OPTIONS, next, error),
-    (snapshot) => parseSnapshots(snapshot.docs, schema),
-    observer,
-  );
+  function startListener(documentLimit: number): Unsubscribe {
+    const target = documentLimit < Infinity ? query(source, limit(documentLimit)) : source;
+    function handleSnapshot({ docs }: QuerySnapshot): void {
+      const items = parseSnapshots(docs, schema).slice(0, maxCount);
+      if (docs.length < documentLimit || items.length === maxCount) return onData(items);
+      unsubscribe();
+      unsubscribe = startListener(documentLimit * 2);
+    }
+    return listenWithRetry(
+      source.firestore,
+      (next, error) => onSnapshot(target, LISTEN_OPTIONS, next, error),
+      { onData: handleSnapshot, onError },
+    );
+  }
+  let unsubscribe = startListener(maxCount);
+  return () => unsubscribe();
 }

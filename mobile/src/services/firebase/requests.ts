@@ -1,7 +1,10 @@
 import {
   getDocFromServer,
   getDocsFromServer,
+  limit,
+  query,
   runTransaction,
+  startAfter,
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
@@ -14,7 +17,7 @@ import type { z } from 'zod';
 import type { CallableContract } from '@streamside/domain/callable';
 import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
 
-import type { FirebaseClient } from '@/platform/firebaseClient';
+import { getRequestOptions, type FirebaseClient } from '@/platform/firebaseClient';
 
 import { isPermissionDenied, RequestTimeoutError } from './errors';
 
@@ -36,11 +39,19 @@ export function parseSnapshot<Data>(
   return snapshot.exists() ? schema.parse({ ...snapshot.data(), id: snapshot.id }) : null;
 }
 
+/** Skips and reports a document that fails to parse, such as one in a newer format. */
 export function parseSnapshots<Data>(
   snapshots: DocumentSnapshot[],
   schema: z.ZodType<Data>,
 ): Data[] {
-  return snapshots.flatMap((snapshot) => parseSnapshot(snapshot, schema) ?? []);
+  return snapshots.flatMap((snapshot) => {
+    try {
+      return parseSnapshot(snapshot, schema) ?? [];
+    } catch (error) {
+      getRequestOptions(snapshot.ref.firestore).reportError(error);
+      return [];
+    }
+  });
 }
 
 // Reads go to the server only: offline, Firestore's memory cache would answer with no rows, and
@@ -48,13 +59,34 @@ export function parseSnapshots<Data>(
 export async function fetchDocument<Data>(
   ref: DocumentReference,
   schema: z.ZodType<Data>,
-  timeoutMs?: number,
 ): Promise<Data | null> {
-  return parseSnapshot(await runWithTimeout(getDocFromServer(ref), timeoutMs), schema);
+  const { requestTimeoutMs } = getRequestOptions(ref.firestore);
+  return parseSnapshot(await runWithTimeout(getDocFromServer(ref), requestTimeoutMs), schema);
 }
 
-export async function fetchDocuments<Data>(query: Query, schema: z.ZodType<Data>): Promise<Data[]> {
-  return parseSnapshots((await runWithTimeout(getDocsFromServer(query))).docs, schema);
+async function fetchSnapshots(source: Query): Promise<DocumentSnapshot[]> {
+  const { requestTimeoutMs } = getRequestOptions(source.firestore);
+  return (await runWithTimeout(getDocsFromServer(source), requestTimeoutMs)).docs;
+}
+
+export async function fetchDocuments<Data>(
+  source: Query,
+  schema: z.ZodType<Data>,
+): Promise<Data[]> {
+  return parseSnapshots(await fetchSnapshots(source), schema);
+}
+
+/** Reads past skipped documents, so only the last page has fewer than `pageSize` items. */
+export async function fetchPage<Data>(
+  source: Query,
+  schema: z.ZodType<Data>,
+  pageSize: number,
+): Promise<Data[]> {
+  const snapshots = await fetchSnapshots(query(source, limit(pageSize)));
+  const items = parseSnapshots(snapshots, schema);
+  if (snapshots.length < pageSize || items.length === pageSize) return items;
+  const nextItems = await fetchPage(query(source, startAfter(snapshots.at(-1))), schema, pageSize);
+  return [...items, ...nextItems].slice(0, pageSize);
 }
 
 /**
@@ -64,8 +96,8 @@ export async function fetchDocuments<Data>(query: Query, schema: z.ZodType<Data>
 export async function commitTransaction<Result>(
   firestore: Firestore,
   update: (transaction: Transaction) => Result | Promise<Result>,
-  timeoutMs: number = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
+  const timeoutMs = getRequestOptions(firestore).requestTimeoutMs;
   let isAbandoned = false;
   const updateUnlessAbandoned = async (transaction: Transaction): Promise<Result> => {
     const result = await update(transaction);
@@ -90,7 +122,7 @@ export async function invokeCallable<Input extends z.ZodType, Output extends z.Z
   { functions }: Pick<FirebaseClient, 'functions'>,
   contract: CallableContract<Input, Output>,
   input: z.input<Input>,
-  timeoutMs: number = REQUEST_TIMEOUT_MS,
+  timeoutMs: number = getRequestOptions(functions).requestTimeoutMs,
 ): Promise<z.output<Output>> {
   // The SDK's own timeout starts only after it has an auth token.
   const callable = httpsCallable(functions, contract.name, { timeout: timeoutMs });

@@ -1,7 +1,14 @@
-import { serverTimestamp, type DocumentData, type DocumentReference } from 'firebase/firestore';
+import {
+  doc,
+  serverTimestamp,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase/firestore';
 import type { z } from 'zod';
 
+import type { MirrorSource } from './changedRecords';
 import { commitTransaction, parseSnapshot } from './requests';
+import type { ServiceContext } from './serviceContext';
 
 export interface RevisionedRecord {
   id: string;
@@ -31,6 +38,10 @@ export interface DocumentChange {
   data: DocumentData;
 }
 
+export interface RecordSource<Stored, Fields> extends MirrorSource<Stored> {
+  createChange(ownerId: string, fields: Fields, stored: Stored | null): DocumentChange;
+}
+
 export function isConflicting(stored: RevisionedRecord, stamp: RevisionStamp): boolean {
   return (
     stored.status === 'deleted' ||
@@ -38,19 +49,23 @@ export function isConflicting(stored: RevisionedRecord, stamp: RevisionStamp): b
   );
 }
 
-/** Writes the next revision of a post or note exactly once, and returns what the server holds. */
-export async function writeRevision<Stored extends RevisionedRecord>(
-  ref: DocumentReference,
-  schema: z.ZodType<Stored>,
+/** Writes the next revision exactly once, a tombstone for null `fields`, and returns what is stored. */
+export async function writeRevision<Stored extends RevisionedRecord, Fields>(
+  { firestore, userId }: ServiceContext,
+  { collectionName, ownerField, schema, createChange }: RecordSource<Stored, Fields>,
+  documentId: string,
+  fields: Fields | null,
   stamp: RevisionStamp,
-  createChange: (stored: Stored | null) => DocumentChange,
 ): Promise<RevisionResult<Stored>> {
+  const ref = doc(firestore, collectionName, documentId);
   const resultWithoutWrite = await commitTransaction(ref.firestore, async (transaction) => {
     const stored = parseSnapshot(await transaction.get(ref), schema);
     if (stored?.writeId === stamp.writeId) return { isConflict: false, stored };
     if (stored && isConflicting(stored, stamp)) return { isConflict: true, stored };
 
-    const { mode, data } = createChange(stored);
+    const { mode, data } = fields
+      ? createChange(userId, fields, stored)
+      : { mode: 'replace', data: { [ownerField]: userId, status: 'deleted' } };
     const revisionData = {
       ...data,
       revision: (stored?.revision ?? 0) + 1,
@@ -88,14 +103,4 @@ export function getConflictCopyId(
   stamp: Pick<RevisionStamp, 'deviceId' | 'baseRevision'>,
 ): string {
   return `${documentId.slice(-40)}-${stamp.deviceId.slice(0, 8)}-${stamp.baseRevision}`;
-}
-
-/** After a conflict, an editor that is still open continues in its conflicted copy. */
-export function resolveEditedVersion(
-  version: Pick<RevisionedRecord, 'id' | 'revision'>,
-  deviceId: string,
-  isOpenRecord: (recordId: string) => boolean,
-): Pick<RevisionedRecord, 'id' | 'revision'> {
-  const copyId = getConflictCopyId(version.id, { deviceId, baseRevision: version.revision });
-  return isOpenRecord(copyId) ? { id: copyId, revision: 0 } : version;
 }

@@ -1,14 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import {
-  collection,
-  doc,
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, documentId, orderBy, query, startAfter, where } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import {
@@ -16,7 +7,7 @@ import {
   type DirectoryEntry,
 } from '@streamside/domain/groups/groupDirectory';
 
-import { fetchDocument, fetchDocuments } from '../firebase/requests';
+import { fetchDocument, fetchPage } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 /** The most that the rules allow in one query. */
@@ -28,16 +19,16 @@ export function searchGroups(
   queryToken: string,
   lastEntry: DirectoryEntry | null = null,
 ): Promise<DirectoryEntry[]> {
-  return fetchDocuments(
+  return fetchPage(
     query(
       collection(firestore, COLLECTIONS.groupDirectory),
       where('searchTokens', 'array-contains', queryToken),
       orderBy('name'),
       orderBy(documentId()),
       ...(lastEntry ? [startAfter(lastEntry.name, lastEntry.id)] : []),
-      limit(SEARCH_PAGE_SIZE),
     ),
     directoryEntrySchema,
+    SEARCH_PAGE_SIZE,
   );
 }
 

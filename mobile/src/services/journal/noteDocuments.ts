@@ -1,4 +1,4 @@
-import { doc, Timestamp } from 'firebase/firestore';
+import { Timestamp } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import {
@@ -7,23 +7,19 @@ import {
   type NoteRecord,
 } from '@streamside/domain/journal/sermonNote';
 
-import {
-  writeRevision,
-  type RevisionResult,
-  type RevisionStamp,
-} from '@/services/firebase/revisions';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
+import type { RecordSource } from '../firebase/revisions';
 
-/** Creates or replaces a note; null `fields` overwrites it with a tombstone. */
-export function writeNote(
-  { firestore, userId: ownerId }: ServiceContext,
-  noteId: string,
-  fields: NoteFields | null,
-  stamp: RevisionStamp,
-): Promise<RevisionResult<NoteRecord>> {
-  const ref = doc(firestore, COLLECTIONS.sermonNotes, noteId);
-  const data = fields
-    ? { ...fields, ownerId, status: 'active', createdAt: Timestamp.fromMillis(fields.createdAt) }
-    : { ownerId, status: 'deleted' };
-  return writeRevision(ref, noteRecordSchema, stamp, () => ({ mode: 'replace', data }));
-}
+export const NOTE_SOURCE: RecordSource<NoteRecord, NoteFields> = {
+  collectionName: COLLECTIONS.sermonNotes,
+  ownerField: 'ownerId',
+  schema: noteRecordSchema,
+  createChange: (ownerId, fields) => ({
+    mode: 'replace',
+    data: {
+      ...fields,
+      ownerId,
+      status: 'active',
+      createdAt: Timestamp.fromMillis(fields.createdAt),
+    },
+  }),
+};

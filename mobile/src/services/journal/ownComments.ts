@@ -1,19 +1,11 @@
-import {
-  collectionGroup,
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore';
+import { collectionGroup, documentId, orderBy, query, startAfter, where } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
 
-import { SYNC_PAGE_SIZE } from '@/services/firebase/changedRecords';
-import { fetchDocuments } from '@/services/firebase/requests';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
+import { SYNC_PAGE_SIZE } from '../firebase/changedRecords';
+import { fetchPage } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
 
 function getCommentPath({ postId, id }: Comment): string {
   return [COLLECTIONS.posts, postId, COLLECTIONS.comments, id].join('/');
@@ -23,15 +15,15 @@ function fetchCommentPage(
   { firestore, userId }: ServiceContext,
   previousComment: Comment | undefined,
 ): Promise<Comment[]> {
-  return fetchDocuments(
+  return fetchPage(
     query(
       collectionGroup(firestore, COLLECTIONS.comments),
       where('authorId', '==', userId),
       orderBy(documentId()),
       ...(previousComment ? [startAfter(getCommentPath(previousComment))] : []),
-      limit(SYNC_PAGE_SIZE),
     ),
     commentSchema,
+    SYNC_PAGE_SIZE,
   );
 }
 

@@ -6,10 +6,10 @@ import type { ActivityNotification } from '@streamside/domain/notifications/acti
 import { alertSubjectSchema, type Alert } from '@streamside/domain/notifications/alert';
 
 import { i18n } from '@/i18n/i18n';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
-import { getProfileQuery } from '@/services/profiles/profileQuery';
 
 import { describeNotification } from './notificationText';
+import type { ServiceContext } from '../firebase/serviceContext';
+import { getProfileQuery } from '../profiles/profileQuery';
 
 /** An alert whose text is fetched only if it is to be shown. */
 export interface AlertCandidate extends Omit<Alert, 'title' | 'body'> {

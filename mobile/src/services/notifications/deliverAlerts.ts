@@ -1,16 +1,8 @@
-import type { AppDependencies } from '@/platform/appDependencies';
 import type { LocalNotification } from '@/platform/localNotifier';
 
 import type { AlertCandidate } from './alertCandidates';
-import { findUnhandledAlerts, markAlertsHandled } from './handledAlerts';
+import { findUnhandledAlerts, markAlertsHandled, type AlertRecipient } from './handledAlerts';
 import { enqueueNotifierTask } from './notifierQueue';
-
-export interface AlertRecipient {
-  userId: string;
-  dependencies: AppDependencies;
-  /** True once the sign-in has ended. */
-  isDisposed(): boolean;
-}
 
 async function createNotification({
   id,
@@ -27,12 +19,13 @@ async function createNotification({
  * suppressed now does not show later, after an unmute or once its screen is closed.
  */
 export async function deliverAlerts(
-  { userId, dependencies, isDisposed }: AlertRecipient,
+  recipient: AlertRecipient,
   candidates: AlertCandidate[],
   shouldShow: (candidate: AlertCandidate) => boolean,
 ): Promise<void> {
+  const { dependencies, isDisposed } = recipient;
   const allowedIds = new Set(candidates.filter(shouldShow).map(({ id }) => id));
-  const newCandidates = await findUnhandledAlerts(userId, candidates);
+  const newCandidates = await findUnhandledAlerts(recipient, candidates);
   if (newCandidates.length === 0) return;
   const notifications = await Promise.all(
     newCandidates
@@ -44,9 +37,9 @@ export async function deliverAlerts(
   await enqueueNotifierTask(dependencies, async () => {
     if (isDisposed()) return;
     // Another path may have delivered the same items while their text was being fetched.
-    for (const notification of await findUnhandledAlerts(userId, notifications)) {
+    for (const notification of await findUnhandledAlerts(recipient, notifications)) {
       await dependencies.localNotifier.showNotification(notification);
     }
-    await markAlertsHandled(userId, newCandidates);
+    await markAlertsHandled(recipient, newCandidates);
   });
 }

@@ -8,6 +8,7 @@ import {
   where,
   type Query,
 } from 'firebase/firestore';
+import { z } from 'zod';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import {
@@ -21,24 +22,21 @@ import type { ServiceContext } from '../firebase/serviceContext';
 
 const MAX_UNREAD_COUNT = 50;
 
-function createNewestNotificationsQuery(
-  { firestore, userId }: ServiceContext,
-  maxCount: number,
-): Query {
+function createNewestNotificationsQuery({ firestore, userId }: ServiceContext): Query {
   return query(
     collection(firestore, COLLECTIONS.notifications),
     where('recipientId', '==', userId),
     where('isHidden', '==', false),
     orderBy('createdAt', 'desc'),
-    limit(maxCount),
   );
 }
 
 /** Includes the notifications of actors whom the user has blocked since. */
 function createUnreadNotificationsQuery(context: ServiceContext): Query {
   return query(
-    createNewestNotificationsQuery(context, MAX_UNREAD_COUNT),
+    createNewestNotificationsQuery(context),
     where('readAt', '==', null),
+    limit(MAX_UNREAD_COUNT),
   );
 }
 
@@ -48,19 +46,17 @@ export function listenToNotifications(
   maxCount: number,
   observer: Observer<ActivityNotification[]>,
 ): Unsubscribe {
-  const newest = createNewestNotificationsQuery(context, maxCount);
-  return listenToQuery(newest, activityNotificationSchema, observer);
+  const newest = createNewestNotificationsQuery(context);
+  return listenToQuery(newest, activityNotificationSchema, observer, maxCount);
 }
 
-export function listenToUnreadNotifications(
-  context: ServiceContext,
-  observer: Observer<ActivityNotification[]>,
-): Unsubscribe {
-  return listenToQuery(
-    createUnreadNotificationsQuery(context),
-    activityNotificationSchema,
-    observer,
-  );
+export function getUnreadNotificationsSource(context: ServiceContext) {
+  return {
+    queryKey: ['notifications', 'unread'],
+    cacheSchema: z.array(activityNotificationSchema),
+    listen: (observer: Observer<ActivityNotification[]>) =>
+      listenToQuery(createUnreadNotificationsQuery(context), activityNotificationSchema, observer),
+  };
 }
 
 export function fetchUnreadNotifications(context: ServiceContext): Promise<ActivityNotification[]> {

@@ -8,9 +8,10 @@ import { getPlanPassageRef } from '@streamside/domain/scripture/readingPlan';
 
 import { getCurrentLocale, i18n } from '@/i18n/i18n';
 import type { ScheduledNotification } from '@/platform/localNotifier';
-import { fetchDocuments } from '@/services/firebase/requests';
-import type { ServiceContext } from '@/services/firebase/serviceContext';
-import type { PassagesByDate } from '@/services/scripture/dailyPassagesQuery';
+
+import { fetchDocuments } from '../firebase/requests';
+import type { ServiceContext } from '../firebase/serviceContext';
+import type { PassagesByDate } from '../scripture/dailyPassagesQuery';
 
 /** Names the day's stored passage, or the reading plan's where `passagesByDate` has none. */
 export function createReminderNotification(

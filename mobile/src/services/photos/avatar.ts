@@ -3,7 +3,8 @@ import { doc } from 'firebase/firestore';
 import type { Photo } from '@streamside/domain/photos/photo';
 import { getUserPath } from '@streamside/domain/photos/photoKeys';
 
-import { uploadPhotos, type PhotoContext } from './photoFiles';
+import { uploadPhotos } from './photoUploads';
+import type { PhotoContext } from './stagedPhotos';
 import { commitTransaction } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 

@@ -1,11 +1,12 @@
 import { getPostPath } from '@streamside/domain/photos/photoKeys';
 import { postRecordSchema, type PostFields, type PostRecord } from '@streamside/domain/posts/post';
 
-import { reparentPhoto, uploadPhotos, type PhotoContext } from './photoFiles';
+import { reparentPhoto, uploadPhotos } from './photoUploads';
+import type { PhotoContext } from './stagedPhotos';
 import { commitTransaction, parseSnapshot } from '../firebase/requests';
-import { isConflicting, type RevisionStamp } from '../firebase/revisions';
+import { isConflicting, writeRevision, type RevisionStamp } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
-import { getPostRef, writePost } from '../posts/postDocuments';
+import { getPostRef, POST_SOURCE } from '../posts/postDocuments';
 
 /** The rules accept a photo only under a stored post, so a new one is first saved as a draft. */
 async function ensureStoredPost(
@@ -22,7 +23,7 @@ async function ensureStoredPost(
   // With the write's own writeId, the draft would pass for the finished write.
   const draftStamp = { ...stamp, writeId: `${stamp.writeId}-draft` };
   const draftFields: PostFields = { ...fields, status: 'draft', photos: [] };
-  return (await writePost(context, postId, draftFields, draftStamp)).stored;
+  return (await writeRevision(context, POST_SOURCE, postId, draftFields, draftStamp)).stored;
 }
 
 /**

@@ -1,9 +1,8 @@
 import type { Post } from '@streamside/domain/posts/post';
 
-import type { OwnPosts } from '@/stores/posts/ownPosts';
-
 import { compareNewestFirst, includesOwnPost, type FeedFilter } from './feedFilter';
 import { FEED_PAGE_SIZE, type FeedPage } from './feedPages';
+import type { OwnPosts } from './ownPosts';
 
 /**
  * Combines a fetched post with the author's own copy (null when deleted). The newer text wins;

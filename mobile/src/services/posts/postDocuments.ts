@@ -20,10 +20,8 @@ import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/l
 import { commitTransaction, parseSnapshot } from '../firebase/requests';
 import {
   fetchCommittedDocument,
-  writeRevision,
   type DocumentChange,
-  type RevisionResult,
-  type RevisionStamp,
+  type RecordSource,
 } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
 
@@ -40,10 +38,9 @@ function serializeContent(fields: PostFields): DocumentData {
 
 function createPostChange(
   authorId: string,
-  fields: PostFields | null,
+  fields: PostFields,
   stored: PostRecord | null,
 ): DocumentChange {
-  if (fields === null) return { mode: 'replace', data: { authorId, status: 'deleted' } };
   if (stored?.status === 'published') {
     // The stored targets may have shrunk since the edit began; an edit never widens them.
     const targetGroupIds = restrictTargets(fields.targetGroupIds, stored.targetGroupIds, authorId);
@@ -62,17 +59,12 @@ function createPostChange(
   };
 }
 
-/** Saves, publishes or edits a post; null `fields` overwrites it with a tombstone. */
-export function writePost(
-  context: ServiceContext,
-  postId: string,
-  fields: PostFields | null,
-  stamp: RevisionStamp,
-): Promise<RevisionResult<PostRecord>> {
-  return writeRevision(getPostRef(context, postId), postRecordSchema, stamp, (stored) =>
-    createPostChange(context.userId, fields, stored),
-  );
-}
+export const POST_SOURCE: RecordSource<PostRecord, PostFields> = {
+  collectionName: COLLECTIONS.posts,
+  ownerField: 'authorId',
+  schema: postRecordSchema,
+  createChange: createPostChange,
+};
 
 /** Returns null when the server holds no published post with this id. */
 export async function writePrivateTarget(

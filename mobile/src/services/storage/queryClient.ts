@@ -12,8 +12,6 @@ export function createQueryClient(): QueryClient {
         retry: (failureCount, error) =>
           failureCount < 1 && !isPermissionDenied(error) && !(error instanceof RequestTimeoutError),
       },
-      // A mutation fails at once offline; only the write queue defers a write.
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

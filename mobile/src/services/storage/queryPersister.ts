@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import type { ErrorReporter } from '@/platform/errorReporter';
-import { openTable, parseRecord } from '@/platform/keyValueStorage';
+import type { AppDependencies } from '@/platform/appDependencies';
+import { parseRecord } from '@/platform/keyValueStorage';
 
 const MAX_CACHE_LENGTH = 2_000_000;
 const MAX_ENTRY_LENGTH = 500_000;
@@ -21,13 +21,12 @@ export function createPagedCacheSchema(pageSchema: z.ZodType): z.ZodType {
 }
 
 export interface QueryPersister {
-  /** Removes the data of every query under `queryKey` from memory and from the device. */
-  evictQueries(queryKey: QueryKey): void;
+  /** Removes every persisted query under `queryKey`. */
+  removeQueries(queryKey: QueryKey): void;
   /** Writes what is pending and stops persisting. */
   dispose(): Promise<void>;
 }
 
-// updatedAt comes first, so that comparing two entries as text orders them by age.
 function serializeQuery({ state }: Query): string {
   const paged = pagedDataSchema.safeParse(state.data).data;
   const data = paged
@@ -38,67 +37,85 @@ function serializeQuery({ state }: Query): string {
 
 /** The oldest entries beyond MAX_CACHE_LENGTH. */
 function findExcessHashes(entries: Map<string, string>): string[] {
+  // `updatedAt` is the first number in an entry.
+  const getUpdateTime = (json: string): number => Number(/\d+/.exec(json));
+  const newestFirst = [...entries].sort(
+    ([, first], [, second]) => getUpdateTime(second) - getUpdateTime(first),
+  );
+  const excessHashes: string[] = [];
   let totalLength = 0;
-  return [...entries]
-    .sort(([, first], [, second]) => (first < second ? 1 : -1))
-    .filter(([, json]) => (totalLength += json.length) > MAX_CACHE_LENGTH)
-    .map(([queryHash]) => queryHash);
+  for (const [queryHash, json] of newestFirst) {
+    totalLength += json.length;
+    if (totalLength > MAX_CACHE_LENGTH) excessHashes.push(queryHash);
+  }
+  return excessHashes;
 }
 
-/** Persists each query that has `meta.cacheSchema`, and restores it when a screen first uses it. */
+/**
+ * Persists each query that has `meta.cacheSchema`, and restores it synchronously on first use.
+ * TanStack's persisters bound no size, and the per-query one sees only what a `queryFn` returns.
+ */
 export async function createQueryPersister(
   queryClient: QueryClient,
   userId: string,
-  { reportError }: ErrorReporter,
+  { storage, errorReporter: { reportError } }: AppDependencies,
 ): Promise<QueryPersister> {
-  const table = openTable('cache', userId, 'queries');
-  const entries = await table.readAll();
+  const table = storage.openTable('cache', userId, 'queries');
+  const sessionTable = storage.openTable('cache', userId, 'session-queries');
+  const [entries, sessionEntries] = await Promise.all([
+    table.readRecords(),
+    sessionTable.readRecords(),
+  ]);
   const changedQueries = new Set<Query>();
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
 
+  const getEntries = (query: Query) => (query.meta?.isSessionData ? sessionEntries : entries);
+
   function restoreQuery(query: Query, cacheSchema: z.ZodType): void {
     const entrySchema = z.object({ updatedAt: z.number(), data: cacheSchema });
-    const entry = parseRecord(entries.get(query.queryHash), entrySchema);
-    if (!entry) return;
-    query.setState({ status: 'success', data: entry.data, dataUpdatedAt: entry.updatedAt });
+    const entry = parseRecord(getEntries(query).get(query.queryHash), entrySchema);
+    if (entry)
+      query.setState({ status: 'success', data: entry.data, dataUpdatedAt: entry.updatedAt });
   }
 
   function removeEntries(queryHashes: string[]): Promise<void> {
     for (const queryHash of queryHashes) entries.delete(queryHash);
-    return table.remove(queryHashes).catch(reportError);
+    return table.removeRecords(queryHashes).catch(reportError);
+  }
+
+  async function writeQuery(query: Query): Promise<void> {
+    if (query.state.data === undefined) return;
+    const { queryHash, meta } = query;
+    const json = serializeQuery(query);
+    if (json === getEntries(query).get(queryHash)) return;
+    if (json.length > MAX_ENTRY_LENGTH && !meta?.isSessionData) return;
+    getEntries(query).set(queryHash, json);
+    await (meta?.isSessionData ? sessionTable : table)
+      .writeRecords([[queryHash, json]])
+      .catch(reportError);
   }
 
   async function writeChangedQueries(): Promise<void> {
     clearTimeout(writeTimer);
     writeTimer = undefined;
-    const changedEntries = [...changedQueries]
-      .filter((query) => query.state.data !== undefined)
-      .map((query): [string, string] => [query.queryHash, serializeQuery(query)])
-      .filter(([, json]) => json.length <= MAX_ENTRY_LENGTH);
+    const writes = [...changedQueries].map(writeQuery);
     changedQueries.clear();
-    for (const [queryHash, json] of changedEntries) entries.set(queryHash, json);
-    await Promise.all([
-      table.write(changedEntries).catch(reportError),
-      removeEntries(findExcessHashes(entries)),
-    ]);
+    await Promise.all([...writes, removeEntries(findExcessHashes(entries))]);
   }
 
-  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    const cacheSchema = event.query.meta?.cacheSchema;
-    if (!cacheSchema) return;
-    if (event.type === 'added') restoreQuery(event.query, cacheSchema);
-    if (event.type === 'updated' && event.action.type === 'success') {
-      changedQueries.add(event.query);
-      writeTimer ??= setTimeout(writeChangedQueries, WRITE_DELAY_MS);
-    }
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!query.meta?.cacheSchema) return;
+    if (type === 'added') restoreQuery(query, query.meta.cacheSchema);
+    if (type !== 'updated') return;
+    changedQueries.add(query);
+    writeTimer ??= setTimeout(writeChangedQueries, WRITE_DELAY_MS);
   });
 
   return {
-    evictQueries(queryKey) {
+    removeQueries(queryKey) {
       void removeEntries(
-        [...entries.keys()].filter((queryHash) => partialMatchKey(JSON.parse(queryHash), queryKey)),
+        [...entries.keys()].filter((hash) => partialMatchKey(JSON.parse(hash), queryKey)),
       );
-      void queryClient.resetQueries({ queryKey });
     },
     dispose() {
       unsubscribe();

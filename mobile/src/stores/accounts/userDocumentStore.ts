@@ -9,20 +9,20 @@ import {
   listenToUserDocument,
   updateUserDocument,
 } from '@/services/accounts/userDocuments';
-import { createDerivedStore } from '@/stores/core/derivedStore';
-import { createLiveValue } from '@/stores/core/liveValue';
-import type { StoreContext } from '@/stores/core/storeContext';
-import { createWriteQueue, type WriteQueue } from '@/stores/core/writeQueue';
-import { showToast } from '@/stores/overlayStore';
+
+import { createDerivedStore } from '../core/derivedStore';
+import type { LiveQuery } from '../core/liveQueries';
+import { getSessionQuery, type StoreContext } from '../core/storeContext';
+import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
+import { showToast } from '../overlayStore';
 
 /** One of the user's own documents, with queued changes applied on top of the server's copy. */
-export interface UserDocumentStore<Data> {
+export interface UserDocumentStore<Data> extends Pick<LiveQuery<unknown>, 'start' | 'retry'> {
   /** Undefined until first read; null when the document no longer exists. */
   state: StoreApi<Data | null | undefined>;
   /** Applies at once, works offline, and sends only the fields in `patch`. */
   updateFields(patch: Partial<Data>): void;
   fetchDocument(): Promise<void>;
-  startListener(): void;
 }
 
 export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
@@ -32,8 +32,11 @@ export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
 ): Promise<UserDocumentStore<z.infer<typeof schema>>> {
   type Data = z.infer<typeof schema>;
   const source = { collectionName, schema };
-  const serverCopy = await createLiveValue(context, collectionName, schema.nullable(), (observer) =>
-    listenToUserDocument(context, source, observer),
+  const serverCopy = getSessionQuery(
+    context,
+    collectionName,
+    schema.nullable(),
+    (_context, observer) => listenToUserDocument(context, source, observer),
   );
 
   const queue: WriteQueue<Partial<Data>> = await createWriteQueue(context, {
@@ -42,8 +45,8 @@ export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
     mergePayloads: (queuedPatch, nextPatch) => ({ ...queuedPatch, ...nextPatch }),
     async sendWrite({ payload }) {
       await updateUserDocument(context, collectionName, payload);
-      const { value } = serverCopy.state.getState();
-      if (value) serverCopy.setValue({ ...value, ...payload });
+      const value = serverCopy.getData();
+      if (value) serverCopy.setData({ ...value, ...payload });
     },
     handleRefusal({ documentId }) {
       queue.removeWrite(documentId);
@@ -53,11 +56,12 @@ export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
 
   return {
     state: createDerivedStore([serverCopy.state, queue.state], () => {
-      const { value } = serverCopy.state.getState();
+      const value = serverCopy.getData();
       return value && { ...value, ...queue.state.getState()[context.userId]?.payload };
     }),
     updateFields: (patch) => void queue.enqueueWrite(context.userId, patch),
-    fetchDocument: async () => serverCopy.setValue(await fetchUserDocument(context, source)),
-    startListener: serverCopy.startListener,
+    fetchDocument: async () => serverCopy.setData(await fetchUserDocument(context, source)),
+    start: serverCopy.start,
+    retry: serverCopy.retry,
   };
 }

@@ -40,10 +40,11 @@ export interface CommentStore {
 
 export async function createCommentStore(context: StoreContext): Promise<CommentStore> {
   const { userId, queryClient } = context;
-  const unsentComments = createRecordStore(context, 'data', 'unsent-comments', commentSchema);
-  const inputTargets = createRecordStore(context, 'data', 'comment-targets', inputTargetSchema);
+  const [unsentComments, inputTargets] = await Promise.all([
+    createRecordStore(context, 'data', 'unsent-comments', commentSchema),
+    createRecordStore(context, 'data', 'comment-targets', inputTargetSchema),
+  ]);
   const sendingIds = createStore<string[]>(() => []);
-  await Promise.all([unsentComments.loadPromise, inputTargets.loadPromise]);
 
   return {
     unsentComments,

@@ -7,11 +7,14 @@ import {
   type ReactionType,
 } from '@streamside/domain/comments/reaction';
 import type { Post } from '@streamside/domain/posts/post';
+import { createRecords, type Records } from '@streamside/domain/records';
 
 import { subscribeToForeground } from '@/platform/appActivity';
 import { writeReaction } from '@/services/comments/reactionDocuments';
-import type { StoreContext } from '@/stores/core/storeContext';
-import type { PostStore } from '@/stores/posts/postStore';
+
+import { setRecord } from '../core/recordStore';
+import type { StoreContext } from '../core/storeContext';
+import type { PostStore } from '../posts/postStore';
 
 /** By this time after the last write, the server has copied every reaction to its post. */
 export const REACTION_PROJECTION_DELAY_MS = 60_000;
@@ -21,14 +24,14 @@ export interface ReactionStore {
    * The user's latest choices by post id. Screens apply them over `post.reactionUserIds`, which the
    * server updates only some time after a write, so a count never jumps back.
    */
-  choices: StoreApi<Record<string, ReactionChoices>>;
+  choices: StoreApi<Records<ReactionChoices>>;
   /** Applies at once. Rejects, after rolling back, when the last choice could not be stored. */
   toggleReaction(post: Pick<Post, 'id' | 'reactionUserIds'>, type: ReactionType): Promise<void>;
 }
 
 export function createReactionStore(context: StoreContext, posts: PostStore): ReactionStore {
   const { userId } = context;
-  const choices = createStore<Record<string, ReactionChoices>>(() => ({}));
+  const choices = createStore<Records<ReactionChoices>>(() => createRecords());
   const sendingIds = new Set<string>();
   let lastWriteTime = 0;
 
@@ -37,7 +40,7 @@ export function createReactionStore(context: StoreContext, posts: PostStore): Re
   }
 
   function setChoice(postId: string, type: ReactionType, isSelected: boolean | undefined): void {
-    choices.setState((state) => ({ [postId]: { ...state[postId], [type]: isSelected } }));
+    setRecord(choices, postId, { ...choices.getState()[postId], [type]: isSelected });
   }
 
   function cacheChoices(postId: string, storedChoices: ReactionChoices): void {
@@ -71,7 +74,7 @@ export function createReactionStore(context: StoreContext, posts: PostStore): Re
     for (const [postId, postChoices] of Object.entries(choices.getState())) {
       cacheChoices(postId, postChoices);
     }
-    choices.setState({}, true);
+    choices.setState(createRecords<ReactionChoices>(), true);
   }
   context.onDispose(subscribeToForeground(clearStoredChoices));
 

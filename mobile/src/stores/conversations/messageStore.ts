@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -8,13 +7,9 @@ import {
   getConversationPath,
   type Conversation,
 } from '@streamside/domain/conversations/conversation';
-import {
-  isListed,
-  summarizeConversation,
-  type ConversationSummary,
-} from '@streamside/domain/conversations/conversationSummary';
 import { messageSchema, type Message } from '@streamside/domain/conversations/message';
 import type { Photo } from '@streamside/domain/photos/photo';
+import type { Records } from '@streamside/domain/records';
 
 import { i18n } from '@/i18n/i18n';
 import { createRandomId } from '@/platform/randomId';
@@ -26,36 +21,34 @@ import {
   discardStagedPath,
   discardStagedPhotos,
   evictCachedPhotos,
-} from '@/services/photos/photoFiles';
-import type { UserDocumentStore } from '@/stores/accounts/userDocumentStore';
+} from '@/services/photos/stagedPhotos';
 
 import {
   createMessageWriteQueue,
   getConversationWrites,
-  getQueuedErasures,
   getUnsentMessages,
   type MessageWrite,
 } from './messageWrites';
 import { createReadMarkStore, type ReadMarkStore } from './readMarkStore';
+import { createSummaryStore, type SummaryStore } from './summaryStore';
 import { createUnreadCountStore } from './unreadCountStore';
-import { createDerivedStore } from '../core/derivedStore';
-import { createLiveValue, type LiveValue } from '../core/liveValue';
-import { createRecordStore, type Records, type RecordStore } from '../core/recordStore';
-import type { StoreContext } from '../core/storeContext';
+import type { UserDocumentStore } from '../accounts/userDocumentStore';
+import type { LiveQuery } from '../core/liveQueries';
+import { createRecordStore, type RecordStore } from '../core/recordStore';
+import { getSessionQuery, type StoreContext } from '../core/storeContext';
 import type { WriteQueue } from '../core/writeQueue';
 import { showNotice } from '../overlayStore';
 
 interface MessageStoreSources {
   settings: UserDocumentStore<UserSettings>;
-  blockedUserIds: LiveValue<string[]>;
+  blockedUserIds: LiveQuery<string[]>;
   /** A message input keeps its text under the conversation's id. */
   unsentTexts: RecordStore<string>;
 }
 
 export interface MessageStore {
-  conversations: LiveValue<Conversation[]>;
-  /** The conversation list, most recent first. Undefined until first read. */
-  summaries: StoreApi<ConversationSummary[] | undefined>;
+  conversations: LiveQuery<Conversation[]>;
+  summaries: SummaryStore;
   readMarks: ReadMarkStore;
   queue: WriteQueue<MessageWrite>;
   /** The latest sends and erasures by conversation id, which a listener may not have seen yet. */
@@ -65,20 +58,23 @@ export interface MessageStore {
   /** Erases one of the user's messages for everyone, or cancels it if it is unsent. */
   deleteMessage(conversationId: string, message: Message): void;
   markAllAsRead(conversationId: string): void;
-  startListener(): void;
+  /** Starts the listeners, and returns their stop function. */
+  start(): () => void;
 }
 
 export async function createMessageStore(
   context: StoreContext,
   { settings, blockedUserIds, unsentTexts }: MessageStoreSources,
 ): Promise<MessageStore> {
-  const confirmed = createRecordStore(context, 'cache', 'own-messages', z.array(messageSchema));
-  const [conversations, readMarks] = await Promise.all([
-    createLiveValue(context, 'conversations', z.array(conversationSchema), (observer) =>
-      listenToConversations(context, observer),
-    ),
+  const conversations = getSessionQuery(
+    context,
+    'conversations',
+    z.array(conversationSchema),
+    listenToConversations,
+  );
+  const [confirmed, readMarks] = await Promise.all([
+    createRecordStore(context, 'cache', 'own-messages', z.array(messageSchema)),
     createReadMarkStore(context),
-    confirmed.loadPromise,
   ]);
   const [queue, unreadCounts] = await Promise.all([
     createMessageWriteQueue(context, confirmed),
@@ -107,48 +103,26 @@ export async function createMessageStore(
     context.evictQueries(getConversationQueryKey(conversationId));
   }
 
-  conversations.state.subscribe(({ value }, { value: previousValue = [] }) => {
-    if (!value || value === previousValue) return;
+  conversations.state.subscribe(({ data }, { data: previousData = [] }) => {
+    if (!data || data === previousData) return;
     const lostIds = new Set([
-      ...previousValue.map(({ id }) => id),
+      ...previousData.map(({ id }) => id),
       ...Object.values(queue.state.getState()).map(({ payload }) => payload.conversationId),
     ]);
-    for (const { id } of value) lostIds.delete(id);
+    for (const { id } of data) lostIds.delete(id);
     for (const conversationId of lostIds) evictConversation(conversationId);
   });
 
-  function computeSummaries(): ConversationSummary[] | undefined {
-    const blockedIds = blockedUserIds.state.getState().value ?? [];
-    const mutedIds = settings.state.getState()?.mutedConversationIds ?? [];
-    const writes = queue.state.getState();
-    return conversations.state
-      .getState()
-      .value?.map((conversation) => {
-        const { id } = conversation;
-        return summarizeConversation(conversation, {
-          userId: context.userId,
-          blockedUserIds: blockedIds,
-          isMuted: mutedIds.includes(id),
-          unreadCount: unreadCounts.state.getState()[id] ?? 0,
-          ownChanges: [...(confirmed.getRecord(id) ?? []), ...getQueuedErasures(writes, id)],
-          unsentMessages: getUnsentMessages(writes, id),
-        });
-      })
-      .filter((summary) => isListed(summary, blockedIds))
-      .sort((first, second) => second.lastMessageAt - first.lastMessageAt);
-  }
-
-  // An unchanged summary keeps its identity, so its row does not render again.
-  const summaries = createDerivedStore<ConversationSummary[] | undefined>(
-    [conversations, unreadCounts, queue, confirmed, settings, blockedUserIds].map(
-      ({ state }) => state,
-    ),
-    (previousSummaries) => replaceEqualDeep(previousSummaries, computeSummaries()),
-  );
-
   return {
     conversations,
-    summaries,
+    summaries: createSummaryStore(context.userId, {
+      conversations,
+      unreadCounts,
+      queue,
+      confirmed,
+      settings,
+      blockedUserIds,
+    }),
     readMarks,
     queue,
     confirmedMessages: confirmed.state,
@@ -178,13 +152,14 @@ export async function createMessageStore(
 
     // The summary's time can be a device's, so the mark comes from the stored conversation.
     markAllAsRead(conversationId) {
-      const stored = conversations.state.getState().value?.find(({ id }) => id === conversationId);
+      const stored = conversations.getData()?.find(({ id }) => id === conversationId);
       if (stored) readMarks.markAsRead(conversationId, stored.lastMessageAt);
     },
 
-    startListener() {
-      conversations.startListener();
-      readMarks.startListener();
+    start() {
+      const unsubscribes = [conversations.start(), readMarks.start()];
+      void unreadCounts.updateCounts();
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
     },
   };
 }

@@ -7,17 +7,15 @@ import {
   type Message,
   type UnsentMessage,
 } from '@streamside/domain/conversations/message';
+import type { Records } from '@streamside/domain/records';
 
 import { i18n } from '@/i18n/i18n';
 import { MediaNotFoundError } from '@/platform/mediaStore';
 import { createMessage, eraseMessage } from '@/services/conversations/messages';
-import {
-  discardStagedPhotos,
-  removeUploadedPhoto,
-  uploadPhotos,
-} from '@/services/photos/photoFiles';
+import { removeUploadedPhoto, uploadPhotos } from '@/services/photos/photoUploads';
+import { discardStagedPhotos } from '@/services/photos/stagedPhotos';
 
-import type { Records, RecordStore } from '../core/recordStore';
+import type { RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 import { createWriteQueue, type QueuedWrite, type WriteQueue } from '../core/writeQueue';
 import { showToast } from '../overlayStore';

@@ -2,63 +2,59 @@ import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { readMarkSchema } from '@streamside/domain/conversations/readMark';
+import { createRecords, type Records } from '@streamside/domain/records';
 
 import { advanceReadMark, listenToReadMarks } from '@/services/conversations/readMarks';
 
 import { createDerivedStore } from '../core/derivedStore';
-import { createLiveValue } from '../core/liveValue';
-import type { Records } from '../core/recordStore';
-import type { StoreContext } from '../core/storeContext';
+import type { LiveQuery } from '../core/liveQueries';
+import { getSessionQuery, type StoreContext } from '../core/storeContext';
 import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
 
 // A burst of incoming messages then costs one write.
 const READ_MARK_DELAY_MS = 1000;
 
-export interface ReadMarkStore {
+export interface ReadMarkStore extends Pick<LiveQuery<unknown>, 'start'> {
   /** `lastReadAt` by conversation id, queued marks included. Undefined until first read. */
   state: StoreApi<Records<number> | undefined>;
   markAsRead(conversationId: string, lastReadAt: number): void;
-  startListener(): void;
 }
 
 export async function createReadMarkStore(context: StoreContext): Promise<ReadMarkStore> {
-  const storedMarks = await createLiveValue(
+  const storedMarks = getSessionQuery(
     context,
     'read-marks',
     z.array(readMarkSchema),
-    (observer) => listenToReadMarks(context, observer),
+    listenToReadMarks,
   );
-
   const queue: WriteQueue<number> = await createWriteQueue(context, {
     name: 'read-marks',
     payloadSchema: z.number(),
     mergePayloads: Math.max,
-    async sendWrite({ documentId: conversationId, payload: lastReadAt }) {
-      await advanceReadMark(context, { conversationId, lastReadAt });
-      const { value } = storedMarks.state.getState();
-      if (value) storedMarks.setValue([...value, { conversationId, lastReadAt }]);
+    async sendWrite({ documentId: conversationId, payload }) {
+      const mark = await advanceReadMark(context, { conversationId, lastReadAt: payload });
+      const otherMarks = storedMarks
+        .getData()
+        ?.filter((other) => other.conversationId !== conversationId);
+      if (otherMarks) storedMarks.setData([...otherMarks, mark]);
     },
     handleRefusal: ({ documentId }) => queue.removeWrite(documentId),
   });
 
-  function computeLastReadTimes(): Records<number> | undefined {
-    const { value } = storedMarks.state.getState();
-    if (!value) return undefined;
-    const queuedMarks = Object.values(queue.state.getState()).map(({ documentId, payload }) => ({
-      conversationId: documentId,
-      lastReadAt: payload,
-    }));
-    const lastReadTimes: Record<string, number> = {};
-    for (const { conversationId, lastReadAt } of [...value, ...queuedMarks]) {
-      lastReadTimes[conversationId] = Math.max(lastReadAt, lastReadTimes[conversationId] ?? 0);
+  const state = createDerivedStore([storedMarks.state, queue.state], () => {
+    const marks = storedMarks.getData();
+    if (!marks) return undefined;
+    const times = createRecords<number>();
+    for (const { conversationId, lastReadAt } of marks) times[conversationId] = lastReadAt;
+    for (const { documentId, payload } of Object.values(queue.state.getState())) {
+      times[documentId] = Math.max(payload, times[documentId] ?? 0);
     }
-    return lastReadTimes;
-  }
+    return times;
+  });
 
-  const state = createDerivedStore([storedMarks.state, queue.state], computeLastReadTimes);
   return {
     state,
-    startListener: storedMarks.startListener,
+    start: storedMarks.start,
     markAsRead(conversationId, lastReadAt) {
       if (lastReadAt <= (state.getState()?.[conversationId] ?? 0)) return;
       void queue.enqueueWrite(conversationId, lastReadAt, READ_MARK_DELAY_MS);

@@ -1,18 +1,19 @@
+import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Conversation } from '@streamside/domain/conversations/conversation';
 import { hasMessagesAfter } from '@streamside/domain/conversations/readMark';
+import type { Records } from '@streamside/domain/records';
 
-import { getConversationQueryKey } from '@/services/conversations/conversations';
 import { fetchUnreadCount } from '@/services/conversations/unreadCounts';
-import { isPermissionDenied } from '@/services/firebase/errors';
 
 import type { ReadMarkStore } from './readMarkStore';
 import { createDerivedStore } from '../core/derivedStore';
-import type { LiveValue } from '../core/liveValue';
-import { createRecordStore, type Records } from '../core/recordStore';
+import type { LiveQuery } from '../core/liveQueries';
+import { createRecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
+import { createSyncTask } from '../core/syncTask';
 
 const countRecordSchema = z.object({
   count: z.number(),
@@ -22,15 +23,16 @@ const countRecordSchema = z.object({
 });
 
 interface UnreadCountSources {
-  conversations: LiveValue<Conversation[]>;
+  conversations: LiveQuery<Conversation[]>;
   readMarks: ReadMarkStore;
-  blockedUserIds: LiveValue<string[]>;
+  blockedUserIds: LiveQuery<string[]>;
 }
 
 export interface UnreadCountStore {
   /** The number of unread messages by conversation id. */
   state: StoreApi<Records<number>>;
   removeCount(conversationId: string): void;
+  updateCounts(): Promise<void>;
 }
 
 /** Counts on the server, and only in conversations with a message after their read mark. */
@@ -38,41 +40,32 @@ export async function createUnreadCountStore(
   context: StoreContext,
   { conversations, readMarks, blockedUserIds }: UnreadCountSources,
 ): Promise<UnreadCountStore> {
-  const records = createRecordStore(context, 'cache', 'unread-counts', countRecordSchema);
-  await records.loadPromise;
-  const latestInputKeys = new Map<string, string>();
-
-  const getConversations = (): Conversation[] => conversations.state.getState().value ?? [];
+  const records = await createRecordStore(context, 'cache', 'unread-counts', countRecordSchema);
+  const getConversations = (): Conversation[] => conversations.getData() ?? [];
   const getLastReadAt = ({ id }: Conversation): number | null =>
     readMarks.state.getState()?.[id] ?? null;
 
-  function refreshCount(conversation: Conversation, blockedIds: string[]): void {
+  async function updateCount(conversation: Conversation, blockedIds: string[]): Promise<void> {
     const { id, lastMessage, lastMessageAt } = conversation;
     const lastReadAt = getLastReadAt(conversation);
     const inputKey = JSON.stringify([lastReadAt, lastMessageAt, lastMessage?.id, blockedIds]);
-    latestInputKeys.set(id, inputKey);
-    if (!hasMessagesAfter(conversation, lastReadAt)) return;
-    if (records.getRecord(id)?.inputKey === inputKey) return;
-
-    const isLatest = (): boolean => latestInputKeys.get(id) === inputKey;
-    // The query client shares a request in flight, waits while offline and retries with backoff.
-    void context.queryClient.prefetchQuery({
-      queryKey: [...getConversationQueryKey(id), 'unreadCount', inputKey],
-      gcTime: 0,
-      retry: (_failureCount, error) => isLatest() && !isPermissionDenied(error),
-      async queryFn() {
-        const count = await fetchUnreadCount(context, conversation, lastReadAt, blockedIds);
-        if (isLatest()) await records.putRecords({ [id]: { count, lastReadAt, inputKey } });
-        return count;
-      },
-    });
+    if (!hasMessagesAfter(conversation, lastReadAt) || records.getRecord(id)?.inputKey === inputKey)
+      return;
+    const count = await fetchUnreadCount(context, conversation, lastReadAt, blockedIds);
+    if (getConversations().some((other) => other.id === id)) {
+      await records.putRecords({ [id]: { count, lastReadAt, inputKey } });
+    }
   }
 
-  function refreshCounts(): void {
-    const blockedIds = blockedUserIds.state.getState().value;
-    if (context.isDisposed() || !blockedIds || !readMarks.state.getState()) return;
-    for (const conversation of getConversations()) refreshCount(conversation, blockedIds);
-  }
+  const updateCounts = createSyncTask(context, async () => {
+    const blockedIds = blockedUserIds.getData();
+    if (!onlineManager.isOnline() || !blockedIds || !readMarks.state.getState()) return;
+    await Promise.all(
+      getConversations().map((conversation) => updateCount(conversation, blockedIds)),
+    );
+  });
+  for (const { state } of [conversations, readMarks, blockedUserIds])
+    state.subscribe(() => updateCounts());
 
   // A count from before the read mark moved would bring a cleared badge back.
   function getCount(conversation: Conversation): number {
@@ -80,19 +73,13 @@ export async function createUnreadCountStore(
     return record?.lastReadAt === getLastReadAt(conversation) ? record.count : 0;
   }
 
-  conversations.state.subscribe(refreshCounts);
-  readMarks.state.subscribe(refreshCounts);
-  blockedUserIds.state.subscribe(refreshCounts);
-
   return {
     state: createDerivedStore([records.state, conversations.state, readMarks.state], () =>
       Object.fromEntries(
         getConversations().map((conversation) => [conversation.id, getCount(conversation)]),
       ),
     ),
-    removeCount(conversationId) {
-      latestInputKeys.delete(conversationId);
-      records.removeRecord(conversationId);
-    },
+    removeCount: records.removeRecord,
+    updateCounts,
   };
 }

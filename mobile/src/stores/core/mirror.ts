@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { subscribeToResume } from '@/platform/appActivity';
+import type { Records } from '@streamside/domain/records';
+
 import {
   fetchChangedRecords,
   SYNC_PAGE_SIZE,
@@ -10,11 +11,15 @@ import {
 } from '@/services/firebase/changedRecords';
 import type { RevisionedRecord } from '@/services/firebase/revisions';
 
-import { createRecordStore, type Records } from './recordStore';
+import { createRecordStore } from './recordStore';
 import type { StoreContext } from './storeContext';
+import { createSyncTask } from './syncTask';
+
+// Enough for the first page of a feed, and for whether the user has written today.
+const STARTUP_RECORD_COUNT = 30;
 
 export interface MirrorStatus {
-  /** The device's copy has been read into memory. */
+  /** Every stored record is in memory. Until then, only the most recently changed ones are. */
   isLoaded: boolean;
   /** A sync has reached the end, in this run of the app or an earlier one. */
   isComplete: boolean;
@@ -26,6 +31,8 @@ export interface Mirror<Stored> {
   state: StoreApi<Records<Stored>>;
   status: StoreApi<MirrorStatus>;
   /** Reads the documents that changed since the last sync. A failure sets `syncError`. */
+  syncChanges(): Promise<void>;
+  /** Loads every stored record into memory, then runs `syncChanges`. */
   syncRecords(): Promise<void>;
   /** Stores server copies, except those older than the ones held. */
   putRecords(records: Stored[]): Promise<boolean>;
@@ -37,70 +44,82 @@ const checkpointSchema = z.object({
   isComplete: z.boolean(),
 });
 
-export function createMirror<Stored extends RevisionedRecord>(
+export async function createMirror<Stored extends RevisionedRecord>(
   context: StoreContext,
   source: MirrorSource<Stored>,
-): Mirror<Stored> {
-  const { collectionName, schema } = source;
-  const records = createRecordStore(context, 'cache', `mirror-${collectionName}`, schema);
-  const checkpoints = createRecordStore(
+): Promise<Mirror<Stored>> {
+  const { collectionName: name, schema } = source;
+  const [checkpoints, recentIds] = await Promise.all([
+    createRecordStore(context, 'cache', `sync-${name}`, checkpointSchema),
+    createRecordStore(context, 'cache', `recent-${name}`, z.array(z.string())),
+  ]);
+  const records = await createRecordStore(
     context,
     'cache',
-    `sync-${collectionName}`,
-    checkpointSchema,
+    `mirror-${name}`,
+    schema,
+    recentIds.getRecord('value'),
   );
+
+  // An evicted or corrupt record lies before the cursor, so the sync must start again.
+  let checkpoint = checkpoints.getRecord('checkpoint');
+  if ((await records.countStoredRecords()) < (checkpoint?.recordCount ?? 0)) checkpoint = undefined;
+  let hasCorruptRecord = false;
+  let hasUnstoredPage = false;
+  let loadPromise: Promise<void> | undefined;
   const status = createStore<MirrorStatus>(() => ({
     isLoaded: false,
-    isComplete: false,
+    isComplete: checkpoint?.isComplete ?? false,
     syncError: null,
   }));
-  let activeSync: Promise<void> | undefined;
-
-  async function loadMirror(): Promise<void> {
-    const [recordCount] = await Promise.all([records.loadPromise, checkpoints.loadPromise]);
-    // A corrupt or evicted record lies before the cursor, so the sync must start again.
-    if (recordCount < (checkpoints.getRecord('checkpoint')?.recordCount ?? 0)) {
-      checkpoints.removeRecord('checkpoint');
-    }
-    const isComplete = checkpoints.getRecord('checkpoint')?.isComplete ?? false;
-    status.setState({ isLoaded: true, isComplete });
-  }
-  const loadPromise = loadMirror();
 
   async function putRecords(serverRecords: Stored[]): Promise<boolean> {
+    const getUpdateTime = (id: string): number => records.getRecord(id)?.updatedAt ?? 0;
     const newerRecords = serverRecords.filter(
-      (record) => record.updatedAt >= (records.getRecord(record.id)?.updatedAt ?? 0),
+      ({ id, updatedAt }) => updatedAt >= getUpdateTime(id),
     );
-    if (newerRecords.length === 0) return true;
-    return records.putRecords(
-      Object.fromEntries(newerRecords.map((record) => [record.id, record])),
-    );
+    if (newerRecords.length === 0 && recentIds.getRecord('value')) return true;
+    const newerById = Object.fromEntries(newerRecords.map((record) => [record.id, record]));
+    const storePromise = records.putRecords(newerById);
+
+    const previousIds = recentIds.getRecord('value') ?? Object.keys(records.state.getState());
+    const ids = [...new Set([...previousIds, ...Object.keys(newerById)])];
+    ids.sort((first, second) => getUpdateTime(second) - getUpdateTime(first));
+    void recentIds.putRecords({ value: ids.slice(0, STARTUP_RECORD_COUNT) });
+    return storePromise;
   }
 
   async function fetchAllChanges(): Promise<void> {
-    await loadPromise;
-    let cursor = checkpoints.getRecord('checkpoint')?.cursor;
+    if (hasCorruptRecord) checkpoint = undefined;
+    hasCorruptRecord = false;
     let hasMore = true;
     while (hasMore && !context.isDisposed()) {
-      const page = await fetchChangedRecords(context, source, cursor);
-      await putRecords(page);
+      const page = await fetchChangedRecords(context, source, checkpoint?.cursor);
+      if (!(await putRecords(page))) hasUnstoredPage = true;
       hasMore = page.length === SYNC_PAGE_SIZE;
-      cursor = page.length > 0 ? syncCursorSchema.parse(page.at(-1)) : cursor;
-      const isComplete = status.getState().isComplete || !hasMore;
-      const recordCount = Object.keys(records.state.getState()).length;
-      await checkpoints.putRecords({ checkpoint: { cursor, recordCount, isComplete } });
-      status.setState({ isComplete, syncError: null });
+      checkpoint = {
+        cursor: page.length > 0 ? syncCursorSchema.parse(page.at(-1)) : checkpoint?.cursor,
+        recordCount: Math.max(await records.countStoredRecords(), checkpoint?.recordCount ?? 0),
+        isComplete: checkpoint?.isComplete || !hasMore,
+      };
+      // With full storage, the next start continues from the last page that was stored.
+      if (!hasUnstoredPage) await checkpoints.putRecords({ checkpoint });
+      status.setState({ isComplete: checkpoint.isComplete, syncError: null });
     }
   }
+  const syncChanges = createSyncTask(context, fetchAllChanges, (syncError) =>
+    status.setState({ syncError }),
+  );
 
-  function syncRecords(): Promise<void> {
-    activeSync ??= fetchAllChanges()
-      .catch((syncError: Error) => status.setState({ syncError }))
-      .finally(() => (activeSync = undefined));
-    return activeSync;
+  async function loadRecords(): Promise<void> {
+    hasCorruptRecord = !(await records.loadRecords());
+    status.setState({ isLoaded: true });
   }
 
-  context.onDispose(subscribeToResume(syncRecords));
-  void syncRecords();
-  return { state: records.state, status, syncRecords, putRecords };
+  async function syncRecords(): Promise<void> {
+    await (loadPromise ??= loadRecords());
+    await syncChanges();
+  }
+
+  return { state: records.state, status, syncChanges, syncRecords, putRecords };
 }

@@ -1,68 +1,91 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createRecords, type Records } from '@streamside/domain/records';
+
 import { i18n } from '@/i18n/i18n';
-import { openTable, parseRecord, type StorageClass } from '@/platform/keyValueStorage';
+import { parseRecord } from '@/platform/keyValueStorage';
+import type { StorageClass } from '@/platform/storageKeys';
 
 import type { StoreContext } from './storeContext';
 import { showToast } from '../overlayStore';
 
-export type Records<Value> = Readonly<Record<string, Value>>;
-
 /** Records by id, held in memory and persisted one key a record. Changes apply synchronously. */
 export interface RecordStore<Value> {
   state: StoreApi<Records<Value>>;
-  /** Resolves to the number of stored records once they are in `state`. */
-  loadPromise: Promise<number>;
   getRecord(recordId: string): Value | undefined;
-  /** Resolves to false when the device could not store the records; the user has then been told. */
+  /** Resolves to false when the records were not stored; for `data`, the user has then been told. */
   putRecords(records: Records<Value>): Promise<boolean>;
   removeRecord(recordId: string): void;
+  /** Reads stored records into `state`, all by default. Resolves to whether each of them parsed. */
+  loadRecords(recordIds?: string[]): Promise<boolean>;
+  countStoredRecords(): Promise<number>;
 }
 
-export function createRecordStore<Value>(
-  context: StoreContext,
+/** Sets a record of an in-memory store; an undefined `value` removes it. */
+export function setRecord<Value>(
+  store: StoreApi<Records<Value>>,
+  recordId: string,
+  value: Value | undefined,
+): void {
+  if (store.getState()[recordId] === value) return;
+  const records = createRecords(store.getState());
+  if (value === undefined) delete records[recordId];
+  else records[recordId] = value;
+  store.setState(records, true);
+}
+
+/** Resolves once the records with `initialIds`, or all records, are in `state`. */
+export async function createRecordStore<Value>(
+  { dependencies: { storage, errorReporter }, userId, isDisposed }: StoreContext,
   storageClass: StorageClass,
   name: string,
   schema: z.ZodType<Value>,
-): RecordStore<Value> {
-  const table = openTable(storageClass, context.userId, name);
-  const state = createStore<Records<Value>>(() => ({}));
+  initialIds?: string[],
+): Promise<RecordStore<Value>> {
+  const table = storage.openTable(storageClass, userId, name);
+  const state = createStore<Records<Value>>(() => createRecords());
 
   function handleStorageError(error: unknown): false {
-    context.dependencies.errorReporter.reportError(error);
+    errorReporter.reportError(error);
     if (storageClass === 'data') showToast(i18n.t('errors.storageFull'));
     return false;
   }
 
-  async function loadRecords(): Promise<number> {
-    const records: Record<string, Value> = {};
-    for (const [recordId, json] of await table.readAll()) {
+  // A record that fails to parse stays in storage, where a later release can recover it.
+  async function loadRecords(recordIds?: string[]): Promise<boolean> {
+    const records = createRecords<Value>();
+    let corruptCount = 0;
+    for (const [recordId, json] of await table.readRecords(recordIds)) {
       const value = parseRecord(json, schema);
-      if (value !== undefined) records[recordId] = value;
+      if (value === undefined) corruptCount += 1;
+      else records[recordId] = value;
     }
-    state.setState({ ...records, ...state.getState() }, true);
-    return Object.keys(records).length;
+    state.setState(createRecords(records, state.getState()), true);
+    if (corruptCount > 0)
+      errorReporter.reportError(
+        new Error(`table (${name}) has corruptCount (${corruptCount}) records`),
+      );
+    return corruptCount === 0;
   }
+  await loadRecords(initialIds);
 
   return {
     state,
-    loadPromise: loadRecords(),
+    loadRecords,
+    countStoredRecords: table.countRecords,
     getRecord: (recordId) => state.getState()[recordId],
-
     async putRecords(records) {
-      if (context.isDisposed() && storageClass === 'cache') return false;
-      state.setState(records);
+      if (isDisposed() && storageClass === 'cache') return false;
+      state.setState(createRecords(state.getState(), records), true);
       return table
-        .write(Object.entries(records).map(([id, value]) => [id, JSON.stringify(value)]))
+        .writeRecords(Object.entries(records).map(([id, value]) => [id, JSON.stringify(value)]))
         .then(() => true, handleStorageError);
     },
-
     removeRecord(recordId) {
-      const { [recordId]: removedRecord, ...remainingRecords } = state.getState();
-      if (removedRecord === undefined) return;
-      state.setState(remainingRecords, true);
-      table.remove([recordId]).catch(handleStorageError);
+      if (state.getState()[recordId] === undefined) return;
+      setRecord(state, recordId, undefined);
+      table.removeRecords([recordId]).catch(handleStorageError);
     },
   };
 }

@@ -1,17 +1,35 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { z } from 'zod';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import type { Observer, Unsubscribe } from '@/services/firebase/listeners';
 import type { ServiceContext } from '@/services/firebase/serviceContext';
-import type { QueryPersister } from '@/services/storage/queryPersister';
+
+import type { LiveQueries, LiveQuery } from './liveQueries';
+import type { ReleaseStore } from '../releaseStore';
 
 /** What every store of a signed-in session is built from. */
 export interface StoreContext extends ServiceContext {
   dependencies: AppDependencies;
   deviceId: string;
   queryClient: QueryClient;
-  evictQueries: QueryPersister['evictQueries'];
+  release: ReleaseStore;
+  getLiveQuery: LiveQueries['getLiveQuery'];
+  /** Removes the data of every query under `queryKey` from memory and from storage. */
+  evictQueries(queryKey: QueryKey): void;
   /** True once the session has ended; a late response must then change nothing. */
   isDisposed(): boolean;
   /** Registers a function to run when the session ends. */
   onDispose(cleanup: () => void): void;
+}
+
+/** A live query that runs for the whole session, and that the app needs to start offline. */
+export function getSessionQuery<Data>(
+  context: StoreContext,
+  name: string,
+  cacheSchema: z.ZodType<Data>,
+  listenToData: (context: ServiceContext, observer: Observer<Data>) => Unsubscribe,
+): LiveQuery<Data> {
+  const listen = (observer: Observer<Data>): Unsubscribe => listenToData(context, observer);
+  return context.getLiveQuery({ queryKey: [name], cacheSchema, isSessionData: true, listen });
 }

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { createKeyValueStorage } from '@/platform/keyValueStorage';
 
 import { createWriteQueue } from './writeQueue';
 import { registerCleanup } from '../../../../tests/support/cleanup';
@@ -8,10 +11,12 @@ import { registerCleanup } from '../../../../tests/support/cleanup';
 const UNAVAILABLE = { code: 'unavailable' };
 
 async function setUpQueue(sendWrite, handlerOptions = {}) {
+  const errorReporter = { reportError: jest.fn() };
   const context = {
     userId: 'hannah',
     auth: { authStateReady: async () => {}, currentUser: { uid: 'hannah' } },
-    dependencies: { errorReporter: { reportError: jest.fn() } },
+    dependencies: { errorReporter, storage: createKeyValueStorage(errorReporter) },
+    release: { isOutdated: createStore(() => false), checkSupport: async () => true },
     isDisposed: () => false,
     onDispose: registerCleanup,
   };

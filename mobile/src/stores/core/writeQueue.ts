@@ -2,13 +2,15 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createRecords, type Records } from '@streamside/domain/records';
+
 import { subscribeToBackground, subscribeToResume } from '@/platform/appActivity';
 import { createRandomId } from '@/platform/randomId';
 import { isAuthenticated } from '@/services/accounts/authState';
 import { calculateRetryDelayMs } from '@/services/firebase/backoff';
 import { isNetworkError, isPermanentError } from '@/services/firebase/errors';
 
-import { createRecordStore, type Records } from './recordStore';
+import { createRecordStore, setRecord } from './recordStore';
 import type { StoreContext } from './storeContext';
 
 export interface QueuedWrite<Payload> {
@@ -70,8 +72,8 @@ export async function createWriteQueue<Payload>(
 ): Promise<WriteQueue<Payload>> {
   type Write = QueuedWrite<Payload>;
   const schema = queuedWriteSchema.extend({ payload: handler.payloadSchema }) as z.ZodType<Write>;
-  const writes = createRecordStore(context, 'data', `queue-${handler.name}`, schema);
-  const failureCounts = createStore<Records<number>>(() => ({}));
+  const writes = await createRecordStore(context, 'data', `queue-${handler.name}`, schema);
+  const failureCounts = createStore<Records<number>>(() => createRecords());
   const nextAttemptTimes = new Map<string, number>();
   const activeOrderingKeys = new Set<string>();
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
@@ -84,8 +86,7 @@ export async function createWriteQueue<Payload>(
     writes.getRecord(write.documentId)?.writeId !== write.writeId;
 
   function clearFailures(documentId: string): void {
-    const { [documentId]: failureCount, ...otherCounts } = failureCounts.getState();
-    if (failureCount) failureCounts.setState(otherCounts, true);
+    setRecord(failureCounts, documentId, undefined);
     nextAttemptTimes.delete(documentId);
   }
 
@@ -99,7 +100,7 @@ export async function createWriteQueue<Payload>(
     if (failureCount === 3 && !isNetworkError(error)) {
       context.dependencies.errorReporter.reportError(error);
     }
-    failureCounts.setState({ [documentId]: failureCount });
+    setRecord(failureCounts, documentId, failureCount);
     nextAttemptTimes.set(documentId, Date.now() + calculateRetryDelayMs(failureCount));
   }
 
@@ -109,8 +110,11 @@ export async function createWriteQueue<Payload>(
       await handler.sendWrite(write);
       if (!isSuperseded(write) && !context.isDisposed()) removeWrite(write.documentId);
     } catch (error) {
-      // A denial that sign-out caused says nothing about the write.
-      const isWriteRefused = isPermanentError(error) && (await isAuthenticated(context));
+      // A denial that sign-out or an outdated app caused says nothing about the write.
+      const isWriteRefused =
+        isPermanentError(error) &&
+        (await isAuthenticated(context)) &&
+        (await context.release.checkSupport());
       if (isSuperseded(write) || context.isDisposed()) return;
       if (!isWriteRefused) return scheduleRetry(write, error);
       void writes.putRecords({ [write.documentId]: { ...write, isRefused: true } });
@@ -120,7 +124,8 @@ export async function createWriteQueue<Payload>(
 
   function flushQueue(): void {
     clearTimeout(flushTimer);
-    if (context.isDisposed() || !onlineManager.isOnline()) return;
+    if (context.isDisposed() || !onlineManager.isOnline() || context.release.isOutdated.getState())
+      return;
 
     const visitedKeys = new Set(activeOrderingKeys);
     let nextDueTime = Infinity;
@@ -154,9 +159,9 @@ export async function createWriteQueue<Payload>(
     return storePromise;
   }
 
-  await writes.loadPromise;
   context.onDispose(() => clearTimeout(flushTimer));
   context.onDispose(subscribeToBackground(flushQueue));
+  context.onDispose(context.release.isOutdated.subscribe(flushQueue));
   context.onDispose(
     subscribeToResume(() => {
       nextAttemptTimes.clear();

@@ -4,12 +4,12 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { groupSchema, type Group } from '@streamside/domain/groups/group';
 
 import { listenToMyGroups } from '@/services/groups/myGroups';
-import { evictCachedPhotos } from '@/services/photos/photoFiles';
+import { evictCachedPhotos } from '@/services/photos/stagedPhotos';
 import { FEEDS_QUERY_KEY, POSTS_QUERY_KEY } from '@/services/posts/postCache';
 import { reloadQueries } from '@/services/storage/reloadQueries';
 
-import { createLiveValue, type LiveValue } from '../core/liveValue';
-import type { StoreContext } from '../core/storeContext';
+import type { LiveQuery } from '../core/liveQueries';
+import { getSessionQuery, type StoreContext } from '../core/storeContext';
 
 /** The prefix of every cached query that only a member of the group may see. */
 export function getGroupQueryKey(groupId: string): string[] {
@@ -21,12 +21,9 @@ function findMissingIds(groups: Group[], otherGroups: Group[]): string[] {
 }
 
 /** The user's groups and personal space. Leaving a group evicts its cached content. */
-export async function createGroupStore(context: StoreContext): Promise<LiveValue<Group[]>> {
-  const myGroups = await createLiveValue(context, 'groups', z.array(groupSchema), (observer) =>
-    listenToMyGroups(context, observer),
-  );
-
-  myGroups.state.subscribe(({ value: groups }, { value: previousGroups }) => {
+export function createGroupStore(context: StoreContext): LiveQuery<Group[]> {
+  const myGroups = getSessionQuery(context, 'groups', z.array(groupSchema), listenToMyGroups);
+  myGroups.state.subscribe(({ data: groups }, { data: previousGroups }) => {
     if (!groups || !previousGroups) return;
     const leftGroupIds = findMissingIds(previousGroups, groups);
     if (leftGroupIds.length > 0) {
@@ -43,12 +40,12 @@ export async function createGroupStore(context: StoreContext): Promise<LiveValue
 
 /** Applies what the server has confirmed, ahead of the listener. Null means not a member. */
 export function setConfirmedGroup(
-  myGroups: LiveValue<Group[]>,
+  myGroups: LiveQuery<Group[]>,
   groupId: string,
   group: Group | null,
 ): void {
-  const groups = myGroups.state.getState().value;
+  const groups = myGroups.getData();
   if (!groups) return;
   const otherGroups = groups.filter(({ id }) => id !== groupId);
-  myGroups.setValue(group ? [...otherGroups, group] : otherGroups);
+  myGroups.setData(group ? [...otherGroups, group] : otherGroups);
 }

@@ -9,9 +9,9 @@ import { noteContentSchema, type NoteContent } from '@streamside/domain/journal/
 
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { createRandomId } from '@/platform/randomId';
-import { createAutosave, type Autosave, type SaveState } from '@/stores/core/autosave';
 
 import type { NoteStore } from './noteStore';
+import { createAutosave, type Autosave, type SaveState } from '../core/autosave';
 
 /** The state of one open note. Each field subscribes to its own part of `content`. */
 export interface NoteEditor {

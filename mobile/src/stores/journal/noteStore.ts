@@ -1,72 +1,90 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { COLLECTIONS } from '@streamside/domain/collections';
 import {
   addLocalDate,
+  findOverlongField,
   isSameNoteContent,
   trimNoteTexts,
 } from '@streamside/domain/journal/noteContent';
 import {
-  noteRecordSchema,
+  noteFieldsSchema,
   type NoteContent,
+  type NoteFields,
   type NoteRecord,
   type SermonNote,
 } from '@streamside/domain/journal/sermonNote';
 
+import { i18n } from '@/i18n/i18n';
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
-import { resolveEditedVersion } from '@/services/firebase/revisions';
-import { SERVER_AUTOSAVE_DELAY_MS } from '@/stores/core/autosave';
-import { createDerivedStore } from '@/stores/core/derivedStore';
-import { createMirror, type Mirror } from '@/stores/core/mirror';
-import type { StoreContext } from '@/stores/core/storeContext';
-import type { WriteQueue } from '@/stores/core/writeQueue';
+import { NOTE_SOURCE } from '@/services/journal/noteDocuments';
 
-import { createNoteWriteQueue, type NoteWrite } from './noteWrites';
-import { computeOwnNotes } from './ownNotes';
+import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
+import { createDerivedStore } from '../core/derivedStore';
+import type { StoreContext } from '../core/storeContext';
+import {
+  createSyncedCollection,
+  type RecordVersion,
+  type SyncedCollection,
+} from '../core/syncedCollection';
+import { showNotice } from '../overlayStore';
 
-/** Names a note and the revision that the user's change starts from; 0 for a new note. */
-type NoteVersion = Pick<SermonNote, 'id' | 'revision'>;
-
-export interface NoteStore {
-  /** Latest service first, with queued changes and without tombstones. */
+export interface NoteStore extends SyncedCollection<NoteRecord, NoteFields> {
+  /** Latest service first. */
   ownNotes: StoreApi<SermonNote[]>;
-  mirror: Mirror<NoteRecord>;
-  queue: WriteQueue<NoteWrite>;
   findNote(noteId: string): SermonNote | undefined;
   /** Resolves to whether the device has stored it. The server gets it after the autosave delay. */
-  saveNote(version: NoteVersion, content: NoteContent): Promise<boolean>;
+  saveNote(version: RecordVersion, content: NoteContent): Promise<boolean>;
   /** Sends a saved note now, without the autosave delay. */
-  sendNote(version: NoteVersion): void;
-  deleteNote(version: NoteVersion): void;
+  sendNote(version: RecordVersion): void;
+  deleteNote(version: RecordVersion): void;
+}
+
+function compareLatestFirst(first: SermonNote, second: SermonNote): number {
+  if (first.serviceDate === second.serviceDate) return second.createdAt - first.createdAt;
+  return first.serviceDate < second.serviceDate ? 1 : -1;
 }
 
 export async function createNoteStore(context: StoreContext): Promise<NoteStore> {
-  const mirror = createMirror(context, {
-    collectionName: COLLECTIONS.sermonNotes,
-    ownerField: 'ownerId',
-    schema: noteRecordSchema,
-  });
-  const queue = await createNoteWriteQueue(context, mirror);
-  const ownNotes = createDerivedStore([mirror.state, queue.state], () =>
-    computeOwnNotes(context.userId, mirror.state.getState(), queue.state.getState()),
+  const collection: SyncedCollection<NoteRecord, NoteFields> = await createSyncedCollection(
+    context,
+    {
+      ...NOTE_SOURCE,
+      fieldsSchema: noteFieldsSchema,
+      applyFields: (fields, base) => ({
+        ...fields,
+        ...base,
+        ownerId: context.userId,
+        status: 'active',
+      }),
+      createConflictCopy: (fields) => fields,
+      isEditableCopy: () => true,
+      handleConflict: (outcome) =>
+        showNotice(i18n.t('notes.conflict.title'), i18n.t(`notes.conflict.${outcome}`)),
+      // A refused note stays in the queue, where the list and the editor find it.
+      handleRefusal({ documentId, payload: { fields } }) {
+        if (!fields) {
+          collection.queue.removeWrite(documentId);
+          showNotice(i18n.t('notes.refusal.notDeleted'));
+        } else if (!findOverlongField(fields)) {
+          showNotice(i18n.t('notes.refusal.title'), i18n.t('notes.refusal.keptOnPhone'));
+        }
+      },
+    },
   );
-
-  function findNote(noteId: string): SermonNote | undefined {
-    return ownNotes.getState().find(({ id }) => id === noteId);
-  }
-
-  const resolveVersion = (version: NoteVersion): NoteVersion =>
-    resolveEditedVersion(version, context.deviceId, (noteId) => findNote(noteId) !== undefined);
+  const { recordsById, resolveVersion, saveRecord, queue } = collection;
+  const findNote = (noteId: string) => recordsById.getState()[noteId] ?? undefined;
 
   return {
-    ownNotes,
-    mirror,
-    queue,
+    ...collection,
     findNote,
-
-    saveNote(version, content) {
-      const { id, revision } = resolveVersion(version);
-      const previousNote = findNote(id);
+    ownNotes: createDerivedStore([recordsById], () =>
+      Object.values(recordsById.getState())
+        .filter((note) => note !== null)
+        .sort(compareLatestFirst),
+    ),
+    saveNote(editedVersion, content) {
+      const version = resolveVersion(editedVersion);
+      const previousNote = findNote(version.id);
       const trimmedContent = trimNoteTexts(content);
       const localDates = previousNote?.localDates ?? [];
       const isChanged = !previousNote || !isSameNoteContent(previousNote, trimmedContent);
@@ -75,14 +93,9 @@ export async function createNoteStore(context: StoreContext): Promise<NoteStore>
         localDates: isChanged ? addLocalDate(localDates, getDeviceLocalDate()) : localDates,
         createdAt: previousNote?.createdAt ?? Date.now(),
       };
-      return queue.enqueueWrite(id, { fields, baseRevision: revision }, SERVER_AUTOSAVE_DELAY_MS);
+      return saveRecord(version, fields, SERVER_AUTOSAVE_DELAY_MS);
     },
-
     sendNote: (version) => queue.retryWrite(resolveVersion(version).id),
-
-    deleteNote(version) {
-      const { id, revision } = resolveVersion(version);
-      void queue.enqueueWrite(id, { fields: null, baseRevision: revision });
-    },
+    deleteNote: (version) => void saveRecord(resolveVersion(version), null),
   };
 }

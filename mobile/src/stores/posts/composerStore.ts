@@ -18,15 +18,15 @@ import { restrictTargets } from '@streamside/domain/posts/postTargets';
 import { getCurrentLocale, i18n } from '@/i18n/i18n';
 import { createRandomId } from '@/platform/randomId';
 import { findCachedPost } from '@/services/posts/postCache';
-import { createAutosave, type Autosave, type SaveState } from '@/stores/core/autosave';
-import { showNotice } from '@/stores/overlayStore';
-import type { Session } from '@/stores/session';
 import type { ComposerParams } from '@/types/routes';
 
-import type { PostVersion } from './postStore';
+import { createAutosave, type Autosave, type SaveState } from '../core/autosave';
+import type { RecordVersion } from '../core/syncedCollection';
+import { showNotice } from '../overlayStore';
+import type { Session } from '../session';
 
 export interface ComposerState {
-  version: PostVersion;
+  version: RecordVersion;
   content: PostContent;
   /** The published post being edited; null for a new post or a draft. */
   editedPost: Post | null;
@@ -51,7 +51,7 @@ export interface Composer {
 
 /** Drops the groups that the user has left; with none remaining, the personal space. */
 function filterJoinedTargets({ groups, userId }: Session, targetGroupIds: string[]): string[] {
-  const joinedIds = (groups.state.getState().value ?? []).map(({ id }) => id);
+  const joinedIds = (groups.getData() ?? []).map(({ id }) => id);
   return restrictTargets(targetGroupIds, joinedIds, userId);
 }
 
@@ -64,7 +64,7 @@ function createDraftState(
 }
 
 function createCopyContent({ groups, userId }: Session, source: Post): PostContent {
-  const otherGroups = (groups.state.getState().value ?? []).filter(
+  const otherGroups = (groups.getData() ?? []).filter(
     ({ id, isPersonal }) => !isPersonal && !source.targetGroupIds.includes(id),
   );
   // With several groups to choose from, none is chosen for the user.
@@ -127,7 +127,7 @@ function createInitialState(
 }
 
 /** Only the latest revision names its device, so an earlier one counts as another device's. */
-function hasChangedElsewhere({ deviceId }: Session, post: Post, version: PostVersion): boolean {
+function hasChangedElsewhere({ deviceId }: Session, post: Post, version: RecordVersion): boolean {
   const ownRevisionCount = post.deviceId === deviceId ? 1 : 0;
   return post.revision - version.revision > ownRevisionCount;
 }
@@ -139,7 +139,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
   let isFinished = false;
 
   // An edit of a published post never continues in a conflicted copy.
-  function getDraftVersion(): PostVersion {
+  function getDraftVersion(): RecordVersion {
     const { version, editedPost } = state.getState();
     return editedPost ? version : posts.resolveVersion(version);
   }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
 
-import { resolvePhotoUri, stagePhoto } from '@/services/photos/photoFiles';
+import { resolvePhotoUri, stagePhoto } from '@/services/photos/stagedPhotos';
 
 import {
   readDocument,

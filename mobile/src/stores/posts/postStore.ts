@@ -6,50 +6,41 @@ import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import {
   postContentSchema,
   postFieldsSchema,
-  postRecordSchema,
   type Post,
   type PostContent,
   type PostFields,
-  type PostRecord,
 } from '@streamside/domain/posts/post';
 import { trimPostTexts } from '@streamside/domain/posts/postContent';
 
 import { i18n } from '@/i18n/i18n';
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
-import { resolveEditedVersion } from '@/services/firebase/revisions';
+import { discardStagedPath } from '@/services/photos/stagedPhotos';
+import { computeOwnPosts, type OwnPosts } from '@/services/posts/ownPosts';
 import { updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
-import { computeOwnPosts, type OwnPosts } from './ownPosts';
-import { discardUnusedStagedPhotos } from './postPhotos';
-import { createPostWriteQueue, type PostWrite } from './postWrites';
+import { createPostCollection, type PostCollection } from './postCollection';
 import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
 import { createDerivedStore } from '../core/derivedStore';
-import { createMirror, type Mirror } from '../core/mirror';
 import { createRecordStore, type RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
+import type { RecordVersion } from '../core/syncedCollection';
 import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
 import { showNotice } from '../overlayStore';
 
-/** Names a post and the revision that the user's change starts from. */
-export type PostVersion = Pick<Post, 'id' | 'revision'>;
-
 const unsavedEditSchema = z.object({ content: postContentSchema, revision: z.number() });
 
-export interface PostStore {
+export interface PostStore extends PostCollection {
   ownPosts: StoreApi<OwnPosts>;
-  mirror: Mirror<PostRecord>;
-  queue: WriteQueue<PostWrite>;
   privacyQueue: WriteQueue<null>;
   /** Changes to published posts that were typed but not yet saved, by post id. */
   unsavedEdits: RecordStore<z.infer<typeof unsavedEditSchema>>;
-  /** The conflicted copy of `version` if there is one, otherwise `version`. */
-  resolveVersion(version: PostVersion): PostVersion;
-  saveDraft(version: PostVersion, content: PostContent): Promise<boolean>;
-  publishPost(version: PostVersion, content: PostContent): void;
+
+  saveDraft(version: RecordVersion, content: PostContent): Promise<boolean>;
+  publishPost(version: RecordVersion, content: PostContent): void;
   editPost(post: Post, changes: Partial<PostContent>): void;
   makePostPrivate(post: Post): void;
-  deletePost(version: PostVersion): void;
+  deletePost(version: RecordVersion): void;
   /** Patches every cached copy of a post with what the server holds, the mirror's included. */
   updateCachedPost(postId: string, update: (post: Post) => Post | null): void;
 }
@@ -60,85 +51,60 @@ function createFields(content: PostContent, status: PostFields['status']): PostF
 }
 
 export async function createPostStore(context: StoreContext): Promise<PostStore> {
-  const mirror = createMirror(context, {
-    collectionName: COLLECTIONS.posts,
-    ownerField: 'authorId',
-    schema: postRecordSchema,
-  });
-  const unsavedEdits = createRecordStore(context, 'data', 'post-edits', unsavedEditSchema);
-  const [queue, privacyQueue] = await Promise.all([
-    createPostWriteQueue(context, mirror),
-    // Separate from the post queue, so that neither a conflict nor a slow upload can block it.
-    createWriteQueue(context, {
-      name: 'post-privacy',
-      payloadSchema: z.null(),
-      async sendWrite({ documentId }) {
-        const stored = await writePrivateTarget(context, documentId);
-        if (stored) await mirror.putRecords([stored]);
-      },
-      handleRefusal({ documentId }): void {
-        privacyQueue.removeWrite(documentId);
-        showNotice(i18n.t('posts.refusal.notPrivate'));
-      },
-    }),
-    unsavedEdits.loadPromise,
+  const [collection, unsavedEdits] = await Promise.all([
+    createPostCollection(context),
+    createRecordStore(context, 'data', 'post-edits', unsavedEditSchema),
   ]);
+  const { recordsById, mirror, queue, resolveVersion, saveRecord } = collection;
+  // Separate from the post queue, so that neither a conflict nor a slow upload can block it.
+  const privacyQueue: WriteQueue<null> = await createWriteQueue(context, {
+    name: 'post-privacy',
+    payloadSchema: z.null(),
+    async sendWrite({ documentId }) {
+      const stored = await writePrivateTarget(context, documentId);
+      if (stored) await mirror.putRecords([stored]);
+    },
+    handleRefusal({ documentId }): void {
+      privacyQueue.removeWrite(documentId);
+      showNotice(i18n.t('posts.refusal.notPrivate'));
+    },
+  });
 
-  const editedContents = Object.values(unsavedEdits.state.getState()).map(({ content }) => content);
-  await discardUnusedStagedPhotos(context, queue, editedContents);
+  // Only at startup can no open composer or upload need a photo that was removed or replaced.
+  const unsentContents = [
+    ...Object.values(queue.state.getState()).flatMap(({ payload }) => payload.fields ?? []),
+    ...Object.values(unsavedEdits.state.getState()).map(({ content }) => content),
+  ];
+  if (unsentContents.every(({ photos }) => photos.length === 0))
+    await discardStagedPath(context, COLLECTIONS.posts);
 
-  const ownPosts = createDerivedStore<OwnPosts>(
-    [mirror.state, queue.state, privacyQueue.state],
-    (previous) =>
-      computeOwnPosts(
-        context.userId,
-        mirror.state.getState(),
-        queue.state.getState(),
-        Object.keys(privacyQueue.state.getState()),
-        previous,
-      ),
+  const ownPosts = createDerivedStore<OwnPosts>([recordsById, privacyQueue.state], (previous) =>
+    computeOwnPosts(
+      recordsById.getState(),
+      Object.keys(queue.state.getState()),
+      Object.keys(privacyQueue.state.getState()),
+      previous,
+    ),
   );
 
-  const resolveVersion = (version: PostVersion): PostVersion =>
-    resolveEditedVersion(
-      version,
-      context.deviceId,
-      (postId) => ownPosts.getState().postsById[postId]?.status === 'draft',
-    );
-
-  function enqueuePost(
-    { id, revision }: PostVersion,
-    fields: PostFields | null,
-    delayMs?: number,
-  ): Promise<boolean> {
-    return queue.enqueueWrite(id, { fields, baseRevision: revision }, delayMs);
-  }
-
   function editPost(post: Post, changes: Partial<PostContent>): void {
-    void enqueuePost(
+    void saveRecord(
       post,
       postFieldsSchema.parse({ ...post, ...trimPostTexts({ ...post, ...changes }) }),
     );
   }
 
   return {
-    mirror,
-    queue,
+    ...collection,
     privacyQueue,
     unsavedEdits,
     editPost,
     ownPosts,
-    resolveVersion,
-
     saveDraft: (version, content) =>
-      enqueuePost(
-        resolveVersion(version),
-        createFields(content, 'draft'),
-        SERVER_AUTOSAVE_DELAY_MS,
-      ),
+      saveRecord(resolveVersion(version), createFields(content, 'draft'), SERVER_AUTOSAVE_DELAY_MS),
 
     publishPost(version, content) {
-      void enqueuePost(resolveVersion(version), createFields(trimPostTexts(content), 'published'));
+      void saveRecord(resolveVersion(version), createFields(trimPostTexts(content), 'published'));
     },
 
     makePostPrivate(post) {
@@ -151,7 +117,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
 
     deletePost(version) {
       unsavedEdits.removeRecord(version.id);
-      void enqueuePost(version, null);
+      void saveRecord(version, null);
     },
 
     updateCachedPost(postId, update) {

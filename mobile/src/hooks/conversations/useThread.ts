@@ -1,0 +1,63 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { applyMessageChanges } from '@streamside/domain/conversations/messageHistory';
+import { buildThreadRows, type ThreadRow } from '@streamside/domain/conversations/threadRows';
+
+import { getDeviceTimezone } from '@/platform/deviceLocale';
+import { getQueuedErasures, getUnsentMessages } from '@/stores/conversations/messageWrites';
+import {
+  createThreadStore,
+  type ThreadState,
+  type ThreadStore,
+} from '@/stores/conversations/threadStore';
+
+import { useSession } from '../core/appContexts';
+import { useUnblockedItems } from '../profiles/useRelationships';
+
+export interface Thread extends ThreadState, Pick<ThreadStore, 'retry' | 'loadOlder'> {
+  rows: ThreadRow[];
+}
+
+/** `conversationId` must stay the same while the component is mounted. */
+export function useThread(conversationId: string): Thread {
+  const session = useSession();
+  const [thread] = useState(() => createThreadStore(session, conversationId));
+  useEffect(() => thread.start(), [thread]);
+  const state = useStore(thread.state);
+  const { messages, hasOlder, unreadRange } = state;
+  const writes = useStore(session.messages.queue.state);
+  const confirmedMessages = useStore(
+    session.messages.confirmedMessages,
+    (all) => all[conversationId],
+  );
+
+  const currentMessages = useMemo(() => {
+    const ownChanges = [...(confirmedMessages ?? []), ...getQueuedErasures(writes, conversationId)];
+    return applyMessageChanges(messages, ownChanges);
+  }, [confirmedMessages, conversationId, messages, writes]);
+  const visibleMessages = useUnblockedItems(currentMessages, 'senderId');
+  const isUnreadStartLoaded =
+    !hasOlder || (messages[0]?.sentAt ?? Infinity) <= (unreadRange?.start ?? 0);
+
+  const rows = useMemo(() => {
+    const allRows = buildThreadRows(visibleMessages, getUnsentMessages(writes, conversationId), {
+      userId: session.userId,
+      timezone: getDeviceTimezone(),
+      unreadRange: isUnreadStartLoaded ? unreadRange : null,
+    });
+    // The labels of the oldest row depend on the message before it. Showing that row only once
+    // the next page is loaded keeps every row's height constant, so paging moves nothing.
+    return hasOlder && visibleMessages.length > 1 ? allRows.slice(1) : allRows;
+  }, [
+    conversationId,
+    hasOlder,
+    isUnreadStartLoaded,
+    session,
+    unreadRange,
+    visibleMessages,
+    writes,
+  ]);
+
+  return { ...state, rows, retry: thread.retry, loadOlder: thread.loadOlder };
+}
