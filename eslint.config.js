@@ -95,7 +95,7 @@ module.exports = defineConfig([
     rules: {
       'react-native/no-color-literals': 'error',
       'react-native/no-inline-styles': 'error',
-      'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
+      'react-native/no-raw-text': ['error', { skip: ['AppText', 'Caption'] }],
       'react-native/no-unused-styles': 'error',
     },
   },

@@ -7,14 +7,17 @@ export interface CallableContract<Input extends z.ZodType, Output extends z.ZodT
   name: string;
   inputSchema: Input;
   outputSchema: Output;
+  /** For a call that can outlast the usual request timeout. */
+  timeoutMs?: number;
 }
 
 export function defineCallable<Input extends z.ZodType, Output extends z.ZodType>(
   name: string,
   inputSchema: Input,
   outputSchema: Output,
+  timeoutMs?: number,
 ): CallableContract<Input, Output> {
-  return { name, inputSchema, outputSchema };
+  return { name, inputSchema, outputSchema, timeoutMs };
 }
 
 export const emptyInputSchema = z.strictObject({});

@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
 import type { Alert } from '@streamside/domain/notifications/alert';
 
 import { i18n } from '@/i18n/i18n';
-import { openDirectConversation } from '@/services/conversations/directConversations';
+import { invokeCallable } from '@/services/firebase/requests';
 import { createBlock } from '@/services/moderation/blocks';
 import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 
@@ -109,7 +110,11 @@ describe('while the app is open', () => {
 
   it('announces a direct message without its text', async () => {
     const { user, friend } = await createFriends();
-    const conversationId = await openDirectConversation(await signInUser(friend), user.userId);
+    const { conversationId } = await invokeCallable(
+      await signInUser(friend),
+      openDirectConversationContract,
+      { userId: user.userId },
+    );
     const { notifier, waitForBody } = await launchApp(user);
 
     await sendTestMessage(friend, conversationId, 'A private word');

@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { leaveGroupContract } from '@streamside/domain/groups/groupCallables';
 import { LIMITS } from '@streamside/domain/limits';
 
 import { advanceReadMark } from '@/services/conversations/readMarks';
-import { leaveGroup } from '@/services/groups/groupActions';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import {
   createChatMembers,
@@ -161,7 +162,7 @@ describe('a thread', () => {
     await openThread(hannah);
     await waitUntilCached('For members only');
 
-    await leaveGroup(await signInUser(hannah), groupId);
+    await invokeCallable(await signInUser(hannah), leaveGroupContract, { groupId });
 
     expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
     await waitUntil(async () =>
@@ -175,7 +176,7 @@ describe('a thread', () => {
     device.goOffline();
     await sendText('Written offline');
 
-    await leaveGroup(await signInUser(hannah), groupId);
+    await invokeCallable(await signInUser(hannah), leaveGroupContract, { groupId });
     device.goOnline();
 
     expect(await screen.findByText('Not sent: you’re no longer in that chat')).toBeOnTheScreen();

@@ -1,6 +1,8 @@
+import { joinGroupByCodeContract } from '@streamside/domain/groups/groupCallables';
+
 import { advanceReadMark } from '@/services/conversations/readMarks';
 import { fetchUnreadConversations } from '@/services/conversations/unreadCounts';
-import { joinGroupByCode } from '@/services/groups/groupActions';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import {
   createChatMembers,
@@ -51,10 +53,9 @@ describe('unread counts', () => {
     const { grace, groupId, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, ['Before']);
     const newMember = await createTestUser();
-    await joinGroupByCode(
-      await signInUser(newMember),
-      (await readDocument(`groupInvites/${groupId}`)).inviteCode,
-    );
+    await invokeCallable(await signInUser(newMember), joinGroupByCodeContract, {
+      inviteCode: (await readDocument(`groupInvites/${groupId}`)).inviteCode,
+    });
     await storeMessages(groupChatId, grace, ['After']);
 
     const unreadConversations = await fetchUnreadConversations(await signInUser(newMember), []);

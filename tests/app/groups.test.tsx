@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import {
+  promoteMemberContract,
+  removeMemberContract,
+} from '@streamside/domain/groups/groupCallables';
 import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
 
-import { promoteMember, removeMember } from '@/services/groups/groupActions';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import { readDocument, readDocuments, where } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser, signInUser } from '../support/fixtures';
@@ -68,7 +72,10 @@ describe('joining', () => {
 
   it('shows a removed member their request after they enter the code', async () => {
     const { leader, member, groupId, inviteCode } = await createTuesdayGroup();
-    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
+    await invokeCallable(await signInUser(leader), removeMemberContract, {
+      groupId,
+      userId: member.userId,
+    });
     await renderApp({ user: member });
 
     await submitInviteCode(inviteCode);
@@ -197,7 +204,10 @@ describe('losing access', () => {
   it('closes the open group of a member who is removed', async () => {
     const { leader, member, groupId } = await openGroupWithCachedPost();
 
-    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
+    await invokeCallable(await signInUser(leader), removeMemberContract, {
+      groupId,
+      userId: member.userId,
+    });
 
     expect(await screen.findByText('This group isn’t available')).toBeOnTheScreen();
     await waitUntilPostIsGone();
@@ -207,7 +217,10 @@ describe('losing access', () => {
     const { leader, member, groupId, device } = await openGroupWithCachedPost();
     await device.terminateApp();
 
-    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
+    await invokeCallable(await signInUser(leader), removeMemberContract, {
+      groupId,
+      userId: member.userId,
+    });
     await device.restart();
 
     await screen.findByText('Join or create a group to see posts');
@@ -216,12 +229,18 @@ describe('losing access', () => {
 
   it('takes the invite code off the device of a leader who is removed', async () => {
     const { leader, member, groupId, inviteCode } = await createTuesdayGroup();
-    await promoteMember(await signInUser(leader), { groupId, userId: member.userId });
+    await invokeCallable(await signInUser(leader), promoteMemberContract, {
+      groupId,
+      userId: member.userId,
+    });
     await renderApp({ user: member });
     await openTuesdayGroup(/Admin/);
     await waitUntil(async () => expect(await readStoredText()).toContain(inviteCode));
 
-    await removeMember(await signInUser(leader), { groupId, userId: member.userId });
+    await invokeCallable(await signInUser(leader), removeMemberContract, {
+      groupId,
+      userId: member.userId,
+    });
 
     await waitUntil(async () => expect(await readStoredText()).not.toContain(inviteCode));
   });

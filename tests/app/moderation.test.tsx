@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
 
 import { createComment } from '@/services/comments/commentDocuments';
 import { writeReaction } from '@/services/comments/reactionDocuments';
-import { openDirectConversation } from '@/services/conversations/directConversations';
 import { createMessage } from '@/services/conversations/messages';
+import { invokeCallable } from '@/services/firebase/requests';
 import { createBlock } from '@/services/moderation/blocks';
 
 import { openSettings } from '../support/alertFixtures';
@@ -230,7 +231,9 @@ describe('blocking', () => {
 
   it('makes the server refuse the blocked user’s comment, reaction and direct message', async () => {
     const { author, member, postId } = await createGroupWithPost();
-    const conversationId = await openDirectConversation(member, author.userId);
+    const { conversationId } = await invokeCallable(member, openDirectConversationContract, {
+      userId: author.userId,
+    });
     await createBlock(author, member.userId);
     const message = { id: 'message', senderId: member.userId, body: 'Hello', photo: null };
 

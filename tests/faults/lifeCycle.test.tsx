@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RELEASE_DOCUMENT_PATH } from '@streamside/domain/release';
 
-import { fetchMinimumAppVersion } from '@/services/accounts/accountSetup';
+import { fetchMinimumAppVersion } from '@/services/accounts/account';
 import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 
 import { renderAppWithAlerts } from '../support/alertFixtures';

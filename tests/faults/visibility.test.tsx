@@ -9,15 +9,15 @@ import {
 
 import {
   deleteGroupContract,
+  joinGroupByCodeContract,
   leaveGroupContract,
   removeMemberContract,
 } from '@streamside/domain/groups/groupCallables';
 
-import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
+import { requestAccountDeletion } from '@/services/accounts/account';
 import { isPermissionDenied } from '@/services/firebase/errors';
 import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
 import { writeRevision } from '@/services/firebase/revisions';
-import { joinGroupByCode } from '@/services/groups/groupActions';
 import { fetchFeedPage } from '@/services/posts/feedPages';
 import { POST_SOURCE, writePrivateTarget } from '@/services/posts/postDocuments';
 
@@ -78,7 +78,7 @@ it(
           ![...memberIds, ...removedIds].includes(user.userId);
         const group = pickItem(model.groups.filter(isCandidate));
         if (group) {
-          await joinGroupByCode(user, group.inviteCode);
+          await invokeCallable(user, joinGroupByCodeContract, { inviteCode: group.inviteCode });
           return group.memberIds.push(user.userId);
         }
         if (model.groups.length === 3) return false;

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { reportContent } from '@/services/moderation/moderationActions';
+import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
+
+import { invokeCallable } from '@/services/firebase/requests';
 
 import { readDocuments, readEmails, where, writeDocuments } from './database';
-import { createTestGroup, createTestPost, createSignedInUser, type TestUser } from './fixtures';
+import { createSignedInUser, createTestGroup, createTestPost, type TestUser } from './fixtures';
 import { DEVELOPMENT_SUPPORT_EMAIL } from '../../dev/emulators';
 
 export const REPORTED_POST_BODY = 'Half-price vitamins this week';
@@ -22,7 +24,11 @@ export async function createGroupWithPost() {
 
 export async function createReportedPost() {
   const group = await createGroupWithPost();
-  await reportContent(group.member, { target: group.postTarget, reason: 'spam', details: '' });
+  await invokeCallable(group.member, reportContentContract, {
+    target: group.postTarget,
+    reason: 'spam',
+    details: '',
+  });
   const [{ id: reportId }] = await readGroupReports(group.groupId);
   return { ...group, reportId };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineCallable, emptyInputSchema, emptyOutputSchema } from '../callable';
 import { isValidTimezone } from '../dates/localDate';
 import { localeSchema } from '../fields';
+import { LONG_REQUEST_TIMEOUT_MS } from '../limits';
 
 export const initializeAccountContract = defineCallable(
   'initializeAccount',
@@ -17,4 +18,5 @@ export const deleteAccountContract = defineCallable(
   'deleteAccount',
   emptyInputSchema,
   emptyOutputSchema,
+  LONG_REQUEST_TIMEOUT_MS,
 );

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { defineCallable, emptyOutputSchema } from '../callable';
-import { idSchema } from '../fields';
 import { groupInputSchema } from './group';
 import { directoryEntrySchema } from './groupDirectory';
+import { defineCallable, emptyOutputSchema } from '../callable';
+import { idSchema } from '../fields';
+import { LONG_REQUEST_TIMEOUT_MS } from '../limits';
 
 const groupTargetSchema = z.strictObject({ groupId: idSchema });
 export type GroupTarget = z.infer<typeof groupTargetSchema>;
@@ -36,6 +37,7 @@ export const deleteGroupContract = defineCallable(
   'deleteGroup',
   groupTargetSchema,
   emptyOutputSchema,
+  LONG_REQUEST_TIMEOUT_MS,
 );
 
 export const previewInviteContract = defineCallable(

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { reportReasonSchema, reportTargetSchema } from './report';
 import { defineCallable, emptyOutputSchema } from '../callable';
 import { createTextSchema, idSchema } from '../fields';
-import { LIMITS } from '../limits';
-import { reportReasonSchema, reportTargetSchema } from './report';
+import { LIMITS, LONG_REQUEST_TIMEOUT_MS } from '../limits';
 
 const reportInputSchema = z.strictObject({
   target: reportTargetSchema,
@@ -12,10 +12,12 @@ const reportInputSchema = z.strictObject({
 });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
+/** The call waits for the SMTP server; a retry after an early timeout would send a second email. */
 export const reportContentContract = defineCallable(
   'reportContent',
   reportInputSchema,
   emptyOutputSchema,
+  LONG_REQUEST_TIMEOUT_MS,
 );
 
 export const resolveReportContract = defineCallable(

@@ -5,19 +5,19 @@ import { doc, serverTimestamp } from 'firebase/firestore';
 import { getAuth } from 'firebase-admin/auth';
 
 import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
+import { requestEmailCodeContract } from '@streamside/domain/accounts/emailCode';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
 import { getLocalDate } from '@streamside/domain/dates/localDate';
 import {
+  createGroupContract,
   createJoinRequestContract,
   removeMemberContract,
 } from '@streamside/domain/groups/groupCallables';
 import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
 
-import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
-import { requestEmailCode } from '@/services/accounts/emailSignIn';
+import { requestAccountDeletion } from '@/services/accounts/account';
 import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
-import { createGroup } from '@/services/groups/groupActions';
 
 import { resolveEmailUserId } from './emailIdentities';
 import { getAdminFirestore } from '../../../tests/support/adminFirestore';
@@ -29,10 +29,10 @@ import {
 } from '../../../tests/support/database';
 import {
   createPostData,
+  createSignedInUser,
   createSignedOutClient,
   createTestGroup,
   createTestPost,
-  createSignedInUser,
   getRefusalReason,
 } from '../../../tests/support/fixtures';
 import {
@@ -219,7 +219,11 @@ describe('deleteAccount', () => {
     const reasons = await Promise.all(
       [
         saveDraft(),
-        createGroup(user, { name: 'Tuesday QT', churchName: '', description: '' }),
+        invokeCallable(user, createGroupContract, {
+          name: 'Tuesday QT',
+          churchName: '',
+          description: '',
+        }),
         invokeCallable(user, initializeAccountContract, { locale: 'en', timezone: 'UTC' }),
       ].map(getRefusalReason),
     );
@@ -228,11 +232,14 @@ describe('deleteAccount', () => {
 
   it('lets the same email address sign up again at once', async () => {
     const user = await createUserWithMethods('email');
-    await requestEmailCode(user, user.email, 'en');
+    await invokeCallable(user, requestEmailCodeContract, { email: user.email, locale: 'en' });
 
     await requestAccountDeletion(user);
 
-    await requestEmailCode(createSignedOutClient(), user.email, 'en');
+    await invokeCallable(createSignedOutClient(), requestEmailCodeContract, {
+      email: user.email,
+      locale: 'en',
+    });
     expect(await resolveEmailUserId(getAdminFirestore(), user.email)).not.toBe(user.userId);
   });
 

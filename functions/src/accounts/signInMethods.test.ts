@@ -1,11 +1,12 @@
 import { signInWithCredential } from 'firebase/auth';
 
 import {
-  getSignInMethodsQuery,
-  linkEmail,
-  linkProvider,
-  unlinkSignInMethod,
-} from '@/services/accounts/signInMethods';
+  linkEmailContract,
+  unlinkSignInMethodContract,
+} from '@streamside/domain/accounts/signInMethods';
+
+import { getSignInMethodsQuery, linkProvider } from '@/services/accounts/signInMethods';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import { resolveEmailUserId } from './emailIdentities';
 import { getAdminFirestore } from '../../../tests/support/adminFirestore';
@@ -26,7 +27,10 @@ const getOtherMethod = (method) => (method === 'email' ? 'google' : 'email');
 async function linkMethod(user, method, email: string) {
   if (method !== 'email')
     return linkProvider(user, method, createProviderCredential(method, email));
-  return linkEmail(user, email, await issueEmailCode(getAdminFirestore(), email));
+  return invokeCallable(user, linkEmailContract, {
+    email,
+    code: await issueEmailCode(getAdminFirestore(), email),
+  });
 }
 
 async function listMethods(user) {
@@ -65,7 +69,7 @@ describe.each(METHODS)('the %s method', (method) => {
   it('no longer opens the account once unlinked, though another method has its address', async () => {
     const user = await createUserWithMethods(...METHODS);
 
-    await unlinkSignInMethod(user, method);
+    await invokeCallable(user, unlinkSignInMethodContract, { method });
 
     expect(await findSignInUserId(method, user.email)).not.toBe(user.userId);
   });
@@ -73,7 +77,9 @@ describe.each(METHODS)('the %s method', (method) => {
   it('cannot be unlinked as the last method', async () => {
     const user = await createUserWithMethods(method);
 
-    expect(await getRefusalReason(unlinkSignInMethod(user, method))).toBe('lastSignInMethod');
+    expect(
+      await getRefusalReason(invokeCallable(user, unlinkSignInMethodContract, { method })),
+    ).toBe('lastSignInMethod');
   });
 });
 
@@ -89,14 +95,16 @@ describe('linking', () => {
   it('refuses an email without its code', async () => {
     const user = await createUserWithMethods('google');
 
-    const reason = await getRefusalReason(linkEmail(user, createTestEmail(), '12345678'));
+    const reason = await getRefusalReason(
+      invokeCallable(user, linkEmailContract, { email: createTestEmail(), code: '12345678' }),
+    );
 
     expect(reason).toBe('emailCodeExpired');
   });
 
   it('accepts a provider that was unlinked on the same device', async () => {
     const user = await createUserWithMethods('email', 'google');
-    await unlinkSignInMethod(user, 'google');
+    await invokeCallable(user, unlinkSignInMethodContract, { method: 'google' });
 
     await linkMethod(user, 'google', user.email);
 
@@ -109,8 +117,8 @@ describe('unlinking', () => {
     const user = await createUserWithMethods('email', 'google');
 
     await Promise.allSettled([
-      unlinkSignInMethod(user, 'email'),
-      unlinkSignInMethod(user, 'google'),
+      invokeCallable(user, unlinkSignInMethodContract, { method: 'email' }),
+      invokeCallable(user, unlinkSignInMethodContract, { method: 'google' }),
     ]);
 
     expect(await listMethods(user)).toHaveLength(1);
@@ -118,9 +126,9 @@ describe('unlinking', () => {
 
   it('accepts a repeated request', async () => {
     const user = await createUserWithMethods('email', 'google');
-    await unlinkSignInMethod(user, 'google');
+    await invokeCallable(user, unlinkSignInMethodContract, { method: 'google' });
 
-    expect(await unlinkSignInMethod(user, 'google')).toEqual({
+    expect(await invokeCallable(user, unlinkSignInMethodContract, { method: 'google' })).toEqual({
       methods: [{ method: 'email', email: user.email }],
     });
   });

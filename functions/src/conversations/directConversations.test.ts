@@ -1,4 +1,6 @@
-import { openDirectConversation } from '@/services/conversations/directConversations';
+import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
+
+import { invokeCallable } from '@/services/firebase/requests';
 
 import {
   createChatMembers,
@@ -9,7 +11,7 @@ import { readDocument, writeDocuments } from '../../../tests/support/database';
 import { createSignedInUser, getRefusalReason, signInUser } from '../../../tests/support/fixtures';
 
 const openConversationAs = async (user, partnerId: string) =>
-  openDirectConversation(await signInUser(user), partnerId);
+  invokeCallable(await signInUser(user), openDirectConversationContract, { userId: partnerId });
 
 describe('openDirectConversation', () => {
   it('gives two users who start at once the same conversation', async () => {
@@ -30,9 +32,11 @@ describe('openDirectConversation', () => {
   it('refuses a user who shares no group', async () => {
     const [user, stranger] = await Promise.all([createSignedInUser(), createSignedInUser()]);
 
-    expect(await getRefusalReason(openDirectConversation(user, stranger.userId))).toBe(
-      'noSharedGroup',
-    );
+    expect(
+      await getRefusalReason(
+        invokeCallable(user, openDirectConversationContract, { userId: stranger.userId }),
+      ),
+    ).toBe('noSharedGroup');
   });
 
   it('opens an existing conversation after the shared group is gone', async () => {
@@ -61,7 +65,9 @@ describe('openDirectConversation', () => {
   ])('refuses %s as the partner', async (_name, getPartnerId, expectedReason) => {
     const user = await createSignedInUser();
 
-    const call = openDirectConversation(user, getPartnerId(user.userId));
+    const call = invokeCallable(user, openDirectConversationContract, {
+      userId: getPartnerId(user.userId),
+    });
 
     expect(await getRefusalReason(call)).toBe(expectedReason);
   });

@@ -1,11 +1,12 @@
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
-
 import {
-  removeComment,
-  removePostFromGroup,
-  reportContent,
-  resolveReport,
-} from '@/services/moderation/moderationActions';
+  removeCommentContract,
+  removePostFromGroupContract,
+  reportContentContract,
+  resolveReportContract,
+} from '@streamside/domain/moderation/moderationCallables';
+
+import { invokeCallable } from '@/services/firebase/requests';
 
 import { readDocument } from '../../../tests/support/database';
 import { createTestGroup, createTestPost, getRefusalReason } from '../../../tests/support/fixtures';
@@ -28,7 +29,7 @@ describe('removePostFromGroup', () => {
     const { leader, author, groupId, postId } = await createGroupWithPost();
     const previousPost = await readDocument(`posts/${postId}`);
 
-    await removePostFromGroup(leader, groupId, postId);
+    await invokeCallable(leader, removePostFromGroupContract, { groupId, postId });
 
     const post = await readDocument(`posts/${postId}`);
     expect(post).toMatchObject({
@@ -43,7 +44,7 @@ describe('removePostFromGroup', () => {
     const { groupId: otherGroupId } = await createTestGroup(author);
     const postId = await createTestPost(author, { targetGroupIds: [groupId, otherGroupId] });
 
-    await removePostFromGroup(leader, groupId, postId);
+    await invokeCallable(leader, removePostFromGroupContract, { groupId, postId });
 
     expect((await readDocument(`posts/${postId}`)).targetGroupIds).toEqual([otherGroupId]);
   });
@@ -51,7 +52,7 @@ describe('removePostFromGroup', () => {
   it('resolves the reports on the post', async () => {
     const { leader, groupId, postId } = await createReportedPost();
 
-    await removePostFromGroup(leader, groupId, postId);
+    await invokeCallable(leader, removePostFromGroupContract, { groupId, postId });
 
     expect(await readGroupReports(groupId)).toEqual([]);
   });
@@ -59,14 +60,18 @@ describe('removePostFromGroup', () => {
   it('refuses a member who is not a leader', async () => {
     const { member, groupId, postId } = await createGroupWithPost();
 
-    expect(await getRefusalReason(removePostFromGroup(member, groupId, postId))).toBe('notLeader');
+    expect(
+      await getRefusalReason(
+        invokeCallable(member, removePostFromGroupContract, { groupId, postId }),
+      ),
+    ).toBe('notLeader');
   });
 
   it('changes nothing when the post is not in the leader’s group', async () => {
     const { member, groupId, postId } = await createGroupWithPost();
     const { groupId: ownGroupId } = await createTestGroup(member);
 
-    await removePostFromGroup(member, ownGroupId, postId);
+    await invokeCallable(member, removePostFromGroupContract, { groupId: ownGroupId, postId });
 
     expect((await readDocument(`posts/${postId}`)).targetGroupIds).toEqual([groupId]);
   });
@@ -76,7 +81,10 @@ describe('removeComment', () => {
   it.each(['leader', 'author'])('lets the %s erase a member’s comment', async (role) => {
     const group = await createCommentedPost();
 
-    await removeComment(group[role], group.postId, group.commentId);
+    await invokeCallable(group[role], removeCommentContract, {
+      postId: group.postId,
+      commentId: group.commentId,
+    });
 
     expect(await group.readComment()).toMatchObject({ body: '', deletedAt: expect.anything() });
   });
@@ -86,15 +94,17 @@ describe('removeComment', () => {
     const commentId = await postTestComment(leader, postId);
     await createTestGroup(member);
 
-    expect(await getRefusalReason(removeComment(member, postId, commentId))).toBe('notAllowed');
+    expect(
+      await getRefusalReason(invokeCallable(member, removeCommentContract, { postId, commentId })),
+    ).toBe('notAllowed');
   });
 
   it('keeps the time of the first removal when repeated', async () => {
     const { leader, postId, commentId, readComment } = await createCommentedPost();
-    await removeComment(leader, postId, commentId);
+    await invokeCallable(leader, removeCommentContract, { postId, commentId });
     const { deletedAt } = await readComment();
 
-    await removeComment(leader, postId, commentId);
+    await invokeCallable(leader, removeCommentContract, { postId, commentId });
 
     expect((await readComment()).deletedAt).toEqual(deletedAt);
   });
@@ -103,9 +113,9 @@ describe('removeComment', () => {
     const { leader, author, member, groupId, postId, postTarget } = await createReportedPost();
     const commentId = await postTestComment(member, postId);
     const target = { type: 'comment', userId: member.userId, postId, commentId } as const;
-    await reportContent(author, { target, reason: 'spam', details: '' });
+    await invokeCallable(author, reportContentContract, { target, reason: 'spam', details: '' });
 
-    await removeComment(leader, postId, commentId);
+    await invokeCallable(leader, removeCommentContract, { postId, commentId });
 
     expect(await readGroupReports(groupId)).toMatchObject([{ target: postTarget }]);
   });
@@ -115,14 +125,16 @@ describe('resolveReport', () => {
   it('refuses a member who is not a leader', async () => {
     const { author, groupId, reportId } = await createReportedPost();
 
-    expect(await getRefusalReason(resolveReport(author, groupId, reportId))).toBe('notLeader');
+    expect(
+      await getRefusalReason(invokeCallable(author, resolveReportContract, { groupId, reportId })),
+    ).toBe('notLeader');
   });
 
   it('keeps a report that belongs to another group', async () => {
     const { author, groupId, reportId } = await createReportedPost();
     const { groupId: ownGroupId } = await createTestGroup(author);
 
-    await resolveReport(author, ownGroupId, reportId);
+    await invokeCallable(author, resolveReportContract, { groupId: ownGroupId, reportId });
 
     expect(await readGroupReports(groupId)).toHaveLength(1);
   });

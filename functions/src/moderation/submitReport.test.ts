@@ -1,15 +1,18 @@
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
 import { LIMITS } from '@streamside/domain/limits';
-import type { ReportInput } from '@streamside/domain/moderation/moderationCallables';
+import {
+  reportContentContract,
+  type ReportInput,
+} from '@streamside/domain/moderation/moderationCallables';
 import type { ReportTarget } from '@streamside/domain/moderation/report';
 
-import { openDirectConversation } from '@/services/conversations/directConversations';
-import { reportContent } from '@/services/moderation/moderationActions';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import {
+  createSignedInUser,
   createTestGroup,
   createTestPost,
-  createSignedInUser,
   getRefusalReason,
   type TestUser,
 } from '../../../tests/support/fixtures';
@@ -23,7 +26,12 @@ import {
 } from '../../../tests/support/moderationFixtures';
 
 function sendReport(reporter: TestUser, target: ReportTarget, fields: Partial<ReportInput> = {}) {
-  return reportContent(reporter, { target, reason: 'spam', details: '', ...fields });
+  return invokeCallable(reporter, reportContentContract, {
+    target,
+    reason: 'spam',
+    details: '',
+    ...fields,
+  });
 }
 
 describe('a report on group content', () => {
@@ -99,7 +107,9 @@ describe('a report on group content', () => {
 describe('a report on anything else', () => {
   it('sends a direct message to support and not to the leaders', async () => {
     const { author, member, groupId } = await createGroupWithPost();
-    const conversationId = await openDirectConversation(author, member.userId);
+    const { conversationId } = await invokeCallable(author, openDirectConversationContract, {
+      userId: member.userId,
+    });
     const messageId = await sendTestMessage(author, conversationId, 'Lend me money');
 
     await sendReport(member, { type: 'message', userId: author.userId, conversationId, messageId });
@@ -143,7 +153,9 @@ describe('a refused report', () => {
 
   it('cannot reach a message in other people’s conversation', async () => {
     const { leader, author, member } = await createGroupWithPost();
-    const conversationId = await openDirectConversation(author, member.userId);
+    const { conversationId } = await invokeCallable(author, openDirectConversationContract, {
+      userId: member.userId,
+    });
     const messageId = await sendTestMessage(author, conversationId);
     const target = { type: 'message', userId: author.userId, conversationId, messageId } as const;
 

@@ -18,9 +18,3 @@ export const CHIP_HIT_SLOP = { top: 5, bottom: 5, left: 2, right: 2 };
 
 /** Bottom padding that lets a list's last row scroll clear of the floating button. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
-
-/**
- * For FlashList's `maintainVisibleContentPosition`. By default it holds the old first row in view,
- * which hides new rows and search results above it and scrolls a header away as rows load.
- */
-export const NO_SCROLL_ANCHORING = { disabled: true };

@@ -1,30 +1,20 @@
 import type { Locale } from '@streamside/domain/fields';
 
-import { accounts } from './messages/accounts';
+import { accounts, auth, settings, setup } from './messages/accounts';
 import { activity } from './messages/activity';
-import { alerts } from './messages/alerts';
-import { auth } from './messages/auth';
-import { comments } from './messages/comments';
-import { common } from './messages/common';
-import { composer } from './messages/composer';
+import { comments, reactions } from './messages/comments';
+import { common, dates } from './messages/common';
 import { conversations } from './messages/conversations';
-import { dates } from './messages/dates';
 import { errors } from './messages/errors';
-import { feed } from './messages/feed';
 import { groups } from './messages/groups';
-import { journal } from './messages/journal';
-import { lifePosts } from './messages/lifePosts';
+import { journal, notes } from './messages/journal';
 import { moderation } from './messages/moderation';
-import { notes } from './messages/notes';
-import { notifications } from './messages/notifications';
+import { alerts, notifications } from './messages/notifications';
 import { photos } from './messages/photos';
 import { policies } from './messages/policies';
-import { posts } from './messages/posts';
+import { composer, feed, lifePosts, posts } from './messages/posts';
 import { profiles } from './messages/profiles';
-import { reactions } from './messages/reactions';
 import { scripture } from './messages/scripture';
-import { settings } from './messages/settings';
-import { setup } from './messages/setup';
 
 const AREAS = {
   accounts,

@@ -1,6 +1,5 @@
 import { DeleteAccountScreen } from '@/screens/accounts/DeleteAccountScreen';
-import { LinkEmailCodeScreen } from '@/screens/accounts/LinkEmailCodeScreen';
-import { LinkEmailScreen } from '@/screens/accounts/LinkEmailScreen';
+import { LinkEmailCodeScreen, LinkEmailScreen } from '@/screens/accounts/EmailScreens';
 import { PolicyScreen } from '@/screens/accounts/PolicyScreen';
 import { SettingsScreen } from '@/screens/accounts/SettingsScreen';
 import { DayDetailScreen } from '@/screens/activity/DayDetailScreen';

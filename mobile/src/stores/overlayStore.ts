@@ -57,6 +57,14 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   return new Promise((resolve) => openDialog({ type: 'confirmation', resolve, ...confirmation }));
 }
 
+export function confirmDestructiveAction(
+  title: string,
+  message: string,
+  confirmLabel: string,
+): Promise<boolean> {
+  return requestConfirmation({ title, message, confirmLabel, isDestructive: true });
+}
+
 /** A modal message that stays until it is dismissed. */
 export function showNotice(title: string, message?: string): void {
   const isShown = overlayStore

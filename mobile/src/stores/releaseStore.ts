@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { isOlderVersion } from '@streamside/domain/release';
 
 import type { AppDependencies } from '@/platform/appDependencies';
-import { fetchMinimumAppVersion } from '@/services/accounts/accountSetup';
+import { fetchMinimumAppVersion } from '@/services/accounts/account';
 import { isNetworkError } from '@/services/firebase/errors';
 
 import { createDerivedStore } from './core/derivedStore';

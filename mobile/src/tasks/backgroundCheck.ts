@@ -13,7 +13,7 @@ import { fetchUserDocument } from '@/services/accounts/userDocuments';
 import { fetchUnreadConversations } from '@/services/conversations/unreadCounts';
 import { isNetworkError } from '@/services/firebase/errors';
 import type { ServiceContext } from '@/services/firebase/serviceContext';
-import { fetchMyGroups } from '@/services/groups/myGroups';
+import { fetchMyGroups } from '@/services/groups/groupDocuments';
 import { fetchBlockedUserIds } from '@/services/moderation/blocks';
 import {
   createActivityCandidates,

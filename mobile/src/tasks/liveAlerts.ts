@@ -11,9 +11,9 @@ import {
   createPushCandidate,
   type AlertCandidate,
 } from '@/services/notifications/alertCandidates';
-import { isSubjectVisible, type OpenRoute } from '@/services/notifications/alertRoutes';
 import { deliverAlerts } from '@/services/notifications/deliverAlerts';
 import { getUnreadNotificationsSource } from '@/services/notifications/notificationDocuments';
+import { isSubjectVisible, type OpenRoute } from '@/services/notifications/notificationRoutes';
 import type { Session } from '@/stores/session';
 
 /** Shows alerts for activity, messages and pushes while the app runs. Returns the stop function. */

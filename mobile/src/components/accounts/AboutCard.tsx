@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '@/hooks/core/appContexts';
-import { copyText } from '@/hooks/core/copyText';
+import { copyText } from '@/hooks/core/menuActions';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ListRow } from '../ui/ListRow';

@@ -9,7 +9,7 @@ import {
 } from '@streamside/domain/accounts/emailCode';
 
 import { SPACING } from '@/constants/layout';
-import { useRequestEmailCode } from '@/hooks/accounts/useRequestEmailCode';
+import { useRequestEmailCode } from '@/hooks/accounts/useSignIn';
 import { useAction } from '@/hooks/core/useAction';
 import { useCountdown } from '@/hooks/core/useCountdown';
 import { showToast } from '@/stores/overlayStore';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { emailSchema } from '@streamside/domain/accounts/emailCode';
 
-import { useRequestEmailCode } from '@/hooks/accounts/useRequestEmailCode';
+import { useRequestEmailCode } from '@/hooks/accounts/useSignIn';
 
 import { FormScreen } from '../ui/FormScreen';
 import { TextField } from '../ui/TextField';

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { SignInMethod } from '@streamside/domain/accounts/signInMethods';
 
 import { SPACING } from '@/constants/layout';
-import { useProviderSignIn } from '@/hooks/accounts/useProviderSignIn';
+import { useProviderSignIn } from '@/hooks/accounts/useSignIn';
 import { useAppStore, useTheme } from '@/hooks/core/appContexts';
 
 import { GoogleButton } from './GoogleButton';

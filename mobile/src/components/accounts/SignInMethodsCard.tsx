@@ -17,9 +17,9 @@ import { useAction } from '@/hooks/core/useAction';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { getSignInMethodsQuery } from '@/services/accounts/signInMethods';
-import { requestConfirmation } from '@/stores/overlayStore';
+import { confirmDestructiveAction } from '@/stores/overlayStore';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { PendingState } from '../ui/LoadStates';
@@ -55,12 +55,11 @@ function SignInMethodRow({ method, linkedMethods }: SignInMethodRowProps): React
   }
 
   async function handleUnlink(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('auth.methods.unlinkTitle', { method: methodName }),
-      message: t('auth.methods.unlinkMessage'),
-      confirmLabel: t('auth.methods.unlink'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDestructiveAction(
+      t('auth.methods.unlinkTitle', { method: methodName }),
+      t('auth.methods.unlinkMessage'),
+      t('auth.methods.unlink'),
+    );
     if (isConfirmed) await unlink.run(method);
   }
 
@@ -109,9 +108,9 @@ export function SignInMethodsCard(): ReactElement {
         ))}
       </RowCard>
       {(!isOnline || data.methods.length === 1) && (
-        <AppText variant="caption" color="textSecondary">
+        <Caption>
           {t(isOnline ? 'auth.methods.onlyMethodHint' : 'auth.methods.offlineHint')}
-        </AppText>
+        </Caption>
       )}
     </>
   );

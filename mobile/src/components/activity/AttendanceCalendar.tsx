@@ -10,7 +10,7 @@ import type { ActivityRecord } from '@/hooks/activity/useActivity';
 import { formatDate } from '@/i18n/dateText';
 
 import { HeatmapDay } from './HeatmapDay';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
 // The calendar builds its styles only at mount and memoizes its days. So it draws nothing of its
@@ -28,9 +28,9 @@ function WeekdayHeader(): ReactElement {
   return (
     <View aria-hidden style={styles.weekdays}>
       {t('activity.weekdayInitials', { returnObjects: true }).map((initial, index) => (
-        <AppText key={index} variant="caption" color="textSecondary" isCentered style={styles.fill}>
+        <Caption key={index} isCentered style={styles.fill}>
           {initial}
-        </AppText>
+        </Caption>
       ))}
     </View>
   );

@@ -17,7 +17,7 @@ import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { formatDate } from '@/i18n/dateText';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
 const SERIES = ['meditations', 'lifePosts', 'attendanceDays'] as const;
@@ -120,9 +120,7 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
             <AppText variant="heading">{getCounts(month)[name]}</AppText>
             <View style={styles.legendLabel}>
               <View style={[styles.dot, { backgroundColor: seriesColors[name] }]} />
-              <AppText variant="caption" color="textSecondary">
-                {t(`activity.series.${name}`)}
-              </AppText>
+              <Caption>{t(`activity.series.${name}`)}</Caption>
             </View>
           </Card>
         ))}

@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -54,9 +54,7 @@ export function StreakCard({ activity }: { activity: ActivityRecord }): ReactEle
           style={styles.longest}
         >
           <AppText variant="heading">{longestStreak}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('activity.longest')}
-          </AppText>
+          <Caption>{t('activity.longest')}</Caption>
         </View>
       </View>
       {!isTodayRecorded && (

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Comment } from '@streamside/domain/comments/comment';
 
 import { SPACING } from '@/constants/layout';
-import { useRelativeTime } from '@/hooks/core/useRelativeTime';
+import { useRelativeTime } from '@/hooks/core/useClock';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { formatDate } from '@/i18n/dateText';
 
 import { ProfileLink } from '../profiles/ProfileLink';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 
 interface CommentBylineProps {
   comment: Comment;
@@ -50,9 +50,7 @@ export function CommentByline({
           </AppText>
         </ProfileLink>
       )}
-      <AppText variant="caption" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
+      <Caption>{details.filter(Boolean).join(' · ')}</Caption>
     </View>
   );
 }

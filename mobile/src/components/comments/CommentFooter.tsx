@@ -9,7 +9,7 @@ import type { CommentActions } from '@/hooks/comments/useCommentActions';
 import type { DeliveryState } from '@/hooks/comments/useUnsentComments';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -36,9 +36,7 @@ export function CommentFooter({
     return (
       <View style={styles.footer}>
         <Icon name="time-outline" size={15} color="textSecondary" />
-        <AppText variant="caption" color="textSecondary">
-          {t('comments.sending')}
-        </AppText>
+        <Caption>{t('comments.sending')}</Caption>
       </View>
     );
   }
@@ -64,9 +62,7 @@ export function CommentFooter({
       onPress={() => actions.startReply(comment)}
       style={styles.footer}
     >
-      <AppText variant="caption" weight="semibold" color="textSecondary">
-        {t('comments.reply')}
-      </AppText>
+      <Caption weight="semibold">{t('comments.reply')}</Caption>
     </Touchable>
   );
 }

@@ -12,9 +12,9 @@ import { useCommentInput } from '@/hooks/comments/useCommentInput';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { getCommentTextPrefix } from '@/i18n/commentText';
+import { getCommentTextPrefix } from '@/i18n/postText';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { SendBar } from '../ui/SendBar';
@@ -37,9 +37,7 @@ function InputBanner({ icon, message, onCancel }: InputBannerProps): ReactElemen
   return (
     <View aria-live="polite" collapsable={false} style={styles.banner}>
       <Icon name={icon} size={15} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" style={styles.message}>
-        {message}
-      </AppText>
+      <Caption style={styles.message}>{message}</Caption>
       {onCancel && (
         <IconButton
           icon="close"

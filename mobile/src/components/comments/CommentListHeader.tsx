@@ -7,7 +7,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import type { CommentList } from '@/hooks/comments/useComments';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
-import { getCommentTextPrefix } from '@/i18n/commentText';
+import { getCommentTextPrefix } from '@/i18n/postText';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

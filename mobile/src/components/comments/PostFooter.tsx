@@ -7,7 +7,7 @@ import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { CHIP_HIT_SLOP, SIZE, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { getCommentTextPrefix } from '@/i18n/commentText';
+import { getCommentTextPrefix } from '@/i18n/postText';
 
 import { ReactionBar } from './ReactionBar';
 import { AppText } from '../ui/AppText';

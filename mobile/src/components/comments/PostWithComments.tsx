@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -6,7 +5,7 @@ import type { CommentEntry } from '@streamside/domain/comments/commentThreads';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useCommentActions } from '@/hooks/comments/useCommentActions';
 import { useComments } from '@/hooks/comments/useComments';
 import { useScrollToComment } from '@/hooks/comments/useScrollToComment';
@@ -18,6 +17,7 @@ import { CommentPlaceholder, CommentRow } from './CommentRow';
 import { ReactionBar } from './ReactionBar';
 import { ReactionSummary } from './ReactionSummary';
 import { PostBody } from '../posts/PostBody';
+import { List } from '../ui/List';
 
 interface PostWithCommentsProps {
   post: Post;
@@ -50,15 +50,12 @@ export function PostWithComments({
 
   return (
     <>
-      <FlashList
+      <List
         {...listProps}
         data={list.entries}
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>

@@ -6,14 +6,13 @@ import { listReactorIds, REACTION_TYPES } from '@streamside/domain/comments/reac
 import type { Post } from '@streamside/domain/posts/post';
 
 import { SIZE, SPACING } from '@/constants/layout';
-import { useReactionUserIds } from '@/hooks/comments/useReactions';
-import { useReactionSummary } from '@/hooks/comments/useReactionSummary';
+import { useReactionSummary, useReactionUserIds } from '@/hooks/comments/useReactions';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ReactionList } from './ReactionList';
 import { AvatarStack } from '../profiles/AvatarStack';
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
@@ -41,9 +40,9 @@ export function ReactionSummary({ post }: { post: Post }): ReactElement | null {
         style={styles.summary}
       >
         <AvatarStack userIds={reactorIds} />
-        <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
+        <Caption numberOfLines={2} style={styles.text}>
           {summary}
-        </AppText>
+        </Caption>
         <Icon name="chevron-forward" size={14} color="textSecondary" />
       </Touchable>
       <Sheet isOpen={isListOpen} title={t('reactions.title')} onClose={() => setIsListOpen(false)}>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SCREEN_GUTTER } from '@/constants/layout';
 import { getCommentInputId } from '@/hooks/comments/useCommentInput';
 import { useUnsentComments } from '@/hooks/comments/useUnsentComments';
-import { copyText } from '@/hooks/core/copyText';
+import { copyText } from '@/hooks/core/menuActions';
 import { useUnsentText } from '@/hooks/core/useUnsentText';
 
 import { Button } from '../ui/Button';

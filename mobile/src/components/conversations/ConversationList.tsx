@@ -1,19 +1,19 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ConversationSummary } from '@streamside/domain/conversations/conversationSummary';
 
-import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ConversationRow } from './ConversationRow';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { InlineError, PendingState } from '../ui/LoadStates';
 
 const renderRow: ListRenderItem<ConversationSummary> = ({ item }) => (
@@ -28,20 +28,16 @@ export function ConversationList(): ReactElement {
   const { messages } = useSession();
   const summaries = useStore(messages.summaries);
   const error = useStore(messages.conversations.state, (state) => state.error);
-  const listRef = useRef<FlashListRef<ConversationSummary>>(null);
-  useScrollToTop(listRef);
 
   if (!summaries) return <PendingState error={error} onRetry={messages.conversations.retry} />;
   return (
     <>
       <InlineError error={error} onRetry={messages.conversations.retry} />
-      <FlashList
-        ref={listRef}
+      <List
         data={summaries}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={

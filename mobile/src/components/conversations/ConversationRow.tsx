@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ConversationSummary } from '@streamside/domain/conversations/conversationSummary';
 
 import { SIZE, SPACING } from '@/constants/layout';
-import { useConversationMute } from '@/hooks/conversations/useConversationMute';
+import { useConversationMute } from '@/hooks/conversations/useConversation';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useToday } from '@/hooks/core/useToday';
+import { useToday } from '@/hooks/core/useClock';
 import { useGroup } from '@/hooks/groups/useMyGroups';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { formatConversationTime } from '@/i18n/conversationText';

@@ -16,7 +16,7 @@ import { MessageBubble } from './MessageBubble';
 import { DayLabel, UnreadDivider } from './ThreadLabels';
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 
@@ -33,9 +33,9 @@ interface MessageRowProps extends ThreadRow {
 function SenderName({ userId }: { userId: string }): ReactElement {
   const styles = useStyles();
   return (
-    <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.senderName}>
+    <Caption numberOfLines={1} style={styles.senderName}>
       {useDisplayName(userId)}
-    </AppText>
+    </Caption>
   );
 }
 

@@ -7,7 +7,7 @@ import type { Thread } from '@/hooks/conversations/useThread';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
 /** Keeps one height in every state, so that the messages under it stay where they are. */
@@ -20,11 +20,7 @@ export function OlderMessagesHeader({ thread }: { thread: Thread }): ReactElemen
   function renderStatus(): ReactNode {
     if (isLoaded && !hasOlder) return null;
     if (!isOnline) {
-      return (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('conversations.thread.olderNeedsConnection')}
-        </AppText>
-      );
+      return <Caption isCentered>{t('conversations.thread.olderNeedsConnection')}</Caption>;
     }
     if (!isLoaded && error) return null;
     if (!isLoaded || olderPageStatus === 'loading') {

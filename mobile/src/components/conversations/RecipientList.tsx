@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import { useRecipients, type Recipient } from '@/hooks/conversations/useRecipients';
 import { useSession, useTheme } from '@/hooks/core/appContexts';
@@ -13,6 +12,7 @@ import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { UserAvatar } from '../profiles/UserAvatar';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { PendingState } from '../ui/LoadStates';
 import { Skeleton } from '../ui/Skeleton';
@@ -81,7 +81,7 @@ export function RecipientList({ searchText }: { searchText: string }): ReactNode
 
   if (!recipients) return <PendingState error={groupsError} onRetry={groups.retry} />;
   return (
-    <FlashList
+    <List
       data={recipients}
       renderItem={({ item }) => (
         <RecipientRow
@@ -91,9 +91,6 @@ export function RecipientList({ searchText }: { searchText: string }): ReactNode
         />
       )}
       keyExtractor={getRowKey}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListEmptyComponent={renderEmptyState()}
     />

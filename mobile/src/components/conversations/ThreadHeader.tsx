@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
 
-import { useConversationMute } from '@/hooks/conversations/useConversationMute';
+import { useConversationMute } from '@/hooks/conversations/useConversation';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useGroup } from '@/hooks/groups/useMyGroups';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { StackHeader } from '../ui/StackHeader';
 
@@ -37,9 +37,7 @@ function GroupHeader({ conversation }: ThreadHeaderProps): ReactElement {
     <StackHeader
       title={group?.name}
       subtitle={
-        <AppText variant="caption" color="textSecondary">
-          {t('groups.memberCount', { count: conversation.memberIds.length })}
-        </AppText>
+        <Caption>{t('groups.memberCount', { count: conversation.memberIds.length })}</Caption>
       }
       trailing={
         <>

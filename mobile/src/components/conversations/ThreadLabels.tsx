@@ -4,19 +4,19 @@ import { View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useToday } from '@/hooks/core/useToday';
+import { useToday } from '@/hooks/core/useClock';
 import { formatDayLabel } from '@/i18n/conversationText';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 
 export function DayLabel({ localDate }: { localDate: string }): ReactElement {
   const styles = useStyles();
   // Subscribes the label to language changes.
   useTranslation();
   return (
-    <AppText role="heading" variant="caption" color="textSecondary" isCentered style={styles.day}>
+    <Caption role="heading" isCentered style={styles.day}>
       {formatDayLabel(localDate, useToday())}
-    </AppText>
+    </Caption>
   );
 }
 

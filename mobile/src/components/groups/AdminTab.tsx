@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Group, JoinRequest } from '@streamside/domain/groups/group';
 
-import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import type { LiveQueryResult } from '@/hooks/core/useLiveQuery';
 
@@ -14,6 +13,7 @@ import { JoinRequestRow } from './JoinRequestRow';
 import { GroupReportsRow } from '../moderation/GroupReportsRow';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
+import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { PendingState } from '../ui/LoadStates';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -35,12 +35,11 @@ export function AdminTab({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <FlashList
+    <List
       data={requests.data}
       keyExtractor={(request) => request.id}
       renderItem={({ item }) => <JoinRequestRow request={item} />}
       ItemSeparatorComponent={Divider}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<SectionTitle title={t('groups.requests.title')} />}
       ListEmptyComponent={

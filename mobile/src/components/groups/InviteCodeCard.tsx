@@ -6,11 +6,11 @@ import type { Group } from '@streamside/domain/groups/group';
 import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
 
 import { SPACING } from '@/constants/layout';
-import { copyText } from '@/hooks/core/copyText';
-import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
+import { copyText } from '@/hooks/core/menuActions';
+import { useFittedFontSize } from '@/hooks/core/useTextScale';
 import { useInviteCode } from '@/hooks/groups/useInviteCode';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -28,9 +28,9 @@ export function InviteCodeCard({ group }: { group: Group }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <AppText variant="caption" weight="semibold" color="textSecondary" isCentered>
+      <Caption weight="semibold" isCentered>
         {t('groups.inviteCode')}
-      </AppText>
+      </Caption>
       <View style={styles.codeRow}>
         {/* The label makes a screen reader spell the code. */}
         <AppText

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { JoinRequest } from '@streamside/domain/groups/group';
 
-import { useRelativeTime } from '@/hooks/core/useRelativeTime';
+import { useRelativeTime } from '@/hooks/core/useClock';
 import { useJoinRequestDecision } from '@/hooks/groups/useJoinRequests';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { PersonRow } from '../profiles/PersonRow';
 import { Badge } from '../ui/Badge';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
+import { List } from '../ui/List';
 
 interface MemberProps {
   group: Group;
@@ -54,7 +54,7 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
   const { leaderIds, memberIds } = group;
   const userIds = useMemo(() => [...new Set([...leaderIds, ...memberIds])], [leaderIds, memberIds]);
   return (
-    <FlashList
+    <List
       data={userIds}
       extraData={group}
       keyExtractor={(userId) => userId}

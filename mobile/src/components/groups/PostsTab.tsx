@@ -9,7 +9,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { FeedEmptyState } from '../posts/FeedEmptyState';
 import { FeedList } from '../posts/FeedList';
 import { WriteButton } from '../posts/WriteButton';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
 export function PostsTab({ group: { id, description } }: { group: Group }): ReactElement {
@@ -22,9 +22,7 @@ export function PostsTab({ group: { id, description } }: { group: Group }): Reac
         header={
           description !== '' && (
             <Card style={styles.about}>
-              <AppText variant="caption" weight="semibold" color="textSecondary">
-                {t('groups.about')}
-              </AppText>
+              <Caption weight="semibold">{t('groups.about')}</Caption>
               <AppText variant="secondary">{description}</AppText>
             </Card>
           )

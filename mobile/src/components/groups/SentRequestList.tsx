@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { JoinRequest } from '@streamside/domain/groups/group';
 
 import { useTheme } from '@/hooks/core/appContexts';
-import { useRelativeTime } from '@/hooks/core/useRelativeTime';
+import { useRelativeTime } from '@/hooks/core/useClock';
 import { useRequestedGroupName } from '@/hooks/groups/useJoinRequests';
 
 import { CancelRequestButton } from './CancelRequestButton';

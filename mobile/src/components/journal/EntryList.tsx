@@ -1,6 +1,6 @@
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,20 +8,16 @@ import { useStore } from 'zustand';
 import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import type { SectionRow } from '@streamside/domain/journal/sections';
 
-import {
-  FLOATING_BUTTON_CLEARANCE,
-  NO_SCROLL_ANCHORING,
-  SCREEN_GUTTER,
-  SPACING,
-} from '@/constants/layout';
+import { FLOATING_BUTTON_CLEARANCE, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import type { Search } from '@/hooks/journal/useSearch';
 import { formatDate } from '@/i18n/dateText';
 import { i18n } from '@/i18n/i18n';
 import type { Mirror } from '@/stores/core/mirror';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { InlineError, PendingState } from '../ui/LoadStates';
 import { Notice } from '../ui/Notice';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -68,8 +64,6 @@ export function EntryList<Item>({
 }: EntryListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { isLoaded, isComplete, syncError } = useStore(mirror.status);
-  const listRef = useRef<FlashListRef<SectionRow<Item>>>(null);
-  useScrollToTop(listRef);
   useFocusEffect(useCallback(() => void mirror.syncRecords(), [mirror]));
 
   const renderRow = useCallback<ListRenderItem<SectionRow<Item>>>(
@@ -98,16 +92,12 @@ export function EntryList<Item>({
 
   const hasRows = rows.length > 0;
   return (
-    <FlashList
-      ref={listRef}
+    <List
       aria-label={label}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
@@ -123,14 +113,9 @@ export function EntryList<Item>({
             />
           )}
           {hasRows && search.query && (
-            <AppText
-              accessibilityLiveRegion="polite"
-              variant="caption"
-              color="textSecondary"
-              style={styles.note}
-            >
+            <Caption accessibilityLiveRegion="polite" style={styles.note}>
               {t('journal.resultCount', { count: search.results.length })}
-            </AppText>
+            </Caption>
           )}
         </>
       }

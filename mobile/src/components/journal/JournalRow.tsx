@@ -20,7 +20,7 @@ import { formatDate, formatShortDate } from '@/i18n/dateText';
 import { EntryRow } from './EntryRow';
 import { HighlightedPassage, HighlightedText } from './HighlightedText';
 import { TopicTile } from '../posts/TopicTile';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { IconCaption } from '../ui/IconCaption';
 
@@ -76,9 +76,7 @@ export const JournalRow = memo(function JournalRow({
             <Badge label={t('journal.answered')} icon="checkmark-circle" tint={tints.grace} />
           )}
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {hasMonth ? formatShortDate(date) : formatDate(date, 'weekdayDay')}
-        </AppText>
+        <Caption>{hasMonth ? formatShortDate(date) : formatDate(date, 'weekdayDay')}</Caption>
       </View>
       {excerpt !== '' && (
         <AppText variant="secondary" color="textSecondary" numberOfLines={query ? 2 : 1}>

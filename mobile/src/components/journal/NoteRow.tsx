@@ -16,7 +16,7 @@ import { formatDate } from '@/i18n/dateText';
 
 import { EntryRow } from './EntryRow';
 import { HighlightedPassage, HighlightedText } from './HighlightedText';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { IconCaption } from '../ui/IconCaption';
 
 const SEPARATOR = ' · ';
@@ -32,9 +32,9 @@ function DateTile({ localDate }: { localDate: string }): ReactElement {
   return (
     <View style={useStyles().tile}>
       <AppText variant="subheading">{date.getDate()}</AppText>
-      <AppText variant="caption" color="textSecondary">
+      <Caption>
         {isSunday(date) ? t('notes.sundayAbbreviation') : formatDate(date, 'shortWeekday')}
-      </AppText>
+      </Caption>
     </View>
   );
 }

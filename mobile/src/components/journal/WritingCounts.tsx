@@ -8,7 +8,7 @@ import { useSession } from '@/hooks/core/appContexts';
 import { useLocale } from '@/hooks/core/useLocale';
 import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
 /** How much of the user's writing is on this device. */
@@ -25,9 +25,7 @@ export function WritingCounts(): ReactElement {
       {(['posts', 'notes', 'drafts'] as const).map((section) => (
         <View key={section} accessible style={styles.count}>
           <AppText variant="heading">{counts[section].toLocaleString(locale)}</AppText>
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {t(`journal.export.sections.${section}`)}
-          </AppText>
+          <Caption isCentered>{t(`journal.export.sections.${section}`)}</Caption>
         </View>
       ))}
     </Card>

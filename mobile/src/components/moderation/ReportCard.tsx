@@ -7,14 +7,14 @@ import type { Report } from '@streamside/domain/moderation/report';
 
 import { SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
-import { useRelativeTime } from '@/hooks/core/useRelativeTime';
+import { useRelativeTime } from '@/hooks/core/useClock';
 import { useReportActions, useReportedContent } from '@/hooks/moderation/useGroupReports';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { ReportedContentPanel } from './ReportedContentPanel';
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -35,9 +35,7 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
         <UserAvatar userId={userId} />
         <View style={styles.authorTexts}>
           <AppText variant="label">{authorName}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {`${t(`moderation.reports.authorRoles.${type}`)} · ${relativeTime}`}
-          </AppText>
+          <Caption>{`${t(`moderation.reports.authorRoles.${type}`)} · ${relativeTime}`}</Caption>
         </View>
       </ProfileLink>
       <View style={styles.wrappingRow}>

@@ -1,11 +1,11 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { NotificationGroup } from '@streamside/domain/notifications/notificationGroups';
 
-import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useNotificationList } from '@/hooks/notifications/useNotificationList';
@@ -13,6 +13,7 @@ import { useNotificationList } from '@/hooks/notifications/useNotificationList';
 import { NotificationRow } from './NotificationRow';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { InlineError, PendingState } from '../ui/LoadStates';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -39,11 +40,10 @@ export function NotificationList(): ReactElement {
   return (
     <>
       <InlineError error={error} onRetry={retry} />
-      <FlashList
+      <List
         data={groups}
         renderItem={renderGroup}
         keyExtractor={getGroupKey}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReached={loadMore}
         ListEmptyComponent={
           <EmptyState

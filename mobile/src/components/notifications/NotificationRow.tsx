@@ -6,11 +6,11 @@ import type { NotificationGroup } from '@streamside/domain/notifications/notific
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useRelativeTime } from '@/hooks/core/useRelativeTime';
+import { useRelativeTime } from '@/hooks/core/useClock';
 import { useGroup } from '@/hooks/groups/useMyGroups';
-import { useNotificationExcerpt } from '@/hooks/notifications/useNotificationExcerpt';
+import { useNotificationExcerpt } from '@/hooks/notifications/useNotificationList';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { getNotificationRoute } from '@/services/notifications/notificationRoute';
+import { getNotificationRoute } from '@/services/notifications/notificationRoutes';
 import { describeActors, describeNotification } from '@/services/notifications/notificationText';
 
 import { NotificationAvatar } from './NotificationAvatar';

@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 
 import { BrightnessOverlay } from './BrightnessOverlay';
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 const FADE_DURATION_MS = 150;
@@ -61,9 +61,9 @@ function PhotoPlaceholder({ hasFailed }: { hasFailed: boolean }): ReactElement {
   return (
     <View style={styles.failure}>
       <Icon name="cloud-offline-outline" size={24} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" isCentered numberOfLines={2}>
+      <Caption isCentered numberOfLines={2}>
         {t('photos.loadFailed')}
-      </AppText>
+      </Caption>
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useTargetChoices } from '@/hooks/posts/useTargetChoices';
 import type { Composer } from '@/stores/posts/composerStore';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Chip, ChipRow } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -68,9 +68,9 @@ export function AudienceBar({ composer }: { composer: Composer }): ReactElement 
 
   return (
     <View style={styles.bar}>
-      <AppText variant="caption" weight="semibold" color="textSecondary" style={styles.label}>
+      <Caption weight="semibold" style={styles.label}>
         {t(isEditing && choices.length > 1 ? 'composer.audienceLocked' : 'composer.shareWith')}
-      </AppText>
+      </Caption>
       <ChipRow>
         {choices.map(({ groupId, label, isPersonal, isSelected, toggle }) => (
           <Chip

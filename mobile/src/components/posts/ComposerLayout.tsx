@@ -7,7 +7,7 @@ import { LIMITS } from '@streamside/domain/limits';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
-import { useScaledWidth } from '@/hooks/core/useScaledWidth';
+import { useScaledWidth } from '@/hooks/core/useTextScale';
 import { usePublish } from '@/hooks/posts/useComposer';
 import type { Composer } from '@/stores/posts/composerStore';
 

@@ -14,7 +14,7 @@ import type { ComposerPhotosState } from '@/hooks/posts/useComposerPhotos';
 import { PhotoEditor } from '../photos/PhotoEditor';
 import { PhotoImage } from '../photos/PhotoImage';
 import { PhotoTag } from '../photos/PhotoTag';
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
@@ -63,12 +63,12 @@ export function ComposerPhotos({ state }: { state: ComposerPhotosState }): React
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <AppText role="heading" variant="caption" weight="semibold" color="textSecondary">
+        <Caption role="heading" weight="semibold">
           {t('photos.title')}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
+        </Caption>
+        <Caption>
           {t('photos.countOfTotal', { number: photos.length, total: LIMITS.photosPerPost })}
-        </AppText>
+        </Caption>
       </View>
       <View style={styles.grid}>
         {photos.map((photo, index) => (
@@ -98,9 +98,7 @@ export function ComposerPhotos({ state }: { state: ComposerPhotosState }): React
             style={styles.tile}
           >
             <Icon name="images-outline" size={24} color="textSecondary" />
-            <AppText variant="caption" weight="semibold" color="textSecondary">
-              {t('photos.add')}
-            </AppText>
+            <Caption weight="semibold">{t('photos.add')}</Caption>
           </Touchable>
         </View>
       </View>

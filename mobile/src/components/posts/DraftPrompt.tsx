@@ -13,7 +13,7 @@ import type { Composer } from '@/stores/posts/composerStore';
 
 import { TopicTile } from './TopicTile';
 import { Button } from '../ui/Button';
-import { DividedRows } from '../ui/DividedRows';
+import { DividedRows } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';

@@ -1,12 +1,11 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 
-import { FLOATING_BUTTON_CLEARANCE, NO_SCROLL_ANCHORING } from '@/constants/layout';
+import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useFeed } from '@/hooks/posts/useFeed';
@@ -14,6 +13,7 @@ import type { FeedFilter } from '@/services/posts/feedFilter';
 
 import { PostRow } from './PostRow';
 import { Button } from '../ui/Button';
+import { List } from '../ui/List';
 import { InlineError, PendingState } from '../ui/LoadStates';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -35,9 +35,7 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const feed = useFeed(filter);
-  const listRef = useRef<FlashListRef<Post>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  useScrollToTop(listRef);
 
   async function handleRefresh(): Promise<void> {
     if (!isOnline) return;
@@ -59,14 +57,12 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
 
   const hasRefreshError = !feed.isLoadMoreError && (feed.isLoaded || feed.posts.length > 0);
   return (
-    <FlashList
-      ref={listRef}
+    <List
       aria-label={t('feed.posts')}
       data={feed.posts}
       renderItem={renderPost}
       keyExtractor={getPostKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       onEndReached={feed.isLastPageEmpty ? undefined : feed.loadMore}
       onEndReachedThreshold={1}

@@ -9,14 +9,14 @@ import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 import { TOPIC_ICONS } from '@/constants/icons';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
-import { useRelativeTime } from '@/hooks/core/useRelativeTime';
+import { useRelativeTime } from '@/hooks/core/useClock';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 
@@ -43,9 +43,9 @@ export function PostHeader({ post }: { post: Post }): ReactElement {
           <View style={styles.details}>
             {queuedState && <Icon name="time-outline" size={13} color="textSecondary" />}
             {isPrivatePost(post) && <Icon name="lock-closed" size={12} color="textSecondary" />}
-            <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.texts}>
+            <Caption numberOfLines={2} style={styles.texts}>
               {details}
-            </AppText>
+            </Caption>
           </View>
         </View>
       </ProfileLink>

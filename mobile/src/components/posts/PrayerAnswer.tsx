@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
-import { requestConfirmation } from '@/stores/overlayStore';
+import { confirmDestructiveAction } from '@/stores/overlayStore';
 
 import { AnsweredPanel } from './AnsweredPanel';
 import { Button } from '../ui/Button';
@@ -22,12 +22,11 @@ export function PrayerAnswer({ post }: { post: Post }): ReactElement {
   const openForm = (): void => navigation.navigate('AnswerPrayer', { postId: post.id });
 
   async function handleUnmark(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('lifePosts.unmark.title'),
-      message: t('lifePosts.unmark.message'),
-      confirmLabel: t('lifePosts.unmark.confirm'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDestructiveAction(
+      t('lifePosts.unmark.title'),
+      t('lifePosts.unmark.message'),
+      t('lifePosts.unmark.confirm'),
+    );
     if (isConfirmed) saveAnswer({ answeredAt: null, answerNote: '' });
   }
 

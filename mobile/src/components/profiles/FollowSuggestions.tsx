@@ -10,7 +10,7 @@ import { FollowButton } from './FollowButton';
 import { PersonRow } from './PersonRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { DividedRows } from '../ui/DividedRows';
+import { DividedRows } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionTitle } from '../ui/SectionTitle';
 

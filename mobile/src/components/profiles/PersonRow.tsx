@@ -6,7 +6,7 @@ import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { ProfileLink } from './ProfileLink';
 import { UserAvatar } from './UserAvatar';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 
 interface PersonRowProps {
   userId: string;
@@ -26,11 +26,7 @@ export function PersonRow({ userId, subtitle, children }: PersonRowProps): React
           <AppText variant="label" numberOfLines={2}>
             {name}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
         </View>
       </ProfileLink>
       <View style={styles.controls}>{children}</View>

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import type { ProfileForm } from '@/hooks/profiles/useProfileForm';
+import type { ProfileForm } from '@/hooks/profiles/useEditProfile';
 
 import { TextField } from '../ui/TextField';
 

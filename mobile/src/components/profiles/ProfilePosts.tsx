@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ProfileSummary } from './ProfileSummary';
 import { FeedList } from '../posts/FeedList';
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -34,11 +34,7 @@ export function ProfilePosts({ profile }: { profile: Profile }): ReactElement {
           <ProfileSummary profile={profile} />
           <View style={styles.postsTitle}>
             <SectionTitle title={t('profiles.posts')} />
-            {isOwn && (
-              <AppText variant="caption" color="textSecondary">
-                {t('profiles.ownPostsNote')}
-              </AppText>
-            )}
+            {isOwn && <Caption>{t('profiles.ownPostsNote')}</Caption>}
           </View>
           <Divider />
         </>

@@ -12,7 +12,7 @@ import { useSharedGroups } from '@/hooks/groups/useMyGroups';
 
 import { FollowButton } from './FollowButton';
 import { UserAvatar } from './UserAvatar';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
@@ -20,9 +20,7 @@ function Count({ count, label }: { count: number; label: string }): ReactElement
   return (
     <View accessible aria-label={`${label} ${count}`} style={styles.count}>
       <AppText variant="heading">{count}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
+      <Caption>{label}</Caption>
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { usePassageText } from '@/hooks/scripture/usePassageText';
 
 import { PendingText } from './PendingText';
 import { VerseText } from './VerseText';
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 
 export interface PassageTextProps {
   passageRef: string;
@@ -24,9 +24,7 @@ export function PassageText({ passageRef, passageLocale }: PassageTextProps): Re
   return (
     <View style={styles.content}>
       <VerseText verses={text.verses} />
-      <AppText variant="caption" color="textSecondary">
-        {formatCredit(text.translation)}
-      </AppText>
+      <Caption>{formatCredit(text.translation)}</Caption>
     </View>
   );
 }

@@ -15,7 +15,7 @@ import type { Composer } from '@/stores/posts/composerStore';
 import type { PassageTextProps } from './PassageText';
 import { PendingText } from './PendingText';
 import { VerseText } from './VerseText';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 const COLLAPSED_LINE_COUNT = 5;
@@ -56,9 +56,9 @@ export function QuotableText({
         onPressVerse={handlePressVerse}
       />
       <View style={styles.footer}>
-        <AppText variant="caption" color="textSecondary" style={styles.credit}>
+        <Caption style={styles.credit}>
           {`${formatCredit(text.translation)} · ${t('scripture.quoteHint')}`}
-        </AppText>
+        </Caption>
         {isLong && (
           <Touchable onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
             <AppText variant="caption" weight="semibold" color="accent">

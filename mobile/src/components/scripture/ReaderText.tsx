@@ -12,7 +12,7 @@ import { formatChapter } from '@/i18n/referenceText';
 
 import { TextSkeleton } from './TextSkeleton';
 import { VerseText } from './VerseText';
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { PendingState } from '../ui/LoadStates';
 
@@ -56,9 +56,7 @@ export function ReaderText({ visibleRef, passage }: ReaderTextProps): ReactEleme
           />
         </View>
       ))}
-      <AppText variant="caption" color="textSecondary">
-        {formatCredit(text.translation)}
-      </AppText>
+      <Caption>{formatCredit(text.translation)}</Caption>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 export interface GridCell {
@@ -55,11 +55,7 @@ export function SelectorGrid({
     >
       {cells.map(({ label, state, caption, onPress }) => (
         <Fragment key={label}>
-          {caption && (
-            <AppText variant="caption" color="textSecondary" style={styles.caption}>
-              {caption}
-            </AppText>
-          )}
+          {caption && <Caption style={styles.caption}>{caption}</Caption>}
           <Touchable
             aria-selected={state !== 'idle'}
             onLayout={label === initialLabel ? scrollToCell : undefined}

@@ -18,7 +18,7 @@ import { getChapterCount, getVerseCount } from '@streamside/domain/scripture/ver
 
 import { SCREEN_GUTTER } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
-import { useScaledWidth } from '@/hooks/core/useScaledWidth';
+import { useScaledWidth } from '@/hooks/core/useTextScale';
 import type { PassageSelection } from '@/hooks/scripture/usePassageSelection';
 
 import { SelectorGrid, type GridCell } from './SelectorGrid';

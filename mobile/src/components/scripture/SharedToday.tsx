@@ -7,7 +7,7 @@ import { useSharedGroups } from '@/hooks/groups/useMyGroups';
 import type { TodaySharing } from '@/hooks/scripture/useTodaySharing';
 
 import { AvatarStack } from '../profiles/AvatarStack';
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 
 function useSharingLabel({ hasWritten, sharerIds, isPartial }: TodaySharing): string | null {
   const { t } = useTranslation();
@@ -27,9 +27,7 @@ export function SharedToday({ sharing }: { sharing: TodaySharing }): ReactElemen
   return (
     <View style={styles.row}>
       {sharing.sharerIds.length > 0 && <AvatarStack userIds={sharing.sharerIds} />}
-      <AppText variant="caption" color="textSecondary" style={styles.label}>
-        {label}
-      </AppText>
+      <Caption style={styles.label}>{label}</Caption>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTodayPassage } from '@/hooks/scripture/useTodayPassage';
 
-import { AppText } from '../ui/AppText';
+import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 
@@ -22,9 +22,9 @@ export function TodayPassageButton({
   const { passage } = useTodayPassage();
   if (!passage) {
     return (
-      <AppText variant="caption" color="textSecondary">
+      <Caption>
         {t(passage === null ? 'scripture.today.none' : 'scripture.today.unavailable')}
-      </AppText>
+      </Caption>
     );
   }
 

@@ -38,3 +38,8 @@ export function AppText({
     />
   );
 }
+
+/** Small secondary text, such as a time or a hint. */
+export function Caption(props: AppTextProps): ReactElement {
+  return <AppText variant="caption" color="textSecondary" {...props} />;
+}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Card } from './Card';
-import { DividedRows } from './DividedRows';
+import { DividedRows } from './Divider';
 
 /** A card with a divider between its children. */
 export function RowCard({ children, ...viewProps }: Omit<ViewProps, 'style'>): ReactElement {

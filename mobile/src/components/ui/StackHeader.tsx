@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
+import { useFittedFontSize } from '@/hooks/core/useTextScale';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

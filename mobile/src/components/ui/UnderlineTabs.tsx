@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { IconName } from '@/constants/icons';
 import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
+import { useFittedFontSize } from '@/hooks/core/useTextScale';
 import { playLightHaptic } from '@/platform/haptics';
 
 import { AppText } from './AppText';

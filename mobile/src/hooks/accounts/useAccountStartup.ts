@@ -5,18 +5,17 @@ import { useStore } from 'zustand';
 import type { UserSettings } from '@streamside/domain/accounts/userSettings';
 
 import { getCurrentLocale } from '@/i18n/i18n';
-import { initializeAccount } from '@/services/accounts/accountSetup';
+import { initializeAccount } from '@/services/accounts/account';
 import { isAuthenticated } from '@/services/accounts/authState';
 import { getFailureReason } from '@/services/firebase/errors';
 
 import { useAppStore, useSession } from '../core/appContexts';
+import type { LoadState } from '../core/useLiveQuery';
 
 type AccountStage = 'loading' | 'setup' | 'ready';
 
-interface AccountStartup {
+interface AccountStartup extends LoadState {
   stage: AccountStage;
-  error: Error | null;
-  retry(): void;
 }
 
 function getStage(settings: UserSettings | null | undefined): AccountStage {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { completeProfileSetup } from '@/services/accounts/accountSetup';
+import { completeProfileSetup } from '@/services/accounts/account';
 import { getProviderDisplayName } from '@/services/accounts/authState';
-import { getProfileQuery } from '@/services/profiles/profileQuery';
-import { requestConfirmation } from '@/stores/overlayStore';
+import { getProfileQuery } from '@/services/profiles/profileDocument';
+import { confirmDestructiveAction } from '@/stores/overlayStore';
 
 import { useAccountDeletion } from './useAccountDeletion';
 import { useAppStore, useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
-import { useProfileForm, type ProfileForm } from '../profiles/useProfileForm';
+import { useProfileForm, type ProfileForm } from '../profiles/useEditProfile';
 
 interface Agreements {
   guidelines: boolean;
@@ -47,12 +47,11 @@ export function useProfileSetup(): ProfileSetup {
   );
 
   const removeAccount = useAction(async (message: string) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('setup.leaveTitle'),
+    const isConfirmed = await confirmDestructiveAction(
+      t('setup.leaveTitle'),
       message,
-      confirmLabel: t('setup.leaveConfirm'),
-      isDestructive: true,
-    });
+      t('setup.leaveConfirm'),
+    );
     if (isConfirmed) await deleteAccount();
   });
 

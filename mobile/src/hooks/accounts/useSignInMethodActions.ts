@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import type {
-  LinkedMethods,
-  SignInMethod,
-  SignInProvider,
+import {
+  linkEmailContract,
+  storeAppleTokenContract,
+  unlinkSignInMethodContract,
+  type LinkedMethods,
+  type SignInMethod,
+  type SignInProvider,
 } from '@streamside/domain/accounts/signInMethods';
 
-import { storeAppleToken } from '@/services/accounts/providerSignIn';
-import {
-  getSignInMethodsQuery,
-  linkEmail,
-  linkProvider,
-  unlinkSignInMethod,
-} from '@/services/accounts/signInMethods';
+import { getSignInMethodsQuery, linkProvider } from '@/services/accounts/signInMethods';
+import { invokeCallable } from '@/services/firebase/requests';
 import { showToast } from '@/stores/overlayStore';
 
 import { useAppStore, useSession } from '../core/appContexts';
@@ -40,7 +38,11 @@ export function useSignInMethodActions(): SignInMethodActions {
 
   return {
     async linkEmail(email, code) {
-      showChange('linked', 'email', await linkEmail(session, email, code));
+      showChange(
+        'linked',
+        'email',
+        await invokeCallable(session, linkEmailContract, { email, code }),
+      );
     },
 
     async linkProvider(provider) {
@@ -48,13 +50,17 @@ export function useSignInMethodActions(): SignInMethodActions {
       if (!result) return;
       showChange('linked', provider, await linkProvider(session, provider, result.credential));
       if (!result.authorizationCode) return;
-      storeAppleToken(session, result.authorizationCode).catch(
-        dependencies.errorReporter.reportError,
-      );
+      invokeCallable(session, storeAppleTokenContract, {
+        authorizationCode: result.authorizationCode,
+      }).catch(dependencies.errorReporter.reportError);
     },
 
     async unlinkMethod(method) {
-      showChange('unlinked', method, await unlinkSignInMethod(session, method));
+      showChange(
+        'unlinked',
+        method,
+        await invokeCallable(session, unlinkSignInMethodContract, { method }),
+      );
       // The mark would otherwise lead the user into a new, empty account.
       if (device.getState().lastSignInMethod === method)
         device.setState({ lastSignInMethod: null });

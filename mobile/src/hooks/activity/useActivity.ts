@@ -12,7 +12,7 @@ import {
 import { getActivitySummaryQuery } from '@/services/activity/activitySummary';
 
 import { useSession } from '../core/appContexts';
-import { useToday } from '../core/useToday';
+import { useToday } from '../core/useClock';
 import { useOwnPosts } from '../posts/useOwnPosts';
 
 export interface ActivityRecord extends ActivityCounts {

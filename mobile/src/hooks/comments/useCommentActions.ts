@@ -5,14 +5,14 @@ import type { Comment } from '@streamside/domain/comments/comment';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { getCommentTextPrefix } from '@/i18n/commentText';
+import { getCommentTextPrefix } from '@/i18n/postText';
 import type { InputTarget } from '@/stores/comments/commentStore';
-import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
 import { getCommentInputId } from './useCommentInput';
 import { useSendComment } from './useUnsentComments';
 import { useSession } from '../core/appContexts';
-import { copyText } from '../core/copyText';
+import { createCopyAction, createDeleteAction } from '../core/menuActions';
 import { useAction } from '../core/useAction';
 import { useModerationActions } from '../moderation/useModerationActions';
 
@@ -61,29 +61,18 @@ export function useCommentActions(post: Post, focusInput: () => void): CommentAc
     else showToast(t(`${textPrefix}.offline`));
   }
 
-  function createDeleteAction(performDeletion: () => void): MenuAction {
-    async function confirmDeletion(): Promise<void> {
-      const isConfirmed = await requestConfirmation({
-        title: t(`${textPrefix}.deletionTitle`),
-        message: t('comments.deletionMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      });
-      if (isConfirmed) performDeletion();
-    }
-    const label = t('common.delete');
-    return { label, icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion };
-  }
+  const createDeletion = (performDeletion: () => void): MenuAction =>
+    createDeleteAction(
+      t(`${textPrefix}.deletionTitle`),
+      t('comments.deletionMessage'),
+      performDeletion,
+    );
 
   function listActions(comment: Comment): MenuAction[] {
-    const copy: MenuAction = {
-      label: t('common.copy'),
-      icon: 'copy-outline',
-      onPress: () => copyText(comment.body),
-    };
+    const copy = createCopyAction(comment.body);
     if (unsentComments.getRecord(comment.id)) {
       if (sendingIds.getState().includes(comment.id)) return [copy];
-      return [copy, createDeleteAction(() => unsentComments.removeRecord(comment.id))];
+      return [copy, createDeletion(() => unsentComments.removeRecord(comment.id))];
     }
 
     const reply: MenuAction = {
@@ -98,7 +87,7 @@ export function useCommentActions(post: Post, focusInput: () => void): CommentAc
     return [
       ...commonActions,
       { label: t('common.edit'), icon: 'create-outline', onPress: () => startEdit(comment) },
-      createDeleteAction(() => deletion.run(comment)),
+      createDeletion(() => deletion.run(comment)),
     ];
   }
 

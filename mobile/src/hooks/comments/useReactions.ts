@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, useQueries } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -11,6 +11,7 @@ import {
 import type { Post } from '@streamside/domain/posts/post';
 
 import { playLightHaptic } from '@/platform/haptics';
+import { getProfileQuery } from '@/services/profiles/profileDocument';
 import { showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
@@ -39,4 +40,22 @@ export function useToggleReaction(post: Post): (type: ReactionType) => void {
       .toggleReaction(post, type)
       .catch((error) => showToast(t('reactions.notSaved', { reason: describeError(error) })));
   };
+}
+
+/** "You", "You and Daniel Park" or "You, Daniel Park and 4 others". */
+export function useReactionSummary(userIds: string[]): string {
+  const { t } = useTranslation();
+  const session = useSession();
+  const namedIds = userIds.slice(0, 2);
+  const profiles = useQueries({ queries: namedIds.map((id) => getProfileQuery(session, id)) });
+  const [first = '', second] = profiles.map(({ data: profile }, index) => {
+    if (namedIds[index] === session.userId) return t('common.you');
+    return profile === null ? t('common.deletedUser') : (profile?.displayName ?? '…');
+  });
+
+  const count = userIds.length - namedIds.length;
+  if (second === undefined) return first;
+  return count === 0
+    ? t('reactions.summary.pair', { first, second })
+    : t('reactions.summary.many', { first, second, count });
 }

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import type { DeliveryStatus, Message } from '@streamside/domain/conversations/message';
 
 import { playLightHaptic } from '@/platform/haptics';
-import { requestConfirmation, showMenu, type MenuAction } from '@/stores/overlayStore';
+import { showMenu } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
-import { copyText } from '../core/copyText';
+import { createCopyAction, createDeleteAction } from '../core/menuActions';
 import { useModerationActions } from '../moderation/useModerationActions';
 
 interface MessageActions {
   openMenu(): void;
   retrySend(): void;
-  confirmDeletion(): Promise<void>;
+  confirmDeletion(): void;
 }
 
 export function useMessageActions(
@@ -24,41 +24,26 @@ export function useMessageActions(
   const { userId, messages } = useSession();
   const { getMessageActions } = useModerationActions();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('conversations.message.deleteTitle'),
-      message: t(
-        status === 'sent'
-          ? 'conversations.message.deleteMessage'
-          : 'conversations.message.deleteUnsentMessage',
-      ),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) messages.deleteMessage(conversationId, message);
-  }
+  const deleteAction = createDeleteAction(
+    t('conversations.message.deleteTitle'),
+    t(`conversations.message.${status === 'sent' ? 'deleteMessage' : 'deleteUnsentMessage'}`),
+    () => messages.deleteMessage(conversationId, message),
+  );
 
   function openMenu(): void {
-    const copyAction: MenuAction = {
-      label: t('common.copy'),
-      icon: 'copy-outline',
-      onPress: () => copyText(message.body),
-    };
-    const deleteAction: MenuAction = {
-      label: t('common.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: confirmDeletion,
-    };
     const isOwn = message.senderId === userId;
     playLightHaptic();
     showMenu({
       actions: [
-        ...(message.body === '' ? [] : [copyAction]),
+        ...(message.body === '' ? [] : [createCopyAction(message.body)]),
         ...(isOwn ? [deleteAction] : getMessageActions(conversationId, message)),
       ],
     });
   }
 
-  return { openMenu, retrySend: () => messages.queue.retryWrite(message.id), confirmDeletion };
+  return {
+    openMenu,
+    retrySend: () => messages.queue.retryWrite(message.id),
+    confirmDeletion: deleteAction.onPress,
+  };
 }

@@ -1,6 +1,7 @@
 import { getDirectConversationId } from '@streamside/domain/conversations/conversation';
+import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
 
-import { openDirectConversation } from '@/services/conversations/directConversations';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
@@ -18,9 +19,10 @@ export function useOpenDirectConversation(
     else navigation.navigate('Thread', { conversationId });
   }
 
-  const creation = useAction(async (userId: string) =>
-    openThread(await openDirectConversation(session, userId)),
-  );
+  const creation = useAction(async (userId: string) => {
+    const result = await invokeCallable(session, openDirectConversationContract, { userId });
+    openThread(result.conversationId);
+  });
 
   return {
     ...creation,

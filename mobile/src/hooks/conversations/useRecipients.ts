@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import type { Group } from '@streamside/domain/groups/group';
 import { normalizeSearchText } from '@streamside/domain/search/normalizeSearchText';
 
-import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { getProfileQuery } from '@/services/profiles/profileDocument';
 
 import { useSession } from '../core/appContexts';
 import { useSharedGroups } from '../groups/useMyGroups';

@@ -7,7 +7,7 @@ import {
   isPermissionDenied,
   OfflineError,
 } from '@/services/firebase/errors';
-import { showToast } from '@/stores/overlayStore';
+import { requestConfirmation, showToast, type Confirmation } from '@/stores/overlayStore';
 
 import { useAppStore } from './appContexts';
 import { describeError } from './describeError';
@@ -69,5 +69,21 @@ export function useAction<Args extends unknown[]>(
         () => true,
         () => false,
       ),
+  };
+}
+
+/** An online-only action that asks first. It is pending only after the user has confirmed. */
+export function useConfirmedAction(
+  confirmation: Confirmation,
+  perform: () => Promise<unknown>,
+): Action<[]> {
+  const action = useAction(perform);
+  return {
+    ...action,
+    async run() {
+      // Offline, the action refuses with its reason, so there is nothing to confirm.
+      const canRun = !onlineManager.isOnline() || (await requestConfirmation(confirmation));
+      return canRun && action.run();
+    },
   };
 }

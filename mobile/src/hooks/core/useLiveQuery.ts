@@ -6,9 +6,12 @@ import type { LiveQuerySource, LiveQueryState } from '@/stores/core/liveQueries'
 
 import { useSession } from './appContexts';
 
-export interface LiveQueryResult<Data> extends LiveQueryState<Data> {
+export interface LoadState {
+  error: Error | null;
   retry(): void;
 }
+
+export type LiveQueryResult<Data> = LiveQueryState<Data> & LoadState;
 
 /** Runs the query's listener while the component is mounted and `isEnabled`. */
 export function useLiveQuery<Data>({

@@ -2,17 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Group } from '@streamside/domain/groups/group';
 
-import { fetchMyGroup } from '@/services/groups/myGroups';
+import { fetchMyGroup } from '@/services/groups/groupDocuments';
 import { getGroupQueryKey, setConfirmedGroup } from '@/stores/groups/groupStore';
 
 import { useGroup } from './useMyGroups';
 import { useSession } from '../core/appContexts';
+import type { LoadState } from '../core/useLiveQuery';
 
-interface GroupAccess {
+interface GroupAccess extends LoadState {
   /** Undefined while loading; null when it is not a shared group that the user belongs to. */
   group: Group | null | undefined;
-  error: Error | null;
-  retry(): void;
 }
 
 /** The groups listener can lag a join, so a group that it lacks is checked with the server. */

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupInput } from '@streamside/domain/groups/group';
+import { createGroupContract, updateGroupContract } from '@streamside/domain/groups/groupCallables';
 import { LIMITS } from '@streamside/domain/limits';
 
 import { createRandomId } from '@/platform/randomId';
-import { createGroup, updateGroup } from '@/services/groups/groupActions';
+import { invokeCallable } from '@/services/firebase/requests';
 import { showToast } from '@/stores/overlayStore';
 
 import { useGroup } from './useMyGroups';
@@ -42,15 +43,15 @@ export function useGroupForm(groupId: string | undefined): GroupForm {
   const allowLeaving = useDiscardGuard(form.hasChanges);
 
   async function submitNewGroup(input: GroupInput): Promise<void> {
-    const newGroupId = await createGroup(session, { ...input, requestId });
+    const created = await invokeCallable(session, createGroupContract, { ...input, requestId });
     if (!navigation.isFocused()) return;
     allowLeaving();
     // The Admin tab has the invite code, which a new leader needs first.
-    navigation.replace('GroupDetail', { groupId: newGroupId, tab: 'admin' });
+    navigation.replace('GroupDetail', { groupId: created.groupId, tab: 'admin' });
   }
 
   async function submitChanges(editedGroupId: string, input: GroupInput): Promise<void> {
-    await updateGroup(session, editedGroupId, input);
+    await invokeCallable(session, updateGroupContract, { ...input, groupId: editedGroupId });
     showToast(t('groups.form.saved'));
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { isLastLeader } from '@streamside/domain/groups/group';
+import { deleteGroupContract, leaveGroupContract } from '@streamside/domain/groups/groupCallables';
 
-import { deleteGroup, leaveGroup } from '@/services/groups/groupActions';
+import { invokeCallable } from '@/services/firebase/requests';
 import { setConfirmedGroup } from '@/stores/groups/groupStore';
 import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
 import { useGroup } from './useMyGroups';
 import { useSession } from '../core/appContexts';
+import { useConfirmedAction } from '../core/useAction';
 import { useAppNavigation } from '../core/useAppNavigation';
-import { useConfirmedAction } from '../core/useConfirmedAction';
 
 interface GroupMenu {
   /** True while the server handles leaving or deletion. */
@@ -38,7 +39,7 @@ export function useGroupMenu(groupId: string): GroupMenu {
       isDestructive: true,
     },
     async () => {
-      await leaveGroup(session, groupId);
+      await invokeCallable(session, leaveGroupContract, { groupId });
       exitGroup(t('groups.leave.done'));
     },
   );
@@ -51,7 +52,7 @@ export function useGroupMenu(groupId: string): GroupMenu {
       isDestructive: true,
     },
     async () => {
-      await deleteGroup(session, groupId);
+      await invokeCallable(session, deleteGroupContract, { groupId });
       exitGroup(t('groups.deletion.done'));
     },
   );

@@ -6,16 +6,15 @@ import { SEARCH_PAGE_SIZE, searchGroups } from '@/services/groups/groupDirectory
 
 import { useSession } from '../core/appContexts';
 import { useDebouncedValue } from '../core/useDebouncedValue';
+import type { LoadState } from '../core/useLiveQuery';
 
 const TYPING_DELAY_MS = 300;
 
-interface GroupSearch {
+interface GroupSearch extends LoadState {
   status: 'tooShort' | 'pending' | 'loaded';
   entries: DirectoryEntry[];
-  error: Error | null;
   isLoadingMore: boolean;
   loadMore(): void;
-  retry(): void;
 }
 
 export function useGroupSearch(queryText: string): GroupSearch {

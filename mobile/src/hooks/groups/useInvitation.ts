@@ -1,20 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { previewInviteContract } from '@streamside/domain/groups/groupCallables';
 import type { DirectoryEntry } from '@streamside/domain/groups/groupDirectory';
 
 import { getFailureReason } from '@/services/firebase/errors';
-import { fetchInvitedGroup } from '@/services/groups/groupInvites';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import { useGroup } from './useMyGroups';
 import { useSession } from '../core/appContexts';
 import { useAppNavigation } from '../core/useAppNavigation';
+import type { LoadState } from '../core/useLiveQuery';
 
-interface Invitation {
+interface Invitation extends LoadState {
   /** Undefined while loading; null when the code matches no group. */
   entry: DirectoryEntry | null | undefined;
-  error: Error | null;
-  retry(): void;
 }
 
 /** The group behind an invite link. A member goes straight to it, unless `isJoining`. */
@@ -23,7 +23,7 @@ export function useInvitation(inviteCode: string, isJoining: boolean): Invitatio
   const navigation = useAppNavigation();
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['invitation', inviteCode],
-    queryFn: () => fetchInvitedGroup(session, inviteCode),
+    queryFn: () => invokeCallable(session, previewInviteContract, { inviteCode }),
     gcTime: 0,
     // Each read of a wrong code counts against the rate limit.
     retry: false,

@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Group } from '@streamside/domain/groups/group';
+import { regenerateInviteCodeContract } from '@streamside/domain/groups/groupCallables';
 
 import { createInvitationText } from '@/i18n/invitationText';
-import { listenToInviteCode, regenerateInviteCode } from '@/services/groups/groupInvites';
+import { invokeCallable } from '@/services/firebase/requests';
+import { listenToInviteCode } from '@/services/groups/groupDocuments';
 import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
-import { useAction, type Action } from '../core/useAction';
-import { useConfirmedAction } from '../core/useConfirmedAction';
+import { useAction, useConfirmedAction, type Action } from '../core/useAction';
 import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';
 
 const cacheSchema = z.string().nullable();
@@ -39,7 +40,10 @@ export function useInviteCode(group: Group): InviteCode {
       confirmLabel: t('groups.invite.regenerateConfirm'),
     },
     async () => {
-      session.queryClient.setQueryData(queryKey, await regenerateInviteCode(session, group.id));
+      const { inviteCode } = await invokeCallable(session, regenerateInviteCodeContract, {
+        groupId: group.id,
+      });
+      session.queryClient.setQueryData(queryKey, inviteCode);
       showToast(t('groups.invite.regenerated'));
     },
   );

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isBlank } from '@streamside/domain/fields';
+import { joinGroupByCodeContract } from '@streamside/domain/groups/groupCallables';
 import {
   formatInviteCode,
   INVITE_CODE_LENGTH,
   normalizeInviteCode,
 } from '@streamside/domain/groups/inviteCode';
 
-import { joinGroupByCode } from '@/services/groups/groupActions';
+import { invokeCallable } from '@/services/firebase/requests';
 import { showNotice, showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
@@ -23,7 +24,9 @@ export function useJoinGroup(): Action<[inviteCode: string]> {
   const navigation = useAppNavigation();
   return useAction(
     async (inviteCode) => {
-      const { groupId, joinStatus } = await joinGroupByCode(session, inviteCode);
+      const { groupId, joinStatus } = await invokeCallable(session, joinGroupByCodeContract, {
+        inviteCode,
+      });
       if (joinStatus === 'joined') showToast(t('groups.join.joined'));
       if (joinStatus === 'requested') {
         showNotice(t('groups.join.needsApproval'), t('groups.join.needsApprovalMessage'));

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { joinRequestSchema, type Group, type JoinRequest } from '@streamside/domain/groups/group';
-import type { JoinRequestDecision } from '@streamside/domain/groups/groupCallables';
-
-import { getDirectoryEntryQuery } from '@/services/groups/groupDirectory';
 import {
-  cancelJoinRequest,
-  createJoinRequest,
-  decideJoinRequest,
-  listenToPendingRequests,
-} from '@/services/groups/joinRequests';
+  cancelJoinRequestContract,
+  createJoinRequestContract,
+  decideJoinRequestContract,
+  type JoinRequestDecision,
+} from '@streamside/domain/groups/groupCallables';
+
+import { invokeCallable } from '@/services/firebase/requests';
+import { getDirectoryEntryQuery } from '@/services/groups/groupDirectory';
+import { listenToPendingRequests } from '@/services/groups/joinRequests';
 import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { showToast } from '@/stores/overlayStore';
 
@@ -55,7 +56,7 @@ export function useCreateJoinRequest(groupId: string): Action<[]> {
   const { t } = useTranslation();
   const session = useSession();
   return useAction(async () => {
-    await createJoinRequest(session, groupId);
+    await invokeCallable(session, createJoinRequestContract, { groupId });
     showToast(t('groups.requests.sent'));
   });
 }
@@ -64,7 +65,7 @@ export function useCancelJoinRequest(groupId: string): Action<[]> {
   const { t } = useTranslation();
   const session = useSession();
   return useAction(async () => {
-    await cancelJoinRequest(session, groupId);
+    await invokeCallable(session, cancelJoinRequestContract, { groupId });
     showToast(t('groups.requests.cancelled'));
   });
 }
@@ -77,7 +78,7 @@ export function useJoinRequestDecision(
   const { t } = useTranslation();
   const session = useSession();
   return useAction(async () => {
-    await decideJoinRequest(session, { groupId, userId, decision });
+    await invokeCallable(session, decideJoinRequestContract, { groupId, userId, decision });
     showToast(t(`groups.requests.${decision}`, { name: requesterName }));
   });
 }

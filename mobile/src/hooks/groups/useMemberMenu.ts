@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@streamside/domain/groups/group';
+import {
+  promoteMemberContract,
+  removeMemberContract,
+} from '@streamside/domain/groups/groupCallables';
 
-import { promoteMember, removeMember } from '@/services/groups/groupActions';
+import { invokeCallable } from '@/services/firebase/requests';
 import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
 import { useOpenDirectConversation } from '../conversations/useOpenDirectConversation';
 import { useSession } from '../core/appContexts';
-import { useConfirmedAction } from '../core/useConfirmedAction';
+import { useConfirmedAction } from '../core/useAction';
 import { useDisplayName } from '../profiles/useProfile';
 
 interface MemberMenu {
@@ -30,7 +34,7 @@ export function useMemberMenu(group: Group, userId: string): MemberMenu {
       confirmLabel: t('groups.members.promote'),
     },
     async () => {
-      await promoteMember(session, target);
+      await invokeCallable(session, promoteMemberContract, target);
       showToast(t('groups.members.promoted', { name }));
     },
   );
@@ -43,7 +47,7 @@ export function useMemberMenu(group: Group, userId: string): MemberMenu {
       isDestructive: true,
     },
     async () => {
-      await removeMember(session, target);
+      await invokeCallable(session, removeMemberContract, target);
       showToast(t('groups.members.removed', { name }));
     },
   );

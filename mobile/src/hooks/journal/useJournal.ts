@@ -14,7 +14,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { useSearch, type Search } from './useSearch';
-import { useToday } from '../core/useToday';
+import { useToday } from '../core/useClock';
 import { useOwnPosts } from '../posts/useOwnPosts';
 
 export interface Journal {

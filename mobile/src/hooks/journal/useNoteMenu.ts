@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
-import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
+import { createDeleteAction } from '../core/menuActions';
 import { useAppNavigation } from '../core/useAppNavigation';
 
 /** Returns the function that opens the note editor's menu. */
@@ -10,14 +11,7 @@ export function useNoteMenu(editor: NoteEditor): () => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('notes.deletion.title'),
-      message: t('notes.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deleteNote(): void {
     editor.deleteNote();
     showToast(t('notes.deletion.done'));
     navigation.goBack();
@@ -29,10 +23,8 @@ export function useNoteMenu(editor: NoteEditor): () => void {
     onPress: () => editor.updateContent({ passageRef: null, passageLocale: null }),
   };
   const deleteAction: MenuAction = {
+    ...createDeleteAction(t('notes.deletion.title'), t('notes.deletion.message'), deleteNote),
     label: t('notes.deletion.action'),
-    icon: 'trash-outline',
-    isDestructive: true,
-    onPress: confirmDeletion,
   };
 
   return () => {

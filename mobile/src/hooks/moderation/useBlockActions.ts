@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation, showToast } from '@/stores/overlayStore';
+import { confirmDestructiveAction, showToast } from '@/stores/overlayStore';
 import { blockUser, unblockUser } from '@/tasks/blocking';
 
 import { useSession } from '../core/appContexts';
@@ -13,12 +13,11 @@ export function useBlockActions(): { block: BlockAction; unblock: BlockAction } 
   const session = useSession();
 
   const block = useAction(async (userId: string, name: string) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('moderation.block.title', { name }),
-      message: t('moderation.block.message'),
-      confirmLabel: t('moderation.block.confirm'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDestructiveAction(
+      t('moderation.block.title', { name }),
+      t('moderation.block.message'),
+      t('moderation.block.confirm'),
+    );
     if (!isConfirmed) return;
     await blockUser(session, userId);
     showToast(t('moderation.block.done', { name }));

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { Group } from '@streamside/domain/groups/group';
+import { resolveReportContract } from '@streamside/domain/moderation/moderationCallables';
 import { reportSchema, type Report } from '@streamside/domain/moderation/report';
 
+import { invokeCallable } from '@/services/firebase/requests';
 import {
   fetchReportedContent,
   listenToGroupReports,
   type ReportedContent,
 } from '@/services/moderation/groupReports';
-import { resolveReport } from '@/services/moderation/moderationActions';
 import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { showToast } from '@/stores/overlayStore';
 
@@ -62,7 +63,7 @@ export function useReportActions(group: Group, { id, target }: Report): ReportAc
   const navigation = useAppNavigation();
   const { postRemoval, commentRemoval } = useRemovalActions();
   const dismissal = useAction(async () => {
-    await resolveReport(session, group.id, id);
+    await invokeCallable(session, resolveReportContract, { groupId: group.id, reportId: id });
     showToast(t('moderation.reports.dismissed'));
   });
 

@@ -6,7 +6,7 @@ import { canRemoveComment, findModeratedGroups } from '@streamside/domain/modera
 import type { ReportTarget } from '@streamside/domain/moderation/report';
 import type { Post } from '@streamside/domain/posts/post';
 
-import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { getProfileQuery } from '@/services/profiles/profileDocument';
 import type { MenuAction } from '@/stores/overlayStore';
 
 import { useBlockActions } from './useBlockActions';

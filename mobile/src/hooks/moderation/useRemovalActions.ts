@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@streamside/domain/groups/group';
+import {
+  removeCommentContract,
+  removePostFromGroupContract,
+} from '@streamside/domain/moderation/moderationCallables';
 import { canViewPost, restrictTargets } from '@streamside/domain/posts/postTargets';
 
 import { updateCachedComment } from '@/services/comments/commentCache';
-import { removeComment, removePostFromGroup } from '@/services/moderation/moderationActions';
+import { invokeCallable } from '@/services/firebase/requests';
 import { getFeedQueryKey } from '@/services/posts/postCache';
-import { requestConfirmation, showToast } from '@/stores/overlayStore';
+import { confirmDestructiveAction, showToast } from '@/stores/overlayStore';
 import type { Session } from '@/stores/session';
 
 import { useSession } from '../core/appContexts';
@@ -35,15 +39,13 @@ export function useRemovalActions(): RemovalActions {
   const { t } = useTranslation();
   const session = useSession();
 
-  function confirmRemoval(title: string, message: string): Promise<boolean> {
-    const confirmLabel = t('moderation.remove');
-    return requestConfirmation({ title, message, confirmLabel, isDestructive: true });
-  }
+  const confirmRemoval = (title: string, message: string): Promise<boolean> =>
+    confirmDestructiveAction(title, message, t('moderation.remove'));
 
   const postRemoval = useAction(async ({ id: groupId, name }: Group, postId: string) => {
     const title = t('moderation.postRemoval.title', { name });
     if (!(await confirmRemoval(title, t('moderation.postRemoval.message')))) return;
-    await removePostFromGroup(session, groupId, postId);
+    await invokeCallable(session, removePostFromGroupContract, { groupId, postId });
     removeCachedTarget(session, groupId, postId);
     showToast(t('moderation.postRemoval.done', { name }));
   });
@@ -51,7 +53,7 @@ export function useRemovalActions(): RemovalActions {
   const commentRemoval = useAction(async (postId: string, commentId: string) => {
     const title = t('moderation.commentRemoval.title');
     if (!(await confirmRemoval(title, t('moderation.commentRemoval.message')))) return;
-    await removeComment(session, postId, commentId);
+    await invokeCallable(session, removeCommentContract, { postId, commentId });
     const erasure = { body: '', deletedAt: Date.now() };
     updateCachedComment(session.queryClient, { postId, id: commentId }, erasure);
     showToast(t('moderation.commentRemoval.done'));

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@streamside/domain/limits';
+import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
 import type { ReportReason, ReportTarget } from '@streamside/domain/moderation/report';
 
-import { reportContent } from '@/services/moderation/moderationActions';
+import { invokeCallable } from '@/services/firebase/requests';
 import { showToast } from '@/stores/overlayStore';
 import { blockUser } from '@/tasks/blocking';
 
@@ -39,7 +40,11 @@ export function useReportForm(target: ReportTarget): ReportForm {
       if (!values || reason === null) return;
       // First, because repeating it after a failure is harmless and repeating the report is not.
       if (isBlockChecked) await blockUser(session, target.userId);
-      await reportContent(session, { target, reason, details: values.details });
+      await invokeCallable(session, reportContentContract, {
+        target,
+        reason,
+        details: values.details,
+      });
       showToast(t('moderation.report.done'));
       allowLeaving();
       if (navigation.isFocused()) navigation.goBack();

@@ -3,7 +3,7 @@ import { use, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { subscribeToForeground } from '@/platform/appActivity';
-import { getAlertRoute, isSubjectOpen } from '@/services/notifications/alertRoutes';
+import { getAlertRoute, isSubjectOpen } from '@/services/notifications/notificationRoutes';
 import { startLiveAlerts } from '@/tasks/liveAlerts';
 import { syncPushToken } from '@/tasks/pushToken';
 

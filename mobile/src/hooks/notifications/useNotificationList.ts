@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
@@ -11,10 +12,13 @@ import {
 } from '@streamside/domain/notifications/notificationGroups';
 
 import { listenToNotifications } from '@/services/notifications/notificationDocuments';
+import { getExcerptQuery, getPostExcerpt } from '@/services/notifications/notificationExcerpt';
+import { findCachedPost } from '@/services/posts/postCache';
 
 import { useMarkNotificationsAsRead, useUnreadNotifications } from './useUnreadNotifications';
 import { useSession } from '../core/appContexts';
 import { useLiveList, type LiveList } from '../core/useLiveList';
+import { useOwnPosts } from '../posts/useOwnPosts';
 import { useUnblockedItems } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZE = 40;
@@ -53,4 +57,19 @@ export function useNotificationList(): NotificationList {
     if (visibleItems.length === 0) loadMore();
   });
   return { ...list, groups };
+}
+
+/** Empty while loading. A post that is already cached costs no read. */
+export function useNotificationExcerpt(
+  postId: string,
+  commentId: ActivityNotification['commentId'],
+): string {
+  const session = useSession();
+  const ownPost = useOwnPosts(({ postsById }) => postsById[postId]);
+  const localPost = commentId === null && (ownPost ?? findCachedPost(session.queryClient, postId));
+  const { data } = useQuery({
+    ...getExcerptQuery(session, postId, commentId),
+    enabled: !localPost,
+  });
+  return localPost ? getPostExcerpt(localPost) : (data ?? '');
 }

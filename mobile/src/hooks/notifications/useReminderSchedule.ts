@@ -13,8 +13,8 @@ import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
 
 import { getChannelNames, useNotificationPermission } from './useNotificationPermission';
 import { useSession } from '../core/appContexts';
+import { useToday } from '../core/useClock';
 import { useLocale } from '../core/useLocale';
-import { useToday } from '../core/useToday';
 import { useOwnPosts } from '../posts/useOwnPosts';
 
 function selectReminderPrefs(prefs: ReminderPrefs | null | undefined): ReminderPrefs | null {

@@ -8,7 +8,7 @@ import { getUserPath } from '@streamside/domain/photos/photoKeys';
 
 import { writeAvatar } from '@/services/photos/avatar';
 import { discardStagedPhotos, stageEditedPhoto } from '@/services/photos/stagedPhotos';
-import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { getProfileQuery } from '@/services/profiles/profileDocument';
 import { showToast, type MenuAction } from '@/stores/overlayStore';
 
 import { usePhotoPicker } from './usePhotoPicker';

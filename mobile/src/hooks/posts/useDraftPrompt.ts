@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Post } from '@streamside/domain/posts/post';
 import { hasWrittenContent } from '@streamside/domain/posts/postContent';
 
-import { requestConfirmation } from '@/stores/overlayStore';
+import { confirmDestructiveAction } from '@/stores/overlayStore';
 import type { Composer } from '@/stores/posts/composerStore';
 
 import { getComposerRoute } from './composerRoute';
@@ -50,12 +50,11 @@ export function useDraftPrompt(composer: Composer): DraftPrompt {
     resumeDraft: composer.resumeDraft,
     dismiss: () => setIsDismissed(true),
     async confirmDiscard(draft) {
-      const isConfirmed = await requestConfirmation({
-        title: t('composer.drafts.discardTitle'),
-        message: t('composer.drafts.discardMessage'),
-        confirmLabel: t('common.discard'),
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmDestructiveAction(
+        t('composer.drafts.discardTitle'),
+        t('composer.drafts.discardMessage'),
+        t('common.discard'),
+      );
       if (isConfirmed) posts.deletePost(draft);
     },
   };

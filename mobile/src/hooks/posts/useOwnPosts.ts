@@ -1,7 +1,5 @@
 import { useStore } from 'zustand';
-
 import type { OwnPosts } from '@/services/posts/ownPosts';
-
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';
 

@@ -11,7 +11,7 @@ import type { Session } from '@/stores/session';
 
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
-import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';
+import { useLiveQuery, type LoadState } from '../core/useLiveQuery';
 import { useIsBlocked } from '../profiles/useRelationships';
 
 const cacheSchema = postSchema.nullable();
@@ -37,7 +37,7 @@ function listenToVisiblePost(
 }
 
 /** One post, live. It shows at once from a feed, the mirror or the write queue. */
-export function usePost(postId: string): PostStatus & Omit<LiveQueryResult<Post>, 'data'> {
+export function usePost(postId: string): PostStatus & LoadState {
   const session = useSession();
   const ownPost = useOwnPosts(({ postsById }) => postsById[postId]);
   const { data, error, retry } = useLiveQuery<Post | null>({

@@ -8,6 +8,7 @@ import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/sto
 
 import { getComposerRoute } from './composerRoute';
 import { useSession } from '../core/appContexts';
+import { createDeleteAction } from '../core/menuActions';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useSharedGroups } from '../groups/useMyGroups';
 import { useModerationActions } from '../moderation/useModerationActions';
@@ -31,14 +32,7 @@ export function usePostMenu(): (post: Post) => void {
     showToast(t(onlineManager.isOnline() ? 'posts.makePrivate.done' : 'posts.makePrivate.queued'));
   }
 
-  async function confirmDeletion(post: Post): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('posts.deletion.title'),
-      message: t('posts.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  function deletePost(post: Post): void {
     navigation.goBack();
     posts.deletePost(post);
     showToast(t('posts.deletion.done'));
@@ -62,12 +56,9 @@ export function usePostMenu(): (post: Post) => void {
         icon: 'lock-closed-outline',
         onPress: () => confirmMakePrivate(post),
       },
-      {
-        label: t('common.delete'),
-        icon: 'trash-outline',
-        isDestructive: true,
-        onPress: () => confirmDeletion(post),
-      },
+      createDeleteAction(t('posts.deletion.title'), t('posts.deletion.message'), () =>
+        deletePost(post),
+      ),
     ];
   }
 

@@ -1,18 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LIMITS } from '@streamside/domain/limits';
 import type { ProfileInput } from '@streamside/domain/profiles/profile';
 
-import { updateProfile } from '@/services/profiles/profileDocument';
-import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { getProfileQuery, updateProfile } from '@/services/profiles/profileDocument';
 import { showToast } from '@/stores/overlayStore';
 
 import { useProfile } from './useProfile';
-import { useProfileForm, type ProfileForm } from './useProfileForm';
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
+import { useTextForm, type TextForm } from '../core/useTextForm';
+
+export type ProfileForm = TextForm<keyof ProfileInput>;
+
+export function useProfileForm(initialValues: ProfileInput): ProfileForm {
+  return useTextForm(initialValues, {
+    displayName: [1, LIMITS.displayNameLength],
+    churchName: [0, LIMITS.churchNameLength],
+  });
+}
 
 /** The Profile screen, which opens the form, has already loaded the user's profile. */
 export function useEditProfile(): { form: ProfileForm; submit: Action<[]> } {

@@ -5,7 +5,7 @@ import { LIMITS } from '@streamside/domain/limits';
 
 import { playLightHaptic } from '@/platform/haptics';
 import { isPermissionDenied } from '@/services/firebase/errors';
-import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { getProfileQuery } from '@/services/profiles/profileDocument';
 import { setFollowing } from '@/services/profiles/relationships';
 import { showToast } from '@/stores/overlayStore';
 import { setConfirmedFollow } from '@/stores/profiles/relationshipStore';

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { profileSchema, type Profile } from '@streamside/domain/profiles/profile';
 
-import { listenToProfile } from '@/services/profiles/profileDocument';
-import { getProfileQuery } from '@/services/profiles/profileQuery';
+import { getProfileQuery, listenToProfile } from '@/services/profiles/profileDocument';
 
 import { useSession } from '../core/appContexts';
 import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';

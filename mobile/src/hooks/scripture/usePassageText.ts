@@ -8,12 +8,11 @@ import { getChapterQuery } from '@/services/scripture/chapterQuery';
 import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
 
 import { useSession } from '../core/appContexts';
+import type { LoadState } from '../core/useLiveQuery';
 
-export interface PassageTextResult {
+export interface PassageTextResult extends LoadState {
   /** Undefined until it is known; null when no imported translation has it. */
   text: PassageText | null | undefined;
-  error: Error | null;
-  retry(): void;
 }
 
 /** A cached daily passage brings its own text, so it is readable offline and costs no read. */

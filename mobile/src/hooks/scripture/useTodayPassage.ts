@@ -7,15 +7,14 @@ import { parsePassageRef } from '@streamside/domain/scripture/passage';
 import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
 
 import { useSession } from '../core/appContexts';
+import { useToday } from '../core/useClock';
+import type { LoadState } from '../core/useLiveQuery';
 import { useLocale } from '../core/useLocale';
-import { useToday } from '../core/useToday';
 
-export interface TodayPassage {
+export interface TodayPassage extends LoadState {
   today: string;
   /** Undefined until it is known; null when today has none. */
   passage: DailyPassage | null | undefined;
-  error: Error | null;
-  retry(): void;
 }
 
 export function useTodayPassage(): TodayPassage {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AvatarPicker } from '@/components/photos/AvatarPicker';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, Caption } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -62,9 +62,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
             />
           </View>
         ))}
-        <AppText variant="caption" color="textSecondary">
-          {t('setup.consentDetails')}
-        </AppText>
+        <Caption>{t('setup.consentDetails')}</Caption>
       </View>
       <View style={styles.exits}>
         {(['haveAccount', 'decline'] as const).map((exit) => (

@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SignInButtons } from '@/components/accounts/SignInButtons';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, Caption } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useFittedFontSize } from '@/hooks/core/useFittedFontSize';
+import { useFittedFontSize } from '@/hooks/core/useTextScale';
 import type { ScreenProps } from '@/types/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
@@ -44,9 +44,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <View style={[styles.panel, { paddingBottom: bottom + SPACING.sm }]}>
         <SignInButtons onPressEmail={() => navigation.navigate('Email')} />
         <View>
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {t('auth.agreement')}
-          </AppText>
+          <Caption isCentered>{t('auth.agreement')}</Caption>
           <View style={styles.links}>
             {(['guidelines', 'privacy'] as const).map((document) => (
               <Button

@@ -9,7 +9,7 @@ import { AttendanceCalendar } from '@/components/activity/AttendanceCalendar';
 import { MonthlyChart } from '@/components/activity/MonthlyChart';
 import { StreakCard } from '@/components/activity/StreakCard';
 import { MyProfileButton } from '@/components/profiles/ProfileLink';
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError, PendingState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
@@ -32,9 +32,7 @@ function ActivityContent({ activity }: { activity: ActivityRecord }): ReactEleme
         onMoveMonth={(monthDelta) => setMonthOffset(monthOffset + monthDelta)}
       />
       <MonthlyChart activity={activity} month={month} />
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {t('activity.onlyYou')}
-      </AppText>
+      <Caption isCentered>{t('activity.onlyYou')}</Caption>
     </View>
   );
 }

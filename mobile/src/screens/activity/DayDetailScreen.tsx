@@ -7,14 +7,14 @@ import { parseLocalDate } from '@streamside/domain/dates/localDate';
 
 import { JournalRow } from '@/components/journal/JournalRow';
 import { NoteRow } from '@/components/journal/NoteRow';
-import { DividedRows } from '@/components/ui/DividedRows';
+import { DividedRows } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PendingState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
-import { useToday } from '@/hooks/core/useToday';
+import { useToday } from '@/hooks/core/useClock';
 import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 import { formatDate } from '@/i18n/dateText';
 import type { ScreenProps } from '@/types/routes';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { SearchResultRow } from '@/components/groups/SearchResultRow';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { InlineError, PendingState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { KeyboardScreen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { NO_SCROLL_ANCHORING, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useGroupSearch } from '@/hooks/groups/useGroupSearch';
 import { useMyJoinRequests } from '@/hooks/groups/useJoinRequests';
 import type { ScreenProps } from '@/types/routes';
@@ -51,7 +51,7 @@ export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): R
           onChangeText={setQueryText}
         />
       </View>
-      <FlashList
+      <List
         data={search.entries}
         extraData={requests}
         keyExtractor={(entry) => entry.id}
@@ -64,9 +64,6 @@ export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): R
             />
           </View>
         )}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReached={search.loadMore}
         ListEmptyComponent={emptyStates[search.status]}
         ListFooterComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { BlockedUserRow } from '@/components/moderation/BlockedUserRow';
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { PendingState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -30,7 +30,7 @@ function BlockedUserList(): ReactElement {
     );
   }
   return (
-    <FlashList
+    <List
       data={userIds}
       keyExtractor={(userId) => userId}
       // The key keeps a recycled row from inheriting another user's busy state.

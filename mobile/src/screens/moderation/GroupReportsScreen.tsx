@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ReportCard } from '@/components/moderation/ReportCard';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { InlineError, PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -32,7 +32,7 @@ function ReportList({ groupId }: { groupId: string }): ReactElement {
           message={t('moderation.reports.emptyMessage')}
         />
       ) : (
-        <FlashList
+        <List
           data={reports}
           keyExtractor={({ id }) => id}
           // The key keeps a recycled card from inheriting another report's busy state.

@@ -3,12 +3,9 @@ import { linkWithCredential, unlink, type AuthCredential, type User } from 'fire
 
 import {
   linkedMethodsSchema,
-  linkEmailContract,
   listSignInMethodsContract,
   PROVIDER_IDS,
-  unlinkSignInMethodContract,
   type LinkedMethods,
-  type SignInMethod,
   type SignInProvider,
 } from '@streamside/domain/accounts/signInMethods';
 import type { FailureReason } from '@streamside/domain/callable';
@@ -71,19 +68,4 @@ export async function linkProvider(
     throw error;
   }
   return fetchSignInMethods(context);
-}
-
-export function linkEmail(
-  context: ServiceContext,
-  email: string,
-  code: string,
-): Promise<LinkedMethods> {
-  return invokeCallable(context, linkEmailContract, { email, code });
-}
-
-export function unlinkSignInMethod(
-  context: ServiceContext,
-  method: SignInMethod,
-): Promise<LinkedMethods> {
-  return invokeCallable(context, unlinkSignInMethodContract, { method });
 }

@@ -122,7 +122,7 @@ export async function invokeCallable<Input extends z.ZodType, Output extends z.Z
   { functions }: Pick<FirebaseClient, 'functions'>,
   contract: CallableContract<Input, Output>,
   input: z.input<Input>,
-  timeoutMs: number = getRequestOptions(functions).requestTimeoutMs,
+  timeoutMs: number = contract.timeoutMs ?? getRequestOptions(functions).requestTimeoutMs,
 ): Promise<z.output<Output>> {
   // The SDK's own timeout starts only after it has an auth token.
   const callable = httpsCallable(functions, contract.name, { timeout: timeoutMs });

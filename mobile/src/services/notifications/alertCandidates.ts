@@ -9,7 +9,7 @@ import { i18n } from '@/i18n/i18n';
 
 import { describeNotification } from './notificationText';
 import type { ServiceContext } from '../firebase/serviceContext';
-import { getProfileQuery } from '../profiles/profileQuery';
+import { getProfileQuery } from '../profiles/profileDocument';
 
 /** An alert whose text is fetched only if it is to be shown. */
 export interface AlertCandidate extends Omit<Alert, 'title' | 'body'> {

@@ -1,6 +1,8 @@
+import { queryOptions } from '@tanstack/react-query';
 import { doc } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
+import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
 import {
   profileSchema,
   type Profile,
@@ -8,8 +10,22 @@ import {
 } from '@streamside/domain/profiles/profile';
 
 import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
-import { commitTransaction } from '../firebase/requests';
+import { commitTransaction, fetchDocument } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+
+const PROFILE_STALE_TIME_MS = 30 * 60_000;
+
+/** The data is null when the account was deleted. */
+export function getProfileQuery({ firestore }: ServiceContext, userId: string) {
+  return queryOptions({
+    queryKey: ['profile', userId],
+    queryFn: () => fetchDocument(doc(firestore, COLLECTIONS.users, userId), profileSchema),
+    staleTime: PROFILE_STALE_TIME_MS,
+    // A name has no Retry button of its own.
+    refetchInterval: ({ state }) => (state.error ? REQUEST_TIMEOUT_MS : false),
+    meta: { cacheSchema: profileSchema.nullable() },
+  });
+}
 
 export function listenToProfile(
   { firestore }: ServiceContext,

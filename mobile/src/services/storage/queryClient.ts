@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { isPermissionDenied, RequestTimeoutError } from '../firebase/errors';
 
@@ -14,4 +14,10 @@ export function createQueryClient(): QueryClient {
       },
     },
   });
+}
+
+/** For queries whose inputs changed. Invalidation alone would let a first fetch in flight finish. */
+export async function reloadQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { groupSchema, type Group } from '@streamside/domain/groups/group';
 
-import { listenToMyGroups } from '@/services/groups/myGroups';
+import { listenToMyGroups } from '@/services/groups/groupDocuments';
 import { evictCachedPhotos } from '@/services/photos/stagedPhotos';
 import { FEEDS_QUERY_KEY, POSTS_QUERY_KEY } from '@/services/posts/postCache';
-import { reloadQueries } from '@/services/storage/reloadQueries';
+import { reloadQueries } from '@/services/storage/queryClient';
 
 import type { LiveQuery } from '../core/liveQueries';
 import { getSessionQuery, type StoreContext } from '../core/storeContext';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getFeedQueryKey } from '@/services/posts/postCache';
 import { listenToFolloweeIds } from '@/services/profiles/relationships';
-import { reloadQueries } from '@/services/storage/reloadQueries';
+import { reloadQueries } from '@/services/storage/queryClient';
 
 import type { LiveQuery } from '../core/liveQueries';
 import { getSessionQuery, type StoreContext } from '../core/storeContext';

@@ -9,3 +9,10 @@ export function useFittedFontSize(variant: TextVariant, maxWidthFraction: number
   const { fontSize } = useTheme().getTextStyle(variant);
   return Math.min(fontSize, Math.round(useWindowDimensions().width * maxWidthFraction));
 }
+
+/** Converts a width at the default text size to the width that the same text needs now. */
+export function useScaledWidth(width: number): number {
+  const { fontScale } = useWindowDimensions();
+  const { textScale, maxFontSizeMultiplier } = useTheme();
+  return width * textScale * Math.min(fontScale, maxFontSizeMultiplier);
+}

@@ -1,11 +1,20 @@
-import { signInWithCredential, updateProfile } from 'firebase/auth';
+import { signInWithCredential, signInWithCustomToken, updateProfile } from 'firebase/auth';
 
-import { storeAppleTokenContract } from '@streamside/domain/accounts/signInMethods';
+import { verifyEmailCodeContract } from '@streamside/domain/accounts/emailCode';
 
 import type { ProviderCredential } from '@/platform/credentialProvider';
 import type { FirebaseClient } from '@/platform/firebaseClient';
 
 import { invokeCallable, runWithTimeout } from '../firebase/requests';
+
+export async function signInWithEmailCode(
+  client: FirebaseClient,
+  email: string,
+  code: string,
+): Promise<void> {
+  const { customToken } = await invokeCallable(client, verifyEmailCodeContract, { email, code });
+  await runWithTimeout(signInWithCustomToken(client.auth, customToken));
+}
 
 /** Resolves to the id of the signed-in user. */
 export async function signInWithProvider(
@@ -15,12 +24,4 @@ export async function signInWithProvider(
   const { user } = await runWithTimeout(signInWithCredential(auth, credential));
   if (displayName) await runWithTimeout(updateProfile(user, { displayName }));
   return user.uid;
-}
-
-/** Lets the server revoke the Apple authorization when the user unlinks it or leaves. */
-export async function storeAppleToken(
-  client: FirebaseClient,
-  authorizationCode: string,
-): Promise<void> {
-  await invokeCallable(client, storeAppleTokenContract, { authorizationCode });
 }

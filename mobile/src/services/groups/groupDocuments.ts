@@ -1,10 +1,15 @@
 import { collection, doc, query, where, type Query } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
-import { groupSchema, type Group } from '@streamside/domain/groups/group';
+import { groupInviteSchema, groupSchema, type Group } from '@streamside/domain/groups/group';
 
 import { isPermissionDenied } from '../firebase/errors';
-import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
+import {
+  listenToDocument,
+  listenToQuery,
+  type Observer,
+  type Unsubscribe,
+} from '../firebase/listeners';
 import { fetchDocument, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
@@ -36,4 +41,17 @@ export async function fetchMyGroup(
     if (isPermissionDenied(error)) return null;
     throw error;
   }
+}
+
+/** A listener, since another leader can replace the code at any time. */
+export function listenToInviteCode(
+  { firestore }: ServiceContext,
+  groupId: string,
+  observer: Observer<string | null>,
+): Unsubscribe {
+  return listenToDocument(
+    doc(firestore, COLLECTIONS.groupInvites, groupId),
+    groupInviteSchema.transform((invite) => invite.inviteCode),
+    observer,
+  );
 }

@@ -3,22 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
 
 import { resolvePhotoUri, stagePhoto } from '@/services/photos/stagedPhotos';
+import { overlayStore } from '@/stores/overlayStore';
 
-import {
-  readDocument,
-  readDocuments,
-  where,
-  writeDocuments,
-} from '../../../../tests/support/database';
-import {
-  createPostContent,
-  createTestGroup,
-  createTestUser,
-} from '../../../../tests/support/fixtures';
-import { createImageUri } from '../../../../tests/support/imageMocks';
-import { startHeadlessApp } from '../../../../tests/support/testDevice';
-import { waitUntil } from '../../../../tests/support/waitUntil';
-import { overlayStore } from '../overlayStore';
+import { readDocument, readDocuments, where, writeDocuments } from '../support/database';
+import { createPostContent, createTestGroup, createTestUser } from '../support/fixtures';
+import { createImageUri } from '../support/imageMocks';
+import { startHeadlessApp } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
 
 /** A device with a new life post in its composer. `beforePut` and `afterPut` surround each upload. */
 async function setUpPhotoPost(photoCount: number) {
