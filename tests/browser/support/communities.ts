@@ -1,7 +1,9 @@
 import type { Community } from '../../../dev/seed/community';
 
+const { SEED_SUFFIX = '' } = process.env;
+
 export const SCREENSHOT_COMMUNITIES = {
-  english: { id: 'en', locale: 'en', textSize: 'default' },
-  korean: { id: 'ko', locale: 'ko', textSize: 'default' },
-  largestText: { id: 'large', locale: 'en', textSize: 'largest' },
+  english: { id: `en${SEED_SUFFIX}`, locale: 'en', textSize: 'default' },
+  korean: { id: `ko${SEED_SUFFIX}`, locale: 'ko', textSize: 'default' },
+  largestText: { id: `large${SEED_SUFFIX}`, locale: 'en', textSize: 'largest' },
 } satisfies Record<string, Community>;
