@@ -1,6 +1,12 @@
 import { isBlank } from '../fields';
 import { LIMITS } from '../limits';
-import { MEDITATION_PARTS, type LifeCategory, type PostContent, type PostKind } from './post';
+import {
+  MEDITATION_PARTS,
+  type LifeCategory,
+  type MeditationPart,
+  type PostContent,
+  type PostKind,
+} from './post';
 
 const POST_TEXT_FIELDS = [...MEDITATION_PARTS, 'body'] as const;
 
@@ -33,6 +39,13 @@ export function createEmptyContent(kind: PostKind, targetGroupIds: string[]): Po
 /** The non-blank text fields, in display order. */
 export function getPostTexts(content: PostContent): string[] {
   return POST_TEXT_FIELDS.map((field) => content[field].trim()).filter(Boolean);
+}
+
+const PREVIEW_PARTS = ['application', 'observation', 'interpretation'] as const;
+
+/** The part that a feed row shows under the rhema. */
+export function findPreviewPart(content: PostContent): MeditationPart | undefined {
+  return PREVIEW_PARTS.find((part) => content[part] !== '');
 }
 
 export function hasWrittenContent(content: PostContent): boolean {

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     gap: SPACING.sm,
   },
   comments: {
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.chip,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.xs,
     gap: 6,
   },
   label: { flexShrink: 1 },

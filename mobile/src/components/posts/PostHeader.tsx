@@ -19,9 +19,10 @@ import { UserAvatar } from '../profiles/UserAvatar';
 import { AppText, Caption } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
+import { NewDot } from '../ui/NewDot';
 
 /** The author, the audience, the time or queued state, and the kind of post. */
-export function PostHeader({ post }: { post: Post }): ReactElement {
+export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const authorName = useDisplayName(post.authorId);
@@ -34,12 +35,19 @@ export function PostHeader({ post }: { post: Post }): ReactElement {
 
   return (
     <View style={styles.header}>
-      <ProfileLink userId={post.authorId} aria-valuetext={details} style={styles.author}>
+      <ProfileLink
+        userId={post.authorId}
+        aria-valuetext={isNew ? `${t('common.new')} · ${details}` : details}
+        style={styles.author}
+      >
         <UserAvatar userId={post.authorId} />
         <View style={styles.texts}>
-          <AppText variant="label" numberOfLines={1}>
-            {authorName}
-          </AppText>
+          <View style={styles.details}>
+            <AppText variant="label" numberOfLines={1} style={styles.name}>
+              {authorName}
+            </AppText>
+            {isNew && <NewDot />}
+          </View>
           <View style={styles.details}>
             {queuedState && <Icon name="time-outline" size={13} color="textSecondary" />}
             {isPrivatePost(post) && <Icon name="lock-closed" size={12} color="textSecondary" />}
@@ -66,5 +74,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   texts: { flex: 1 },
+  name: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
-import { getPostTexts } from '@streamside/domain/posts/postContent';
+import { findPreviewPart } from '@streamside/domain/posts/postContent';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
@@ -17,15 +18,22 @@ import { PostPhotoPreview } from '../photos/PostPhotoPreview';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
-export const PostRow = memo(function PostRow({ post }: { post: Post }): ReactElement {
+interface PostRowProps {
+  post: Post;
+  /** The user has not seen the post yet. */
+  isNew?: boolean;
+}
+
+export const PostRow = memo(function PostRow({ post, isNew }: PostRowProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const locale = useLocale();
   const navigation = useAppNavigation();
-  const preview = getPostTexts({ ...post, rhema: '' }).join(' ');
+  const part = findPreviewPart(post);
 
   return (
     <View style={styles.row}>
-      <PostHeader post={post} />
+      <PostHeader post={post} isNew={isNew} />
       <Touchable
         onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
         style={styles.content}
@@ -36,15 +44,19 @@ export const PostRow = memo(function PostRow({ post }: { post: Post }): ReactEle
           </AppText>
         )}
         {post.rhema !== '' && (
-          <AppText variant="scripture" numberOfLines={3}>
+          <AppText variant="scripture" numberOfLines={2}>
             {post.rhema}
           </AppText>
         )}
-        {preview !== '' && (
+        {part && (
           <AppText color={post.rhema ? 'textSecondary' : 'text'} numberOfLines={post.rhema ? 2 : 4}>
-            {preview}
+            <AppText variant="secondary" weight="semibold" color="accent">
+              {`${t(`posts.parts.${part}`)} `}
+            </AppText>
+            <Text>{post[part]}</Text>
           </AppText>
         )}
+        {post.body !== '' && <AppText numberOfLines={4}>{post.body}</AppText>}
         <PostPhotoPreview post={post} />
         <AnsweredPanel post={post} />
       </Touchable>

@@ -1,21 +1,58 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { ListStateContext } from '@/hooks/core/listState';
 
-import { Button, type ButtonProps } from './Button';
+import { AppText } from './AppText';
+import type { ButtonProps } from './Button';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
-export function FloatingButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
-  return <Button icon="create-outline" style={useStyles().button} {...props} />;
+/**
+ * Drops its label once the screen's list is scrolled. Under an empty list it takes a row of its own,
+ * so that it covers no action of the empty state.
+ */
+export function FloatingButton({
+  label,
+  onPress,
+}: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
+  const styles = useStyles();
+  const listState = use(ListStateContext);
+  const isEmpty = useStore(listState, (state) => state.isEmpty);
+  const hasLabel = useStore(listState, (state) => state.isEmpty || !state.isScrolled);
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, hasLabel && styles.labeled, !isEmpty && styles.floating]}
+    >
+      <Icon name="create-outline" size={22} color="onInverse" />
+      {hasLabel && (
+        <AppText variant="label" color="onInverse">
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    position: 'absolute',
-    right: SCREEN_GUTTER,
-    bottom: SPACING.lg,
-    paddingHorizontal: SPACING.xl,
+    alignSelf: 'flex-end',
+    minWidth: SIZE.button,
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginRight: SCREEN_GUTTER,
+    marginBottom: SPACING.lg,
     borderRadius: RADIUS.pill,
+    backgroundColor: colors.inverse,
     boxShadow: `0 6px 16px -4px ${colors.backdrop}`,
   },
+  labeled: { paddingHorizontal: SPACING.xl },
+  floating: { position: 'absolute', right: 0, bottom: 0 },
 }));

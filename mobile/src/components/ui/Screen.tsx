@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { createListStateStore, ListStateContext } from '@/hooks/core/listState';
 
 interface ScreenProps {
   children: ReactNode;
@@ -16,7 +17,12 @@ export function Screen({ children, isTab = false }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top, paddingBottom: isTab ? 0 : bottom };
-  return <View style={[styles.screen, insetStyle]}>{children}</View>;
+  const [listState] = useState(createListStateStore);
+  return (
+    <ListStateContext value={listState}>
+      <View style={[styles.screen, insetStyle]}>{children}</View>
+    </ListStateContext>
+  );
 }
 
 /** A screen whose only content is one message. */
