@@ -25,7 +25,7 @@ export const alertSchema = z.object({
    * every path (listener, background task, push), so that it shows once.
    */
   id: z.string(),
-  actorId: z.string(),
+  actorId: z.string().nullable(),
   createdAt: z.number(),
   title: z.string(),
   body: z.string(),
@@ -45,5 +45,6 @@ export function isAlertAllowed(
 ): boolean {
   const isMuted =
     subject.type === 'conversation' && policy.mutedConversationIds.includes(subject.conversationId);
-  return policy.isActivityOn && !isMuted && !policy.blockedUserIds.includes(actorId);
+  const isBlocked = actorId !== null && policy.blockedUserIds.includes(actorId);
+  return policy.isActivityOn && !isMuted && !isBlocked;
 }

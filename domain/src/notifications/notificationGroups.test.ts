@@ -11,6 +11,7 @@ function createAmen(actorId: string, fields: Partial<ActivityNotification> = {})
     postId: 'post',
     commentId: null,
     groupId: null,
+    groupName: null,
     createdAt: 0,
     readAt: null,
     isHidden: false,
@@ -46,4 +47,12 @@ it('lists new notifications before read ones, and apart from them', () => {
     { actorIds: ['daniel'], isNew: true },
     { actorIds: ['grace'], isNew: false },
   ]);
+});
+
+it('gives each comment on one post its own row', () => {
+  const comments = ['grace', 'daniel', 'esther'].map((actorId) =>
+    createAmen(actorId, { type: 'comment', reactionType: null, commentId: actorId }),
+  );
+  const commentIds = groupByUnread(comments).map(({ latest }) => latest.commentId);
+  expect(commentIds).toEqual(['grace', 'daniel', 'esther']);
 });

@@ -1,12 +1,12 @@
 import type { ActivityNotification } from './activityNotification';
 import type { ReactionType } from '../comments/reaction';
 
-/** Notifications of one type about one post or group, which the list shows as one row. */
+/** One row of the list: all reactions to one post, or any other single notification. */
 export interface NotificationGroup {
   key: string;
   latest: ActivityNotification;
   /** Newest first, once each. */
-  actorIds: string[];
+  actorIds: ActivityNotification['actorId'][];
   /** Null unless all are reactions of the same type. */
   reactionType: ReactionType | null;
   isNew: boolean;
@@ -19,9 +19,9 @@ export function groupNotifications(
 ): NotificationGroup[] {
   const groupsByKey = new Map<string, NotificationGroup>();
   for (const notification of notifications) {
-    const { type, postId, groupId, actorId, reactionType } = notification;
+    const { id, type, postId, actorId, reactionType } = notification;
     const isNew = isNewNotification(notification);
-    const key = [type, postId ?? groupId, isNew].join('_');
+    const key = type === 'reaction' ? [type, postId, isNew].join('_') : id;
     const group = groupsByKey.get(key);
     if (!group) {
       groupsByKey.set(key, { key, latest: notification, actorIds: [actorId], reactionType, isNew });

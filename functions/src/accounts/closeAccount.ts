@@ -15,6 +15,7 @@ import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { getRateLimitRef } from '../core/rateLimit';
 import { writeGroupDeletion } from '../groups/deleteGroup';
 import { writeMembershipChange } from '../groups/membershipWrites';
+import { notifyOfGroupChange } from '../notifications/notificationWrites';
 
 const COLLECTIONS_KEYED_BY_USER = [
   COLLECTIONS.accessLists,
@@ -45,6 +46,11 @@ function writeGroupExit(
   if (isLastLeader(group, userId)) {
     const successor = { groupId, userId: longestStandingId };
     writeMembershipChange(firestore, transaction, successor, { type: 'promote' });
+    notifyOfGroupChange(firestore, transaction, {
+      type: 'groupInherited',
+      group,
+      recipientIds: [longestStandingId],
+    });
   }
   if (group.ownerId === userId) {
     const ownerId = group.leaderIds.find((leaderId) => leaderId !== userId) ?? longestStandingId;

@@ -17,6 +17,7 @@ import { writeAllMembershipsRemoval } from './membershipWrites';
 import type { Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
 import { deleteMatches, forEachBatch } from '../core/queryBatches';
+import { notifyOfGroupChange } from '../notifications/notificationWrites';
 
 // Targets are not validated, so that no malformed post can stop a cleanup.
 const TARGET_FIELDS = ['authorId', 'targetGroupIds'];
@@ -43,6 +44,8 @@ export function deleteSharedGroup(caller: Caller, { groupId }: GroupTarget): Pro
   return firestore.runTransaction(async (transaction) => {
     const group = await readGroupAsLeader(caller, transaction, groupId);
     writeGroupDeletion(firestore, transaction, group);
+    const recipientIds = group.memberIds.filter((memberId) => memberId !== caller.userId);
+    notifyOfGroupChange(firestore, transaction, { type: 'groupDeleted', group, recipientIds });
   });
 }
 

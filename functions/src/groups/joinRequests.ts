@@ -16,6 +16,7 @@ import type { Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
 import { createFailure } from '../core/failure';
 import { reserveAttempt } from '../core/rateLimit';
+import { notifyOfGroupChange } from '../notifications/notificationWrites';
 
 // Each request notifies the group's leaders.
 const REQUEST_RATE_LIMIT = { maxCount: 20, windowMs: 60 * 60_000 };
@@ -101,6 +102,12 @@ export function decideRequest(
       );
       transaction.update(getInviteRef(firestore, groupId), {
         removedUserIds: FieldValue.arrayRemove(userId),
+      });
+    } else {
+      notifyOfGroupChange(firestore, transaction, {
+        type: 'joinDeclined',
+        group,
+        recipientIds: [userId],
       });
     }
     transaction.update(request.ref, { status: decision, decidedBy: caller.userId });

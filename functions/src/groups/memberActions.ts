@@ -8,6 +8,7 @@ import { getInviteRef } from './inviteCodes';
 import { writeMembershipChange } from './membershipWrites';
 import type { Caller } from '../core/callable';
 import { createFailure } from '../core/failure';
+import { notifyOfGroupChange } from '../notifications/notificationWrites';
 
 // Each action reads and writes the group document in one transaction. Concurrent actions on a group
 // therefore run in sequence, and cannot leave it without a leader.
@@ -40,6 +41,11 @@ export function removeGroupMember(caller: Caller, target: MemberTarget): Promise
     transaction.update(getInviteRef(firestore, target.groupId), {
       removedUserIds: FieldValue.arrayUnion(target.userId),
     });
+    notifyOfGroupChange(firestore, transaction, {
+      type: 'memberRemoved',
+      group,
+      recipientIds: [target.userId],
+    });
   });
 }
 
@@ -50,6 +56,12 @@ export function promoteGroupMember(caller: Caller, target: MemberTarget): Promis
     if (!group.memberIds.includes(target.userId)) {
       throw createFailure('userUnavailable', `userId (${target.userId}) is not a member`);
     }
+    if (group.leaderIds.includes(target.userId)) return;
     writeMembershipChange(firestore, transaction, target, { type: 'promote' });
+    notifyOfGroupChange(firestore, transaction, {
+      type: 'promoted',
+      group,
+      recipientIds: [target.userId],
+    });
   });
 }

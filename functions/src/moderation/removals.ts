@@ -11,6 +11,7 @@ import type { Caller } from '../core/callable';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { createFailure } from '../core/failure';
 import { readGroupAsLeader } from '../groups/groupGuards';
+import { notifyOfGroupChange } from '../notifications/notificationWrites';
 
 function queryReportsOnPost(firestore: Firestore, postId: string): Query {
   return firestore.collection(COLLECTIONS.reports).where('target.postId', '==', postId);
@@ -48,7 +49,7 @@ export async function removePostTarget(
   const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
   const reports = await queryReportsOnPost(firestore, postId).where('groupId', '==', groupId).get();
   await firestore.runTransaction(async (transaction) => {
-    await readGroupAsLeader(caller, transaction, groupId);
+    const group = await readGroupAsLeader(caller, transaction, groupId);
     const post = parseSnapshot(await transaction.get(postRef), postRecordSchema);
 
     for (const report of reports.docs) transaction.delete(report.ref);
@@ -57,6 +58,13 @@ export async function removePostTarget(
     transaction.update(postRef, {
       targetGroupIds: excludeTarget(post.targetGroupIds, groupId, post.authorId),
       updatedAt: FieldValue.serverTimestamp(),
+    });
+    if (post.authorId === caller.userId) return;
+    notifyOfGroupChange(firestore, transaction, {
+      type: 'postRemoved',
+      group,
+      postId,
+      recipientIds: [post.authorId],
     });
   });
 }
@@ -85,5 +93,15 @@ export async function eraseComment(
     for (const report of reports.docs) transaction.delete(report.ref);
     if (comment?.deletedAt !== null) return;
     transaction.update(commentRef, { body: '', deletedAt: FieldValue.serverTimestamp() });
+
+    // Only a group that the comment's writer is in may be named to them.
+    const group = groups.find(({ memberIds }) => memberIds.includes(comment.authorId));
+    if (!group || comment.authorId === userId) return;
+    notifyOfGroupChange(firestore, transaction, {
+      type: 'commentRemoved',
+      group,
+      postId,
+      recipientIds: [comment.authorId],
+    });
   });
 }

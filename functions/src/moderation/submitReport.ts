@@ -11,6 +11,7 @@ import type { Caller } from '../core/callable';
 import { createFailure } from '../core/failure';
 import { sendEmail } from '../core/mailer';
 import { reserveAttempt } from '../core/rateLimit';
+import { notifyOfReport } from '../notifications/reportNotifications';
 
 const supportEmail = defineString('SUPPORT_EMAIL');
 
@@ -31,6 +32,7 @@ export async function submitReport(caller: Caller, input: ReportInput): Promise<
   if (!reservation) throw createFailure('rateLimited', 'report rate limit exceeded');
 
   await writeGroupReports(firestore, input, item);
+  await notifyOfReport(firestore, item.groupIds, [userId, item.authorId]);
   try {
     await sendEmail({ to: supportEmail.value(), ...createReportMessage(userId, input, item) });
   } catch (error) {

@@ -1,13 +1,15 @@
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import {
   activityNotificationSchema,
   type ActivityNotification,
+  type UserActivityType,
 } from '@streamside/domain/notifications/activityNotification';
 import type { Post } from '@streamside/domain/posts/post';
 
 import { findAccess, readSharedPost, recheckPostAccess } from './notificationAccess';
+import { writeNotification } from './notificationWrites';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 
 const RECIPIENTS_PER_TRANSACTION = 100;
@@ -16,10 +18,12 @@ const RECIPIENTS_PER_TRANSACTION = 100;
 const MAX_ACTIVITY_AGE_MS = 3 * 24 * 60 * 60_000;
 
 /** Something that a user did, and who is told of it. */
-export interface Activity
-  extends
-    Pick<ActivityNotification, 'type' | 'actorId' | 'createdAt'>,
-    Partial<Pick<ActivityNotification, 'commentId' | 'groupId' | 'reactionType'>> {
+export interface Activity extends Partial<
+  Pick<ActivityNotification, 'commentId' | 'groupId' | 'reactionType'>
+> {
+  type: UserActivityType;
+  actorId: string;
+  createdAt: number;
   recipientIds: string[];
   /** Resolves to false once the action is undone, which hides its notifications. */
   isActive?(transaction: Transaction): Promise<boolean>;
@@ -43,6 +47,7 @@ function createNotification(
     postId,
     commentId,
     groupId,
+    groupName: null,
     reactionType,
     createdAt,
     readAt: null,
@@ -70,17 +75,17 @@ async function writeNotifications(
   );
   const isActive = actorAccessList?.exists && ((await activity.isActive?.(transaction)) ?? true);
 
-  for (const { id, ...notification } of notifications) {
+  for (const notification of notifications) {
     const [storedSnapshot, accessList, block] = snapshots.splice(0, 3);
     const stored = parseSnapshot(storedSnapshot, activityNotificationSchema);
     const access = isActive && !block?.exists ? findAccess(notification, accessList, post) : null;
-    const ref = getDocumentRef(firestore, COLLECTIONS.notifications, id);
-    // A repeated reaction notifies once; a later request to join, or a later joining, is new.
-    const isNew = !stored || (!post && notification.createdAt > stored.createdAt);
+    const ref = getDocumentRef(firestore, COLLECTIONS.notifications, notification.id);
+    // A repeated reaction notifies once; a later request, joining or answer is new.
+    const isNew =
+      !stored || (activity.type !== 'reaction' && activity.createdAt > stored.createdAt);
 
     if (access && isNew && isRecent(notification.createdAt)) {
-      const createdAt = Timestamp.fromMillis(notification.createdAt);
-      transaction.set(ref, { ...notification, ...access, createdAt });
+      writeNotification(firestore, transaction, { ...notification, ...access });
     } else if (stored && stored.isHidden !== (access === null)) {
       transaction.update(ref, { ...access, isHidden: access === null });
     }

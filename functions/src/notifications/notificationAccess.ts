@@ -4,6 +4,7 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { accessListSchema } from '@streamside/domain/groups/group';
 import {
   activityNotificationSchema,
+  isKeptWithoutMembership,
   type ActivityNotification,
 } from '@streamside/domain/notifications/activityNotification';
 import { postRecordSchema, type Post, type PostRecord } from '@streamside/domain/posts/post';
@@ -32,6 +33,7 @@ export function findAccess(
 ): NotificationAccess | null {
   const groupIds = parseSnapshot(accessListSnapshot, accessListSchema)?.groupIds;
   if (!groupIds) return null;
+  if (isKeptWithoutMembership(notification.type)) return { groupId: notification.groupId };
   if (notification.postId !== null) {
     if (!sharedPost) return null;
     if (notification.type === 'prayerAnswered' && sharedPost.answeredAt === null) return null;

@@ -1,54 +1,81 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
+import type {
+  ActivityNotification,
+  NotificationType,
+} from '@streamside/domain/notifications/activityNotification';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE } from '@/constants/layout';
 import { REACTION_EMOJI } from '@/constants/reactions';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 
+import { GroupTile } from '../groups/GroupTile';
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-const TYPE_ICONS: Record<ActivityNotification['type'], IconName> = {
+const TYPE_ICONS: Record<NotificationType, IconName> = {
   reaction: 'heart',
   comment: 'chatbubble',
   reply: 'arrow-undo',
+  threadReply: 'chatbubbles',
   groupPost: 'book',
   prayerAnswered: 'sparkles',
   joinRequest: 'person-add',
   memberJoined: 'people',
   joinApproved: 'checkmark-circle',
+  joinDeclined: 'close',
+  promoted: 'star',
+  demoted: 'person',
+  groupInherited: 'star',
+  memberRemoved: 'exit',
+  groupDeleted: 'trash',
+  postRemoved: 'eye-off',
+  commentRemoved: 'eye-off',
+  messageRemoved: 'eye-off',
+  contentReported: 'flag',
+  groupNotice: 'megaphone',
 };
 
-/** The actor, with a small mark for what they did. */
+/** The actor or the group, with a small mark for what happened. */
 export function NotificationAvatar({
-  notification: { actorId, type, reactionType },
+  notification: { actorId, groupId, type, reactionType },
 }: {
   notification: ActivityNotification;
 }): ReactElement {
   const styles = useStyles();
-  return (
-    <ProfileLink userId={actorId} style={styles.link}>
-      <UserAvatar userId={actorId} size={SIZE.touchTarget} />
-      <View aria-hidden style={styles.mark}>
-        {reactionType ? (
-          <AppText allowFontScaling={false} style={styles.emoji}>
-            {REACTION_EMOJI[reactionType]}
-          </AppText>
-        ) : (
-          <Icon name={TYPE_ICONS[type]} size={12} color="accent" />
-        )}
+  const mark = (
+    <View aria-hidden style={styles.mark}>
+      {reactionType ? (
+        <AppText allowFontScaling={false} style={styles.emoji}>
+          {REACTION_EMOJI[reactionType]}
+        </AppText>
+      ) : (
+        <Icon name={TYPE_ICONS[type]} size={12} color="accent" />
+      )}
+    </View>
+  );
+  if (actorId === null) {
+    return (
+      <View style={styles.avatar}>
+        <GroupTile groupId={groupId ?? ''} size={SIZE.touchTarget} />
+        {mark}
       </View>
+    );
+  }
+  return (
+    <ProfileLink userId={actorId} style={styles.avatar}>
+      <UserAvatar userId={actorId} size={SIZE.touchTarget} />
+      {mark}
     </ProfileLink>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  link: { alignSelf: 'flex-start' },
+  avatar: { alignSelf: 'flex-start' },
   mark: {
     position: 'absolute',
     right: -5,

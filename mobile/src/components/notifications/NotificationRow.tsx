@@ -26,22 +26,42 @@ function Excerpt(props: { postId: string; commentId: string | null }): ReactElem
   );
 }
 
-export const NotificationRow = memo(function NotificationRow({
-  group: { latest, actorIds, reactionType, isNew },
-}: {
+interface ActorSentenceProps {
+  actorId: string;
   group: NotificationGroup;
-}): ReactElement {
-  const styles = useStyles();
-  const navigation = useAppNavigation();
-  const actorName = useDisplayName(latest.actorId);
-  const groupName = useGroup(latest.groupId)?.name;
-  const time = useRelativeTime(latest.createdAt);
+  groupName: string | null;
+}
+
+function ActorSentence({
+  actorId,
+  group: { latest, actorIds, reactionType },
+  groupName,
+}: ActorSentenceProps): ReactElement {
+  const actorName = useDisplayName(actorId);
   const otherCount = actorIds.length - 1;
   const actors = describeActors(actorName, otherCount);
   const sentence = describeNotification({ type: latest.type, reactionType }, actorName, {
     groupName,
     otherCount,
   });
+  return (
+    <AppText>
+      <AppText weight="semibold">{actors}</AppText>
+      {sentence.slice(actors.length)}
+    </AppText>
+  );
+}
+
+export const NotificationRow = memo(function NotificationRow({
+  group,
+}: {
+  group: NotificationGroup;
+}): ReactElement {
+  const { latest, isNew } = group;
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const groupName = useGroup(latest.groupId)?.name ?? latest.groupName;
+  const time = useRelativeTime(latest.createdAt);
 
   return (
     <View style={styles.row}>
@@ -51,10 +71,11 @@ export const NotificationRow = memo(function NotificationRow({
         style={styles.content}
       >
         <View style={styles.texts}>
-          <AppText>
-            <AppText weight="semibold">{actors}</AppText>
-            {sentence.slice(actors.length)}
-          </AppText>
+          {latest.actorId === null ? (
+            <AppText>{describeNotification(latest, '', { groupName })}</AppText>
+          ) : (
+            <ActorSentence actorId={latest.actorId} group={group} groupName={groupName} />
+          )}
           {latest.postId !== null && (
             <Excerpt postId={latest.postId} commentId={latest.commentId} />
           )}

@@ -18,13 +18,13 @@ export function useIsBlocked(userId: string | null | undefined): boolean {
 }
 
 /** `items` without those whose `userIdField` names a blocked user. Every list goes through this. */
-export function useUnblockedItems<Field extends string, Item extends Record<Field, string>>(
+export function useUnblockedItems<Field extends string, Item extends Record<Field, string | null>>(
   items: Item[],
   userIdField: Field,
 ): Item[] {
   const blockedUserIds = useBlockedUserIds();
   return useMemo(
-    () => items.filter((item) => !blockedUserIds.includes(item[userIdField])),
+    () => items.filter((item) => !blockedUserIds.some((userId) => userId === item[userIdField])),
     [blockedUserIds, items, userIdField],
   );
 }

@@ -38,8 +38,9 @@ export function createActivityCandidates(
     createdAt: notification.createdAt,
     subject: alertSubjectSchema.parse({ type: 'activity', notification }),
     async fetchText() {
-      const actorName = await fetchDisplayName(context, notification.actorId);
-      const groupName = findGroupName(groups, notification.groupId);
+      const { actorId, groupId } = notification;
+      const actorName = actorId === null ? '' : await fetchDisplayName(context, actorId);
+      const groupName = findGroupName(groups, groupId) ?? notification.groupName;
       return {
         title: i18n.t('alerts.activityTitle'),
         body: describeNotification(notification, actorName, { groupName }),

@@ -1,4 +1,8 @@
-import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
+import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+import {
+  isKeptWithoutMembership,
+  type ActivityNotification,
+} from '@streamside/domain/notifications/activityNotification';
 import type { AlertSubject } from '@streamside/domain/notifications/alert';
 
 import type { RootStackParamList } from '@/types/routes';
@@ -7,6 +11,8 @@ import type { RootStackParamList } from '@/types/routes';
 export type NotificationRoute =
   | ['PostDetail', RootStackParamList['PostDetail']]
   | ['GroupDetail', RootStackParamList['GroupDetail']]
+  | ['GroupReports', RootStackParamList['GroupReports']]
+  | ['Thread', RootStackParamList['Thread']]
   | ['Notifications', undefined];
 
 export function getNotificationRoute({
@@ -16,15 +22,23 @@ export function getNotificationRoute({
   groupId,
 }: Pick<ActivityNotification, 'type' | 'postId' | 'commentId' | 'groupId'>): NotificationRoute {
   if (postId !== null) return ['PostDetail', { postId, commentId: commentId ?? undefined }];
-  if (groupId === null) return ['Notifications', undefined];
-  if (type === 'joinRequest') return ['GroupDetail', { groupId, tab: 'admin' }];
-  return ['GroupDetail', { groupId, tab: type === 'memberJoined' ? 'members' : 'posts' }];
+  if (groupId === null || isKeptWithoutMembership(type)) return ['Notifications', undefined];
+  switch (type) {
+    case 'contentReported':
+      return ['GroupReports', { groupId }];
+    case 'messageRemoved':
+      return ['Thread', { conversationId: getGroupConversationId(groupId) }];
+    case 'joinRequest':
+      return ['GroupDetail', { groupId, tab: 'admin' }];
+    case 'memberJoined':
+      return ['GroupDetail', { groupId, tab: 'members' }];
+    default:
+      return ['GroupDetail', { groupId }];
+  }
 }
 
 type AlertRoute =
-  | NotificationRoute
-  | ['Thread', RootStackParamList['Thread']]
-  | ['PassageReader' | 'MeditationComposer', { passageRef: string }];
+  NotificationRoute | ['PassageReader' | 'MeditationComposer', { passageRef: string }];
 
 export interface OpenRoute {
   name: string;

@@ -3,7 +3,7 @@ import type { ActivityNotification } from '@streamside/domain/notifications/acti
 import { i18n } from '@/i18n/i18n';
 
 interface NotificationDetails {
-  groupName?: string;
+  groupName?: string | null;
   /** The number of further actors, when one sentence stands for several notifications. */
   otherCount?: number;
 }
