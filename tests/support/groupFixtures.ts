@@ -49,3 +49,13 @@ export const NON_MEMBER_RECORDS = [false, false, false, false];
 export function createIds(prefix: string, count: number) {
   return Array.from({ length: count }, (_, index) => `${prefix}-${index}`);
 }
+
+/** Accounts that are in no group. */
+export function createCallers(firestore, count: number, prefix = 'guest') {
+  return Promise.all(
+    createIds(prefix, count).map(async (userId) => {
+      await createAccount({ firestore, userId }, { locale: 'en', timezone: 'UTC' });
+      return { firestore, userId };
+    }),
+  );
+}

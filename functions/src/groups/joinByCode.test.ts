@@ -1,10 +1,12 @@
 import { LIMITS } from '@streamside/domain/limits';
 
+import { deleteSharedGroup } from './deleteGroup';
 import { findInvitedGroup, joinByCode } from './joinByCode';
 import { decideRequest, submitRequest } from './joinRequests';
 import { leaveSharedGroup, removeGroupMember } from './memberActions';
 import { getRefusalReason } from '../../../tests/support/fixtures';
 import {
+  createCallers,
   createIds,
   createIsolatedGroup,
   MEMBER_RECORDS,
@@ -20,6 +22,42 @@ it('adds the user to the group and its chat', async () => {
 
   expect(result).toEqual({ groupId, joinStatus: 'joined' });
   expect(await readMembershipRecords('outsider')).toEqual(MEMBER_RECORDS);
+});
+
+it('admits 30 users who join at once', async () => {
+  const { firestore, groupId, inviteCode, readData } = await createIsolatedGroup();
+  const callers = await createCallers(firestore, 30);
+
+  const results = await Promise.all(callers.map((caller) => joinByCode(caller, { inviteCode })));
+
+  expect(results).toEqual(Array(30).fill({ groupId, joinStatus: 'joined' }));
+  expect((await readData(`groups/${groupId}`)).memberIds).toHaveLength(32);
+  expect((await readData(`conversations/group_${groupId}`)).memberIds).toHaveLength(32);
+});
+
+it('admits only one of two users who join at once for the last vacancy', async () => {
+  const { firestore, groupId, inviteCode } = await createIsolatedGroup();
+  const memberIds = createIds('user', LIMITS.groupMemberCount - 1);
+  await firestore.doc(`groups/${groupId}`).update({ memberIds });
+  const callers = await createCallers(firestore, 2);
+
+  const reasons = await Promise.all(
+    callers.map((caller) => getRefusalReason(joinByCode(caller, { inviteCode }))),
+  );
+
+  expect(reasons.sort()).toEqual(['accepted', 'groupFull']);
+});
+
+it('leaves no member in a group that is deleted during their join', async () => {
+  const { leader, outsider, groupId, inviteCode, readMembershipRecords } =
+    await createIsolatedGroup();
+
+  await Promise.all([
+    getRefusalReason(joinByCode(outsider, { inviteCode })),
+    deleteSharedGroup(leader, { groupId }),
+  ]);
+
+  expect(await readMembershipRecords('outsider')).toEqual(NON_MEMBER_RECORDS);
 });
 
 it('keeps the role of a leader who enters their own code', async () => {

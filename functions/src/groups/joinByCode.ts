@@ -1,21 +1,28 @@
-import { groupInviteSchema } from '@streamside/domain/groups/group';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+import { groupInviteSchema, type Group } from '@streamside/domain/groups/group';
 import type { JoinResult } from '@streamside/domain/groups/groupCallables';
 import {
   directoryEntrySchema,
   type DirectoryEntry,
 } from '@streamside/domain/groups/groupDirectory';
 import { normalizeInviteCode } from '@streamside/domain/groups/inviteCode';
+import { LIMITS } from '@streamside/domain/limits';
 
 import { assertBelowGroupLimit, assertBelowMemberLimit, readSharedGroup } from './groupGuards';
 import { getInviteRef, queryInviteByCode } from './inviteCodes';
 import { readJoinRequest, writePendingRequest, writeRequestCancellation } from './joinRequests';
 import { writeMembershipChange } from './membershipWrites';
 import type { Caller } from '../core/callable';
-import { parseSnapshot } from '../core/documents';
+import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { createFailure } from '../core/failure';
 import { reserveAttempt } from '../core/rateLimit';
 
 const WRONG_CODE_RATE_LIMIT = { maxCount: 10, windowMs: 10 * 60_000 };
+
+/** Within this many members of the limit, joins lock the group so that they cannot exceed it. */
+const MEMBER_LIMIT_MARGIN = 100;
 
 /** Only a wrong code counts against the caller's rate limit. */
 async function resolveInviteCode(
@@ -34,6 +41,13 @@ async function resolveInviteCode(
   return { groupId: invite.id, inviteCode };
 }
 
+function fetchSharedGroup(firestore: Firestore, groupId: string): Promise<Group> {
+  return firestore.runTransaction(
+    (transaction) => readSharedGroup(firestore, transaction, groupId),
+    { readOnly: true },
+  );
+}
+
 /** Names the group of a code, so that an invite link can ask before it joins. */
 export async function findInvitedGroup(
   caller: Caller,
@@ -41,14 +55,16 @@ export async function findInvitedGroup(
 ): Promise<DirectoryEntry> {
   const { firestore } = caller;
   const { groupId } = await resolveInviteCode(caller, input.inviteCode);
-  const group = await firestore.runTransaction(
-    (transaction) => readSharedGroup(firestore, transaction, groupId),
-    { readOnly: true },
-  );
-  return directoryEntrySchema.parse(group);
+  return directoryEntrySchema.parse(await fetchSharedGroup(firestore, groupId));
 }
 
-/** A user whom a leader removed gets a join request instead of a membership. */
+/**
+ * A user whom a leader removed gets a join request instead of a membership.
+ *
+ * The transaction appends to the group without reading it: simultaneous joins that each held a read
+ * lock on the group would deadlock on the write. It reads the invite instead, which a join never
+ * writes and which deletion, regeneration and removal all do.
+ */
 export async function joinByCode(
   caller: Caller,
   input: { inviteCode: string },
@@ -56,15 +72,22 @@ export async function joinByCode(
   const { firestore, userId } = caller;
   const { groupId, inviteCode } = await resolveInviteCode(caller, input.inviteCode);
 
+  const { memberIds } = await fetchSharedGroup(firestore, groupId);
+  const isNearMemberLimit = memberIds.length >= LIMITS.groupMemberCount - MEMBER_LIMIT_MARGIN;
+
   return firestore.runTransaction(async (transaction) => {
-    const group = await readSharedGroup(firestore, transaction, groupId);
-    if (group.memberIds.includes(userId)) return { groupId, joinStatus: 'alreadyMember' };
-    const inviteSnapshot = await transaction.get(getInviteRef(firestore, groupId));
+    const [membership, inviteSnapshot] = await transaction.getAll(
+      getDocumentRef(firestore, COLLECTIONS.memberships, createCompositeId(groupId, userId)),
+      getInviteRef(firestore, groupId),
+    );
+    if (membership?.exists) return { groupId, joinStatus: 'alreadyMember' };
     const invite = parseSnapshot(inviteSnapshot, groupInviteSchema);
     if (invite?.inviteCode !== inviteCode) {
-      throw createFailure('inviteCodeNotFound', 'inviteCode was regenerated during the call');
+      throw createFailure('inviteCodeNotFound', 'inviteCode was revoked during the call');
     }
-    assertBelowMemberLimit(group);
+    if (isNearMemberLimit) {
+      assertBelowMemberLimit(await readSharedGroup(firestore, transaction, groupId));
+    }
     await assertBelowGroupLimit(firestore, transaction, userId);
     const request = await readJoinRequest(caller, transaction, groupId);
 

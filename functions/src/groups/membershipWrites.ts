@@ -14,6 +14,7 @@ import { getDocumentRef } from '../core/documents';
 export type MembershipChange =
   | ({ type: 'add' } & Pick<Membership, 'role' | 'joinMethod'>)
   | { type: 'promote' }
+  | { type: 'demote' }
   | { type: 'remove' };
 
 /**
@@ -36,6 +37,12 @@ export function writeMembershipChange(
     return;
   }
 
+  if (change.type === 'demote') {
+    transaction.update(membershipRef, { role: 'member' });
+    transaction.update(groupRef, { leaderIds: FieldValue.arrayRemove(userId) });
+    return;
+  }
+
   if (change.type === 'add') {
     const { role, joinMethod } = change;
     const joinedAt = FieldValue.serverTimestamp();
@@ -53,10 +60,17 @@ export function writeMembershipChange(
   transaction.update(getDocumentRef(firestore, COLLECTIONS.accessLists, userId), {
     groupIds: updateList(groupId),
   });
-  if (!isPersonalSpaceId(groupId)) {
-    transaction.update(
-      getDocumentRef(firestore, COLLECTIONS.conversations, getGroupConversationId(groupId)),
-      { memberIds: updateList(userId) },
+  if (isPersonalSpaceId(groupId)) return;
+
+  const conversationId = getGroupConversationId(groupId);
+  transaction.update(getDocumentRef(firestore, COLLECTIONS.conversations, conversationId), {
+    memberIds: updateList(userId),
+  });
+  if (change.type === 'add') {
+    // What the group wrote before the user joined, or while they were away, is not unread.
+    transaction.set(
+      getDocumentRef(firestore, COLLECTIONS.readMarks, createCompositeId(conversationId, userId)),
+      { conversationId, userId, lastReadAt: FieldValue.serverTimestamp() },
     );
   }
 }

@@ -1,17 +1,15 @@
-import { doc, getCountFromServer, query, where, type Query } from 'firebase/firestore';
+import { getCountFromServer, query, where, type Query } from 'firebase/firestore';
 
 import { splitIntoChunks } from '@streamside/domain/chunks';
-import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
 import { hasMessagesAfter } from '@streamside/domain/conversations/readMark';
-import { membershipSchema } from '@streamside/domain/groups/group';
 
 import { getRequestOptions } from '@/platform/firebaseClient';
 
 import { fetchConversations } from './conversations';
 import { getMessagesRef } from './messages';
 import { fetchReadMarks } from './readMarks';
-import { fetchDocument, runWithTimeout } from '../firebase/requests';
+import { runWithTimeout } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { createTimestamp } from '../firebase/timestamps';
 
@@ -30,16 +28,6 @@ async function fetchCountFromSenders(messages: Query, senderIds: string[]): Prom
   return count;
 }
 
-/** What a group wrote before the user joined it is not unread. */
-async function fetchJoinTime(
-  { firestore, userId }: ServiceContext,
-  { groupId }: Conversation,
-): Promise<number> {
-  if (groupId === null) return 0;
-  const ref = doc(firestore, COLLECTIONS.memberships, createCompositeId(groupId, userId));
-  return (await fetchDocument(ref, membershipSchema))?.joinedAt ?? 0;
-}
-
 /** Counts up to `lastMessageAt`. The user's own and blocked users' messages are left out. */
 export async function fetchUnreadCount(
   context: ServiceContext,
@@ -48,10 +36,10 @@ export async function fetchUnreadCount(
   blockedUserIds: string[],
 ): Promise<number> {
   if (!hasMessagesAfter(conversation, lastReadAt)) return 0;
-  const startTime = lastReadAt ?? (await fetchJoinTime(context, conversation));
+
   const messages = query(
     getMessagesRef(context, conversation.id),
-    where('sentAt', '>', createTimestamp(startTime)),
+    where('sentAt', '>', createTimestamp(lastReadAt ?? 0)),
     where('sentAt', '<=', createTimestamp(conversation.lastMessageAt)),
   );
 
