@@ -1,13 +1,13 @@
 import { subMonths } from 'date-fns/subMonths';
 
-import { createSectionRows, type SectionRow } from './sections';
 import { parseLocalDate, toLocalDate } from '../dates/localDate';
 import { getMonth } from '../dates/month';
+import { memoizeByIdentity } from '../memoize';
 import type { Post } from '../posts/post';
 import { getPostTexts, getPostTopic } from '../posts/postContent';
-import { createIndexer } from '../search/searchIndex';
+import { isPrivatePost } from '../posts/postTargets';
 
-export const JOURNAL_FILTERS = ['all', 'meditation', 'prayer', 'thanks', 'grace'] as const;
+export const JOURNAL_FILTERS = ['all', 'private', 'meditation', 'thanks', 'grace'] as const;
 export type JournalFilter = (typeof JOURNAL_FILTERS)[number];
 
 export interface Memory {
@@ -21,32 +21,44 @@ export function compareLatestWrittenFirst(first: Post, second: Post): number {
   return first.localDate < second.localDate ? 1 : -1;
 }
 
-export function matchesFilter(post: Post, filter: JournalFilter): boolean {
+function matchesFilter(post: Post, filter: JournalFilter): boolean {
+  if (filter === 'private') return isPrivatePost(post);
   return filter === 'all' || getPostTopic(post) === filter;
 }
 
-export function getSearchableTexts(post: Post): string[] {
-  return [...getPostTexts(post), post.answerNote].filter(Boolean);
+const getListsByFilter = memoizeByIdentity(
+  (posts: Post[]) =>
+    new Map<JournalFilter, Post[]>([['all', [...posts].sort(compareLatestWrittenFirst)]]),
+);
+
+/** The `posts` that pass `filter`, latest first. Each list is computed once for one `posts` array. */
+export function listEntries(posts: Post[], filter: JournalFilter = 'all'): Post[] {
+  const lists = getListsByFilter(posts);
+  const entries =
+    lists.get(filter) ?? listEntries(posts).filter((post) => matchesFilter(post, filter));
+  lists.set(filter, entries);
+  return entries;
 }
 
-export const indexPosts = createIndexer(getSearchableTexts);
-
-/** Sections are months, except that prayer requests are `openPrayers`, then `answeredPrayers`. */
-export function createJournalRows(posts: Post[], filter: JournalFilter): SectionRow<Post>[] {
-  if (filter !== 'prayer') return createSectionRows(posts, (post) => getMonth(post.localDate));
-  const openPrayers = posts.filter((post) => post.answeredAt === null);
-  const answeredPrayers = posts.filter((post) => post.answeredAt !== null);
-  return [
-    ...createSectionRows(openPrayers, () => 'openPrayers'),
-    ...createSectionRows(answeredPrayers, () => 'answeredPrayers'),
-  ];
-}
+/** By `yyyy-MM`. Months and their entries are latest first. */
+export const groupEntriesByMonth = memoizeByIdentity((posts: Post[]) => {
+  const entriesByMonth = new Map<string, Post[]>();
+  for (const post of listEntries(posts)) {
+    const month = getMonth(post.localDate);
+    const entries = entriesByMonth.get(month) ?? [];
+    entries.push(post);
+    entriesByMonth.set(month, entries);
+  }
+  return entriesByMonth;
+});
 
 /** Undefined when that month lacks the day, as February lacks the 30th. */
 function findPostMonthsAgo(posts: Post[], today: string, monthCount: number): Post | undefined {
   const date = toLocalDate(subMonths(parseLocalDate(today), monthCount));
   if (date.slice(-2) !== today.slice(-2)) return undefined;
-  return posts.find((post) => post.localDate === date && getPostTexts(post).length > 0);
+  return groupEntriesByMonth(posts)
+    .get(getMonth(date))
+    ?.find((post) => post.localDate === date && getPostTexts(post).length > 0);
 }
 
 /** A post with text from a year ago today, else from a month ago today. */

@@ -4,11 +4,11 @@ import { createIndexer } from '../search/searchIndex';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-export const indexNotes = createIndexer((note: SermonNote) => [
-  note.title,
-  note.preacher,
-  note.body,
-]);
+export function getNoteTexts(note: SermonNote): string[] {
+  return [note.title, note.preacher, note.body];
+}
+
+export const indexNotes = createIndexer(getNoteTexts);
 
 /** Each name once, in the order of `notes`. */
 export function listPreachers(notes: SermonNote[]): string[] {

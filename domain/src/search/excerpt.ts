@@ -17,6 +17,10 @@ function findWhitespaceIndex(text: string, fromIndex: number): number {
   return offset === -1 ? text.length : fromIndex + offset;
 }
 
+export function hasMatch(text: string, query: SearchQuery): boolean {
+  return createTermPattern(query).test(foldText(text));
+}
+
 /** The start of `text`, or the part around its first match, on one line. */
 export function createExcerpt(text: string, query: SearchQuery | null): string {
   const composedText = query ? text.normalize('NFC') : text;

@@ -1,3 +1,5 @@
+/** The Latin and Greek blocks whose letters can carry a diacritic. */
+const ACCENTED_LETTER_PATTERN = /[\u00C0-\u024F\u0386-\u03CE\u1E00-\u1FFF]/g;
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 
 /**
@@ -12,8 +14,8 @@ export function foldText(text: string): string {
       .replace(/[‘’]/g, "'")
       .replace(/[“”]/g, '"')
       .replace(/[–—]/g, '-')
-      // The only letter whose lower case is longer.
-      .replace(/İ/g, 'I')
+      // Before toLowerCase, which would lengthen İ.
+      .replace(ACCENTED_LETTER_PATTERN, (letter) => letter.normalize('NFD').charAt(0))
       .toLowerCase()
   );
 }

@@ -23,9 +23,8 @@ export function foldPassageLabels(passageRef: string): string {
 
 /** True when the passage is a reason for a result, in whichever language it is shown. */
 export function isPassageMatch(passageRef: string, query: SearchQuery): boolean {
-  if (!query.passage) {
-    const labels = foldPassageLabels(passageRef);
-    return query.terms.some((term) => hasTerm(labels, term));
-  }
-  return isOverlapping(parsePassageRef(passageRef), query.passage);
+  const labels = foldPassageLabels(passageRef);
+  return query.terms.some((term) =>
+    term.passage ? isOverlapping(parsePassageRef(passageRef), term.passage) : hasTerm(labels, term),
+  );
 }

@@ -33,6 +33,14 @@ describe('searching by word', () => {
     ['.*', 'a .* b'],
     ['\\', 'a \\ b'],
     ['🙏', 'Amen 🙏'],
+    ['cafe', 'At the café'],
+    ['CAFÉ', 'At the cafe'],
+    ['감사,', '감사합니다'],
+    ['은혜,감사!', '감사와 은혜'],
+    ['"still small voice"', 'A still small voice'],
+    ['“still small voice” elijah', 'Elijah heard a still\nsmall voice'],
+    ['"still sm', 'A still small voice'],
+    ['voice "', 'A still small voice'],
   ])('finds %s in %s', (input, text) => {
     expect(isFound(input, { text })).toBe(true);
   });
@@ -43,6 +51,7 @@ describe('searching by word', () => {
     ['이사', '이 사람'],
     ['heart', 'the art of rest'],
     ['grace mercy', 'Grace Church'],
+    ['"still small voice"', 'A small voice, still'],
     ['(', 'Rest'],
     ['.*', 'Rest'],
     ['\\', 'Rest'],
@@ -84,6 +93,27 @@ describe('searching by passage', () => {
   it('finds a reference that the text mentions', () => {
     expect(isFound('Psalm 23', { ...entry, text: 'Compare Psalm 23.' })).toBe(true);
   });
+
+  it.each([
+    ['롬', 'Rom.8.28'],
+    ['고전', '1Cor.13.4'],
+    ['Psalms', 'Ps.23.1'],
+    ['1 John', '1John.3.1'],
+  ])('finds an entry on the book %s', (input, passageRef) => {
+    expect(isFound(input, { passageRef })).toBe(true);
+    expect(isFound(input, entry)).toBe(false);
+  });
+
+  it.each(['롬 8:28 무화과', '무화과 롬 8:28', '로마서 8장 28절 무화과'])(
+    'needs both the passage and the word for %s',
+    (input) => {
+      const passageRef = 'Rom.8.26-Rom.8.30';
+
+      expect(isFound(input, { passageRef, text: '무화과나무' })).toBe(true);
+      expect(isFound(input, { passageRef, text: '포도나무' })).toBe(false);
+      expect(isFound(input, { ...entry, text: '무화과나무' })).toBe(false);
+    },
+  );
 
   it('combines a book with a word', () => {
     expect(isFound('요한복음 목자', { ...entry, text: '선한 목자' })).toBe(true);

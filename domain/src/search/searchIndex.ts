@@ -42,12 +42,10 @@ function hasOwnTerm(entry: IndexEntry<unknown>, term: SearchTerm): boolean {
 }
 
 /** The matching items, in their original order. */
-export function searchIndex<Item>(
-  index: IndexEntry<Item>[],
-  { terms, passage }: SearchQuery,
-): Item[] {
+export function searchIndex<Item>(index: IndexEntry<Item>[], { terms }: SearchQuery): Item[] {
   let entries = index;
   for (const term of terms) {
+    const { passage } = term;
     // A reference skips the passage labels: as text, `John 3` would match `1 John 3:1`.
     entries = passage
       ? entries.filter((entry) => isOverlapping(entry.passage, passage) || hasOwnTerm(entry, term))

@@ -39,7 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         function handlePress(): void {
           playLightHaptic();
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isActive) navigation.navigate(name);
+          // Without its params, the tab would lose the state that they hold.
+          if (!isActive) navigation.navigate(name, route.params);
         }
 
         return (

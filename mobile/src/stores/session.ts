@@ -95,8 +95,12 @@ export async function createSession(
   const messages = await createMessageStore(context, { settings, blockedUserIds, unsentTexts });
   const liveStores = { settings, notificationPrefs, groups, followeeIds, blockedUserIds, messages };
 
+  posts.mirror.state.subscribe((postsById) =>
+    comments.mirror.eraseComments((postId) => postsById[postId]?.status === 'deleted'),
+  );
+
   function syncMirrors(): void {
-    if (!isDisposed) for (const { mirror } of [posts, notes]) void mirror.syncRecords();
+    if (!isDisposed) for (const { mirror } of [posts, comments, notes]) void mirror.syncRecords();
   }
 
   return {

@@ -1,12 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { JournalFilter } from '@streamside/domain/journal/journalPosts';
 import type { ReportTarget } from '@streamside/domain/moderation/report';
 
 export type TabParamList = {
   Feed: undefined;
   Groups: undefined;
-  Journal: { section: 'personalSpace' | 'sermonNotes' } | undefined;
+  Journal:
+    | { section?: 'entries' | 'sermonNotes'; filter?: JournalFilter; isSearching?: boolean }
+    | undefined;
   Messages: undefined;
   Activity: undefined;
 };

@@ -52,7 +52,7 @@ export function GroupShortcuts(): ReactElement {
           leading={<IconTile icon="lock-closed" tint={solidTint} />}
           hasChevron
           onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Journal', params: { section: 'personalSpace' } })
+            navigation.navigate('Tabs', { screen: 'Journal', params: { filter: 'private' } })
           }
         />
       </Card>

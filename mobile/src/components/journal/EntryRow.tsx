@@ -8,15 +8,17 @@ import { Touchable } from '../ui/Touchable';
 interface EntryRowProps {
   tile: ReactNode;
   children: ReactNode;
+  trailing?: ReactNode;
   onPress(): void;
 }
 
 /** The frame of a post or a note in a list. The list supplies the gutter and the dividers. */
-export function EntryRow({ tile, children, onPress }: EntryRowProps): ReactElement {
+export function EntryRow({ tile, children, trailing, onPress }: EntryRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {tile}
       <View style={styles.texts}>{children}</View>
+      {trailing}
     </Touchable>
   );
 }

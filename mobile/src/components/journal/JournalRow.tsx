@@ -1,103 +1,161 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { parseLocalDate } from '@streamside/domain/dates/localDate';
-import { getSearchableTexts } from '@streamside/domain/journal/journalPosts';
+import type { AnnotatedPost } from '@streamside/domain/journal/journalSearch';
 import type { Post } from '@streamside/domain/posts/post';
-import { getPostTopic } from '@streamside/domain/posts/postContent';
+import { getPostTexts, getPostTopic } from '@streamside/domain/posts/postContent';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
-import { createExcerpt } from '@streamside/domain/search/excerpt';
+import { createExcerpt, hasMatch } from '@streamside/domain/search/excerpt';
 import type { SearchQuery } from '@streamside/domain/search/searchQuery';
 
-import { SPACING } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { getSerifFont } from '@/constants/typography';
 import { useTheme } from '@/hooks/core/appContexts';
+import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
-import { formatDate, formatShortDate } from '@/i18n/dateText';
 
+import { DateColumn } from './DateColumn';
 import { EntryRow } from './EntryRow';
 import { HighlightedPassage, HighlightedText } from './HighlightedText';
-import { TopicTile } from '../posts/TopicTile';
-import { AppText, Caption } from '../ui/AppText';
+import { PhotoLayer } from '../photos/PhotoImage';
+import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
 import { IconCaption } from '../ui/IconCaption';
 
+const THUMBNAIL_SIZE = 68;
+
 interface JournalRowProps {
-  post: Post;
+  post: AnnotatedPost;
   query?: SearchQuery | null;
   /** For a list with no month headings. */
   hasMonth?: boolean;
 }
 
-function PostDetails({ post }: { post: Post }): ReactElement | null {
+/** The passage or the topic, and who can read the post. */
+function PostLabels({ post, query = null }: JournalRowProps): ReactElement {
   const { t } = useTranslation();
+  const { colors, tints } = useTheme();
   const audienceLabel = useAudienceLabel(post.targetGroupIds);
-  const queuedState = useQueuedState(post.id);
-  const count = post.photos.length;
-  if (isPrivatePost(post) && count === 0 && !queuedState) return null;
+  const topic = getPostTopic(post);
+  const subjectStyle = { color: topic === 'meditation' ? colors.accent : tints[topic].foreground };
   return (
-    <View style={styles.details}>
-      {!isPrivatePost(post) && <IconCaption icon="people" color="accent" text={audienceLabel} />}
-      {count > 0 && <IconCaption icon="image-outline" text={t('photos.count', { count })} />}
-      {queuedState && <IconCaption icon="time-outline" text={t(`posts.queued.${queuedState}`)} />}
+    <View style={useStyles().labels}>
+      <AppText variant="caption" weight="semibold" style={subjectStyle}>
+        {post.passageRef ? (
+          <HighlightedPassage passageRef={post.passageRef} query={query} />
+        ) : (
+          t(`posts.topics.${topic}`)
+        )}
+      </AppText>
+      <IconCaption icon={isPrivatePost(post) ? 'lock-closed' : 'people'} text={audienceLabel} />
+      {post.answeredAt !== null && (
+        <Badge label={t('journal.answered')} icon="checkmark-circle" tint={tints.grace} />
+      )}
+    </View>
+  );
+}
+
+/** The rhema in the serif, above the start of the rest or the part that matches `query`. */
+function PostWords({ post, query = null }: JournalRowProps): ReactElement {
+  const styles = useStyles();
+  const rhema = createExcerpt(post.rhema, query);
+  const otherTexts = [...getPostTexts({ ...post, rhema: '' }), post.answerNote].filter(Boolean);
+  const excerpt = createExcerpt(otherTexts.join(' '), query);
+  const rhemaStyle = { fontFamily: getSerifFont(rhema) };
+  const matchingNote = query && post.followUpNotes?.find((note) => hasMatch(note, query));
+  return (
+    <>
+      {rhema !== '' && (
+        <AppText variant="scripture" numberOfLines={2} style={[styles.rhema, rhemaStyle]}>
+          <HighlightedText text={rhema} query={query} />
+        </AppText>
+      )}
+      {excerpt !== '' && (
+        <AppText
+          variant={rhema ? 'secondary' : 'body'}
+          color={rhema ? 'textSecondary' : 'text'}
+          numberOfLines={rhema ? 2 : 3}
+        >
+          <HighlightedText text={excerpt} query={query} />
+        </AppText>
+      )}
+      {matchingNote && (
+        <AppText variant="secondary" numberOfLines={2} style={styles.note}>
+          <HighlightedText text={createExcerpt(matchingNote, query)} query={query} />
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function Thumbnail({ post: { photos } }: { post: Post }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [photo] = photos;
+  if (!photo) return null;
+  return (
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={t('photos.count', { count: photos.length })}
+      style={styles.thumbnail}
+    >
+      <PhotoLayer
+        photo={photo}
+        variant="thumbnail"
+        renderFallback={() => <Icon name="image-outline" color="textSecondary" />}
+      />
     </View>
   );
 }
 
 export const JournalRow = memo(function JournalRow({
   post,
-  query = null,
-  hasMonth = false,
+  query,
+  hasMonth,
 }: JournalRowProps): ReactElement {
   const { t } = useTranslation();
-  const { tints } = useTheme();
   const navigation = useAppNavigation();
-  const topic = getPostTopic(post);
-  const date = parseLocalDate(post.localDate);
-  const excerpt = createExcerpt(getSearchableTexts(post).join(' · '), query);
-
+  const queuedState = useQueuedState(post.id);
   return (
     <EntryRow
-      tile={<TopicTile topic={topic} />}
+      tile={<DateColumn localDate={post.localDate} hasMonth={hasMonth} />}
+      trailing={<Thumbnail post={post} />}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
     >
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText variant="label">
-            {post.passageRef ? (
-              <HighlightedPassage passageRef={post.passageRef} query={query} />
-            ) : (
-              t(`posts.topics.${topic}`)
-            )}
-          </AppText>
-          {post.answeredAt !== null && (
-            <Badge label={t('journal.answered')} icon="checkmark-circle" tint={tints.grace} />
-          )}
-        </View>
-        <Caption>{hasMonth ? formatShortDate(date) : formatDate(date, 'weekdayDay')}</Caption>
-      </View>
-      {excerpt !== '' && (
-        <AppText variant="secondary" color="textSecondary" numberOfLines={query ? 2 : 1}>
-          <HighlightedText text={excerpt} query={query} />
-        </AppText>
-      )}
-      <PostDetails post={post} />
+      <PostLabels post={post} query={query} />
+      <PostWords post={post} query={query} />
+      {queuedState && <IconCaption icon="time-outline" text={t(`posts.queued.${queuedState}`)} />}
     </EntryRow>
   );
 });
 
-const styles = StyleSheet.create({
-  // On a narrow screen with large text, the date moves under the title.
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  titles: {
-    flexGrow: 1,
-    flexShrink: 1,
+const useStyles = createThemedStyles(({ colors, textScale }) => ({
+  labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
+    paddingBottom: 2,
   },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, paddingTop: 2 },
-});
+  rhema: { lineHeight: Math.round(26 * textScale) },
+  note: {
+    marginTop: SPACING.xs,
+    paddingLeft: SPACING.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.accent,
+  },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,11 +1,9 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getMonth } from '@streamside/domain/dates/month';
 import { indexNotes } from '@streamside/domain/journal/noteSearch';
-import { createSectionRows } from '@streamside/domain/journal/sections';
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
@@ -19,15 +17,14 @@ import { EmptyState } from '../ui/EmptyState';
 import { FloatingButton } from '../ui/FloatingButton';
 import { SearchField } from '../ui/SearchField';
 
+const getServiceDate = (note: SermonNote): string => note.serviceDate;
+
 export function NoteList(): ReactElement {
   const { t } = useTranslation();
   const { notes } = useSession();
   const navigation = useAppNavigation();
   const search = useSearch(useStore(notes.ownNotes), indexNotes);
-  const rows = useMemo(
-    () => createSectionRows(search.results, (note) => getMonth(note.serviceDate)),
-    [search.results],
-  );
+
   const renderNote = useCallback(
     (note: SermonNote) => <NoteRow note={note} query={search.query} />,
     [search.query],
@@ -39,8 +36,9 @@ export function NoteList(): ReactElement {
       <EntryList
         label={t('notes.title')}
         mirror={notes.mirror}
-        rows={rows}
-        search={search}
+        items={search.results}
+        getLocalDate={getServiceDate}
+        isSearching={search.query !== null}
         renderEntry={renderNote}
         header={
           <View style={styles.search}>

@@ -1,22 +1,17 @@
-import { isSunday } from 'date-fns/isSunday';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 import { createExcerpt } from '@streamside/domain/search/excerpt';
 import type { SearchQuery } from '@streamside/domain/search/searchQuery';
 
-import { RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useBackupState } from '@/hooks/journal/useBackupState';
-import { formatDate } from '@/i18n/dateText';
 
+import { DateColumn } from './DateColumn';
 import { EntryRow } from './EntryRow';
 import { HighlightedPassage, HighlightedText } from './HighlightedText';
-import { AppText, Caption } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 import { IconCaption } from '../ui/IconCaption';
 
 const SEPARATOR = ' · ';
@@ -24,19 +19,6 @@ const SEPARATOR = ' · ';
 interface NoteRowProps {
   note: SermonNote;
   query?: SearchQuery | null;
-}
-
-function DateTile({ localDate }: { localDate: string }): ReactElement {
-  const { t } = useTranslation();
-  const date = parseLocalDate(localDate);
-  return (
-    <View style={useStyles().tile}>
-      <AppText variant="subheading">{date.getDate()}</AppText>
-      <Caption>
-        {isSunday(date) ? t('notes.sundayAbbreviation') : formatDate(date, 'shortWeekday')}
-      </Caption>
-    </View>
-  );
 }
 
 export const NoteRow = memo(function NoteRow({ note, query = null }: NoteRowProps): ReactElement {
@@ -47,7 +29,7 @@ export const NoteRow = memo(function NoteRow({ note, query = null }: NoteRowProp
 
   return (
     <EntryRow
-      tile={<DateTile localDate={note.serviceDate} />}
+      tile={<DateColumn localDate={note.serviceDate} />}
       onPress={() => navigation.navigate('NoteEditor', { noteId: note.id })}
     >
       <AppText variant="label" color={note.title ? 'text' : 'textSecondary'} numberOfLines={2}>
@@ -75,14 +57,3 @@ export const NoteRow = memo(function NoteRow({ note, query = null }: NoteRowProp
     </EntryRow>
   );
 });
-
-const useStyles = createThemedStyles(({ colors, textScale }) => ({
-  tile: {
-    minWidth: SIZE.tile * textScale,
-    alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.xs + 2,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.surface,
-  },
-}));

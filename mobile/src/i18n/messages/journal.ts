@@ -3,32 +3,47 @@ import { defineMessages } from '../defineMessages';
 export const journal = defineMessages(
   {
     search: 'Search your journal',
-    onlyYou: 'Only you can see these',
-    withShared: 'Private and shared posts',
-    includeShared: 'Include shared posts',
-    hideShared: 'Hide shared posts',
+    closeSearch: 'Close search',
+    results: 'Search results',
+    searchHint: {
+      title: 'Search everything you wrote',
+      message:
+        'Entries, sermon notes and follow-up notes. Try a word, a “phrase in quotes” or a passage such as Romans 8.',
+    },
+    entries: 'Entries',
+    menu: 'Journal options',
+    chooseMonth: 'Go to a month',
+    year: '{{year}}',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
     filters: {
       all: 'All',
+      private: 'Only me',
       meditation: 'Meditations',
-      prayer: 'Prayers',
+
       thanks: 'Thanks',
       grace: 'Grace',
     },
     memory: { year: 'A year ago today', month: 'A month ago today' },
-    openPrayers: 'Still praying',
-    answeredPrayers: 'Answered prayers',
+
     answered: 'Answered',
     resultCount_one: '{{count, number}} result',
     resultCount_other: '{{count, number}} results',
     incomplete: 'Not all of your writing is on this phone yet.',
     empty: {
-      title: 'A quiet place, just for you',
-      message: 'Meditations and prayers that you post to “Only me” are kept here.',
+      all: {
+        title: 'Your journal starts here',
+        message: 'Everything you write is kept here, whether you share it or not.',
+      },
+      private: {
+        title: 'A quiet place, just for you',
+        message: 'Meditations and prayers that you post to “Only me” are kept here.',
+      },
       action: 'Write a meditation',
     },
     emptyFilter: {
       meditation: 'No meditations here yet',
-      prayer: 'No prayer requests here yet',
+
       thanks: 'No thanks here yet',
       grace: 'No grace posts here yet',
       action: 'Show all',
@@ -74,25 +89,45 @@ export const journal = defineMessages(
   },
   {
     search: '내 기록 검색',
-    onlyYou: '나만 볼 수 있어요',
-    withShared: '그룹에 나눈 글도 보여요',
-    includeShared: '나눈 글도 보기',
-    hideShared: '나눈 글 숨기기',
-    filters: { all: '전체', meditation: '묵상', prayer: '기도', thanks: '감사', grace: '은혜' },
+    closeSearch: '검색 닫기',
+    results: '검색 결과',
+    searchHint: {
+      title: '내가 쓴 모든 글에서 찾아요',
+      message:
+        '내 글, 설교 노트, 이어 쓴 기록을 낱말이나 “따옴표로 묶은 구절”, ‘롬 8장’ 같은 본문으로 찾아보세요.',
+    },
+    entries: '내 글',
+    menu: '기록 메뉴',
+    chooseMonth: '다른 달로 가기',
+    year: '{{year}}년',
+    previousYear: '이전 해',
+    nextYear: '다음 해',
+    filters: {
+      all: '전체',
+      private: '나만 보기',
+      meditation: '묵상',
+      thanks: '감사',
+      grace: '은혜',
+    },
     memory: { year: '1년 전 오늘', month: '한 달 전 오늘' },
-    openPrayers: '기도하고 있어요',
-    answeredPrayers: '응답받은 기도',
+
     answered: '기도 응답',
     resultCount_other: '검색 결과 {{count, number}}개',
     incomplete: '아직 이 휴대폰에 불러오지 못한 기록이 있어요.',
     empty: {
-      title: '나만을 위한 조용한 자리',
-      message: '‘나만 보기’로 올린 묵상과 기도가 여기에 모여요.',
+      all: {
+        title: '첫 기록을 남겨 보세요',
+        message: '그룹에 나눈 글도, 나만 보는 글도 모두 여기에 모여요.',
+      },
+      private: {
+        title: '나만을 위한 조용한 자리',
+        message: '‘나만 보기’로 올린 묵상과 기도가 여기에 모여요.',
+      },
       action: '묵상 쓰기',
     },
     emptyFilter: {
       meditation: '아직 묵상이 없어요',
-      prayer: '아직 기도 제목이 없어요',
+
       thanks: '아직 감사 기록이 없어요',
       grace: '아직 은혜 기록이 없어요',
       action: '전체 보기',

@@ -1,41 +1,83 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
+import { EntriesSection } from '@/components/journal/EntriesSection';
+import { JournalSearch } from '@/components/journal/JournalSearch';
 import { NoteList } from '@/components/journal/NoteList';
-import { PersonalSpaceList } from '@/components/journal/PersonalSpaceList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { showMenu } from '@/stores/overlayStore';
 import type { TabParamList } from '@/types/routes';
 
 type JournalScreenProps = BottomTabScreenProps<TabParamList, 'Journal'>;
 
+/** Its state is in the route's params, so that another screen can open any section or filter. */
 export function JournalScreen({ route, navigation }: JournalScreenProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const section = route.params?.section ?? 'personalSpace';
+  const { section = 'entries', filter = 'all', isSearching = false } = route.params ?? {};
 
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        navigation.setParams({ isSearching: false });
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching, navigation]),
+  );
+
+  function openMenu(): void {
+    showMenu({
+      actions: [
+        {
+          label: t('journal.export.title'),
+          icon: 'share-outline',
+          onPress: () => navigate('Export'),
+        },
+      ],
+    });
+  }
+
+  if (isSearching) {
+    return (
+      <Screen isTab>
+        <JournalSearch onClose={() => navigation.setParams({ isSearching: false })} />
+      </Screen>
+    );
+  }
   return (
     <Screen isTab>
       <TabHeader title={t('common.tabs.Journal')}>
         <IconButton
-          icon="share-outline"
-          label={t('journal.export.title')}
-          onPress={() => navigate('Export')}
+          icon="search"
+          label={t('journal.search')}
+          onPress={() => navigation.setParams({ isSearching: true })}
         />
+        <IconButton icon="ellipsis-horizontal" label={t('journal.menu')} onPress={openMenu} />
       </TabHeader>
       <UnderlineTabs
         tabs={[
-          { key: 'personalSpace', label: t('common.personalSpace') },
+          { key: 'entries', label: t('journal.entries') },
           { key: 'sermonNotes', label: t('notes.title') },
         ]}
         selectedKey={section}
         onSelect={(nextSection) => navigation.setParams({ section: nextSection })}
       />
-      {section === 'personalSpace' ? <PersonalSpaceList /> : <NoteList />}
+      {section === 'entries' && (
+        <EntriesSection
+          filter={filter}
+          onChangeFilter={(nextFilter) => navigation.setParams({ filter: nextFilter })}
+        />
+      )}
+      {section === 'sermonNotes' && <NoteList />}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import {
   type CommentKey,
 } from '@/services/comments/commentDocuments';
 
+import { createCommentMirror, type CommentMirror } from './commentMirror';
 import { createRecordStore, type RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 
@@ -24,6 +25,7 @@ const inputTargetSchema = z.discriminatedUnion('mode', [
 export type InputTarget = z.infer<typeof inputTargetSchema>;
 
 export interface CommentStore {
+  mirror: CommentMirror;
   /** The user's comments that the server has not confirmed, by id. They survive a restart. */
   unsentComments: RecordStore<Comment>;
   /** The unsent comments that are in flight. Every other one has failed. */
@@ -40,13 +42,15 @@ export interface CommentStore {
 
 export async function createCommentStore(context: StoreContext): Promise<CommentStore> {
   const { userId, queryClient } = context;
-  const [unsentComments, inputTargets] = await Promise.all([
+  const [mirror, unsentComments, inputTargets] = await Promise.all([
+    createCommentMirror(context),
     createRecordStore(context, 'data', 'unsent-comments', commentSchema),
     createRecordStore(context, 'data', 'comment-targets', inputTargetSchema),
   ]);
   const sendingIds = createStore<string[]>(() => []);
 
   return {
+    mirror,
     unsentComments,
     sendingIds,
     inputTargets,
@@ -72,6 +76,7 @@ export async function createCommentStore(context: StoreContext): Promise<Comment
         await createComment(context, comment);
         if (context.isDisposed()) return;
         addCachedComment(queryClient, comment);
+        mirror.putComment(comment);
         unsentComments.removeRecord(comment.id);
       } catch (error) {
         // Only the acknowledgement was lost if a listener has delivered the comment meanwhile.
@@ -85,11 +90,14 @@ export async function createCommentStore(context: StoreContext): Promise<Comment
       const body = text.trim();
       await updateCommentBody(context, key, body);
       updateCachedComment(queryClient, key, { body });
+      mirror.updateComment(key.id, { body });
     },
 
     async deleteComment(key) {
       await eraseComment(context, key);
-      updateCachedComment(queryClient, key, { body: '', deletedAt: Date.now() });
+      const changes = { body: '', deletedAt: Date.now() };
+      updateCachedComment(queryClient, key, changes);
+      mirror.updateComment(key.id, changes);
     },
   };
 }

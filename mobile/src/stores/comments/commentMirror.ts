@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand';
+
+import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
+import type { Records } from '@streamside/domain/records';
+
+import {
+  COMMENT_TIME_FIELDS,
+  commentCursorSchema,
+  createCommentCursor,
+  fetchChangedComments,
+  type CommentTimeField,
+} from '@/services/comments/changedComments';
+import { SYNC_PAGE_SIZE } from '@/services/firebase/changedRecords';
+
+import { createRecordStore } from '../core/recordStore';
+import type { StoreContext } from '../core/storeContext';
+import { createSyncTask } from '../core/syncTask';
+
+/** The device's copy of the user's own comments, so that follow-up notes can be searched offline. */
+export interface CommentMirror {
+  /** Empty until `syncRecords` is first called. */
+  state: StoreApi<Records<Comment>>;
+  /** Loads the stored comments, then reads those that changed since the last sync. */
+  syncRecords(): Promise<void>;
+  putComment(comment: Comment): void;
+  updateComment(commentId: string, changes: Partial<Comment>): void;
+  /** The server deletes a post's comments with it, which no sync reports. */
+  eraseComments(isPostDeleted: (postId: string) => boolean): void;
+}
+
+const checkpointSchema = z.object({
+  cursors: z.partialRecord(z.enum(COMMENT_TIME_FIELDS), commentCursorSchema),
+  recordCount: z.number(),
+});
+
+export async function createCommentMirror(context: StoreContext): Promise<CommentMirror> {
+  const [checkpoints, records] = await Promise.all([
+    createRecordStore(context, 'cache', 'sync-comments', checkpointSchema),
+    createRecordStore(context, 'cache', 'mirror-comments', commentSchema, []),
+  ]);
+  const checkpoint = checkpoints.getRecord('checkpoint');
+  // An evicted record lies before the cursors, so the sync must start again.
+  const isIntact = checkpoint && (await records.countStoredRecords()) >= checkpoint.recordCount;
+  const cursors = isIntact ? { ...checkpoint.cursors } : {};
+  let hasUnstoredPage = false;
+  let loadPromise: Promise<boolean> | undefined;
+
+  async function fetchChanges(field: CommentTimeField): Promise<void> {
+    const page = await fetchChangedComments(context, field, cursors[field]);
+    const lastComment = page.at(-1);
+    if (!lastComment || context.isDisposed()) return;
+    const isStored = await records.putRecords(
+      Object.fromEntries(page.map((comment) => [comment.id, comment])),
+    );
+    hasUnstoredPage ||= !isStored;
+    cursors[field] = createCommentCursor(lastComment, field);
+    if (!hasUnstoredPage) {
+      const recordCount = await records.countStoredRecords();
+      await checkpoints.putRecords({ checkpoint: { cursors, recordCount } });
+    }
+    if (page.length === SYNC_PAGE_SIZE) await fetchChanges(field);
+  }
+
+  const syncChanges = createSyncTask(context, async () => {
+    for (const field of COMMENT_TIME_FIELDS) await fetchChanges(field);
+  });
+
+  const putComment = (comment: Comment): void => void records.putRecords({ [comment.id]: comment });
+
+  return {
+    state: records.state,
+    putComment,
+    async syncRecords() {
+      await (loadPromise ??= records.loadRecords());
+      await syncChanges();
+    },
+    updateComment(commentId, changes) {
+      const comment = records.getRecord(commentId);
+      if (comment) putComment({ ...comment, ...changes });
+    },
+    eraseComments(isPostDeleted) {
+      for (const comment of Object.values(records.state.getState())) {
+        // Kept as a tombstone, since the checkpoint counts the records.
+        if (comment.deletedAt === null && isPostDeleted(comment.postId)) {
+          putComment({ ...comment, body: '', deletedAt: Date.now() });
+        }
+      }
+    },
+  };
+}
