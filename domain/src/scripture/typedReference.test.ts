@@ -54,6 +54,21 @@ it.each([
   ['II Cor. 5:17', '2Cor.5.17'],
   ['Song of Songs 2:10', 'Song.2.10'],
   ['John 3:16-', 'John.3.16'],
+  ['John 3:16a', 'John.3.16'],
+  ['요 3:16상', 'John.3.16'],
+  ['눅 2:1-7하', 'Luke.2.1-Luke.2.7'],
+  ['John 3:16 NIV', 'John.3.16'],
+  ['요한복음 3:16 (개역개정)', 'John.3.16'],
+  ['요한복음 3장 16절 말씀', 'John.3.16'],
+  ['본문: 요한복음 3:16', 'John.3.16'],
+  ['<요한복음 3:16>', 'John.3.16'],
+  ['마태복음(Matthew)5:1 - 5:12', 'Matt.5.1-Matt.5.12'],
+  ['롬 8:28, 29절', 'Rom.8.28-Rom.8.29'],
+  ['Psalm 119:105, 106', 'Ps.119.105-Ps.119.106'],
+  ['Acts 15:36-41 & 16:1-5', 'Acts.15.36-Acts.16.5'],
+  ['Mark 1:14ff', 'Mark.1.14-Mark.1.45'],
+  ['First John 1:9', '1John.1.9'],
+  ['The Gospel of Mark 1:1', 'Mark.1.1'],
 ])('reads %s as %s', (text, expectedRef) => {
   expect(parseToRef(text)).toBe(expectedRef);
 });
@@ -70,7 +85,7 @@ it.each([
   ['John 3:16; Rom 8:28', { reason: 'multipleRanges' }],
   ['창 1-50', { reason: 'tooManyChapters' }],
   ['요 16절', { reason: 'unreadableNumbers' }],
-  ['John 3:16ff', { reason: 'unreadableNumbers' }],
+
   ['John 3:1-2-3', { reason: 'unreadableNumbers' }],
   ['John 21:25-Acts 1:2', { reason: 'unreadableNumbers' }],
   ['4 John 1:1', { reason: 'unknownBook' }],
@@ -79,6 +94,13 @@ it.each([
   ['3:16', { reason: 'unknownBook' }],
 ])('rejects %s with its reason', (text, expectedError) => {
   expect(parseToRef(text)).toMatchObject({ type: 'error', error: expectedError });
+});
+
+it.each([
+  ['롬 8:28,31', 'Rom.8.28-Rom.8.31'],
+  ['1 Chron. 17:11–14, 23–27', '1Chr.17.11-1Chr.17.27'],
+])('offers the enclosing range of %s without selecting it', (text, expectedRef) => {
+  expect(toPassageRef(parseToRef(text).error.enclosingPassage)).toBe(expectedRef);
 });
 
 it('validates verse numbers in the numbering of the language', () => {

@@ -16,7 +16,7 @@ import {
 } from '@streamside/domain/groups/groupCallables';
 import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
 
-import { requestAccountDeletion } from '@/services/accounts/account';
+import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
 import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
 
 import { resolveEmailUserId } from './emailIdentities';

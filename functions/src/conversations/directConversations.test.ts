@@ -11,7 +11,11 @@ import { readDocument, writeDocuments } from '../../../tests/support/database';
 import { createSignedInUser, getRefusalReason, signInUser } from '../../../tests/support/fixtures';
 
 const openConversationAs = async (user, partnerId: string) =>
-  invokeCallable(await signInUser(user), openDirectConversationContract, { userId: partnerId });
+  (
+    await invokeCallable(await signInUser(user), openDirectConversationContract, {
+      userId: partnerId,
+    })
+  ).conversationId;
 
 describe('openDirectConversation', () => {
   it('gives two users who start at once the same conversation', async () => {

@@ -64,7 +64,10 @@ function SelectorContent(props: Omit<PassageSelectorProps, 'isOpen'>): ReactElem
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const selection = usePassageSelection(props.passageRef);
   const { passage, error, matchingBookIds } = selection;
-  const selectedRef = passage && !error ? toPassageRef(passage) : null;
+  // Beside the error for separate ranges, the button offers the one range that encloses them.
+  const enclosingPassage = error?.reason === 'multipleRanges' ? error.enclosingPassage : undefined;
+  const offeredPassage = error ? enclosingPassage : passage;
+  const selectedRef = offeredPassage ? toPassageRef(offeredPassage) : null;
 
   function submitSelection(): void {
     const [matchingBookId, otherBookId] = matchingBookIds ?? [];
@@ -86,7 +89,7 @@ function SelectorContent(props: Omit<PassageSelectorProps, 'isOpen'>): ReactElem
           returnKeyType="done"
           value={selection.typedText ?? ''}
           onChangeText={selection.changeTypedText}
-          onSubmitEditing={submitSelection}
+          onSubmitEditing={enclosingPassage ? undefined : submitSelection}
         />
         <FieldMessage errorMessage={error && describeReferenceError(error)} />
       </View>

@@ -1,9 +1,6 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
 
-import {
-  deleteAccountContract,
-  initializeAccountContract,
-} from '@streamside/domain/accounts/accountCallables';
+import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
 import type { DisplaySettings } from '@streamside/domain/accounts/userSettings';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Locale } from '@streamside/domain/fields';
@@ -13,7 +10,6 @@ import { RELEASE_DOCUMENT_PATH, releaseSchema } from '@streamside/domain/release
 import { getDeviceTimezone } from '@/platform/deviceLocale';
 import type { FirebaseClient } from '@/platform/firebaseClient';
 
-import { getFailureReason } from '../firebase/errors';
 import { commitTransaction, fetchDocument, invokeCallable } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
@@ -49,13 +45,4 @@ export async function fetchMinimumAppVersion({
     (await fetchDocument(doc(firestore, RELEASE_DOCUMENT_PATH), releaseSchema))
       ?.minimumAppVersion ?? null
   );
-}
-
-export async function requestAccountDeletion(context: ServiceContext): Promise<void> {
-  try {
-    await invokeCallable(context, deleteAccountContract, {});
-  } catch (error) {
-    // An earlier request succeeded, and its response was lost.
-    if (getFailureReason(error) !== 'accountMissing') throw error;
-  }
 }

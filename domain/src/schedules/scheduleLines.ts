@@ -1,0 +1,62 @@
+import {
+  extractDateMark,
+  FIELD_BREAK,
+  findHeadingMonth,
+  hasFullDate,
+  type DateMark,
+} from './dateMarks';
+import { extractReferences, type ScannedReference } from './referenceScanner';
+
+/** One non-blank line of a pasted schedule, split into its parts. */
+export interface ScheduleLine {
+  lineNumber: number;
+  mark: DateMark | null;
+  hasSecondDate: boolean;
+  references: ScannedReference[];
+  /** What is left of the line. */
+  title: string;
+  /** Indented or bulleted, so it continues the line above. */
+  isNested: boolean;
+}
+
+const NESTING_PATTERN = /^(?:\s*[-•*·▪▶○●◦■□※]|\s)\s*/;
+const HYMN_PATTERN = /(?:찬 ?송 ?가?|hymn) ?:? ?#?\d{1,3} ?장?(?: ?\(통 ?\d{1,3} ?장?\))?/gi;
+const LABEL_PATTERN =
+  /(?:날 ?짜|성 ?경|본 ?문|말 ?씀|제 ?목|\b(?:date|passage|reading|scripture|title)) ?:/gi;
+const TAG_PATTERN = /\[[^[\]]{0,20}\]/g;
+const BARE_WEEKDAY_PATTERN = /(?:^|\d[일.]?[ \t,])[월화목금토][ \t,]/m;
+const TITLE_PATTERN = /[\p{L}\d](?:.*[\p{L}\d])?[?!.]?/u;
+
+function findTitle(rest: string): string {
+  const fields = rest.replace(TAG_PATTERN, FIELD_BREAK).split(FIELD_BREAK);
+  const titles = fields.flatMap((field) => TITLE_PATTERN.exec(field) ?? []);
+  return titles.find((title) => /\p{L}/u.test(title) && !/^(?:and|본문|말씀)$/.test(title)) ?? '';
+}
+
+export function splitScheduleLines(text: string): ScheduleLine[] {
+  const normalizedText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const hasBareWeekdays = BARE_WEEKDAY_PATTERN.test(normalizedText);
+  return normalizedText.split(/\r\n?|\n/).flatMap((writtenLine, lineIndex) => {
+    const spacedLine = writtenLine.replace(/\s+/g, (space) =>
+      space.includes('\t') ? FIELD_BREAK : ' ',
+    );
+    const line = spacedLine
+      .replace(NESTING_PATTERN, '')
+      .replace(/[;,]?"[;,]?|\|/g, FIELD_BREAK)
+      .replace(HYMN_PATTERN, FIELD_BREAK)
+      .replace(LABEL_PATTERN, FIELD_BREAK)
+      .trim();
+    if (line === '') return [];
+    const { mark, rest: undatedText } = extractDateMark(line, hasBareWeekdays);
+    const { references, rest } = extractReferences(undatedText);
+    const isHeading = mark === null && references.length === 0;
+    return {
+      lineNumber: lineIndex + 1,
+      mark: isHeading ? findHeadingMonth(line) : mark,
+      hasSecondDate: hasFullDate(undatedText),
+      references,
+      title: findTitle(rest),
+      isNested: NESTING_PATTERN.test(spacedLine),
+    };
+  });
+}
