@@ -11,7 +11,7 @@ import { setUpRulesEnvironment } from '../tests/support/rulesEnvironment';
 
 const { seedDocuments, findAllowedRoles } = setUpRulesEnvironment();
 
-describe.each(['dailyPassages/2027-01-01_en', 'scriptureChapters/en_Ps_1'])('%s', (path) => {
+describe.each(['dailyPassages/2027-01-01_en', 'scriptureChapters/en_Ps_1', 'scriptureBooks/en_Ps', 'scriptureManifests/en'])('%s', (path) => {
   beforeEach(() => seedDocuments({ [path]: { chapter: 1 } }));
 
   it('is readable with any sign-in', async () => {
@@ -29,9 +29,9 @@ describe.each(['dailyPassages/2027-01-01_en', 'scriptureChapters/en_Ps_1'])('%s'
   });
 });
 
-it('lets no client list a whole translation', async () => {
+it.each(['scriptureChapters', 'scriptureBooks'])('lets no client list %s', async (name) => {
   const allowedRoles = await findAllowedRoles((client) =>
-    getDocsFromServer(collection(client, 'scriptureChapters')),
+    getDocsFromServer(collection(client, name)),
   );
 
   expect(allowedRoles).toEqual([]);

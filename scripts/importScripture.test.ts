@@ -27,7 +27,7 @@ async function setUpImport() {
     const { docs } = await firestore.collection('scriptureChapters').get();
     return Object.fromEntries(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
   }
-  return { runImport, readChapters };
+  return { firestore, runImport, readChapters };
 }
 
 it('stores each chapter with its credit and prints a summary', async () => {
@@ -38,8 +38,7 @@ it('stores each chapter with its credit and prints a summary', async () => {
   expect(stdout).toContain('Imported 예시역 (books: 1, chapters: 2, verses: 3)');
   expect((await readChapters()).ko_Gen_1).toEqual({
     translation: { locale: 'ko', name: '예시역', attribution: '예시회' },
-    bookId: 'Gen',
-    chapter: 1,
+    bookId: 'Gen', chapter: 1, checksum: expect.any(String),
     verses: [
       { verse: 1, text: '첫째 줄' },
       { verse: 2, text: '둘째 줄' },
@@ -47,13 +46,17 @@ it('stores each chapter with its credit and prints a summary', async () => {
   });
 });
 
-it('replaces a chapter when it is run again', async () => {
-  const { runImport, readChapters } = await setUpImport();
-  await runImport('창1:1 첫째 줄');
+it('replaces a chapter when it is run again, and keeps the rest of its book', async () => {
+  const { firestore, runImport } = await setUpImport();
+  await runImport('창1:1 첫째 줄\n창2:1 둘째 줄');
 
   await runImport('창1:1 고친 줄');
 
-  expect((await readChapters()).ko_Gen_1.verses).toEqual([{ verse: 1, text: '고친 줄' }]);
+  const book = await firestore.doc('scriptureBooks/ko_Gen').get();
+  expect(JSON.parse(book.get('chaptersJson')).map(({ verses }) => verses)).toEqual([
+    [{ verse: 1, text: '고친 줄' }],
+    [{ verse: 1, text: '둘째 줄' }],
+  ]);
 });
 
 it.each([

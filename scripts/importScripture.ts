@@ -12,10 +12,11 @@ import { writeDailyPassages } from '../functions/src/scripture/writeDailyPassage
 
 const USAGE = `Usage: npm run scripture:import -- [options] FILE
 
-  FILE                     UTF-8 text with one verse a line: "창1:1 …" or "Gen 1:1 …"
+  FILE                     Text with one verse a line: "창1:1 …" or "Gen 1:1 …"
   --locale en|ko           The language of the text (required)
   --translation-name NAME  Shown under every passage (required)
   --attribution TEXT       The rights holder, shown after the name
+  --encoding NAME          The encoding of FILE, such as euc-kr. The default is utf-8.
   --project ID             A Firebase project. The default is the emulator of "npm run dev".
   --dry-run                Validate FILE and write nothing`;
 
@@ -23,7 +24,8 @@ const OPTIONS = {
   locale: { type: 'string' },
   'translation-name': { type: 'string', default: '' },
   attribution: { type: 'string', default: '' },
-  project: { type: 'string', default: 'demo-streamside' },
+  encoding: { type: 'string', default: 'utf-8' },
+ project: { type: 'string', default: 'demo-streamside' },
   'dry-run': { type: 'boolean', default: false },
   help: { type: 'boolean', default: false },
 } as const;
@@ -56,16 +58,14 @@ async function importScripture(): Promise<void> {
 
   // npm runs a script in the project's root; INIT_CWD is where the operator typed the command.
   const filePath = resolve(process.env.INIT_CWD ?? '.', fileArgument);
-  const { chapters, titleLines } = await readTranslation(filePath, translation);
+  const { chapters, titleLines } = await readTranslation(filePath, translation, values.encoding);
   const missingVerses = listMissingVerses(chapters);
   if (titleLines.length > 0) console.warn(`Skipped as a title:${formatList(titleLines)}`);
-  if (missingVerses.length > 0) console.warn(`Not in the file:${formatList(missingVerses)}`);
+  if (missingVerses.length > 0) console.warn(`Omitted verses:${formatList(missingVerses)}`);
   if (values['dry-run']) return console.log(`The file is valid (${summarizeChapters(chapters)})`);
 
   const firestore = await connectFirestore(values.project);
-  await writeChapters(firestore, chapters, (writtenCount) =>
-    console.log(`  ${writtenCount} of ${chapters.length} chapters`),
-  );
+  await writeBooks(firestore, translation, chapters, (bookId) => console.log(`  ${bookId}`));
   console.log('Refreshing the daily passages');
   await writeDailyPassages(firestore, Date.now());
   console.log(`Imported ${translation.name} (${summarizeChapters(chapters)})`);

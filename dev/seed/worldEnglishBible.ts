@@ -7,7 +7,8 @@ import type { SourceVerse } from '../../scripts/scripture/verseFile';
 
 /** An item of the package's JSON. A verse has one for each of its paragraphs or lines of poetry. */
 interface TextItem {
-  chapterNumber?: number;
+  type: string;
+ chapterNumber?: number;
   verseNumber?: number;
   value?: string;
 }
@@ -18,15 +19,18 @@ async function readBook({ id, en }: (typeof BOOKS)[number]): Promise<SourceVerse
   const json = await readFile(join(packageDirectory, 'json', `${fileName}.json`), 'utf8');
 
   const verses: SourceVerse[] = [];
-  for (const { chapterNumber, verseNumber, value = '' } of JSON.parse(json) as TextItem[]) {
+  let heading: string | undefined;
+ for (const { type, chapterNumber, verseNumber, value = '' } of JSON.parse(json) as TextItem[]) {
     const text = value.replace(/\s+/g, ' ').trim();
-    if (!chapterNumber || !verseNumber || text === '') continue;
+    if (type === 'header') heading = text;
+ if (!chapterNumber || !verseNumber || text === '') continue;
     const previous = verses.at(-1);
     if (previous?.chapter === chapterNumber && previous.verse === verseNumber) {
       previous.text += ` ${text}`;
     } else {
-      verses.push({ bookId: id, chapter: chapterNumber, verse: verseNumber, text });
-    }
+      verses.push({ bookId: id, chapter: chapterNumber, verse: verseNumber, heading, text });
+}
+ heading = undefined;
   }
   return verses;
 }

@@ -3,11 +3,10 @@ import type { BookId } from '@streamside/domain/scripture/books';
 import { findBookId } from '@streamside/domain/scripture/bookSearch';
 import { getChapterCount, getVerseCount } from '@streamside/domain/scripture/versification';
 
-export interface SourceVerse {
+/** A verse as its file has it, marks and placeholders included. */
+export interface SourceVerse extends ChapterVerse {
   bookId: BookId;
   chapter: number;
-  verse: number;
-  text: string;
 }
 
 export interface VerseFile {
@@ -19,16 +18,17 @@ export interface VerseFile {
 }
 
 const BOOK_NAME_PATTERN = /^\d?\D+(?:\d서)?/;
-const VERSE_PATTERN = /^\s*(\d+):(\d+)(?:\s+(.*))?$/s;
+const VERSE_PATTERN = /^\s*(\d+):(\d+)(?:[-–~](\d+))?(?:\s+(.*))?$/s;
 const VERSE_NUMBER_PATTERN = /\d:\d/;
-// TextDecoder writes U+FFFD for a byte that is not UTF-8. UTF-16 text is full of NUL bytes.
-const INVALID_ENCODING_PATTERN = /[\uFFFD\0]/;
+// TextDecoder writes U+FFFD or a C1 control for a byte that it cannot decode. UTF-16 has NUL bytes.
+const INVALID_ENCODING_PATTERN = /[\uFFFD\0\x80-\x9F]/;
+const MARKUP_PATTERN = /[<>{}]/;
 const EXCERPT_LENGTH = 40;
 
 const bookIdsByName = new Map<string, BookId | null>();
 
 function findCachedBookId(bookName: string): BookId | null {
-  if (!bookIdsByName.has(bookName)) bookIdsByName.set(bookName, findBookId(bookName));
+  if (!bookIdsByName.has(bookName)) { bookIdsByName.set(bookName, findUsfmBookId(bookName) ?? findBookId(bookName)); }
   return bookIdsByName.get(bookName) ?? null;
 }
 
@@ -36,7 +36,8 @@ type ParsedLine =
   | { type: 'verse'; sourceVerse: SourceVerse }
   | { type: 'error'; cause: string; canBeTitle?: boolean };
 
-function findVerseError({ bookId, chapter, verse, text }: SourceVerse): string | null {
+function findVerseError(sourceVerse: SourceVerse): string | null {
+ const { bookId, chapter, verse, lastVerse = verse, text } = sourceVerse;
   // Either numbering is accepted: some English translations number 3 John as 개역한글 does.
   const verseCount = Math.max(...LOCALES.map((locale) => getVerseCount(bookId, chapter, locale)));
   if (verseCount === 0) {
@@ -45,15 +46,19 @@ function findVerseError({ bookId, chapter, verse, text }: SourceVerse): string |
   if (verse < 1 || verse > verseCount) {
     return `verse (${verse}) is outside 1-${verseCount} for ${bookId} ${chapter}`;
   }
+  if (lastVerse < verse || lastVerse > verseCount) {
+    return `lastVerse (${lastVerse}) is outside ${verse}-${verseCount} for ${bookId} ${chapter}`;
+  }
   if (text.includes('\t')) return 'the text has a tab; delete any column after the text';
   if (text.includes('""')) return 'the text has doubled quotation marks; save it without quoting';
-  return text === '' ? 'the verse has no text; delete the line of an omitted verse' : null;
+  const hasMarkup = MARKUP_PATTERN.test(extractHeadings(text).text);
+  return hasMarkup ? 'the text has markup in <> or {}; only a leading heading may have it' : null;
 }
 
 function parseLine(line: string): ParsedLine {
   const bookName = BOOK_NAME_PATTERN.exec(line)?.[0] ?? '';
   const rest = line.slice(bookName.length);
-  const [, chapter, verse, text = ''] = VERSE_PATTERN.exec(rest) ?? [];
+  const [, chapter, verse, lastVerse, text = ''] = VERSE_PATTERN.exec(rest) ?? [];
   const bookId = findCachedBookId(bookName);
   if (!chapter) {
     const cause = `expected "BOOK CHAPTER:VERSE TEXT", found "${line.slice(0, EXCERPT_LENGTH)}"`;
@@ -63,16 +68,29 @@ function parseLine(line: string): ParsedLine {
   }
   if (!bookId) return { type: 'error', cause: `book (${bookName.trim()}) is unknown` };
 
-  const sourceVerse = { bookId, chapter: Number(chapter), verse: Number(verse), text };
+  const sourceVerse: SourceVerse = { bookId, chapter: Number(chapter), verse: Number(verse), text };
+ if (lastVerse) sourceVerse.lastVerse = Number(lastVerse);
   const cause = findVerseError(sourceVerse);
   return cause ? { type: 'error', cause } : { type: 'verse', sourceVerse };
 }
 
-/** Parses UTF-8 text with one verse a line: `창1:1 …`, `Gen 1:1 …` or `Genesis 1:1<TAB>…`. */
-export function parseVerseFile(bytes: Uint8Array): VerseFile {
+function listReferences({ bookId, chapter, verse, lastVerse = verse }: SourceVerse): string[] {
+  return Array.from({ length: lastVerse - verse + 1 }, (_, index) => `${bookId} ${chapter}:${verse + index}`);
+}
+
+function describeEncodingError(encoding: string): string {
+  const remedy =
+    encoding === 'utf-8'
+      ? 'pass --encoding (euc-kr for a file from Korean Windows, utf-16le for "Unicode text")'
+      : 'save the file as UTF-8 and omit --encoding';
+  return `a byte is NUL or not valid ${encoding}; ${remedy}`;
+}
+
+/** Parses text with one verse a line: `창1:1 …`, `Gen 1:1-2 …` or `Genesis 1:1<TAB>…`. */
+export function parseVerseFile(bytes: Uint8Array, encoding = 'utf-8'): VerseFile {
   const file: VerseFile = { verses: [], titleLines: [], errors: [] };
   const lineNumbersByVerse = new Map<string, number>();
-  const lines = new TextDecoder()
+  const lines = new TextDecoder(encoding)
     .decode(bytes)
     .normalize('NFC')
     .split(/\r\n|\r|\n/);
@@ -81,8 +99,7 @@ export function parseVerseFile(bytes: Uint8Array): VerseFile {
     const lineNumber = lineIndex + 1;
     const line = rawLine.replace(/[^\S\t]+/g, ' ').trim();
     if (INVALID_ENCODING_PATTERN.test(line)) {
-      const cause = 'a byte is NUL or not valid UTF-8; save the file as UTF-8 text';
-      return { ...file, errors: [`line ${lineNumber}: ${cause}`] };
+      return { ...file, errors: [`line ${lineNumber}: ${describeEncodingError(encoding)}`] };
     }
     if (line === '') continue;
 
@@ -93,13 +110,13 @@ export function parseVerseFile(bytes: Uint8Array): VerseFile {
       continue;
     }
 
-    const { bookId, chapter, verse } = parsedLine.sourceVerse;
-    const reference = `${bookId} ${chapter}:${verse}`;
-    const firstLineNumber = lineNumbersByVerse.get(reference);
-    if (firstLineNumber) {
-      file.errors.push(`line ${lineNumber}: ${reference} duplicates line ${firstLineNumber}`);
+    const references = listReferences(parsedLine.sourceVerse);
+    const duplicate = references.find((reference) => lineNumbersByVerse.has(reference));
+    if (duplicate) {
+      const firstLineNumber = lineNumbersByVerse.get(duplicate);
+      file.errors.push(`line ${lineNumber}: ${duplicate} duplicates line ${firstLineNumber}`);
     } else {
-      lineNumbersByVerse.set(reference, lineNumber);
+      for (const reference of references) lineNumbersByVerse.set(reference, lineNumber);
       file.verses.push(parsedLine.sourceVerse);
     }
   }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { localeSchema, type Locale } from '../fields';
 import type { BookId } from './books';
-import { includesPosition, type Passage } from './passage';
+import { comparePositions, type Passage } from './passage';
 
-const translationSchema = z.object({
+export const translationSchema = z.object({
   locale: localeSchema,
   name: z.string(),
   /** The rights holder; empty when the name is the whole credit. */
@@ -12,20 +12,29 @@ const translationSchema = z.object({
 });
 export type Translation = z.infer<typeof translationSchema>;
 
+const chapterVerseSchema = z.object({
+  verse: z.number(),
+  /** Present where the translation renders several verses as one sentence. */
+  lastVerse: z.number().optional(),
+  /** A section heading or a psalm's title, shown above the verse. */
+  heading: z.string().optional(),
+  text: z.string(),
+});
+export type ChapterVerse = z.infer<typeof chapterVerseSchema>;
+
 /** A document of `scriptureChapters`. A verse that the translation omits has no item. */
 export const scriptureChapterSchema = z.object({
   translation: translationSchema,
   chapter: z.number(),
-  verses: z.array(z.object({ verse: z.number(), text: z.string() })),
+  /** The checksum of its book at the last import; absent until a 1.0 import is migrated. */
+  checksum: z.string().optional(),
+  verses: z.array(chapterVerseSchema),
 });
 export type ScriptureChapter = z.infer<typeof scriptureChapterSchema>;
 
-const passageVerseSchema = z.object({
+const passageVerseSchema = chapterVerseSchema.extend({
   chapter: z.number(),
-  verse: z.number(),
-  /** Greater than `verse` where the translation renders several verses as one sentence. */
   lastVerse: z.number(),
-  text: z.string(),
 });
 export type PassageVerse = z.infer<typeof passageVerseSchema>;
 
@@ -44,16 +53,14 @@ export function getFallbackLocale(locale: Locale): Locale {
   return locale === 'ko' ? 'en' : 'ko';
 }
 
-function selectVerses(passage: Passage, { chapter, verses }: ScriptureChapter): PassageVerse[] {
-  const selectedVerses: PassageVerse[] = [];
-  for (const { verse, text } of verses) {
-    if (!includesPosition(passage, { chapter, verse })) continue;
-    // 개역한글 files repeat a combined verse under each of its numbers.
-    const previousVerse = selectedVerses.at(-1);
-    if (previousVerse?.text === text) previousVerse.lastVerse = verse;
-    else selectedVerses.push({ chapter, verse, lastVerse: verse, text });
-  }
-  return selectedVerses;
+export function listChapterVerses({ chapter, verses }: ScriptureChapter): PassageVerse[] {
+  return verses.map((verse) => ({ ...verse, chapter, lastVerse: verse.lastVerse ?? verse.verse }));
+}
+
+/** A combined verse is in a passage that includes any of its numbers. */
+export function includesVerse({ start, end }: Passage, verse: PassageVerse): boolean {
+  const lastPosition = { chapter: verse.chapter, verse: verse.lastVerse };
+  return comparePositions(start, lastPosition) <= 0 && comparePositions(verse, end) <= 0;
 }
 
 /** Returns null unless one translation has every chapter, since a part would pass for the whole. */
@@ -66,7 +73,7 @@ export function extractPassageText(
   const verses: PassageVerse[] = [];
   for (const chapter of chapters) {
     if (chapter?.translation.name !== translation.name) return null;
-    verses.push(...selectVerses(passage, chapter));
+    verses.push(...listChapterVerses(chapter).filter((verse) => includesVerse(passage, verse)));
   }
   return verses.length > 0 ? { translation, verses } : null;
 }

@@ -155,3 +155,10 @@ export function getVerseCount(bookId: BookId, chapter: number, locale: Locale): 
   const koreanCount = locale === 'ko' ? KOREAN_VERSE_COUNTS[`${bookId}.${chapter}`] : undefined;
   return koreanCount ?? ENGLISH_VERSE_COUNTS[bookId][chapter - 1] ?? 0;
 }
+
+/** The numberings differ only at the end of a chapter, from the shorter one's last verse. */
+export function isNumberedDifferently(bookId: BookId, chapter: number, verse: number): boolean {
+  const englishCount = getVerseCount(bookId, chapter, 'en');
+  const koreanCount = getVerseCount(bookId, chapter, 'ko');
+  return englishCount !== koreanCount && verse >= Math.min(englishCount, koreanCount);
+}

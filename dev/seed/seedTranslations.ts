@@ -12,22 +12,21 @@ import { readTranslation } from '../../scripts/scripture/readTranslation';
 const ENGLISH: Translation = { locale: 'en', name: 'World English Bible', attribution: '' };
 const KOREAN: Translation = { locale: 'ko', name: '개역한글', attribution: '대한성서공회' };
 
-async function isImported(firestore: Firestore, { name }: Translation): Promise<boolean> {
-  const chapters = firestore.collection(COLLECTIONS.scriptureChapters);
-  return !(await chapters.where('translation.name', '==', name).limit(1).get()).empty;
+async function isImported(firestore: Firestore, { locale }: Translation): Promise<boolean> {
+  const manifest = await firestore.collection(COLLECTIONS.scriptureManifests).doc(locale).get();
+  return Object.keys(manifest.get('booksById') ?? {}).length === BOOKS.length;
 }
 
 /** Scripture is shared by all communities, so only the first one's run has anything to import. */
-export const seedScripture: SeedStep = async (firestore) => {
+export const seedTranslations: SeedStep = async (firestore) => {
   const koreanPath = process.env.SCRIPTURE_KO_PATH;
-  const chapters = [];
-  if (!(await isImported(firestore, ENGLISH))) {
-    chapters.push(...groupIntoChapters(await readWorldEnglishBible(), ENGLISH));
+  const needsEnglish = !(await isImported(firestore, ENGLISH));
+  const needsKorean = koreanPath && !(await isImported(firestore, KOREAN));
+  if (needsEnglish) {
+    await writeBooks(firestore, ENGLISH, groupIntoChapters(await readWorldEnglishBible(), ENGLISH));
   }
-  if (koreanPath && !(await isImported(firestore, KOREAN))) {
-    chapters.push(...(await readTranslation(koreanPath, KOREAN)).chapters);
+  if (needsKorean) {
+    await writeBooks(firestore, KOREAN, (await readTranslation(koreanPath, KOREAN)).chapters);
   }
-  if (chapters.length === 0) return;
-  await writeChapters(firestore, chapters);
-  await writeDailyPassages(firestore, Date.now());
+  if (needsEnglish || needsKorean) await writeDailyPassages(firestore, Date.now());
 };
