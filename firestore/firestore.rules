@@ -591,6 +591,50 @@ service cloud.firestore {
       allow get: if isSignedIn();
     }
 
+    match /scriptureBooks/{bookDocumentId} {
+      allow get: if isSignedIn();
+    }
+
+    match /scriptureManifests/{locale} {
+      allow read: if isSignedIn();
+    }
+
+    match /highlights/{highlightId} {
+      function isValidHighlight(highlight) {
+        return hasExactKeys(highlight, [
+            'ownerId', 'status', 'bookId', 'chapter', 'verse', 'passageLocale', 'color', 'createdAt',
+            'revision', 'writeId', 'deviceId', 'updatedAt'
+          ])
+          && highlight.status == 'active'
+          && highlight.bookId in [
+            'Gen', 'Exod', 'Lev', 'Num', 'Deut', 'Josh', 'Judg', 'Ruth', '1Sam', '2Sam',
+            '1Kgs', '2Kgs', '1Chr', '2Chr', 'Ezra', 'Neh', 'Esth', 'Job', 'Ps', 'Prov',
+            'Eccl', 'Song', 'Isa', 'Jer', 'Lam', 'Ezek', 'Dan', 'Hos', 'Joel', 'Amos',
+            'Obad', 'Jonah', 'Mic', 'Nah', 'Hab', 'Zeph', 'Hag', 'Zech', 'Mal', 'Matt',
+            'Mark', 'Luke', 'John', 'Acts', 'Rom', '1Cor', '2Cor', 'Gal', 'Eph', 'Phil',
+            'Col', '1Thess', '2Thess', '1Tim', '2Tim', 'Titus', 'Phlm', 'Heb', 'Jas', '1Pet',
+            '2Pet', '1John', '2John', '3John', 'Jude', 'Rev'
+          ]
+          && highlight.chapter is int && highlight.chapter >= 1 && highlight.chapter <= 150
+          && highlight.verse is int && highlight.verse >= 1 && highlight.verse <= 176
+          && highlight.passageLocale in ['en', 'ko']
+          && highlight.color in ['yellow', 'green', 'purple', 'red']
+          && highlight.createdAt is timestamp;
+      }
+
+      allow get: if isSignedIn() && (resource == null || isUser(resource.data.ownerId));
+      allow list: if isUser(resource.data.ownerId);
+      allow create: if isId(highlightId)
+        && isOwner(request.resource.data.ownerId)
+        && isNextRevision(request.resource.data)
+        && (isTombstone(request.resource.data, 'ownerId') || isValidHighlight(request.resource.data));
+      allow update: if isOwner(resource.data.ownerId)
+        && isUnchanged('ownerId')
+        && resource.data.status != 'deleted'
+        && isNextRevision(request.resource.data)
+        && isTombstone(request.resource.data, 'ownerId');
+    }
+
     match /reports/{reportId} {
       allow read: if isLeader(resource.data.groupId);
     }

@@ -1,4 +1,14 @@
-import { collection, deleteDoc, doc, getDocFromServer, getDocsFromServer, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 
 import { BOOKS } from '@streamside/domain/scripture/books';
 import { HIGHLIGHT_COLORS } from '@streamside/domain/scripture/highlight';
@@ -11,28 +21,50 @@ const { seedDocuments, isAllowed, findAllowedRoles } = setUpRulesEnvironment();
 const PATH = 'highlights/highlight';
 const TOMBSTONE = { ownerId: 'owner', status: 'deleted', writeId: 'write', deviceId: 'device' };
 
-const writeData = (data, path = PATH) => (client) => setDoc(doc(client, path), { ...data, updatedAt: serverTimestamp() });
-const writeHighlight = (fields = {}, path = PATH) => writeData(createHighlightData('owner', fields), path);
-const listHighlights = (client) => getDocsFromServer(query(collection(client, 'highlights'), where('ownerId', '==', 'owner')));
+const writeData =
+  (data, path = PATH) =>
+  (client) =>
+    setDoc(doc(client, path), { ...data, updatedAt: serverTimestamp() });
+const writeHighlight = (fields = {}, path = PATH) =>
+  writeData(createHighlightData('owner', fields), path);
+const listHighlights = (client) =>
+  getDocsFromServer(query(collection(client, 'highlights'), where('ownerId', '==', 'owner')));
 
 describe('a new highlight', () => {
-  it.each(['member', 'deleted'])('is refused in another name or without an account: %s', async (role) => {
-    const ownerId = role === 'deleted' ? role : 'owner';
+  it.each(['member', 'deleted'])(
+    'is refused in another name or without an account: %s',
+    async (role) => {
+      const ownerId = role === 'deleted' ? role : 'owner';
 
-    expect(await isAllowed(role, writeHighlight({ ownerId }))).toBe(false);
-  });
+      expect(await isAllowed(role, writeHighlight({ ownerId }))).toBe(false);
+    },
+  );
 
   it('takes every book and color', async () => {
     const writes = BOOKS.map(({ id }, index) =>
-      writeHighlight({ bookId: id, color: HIGHLIGHT_COLORS[index % HIGHLIGHT_COLORS.length] }, `highlights/${id}`),
+      writeHighlight(
+        { bookId: id, color: HIGHLIGHT_COLORS[index % HIGHLIGHT_COLORS.length] },
+        `highlights/${id}`,
+      ),
     );
 
-    expect(await isAllowed('owner', (client) => Promise.all(writes.map((write) => write(client))))).toBe(true);
+    expect(
+      await isAllowed('owner', (client) => Promise.all(writes.map((write) => write(client)))),
+    ).toBe(true);
   });
 
   it.each([
-    { bookId: 'Xyz' }, { chapter: 0 }, { chapter: 1.5 }, { verse: 177 }, { verse: '4' }, { color: 'black' },
-    { passageLocale: null }, { createdAt: 1 }, { status: 'draft' }, { revision: 2 }, { note: 'Text' },
+    { bookId: 'Xyz' },
+    { chapter: 0 },
+    { chapter: 1.5 },
+    { verse: 177 },
+    { verse: '4' },
+    { color: 'black' },
+    { passageLocale: null },
+    { createdAt: 1 },
+    { status: 'draft' },
+    { revision: 2 },
+    { note: 'Text' },
   ])('is refused with %j', async (fields) => {
     expect(await isAllowed('owner', writeHighlight(fields))).toBe(false);
   });
@@ -57,6 +89,8 @@ describe('a stored highlight', () => {
   });
 
   it('cannot be replaced with another user’s tombstone', async () => {
-    expect(await isAllowed('member', writeData({ ...TOMBSTONE, ownerId: 'member', revision: 2 }))).toBe(false);
+    expect(
+      await isAllowed('member', writeData({ ...TOMBSTONE, ownerId: 'member', revision: 2 })),
+    ).toBe(false);
   });
 });

@@ -11,7 +11,12 @@ import { setUpRulesEnvironment } from '../tests/support/rulesEnvironment';
 
 const { seedDocuments, findAllowedRoles } = setUpRulesEnvironment();
 
-describe.each(['dailyPassages/2027-01-01_en', 'scriptureChapters/en_Ps_1', 'scriptureBooks/en_Ps', 'scriptureManifests/en'])('%s', (path) => {
+describe.each([
+  'dailyPassages/2027-01-01_en',
+  'scriptureChapters/en_Ps_1',
+  'scriptureBooks/en_Ps',
+  'scriptureManifests/en',
+])('%s', (path) => {
   beforeEach(() => seedDocuments({ [path]: { chapter: 1 } }));
 
   it('is readable with any sign-in', async () => {

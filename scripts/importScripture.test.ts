@@ -38,7 +38,9 @@ it('stores each chapter with its credit and prints a summary', async () => {
   expect(stdout).toContain('Imported 예시역 (books: 1, chapters: 2, verses: 3)');
   expect((await readChapters()).ko_Gen_1).toEqual({
     translation: { locale: 'ko', name: '예시역', attribution: '예시회' },
-    bookId: 'Gen', chapter: 1, checksum: expect.any(String),
+    bookId: 'Gen',
+    chapter: 1,
+    checksum: expect.any(String),
     verses: [
       { verse: 1, text: '첫째 줄' },
       { verse: 2, text: '둘째 줄' },

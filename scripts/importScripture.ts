@@ -6,8 +6,9 @@ import { localeSchema } from '@streamside/domain/fields';
 import type { Translation } from '@streamside/domain/scripture/scriptureText';
 
 import { connectFirestore } from './connectFirestore';
-import { listMissingVerses, writeChapters, type BookChapter } from './scripture/chapters';
+import { listMissingVerses, type BookChapter } from './scripture/chapters';
 import { formatList, readTranslation } from './scripture/readTranslation';
+import { writeBooks } from './scripture/writeBooks';
 import { writeDailyPassages } from '../functions/src/scripture/writeDailyPassages';
 
 const USAGE = `Usage: npm run scripture:import -- [options] FILE
@@ -25,7 +26,7 @@ const OPTIONS = {
   'translation-name': { type: 'string', default: '' },
   attribution: { type: 'string', default: '' },
   encoding: { type: 'string', default: 'utf-8' },
- project: { type: 'string', default: 'demo-streamside' },
+  project: { type: 'string', default: 'demo-streamside' },
   'dry-run': { type: 'boolean', default: false },
   help: { type: 'boolean', default: false },
 } as const;

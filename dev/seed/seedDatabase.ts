@@ -1,19 +1,20 @@
 import { DEFAULT_COMMUNITIES, type Community, type SeedStep } from './community';
 import { seedComments } from './seedComments';
 import { seedConversations } from './seedConversations';
+import { seedHighlights } from './seedHighlights';
 import { seedAccounts, seedGroups } from './seedMembers';
 import { seedNotes } from './seedNotes';
 import { seedPhotos } from './seedPhotos';
 import { seedPosts } from './seedPosts';
 import { seedRelationships } from './seedRelationships';
 import { seedReports } from './seedReports';
-import { seedScripture } from './seedScripture';
+import { seedTranslations } from './seedTranslations';
 import { connectAdminFirestore } from '../adminFirestore';
 import type { EmulatorEnvironment } from '../emulators';
 
 /** In order. Counts, attendance and notifications come from the real triggers. */
 const SEED_STEPS: Record<string, SeedStep> = {
-  seedScripture,
+  seedTranslations,
   seedAccounts,
   seedGroups,
   seedPosts,
@@ -22,6 +23,7 @@ const SEED_STEPS: Record<string, SeedStep> = {
   seedPhotos,
   seedConversations,
   seedNotes,
+  seedHighlights,
   seedReports,
 };
 

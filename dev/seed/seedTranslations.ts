@@ -1,12 +1,13 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
+import { BOOKS } from '@streamside/domain/scripture/books';
 import type { Translation } from '@streamside/domain/scripture/scriptureText';
 
 import type { SeedStep } from './community';
 import { readWorldEnglishBible } from './worldEnglishBible';
 import { writeDailyPassages } from '../../functions/src/scripture/writeDailyPassages';
-import { groupIntoChapters, writeChapters } from '../../scripts/scripture/chapters';
+import { groupIntoChapters } from '../../scripts/scripture/chapters';
 import { readTranslation } from '../../scripts/scripture/readTranslation';
 
 const ENGLISH: Translation = { locale: 'en', name: 'World English Bible', attribution: '' };

@@ -8,7 +8,7 @@ import type { SourceVerse } from '../../scripts/scripture/verseFile';
 /** An item of the package's JSON. A verse has one for each of its paragraphs or lines of poetry. */
 interface TextItem {
   type: string;
- chapterNumber?: number;
+  chapterNumber?: number;
   verseNumber?: number;
   value?: string;
 }
@@ -20,17 +20,17 @@ async function readBook({ id, en }: (typeof BOOKS)[number]): Promise<SourceVerse
 
   const verses: SourceVerse[] = [];
   let heading: string | undefined;
- for (const { type, chapterNumber, verseNumber, value = '' } of JSON.parse(json) as TextItem[]) {
+  for (const { type, chapterNumber, verseNumber, value = '' } of JSON.parse(json) as TextItem[]) {
     const text = value.replace(/\s+/g, ' ').trim();
     if (type === 'header') heading = text;
- if (!chapterNumber || !verseNumber || text === '') continue;
+    if (!chapterNumber || !verseNumber || text === '') continue;
     const previous = verses.at(-1);
     if (previous?.chapter === chapterNumber && previous.verse === verseNumber) {
       previous.text += ` ${text}`;
     } else {
       verses.push({ bookId: id, chapter: chapterNumber, verse: verseNumber, heading, text });
-}
- heading = undefined;
+    }
+    heading = undefined;
   }
   return verses;
 }

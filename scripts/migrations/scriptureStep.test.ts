@@ -32,7 +32,10 @@ it('makes the book downloadable', async () => {
   const { chaptersJson, checksum } = await readData('scriptureBooks/ko_Ruth');
 
   expect(JSON.parse(chaptersJson)).toMatchObject([{ chapter: 1 }, { chapter: 2 }]);
-  expect(await readData('scriptureManifests/ko')).toMatchObject({ translation, booksById: { Ruth: { checksum } } });
+  expect(await readData('scriptureManifests/ko')).toMatchObject({
+    translation,
+    booksById: { Ruth: { checksum } },
+  });
 });
 
 it('converts a book once', async () => {

@@ -11,5 +11,10 @@ export const SCRIPTURE_STEP: MigrationStep = {
     firestore.collection(COLLECTIONS.scriptureChapters).where('chapter', '==', 1),
   isPending: (snapshot) => snapshot.get('checksum') === undefined,
   migrateDocument: (snapshot, firestore) =>
-    writeBook(firestore, translationSchema.parse(snapshot.get('translation')), snapshot.get('bookId'), []),
+    writeBook(
+      firestore,
+      translationSchema.parse(snapshot.get('translation')),
+      snapshot.get('bookId'),
+      [],
+    ),
 };

@@ -1,6 +1,3 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
-import { COLLECTIONS } from '@streamside/domain/collections';
 import type { BookId } from '@streamside/domain/scripture/books';
 import {
   getChapterId,
@@ -10,12 +7,11 @@ import {
 import { getVerseCount } from '@streamside/domain/scripture/versification';
 
 import type { SourceVerse } from './verseFile';
+import { getLastVerse, normalizeVerses } from './verseMarks';
 
 export interface BookChapter extends ScriptureChapter {
   bookId: BookId;
 }
-
-
 
 export function groupIntoChapters(verses: SourceVerse[], translation: Translation): BookChapter[] {
   const chaptersById = new Map<string, BookChapter>();
@@ -34,11 +30,11 @@ export function groupIntoChapters(verses: SourceVerse[], translation: Translatio
 /** The verses that the app lets a reader choose in these chapters, but that have no text. */
 export function listMissingVerses(chapters: BookChapter[]): string[] {
   return chapters.flatMap(({ translation, bookId, chapter, verses }) => {
-    const hasText = (number: number): boolean => verses.some((verse) => verse.verse <= number && number <= getLastVerse(verse));
+    const hasText = (number: number): boolean =>
+      verses.some((verse) => verse.verse <= number && number <= getLastVerse(verse));
     const verseCount = getVerseCount(bookId, chapter, translation.locale);
     return Array.from({ length: verseCount }, (_, index) => index + 1)
       .filter((verse) => !hasText(verse))
       .map((verse) => `${bookId} ${chapter}:${verse}`);
   });
 }
-

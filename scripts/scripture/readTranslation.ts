@@ -8,7 +8,9 @@ import { parseVerseFile } from './verseFile';
 const MAX_LISTED_COUNT = 20;
 const HANGUL_PATTERN = /[가-힣]/;
 
-export function formatList(items: string[]): string { const remainingCount = items.length - MAX_LISTED_COUNT; const lines = items.slice(0, MAX_LISTED_COUNT);
+export function formatList(items: string[]): string {
+  const remainingCount = items.length - MAX_LISTED_COUNT;
+  const lines = items.slice(0, MAX_LISTED_COUNT);
   if (remainingCount > 0) lines.push(`and ${remainingCount} more`);
   return lines.map((line) => `\n  ${line}`).join('');
 }
@@ -16,7 +18,9 @@ export function formatList(items: string[]): string { const remainingCount = ite
 /** Reads and validates the whole file. It throws with every cause, before anything is written. */
 export async function readTranslation(
   filePath: string,
-  translation: Translation, encoding?: string): Promise<{ chapters: BookChapter[]; titleLines: string[] }> {
+  translation: Translation,
+  encoding?: string,
+): Promise<{ chapters: BookChapter[]; titleLines: string[] }> {
   const { verses, titleLines, errors } = parseVerseFile(await readFile(filePath), encoding);
   if (errors.length > 0) {
     throw new Error(`${filePath} was refused, and nothing was written:${formatList(errors)}`);

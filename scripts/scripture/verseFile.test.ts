@@ -10,7 +10,10 @@ it.each([
   ['Genesis 1:2\tA line', 'Gen', 'A line'],
   ['Gen\u00A01:2\u00A0A\u00A0line', 'Gen', 'A line'],
   ['1 Samuel 1:2 40 days', '1Sam', '40 days'],
-['JOL 1:2 A line', 'Joel', 'A line'],['NAM 1:2 A line', 'Nah', 'A line'],['JUD 1:2 A line', 'Jude', 'A line'],['Genesis 1:2\t', 'Gen', ''],
+  ['JOL 1:2 A line', 'Joel', 'A line'],
+  ['NAM 1:2 A line', 'Nah', 'A line'],
+  ['JUD 1:2 A line', 'Jude', 'A line'],
+  ['Genesis 1:2\t', 'Gen', ''],
 ])('reads the line %s', (line, bookId, text) => {
   expect(parseText(line).verses).toEqual([{ bookId, chapter: 1, verse: 2, text }]);
 });
@@ -31,8 +34,8 @@ it.each([
   ['a chapter past the end', 'Gen 51:1 One', /^line 1: chapter \(51\) is outside 1-50/],
   ['a verse past the end', 'Gen 1:32 One', /^line 1: verse \(32\) is outside 1-31/],
   ['a range past the end', 'Gen 1:31-32 One', /^line 1: lastVerse \(32\) is outside 31-31/],
-['a verse inside an earlier range', 'Gen 1:1-2 One\nGen 1:2 Two', /^line 2: Gen 1:2 duplicates/],
-['markup inside a verse', 'Gen 1:1 <i>One</i> line', /^line 1: the text has markup/],
+  ['a verse inside an earlier range', 'Gen 1:1-2 One\nGen 1:2 Two', /^line 2: Gen 1:2 duplicates/],
+  ['markup inside a verse', 'Gen 1:1 <i>One</i> line', /^line 1: the text has markup/],
   ['a damaged first verse', '창1;1 첫 줄\n창1:2 둘째 줄', /^line 1: expected "BOOK/],
   ['a quoted first verse', '"Gen 1:1"\tOne\nGen 1:2\tTwo', /^line 1: expected "BOOK/],
   ['a third column', 'Gen 1:1\tOne\tRemarks', /^line 1: the text has a tab/],
@@ -49,12 +52,16 @@ it.each([
   ['Latin-1', Buffer.from('Gen 1:1 One\nGen 1:2 Naïve', 'latin1'), 2],
 ])('refuses %s as not UTF-8', (_encoding, bytes, lineNumber) => {
   expect(parseVerseFile(bytes).errors).toEqual([
-    expect.stringMatching(`^line ${lineNumber}: a byte is NUL or not valid utf-8; pass --encoding .euc-kr`),
+    expect.stringMatching(
+      `^line ${lineNumber}: a byte is NUL or not valid utf-8; pass --encoding .euc-kr`,
+    ),
   ]);
 });
 
 it('reads EUC-KR when the encoding is named', () => {
   const bytes = Buffer.from([0xc3, 0xa2, ...Buffer.from('1:1 '), 0xb0, 0xa1]);
 
-  expect(parseVerseFile(bytes, 'euc-kr').verses).toEqual([{ bookId: 'Gen', chapter: 1, verse: 1, text: '가' }]);
+  expect(parseVerseFile(bytes, 'euc-kr').verses).toEqual([
+    { bookId: 'Gen', chapter: 1, verse: 1, text: '가' },
+  ]);
 });

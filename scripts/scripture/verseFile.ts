@@ -1,7 +1,11 @@
 import { LOCALES } from '@streamside/domain/fields';
 import type { BookId } from '@streamside/domain/scripture/books';
 import { findBookId } from '@streamside/domain/scripture/bookSearch';
+import type { ChapterVerse } from '@streamside/domain/scripture/scriptureText';
 import { getChapterCount, getVerseCount } from '@streamside/domain/scripture/versification';
+
+import { findUsfmBookId } from './usfmCodes';
+import { extractHeadings } from './verseMarks';
 
 /** A verse as its file has it, marks and placeholders included. */
 export interface SourceVerse extends ChapterVerse {
@@ -28,7 +32,9 @@ const EXCERPT_LENGTH = 40;
 const bookIdsByName = new Map<string, BookId | null>();
 
 function findCachedBookId(bookName: string): BookId | null {
-  if (!bookIdsByName.has(bookName)) { bookIdsByName.set(bookName, findUsfmBookId(bookName) ?? findBookId(bookName)); }
+  if (!bookIdsByName.has(bookName)) {
+    bookIdsByName.set(bookName, findUsfmBookId(bookName) ?? findBookId(bookName));
+  }
   return bookIdsByName.get(bookName) ?? null;
 }
 
@@ -37,7 +43,7 @@ type ParsedLine =
   | { type: 'error'; cause: string; canBeTitle?: boolean };
 
 function findVerseError(sourceVerse: SourceVerse): string | null {
- const { bookId, chapter, verse, lastVerse = verse, text } = sourceVerse;
+  const { bookId, chapter, verse, lastVerse = verse, text } = sourceVerse;
   // Either numbering is accepted: some English translations number 3 John as 개역한글 does.
   const verseCount = Math.max(...LOCALES.map((locale) => getVerseCount(bookId, chapter, locale)));
   if (verseCount === 0) {
@@ -69,13 +75,16 @@ function parseLine(line: string): ParsedLine {
   if (!bookId) return { type: 'error', cause: `book (${bookName.trim()}) is unknown` };
 
   const sourceVerse: SourceVerse = { bookId, chapter: Number(chapter), verse: Number(verse), text };
- if (lastVerse) sourceVerse.lastVerse = Number(lastVerse);
+  if (lastVerse) sourceVerse.lastVerse = Number(lastVerse);
   const cause = findVerseError(sourceVerse);
   return cause ? { type: 'error', cause } : { type: 'verse', sourceVerse };
 }
 
 function listReferences({ bookId, chapter, verse, lastVerse = verse }: SourceVerse): string[] {
-  return Array.from({ length: lastVerse - verse + 1 }, (_, index) => `${bookId} ${chapter}:${verse + index}`);
+  return Array.from(
+    { length: lastVerse - verse + 1 },
+    (_, index) => `${bookId} ${chapter}:${verse + index}`,
+  );
 }
 
 function describeEncodingError(encoding: string): string {

@@ -1,7 +1,8 @@
 import type { ChapterVerse } from '@streamside/domain/scripture/scriptureText';
 
 // Korean files also put a heading inside a verse. Elsewhere, such a mark is not known to be one.
-const HEADING_PATTERN = /(?<=^(?:\s*(?:<[^<>]*>|\{[^{}]*\}))*\s*)(?:<[^<>]*>|\{[^{}]*\})|<[가-힣][^<>]*>/g;
+const HEADING_PATTERN =
+  /(?<=^(?:\s*(?:<[^<>]*>|\{[^{}]*\}))*\s*)(?:<[^<>]*>|\{[^{}]*\})|<[가-힣][^<>]*>/g;
 const OMITTED_PATTERN = /^(?:[([](?:절 ?)?(?:없음|omitted)\.?[)\]])?$/i;
 const INCLUDED_PATTERN = /^[([](\d+) ?절(?:에 포함[가-힣 ]*|과 같음)\.?[)\]]$/;
 
@@ -46,7 +47,12 @@ export function normalizeVerses(rawVerses: ChapterVerse[]): ChapterVerse[] {
     } else if (includingVerse === 0) {
       const verse = firstNumbersByVerse.get(rawVerse.verse) ?? rawVerse.verse;
       const heading = headings.splice(0).join('\n');
-      verses.push({ verse, text, ...(lastVerse > verse && { lastVerse }), ...(heading && { heading }) });
+      verses.push({
+        verse,
+        text,
+        ...(lastVerse > verse && { lastVerse }),
+        ...(heading && { heading }),
+      });
     }
   }
   return verses;

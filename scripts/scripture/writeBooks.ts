@@ -2,7 +2,12 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { BookId } from '@streamside/domain/scripture/books';
-import { getChapterId, scriptureChapterSchema, type ScriptureChapter, type Translation } from '@streamside/domain/scripture/scriptureText';
+import {
+  getChapterId,
+  scriptureChapterSchema,
+  type ScriptureChapter,
+  type Translation,
+} from '@streamside/domain/scripture/scriptureText';
 import { getBookDocumentId } from '@streamside/domain/scripture/translationManifest';
 import { getChapterCount } from '@streamside/domain/scripture/versification';
 
@@ -30,7 +35,9 @@ export async function writeBook(
     .filter((number) => !newChapters.some(({ chapter }) => chapter === number))
     .map(getChapterRef);
   const snapshots = otherRefs.length > 0 ? await firestore.getAll(...otherRefs) : [];
-  const keptChapters = snapshots.flatMap((snapshot) => parseSnapshot(snapshot, scriptureChapterSchema) ?? []).map((chapter) => ({ ...chapter, verses: normalizeVerses(chapter.verses) }));
+  const keptChapters = snapshots
+    .flatMap((snapshot) => parseSnapshot(snapshot, scriptureChapterSchema) ?? [])
+    .map((chapter) => ({ ...chapter, verses: normalizeVerses(chapter.verses) }));
 
   const chapters = [...keptChapters, ...newChapters]
     .sort((first, second) => first.chapter - second.chapter)
@@ -40,8 +47,12 @@ export async function writeBook(
   const bookEntry = { checksum, byteCount: Buffer.byteLength(chaptersJson) };
 
   const batch = firestore.batch();
-  for (const data of chapters) batch.set(getChapterRef(data.chapter), { ...data, bookId, checksum });
-  batch.set(getDocumentRef(firestore, COLLECTIONS.scriptureBooks, getBookDocumentId(locale, bookId)), { chaptersJson, checksum });
+  for (const data of chapters)
+    batch.set(getChapterRef(data.chapter), { ...data, bookId, checksum });
+  batch.set(
+    getDocumentRef(firestore, COLLECTIONS.scriptureBooks, getBookDocumentId(locale, bookId)),
+    { chaptersJson, checksum },
+  );
   batch.set(
     getDocumentRef(firestore, COLLECTIONS.scriptureManifests, locale),
     { translation, booksById: { [bookId]: bookEntry } },

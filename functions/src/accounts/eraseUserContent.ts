@@ -18,6 +18,7 @@ const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
   [COLLECTIONS.emailIdentities, 'userId'],
   [COLLECTIONS.follows, 'followeeId'],
   [COLLECTIONS.follows, 'followerId'],
+  [COLLECTIONS.highlights, 'ownerId'],
   [COLLECTIONS.joinRequests, 'userId'],
   [COLLECTIONS.notifications, 'actorId'],
   [COLLECTIONS.notifications, 'recipientId'],
