@@ -9,6 +9,7 @@ import { readWorldEnglishBible } from './worldEnglishBible';
 import { writeDailyPassages } from '../../functions/src/scripture/writeDailyPassages';
 import { groupIntoChapters } from '../../scripts/scripture/chapters';
 import { readTranslation } from '../../scripts/scripture/readTranslation';
+import { writeBooks } from '../../scripts/scripture/writeBooks';
 
 const ENGLISH: Translation = { locale: 'en', name: 'World English Bible', attribution: '' };
 const KOREAN: Translation = { locale: 'ko', name: '개역한글', attribution: '대한성서공회' };
