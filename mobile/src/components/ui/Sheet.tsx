@@ -78,13 +78,16 @@ export function Sheet({
     if (isOpen) onClose();
   });
 
-  // VoiceOver focuses a container's first element; TalkBack needs the element itself.
-  const moveAccessibilityFocus = useCallback((snapIndex: number) => {
+  const handleChange = useCallback((snapIndex: number) => {
+    if (snapIndex !== 0) return;
+    // The library ignores a dismissal that comes before the sheet's first layout.
+    if (!isPresentedRef.current) return sheetRef.current?.dismiss();
+    // VoiceOver focuses a container's first element; TalkBack needs the element itself.
     const target = Platform.select<View | Text | null>({
       ios: contentRef.current,
       android: titleRef.current,
     });
-    if (snapIndex === 0 && target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
+    if (target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
   }, []);
 
   function handleDismiss(): void {
@@ -135,7 +138,7 @@ export function Sheet({
       handleComponent={SheetHandle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onChange={moveAccessibilityFocus}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       {isTall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
