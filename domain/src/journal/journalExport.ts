@@ -2,12 +2,20 @@ import type { SermonNote } from './sermonNote';
 import type { Comment } from '../comments/comment';
 import type { Photo } from '../photos/photo';
 import type { Post } from '../posts/post';
+import type { Records } from '../records';
 
 export const EXPORT_FORMATS = ['markdown', 'json', 'zip'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 /** A part of the user's writing that could not be read in full. */
 export type Omission = 'posts' | 'notes' | 'comments' | 'photos';
+
+/** What names another user's post without quoting it. */
+export interface CommentedPost {
+  /** Null for a deleted account. */
+  authorName: string | null;
+  localDate: string;
+}
 
 /** Everything that one user wrote. Each list is oldest first. */
 export interface JournalExport {
@@ -18,6 +26,8 @@ export interface JournalExport {
   unsavedEdits: Post[];
   notes: SermonNote[];
   comments: Comment[];
+  /** The other users' posts that `comments` are on, if the user can still read them. */
+  commentedPostsById: Records<CommentedPost>;
   /** Of the groups that the user still belongs to. */
   groupNamesById: Record<string, string>;
   /** The path in the archive of each photo that it holds, by photo key. */
@@ -42,4 +52,23 @@ export function listArchivePhotos({ posts, drafts, unsavedEdits }: JournalExport
     }
   }
   return [...photosByKey.values()];
+}
+
+type CommentsByPostId = Map<string, Comment[]>;
+
+/** Separates the comments on the exported posts from those on other users' posts. */
+export function groupCommentsByPost({
+  posts,
+  comments,
+}: JournalExport): Record<'commentsByOwnPostId' | 'commentsByOtherPostId', CommentsByPostId> {
+  const commentsByOwnPostId: CommentsByPostId = new Map(posts.map(({ id }) => [id, []]));
+  const commentsByOtherPostId: CommentsByPostId = new Map();
+  for (const comment of comments) {
+    const { postId } = comment;
+    const commentsByPostId = commentsByOwnPostId.has(postId)
+      ? commentsByOwnPostId
+      : commentsByOtherPostId;
+    commentsByPostId.set(postId, [...(commentsByPostId.get(postId) ?? []), comment]);
+  }
+  return { commentsByOwnPostId, commentsByOtherPostId };
 }

@@ -1,5 +1,3 @@
-import { isBlank } from '../fields';
-import { LIMITS } from '../limits';
 import {
   MEDITATION_PARTS,
   type LifeCategory,
@@ -7,6 +5,9 @@ import {
   type PostContent,
   type PostKind,
 } from './post';
+import { isBlank } from '../fields';
+import { LIMITS } from '../limits';
+import { getPhotoId } from '../photos/photoKeys';
 
 const POST_TEXT_FIELDS = [...MEDITATION_PARTS, 'body'] as const;
 
@@ -58,6 +59,28 @@ export function trimPostTexts(content: PostContent): PostContent {
   return trimmedContent;
 }
 
+/** Ignores the targets and the answer, which change without the composer. */
+export function isSameWriting(first: PostContent, second: PostContent): boolean {
+  const serializeWriting = (content: PostContent): string =>
+    JSON.stringify([
+      content.passageRef,
+      content.category,
+      POST_TEXT_FIELDS.map((field) => content[field]),
+      content.photos.map(({ key, brightness }) => [getPhotoId(key), brightness]),
+    ]);
+  return serializeWriting(first) === serializeWriting(second);
+}
+
+/** The server refuses such content, as a draft too. */
+export function hasOverlongText(content: PostContent): boolean {
+  return POST_TEXT_FIELDS.some((field) => content[field].length > LIMITS.postTextLength);
+}
+
+/** A copy repeats earlier writing, so it never counts as the meditation of its day. */
+export function isOriginalMeditation(post: Pick<PostContent, 'kind' | 'sourcePostId'>): boolean {
+  return post.kind === 'meditation' && post.sourcePostId === null;
+}
+
 export type PublishError =
   'passageMissing' | 'meditationEmpty' | 'lifePostEmpty' | 'textTooLong' | 'targetMissing';
 
@@ -67,8 +90,6 @@ export function findPublishError(content: PostContent): PublishError | null {
   if (!hasWrittenContent(content)) {
     return content.kind === 'meditation' ? 'meditationEmpty' : 'lifePostEmpty';
   }
-  if (getPostTexts(content).some((text) => text.length > LIMITS.postTextLength)) {
-    return 'textTooLong';
-  }
+  if (hasOverlongText(trimPostTexts(content))) return 'textTooLong';
   return content.targetGroupIds.length === 0 ? 'targetMissing' : null;
 }

@@ -2,6 +2,7 @@ import type { Locale } from '@streamside/domain/fields';
 
 import { accounts, auth, settings, setup } from './messages/accounts';
 import { activity } from './messages/activity';
+import { audience } from './messages/audience';
 import { comments, reactions } from './messages/comments';
 import { common, dates } from './messages/common';
 import { conversations } from './messages/conversations';
@@ -20,6 +21,7 @@ const AREAS = {
   accounts,
   activity,
   alerts,
+  audience,
   auth,
   comments,
   common,

@@ -1,12 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import type { Comment } from '@streamside/domain/comments/comment';
 import type { JournalExport, Omission } from '@streamside/domain/journal/journalExport';
 import { compareLatestWrittenFirst } from '@streamside/domain/journal/journalPosts';
 import type { Post } from '@streamside/domain/posts/post';
 import { createRecords } from '@streamside/domain/records';
 
 import { isNetworkError } from '@/services/firebase/errors';
+import { fetchCommentedPosts } from '@/services/journal/commentedPosts';
 import { fetchOwnComments } from '@/services/journal/ownComments';
 import type { Mirror } from '@/stores/core/mirror';
 import type { Session } from '@/stores/session';
@@ -20,11 +20,16 @@ async function syncMirror(
   return mirror.status.getState().syncError === null;
 }
 
+type OwnComments = Pick<JournalExport, 'comments' | 'commentedPostsById'>;
+
 /** Null when the server cannot be reached: comments are not kept on the device. */
-async function findOwnComments(session: Session): Promise<Comment[] | null> {
+async function findOwnComments(session: Session): Promise<OwnComments | null> {
   if (!onlineManager.isOnline()) return null;
   try {
-    return await fetchOwnComments(session);
+    const comments = await fetchOwnComments(session);
+    const { postsById } = session.posts.ownPosts.getState();
+    const otherPostIds = comments.map(({ postId }) => postId).filter((id) => !(id in postsById));
+    return { comments, commentedPostsById: await fetchCommentedPosts(session, otherPostIds) };
   } catch (error) {
     if (isNetworkError(error)) return null;
     throw error;
@@ -38,15 +43,15 @@ function sortOldestFirst(posts: Post[]): Post[] {
 /** Reads the user's writing, queued changes included, and names what it could not read. */
 export async function collectJournal(session: Session): Promise<JournalExport> {
   const { posts, notes, groups } = session;
-  const [hasAllPosts, hasAllNotes, comments] = await Promise.all([
+  const [hasAllPosts, hasAllNotes] = await Promise.all([
     syncMirror(posts.mirror),
     syncMirror(notes.mirror),
-    findOwnComments(session),
   ]);
+  const ownComments = await findOwnComments(session);
   const omissions: Omission[] = [];
   if (!hasAllPosts) omissions.push('posts');
   if (!hasAllNotes) omissions.push('notes');
-  if (!comments) omissions.push('comments');
+  if (!ownComments) omissions.push('comments');
 
   const { publishedPosts, drafts } = posts.ownPosts.getState();
   const unsavedEdits = publishedPosts.flatMap((post) => {
@@ -60,7 +65,8 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
     drafts: sortOldestFirst(drafts),
     unsavedEdits: sortOldestFirst(unsavedEdits),
     notes: [...notes.ownNotes.getState()].reverse(),
-    comments: comments ?? [],
+    comments: ownComments?.comments ?? [],
+    commentedPostsById: ownComments?.commentedPostsById ?? createRecords(),
     groupNamesById: createRecords(...joinedGroups.map(({ id, name }) => ({ [id]: name }))),
     photoPathsByKey: {},
     omissions,

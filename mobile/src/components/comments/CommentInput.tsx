@@ -14,6 +14,7 @@ import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { getCommentTextPrefix } from '@/i18n/postText';
 
+import { Audience } from '../posts/Audience';
 import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -73,6 +74,9 @@ export function CommentInput({
     onCommentAdded,
   );
 
+  // The placeholder names one group, and only until the user types.
+  const isAudienceShown = post.targetGroupIds.length > 1 || text !== '';
+
   return (
     <SendBar
       inputRef={inputRef}
@@ -85,6 +89,11 @@ export function CommentInput({
       onSend={submitText}
       banner={
         <>
+          {isAudienceShown && (
+            <View style={styles.audience}>
+              <Audience targetGroupIds={post.targetGroupIds} />
+            </View>
+          )}
           {!isOnline && (
             <InputBanner icon="cloud-offline-outline" message={t(`${textPrefix}.offline`)} />
           )}
@@ -105,6 +114,7 @@ export function CommentInput({
 }
 
 const styles = StyleSheet.create({
+  audience: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   banner: {
     minHeight: SIZE.touchTarget,
     marginTop: -SPACING.xs,

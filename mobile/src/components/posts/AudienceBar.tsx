@@ -4,14 +4,12 @@ import { View } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { isPrivatePost } from '@streamside/domain/posts/postTargets';
-
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useTargetChoices } from '@/hooks/posts/useTargetChoices';
 import type { Composer } from '@/stores/posts/composerStore';
 
+import { Audience } from './Audience';
 import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -21,8 +19,13 @@ function dismissKeyboard(): void {
   void KeyboardController.dismiss();
 }
 
-/** Above the keyboard: the audience in one chip, and the field controls. */
-function KeyboardBar({ composer }: { composer: Composer }): ReactElement {
+interface AudienceBarProps {
+  composer: Composer;
+  onOpenPicker(): void;
+}
+
+/** Above the keyboard: the audience, and the field controls. */
+function KeyboardBar({ composer, onOpenPicker }: AudienceBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const targetGroupIds = useStore(composer.state, ({ content }) => content.targetGroupIds);
@@ -30,13 +33,7 @@ function KeyboardBar({ composer }: { composer: Composer }): ReactElement {
   return (
     <View style={[styles.bar, styles.keyboardBar]}>
       <View style={styles.audience}>
-        <Chip
-          label={useAudienceLabel(targetGroupIds)}
-          icon={isPrivatePost({ targetGroupIds }) ? 'lock-closed' : 'people'}
-          trailingIcon="chevron-down"
-          isSelected
-          onPress={dismissKeyboard}
-        />
+        <Audience targetGroupIds={targetGroupIds} onChange={onOpenPicker} />
       </View>
       {hasSeveralFields && (
         <>
@@ -58,19 +55,23 @@ function KeyboardBar({ composer }: { composer: Composer }): ReactElement {
 }
 
 /** Who will see the post. It is on screen at all times while the user writes. */
-export function AudienceBar({ composer }: { composer: Composer }): ReactElement {
+export function AudienceBar({ composer, onOpenPicker }: AudienceBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const choices = useTargetChoices(composer);
   const isEditing = useStore(composer.state, ({ editedPost }) => editedPost !== null);
-  if (isKeyboardVisible) return <KeyboardBar composer={composer} />;
+  const targetGroupIds = useStore(composer.state, ({ content }) => content.targetGroupIds);
+  if (isKeyboardVisible) return <KeyboardBar composer={composer} onOpenPicker={onOpenPicker} />;
 
   return (
     <View style={styles.bar}>
-      <Caption weight="semibold" style={styles.label}>
-        {t(isEditing && choices.length > 1 ? 'composer.audienceLocked' : 'composer.shareWith')}
-      </Caption>
+      <View style={styles.summary}>
+        <Caption weight="semibold">
+          {t(isEditing && choices.length > 1 ? 'composer.audienceLocked' : 'composer.shareWith')}
+        </Caption>
+        {choices.length > 1 && <Audience targetGroupIds={targetGroupIds} onChange={onOpenPicker} />}
+      </View>
       <ChipRow>
         {choices.map(({ groupId, label, isPersonal, isSelected, toggle }) => (
           <Chip
@@ -91,5 +92,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { paddingVertical: SPACING.xs, borderTopWidth: 1, borderTopColor: colors.border },
   keyboardBar: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
   audience: { flex: 1, flexDirection: 'row' },
-  label: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 6, paddingBottom: SPACING.xs },
+  summary: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SCREEN_GUTTER,
+  },
 }));

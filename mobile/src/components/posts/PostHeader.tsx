@@ -14,6 +14,7 @@ import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
+import { Audience } from './Audience';
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
 import { AppText, Caption } from '../ui/AppText';
@@ -31,7 +32,8 @@ export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolea
   const topic = getPostTopic(post);
   const time = useRelativeTime(Math.min(post.createdAt, post.publishedAt ?? Infinity));
   const status = queuedState ? t(`posts.queued.${queuedState}`) : time;
-  const details = `${audienceLabel} · ${status}`;
+  const hasSeveralGroups = post.targetGroupIds.length > 1;
+  const details = hasSeveralGroups ? status : `${audienceLabel} · ${status}`;
 
   return (
     <View style={styles.header}>
@@ -51,13 +53,18 @@ export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolea
           <View style={styles.details}>
             {queuedState && <Icon name="time-outline" size={13} color="textSecondary" />}
             {isPrivatePost(post) && <Icon name="lock-closed" size={12} color="textSecondary" />}
-            <Caption numberOfLines={2} style={styles.texts}>
+            <Caption numberOfLines={queuedState ? undefined : 2} style={styles.texts}>
               {details}
             </Caption>
           </View>
         </View>
       </ProfileLink>
       <Badge label={t(`posts.badges.${topic}`)} icon={TOPIC_ICONS[topic]} tint={tints[topic]} />
+      {hasSeveralGroups && (
+        <View style={styles.audience}>
+          <Audience targetGroupIds={post.targetGroupIds} />
+        </View>
+      )}
     </View>
   );
 }
@@ -74,6 +81,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   texts: { flex: 1 },
+  audience: { width: '100%', flexDirection: 'row' },
   name: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { getSharedGroupIds } from '@streamside/domain/groups/group';
+import { getAudienceNames } from '@streamside/domain/posts/audience';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+
+import { showNotice } from '@/stores/overlayStore';
 
 import { useSharedGroups } from '../groups/useMyGroups';
 
@@ -13,4 +17,36 @@ export function useAudienceLabel(targetGroupIds: string[]): string {
   const name = groups.find(({ id }) => targetGroupIds.includes(id))?.name ?? t('posts.formerGroup');
   const count = targetGroupIds.length - 1;
   return count > 0 ? t('posts.moreGroups', { name, count }) : name;
+}
+
+interface AudienceSummary {
+  /** Every group's name, or as many as fit and "+2". */
+  label: string;
+  /** False when `label` only counts some of the groups. */
+  isComplete: boolean;
+  showList(): void;
+}
+
+export function useAudienceSummary(targetGroupIds: string[]): AudienceSummary {
+  const { t } = useTranslation();
+  const shortLabel = useAudienceLabel(targetGroupIds);
+  const { names, summaryNames, unknownCount } = getAudienceNames(
+    getSharedGroupIds(targetGroupIds),
+    useSharedGroups() ?? [],
+  );
+  const count = names.length + unknownCount - summaryNames.length;
+
+  function getLabel(): string {
+    if (targetGroupIds.length === 0) return t('audience.notChosen');
+    if (names.length === 0) return shortLabel;
+    const name = summaryNames.join(', ');
+    return count > 0 ? t('posts.moreGroups', { name, count }) : name;
+  }
+
+  function showList(): void {
+    const others = unknownCount > 0 ? [t('audience.otherGroups', { count: unknownCount })] : [];
+    showNotice(t('audience.listTitle'), [...names, ...others].join('\n'));
+  }
+
+  return { label: getLabel(), isComplete: count === 0, showList };
 }

@@ -1,16 +1,14 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { PostKind } from '@streamside/domain/posts/post';
-import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+import { findPublishError } from '@streamside/domain/posts/postContent';
 
 import { playLightHaptic } from '@/platform/haptics';
-import { showToast } from '@/stores/overlayStore';
 import { createComposer, type Composer } from '@/stores/posts/composerStore';
 import type { ComposerParams } from '@/types/routes';
 
+import { listEditConfirmations } from './postConfirmations';
 import { useSession } from '../core/appContexts';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
@@ -22,12 +20,13 @@ export function useComposer(kind: PostKind, params: ComposerParams = {}): Compos
   const [composer] = useState(() => createComposer(session, kind, params));
   useFlushOnExit(composer.autosave.flushSave);
   useEffect(() => composer.close, [composer]);
+  const version = useStore(composer.state, (state) => state.version);
+  useEffect(() => composer.watchChanges(), [composer, version]);
   return composer;
 }
 
-/** Returns the handler of the Post button. It never waits for the network. */
-export function usePublish(composer: Composer): () => void {
-  const { t } = useTranslation();
+/** Returns the function that posts or saves the composer's content. It never waits for the network. */
+export function usePublish(composer: Composer): () => Promise<void> {
   const navigation = useAppNavigation();
   const hasUnsavedEdit = useStore(
     composer.state,
@@ -35,17 +34,13 @@ export function usePublish(composer: Composer): () => void {
   );
   const allowLeaving = useDiscardGuard(hasUnsavedEdit, composer.discardEdit);
 
-  function getSuccessMessage(): string {
-    const { content, editedPost } = composer.state.getState();
-    if (editedPost) return t('composer.edited');
-    if (isPrivatePost(content)) return t('composer.postedPrivately');
-    return t(onlineManager.isOnline() ? 'composer.posted' : 'composer.queued');
-  }
-
-  return () => {
+  return async () => {
+    const isValid = findPublishError(composer.state.getState().content) === null;
+    for (const confirmChange of isValid ? listEditConfirmations(composer) : []) {
+      if (!(await confirmChange())) return;
+    }
     if (!composer.publish()) return;
     playLightHaptic();
-    showToast(getSuccessMessage());
     allowLeaving();
     navigation.goBack();
   };

@@ -1,5 +1,8 @@
 import { useStore } from 'zustand';
+
 import type { OwnPosts } from '@/services/posts/ownPosts';
+import type { PendingChange } from '@/services/posts/pendingChanges';
+
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';
 
@@ -7,15 +10,22 @@ export function useOwnPosts<Selection>(select: (ownPosts: OwnPosts) => Selection
   return useStore(useSession().posts.ownPosts, select);
 }
 
-export type QueuedState = 'offline' | 'sending' | 'failing';
+/** The key, under `posts.queued`, of the label of a pending change. */
+export type QueuedState = `${PendingChange['type']}.${'offline' | 'sending'}` | 'failing';
+
+export function usePendingChangeType(postId: string): PendingChange['type'] | undefined {
+  return useOwnPosts(({ pendingChanges }) => pendingChanges.get(postId)?.type);
+}
 
 /** Null when no change to the post is waiting to be sent. */
 export function useQueuedState(postId: string): QueuedState | null {
-  const { queue } = useSession().posts;
+  const { queue, privacyQueue } = useSession().posts;
   const isOnline = useIsOnline();
-  const isQueued = useOwnPosts(({ queuedPostIds }) => queuedPostIds.has(postId));
-  const hasFailed = useStore(queue.failureCounts, (counts) => postId in counts);
-  if (!isQueued) return null;
-  if (!isOnline) return 'offline';
-  return hasFailed ? 'failing' : 'sending';
+  const type = usePendingChangeType(postId);
+  const hasWriteFailed = useStore(queue.failureCounts, (counts) => postId in counts);
+  const hasPrivacyFailed = useStore(privacyQueue.failureCounts, (counts) => postId in counts);
+  if (!type) return null;
+  if (!isOnline) return `${type}.offline`;
+  if (!hasWriteFailed && !hasPrivacyFailed) return `${type}.sending`;
+  return type === 'post' || type === 'edit' ? 'failing' : `${type}.offline`;
 }

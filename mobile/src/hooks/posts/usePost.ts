@@ -50,7 +50,7 @@ export function usePost(postId: string): PostStatus & LoadState {
   const status = selectPostStatus({
     fetchedPost,
     ownPost,
-    isQueued: useOwnPosts(({ queuedPostIds }) => queuedPostIds.has(postId)),
+    isQueued: useOwnPosts(({ pendingChanges }) => pendingChanges.has(postId)),
     viewerId: session.userId,
     viewerGroupIds: useStore(session.groups.state).data?.map(({ id }) => id),
     isAuthorBlocked: useIsBlocked(fetchedPost?.authorId),

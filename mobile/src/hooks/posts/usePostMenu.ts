@@ -1,12 +1,12 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+import { showMenu, type MenuAction } from '@/stores/overlayStore';
 
 import { getComposerRoute } from './composerRoute';
+import { confirmMakePrivate } from './postConfirmations';
 import { useSession } from '../core/appContexts';
 import { createDeleteAction } from '../core/menuActions';
 import { useAppNavigation } from '../core/useAppNavigation';
@@ -21,24 +21,17 @@ export function usePostMenu(): (post: Post) => void {
   const hasGroups = (useSharedGroups() ?? []).length > 0;
   const moderationActions = useModerationActions();
 
-  async function confirmMakePrivate(post: Post): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('posts.makePrivate.title'),
-      message: t('posts.makePrivate.message'),
-      confirmLabel: t('posts.makePrivate.action'),
-    });
-    if (!isConfirmed) return;
-    posts.makePostPrivate(post);
-    showToast(t(onlineManager.isOnline() ? 'posts.makePrivate.done' : 'posts.makePrivate.queued'));
+  async function makePrivate(post: Post): Promise<void> {
+    if (await confirmMakePrivate()) posts.makePostPrivate(post);
   }
 
   function deletePost(post: Post): void {
     navigation.goBack();
     posts.deletePost(post);
-    showToast(t('posts.deletion.done'));
   }
 
   function getAuthorActions(post: Post): (MenuAction | false)[] {
+    if (posts.ownPosts.getState().pendingChanges.get(post.id)?.type === 'delete') return [];
     const composerRoute = getComposerRoute(post.kind);
     return [
       {
@@ -54,7 +47,7 @@ export function usePostMenu(): (post: Post) => void {
       !isPrivatePost(post) && {
         label: t('posts.makePrivate.action'),
         icon: 'lock-closed-outline',
-        onPress: () => confirmMakePrivate(post),
+        onPress: () => makePrivate(post),
       },
       createDeleteAction(t('posts.deletion.title'), t('posts.deletion.message'), () =>
         deletePost(post),

@@ -41,7 +41,13 @@ export const common = defineMessages(
     openProfile: 'Open {{name}}’s profile',
     personalSpace: 'Personal space',
     onlyMe: 'Only me',
-    saveState: { saving: 'Saving…', saved: 'Saved', failed: 'Not saved' },
+    saveState: {
+      saving: 'Saving…',
+      saved: 'Saved',
+      savedLocally: 'Saved on this phone only',
+      failed: 'Not saved',
+    },
+    updatedElsewhere: 'Updated from your other phone',
     tabs: {
       Feed: 'Feed',
       Groups: 'Groups',
@@ -90,7 +96,13 @@ export const common = defineMessages(
     openProfile: '{{name}}님의 프로필 열기',
     personalSpace: '나만의 공간',
     onlyMe: '나만 보기',
-    saveState: { saving: '저장 중…', saved: '저장됨', failed: '저장하지 못했어요' },
+    saveState: {
+      saving: '저장 중…',
+      saved: '저장됨',
+      savedLocally: '이 휴대폰에만 저장됨',
+      failed: '저장하지 못했어요',
+    },
+    updatedElsewhere: '다른 휴대폰에서 고친 내용을 불러왔어요',
     tabs: { Feed: '나눔', Groups: '그룹', Journal: '기록', Messages: '메시지', Activity: '활동' },
   },
 );

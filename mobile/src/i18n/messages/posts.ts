@@ -23,7 +23,40 @@ export const posts = defineMessages(
     },
     formerGroup: 'A former group',
     moreGroups: '{{name}} +{{count}}',
-    queued: { offline: 'Posts when you’re online', sending: 'Posting…', failing: 'Retrying…' },
+    queued: {
+      failing: 'Retrying…',
+      post: {
+        offline: 'Posts when you’re online',
+        sending: 'Posting…',
+        waiting: 'Saved. It posts when you’re online.',
+        stored: 'Posted',
+        storedPrivately: 'Saved to your personal space',
+      },
+      edit: {
+        offline: 'Updates when you’re online',
+        sending: 'Saving changes…',
+        waiting: 'Your changes are sent once you’re online',
+        stored: 'Changes saved',
+      },
+      removeGroup: {
+        offline: 'Still shared until you’re online',
+        sending: 'Still shared · updating…',
+        waiting: 'It leaves that group once you’re online',
+        stored: 'Changes saved',
+      },
+      makePrivate: {
+        offline: 'Still shared until you’re online',
+        sending: 'Still shared · making it private…',
+        waiting: 'It becomes private once you’re online',
+        stored: 'Moved to your personal space',
+      },
+      delete: {
+        offline: 'Still shared until you’re online',
+        sending: 'Still shared · deleting…',
+        waiting: 'It’s deleted once you’re online',
+        stored: 'Post deleted',
+      },
+    },
     meditateOnPassage: 'Meditate on this passage',
     shareWithGroup: 'Share with a group',
     makePrivate: {
@@ -31,13 +64,10 @@ export const posts = defineMessages(
       title: 'Make this post private?',
       message:
         'It leaves your groups and moves to your personal space, with its comments. To share it again, you can post a copy.',
-      done: 'Moved to your personal space',
-      queued: 'It becomes private once you’re online',
     },
     deletion: {
       title: 'Delete this post?',
       message: 'Its photos, reactions and comments are deleted too. This can’t be undone.',
-      done: 'Post deleted',
     },
     unavailable: {
       title: 'This post isn’t available',
@@ -62,7 +92,40 @@ export const posts = defineMessages(
     parts: { rhema: '레마', observation: '관찰', interpretation: '해석', application: '적용' },
     formerGroup: '이전 그룹',
     moreGroups: '{{name}} 외 {{count}}곳',
-    queued: { offline: '연결되면 게시돼요', sending: '올리는 중…', failing: '다시 시도하는 중…' },
+    queued: {
+      failing: '다시 시도하는 중…',
+      post: {
+        offline: '연결되면 게시돼요',
+        sending: '올리는 중…',
+        waiting: '저장했어요. 연결되면 게시돼요.',
+        stored: '글을 나눴어요',
+        storedPrivately: '나만의 공간에 저장했어요',
+      },
+      edit: {
+        offline: '연결되면 수정돼요',
+        sending: '수정하는 중…',
+        waiting: '연결되면 수정한 내용이 반영돼요',
+        stored: '수정한 내용을 저장했어요',
+      },
+      removeGroup: {
+        offline: '연결될 때까지는 그룹에 보여요',
+        sending: '아직 그룹에 보여요 · 바꾸는 중…',
+        waiting: '연결되면 그 그룹에서 내려가요',
+        stored: '수정한 내용을 저장했어요',
+      },
+      makePrivate: {
+        offline: '연결될 때까지는 그룹에 보여요',
+        sending: '아직 그룹에 보여요 · 바꾸는 중…',
+        waiting: '연결되면 나만 보기로 바뀌어요',
+        stored: '나만의 공간으로 옮겼어요',
+      },
+      delete: {
+        offline: '연결될 때까지는 그룹에 보여요',
+        sending: '아직 그룹에 보여요 · 삭제하는 중…',
+        waiting: '연결되면 삭제돼요',
+        stored: '글을 삭제했어요',
+      },
+    },
     meditateOnPassage: '이 말씀으로 묵상하기',
     shareWithGroup: '그룹에 나누기',
     makePrivate: {
@@ -70,13 +133,10 @@ export const posts = defineMessages(
       title: '나만 보기로 바꿀까요?',
       message:
         '그룹에서 내려가고 댓글과 함께 나만의 공간으로 옮겨져요. 다시 나누려면 사본을 올리면 돼요.',
-      done: '나만의 공간으로 옮겼어요',
-      queued: '연결되면 나만 보기로 바뀌어요',
     },
     deletion: {
       title: '이 글을 삭제할까요?',
       message: '사진, 반응, 댓글도 함께 지워지고 되돌릴 수 없어요.',
-      done: '글을 삭제했어요',
     },
     unavailable: {
       title: '볼 수 없는 글이에요',
@@ -101,10 +161,7 @@ export const composer = defineMessages(
     post: 'Post',
     postPrivately: 'Post privately',
     postPrivatelyShort: 'Post',
-    posted: 'Posted',
-    postedPrivately: 'Saved to your personal space',
-    queued: 'Saved. It posts when you’re online.',
-    edited: 'Changes saved',
+
     draftSaved: 'Draft saved',
     editing: 'Editing',
     shareWith: 'Share with',
@@ -125,7 +182,15 @@ export const composer = defineMessages(
       textTooLong: 'Each part can have up to {{maxLength, number}} characters.',
       targetMissing: 'Choose who can see this.',
     },
+    answerRemoval: {
+      title: 'Remove the answer?',
+      message:
+        'Only a prayer request can be answered, so the Answered badge and your note are erased.',
+      confirm: 'Remove and save',
+    },
     drafts: {
+      postedElsewhere: 'This draft was posted from your other phone',
+      discardedElsewhere: 'This draft was discarded on your other phone',
       title: 'Continue a draft?',
       startNew: 'Start a new one',
       discard: 'Discard draft',
@@ -137,10 +202,7 @@ export const composer = defineMessages(
     post: '나누기',
     postPrivately: '나만 보기로 저장',
     postPrivatelyShort: '저장',
-    posted: '글을 나눴어요',
-    postedPrivately: '나만의 공간에 저장했어요',
-    queued: '저장했어요. 연결되면 게시돼요.',
-    edited: '수정한 내용을 저장했어요',
+
     draftSaved: '임시 저장됨',
     editing: '수정 중',
     shareWith: '나눌 곳',
@@ -161,7 +223,14 @@ export const composer = defineMessages(
       textTooLong: '한 칸에 {{maxLength, number}}자까지 쓸 수 있어요.',
       targetMissing: '나눌 곳을 골라 주세요.',
     },
+    answerRemoval: {
+      title: '기도 응답을 지울까요?',
+      message: '응답은 기도 제목에만 남길 수 있어서, 응답 표시와 적어 둔 내용이 지워져요.',
+      confirm: '지우고 저장',
+    },
     drafts: {
+      postedElsewhere: '쓰던 글을 다른 휴대폰에서 올렸어요',
+      discardedElsewhere: '쓰던 글을 다른 휴대폰에서 버렸어요',
       title: '쓰던 글을 이어서 쓸까요?',
       startNew: '새로 쓰기',
       discard: '임시 저장 글 버리기',

@@ -2,7 +2,11 @@ import type { Comment } from '@streamside/domain/comments/comment';
 import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import { isBlank } from '@streamside/domain/fields';
 import { escapeMarkdownBlock, escapeMarkdownLine } from '@streamside/domain/journal/escapeMarkdown';
-import type { JournalExport } from '@streamside/domain/journal/journalExport';
+import {
+  groupCommentsByPost,
+  type CommentedPost,
+  type JournalExport,
+} from '@streamside/domain/journal/journalExport';
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 import { MEDITATION_PARTS, type Post } from '@streamside/domain/posts/post';
 import { getPostTopic } from '@streamside/domain/posts/postContent';
@@ -72,9 +76,33 @@ function formatNote(note: SermonNote): string {
   ]);
 }
 
-function formatComment({ createdAt, body }: Comment): string {
+function formatComment({ createdAt, body }: Comment, label: string): string {
   const time = [formatDate(createdAt, 'weekdayFullDate'), formatDate(createdAt, 'time')];
-  return joinBlocks([`### ${joinLabels(time)}`, escapeMarkdownBlock(body)]);
+  return joinBlocks([`#### ${joinLabels([label, ...time])}`, escapeMarkdownBlock(body)]);
+}
+
+function formatEntry(post: Post, comments: Comment[], journal: JournalExport): string {
+  const label = i18n.t(
+    `journal.export.document.${isPrivatePost(post) ? 'followUpNote' : 'comment'}`,
+  );
+  return joinBlocks([
+    formatPost(post, journal),
+    ...comments.map((comment) => formatComment(comment, label)),
+  ]);
+}
+
+function describeCommentedPost(post: CommentedPost | undefined): string {
+  if (!post) return i18n.t('journal.export.document.unavailablePost');
+  const name = post.authorName ?? i18n.t('common.deletedUser');
+  return i18n.t('journal.export.document.postBy', { name, date: formatDay(post.localDate) });
+}
+
+function formatCommentedPost(post: CommentedPost | undefined, comments: Comment[]): string {
+  const label = i18n.t('journal.export.document.comment');
+  return joinBlocks([
+    `### ${escapeMarkdownLine(describeCommentedPost(post))}`,
+    ...comments.map((comment) => formatComment(comment, label)),
+  ]);
 }
 
 function formatSection(title: string, entries: string[]): string {
@@ -84,19 +112,26 @@ function formatSection(title: string, entries: string[]): string {
 /** One document in the app's current language. */
 export function formatMarkdown(journal: JournalExport): string {
   const formatPosts = (posts: Post[]) => posts.map((post) => formatPost(post, journal));
+  const { commentsByOwnPostId, commentsByOtherPostId } = groupCommentsByPost(journal);
+  const entries = journal.posts.map((post) =>
+    formatEntry(post, commentsByOwnPostId.get(post.id) ?? [], journal),
+  );
+  const commentedPosts = [...commentsByOtherPostId].map(([postId, comments]) =>
+    formatCommentedPost(journal.commentedPostsById[postId], comments),
+  );
   const date = formatDate(journal.exportedAt, 'fullDate');
   const document = joinBlocks([
     `# ${i18n.t('journal.export.document.title')}`,
     i18n.t('journal.export.document.exportedOn', { date }),
     ...journal.omissions.map((omission) => `> ${i18n.t(`journal.export.omissions.${omission}`)}`),
-    formatSection(i18n.t('journal.export.sections.posts'), formatPosts(journal.posts)),
+    formatSection(i18n.t('journal.export.sections.posts'), entries),
     formatSection(i18n.t('journal.export.sections.drafts'), formatPosts(journal.drafts)),
     formatSection(
       i18n.t('journal.export.sections.unsavedEdits'),
       formatPosts(journal.unsavedEdits),
     ),
     formatSection(i18n.t('journal.export.sections.notes'), journal.notes.map(formatNote)),
-    formatSection(i18n.t('journal.export.sections.comments'), journal.comments.map(formatComment)),
+    formatSection(i18n.t('journal.export.sections.comments'), commentedPosts),
   ]);
   return `${document}\n`;
 }

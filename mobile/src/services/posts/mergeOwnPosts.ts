@@ -23,13 +23,13 @@ export function reconcilePost(
 export function mergeOwnPosts(
   pages: FeedPage[],
   filter: FeedFilter,
-  { postsById, publishedPosts, queuedPostIds }: OwnPosts,
+  { postsById, publishedPosts, pendingChanges }: OwnPosts,
 ): Post[] {
   const fetchedPosts = pages.flatMap((page) => page.posts);
   const fetchedIds = new Set(fetchedPosts.map((post) => post.id));
   const currentPosts = fetchedPosts.flatMap((fetchedPost) => {
     const { id } = fetchedPost;
-    const post = reconcilePost(fetchedPost, postsById[id], queuedPostIds.has(id));
+    const post = reconcilePost(fetchedPost, postsById[id], pendingChanges.has(id));
     return post && (post === fetchedPost || includesOwnPost(filter, post)) ? post : [];
   });
 

@@ -1,10 +1,11 @@
-import { getPersonalSpaceId } from '@streamside/domain/groups/group';
-import type { Post } from '@streamside/domain/posts/post';
+import type { Post, PostRecord } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 import { createRecords, type Records } from '@streamside/domain/records';
 
 import { compareNewestFirst } from './feedFilter';
+import { findPendingChange, type PendingChange, type QueuedPostWrite } from './pendingChanges';
 
-/** The user's posts as they will be once the queues are sent. */
+/** The user's posts with their queued text. A post keeps its audience for as long as that can read it. */
 export interface OwnPosts {
   /** Null for a deleted post. */
   postsById: Records<Post | null>;
@@ -12,8 +13,16 @@ export interface OwnPosts {
   publishedPosts: Post[];
   /** Newest first. */
   drafts: Post[];
-  /** The posts with a change that is waiting to be sent. */
-  queuedPostIds: ReadonlySet<string>;
+  /** By post id. Every label and toast about an unsent change reads it. */
+  pendingChanges: ReadonlyMap<string, PendingChange>;
+}
+
+interface PostSources {
+  /** With the post queue applied. */
+  recordsById: Records<Post | null>;
+  storedRecords: Records<PostRecord>;
+  writes: Records<QueuedPostWrite>;
+  privacyWrites: Records<{ writeId: string }>;
 }
 
 /** Returns `previousPosts` when they are unchanged, so that an autosave recomputes no list. */
@@ -26,21 +35,28 @@ function selectPosts(posts: Post[], status: Post['status'], previousPosts: Post[
 }
 
 export function computeOwnPosts(
-  recordsById: Records<Post | null>,
-  queuedIds: string[],
-  queuedPrivateIds: string[],
+  { recordsById, storedRecords, writes, privacyWrites }: PostSources,
   previous?: OwnPosts,
 ): OwnPosts {
   const postsById = createRecords(recordsById);
-  for (const postId of queuedPrivateIds) {
-    const post = postsById[postId];
-    if (post) postsById[postId] = { ...post, targetGroupIds: [getPersonalSpaceId(post.authorId)] };
+  const pendingChanges = new Map<string, PendingChange>();
+  for (const postId of [...Object.keys(writes), ...Object.keys(privacyWrites)]) {
+    const stored = storedRecords[postId];
+    const change = findPendingChange(stored, writes[postId], privacyWrites[postId]);
+    if (!change) continue;
+    pendingChanges.set(postId, change);
+    if (stored?.status === 'published' && !isPrivatePost(stored) && change.type !== 'edit') {
+      postsById[postId] = {
+        ...(postsById[postId] ?? stored),
+        targetGroupIds: stored.targetGroupIds,
+      };
+    }
   }
   const posts = Object.values(postsById).filter((post) => post !== null);
   return {
     postsById,
     publishedPosts: selectPosts(posts, 'published', previous?.publishedPosts),
     drafts: selectPosts(posts, 'draft', previous?.drafts),
-    queuedPostIds: new Set([...queuedIds, ...queuedPrivateIds]),
+    pendingChanges,
   };
 }

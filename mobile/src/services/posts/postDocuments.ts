@@ -11,13 +11,15 @@ import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import {
   postContentSchema,
   postRecordSchema,
+  type Post,
   type PostFields,
   type PostRecord,
 } from '@streamside/domain/posts/post';
 import { restrictTargets } from '@streamside/domain/posts/postTargets';
 
+import { isPermissionDenied } from '../firebase/errors';
 import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
-import { commitTransaction, parseSnapshot } from '../firebase/requests';
+import { commitTransaction, fetchDocument, parseSnapshot } from '../firebase/requests';
 import {
   fetchCommittedDocument,
   type DocumentChange,
@@ -90,4 +92,18 @@ export function listenToPost(
   observer: Observer<PostRecord | null>,
 ): Unsubscribe {
   return listenToDocument(getPostRef(context, postId), postRecordSchema, observer);
+}
+
+/** Null when the post is deleted or not published, or the user may not read it. */
+export async function fetchReadablePost(
+  context: ServiceContext,
+  postId: string,
+): Promise<Post | null> {
+  try {
+    const record = await fetchDocument(getPostRef(context, postId), postRecordSchema);
+    return record?.status === 'published' ? record : null;
+  } catch (error) {
+    if (isPermissionDenied(error)) return null;
+    throw error;
+  }
 }

@@ -14,6 +14,7 @@ export interface Autosave {
   /** Saves now if a save is scheduled or the last one failed. */
   flushSave(): void;
   cancelSave(): void;
+  hasUnsavedChanges(): boolean;
 }
 
 /** `save` resolves to the state to show: `untouched` when there was nothing worth storing. */
@@ -39,6 +40,7 @@ export function createAutosave(save: () => Promise<SaveState>): Autosave {
   return {
     state,
     flushSave,
+    hasUnsavedChanges: () => ['saving', 'failed'].includes(state.getState()),
     scheduleSave() {
       clearTimeout(idleTimer);
       idleTimer = setTimeout(flushSave, AUTOSAVE_IDLE_DELAY_MS);

@@ -1,13 +1,17 @@
+import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createRecords, type Records } from '@streamside/domain/records';
 
+import { listenToDocument } from '@/services/firebase/listeners';
 import {
   getConflictCopyId,
+  isConflicting,
   writeRevision,
   type RecordSource,
   type RevisionedRecord,
+  type RevisionStamp,
 } from '@/services/firebase/revisions';
 
 import { createDerivedStore } from './derivedStore';
@@ -57,6 +61,11 @@ export interface SyncedCollection<Stored, Fields> {
   queue: WriteQueue<RecordWrite<Fields>>;
   /** After a conflict, an open editor continues in the copy; otherwise this returns `version`. */
   resolveVersion(version: RecordVersion): RecordVersion;
+  /**
+   * Listens to the record on the server. `onChange` gets another device's later revision, unless
+   * this device has changes of its own, which become a conflict copy.
+   */
+  watchRecord(version: RecordVersion, onChange: (stored: Stored) => void): () => void;
   /** Null `fields` deletes the record. Resolves to whether the device has stored the write. */
   saveRecord(version: RecordVersion, fields: Fields | null, delayMs?: number): Promise<boolean>;
 }
@@ -72,6 +81,12 @@ export async function createSyncedCollection<Stored extends RevisionedRecord, Fi
   const saveRecord = ({ id, revision }: RecordVersion, fields: Fields | null, delayMs?: number) =>
     queue.enqueueWrite(id, { fields, baseRevision: revision }, delayMs);
 
+  const createStamp = ({ writeId, payload }: Write): RevisionStamp => ({
+    writeId,
+    deviceId,
+    baseRevision: payload.baseRevision,
+  });
+
   function resolveConflict({ documentId, payload }: Write, stored: Stored): void {
     // An autosave may have replaced the write in the meantime; the copy takes the latest text.
     const { fields } = queue.state.getState()[documentId]?.payload ?? payload;
@@ -85,7 +100,7 @@ export async function createSyncedCollection<Stored extends RevisionedRecord, Fi
   }
 
   async function writeFields(write: Write, fields: Fields | null): Promise<boolean> {
-    const stamp = { writeId: write.writeId, deviceId, baseRevision: write.payload.baseRevision };
+    const stamp = createStamp(write);
     const { isConflict, stored } = await writeRevision(
       context,
       config,
@@ -123,15 +138,44 @@ export async function createSyncedCollection<Stored extends RevisionedRecord, Fi
     return records;
   });
 
-  return {
-    recordsById,
-    mirror,
-    queue,
-    saveRecord,
-    resolveVersion(version) {
-      const id = getConflictCopyId(version.id, { deviceId, baseRevision: version.revision });
-      const copy = recordsById.getState()[id];
-      return copy && config.isEditableCopy(copy) ? { id, revision: 0 } : version;
-    },
-  };
+  // A refused or delayed write is not being sent, so only the mirror reveals its conflict.
+  mirror.state.subscribe((storedRecords) => {
+    for (const write of Object.values(queue.state.getState())) {
+      const stored = storedRecords[write.documentId];
+      if (!stored || !isConflicting(stored, createStamp(write))) continue;
+      if (write.isRefused) resolveConflict(write, stored);
+      else if (write.sendAfter > 0) queue.retryWrite(write.documentId);
+    }
+  });
+
+  function resolveVersion(version: RecordVersion): RecordVersion {
+    const id = getConflictCopyId(version.id, { deviceId, baseRevision: version.revision });
+    const copy = recordsById.getState()[id];
+    return copy && config.isEditableCopy(copy) ? { id, revision: 0 } : version;
+  }
+
+  function watchRecord(version: RecordVersion, onChange: (stored: Stored) => void): () => void {
+    const { id, revision } = version;
+    const unsubscribeFromMirror = mirror.state.subscribe(({ [id]: stored }, previousRecords) => {
+      if (!stored || stored === previousRecords[id]) return;
+      const hasLocalChanges = id in queue.state.getState() || resolveVersion(version).id !== id;
+      if (stored.revision > revision && stored.deviceId !== deviceId && !hasLocalChanges) {
+        onChange(stored);
+      }
+    });
+    const ref = doc(context.firestore, config.collectionName, id);
+    const unsubscribeFromServer = listenToDocument(ref, config.schema, {
+      onData(stored) {
+        if (stored) void mirror.putRecords([stored]);
+      },
+      // The listener restarts by itself; until then the editor works from the mirror.
+      onError: () => undefined,
+    });
+    return () => {
+      unsubscribeFromMirror();
+      unsubscribeFromServer();
+    };
+  }
+
+  return { recordsById, mirror, queue, saveRecord, resolveVersion, watchRecord };
 }

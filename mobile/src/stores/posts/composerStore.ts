@@ -1,40 +1,28 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+import type { Post, PostContent, PostKind, PostRecord } from '@streamside/domain/posts/post';
 import {
-  postContentSchema,
-  type Post,
-  type PostContent,
-  type PostKind,
-} from '@streamside/domain/posts/post';
-import {
-  createEmptyContent,
   findPublishError,
   hasWrittenContent,
-  type PublishError,
+  isSameWriting,
 } from '@streamside/domain/posts/postContent';
-import { restrictTargets } from '@streamside/domain/posts/postTargets';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { getCurrentLocale, i18n } from '@/i18n/i18n';
+import { i18n } from '@/i18n/i18n';
 import { createRandomId } from '@/platform/randomId';
-import { findCachedPost } from '@/services/posts/postCache';
 import type { ComposerParams } from '@/types/routes';
 
+import {
+  createDraftState,
+  createInitialState,
+  filterTargets,
+  findSharedGroupIds,
+  type ComposerState,
+} from './composerState';
 import { createAutosave, type Autosave, type SaveState } from '../core/autosave';
 import type { RecordVersion } from '../core/syncedCollection';
-import { showNotice } from '../overlayStore';
+import { showNotice, showToast } from '../overlayStore';
 import type { Session } from '../session';
-
-export interface ComposerState {
-  version: RecordVersion;
-  content: PostContent;
-  /** The published post being edited; null for a new post or a draft. */
-  editedPost: Post | null;
-  /** The user has changed something, or resumed an unsaved edit. */
-  hasChanges: boolean;
-  /** Why the last attempt to post failed; cleared by the next change. */
-  publishError: PublishError | null;
-}
 
 /** The state of one open composer. Each field subscribes to its own part of `state`. */
 export interface Composer {
@@ -42,6 +30,8 @@ export interface Composer {
   autosave: Autosave;
   updateContent(changes: Partial<PostContent>): void;
   resumeDraft(draft: Post): void;
+  /** Keeps the composer current with the user's groups and other devices, for its present `version`. */
+  watchChanges(): () => void;
   /** Returns false, with `publishError` set, when the content is incomplete. */
   publish(): boolean;
   discardEdit(): void;
@@ -49,87 +39,14 @@ export interface Composer {
   close(): void;
 }
 
-/** Drops the groups that the user has left; with none remaining, the personal space. */
-function filterJoinedTargets({ groups, userId }: Session, targetGroupIds: string[]): string[] {
-  const joinedIds = (groups.getData() ?? []).map(({ id }) => id);
-  return restrictTargets(targetGroupIds, joinedIds, userId);
-}
-
-function createDraftState(
-  session: Session,
-  draft: Post,
-): Pick<ComposerState, 'version' | 'content'> {
-  const targetGroupIds = filterJoinedTargets(session, draft.targetGroupIds);
-  return { version: draft, content: { ...postContentSchema.parse(draft), targetGroupIds } };
-}
-
-function createCopyContent({ groups, userId }: Session, source: Post): PostContent {
-  const otherGroups = (groups.getData() ?? []).filter(
-    ({ id, isPersonal }) => !isPersonal && !source.targetGroupIds.includes(id),
-  );
-  // With several groups to choose from, none is chosen for the user.
-  const onlyGroupId = otherGroups.length === 1 ? otherGroups[0]?.id : undefined;
-  return {
-    ...postContentSchema.parse(source),
-    targetGroupIds: [onlyGroupId ?? getPersonalSpaceId(userId)],
-    // The composer does not show the answer, so a copy would share it unseen.
-    answeredAt: null,
-    answerNote: '',
-    sourcePostId: source.sourcePostId ?? source.id,
-  };
-}
-
-function createNewContent(session: Session, kind: PostKind, params: ComposerParams): PostContent {
-  const defaultTargets = params.targetGroupId
-    ? [params.targetGroupId]
-    : (session.settings.state.getState()?.lastTargetGroupIds ?? []);
-  const content = createEmptyContent(kind, filterJoinedTargets(session, defaultTargets));
-  if (!params.passageRef) return content;
-  return { ...content, passageRef: params.passageRef, passageLocale: getCurrentLocale() };
-}
-
-function createInitialState(
-  session: Session,
-  kind: PostKind,
-  params: ComposerParams,
-): ComposerState {
-  const { postsById } = session.posts.ownPosts.getState();
-  // A post from another device can be in a feed before the mirror has it.
-  const findPost = (postId?: string): Post | undefined =>
-    postId ? (postsById[postId] ?? findCachedPost(session.queryClient, postId)) : undefined;
-  const post = findPost(params.postId);
-  const source = findPost(params.sourcePostId);
-  const defaults = { editedPost: null, hasChanges: false, publishError: null };
-
-  if (post?.status === 'draft') return { ...defaults, ...createDraftState(session, post) };
-  if (post) {
-    const unsavedEdit = session.posts.unsavedEdits.getRecord(post.id);
-    const content = unsavedEdit?.content ?? postContentSchema.parse(post);
-    // The post may have been made private since the edit was left unsaved.
-    const targetGroupIds = restrictTargets(
-      content.targetGroupIds,
-      post.targetGroupIds,
-      post.authorId,
-    );
-    return {
-      ...defaults,
-      editedPost: post,
-      version: { id: post.id, revision: unsavedEdit?.revision ?? post.revision },
-      content: { ...content, targetGroupIds },
-      hasChanges: unsavedEdit !== undefined,
-    };
-  }
-  return {
-    ...defaults,
-    version: { id: createRandomId(), revision: 0 },
-    content: source ? createCopyContent(session, source) : createNewContent(session, kind, params),
-  };
-}
-
-/** Only the latest revision names its device, so an earlier one counts as another device's. */
-function hasChangedElsewhere({ deviceId }: Session, post: Post, version: RecordVersion): boolean {
-  const ownRevisionCount = post.deviceId === deviceId ? 1 : 0;
-  return post.revision - version.revision > ownRevisionCount;
+/** Whether another device changed what was written after this edit began. */
+function hasChangedElsewhere(
+  { deviceId }: Session,
+  post: Post,
+  { version, baseContent }: ComposerState,
+): boolean {
+  if (post.revision === version.revision) return false;
+  return baseContent ? !isSameWriting(post, baseContent) : post.deviceId !== deviceId;
 }
 
 export function createComposer(session: Session, kind: PostKind, params: ComposerParams): Composer {
@@ -148,10 +65,12 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
     posts.ownPosts.getState().postsById[getDraftVersion().id]?.status === 'draft';
 
   async function saveContent(): Promise<SaveState> {
-    const { version, content, editedPost } = state.getState();
+    const { version, content, editedPost, baseContent } = state.getState();
     if (!editedPost && !hasWrittenContent(content) && !hasStoredDraft()) return 'untouched';
     const isStored = await (editedPost
-      ? posts.unsavedEdits.putRecords({ [version.id]: { content, revision: version.revision } })
+      ? posts.unsavedEdits.putRecords({
+          [version.id]: { content, baseContent, revision: version.revision },
+        })
       : posts.saveDraft(version, content));
     return isStored ? 'saved' : 'failed';
   }
@@ -163,10 +82,49 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
     posts.unsavedEdits.removeRecord(state.getState().version.id);
   }
 
+  function showNewerVersion(stored: PostRecord): void {
+    const { editedPost, hasChanges } = state.getState();
+    const hasUnsavedChanges = editedPost ? hasChanges : autosave.hasUnsavedChanges();
+    if (isFinished || hasUnsavedChanges) return;
+    if (stored.status === (editedPost ? 'published' : 'draft')) {
+      state.setState(createInitialState(session, kind, { postId: stored.id }));
+      showToast(i18n.t('common.updatedElsewhere'));
+    } else if (!editedPost) {
+      state.setState(createInitialState(session, kind, {}));
+      autosave.cancelSave();
+      showNotice(
+        i18n.t(`composer.drafts.${stored.status === 'deleted' ? 'discarded' : 'posted'}Elsewhere`),
+      );
+    }
+  }
+
+  // The groups can arrive after the composer has opened.
+  function updateTargets(): void {
+    const { content, editedPost } = state.getState();
+
+    if (editedPost || content.targetGroupIds.length > 0) return;
+    state.setState({ content: filterTargets(session, content) });
+  }
+
+  /** Only a choice that the user made among real alternatives becomes the next default. */
+  function rememberTargets({ targetGroupIds, sourcePostId }: PostContent): void {
+    if (params.targetGroupId || sourcePostId || !findSharedGroupIds(session)?.length) return;
+    settings.updateFields({ lastTargetGroupIds: targetGroupIds });
+  }
+
   return {
     state,
     autosave,
     discardEdit,
+
+    watchChanges() {
+      const unsubscribeFromGroups = session.groups.state.subscribe(updateTargets);
+      const unwatchRecord = posts.watchRecord(state.getState().version, showNewerVersion);
+      return () => {
+        unsubscribeFromGroups();
+        unwatchRecord();
+      };
+    },
 
     updateContent(changes) {
       if (isFinished) return;
@@ -187,15 +145,18 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
       if (publishError || isFinished) return false;
 
       discardEdit();
-      if (editedPost && !hasChangedElsewhere(session, editedPost, version)) {
+      if (editedPost && !hasChangedElsewhere(session, editedPost, state.getState())) {
         posts.editPost(editedPost, content);
+        // The privacy queue applies even if the edit meets a conflict.
+        if (isPrivatePost(content) && !isPrivatePost(editedPost))
+          void posts.privacyQueue.enqueueWrite(editedPost.id, null);
       } else if (editedPost) {
         // The edit was restored after another device changed the post, and must not overwrite that.
         void posts.saveDraft({ id: createRandomId(), revision: 0 }, content);
         showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.copyKept'));
       } else {
         posts.publishPost(version, content);
-        settings.updateFields({ lastTargetGroupIds: content.targetGroupIds });
+        rememberTargets(content);
       }
       return true;
     },

@@ -74,6 +74,8 @@ export async function createPostCollection(context: StoreContext): Promise<PostC
           updatedAt: fields.createdAt,
         });
       }
+      // Another device has posted this draft. The queued text becomes a conflict copy.
+      if (fields.status === 'draft') return stored;
       const targetGroupIds = restrictTargets(
         fields.targetGroupIds,
         stored.targetGroupIds,

@@ -11,6 +11,7 @@ import {
   type PostFields,
 } from '@streamside/domain/posts/post';
 import { trimPostTexts } from '@streamside/domain/posts/postContent';
+import { restrictTargets } from '@streamside/domain/posts/postTargets';
 
 import { i18n } from '@/i18n/i18n';
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
@@ -19,6 +20,7 @@ import { computeOwnPosts, type OwnPosts } from '@/services/posts/ownPosts';
 import { updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
+import { announcePendingChanges } from './pendingChangeToasts';
 import { createPostCollection, type PostCollection } from './postCollection';
 import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
 import { createDerivedStore } from '../core/derivedStore';
@@ -28,7 +30,12 @@ import type { RecordVersion } from '../core/syncedCollection';
 import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
 import { showNotice } from '../overlayStore';
 
-const unsavedEditSchema = z.object({ content: postContentSchema, revision: z.number() });
+const unsavedEditSchema = z.object({
+  content: postContentSchema,
+  revision: z.number(),
+  /** The post when the edit began. Format version 1 did not store it. */
+  baseContent: postContentSchema.optional(),
+});
 
 export interface PostStore extends PostCollection {
   ownPosts: StoreApi<OwnPosts>;
@@ -38,6 +45,8 @@ export interface PostStore extends PostCollection {
 
   saveDraft(version: RecordVersion, content: PostContent): Promise<boolean>;
   publishPost(version: RecordVersion, content: PostContent): void;
+  /** The post's targets once its queued changes are sent. */
+  getIntendedTargets(post: Post): string[];
   editPost(post: Post, changes: Partial<PostContent>): void;
   makePostPrivate(post: Post): void;
   deletePost(version: RecordVersion): void;
@@ -80,18 +89,32 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
 
   const ownPosts = createDerivedStore<OwnPosts>([recordsById, privacyQueue.state], (previous) =>
     computeOwnPosts(
-      recordsById.getState(),
-      Object.keys(queue.state.getState()),
-      Object.keys(privacyQueue.state.getState()),
+      {
+        recordsById: recordsById.getState(),
+        storedRecords: mirror.state.getState(),
+        writes: queue.state.getState(),
+        privacyWrites: privacyQueue.state.getState(),
+      },
       previous,
     ),
   );
+  context.onDispose(announcePendingChanges(ownPosts, mirror.state));
+
+  function getIntendedTargets({ id, targetGroupIds }: Post): string[] {
+    if (id in privacyQueue.state.getState()) return [getPersonalSpaceId(context.userId)];
+    return queue.state.getState()[id]?.payload.fields?.targetGroupIds ?? targetGroupIds;
+  }
 
   function editPost(post: Post, changes: Partial<PostContent>): void {
-    void saveRecord(
-      post,
-      postFieldsSchema.parse({ ...post, ...trimPostTexts({ ...post, ...changes }) }),
+    // An edit would replace a queued deletion.
+    if (queue.state.getState()[post.id]?.payload.fields === null) return;
+    const content = trimPostTexts({ ...post, ...changes });
+    const targetGroupIds = restrictTargets(
+      content.targetGroupIds,
+      getIntendedTargets(post),
+      post.authorId,
     );
+    void saveRecord(post, postFieldsSchema.parse({ ...post, ...content, targetGroupIds }));
   }
 
   return {
@@ -99,6 +122,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
     privacyQueue,
     unsavedEdits,
     editPost,
+    getIntendedTargets,
     ownPosts,
     saveDraft: (version, content) =>
       saveRecord(resolveVersion(version), createFields(content, 'draft'), SERVER_AUTOSAVE_DELAY_MS),

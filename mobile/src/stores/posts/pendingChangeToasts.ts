@@ -1,0 +1,39 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { PostRecord } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+import type { Records } from '@streamside/domain/records';
+
+import { i18n } from '@/i18n/i18n';
+import type { OwnPosts } from '@/services/posts/ownPosts';
+import { isChangeStored, type PendingChange } from '@/services/posts/pendingChanges';
+
+import { showToast } from '../overlayStore';
+
+function describeStoredChange({ type }: PendingChange, stored: PostRecord | undefined): string {
+  const isPrivateEntry = type === 'post' && stored?.status === 'published' && isPrivatePost(stored);
+  return i18n.t(
+    isPrivateEntry ? 'posts.queued.post.storedPrivately' : `posts.queued.${type}.stored`,
+  );
+}
+
+/** Says that a change waits when it is queued offline, and that it is done once the server has it. */
+export function announcePendingChanges(
+  ownPosts: StoreApi<OwnPosts>,
+  storedRecords: StoreApi<Records<PostRecord>>,
+): () => void {
+  return ownPosts.subscribe(({ pendingChanges }, { pendingChanges: previousChanges }) => {
+    for (const [postId, change] of previousChanges) {
+      const stored = storedRecords.getState()[postId];
+      if (!pendingChanges.has(postId) && isChangeStored(change, stored)) {
+        showToast(describeStoredChange(change, stored));
+      }
+    }
+    if (onlineManager.isOnline()) return;
+    for (const [postId, { type, writeId }] of pendingChanges) {
+      if (previousChanges.get(postId)?.writeId === writeId) continue;
+      showToast(i18n.t(`posts.queued.${type}.waiting`));
+    }
+  });
+}
