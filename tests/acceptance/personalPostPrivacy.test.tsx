@@ -4,7 +4,7 @@ import { writeDocuments } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
 import { resetNativeState } from '../support/nativeState';
 import { choosePassage, openMeditationComposer, waitForStoredPosts } from '../support/postActions';
-import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 
 describe('Personal post privacy', () => {
   it('keeps a personal-space meditation out of the All and Following tabs of another member', async () => {
@@ -17,6 +17,7 @@ describe('Personal post privacy', () => {
     await openMeditationComposer();
     await choosePassage('John 15:4');
     await enterText('Rhema', 'For my eyes only');
+    await pressControl('checkbox', 'Only me');
     await pressButton('Post privately');
     await screen.findByText('For my eyes only');
     await waitForStoredPosts(author, [{ rhema: 'For the group' }, { rhema: 'For my eyes only' }]);

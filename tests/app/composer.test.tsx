@@ -22,10 +22,11 @@ async function setUpGroupMember() {
 }
 
 describe('audience', () => {
-  it('starts on Only me, and choosing a group replaces it', async () => {
+  it('replaces Only me with a chosen group', async () => {
     const { launch } = await setUpGroupMember();
     await launch();
     await openMeditationComposer();
+    await pressControl('checkbox', 'Only me');
     expect(screen.getByRole('button', { name: 'Post privately' })).toBeOnTheScreen();
 
     await pressControl('checkbox', 'Tuesday QT');

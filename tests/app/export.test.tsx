@@ -9,7 +9,12 @@ import type { ExportFormat } from '@streamside/domain/journal/journalExport';
 import { createExportFile } from '@/tasks/exportFile';
 
 import { writeDocuments } from '../support/database';
-import { createPostContent, createTestPost, createTestUser } from '../support/fixtures';
+import {
+  createPostContent,
+  createTestGroup,
+  createTestPost,
+  createTestUser,
+} from '../support/fixtures';
 import { createTestNote } from '../support/noteFixtures';
 import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 import { startHeadlessApp } from '../support/testDevice';
@@ -101,6 +106,26 @@ describe('the file', () => {
       '*Sunday AM · \\$t(key)*',
       '\\- 아멘',
     ]);
+  });
+
+  it('puts each comment under its entry, or under the author and date of another’s post', async () => {
+    const [user, friend] = await Promise.all([createTestUser(), createTestUser('Grace Kim')]);
+    const { groupId } = await createTestGroup(user, [friend]);
+    const entryId = await createTestPost(user, { rhema: 'First entry' }, POST_TIME);
+    await createTestPost(user, { rhema: 'Second entry' });
+    const friendPostId = await createTestPost(friend, { targetGroupIds: [groupId] }, POST_TIME);
+    const formerPostId = await createTestPost(friend, { targetGroupIds: ['former'] });
+    await createComment(user, entryId, { body: 'A week later' });
+    await createComment(user, friendPostId, { body: 'Amen, Grace' });
+    await createComment(user, formerPostId, { body: 'Farewell' });
+
+    const markdown = strFromU8((await exportFromNewDevice(user, 'markdown')).bytes);
+
+    expect(markdown).toMatch(/First entry\n\n#### Follow-up note .*\n\nA week later\n\n### /);
+    expect(markdown).toMatch(
+      /Grace Kim’s post of Friday, December 25, 2026\n\n#### .*\n\nAmen, Grace/,
+    );
+    expect(markdown).toMatch(/no longer available\n\n#### .*\n\nFarewell/);
   });
 
   it('archives each photo where both documents point to it', async () => {

@@ -52,8 +52,8 @@ test('drafts and a queued post', async ({ app }) => {
   await app.findControl('checkbox', SEED_GROUPS.youngAdults.name[community.locale]).click();
   await app.setOffline(true);
   await app.pressButton(t('composer.post'));
-  await app.waitForText(t('posts.queued.offline'));
-  await app.page.getByText(t('composer.queued')).waitFor({ state: 'hidden' });
+  await app.waitForText(t('posts.queued.post.offline'));
+  await app.page.getByText(t('posts.queued.post.waiting')).waitFor({ state: 'hidden' });
   await app.capture('feed-offline-queued');
 });
 

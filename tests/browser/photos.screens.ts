@@ -178,7 +178,7 @@ test('answered prayer @main', async ({ app }) => {
   await app.capture('prayer-answer-form');
   await app.pressButton(t('lifePosts.markAnswered'));
   await app.waitForText(t('lifePosts.editNote'));
-  await expect(app.page.getByText(t('posts.queued.sending'))).toHaveCount(0);
+  await expect(app.page.getByText(t('posts.queued.post.sending'))).toHaveCount(0);
   await app.capture('prayer-answered');
   await app.pressButton(t('common.back'));
   await app.capture('feed-answered-prayer');
