@@ -49,7 +49,7 @@ describe('reading an account document', () => {
     ['userSettings', ['owner']],
     ['notificationPrefs', ['owner']],
     ['accessLists', ['owner']],
-    ['accountDeletions', []],
+    ['accountDeletions', ['owner', 'member', 'leader', 'outsider', 'deleted', 'signedOut']],
     ['appleTokens', []],
     ['emailCodes', []],
     ['emailIdentities', []],

@@ -193,6 +193,11 @@ service cloud.firestore {
         && isValidPrefs(request.resource.data);
     }
 
+    // A device asks, signed out, whether to erase what a former user left on it.
+    match /accountDeletions/{userId} {
+      allow get: if true;
+    }
+
     match /accessLists/{userId} {
       allow get: if isUser(userId);
     }

@@ -90,6 +90,20 @@ describe('the sign-in methods in Settings', () => {
     expect(await screen.findByText(googleEmail)).toBeOnTheScreen();
   });
 
+  it('show a provider as linked while the list cannot be read', async () => {
+    const device = await renderAppWithAccounts(
+      createTestEmail(),
+      await createUserWithMethods('email'),
+    );
+    await openSettings();
+    await screen.findByRole('button', { name: 'Link Apple' });
+    device.proxy.refusePath('listSignInMethods');
+
+    await pressButton('Link Apple');
+
+    expect(await screen.findByRole('button', { name: 'Unlink Apple' })).toBeOnTheScreen();
+  });
+
   it('link an email address with its code', async () => {
     const email = createTestEmail();
     await renderApp({ user: await createUserWithMethods('apple') });

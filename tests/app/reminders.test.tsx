@@ -154,6 +154,15 @@ describe('the schedule', () => {
   });
 });
 
+it('asks for permission on a new phone whose user has reminders on', async () => {
+  const user = await createTestUser();
+  await writePrefs(user, { dailyWord: true });
+
+  const { fakes } = await renderApp({ user });
+
+  await waitForScheduled(fakes.localNotifier, `dailyWord-${getTomorrow()}`);
+});
+
 describe('the push token', () => {
   it('is stored once notifications are allowed, and cleared at sign-out', async () => {
     const user = await createTestUser();
@@ -249,6 +258,15 @@ describe('the offer', () => {
 
     await waitForScheduled(notifier, `dailyWord-${getTomorrow()}`);
     await waitForScheduled(notifier, `meditationReminder-${getTomorrow()}`);
+  });
+
+  it('offers the system settings when permission is denied', async () => {
+    const { notifier } = await postFirstMeditation();
+    notifier.state.permission = 'denied';
+
+    await pressButton('Turn on reminders');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
   it('neither prompts nor returns once declined', async () => {

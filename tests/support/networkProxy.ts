@@ -20,6 +20,7 @@ export async function createNetworkProxy() {
   const { trackRequest, removeListeners } = createChannelTracker();
   let mode: ProxyMode = 'pass';
   let commitResponsesToDrop = 0;
+  let refusedPathPart: string | undefined;
 
   async function forwardRequest(request: IncomingMessage, response: ServerResponse, port: number) {
     const { url: path, method, headers } = request;
@@ -49,6 +50,7 @@ export async function createNetworkProxy() {
       }
       openResponses.add(response);
       response.once('close', () => openResponses.delete(response));
+      if (refusedPathPart && request.url.includes(refusedPathPart)) return void response.destroy();
       if (mode === 'refuse') response.destroy();
       if (mode === 'pass')
         forwardRequest(request, response, targetPort).catch(() => response.destroy());
@@ -86,6 +88,10 @@ export async function createNetworkProxy() {
     /** The server stores the next `count` commits, but the device never hears of it. */
     dropCommitResponses(count: number) {
       commitResponsesToDrop = count;
+    },
+    /** Resets only the requests whose URL contains `pathPart`; with none, it stops. */
+    refusePath(pathPart?: string) {
+      refusedPathPart = pathPart;
     },
     close() {
       for (const server of servers) {

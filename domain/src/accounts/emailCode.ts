@@ -38,6 +38,7 @@ export const requestEmailCodeContract = defineCallable(
 
 export const verifyEmailCodeContract = defineCallable(
   'verifyEmailCode',
-  emailCodeInputSchema,
+  // The caller that used a code can repeat the call with the same random `retryKey`.
+  emailCodeInputSchema.extend({ retryKey: z.uuid().optional() }),
   z.object({ customToken: z.string() }),
 );

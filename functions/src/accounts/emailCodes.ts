@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -21,6 +21,7 @@ const storedCodeSchema = z.object({
   codeHash: z.string(),
   attemptCount: z.number(),
   expiresAt: timestampSchema,
+  retryKeyHash: z.string().optional(),
 });
 
 function getEmailCodeRef(firestore: Firestore, email: string): DocumentReference {
@@ -46,23 +47,29 @@ export async function storeEmailCode(
   });
 }
 
-/** Deletes the stored code if `code` matches it; otherwise counts the attempt and throws. */
+/**
+ * Marks the stored code as used if `code` matches it; otherwise counts the attempt and throws. A used
+ * code is accepted again only with the same `retryKey`, since the step after it can fail.
+ */
 export async function consumeEmailCode(
   firestore: Firestore,
   email: string,
   code: string,
+  retryKey: string = randomUUID(),
 ): Promise<void> {
+  const retryKeyHash = hashText(retryKey);
   const ref = getEmailCodeRef(firestore, email);
   // The reason is returned, since throwing inside the transaction would roll back attemptCount.
   const reason = await firestore.runTransaction<FailureReason | null>(async (transaction) => {
     const stored = parseSnapshot(await transaction.get(ref), storedCodeSchema);
     if (!stored || stored.expiresAt <= Date.now()) return 'emailCodeExpired';
+    if (stored.retryKeyHash && stored.retryKeyHash !== retryKeyHash) return 'emailCodeExpired';
     if (stored.attemptCount >= EMAIL_CODE_MAX_ATTEMPTS) return 'emailCodeAttemptsExceeded';
     if (hashText(stored.salt + code) !== stored.codeHash) {
       transaction.update(ref, { attemptCount: stored.attemptCount + 1 });
       return 'emailCodeWrong';
     }
-    transaction.delete(ref);
+    transaction.update(ref, { retryKeyHash });
     return null;
   });
   if (reason) throw createFailure(reason, `code was refused (${reason})`);

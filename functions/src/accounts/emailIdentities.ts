@@ -41,7 +41,10 @@ export function resolveEmailUserId(firestore: Firestore, email: string): Promise
 export async function addEmailIdentity(caller: Caller, email: string): Promise<void> {
   const { firestore, userId } = caller;
   const ref = getEmailIdentityRef(firestore, email);
-  if (!(await queryEmailIdentity(caller).get()).empty) {
+  const [linkedIdentity] = (await queryEmailIdentity(caller).get()).docs;
+  // An earlier request succeeded, and its response was lost.
+  if (linkedIdentity?.id === ref.id) return;
+  if (linkedIdentity) {
     throw createFailure('signInMethodAlreadyLinked', `userId (${userId}) already has an email`);
   }
   await firestore.runTransaction(async (transaction) => {

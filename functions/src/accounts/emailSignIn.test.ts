@@ -146,6 +146,21 @@ describe('an issued code', () => {
     expect(await tryCode(code)).toBe('emailCodeExpired');
   });
 
+  it.each([
+    ['first', 'accepted'],
+    ['second', 'emailCodeExpired'],
+  ])(
+    'once used with the key "first", with the key "%s" is %s',
+    async (retryKey, expectedResult) => {
+      const { firestore, code } = await issueCode();
+      await consumeEmailCode(firestore, EMAIL, code, 'first');
+
+      const result = await getRefusalReason(consumeEmailCode(firestore, EMAIL, code, retryKey));
+
+      expect(result).toBe(expectedResult);
+    },
+  );
+
   it('works once, also for two uses at the same time', async () => {
     const { code, tryCode } = await issueCode();
 

@@ -50,9 +50,9 @@ export const requestEmailCode = createPublicCallable(
 
 export const verifyEmailCode = createPublicCallable(
   verifyEmailCodeContract,
-  async ({ email, code }) => {
+  async ({ email, code, retryKey }) => {
     const firestore = getFirestore();
-    await consumeEmailCode(firestore, email, code);
+    await consumeEmailCode(firestore, email, code, retryKey);
     const userId = await resolveEmailUserId(firestore, email);
     return { customToken: await getAuth().createCustomToken(userId) };
   },

@@ -92,6 +92,28 @@ describe('linking', () => {
     expect(reason).toBe('signInMethodAlreadyLinked');
   });
 
+  it('says twice that an address belongs to another account', async () => {
+    const user = await createUserWithMethods('google');
+    const { email } = await createUserWithMethods('email');
+    const input = { email, code: await issueEmailCode(getAdminFirestore(), email) };
+    await getRefusalReason(invokeCallable(user, linkEmailContract, input));
+
+    const reason = await getRefusalReason(invokeCallable(user, linkEmailContract, input));
+
+    expect(reason).toBe('signInMethodInUse');
+  });
+
+  it('succeeds again when the request is repeated', async () => {
+    const user = await createUserWithMethods('google');
+    const email = createTestEmail();
+    const input = { email, code: await issueEmailCode(getAdminFirestore(), email) };
+    await invokeCallable(user, linkEmailContract, input);
+
+    const { methods } = await invokeCallable(user, linkEmailContract, input);
+
+    expect(methods).toContainEqual({ method: 'email', email });
+  });
+
   it('refuses an email without its code', async () => {
     const user = await createUserWithMethods('google');
 

@@ -54,7 +54,7 @@ export async function linkEmailMethod(
   caller: Caller,
   { email, code }: { email: string; code: string },
 ): Promise<LinkedMethods> {
-  await consumeEmailCode(caller.firestore, email, code);
+  await consumeEmailCode(caller.firestore, email, code, `link:${caller.userId}`);
   await runWithLock(caller, () => addEmailIdentity(caller, email));
   return readSignInMethods(caller);
 }

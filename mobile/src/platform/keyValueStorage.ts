@@ -28,6 +28,7 @@ export interface StorageTable {
 export interface KeyValueStorage {
   openTable(storageClass: StorageClass, ownerId: string, table: string): StorageTable;
   eraseRecords(storageClass: StorageClass, ownerId: string): Promise<void>;
+  listOwnerIds(storageClass: StorageClass): Promise<string[]>;
   isNewInstallation(): Promise<boolean>;
   /** True once a write has run out of space. */
   isFull: StoreApi<boolean>;
@@ -157,6 +158,11 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
     openTable,
     isFull,
     isNewInstallation: async () => (await loadPromise).wasEmpty,
+    async listOwnerIds(storageClass) {
+      await loadPromise;
+      const classKeys = findKeys((key) => key.startsWith(storageClass));
+      return [...new Set(classKeys.map((key) => parseKey(key).ownerId))];
+    },
     async eraseRecords(storageClass, ownerId) {
       await loadPromise;
       await removeKeys(

@@ -2,6 +2,7 @@ import {
   addNotificationReceivedListener,
   getDevicePushTokenAsync,
   getPermissionsAsync,
+  unregisterForNotificationsAsync,
 } from 'expo-notifications';
 
 import { alertSchema, type Alert } from '@streamside/domain/notifications/alert';
@@ -11,6 +12,8 @@ import { isRemoteNotification } from './localNotifier';
 export interface PushGateway {
   /** The device's token; null without permission or without a push service. It never prompts. */
   register(): Promise<string | null>;
+  /** Invalidates the device's token. It never rejects. */
+  unregister(): Promise<void>;
   /** Delivers the pushes that arrive while the app is open. Returns the unsubscribe function. */
   onReceive(listener: (alert: Alert) => void): () => void;
 }
@@ -25,6 +28,9 @@ export const nativePushGateway: PushGateway = {
       () => null,
     );
   },
+
+  // Android rejects offline, and without an FCM configuration. The next resume calls it again.
+  unregister: () => unregisterForNotificationsAsync().catch(() => undefined),
 
   onReceive(listener) {
     const subscription = addNotificationReceivedListener((notification) => {

@@ -9,7 +9,8 @@ import type { AppDependencies } from '@/platform/appDependencies';
 import { signOutUser, subscribeToUserId } from '@/services/accounts/authState';
 import { clearNotifications } from '@/services/notifications/notifierQueue';
 
-import { loadDeviceStore, type DeviceStore } from './deviceStore';
+import { cleanUpFormerUsers, eraseUserData } from './accounts/formerUsers';
+import { createSignedOutState, loadDeviceStore, type DeviceStore } from './deviceStore';
 import { clearOverlays, showToast } from './overlayStore';
 import { createReleaseStore, type ReleaseStore } from './releaseStore';
 import { createSession, type Session } from './session';
@@ -31,7 +32,10 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
   const release = createReleaseStore(dependencies, device);
   const sessionStore = createStore<Session | null>(() => null);
   const stopTrackingActivity = trackAppActivity(dependencies);
-  const unsubscribeFromResume = subscribeToResume(release.checkSupport);
+  const unsubscribeFromResume = subscribeToResume(() => {
+    void release.checkSupport();
+    void cleanUpFormerUsers(dependencies, device);
+  });
 
   let lastTransition: Promise<void> = Promise.resolve();
 
@@ -56,6 +60,7 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
       await clearNotifications(dependencies);
       await storage.eraseRecords('cache', previousSession.userId);
       await fileStore.deletePath('cache', previousSession.userId);
+      device.setState(createSignedOutState());
     }
     device.setState({ userId });
     if (userId === null) return;
@@ -80,7 +85,10 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
   if (storage.isFull.getState()) showStorageNotice();
   const unsubscribeFromStorage = storage.isFull.subscribe(showStorageNotice);
   await scheduleSwitch(device.getState().userId);
-  const unsubscribeFromAuth = subscribeToUserId(firebaseClient, scheduleSwitch);
+  const unsubscribeFromAuth = subscribeToUserId(firebaseClient, async (userId) => {
+    await scheduleSwitch(userId);
+    await cleanUpFormerUsers(dependencies, device);
+  });
   void release.checkSupport();
 
   return {
@@ -93,10 +101,7 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
       const { userId } = device.getState();
       await scheduleSwitch(null);
       await signOutUser(firebaseClient);
-      if (userId !== null && options?.isAccountDeleted) {
-        await storage.eraseRecords('data', userId);
-        await fileStore.deletePath('document', userId);
-      }
+      if (userId !== null && options?.isAccountDeleted) await eraseUserData(dependencies, userId);
     },
 
     async dispose() {

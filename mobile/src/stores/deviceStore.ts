@@ -12,6 +12,9 @@ import { getDeviceLocale } from '@/platform/deviceLocale';
 import { parseRecord } from '@/platform/keyValueStorage';
 import { createRandomId } from '@/platform/randomId';
 
+/** Stands in a storage key where a user's id otherwise does. */
+export const DEVICE_OWNER_ID = 'device';
+
 const deviceStateSchema = z.object({
   deviceId: z.string(),
   /** Lets a session start from the cache, without waiting for Firebase to restore its own. */
@@ -22,25 +25,43 @@ const deviceStateSchema = z.object({
   pendingInviteCode: z.string().nullable(),
   lastSignInMethod: z.enum(SIGN_IN_METHODS).nullable(),
   minimumAppVersion: z.string().nullable().default(null),
+  pendingEmailCode: z
+    .object({ email: z.string(), requestedAt: z.number() })
+    .nullable()
+    .default(null),
+  /** Whether the signed-in user's reminders were checked against this device's permission. */
+  hasCheckedReminders: z.boolean().default(false),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 export type DeviceStore = StoreApi<DeviceState>;
+
+/** The fields that belong to the signed-in user, as they are with nobody signed in. */
+export function createSignedOutState(): Pick<
+  DeviceState,
+  'userId' | 'display' | 'pendingEmailCode' | 'hasCheckedReminders'
+> {
+  return {
+    userId: null,
+    display: { ...DEFAULT_APPEARANCE, locale: getDeviceLocale() },
+    pendingEmailCode: null,
+    hasCheckedReminders: false,
+  };
+}
 
 /** State that belongs to the device and outlasts sign-out. Every `setState` is persisted. */
 export async function loadDeviceStore({
   storage,
   errorReporter: { reportError },
 }: AppDependencies): Promise<DeviceStore> {
-  const table = storage.openTable('data', 'device', 'state');
+  const table = storage.openTable('data', DEVICE_OWNER_ID, 'state');
   const json = (await table.readRecords(['value'])).get('value');
   const storedState = parseRecord(json, deviceStateSchema);
   if (json && !storedState) reportError(new Error('The device state does not match its schema'));
   const store = createStore<DeviceState>(
     () =>
       storedState ?? {
+        ...createSignedOutState(),
         deviceId: createRandomId(),
-        userId: null,
-        display: { ...DEFAULT_APPEARANCE, locale: getDeviceLocale() },
         pendingInviteCode: null,
         lastSignInMethod: null,
         minimumAppVersion: null,

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-
-import { TEXT_SIZES } from '@streamside/domain/accounts/userSettings';
-import { LOCALES } from '@streamside/domain/fields';
 
 import { SPACING } from '@/constants/layout';
-import { useAppStore, useSession } from '@/hooks/core/appContexts';
-import { showMenu } from '@/stores/overlayStore';
+import { useDisplayMenus } from '@/hooks/accounts/useDisplayMenus';
+import { useSession } from '@/hooks/core/appContexts';
 
 import { ColorThemePicker } from './ColorThemePicker';
 import { ThemeModePicker } from './ThemeModePicker';
@@ -18,29 +14,7 @@ import { RowCard } from '../ui/RowCard';
 export function DisplayCard(): ReactElement {
   const { t } = useTranslation();
   const { updateFields } = useSession().settings;
-  const display = useStore(useAppStore().device, (state) => state.display);
-
-  function showTextSizeMenu(): void {
-    showMenu({
-      title: t('settings.textSize'),
-      actions: TEXT_SIZES.map((textSize) => ({
-        label: t(`settings.textSizes.${textSize}`),
-        isSelected: textSize === display.textSize,
-        onPress: () => updateFields({ textSize }),
-      })),
-    });
-  }
-
-  function showLanguageMenu(): void {
-    showMenu({
-      title: t('settings.language'),
-      actions: LOCALES.map((locale) => ({
-        label: t(`settings.languages.${locale}`),
-        isSelected: locale === display.locale,
-        onPress: () => updateFields({ locale }),
-      })),
-    });
-  }
+  const { display, showTextSizeMenu, showLanguageMenu } = useDisplayMenus(updateFields);
 
   return (
     <RowCard>

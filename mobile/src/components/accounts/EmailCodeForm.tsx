@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,13 +29,27 @@ export function EmailCodeForm({ email, onSubmit }: EmailCodeFormProps): ReactEle
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
-  const verifyCode = useAction(onSubmit, { errorDisplay: 'inline' });
+  const latestCodeRef = useRef('');
+
+  /** A code that was changed during its check gets no error; the changed one is checked next. */
+  async function submitCode(submittedCode: string): Promise<void> {
+    try {
+      await onSubmit(submittedCode);
+    } catch (error) {
+      const latestCode = latestCodeRef.current;
+      if (latestCode === submittedCode) throw error;
+      if (latestCode.length === EMAIL_CODE_LENGTH) await submitCode(latestCode);
+    }
+  }
+
+  const verifyCode = useAction(submitCode, { errorDisplay: 'inline' });
   const requestCode = useRequestEmailCode();
   const { remainingSeconds, restart } = useCountdown(EMAIL_CODE_RESEND_DELAY_MS);
 
   function handleChange(text: string): void {
     const nextCode = normalizeEmailCode(text);
     setCode(nextCode);
+    latestCodeRef.current = nextCode;
     setIsIncomplete(false);
     verifyCode.clearError();
     if (nextCode.length === EMAIL_CODE_LENGTH) void verifyCode.run(nextCode);

@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { emailSchema } from '@streamside/domain/accounts/emailCode';
 
-import { useRequestEmailCode } from '@/hooks/accounts/useSignIn';
+import { usePendingEmail, useRequestEmailCode } from '@/hooks/accounts/useSignIn';
+import { showToast } from '@/stores/overlayStore';
 
+import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/FormScreen';
 import { TextField } from '../ui/TextField';
 
 /** Asks for an address and sends a code to it. */
 export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }): ReactElement {
   const { t } = useTranslation();
-  const [input, setInput] = useState('');
+  const pendingEmail = usePendingEmail();
+  const [input, setInput] = useState(pendingEmail ?? '');
   const [isInvalid, setIsInvalid] = useState(false);
-  const requestCode = useRequestEmailCode();
+  const requestCode = useRequestEmailCode(showToast);
 
   function handleChange(text: string): void {
     setInput(text);
@@ -50,6 +53,13 @@ export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }): 
         onChangeText={handleChange}
         onSubmitEditing={handleSubmit}
       />
+      {pendingEmail !== undefined && pendingEmail === emailSchema.safeParse(input).data && (
+        <Button
+          variant="text"
+          label={t('auth.email.haveCode')}
+          onPress={() => onCodeSent(pendingEmail)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
@@ -18,6 +19,7 @@ interface FormScreenProps {
   /** An error that belongs to no single field; shown above the button. */
   errorMessage?: string;
   hasBackButton?: boolean;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 /** A large title, fields, and a submit button that stays above the keyboard. */
@@ -28,11 +30,13 @@ export function FormScreen({
   submit,
   errorMessage,
   hasBackButton = true,
+  scrollRef,
 }: FormScreenProps): ReactElement {
   return (
     <Screen>
       {hasBackButton && <StackHeader />}
       <KeyboardScrollArea
+        scrollRef={scrollRef}
         contentStyle={!hasBackButton && styles.topSpace}
         footer={
           <View style={styles.footer}>

@@ -11,6 +11,9 @@ const VIEW_BOXES = {
   emblem: '80 200 300 300',
 };
 
+/** The height of the `full` crop from its bottom to the treetop, over its width. Above is sky. */
+export const LANDSCAPE_HEIGHT_RATIO = (520 - 232) / 390;
+
 const FRUIT_POSITIONS = [
   [250, 314],
   [276, 276],

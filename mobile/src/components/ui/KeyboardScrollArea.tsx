@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -16,6 +16,7 @@ interface KeyboardScrollAreaProps {
   /** Stays above the keyboard. */
   footer: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 /** Fills a `Screen` with fields. The caret stays visible above the keyboard and the footer. */
@@ -23,11 +24,13 @@ export function KeyboardScrollArea({
   children,
   footer,
   contentStyle,
+  scrollRef,
 }: KeyboardScrollAreaProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const ownRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = scrollRef ?? ownRef;
 
   // Content above the field can collapse as the keyboard opens, after the field was measured.
   useKeyboardEvent('keyboardDidShow', () => scrollViewRef.current?.assureFocusedInputVisible());

@@ -26,19 +26,22 @@ interface ProfileSetup {
   removeAccount: Action<[message: string]>;
 }
 
-export function useProfileSetup(): ProfileSetup {
+export function useProfileSetup(onAgreementMissing: () => void): ProfileSetup {
   const { t } = useTranslation();
   const { device } = useAppStore();
   const deleteAccount = useAccountDeletion();
   const session = useSession();
   const form = useProfileForm({ displayName: getProviderDisplayName(session), churchName: '' });
   const [agreements, setAgreements] = useState({ guidelines: false, faithRecords: false });
+  const [wasAgreementMissing, setWasAgreementMissing] = useState(false);
   const hasAgreed = agreements.guidelines && agreements.faithRecords;
 
   const submit = useAction(
     async () => {
       const profile = form.validate();
-      if (!profile || !hasAgreed) return;
+      if (!profile) return;
+      setWasAgreementMissing(!hasAgreed);
+      if (!hasAgreed) return onAgreementMissing();
       await completeProfileSetup(session, profile, device.getState().display);
       await session.queryClient.invalidateQueries(getProfileQuery(session, session.userId));
       await session.settings.fetchDocument();
@@ -58,7 +61,7 @@ export function useProfileSetup(): ProfileSetup {
   return {
     form,
     agreements,
-    agreementError: form.isSubmitted && !hasAgreed ? t('setup.agreementRequired') : undefined,
+    agreementError: wasAgreementMissing && !hasAgreed ? t('setup.agreementRequired') : undefined,
     setAgreement: (name, isAgreed) => setAgreements({ ...agreements, [name]: isAgreed }),
     submit,
     removeAccount,

@@ -1,36 +1,61 @@
-import { requestEmailCodeContract } from '@streamside/domain/accounts/emailCode';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  EMAIL_CODE_LIFETIME_MS,
+  requestEmailCodeContract,
+} from '@streamside/domain/accounts/emailCode';
 import {
   storeAppleTokenContract,
   type SignInProvider,
 } from '@streamside/domain/accounts/signInMethods';
 
 import { getCurrentLocale } from '@/i18n/i18n';
+import { createRandomId } from '@/platform/randomId';
 import { initializeAccount } from '@/services/accounts/account';
 import { signInWithEmailCode, signInWithProvider } from '@/services/accounts/signIn';
+import { getFailureReason } from '@/services/firebase/errors';
 import { invokeCallable } from '@/services/firebase/requests';
 
 import { useAppStore } from '../core/appContexts';
+import { describeError } from '../core/describeError';
 import { useAction, type Action } from '../core/useAction';
 
-export function useRequestEmailCode(): Action<[email: string]> {
-  const { firebaseClient } = useAppStore().dependencies;
+/** The address that this device requested a code for, while that code can still be valid. */
+export function usePendingEmail(): string | undefined {
+  return useStore(useAppStore().device, ({ pendingEmailCode }) =>
+    pendingEmailCode && Date.now() - pendingEmailCode.requestedAt < EMAIL_CODE_LIFETIME_MS
+      ? pendingEmailCode.email
+      : undefined,
+  );
+}
+
+/** `onRateLimited` replaces the error of a refused request: an earlier code may still be valid. */
+export function useRequestEmailCode(
+  onRateLimited?: (message: string) => void,
+): Action<[email: string]> {
+  const { dependencies, device } = useAppStore();
   return useAction(
-    (email) =>
-      invokeCallable(firebaseClient, requestEmailCodeContract, {
-        email,
-        locale: getCurrentLocale(),
-      }),
-    {
-      errorDisplay: 'inline',
+    async (email) => {
+      try {
+        const input = { email, locale: getCurrentLocale() };
+        await invokeCallable(dependencies.firebaseClient, requestEmailCodeContract, input);
+      } catch (error) {
+        if (!onRateLimited || getFailureReason(error) !== 'emailCodeRateLimited') throw error;
+        onRateLimited(describeError(error));
+      }
+      device.setState({ pendingEmailCode: { email, requestedAt: Date.now() } });
     },
+    { errorDisplay: 'inline' },
   );
 }
 
 export function useEmailSignIn(email: string): (code: string) => Promise<void> {
   const { dependencies, device } = useAppStore();
+  const [retryKey] = useState(createRandomId);
   return async (code) => {
-    await signInWithEmailCode(dependencies.firebaseClient, email, code);
-    device.setState({ lastSignInMethod: 'email' });
+    await signInWithEmailCode(dependencies.firebaseClient, { email, code, retryKey });
+    device.setState({ lastSignInMethod: 'email', pendingEmailCode: null });
   };
 }
 

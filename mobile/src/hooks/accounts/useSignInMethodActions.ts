@@ -26,13 +26,14 @@ export function useSignInMethodActions(): SignInMethodActions {
   const { t } = useTranslation();
   const { device, dependencies } = useAppStore();
   const session = useSession();
+  const { queryKey } = getSignInMethodsQuery(session);
 
   function showChange(
     change: 'linked' | 'unlinked',
     method: SignInMethod,
     result: LinkedMethods,
   ): void {
-    session.queryClient.setQueryData(getSignInMethodsQuery(session).queryKey, result);
+    session.queryClient.setQueryData(queryKey, result);
     showToast(t(`auth.methods.${change}`, { method: t(`auth.methods.names.${method}`) }));
   }
 
@@ -43,12 +44,15 @@ export function useSignInMethodActions(): SignInMethodActions {
         'email',
         await invokeCallable(session, linkEmailContract, { email, code }),
       );
+      device.setState({ pendingEmailCode: null });
     },
 
     async linkProvider(provider) {
       const result = await dependencies.credentialProvider[provider]?.requestCredential();
       if (!result) return;
-      showChange('linked', provider, await linkProvider(session, provider, result.credential));
+      const linkedMethod = await linkProvider(session, provider, result.credential);
+      const methods = session.queryClient.getQueryData(queryKey)?.methods ?? [];
+      showChange('linked', provider, { methods: [...methods, linkedMethod] });
       if (!result.authorizationCode) return;
       invokeCallable(session, storeAppleTokenContract, {
         authorizationCode: result.authorizationCode,

@@ -7,7 +7,7 @@ import { getAlertRoute, isSubjectOpen } from '@/services/notifications/notificat
 import { startLiveAlerts } from '@/tasks/liveAlerts';
 import { syncPushToken } from '@/tasks/pushToken';
 
-import { useNotificationPermission } from './useNotificationPermission';
+import { useNotificationPermission, useReminderPermissionCheck } from './useNotificationPermission';
 import { useReminderOffer } from './useReminderOffer';
 import { useReminderSchedule } from './useReminderSchedule';
 import { useSession } from '../core/appContexts';
@@ -55,6 +55,7 @@ export function useAlerts(): void {
   const isPermitted = permission === 'granted' && arePrefsKnown;
 
   useReminderOffer();
+  useReminderPermissionCheck();
   useReminderSchedule();
   useLiveAlerts(isPermitted);
   usePushToken(isPermitted);

@@ -6,7 +6,7 @@ import { requestConfirmation } from '@/stores/overlayStore';
 import type { Session } from '@/stores/session';
 
 import { formatTimeOfDay } from './timeOfDay';
-import { requestNotificationPermission } from './useNotificationPermission';
+import { ensureReminderPermission } from './useNotificationPermission';
 import { useSession } from '../core/appContexts';
 import { useOwnPosts } from '../posts/useOwnPosts';
 
@@ -27,7 +27,7 @@ async function offerReminders(session: Session): Promise<void> {
   });
   if (!isAccepted) return;
   notificationPrefs.updateFields({ dailyWord: true, meditationReminder: true });
-  requestNotificationPermission(session);
+  await ensureReminderPermission(session);
 }
 
 /** Offers the two daily reminders once, after the user's first meditation. */

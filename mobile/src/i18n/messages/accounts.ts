@@ -74,6 +74,7 @@ export const auth = defineMessages(
       label: 'Email',
       invalid: 'Enter an email address like name@example.com.',
       submit: 'Send code',
+      haveCode: 'I already have a code',
     },
     code: {
       title: 'Check your email',
@@ -118,6 +119,7 @@ export const auth = defineMessages(
       label: '이메일',
       invalid: 'name@example.com처럼 이메일 주소를 입력해 주세요.',
       submit: '코드 받기',
+      haveCode: '이미 받은 코드 입력하기',
     },
     code: {
       title: '메일을 확인해 주세요',

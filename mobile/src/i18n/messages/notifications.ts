@@ -97,6 +97,9 @@ export const alerts = defineMessages(
       undetermined: 'We need your permission first.',
       openSettings: 'Open settings',
       allow: 'Allow notifications',
+      remindersBlocked: 'Reminders can’t reach you yet',
+      remindersBlockedMessage:
+        'Your reminders are on, but this phone doesn’t allow Streamside’s notifications.',
     },
     offer: {
       title: 'Meet the Word again tomorrow?',
@@ -127,6 +130,8 @@ export const alerts = defineMessages(
       undetermined: '알림을 받으려면 허용이 필요해요.',
       openSettings: '설정 열기',
       allow: '알림 허용하기',
+      remindersBlocked: '아직 알림을 보내 드릴 수 없어요',
+      remindersBlockedMessage: '알림은 켜 두셨지만, 이 휴대폰에서 시냇가 알림이 허용되지 않았어요.',
     },
     offer: {
       title: '내일도 말씀과 함께할까요?',

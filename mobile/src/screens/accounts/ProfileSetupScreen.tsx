@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AvatarPicker } from '@/components/photos/AvatarPicker';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
@@ -10,7 +11,10 @@ import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
 import { SPACING } from '@/constants/layout';
+import { useDisplayMenus, useUpdateDeviceDisplay } from '@/hooks/accounts/useDisplayMenus';
 import { useProfileSetup } from '@/hooks/accounts/useProfileSetup';
 import type { ScreenProps } from '@/types/routes';
 
@@ -21,19 +25,38 @@ const AGREEMENTS = [
 
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>): ReactElement {
   const { t } = useTranslation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [agreementsOffset, setAgreementsOffset] = useState(0);
+
+  function revealAgreements(): void {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: agreementsOffset - SPACING.xl });
+  }
+
   const { form, agreements, agreementError, setAgreement, submit, removeAccount } =
-    useProfileSetup();
+    useProfileSetup(revealAgreements);
+  const { display, showTextSizeMenu } = useDisplayMenus(useUpdateDeviceDisplay());
 
   return (
     <FormScreen
       title={t('setup.title')}
       message={t('setup.message')}
       hasBackButton={false}
+      scrollRef={scrollRef}
       errorMessage={agreementError ?? submit.errorMessage}
       submit={{ label: t('setup.submit'), isBusy: submit.isPending, onPress: submit.run }}
     >
       <AvatarPicker displayName={form.values.displayName} />
       <ProfileFields form={form} />
+      <RowCard>
+        <ListRow
+          icon="text-outline"
+          title={t('settings.textSize')}
+          value={t(`settings.textSizes.${display.textSize}`)}
+          hasChevron
+          onPress={showTextSizeMenu}
+        />
+      </RowCard>
       <Card style={styles.personalSpace}>
         <IconTile icon="lock-closed" />
         <View style={styles.personalSpaceTexts}>
@@ -43,7 +66,10 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
           </AppText>
         </View>
       </Card>
-      <View style={styles.agreements}>
+      <View
+        onLayout={({ nativeEvent }) => setAgreementsOffset(nativeEvent.layout.y)}
+        style={styles.agreements}
+      >
         {AGREEMENTS.map(({ name, labelKey, document }) => (
           <View key={name} style={styles.row}>
             <Checkbox

@@ -6,8 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignInButtons } from '@/components/accounts/SignInButtons';
 import { AppText, Caption } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Illustration } from '@/components/ui/Illustration';
-import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { Icon } from '@/components/ui/Icon';
+import { Illustration, LANDSCAPE_HEIGHT_RATIO } from '@/components/ui/Illustration';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { useDisplayMenus, useUpdateDeviceDisplay } from '@/hooks/accounts/useDisplayMenus';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useFittedFontSize } from '@/hooks/core/useTextScale';
 import type { ScreenProps } from '@/types/routes';
@@ -15,7 +18,9 @@ import type { ScreenProps } from '@/types/routes';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { display, showLanguageMenu } = useDisplayMenus(useUpdateDeviceDisplay());
+  const language = t(`settings.languages.${display.locale}`);
   const { top, bottom } = useSafeAreaInsets();
   // Both lines are part of the picture, and must stay within its sky.
   const nameSize = useFittedFontSize('display', 0.135);
@@ -24,10 +29,22 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
-      <View style={[styles.hero, { paddingTop: top + height * 0.05 }]}>
+      <View
+        style={[styles.hero, { paddingTop: top, paddingBottom: width * LANDSCAPE_HEIGHT_RATIO }]}
+      >
         <View style={StyleSheet.absoluteFill}>
           <Illustration crop="full" />
         </View>
+        <Touchable
+          aria-label={`${t('settings.language')}: ${language}`}
+          onPress={showLanguageMenu}
+          style={styles.language}
+        >
+          <Icon name="globe-outline" size={18} />
+          <AppText variant="secondary" weight="semibold" maxFontSizeMultiplier={1}>
+            {language}
+          </AppText>
+        </Touchable>
         <AppText
           role="heading"
           variant="display"
@@ -65,7 +82,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 360, paddingHorizontal: SCREEN_GUTTER },
+  hero: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER },
+  language: {
+    alignSelf: 'flex-end',
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   panel: {
     gap: SPACING.md,
     marginTop: -RADIUS.sheet,

@@ -1,4 +1,5 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
+import { z } from 'zod';
 
 import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
 import type { DisplaySettings } from '@streamside/domain/accounts/userSettings';
@@ -45,4 +46,13 @@ export async function fetchMinimumAppVersion({
     (await fetchDocument(doc(firestore, RELEASE_DOCUMENT_PATH), releaseSchema))
       ?.minimumAppVersion ?? null
   );
+}
+
+/** It needs no signed-in user, since a deleted one cannot sign in. */
+export async function fetchIsAccountDeleted(
+  { firestore }: FirebaseClient,
+  userId: string,
+): Promise<boolean> {
+  const markerRef = doc(firestore, COLLECTIONS.accountDeletions, userId);
+  return (await fetchDocument(markerRef, z.object({}))) !== null;
 }

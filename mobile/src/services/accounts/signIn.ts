@@ -9,10 +9,9 @@ import { invokeCallable, runWithTimeout } from '../firebase/requests';
 
 export async function signInWithEmailCode(
   client: FirebaseClient,
-  email: string,
-  code: string,
+  input: { email: string; code: string; retryKey: string },
 ): Promise<void> {
-  const { customToken } = await invokeCallable(client, verifyEmailCodeContract, { email, code });
+  const { customToken } = await invokeCallable(client, verifyEmailCodeContract, input);
   await runWithTimeout(signInWithCustomToken(client.auth, customToken));
 }
 

@@ -5,6 +5,7 @@ import {
   linkedMethodsSchema,
   listSignInMethodsContract,
   PROVIDER_IDS,
+  type LinkedMethod,
   type LinkedMethods,
   type SignInProvider,
 } from '@streamside/domain/accounts/signInMethods';
@@ -51,11 +52,12 @@ async function removeStaleProvider(
   await runWithTimeout(unlink(user, PROVIDER_IDS[provider]));
 }
 
+/** Resolves to the new method. */
 export async function linkProvider(
   context: ServiceContext,
   provider: SignInProvider,
   credential: AuthCredential,
-): Promise<LinkedMethods> {
+): Promise<LinkedMethod> {
   const user = context.auth.currentUser;
   if (!user) throw new LinkError('unauthenticated');
   await removeStaleProvider(context, user, provider);
@@ -67,5 +69,6 @@ export async function linkProvider(
     if (code === 'auth/provider-already-linked') throw new LinkError('signInMethodAlreadyLinked');
     throw error;
   }
-  return fetchSignInMethods(context);
+  const linked = user.providerData.find(({ providerId }) => providerId === PROVIDER_IDS[provider]);
+  return { method: provider, email: linked?.email ?? null };
 }

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { readDocument } from '../support/database';
+import { createTestEmail, createTestUser } from '../support/fixtures';
+import { pressButton, renderApp } from '../support/renderApp';
+import { completeProfileSetup, signInWithEmail } from '../support/signUpActions';
+
+it('starts from the phone’s language after another user signs out', async () => {
+  const device = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
+  await screen.findByRole('tab', { name: '그룹' });
+
+  await device.getDependencies().firebaseClient.auth.signOut();
+
+  expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
+});
+
+it('switches the language on the sign-in screen', async () => {
+  await renderApp();
+
+  await pressButton('Language: English');
+  await pressButton('한국어');
+
+  expect(await screen.findByRole('button', { name: '이메일로 계속하기' })).toBeOnTheScreen();
+});
+
+it('stores the text size that was chosen in setup', async () => {
+  const { getDependencies } = await renderApp();
+  await signInWithEmail(createTestEmail());
+
+  await pressButton(/^Text size/);
+  await pressButton('Largest');
+  await completeProfileSetup();
+
+  await screen.findAllByRole('tab');
+  const { uid } = getDependencies().firebaseClient.auth.currentUser;
+  expect(await readDocument(`userSettings/${uid}`)).toMatchObject({ textSize: 'largest' });
+});

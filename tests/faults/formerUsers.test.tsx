@@ -1,0 +1,41 @@
+import { cleanUpFormerUsers } from '@/stores/accounts/formerUsers';
+
+import { writeDocuments } from '../support/database';
+import { createTestUser } from '../support/fixtures';
+import { startHeadlessApp } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
+
+async function signOutOfflineWithUnsentText() {
+  const user = await createTestUser();
+  const device = await startHeadlessApp({ user });
+  await device.fakes.pushGateway.register();
+  device.goOffline();
+  await device.getSession().unsentTexts.putRecords({ input: 'Written offline' });
+  await device.getAppStore().signOut();
+  const listOwnerIds = () => device.getDependencies().storage.listOwnerIds('data');
+  return { ...device, ...user, listOwnerIds };
+}
+
+it('erases the unsent writing of an account that was deleted while the device was offline', async () => {
+  const { userId, goOnline, listOwnerIds } = await signOutOfflineWithUnsentText();
+  await writeDocuments({ [`accountDeletions/${userId}`]: { requestedAt: new Date() } });
+
+  goOnline();
+
+  await waitUntil(async () => expect(await listOwnerIds()).not.toContain(userId));
+});
+
+it('keeps the unsent writing of an account that still exists', async () => {
+  const device = await signOutOfflineWithUnsentText();
+  device.goOnline();
+
+  await cleanUpFormerUsers(device.getDependencies(), device.getAppStore().device);
+
+  expect(await device.listOwnerIds()).toContain(device.userId);
+});
+
+it('gives up the push token after a sign-out offline', async () => {
+  const { fakes } = await signOutOfflineWithUnsentText();
+
+  await waitUntil(() => expect(fakes.pushGateway.state.isRegistered).toBe(false));
+});
