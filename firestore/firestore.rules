@@ -214,7 +214,7 @@ service cloud.firestore {
 
     match /groupDirectory/{groupId} {
       allow get: if hasAccount();
-      allow list: if hasAccount() && request.query.limit <= 20;
+      allow list: if hasAccount() && request.query.limit <= 20 && resource.data.isListed == true;
     }
 
     match /memberships/{membershipId} {
@@ -525,7 +525,8 @@ service cloud.firestore {
 
       match /messages/{clientId} {
         function isValidNewMessage(message) {
-          return hasExactKeys(message, ['senderId', 'body', 'photo', 'sentAt', 'erasedAt'])
+          return message.keys().hasOnly(['senderId', 'body', 'photo', 'replyToId', 'sentAt', 'erasedAt'])
+            && (message.get('replyToId', null) == null || isId(message.replyToId))
             && isId(clientId)
             && isUser(message.senderId)
             && (message.photo == null

@@ -46,6 +46,7 @@ export const failureReasonSchema = z.enum([
   'notLeader',
   'lastLeader',
   'joinRequestNotFound',
+  'joinRequestDeclined',
   'requesterGroupLimitReached',
   'noSharedGroup',
   'userUnavailable',

@@ -5,6 +5,7 @@ export const LIMITS = {
   groupNameMinLength: 2,
   groupNameLength: 40,
   groupDescriptionLength: 500,
+  introductionLength: 200,
   postTextLength: 5000,
   answerNoteLength: 1000,
   commentLength: 1000,

@@ -19,3 +19,16 @@ it.each([
 
   expect((await readMarkRef.get()).get('lastReadAt').toMillis()).toBe(expectedTime);
 });
+
+it.each([
+  [{}, true],
+  [{ isListed: false }, false],
+])('migrates the directory entry %j to isListed: %s', async (fields, expectedIsListed) => {
+  const firestore = createIsolatedFirestore();
+  const entryRef = firestore.doc('groupDirectory/tuesday');
+  await entryRef.set({ name: 'Tuesday QT', ...fields });
+
+  await migrateData(firestore);
+
+  expect((await entryRef.get()).get('isListed')).toBe(expectedIsListed);
+});

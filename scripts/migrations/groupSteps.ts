@@ -42,4 +42,14 @@ const readMarkStep: MigrationStep = {
     }),
 };
 
-export const GROUP_STEPS: MigrationStep[] = [readMarkStep];
+/** A search selects by `isListed`, and so skips an entry without the field. */
+const directoryStep: MigrationStep = {
+  description: 'Mark each directory entry as listed',
+  queryDocuments: (firestore) =>
+    firestore.collection(COLLECTIONS.groupDirectory).select('isListed'),
+  isPending: (entry) => entry.get('isListed') === undefined,
+  migrateDocument: (entry) =>
+    entry.ref.update({ isListed: true }, { lastUpdateTime: entry.updateTime }),
+};
+
+export const GROUP_STEPS: MigrationStep[] = [readMarkStep, directoryStep];

@@ -1,4 +1,4 @@
-import { createSearchTokens } from '@streamside/domain/groups/groupDirectory';
+import { createDirectoryDocument } from '@streamside/domain/groups/groupDirectory';
 
 import { test, type AppDriver } from './support/appFixture';
 import { getSeedGroupId } from '../../dev/seed/community';
@@ -65,7 +65,7 @@ test('finding a group', async ({ app }) => {
   for (const [index, name] of names.entries()) {
     await firestore
       .doc(`groupDirectory/${getGroupId(index)}`)
-      .set({ name, churchName, searchTokens: createSearchTokens({ name, churchName }) });
+      .set(createDirectoryDocument({ name, churchName }));
   }
   await app.open(userId);
   await app.pressTab(t('common.tabs.Groups'));

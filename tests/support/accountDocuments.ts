@@ -3,7 +3,7 @@ import { arrayUnion } from 'firebase/firestore/lite';
 import { createDefaultSettings } from '@streamside/domain/accounts/userSettings';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import { getPersonalSpaceId, isPersonalSpaceId } from '@streamside/domain/groups/group';
-import { createSearchTokens } from '@streamside/domain/groups/groupDirectory';
+import { createDirectoryDocument } from '@streamside/domain/groups/groupDirectory';
 import { DEFAULT_NOTIFICATION_PREFS } from '@streamside/domain/notifications/notificationPrefs';
 
 // These mirror what the functions write, so that arranging a test costs one commit.
@@ -59,11 +59,7 @@ export function createGroupDocuments(
   return {
     ...createMembershipDocuments(groupId, memberIds, { name, churchName, description }, now),
     [`groupInvites/${groupId}`]: { inviteCode, removedUserIds: [] },
-    [`groupDirectory/${groupId}`]: {
-      name,
-      churchName,
-      searchTokens: createSearchTokens({ name, churchName }),
-    },
+    [`groupDirectory/${groupId}`]: createDirectoryDocument({ name, churchName }),
     [`conversations/${getGroupConversationId(groupId)}`]: {
       kind: 'group',
       groupId,

@@ -58,7 +58,7 @@ export async function storeMessages(
     const id = getMessageId(body);
     dataByPath[getMessagePath(conversationId, body)] = createMessageData(senderId, body, sentAt);
     dataByPath[`conversations/${conversationId}`] = {
-      lastMessage: { id, senderId, body, hasPhoto: false, isErased: false },
+      lastMessage: { id, senderId, body, hasPhoto: false, isErased: false, isRemoved: false },
       lastMessageAt: sentAt,
     };
   });

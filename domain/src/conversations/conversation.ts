@@ -10,6 +10,7 @@ const messagePreviewSchema = z.object({
   body: z.string(),
   hasPhoto: z.boolean(),
   isErased: z.boolean(),
+  isRemoved: z.boolean().default(false),
 });
 export type MessagePreview = z.infer<typeof messagePreviewSchema>;
 
@@ -21,6 +22,8 @@ export const conversationSchema = z.object({
   lastMessage: messagePreviewSchema.nullable(),
   /** The creation time until the first message. */
   lastMessageAt: timestampSchema,
+  /** When a message was last erased, which can lower a member's unread count. */
+  lastErasedAt: timestampSchema.nullable().default(null),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
@@ -48,6 +51,6 @@ export function getPartnerId({ id, kind }: Conversation, userId: string): string
 }
 
 export function createMessagePreview(message: Message): MessagePreview {
-  const { id, senderId, body, photo, erasedAt } = message;
-  return { id, senderId, body, hasPhoto: photo !== null, isErased: erasedAt !== null };
+  const { id, senderId, body, photo, erasedAt, isRemoved } = message;
+  return { id, senderId, body, hasPhoto: photo !== null, isErased: erasedAt !== null, isRemoved };
 }

@@ -11,6 +11,10 @@ export const messageSchema = z.object({
   photo: photoSchema.nullable(),
   sentAt: timestampSchema,
   erasedAt: timestampSchema.nullable(),
+  /** Set with `erasedAt` when a leader, not the sender, erased the message. */
+  isRemoved: z.boolean().default(false),
+  /** The message that this one answers. No text is copied, so an erasure also erases the quote. */
+  replyToId: z.string().nullable().default(null),
 });
 export type Message = z.infer<typeof messageSchema>;
 

@@ -9,6 +9,8 @@ export const groupSchema = z.object({
   churchName: nameSchema,
   description: z.string(),
   isPersonal: z.boolean(),
+  /** False when the group is left out of search, so that only its invite code admits people. */
+  isListed: z.boolean().default(true),
   ownerId: z.string(),
   /** In order of joining. */
   memberIds: z.array(z.string()),
@@ -20,8 +22,8 @@ export type Group = z.infer<typeof groupSchema>;
 
 export const groupInputSchema = z.strictObject({
   name: createTextSchema(LIMITS.groupNameMinLength, LIMITS.groupNameLength),
-  churchName: createTextSchema(0, LIMITS.churchNameLength).default(''),
-  description: createTextSchema(0, LIMITS.groupDescriptionLength).default(''),
+  churchName: createTextSchema(0, LIMITS.churchNameLength),
+  description: createTextSchema(0, LIMITS.groupDescriptionLength),
 });
 export type GroupInput = z.infer<typeof groupInputSchema>;
 
@@ -41,6 +43,8 @@ export const joinRequestSchema = z.object({
   status: z.enum(['pending', 'approved', 'rejected', 'cancelled']),
   createdAt: timestampSchema,
   decidedBy: z.string().nullable(),
+  /** For the leaders. It is erased once the request is no longer pending. */
+  introduction: z.string().default(''),
 });
 export type JoinRequest = z.infer<typeof joinRequestSchema>;
 

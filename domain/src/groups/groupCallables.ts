@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { groupInputSchema } from './group';
 import { directoryEntrySchema } from './groupDirectory';
 import { defineCallable, emptyOutputSchema } from '../callable';
-import { idSchema } from '../fields';
-import { LONG_REQUEST_TIMEOUT_MS } from '../limits';
+import { createTextSchema, idSchema } from '../fields';
+import { LIMITS, LONG_REQUEST_TIMEOUT_MS } from '../limits';
 
 const groupTargetSchema = z.strictObject({ groupId: idSchema });
 export type GroupTarget = z.infer<typeof groupTargetSchema>;
@@ -20,18 +20,28 @@ const joinResultSchema = z.object({
 });
 export type JoinResult = z.infer<typeof joinResultSchema>;
 
+const newGroupSchema = groupInputSchema.extend({
+  churchName: groupInputSchema.shape.churchName.default(''),
+  description: groupInputSchema.shape.description.default(''),
+  isListed: z.boolean().optional(),
+  requestId: idSchema.optional(),
+});
+export type NewGroup = z.infer<typeof newGroupSchema>;
+
 /** Calls by one user with the same `requestId` create one group. */
 export const createGroupContract = defineCallable(
   'createGroup',
-  groupInputSchema.extend({ requestId: idSchema.optional() }),
+  newGroupSchema,
   z.object({ groupId: z.string() }),
 );
 
+/** A field that is left out keeps its stored value, so two leaders can edit at once. */
 export const updateGroupContract = defineCallable(
   'updateGroup',
-  groupInputSchema.extend(groupTargetSchema.shape),
+  groupInputSchema.extend({ isListed: z.boolean() }).partial().extend(groupTargetSchema.shape),
   emptyOutputSchema,
 );
+export type GroupUpdate = z.infer<typeof updateGroupContract.inputSchema>;
 
 export const deleteGroupContract = defineCallable(
   'deleteGroup',
@@ -60,9 +70,12 @@ export const regenerateInviteCodeContract = defineCallable(
 
 export const createJoinRequestContract = defineCallable(
   'createJoinRequest',
-  groupTargetSchema,
+  groupTargetSchema.extend({
+    introduction: createTextSchema(0, LIMITS.introductionLength).optional(),
+  }),
   emptyOutputSchema,
 );
+export type NewJoinRequest = z.infer<typeof createJoinRequestContract.inputSchema>;
 
 export const cancelJoinRequestContract = defineCallable(
   'cancelJoinRequest',
@@ -91,6 +104,13 @@ export const removeMemberContract = defineCallable(
 
 export const promoteMemberContract = defineCallable(
   'promoteMember',
+  memberTargetSchema,
+  emptyOutputSchema,
+);
+
+/** `userId` is the caller or another leader. */
+export const demoteLeaderContract = defineCallable(
+  'demoteLeader',
   memberTargetSchema,
   emptyOutputSchema,
 );

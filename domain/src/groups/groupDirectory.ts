@@ -25,7 +25,7 @@ function getSearchCharacters(text: string): string[] {
  * Every substring of the church name followed by the group name, so that a query can hold part of
  * either name, or both names: `은혜교회 청년부`.
  */
-export function createSearchTokens({ name, churchName }: Omit<DirectoryEntry, 'id'>): string[] {
+function createSearchTokens({ name, churchName }: Omit<DirectoryEntry, 'id'>): string[] {
   const characters = getSearchCharacters(`${churchName} ${name}`);
   const tokens = new Set<string>();
   for (let start = 0; start < characters.length; start++) {
@@ -36,8 +36,48 @@ export function createSearchTokens({ name, churchName }: Omit<DirectoryEntry, 'i
   return [...tokens];
 }
 
-/** The token to look up for `queryText`; null when it has too few letters and digits. */
-export function createQueryToken(queryText: string): string | null {
-  const characters = getSearchCharacters(queryText);
-  return characters.length >= MIN_SEARCH_LENGTH ? characters.join('') : null;
+/** The stored form of a directory entry. The rules keep an unlisted one out of every query. */
+export function createDirectoryDocument(
+  { name, churchName }: Omit<DirectoryEntry, 'id'>,
+  isListed = true,
+): Omit<DirectoryEntry, 'id'> & { isListed: boolean; searchTokens: string[] } {
+  return { name, churchName, isListed, searchTokens: createSearchTokens({ name, churchName }) };
+}
+
+export interface DirectoryQuery {
+  /** What the server looks up, since a Firestore query can hold one `array-contains`. */
+  token: string;
+  /** Every result holds all of these, in any order. */
+  words: string[];
+}
+
+/** Nearly every entry has one of these, so as a token it would select the whole directory. */
+const COMMON_WORDS = ['church', '교회'];
+
+function getSelectivity(word: string): number {
+  return COMMON_WORDS.includes(word) ? 0 : word.length;
+}
+
+function isSearchable(text: string): boolean {
+  return [...text].length >= MIN_SEARCH_LENGTH;
+}
+
+/** Null when `queryText` has too few letters and digits. */
+export function parseDirectoryQuery(queryText: string): DirectoryQuery | null {
+  const words = queryText
+    .split(/[\s,·/]+/)
+    .map((word) => getSearchCharacters(word).join(''))
+    .filter(Boolean);
+  const [token = getSearchCharacters(queryText).join('')] = words
+    .filter(isSearchable)
+    .sort((first, second) => getSelectivity(second) - getSelectivity(first));
+  return isSearchable(token) ? { token, words } : null;
+}
+
+export function matchesDirectoryQuery(
+  { name, churchName }: Omit<DirectoryEntry, 'id'>,
+  { words }: DirectoryQuery,
+): boolean {
+  const text = normalizeSearchText(`${churchName} ${name}`);
+  return words.every((word) => text.includes(word));
 }

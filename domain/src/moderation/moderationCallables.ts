@@ -37,3 +37,9 @@ export const removeCommentContract = defineCallable(
   z.strictObject({ postId: idSchema, commentId: idSchema }),
   emptyOutputSchema,
 );
+
+export const removeMessageContract = defineCallable(
+  'removeMessage',
+  z.strictObject({ groupId: idSchema, messageId: idSchema }),
+  emptyOutputSchema,
+);

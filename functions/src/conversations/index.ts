@@ -28,6 +28,6 @@ export const onMessageWritten = onDocumentWritten(
     if (previousMessage && data.after.get('photo') === null) {
       await deleteMessagePhoto(firestore, previousMessage);
     }
-    await updateLastMessage(firestore, params.conversationId);
+    await updateLastMessage(firestore, params.conversationId, data.after.get('erasedAt'));
   },
 );

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
@@ -14,10 +14,12 @@ const preconditionErrorSchema = z.object({ code: z.literal(GrpcStatus.FAILED_PRE
 /**
  * Copies the newest message into the conversation's preview, whichever message's event caused the
  * call. It uses a precondition, not a transaction: a burst of messages would queue on its lock.
+ * `erasedAt` is that of the event's message, and advances `lastErasedAt`.
  */
 export async function updateLastMessage(
   firestore: Firestore,
   conversationId: string,
+  erasedAt: Timestamp | null = null,
 ): Promise<void> {
   const conversationRef = getDocumentRef(firestore, COLLECTIONS.conversations, conversationId);
   // Read before the message, so that the precondition fails if a newer preview is written since.
@@ -31,14 +33,20 @@ export async function updateLastMessage(
   if (!conversation.exists || !message) return;
 
   const lastMessage = createMessagePreview(message);
-  if (isDeepStrictEqual(conversation.get('lastMessage'), lastMessage)) return;
+  const isNewErasure =
+    (erasedAt?.toMillis() ?? 0) > (conversation.get('lastErasedAt')?.toMillis() ?? 0);
+  if (!isNewErasure && isDeepStrictEqual(conversation.get('lastMessage'), lastMessage)) return;
   try {
     await conversationRef.update(
-      { lastMessage, lastMessageAt: docs[0]?.get('sentAt') },
+      {
+        lastMessage,
+        lastMessageAt: docs[0]?.get('sentAt'),
+        ...(isNewErasure && { lastErasedAt: erasedAt }),
+      },
       { lastUpdateTime: conversation.updateTime },
     );
   } catch (error) {
     if (!preconditionErrorSchema.safeParse(error).success) throw error;
-    await updateLastMessage(firestore, conversationId);
+    await updateLastMessage(firestore, conversationId, erasedAt);
   }
 }

@@ -23,6 +23,7 @@ it('lists the name and church in the directory, and nothing else', async () => {
   expect(await readData(`groupDirectory/${groupId}`)).toEqual({
     name: 'Tuesday QT',
     churchName: 'Grace Church',
+    isListed: true,
     searchTokens: expect.arrayContaining(['grace', 'qt']),
   });
 });
@@ -65,4 +66,14 @@ it('makes a renamed group searchable by its new name only', async () => {
   const { searchTokens } = await readData(`groupDirectory/${groupId}`);
   expect(searchTokens).toContain('friday');
   expect(searchTokens).not.toContain('tuesday');
+});
+
+it('keeps the fields that an update leaves out', async () => {
+  const { leader, groupId, readData } = await createIsolatedGroup();
+  await updateGroupDetails(leader, { groupId, description: 'Tuesdays at 7', isListed: false });
+
+  await updateGroupDetails(leader, { groupId, name: 'Friday QT' });
+
+  expect((await readData(`groups/${groupId}`)).description).toBe('Tuesdays at 7');
+  expect((await readData(`groupDirectory/${groupId}`)).isListed).toBe(false);
 });

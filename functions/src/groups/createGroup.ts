@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
-import type { GroupInput } from '@streamside/domain/groups/group';
+import type { NewGroup } from '@streamside/domain/groups/groupCallables';
 
 import { updateGroupDetails, writeDirectoryEntry } from './groupDetails';
 import { assertBelowGroupLimit } from './groupGuards';
@@ -21,10 +21,11 @@ function deriveGroupId(userId: string, requestId: string = randomUUID()): string
 /** A repeated call applies its details to the group that the first call created. */
 export async function createSharedGroup(
   caller: Caller,
-  { requestId, ...details }: GroupInput & { requestId?: string },
+  { requestId, isListed = true, ...texts }: NewGroup,
   groupId: string = deriveGroupId(caller.userId, requestId),
 ): Promise<{ groupId: string }> {
   const { firestore, userId } = caller;
+  const details = { ...texts, isListed };
   const inviteCode = await generateUniqueInviteCode(firestore);
   const isCreated = await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(getDocumentRef(firestore, COLLECTIONS.groups, groupId));

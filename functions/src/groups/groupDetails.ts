@@ -1,9 +1,9 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
-import type { GroupInput } from '@streamside/domain/groups/group';
-import type { GroupTarget } from '@streamside/domain/groups/groupCallables';
-import { createSearchTokens } from '@streamside/domain/groups/groupDirectory';
+import type { Group } from '@streamside/domain/groups/group';
+import type { GroupUpdate } from '@streamside/domain/groups/groupCallables';
+import { createDirectoryDocument } from '@streamside/domain/groups/groupDirectory';
 
 import { readGroupAsLeader } from './groupGuards';
 import type { Caller } from '../core/callable';
@@ -13,23 +13,23 @@ export function writeDirectoryEntry(
   firestore: Firestore,
   transaction: Transaction,
   groupId: string,
-  { name, churchName }: GroupInput,
+  group: Pick<Group, 'name' | 'churchName' | 'isListed'>,
 ): void {
-  transaction.set(getDocumentRef(firestore, COLLECTIONS.groupDirectory, groupId), {
-    name,
-    churchName,
-    searchTokens: createSearchTokens({ name, churchName }),
-  });
+  transaction.set(
+    getDocumentRef(firestore, COLLECTIONS.groupDirectory, groupId),
+    createDirectoryDocument(group, group.isListed),
+  );
 }
 
 export function updateGroupDetails(
   caller: Caller,
-  { groupId, ...details }: GroupTarget & GroupInput,
+  { groupId, ...changes }: GroupUpdate,
 ): Promise<void> {
   const { firestore } = caller;
   return firestore.runTransaction(async (transaction) => {
-    await readGroupAsLeader(caller, transaction, groupId);
-    transaction.update(getDocumentRef(firestore, COLLECTIONS.groups, groupId), details);
-    writeDirectoryEntry(firestore, transaction, groupId, details);
+    const group = await readGroupAsLeader(caller, transaction, groupId);
+    if (Object.keys(changes).length === 0) return;
+    transaction.update(getDocumentRef(firestore, COLLECTIONS.groups, groupId), changes);
+    writeDirectoryEntry(firestore, transaction, groupId, { ...group, ...changes });
   });
 }

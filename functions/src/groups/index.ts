@@ -8,6 +8,7 @@ import {
   createJoinRequestContract,
   decideJoinRequestContract,
   deleteGroupContract,
+  demoteLeaderContract,
   joinGroupByCodeContract,
   leaveGroupContract,
   previewInviteContract,
@@ -23,7 +24,12 @@ import { updateGroupDetails } from './groupDetails';
 import { replaceInviteCode } from './inviteCodes';
 import { findInvitedGroup, joinByCode } from './joinByCode';
 import { cancelRequest, decideRequest, submitRequest } from './joinRequests';
-import { leaveSharedGroup, promoteGroupMember, removeGroupMember } from './memberActions';
+import {
+  demoteGroupLeader,
+  leaveSharedGroup,
+  promoteGroupMember,
+  removeGroupMember,
+} from './memberActions';
 import { createCallable } from '../core/callable';
 
 export const createGroup = createCallable(createGroupContract, createSharedGroup);
@@ -41,6 +47,7 @@ export const decideJoinRequest = createCallable(decideJoinRequestContract, decid
 export const leaveGroup = createCallable(leaveGroupContract, leaveSharedGroup);
 export const removeMember = createCallable(removeMemberContract, removeGroupMember);
 export const promoteMember = createCallable(promoteMemberContract, promoteGroupMember);
+export const demoteLeader = createCallable(demoteLeaderContract, demoteGroupLeader);
 
 export const onGroupDeleted = onDocumentUpdated(
   { document: `${COLLECTIONS.groups}/{groupId}`, retry: true, timeoutSeconds: 540 },

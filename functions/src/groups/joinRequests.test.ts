@@ -1,5 +1,6 @@
 import { LIMITS } from '@streamside/domain/limits';
 
+import { updateGroupDetails } from './groupDetails';
 import { cancelRequest, decideRequest, submitRequest } from './joinRequests';
 import { getRefusalReason } from '../../../tests/support/fixtures';
 import {
@@ -12,7 +13,7 @@ import {
 async function createPendingRequest() {
   const group = await createIsolatedGroup();
   const { leader, outsider, groupId, readData } = group;
-  await submitRequest(outsider, { groupId });
+  await submitRequest(outsider, { groupId, introduction: 'Grace invited me' });
   return {
     ...group,
     readRequest: () => readData(`joinRequests/${groupId}_outsider`),
@@ -42,9 +43,36 @@ it('leaves a pending request as it is when the user asks again', async () => {
   expect(await readRequest()).toEqual(expectedRequest);
 });
 
-it('lets a rejected user ask again', async () => {
-  const { outsider, groupId, decidePendingRequest, readRequest } = await createPendingRequest();
+it('keeps the introduction only while the request is pending', async () => {
+  const { decidePendingRequest, readRequest } = await createPendingRequest();
+  expect((await readRequest()).introduction).toBe('Grace invited me');
+
   await decidePendingRequest('rejected');
+
+  expect((await readRequest()).introduction).toBe('');
+});
+
+it('refuses a request to a group that is left out of search', async () => {
+  const { leader, outsider, groupId } = await createIsolatedGroup();
+  await updateGroupDetails(leader, { groupId, isListed: false });
+
+  expect(await getRefusalReason(submitRequest(outsider, { groupId }))).toBe('groupNotFound');
+});
+
+it('refuses a rejected user who asks again within a day', async () => {
+  const { outsider, groupId, decidePendingRequest } = await createPendingRequest();
+  await decidePendingRequest('rejected');
+  await cancelRequest(outsider, { groupId });
+
+  expect(await getRefusalReason(submitRequest(outsider, { groupId }))).toBe('joinRequestDeclined');
+});
+
+it('lets a rejected user ask again after a day', async () => {
+  const { firestore, outsider, groupId, decidePendingRequest, readRequest } =
+    await createPendingRequest();
+  await decidePendingRequest('rejected');
+  const rejectedAt = new Date(Date.now() - 24 * 60 * 60_000);
+  await firestore.doc(`joinRequests/${groupId}_outsider`).update({ rejectedAt });
 
   await submitRequest(outsider, { groupId });
 

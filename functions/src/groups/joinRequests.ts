@@ -1,7 +1,11 @@
 import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
-import type { GroupTarget, JoinRequestDecision } from '@streamside/domain/groups/groupCallables';
+import type {
+  GroupTarget,
+  JoinRequestDecision,
+  NewJoinRequest,
+} from '@streamside/domain/groups/groupCallables';
 
 import {
   assertBelowGroupLimit,
@@ -21,12 +25,16 @@ import { notifyOfGroupChange } from '../notifications/notificationWrites';
 // Each request notifies the group's leaders.
 const REQUEST_RATE_LIMIT = { maxCount: 20, windowMs: 60 * 60_000 };
 
+const DECLINE_COOLDOWN_MS = 24 * 60 * 60_000;
+
 /** The one request that a user can have for a group, stored or not. */
 interface JoinRequestState {
   ref: DocumentReference;
   groupId: string;
   userId: string;
   isPending: boolean;
+  /** When a leader last rejected the user; null if none did. */
+  rejectedAt: number | null;
 }
 
 export async function readJoinRequest(
@@ -36,28 +44,43 @@ export async function readJoinRequest(
 ): Promise<JoinRequestState> {
   const requestId = createCompositeId(groupId, userId);
   const ref = getDocumentRef(firestore, COLLECTIONS.joinRequests, requestId);
-  const isPending = (await transaction.get(ref)).get('status') === 'pending';
-  return { ref, groupId, userId, isPending };
+  const snapshot = await transaction.get(ref);
+  const isPending = snapshot.get('status') === 'pending';
+  const rejectedAt = snapshot.get('rejectedAt')?.toMillis() ?? null;
+  return { ref, groupId, userId, isPending, rejectedAt };
 }
 
 export function writePendingRequest(
   transaction: Transaction,
-  { ref, groupId, userId, isPending }: JoinRequestState,
+  { ref, groupId, userId, isPending, rejectedAt }: JoinRequestState,
+  introduction = '',
 ): void {
   if (isPending) return;
-  const createdAt = FieldValue.serverTimestamp();
-  transaction.set(ref, { groupId, userId, status: 'pending', createdAt, decidedBy: null });
+  if (rejectedAt !== null && Date.now() - rejectedAt < DECLINE_COOLDOWN_MS) {
+    throw createFailure('joinRequestDeclined', `rejectedAt (${rejectedAt}) is within the cooldown`);
+  }
+  transaction.set(ref, {
+    groupId,
+    userId,
+    introduction,
+    status: 'pending',
+    createdAt: FieldValue.serverTimestamp(),
+    decidedBy: null,
+  });
 }
 
 export function writeRequestCancellation(
   transaction: Transaction,
   request: JoinRequestState,
 ): void {
-  if (request.isPending) transaction.update(request.ref, { status: 'cancelled' });
+  if (request.isPending) transaction.update(request.ref, { status: 'cancelled', introduction: '' });
 }
 
 /** Does nothing for a member, or while the caller's request is pending. */
-export async function submitRequest(caller: Caller, { groupId }: GroupTarget): Promise<void> {
+export async function submitRequest(
+  caller: Caller,
+  { groupId, introduction }: NewJoinRequest,
+): Promise<void> {
   const { firestore, userId } = caller;
   const reservation = await reserveAttempt(firestore, [
     { key: `joinRequest:${userId}`, ...REQUEST_RATE_LIMIT },
@@ -67,9 +90,11 @@ export async function submitRequest(caller: Caller, { groupId }: GroupTarget): P
   await firestore.runTransaction(async (transaction) => {
     const group = await readSharedGroup(firestore, transaction, groupId);
     if (group.memberIds.includes(userId)) return;
+    if (!group.isListed) throw createFailure('groupNotFound', `groupId (${groupId}) is not listed`);
     assertBelowMemberLimit(group);
     await assertBelowGroupLimit(firestore, transaction, userId);
-    writePendingRequest(transaction, await readJoinRequest(caller, transaction, groupId));
+    const request = await readJoinRequest(caller, transaction, groupId);
+    writePendingRequest(transaction, request, introduction);
   });
 }
 
@@ -110,6 +135,11 @@ export function decideRequest(
         recipientIds: [userId],
       });
     }
-    transaction.update(request.ref, { status: decision, decidedBy: caller.userId });
+    transaction.update(request.ref, {
+      status: decision,
+      decidedBy: caller.userId,
+      introduction: '',
+      rejectedAt: decision === 'rejected' ? FieldValue.serverTimestamp() : null,
+    });
   });
 }

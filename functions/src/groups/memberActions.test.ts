@@ -1,4 +1,9 @@
-import { leaveSharedGroup, promoteGroupMember, removeGroupMember } from './memberActions';
+import {
+  demoteGroupLeader,
+  leaveSharedGroup,
+  promoteGroupMember,
+  removeGroupMember,
+} from './memberActions';
 import { createPostData, getRefusalReason } from '../../../tests/support/fixtures';
 import { createIsolatedGroup, NON_MEMBER_RECORDS } from '../../../tests/support/groupFixtures';
 
@@ -80,5 +85,49 @@ describe('promotion', () => {
     const promotion = promoteGroupMember(leader, { groupId, userId: 'outsider' });
 
     expect(await getRefusalReason(promotion)).toBe('userUnavailable');
+  });
+});
+
+describe('demotion', () => {
+  it('makes another leader a member, and tells them', async () => {
+    const { leader, groupId, readData } = await createGroupWithTwoLeaders();
+
+    await demoteGroupLeader(leader, { groupId, userId: 'member' });
+
+    expect((await readData(`memberships/${groupId}_member`)).role).toBe('member');
+    expect((await readData(`groups/${groupId}`)).leaderIds).toEqual(['leader']);
+    expect(await readData(`notifications/demoted_${groupId}_member`)).toBeDefined();
+  });
+
+  it('lets a leader step down, also when the call is repeated', async () => {
+    const { leader, groupId, readData } = await createGroupWithTwoLeaders();
+
+    await demoteGroupLeader(leader, { groupId, userId: 'leader' });
+    await demoteGroupLeader(leader, { groupId, userId: 'leader' });
+
+    expect((await readData(`groups/${groupId}`)).leaderIds).toEqual(['member']);
+  });
+
+  it.each([
+    ['leader', 'lastLeader'],
+    ['member', 'notLeader'],
+  ])('of the only leader is refused to the %s', async (role, expectedReason) => {
+    const group = await createIsolatedGroup();
+
+    const demotion = demoteGroupLeader(group[role], { groupId: group.groupId, userId: 'leader' });
+
+    expect(await getRefusalReason(demotion)).toBe(expectedReason);
+  });
+
+  it('keeps one of two leaders who step down at once', async () => {
+    const { leader, member, groupId, readData } = await createGroupWithTwoLeaders();
+
+    await Promise.all(
+      [leader, member].map((caller) =>
+        getRefusalReason(demoteGroupLeader(caller, { groupId, userId: caller.userId })),
+      ),
+    );
+
+    expect((await readData(`groups/${groupId}`)).leaderIds).toHaveLength(1);
   });
 });

@@ -65,3 +65,22 @@ export function promoteGroupMember(caller: Caller, target: MemberTarget): Promis
     });
   });
 }
+
+/** Does nothing for a user who is not a leader. */
+export function demoteGroupLeader(caller: Caller, target: MemberTarget): Promise<void> {
+  const { firestore } = caller;
+  const isSelf = target.userId === caller.userId;
+  return firestore.runTransaction(async (transaction) => {
+    // A retry after stepping down must succeed, although the caller no longer leads the group.
+    const group = await (isSelf
+      ? readSharedGroup(firestore, transaction, target.groupId)
+      : readGroupAsLeader(caller, transaction, target.groupId));
+    if (!group.leaderIds.includes(target.userId)) return;
+    if (isLastLeader(group, target.userId)) {
+      throw createFailure('lastLeader', `userId (${target.userId}) is the group's only leader`);
+    }
+    writeMembershipChange(firestore, transaction, target, { type: 'demote' });
+    const recipientIds = isSelf ? [] : [target.userId];
+    notifyOfGroupChange(firestore, transaction, { type: 'demoted', group, recipientIds });
+  });
+}

@@ -4,12 +4,14 @@ import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import {
   removeCommentContract,
+  removeMessageContract,
   removePostFromGroupContract,
   reportContentContract,
   resolveReportContract,
 } from '@streamside/domain/moderation/moderationCallables';
 
 import { blockSchema, deleteFollowsBetween } from './blockFollows';
+import { eraseGroupMessage } from './messageRemoval';
 import { deleteReport, eraseComment, removePostTarget } from './removals';
 import { submitReport } from './submitReport';
 import { createCallable } from '../core/callable';
@@ -21,6 +23,7 @@ export const reportContent = createCallable(reportContentContract, submitReport,
 });
 export const resolveReport = createCallable(resolveReportContract, deleteReport);
 export const removePostFromGroup = createCallable(removePostFromGroupContract, removePostTarget);
+export const removeMessage = createCallable(removeMessageContract, eraseGroupMessage);
 export const removeComment = createCallable(removeCommentContract, eraseComment);
 
 export const onBlockCreated = onDocumentCreated(

@@ -1,8 +1,8 @@
 import { keepPreviousData, skipToken, useInfiniteQuery } from '@tanstack/react-query';
 
-import { createQueryToken, type DirectoryEntry } from '@streamside/domain/groups/groupDirectory';
+import { parseDirectoryQuery, type DirectoryEntry } from '@streamside/domain/groups/groupDirectory';
 
-import { SEARCH_PAGE_SIZE, searchGroups } from '@/services/groups/groupDirectory';
+import { searchGroups } from '@/services/groups/groupDirectory';
 
 import { useSession } from '../core/appContexts';
 import { useDebouncedValue } from '../core/useDebouncedValue';
@@ -19,25 +19,27 @@ interface GroupSearch extends LoadState {
 
 export function useGroupSearch(queryText: string): GroupSearch {
   const session = useSession();
-  const typedToken = createQueryToken(queryText);
-  const token = useDebouncedValue(typedToken, TYPING_DELAY_MS);
+  const searchedText = useDebouncedValue(queryText, TYPING_DELAY_MS);
+  const directoryQuery = parseDirectoryQuery(searchedText);
+  const isTooShort = parseDirectoryQuery(queryText) === null;
   const query = useInfiniteQuery({
-    queryKey: ['groupSearch', token],
-    queryFn:
-      token === null ? skipToken : ({ pageParam }) => searchGroups(session, token, pageParam),
+    queryKey: ['groupSearch', directoryQuery],
+    queryFn: directoryQuery
+      ? ({ pageParam }) => searchGroups(session, directoryQuery, pageParam)
+      : skipToken,
     initialPageParam: null as DirectoryEntry | null,
-    getNextPageParam: (page) => (page.length === SEARCH_PAGE_SIZE ? page.at(-1) : null),
-    placeholderData: token === null ? undefined : keepPreviousData,
+    getNextPageParam: (page) => page.cursor,
+    placeholderData: directoryQuery ? keepPreviousData : undefined,
     gcTime: 0,
   });
 
   // The previous results stay while the next load, but "no results" needs this query's answer.
-  const isCurrent = token === typedToken && query.isSuccess && !query.isPlaceholderData;
-  const isHidden = typedToken === null || (query.isPlaceholderData && query.isPaused);
+  const isCurrent = searchedText === queryText && query.isSuccess && !query.isPlaceholderData;
+  const isHidden = isTooShort || (query.isPlaceholderData && query.isPaused);
   const loadStatus = isCurrent ? 'loaded' : 'pending';
   return {
-    status: typedToken === null ? 'tooShort' : loadStatus,
-    entries: isHidden ? [] : (query.data?.pages.flat() ?? []),
+    status: isTooShort ? 'tooShort' : loadStatus,
+    entries: isHidden ? [] : (query.data?.pages.flatMap(({ entries }) => entries) ?? []),
     error: query.isFetching ? null : query.error,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {

@@ -46,6 +46,8 @@ export const errors = defineMessages(
       personalSpace: 'Your personal space can’t be changed or shared.',
       notLeader: 'Only a leader of the group can do this.',
       lastLeader: 'A group needs a leader. Make someone else a leader first, or delete the group.',
+      joinRequestDeclined:
+        'Your last request wasn’t approved. You can ask again a day after that answer.',
       joinRequestNotFound: 'This request was already answered or cancelled.',
       requesterGroupLimitReached: `This person is already in ${LIMITS.joinedGroupCount} groups, the most allowed.`,
       noSharedGroup: 'You can only message people who are in one of your groups.',
@@ -98,6 +100,8 @@ export const errors = defineMessages(
       personalSpace: '나만의 공간은 바꾸거나 공유할 수 없어요.',
       notLeader: '그룹 리더만 할 수 있어요.',
       lastLeader: '그룹에는 리더가 있어야 해요. 다른 멤버를 리더로 세우거나 그룹을 삭제해 주세요.',
+      joinRequestDeclined:
+        '지난 신청이 승인되지 않았어요. 그때부터 하루가 지나면 다시 신청할 수 있어요.',
       joinRequestNotFound: '이미 처리됐거나 취소된 신청이에요.',
       requesterGroupLimitReached: `이미 그룹 ${LIMITS.joinedGroupCount}개에 가입한 분이라 더 가입할 수 없어요.`,
       noSharedGroup: '같은 그룹에 있는 분에게만 메시지를 보낼 수 있어요.',

@@ -85,13 +85,20 @@ export function listenToErasedMessages(
 export async function createMessage(
   context: ServiceContext,
   conversationId: string,
-  { id, senderId, body, photo }: Message,
+  { id, senderId, body, photo, replyToId }: Message,
 ): Promise<Message> {
   const ref = doc(getMessagesRef(context, conversationId), id);
   const earlierMessage = await commitTransaction(ref.firestore, async (transaction) => {
     const stored = parseSnapshot(await transaction.get(ref), messageSchema);
     if (!stored) {
-      transaction.set(ref, { senderId, body, photo, sentAt: serverTimestamp(), erasedAt: null });
+      transaction.set(ref, {
+        senderId,
+        body,
+        photo,
+        replyToId,
+        sentAt: serverTimestamp(),
+        erasedAt: null,
+      });
     }
     return stored;
   });

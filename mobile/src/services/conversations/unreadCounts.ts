@@ -28,7 +28,7 @@ async function fetchCountFromSenders(messages: Query, senderIds: string[]): Prom
   return count;
 }
 
-/** Counts up to `lastMessageAt`. The user's own and blocked users' messages are left out. */
+/** Counts up to `lastMessageAt`, without erased messages, the user's own and blocked users'. */
 export async function fetchUnreadCount(
   context: ServiceContext,
   conversation: Conversation,
@@ -39,6 +39,7 @@ export async function fetchUnreadCount(
 
   const messages = query(
     getMessagesRef(context, conversation.id),
+    where('erasedAt', '==', null),
     where('sentAt', '>', createTimestamp(lastReadAt ?? 0)),
     where('sentAt', '<=', createTimestamp(conversation.lastMessageAt)),
   );

@@ -135,6 +135,8 @@ export async function createMessageStore(
         photo: photo ?? null,
         sentAt: Date.now(),
         erasedAt: null,
+        isRemoved: false,
+        replyToId: null,
       };
       return queue.enqueueWrite(message.id, { conversationId, message, wasSent: false });
     },

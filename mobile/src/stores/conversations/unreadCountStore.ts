@@ -46,9 +46,15 @@ export async function createUnreadCountStore(
     readMarks.state.getState()?.[id] ?? null;
 
   async function updateCount(conversation: Conversation, blockedIds: string[]): Promise<void> {
-    const { id, lastMessage, lastMessageAt } = conversation;
+    const { id, lastMessage, lastMessageAt, lastErasedAt } = conversation;
     const lastReadAt = getLastReadAt(conversation);
-    const inputKey = JSON.stringify([lastReadAt, lastMessageAt, lastMessage?.id, blockedIds]);
+    const inputKey = JSON.stringify([
+      lastReadAt,
+      lastMessageAt,
+      lastMessage?.id,
+      lastErasedAt,
+      blockedIds,
+    ]);
     if (!hasMessagesAfter(conversation, lastReadAt) || records.getRecord(id)?.inputKey === inputKey)
       return;
     const count = await fetchUnreadCount(context, conversation, lastReadAt, blockedIds);
