@@ -24,8 +24,21 @@ service cloud.firestore {
       return isUser(userId) && hasAccount();
     }
 
+    function getAccessList() {
+      return get(/databases/$(database)/documents/accessLists/$(request.auth.uid)).data;
+    }
+
     function getGroupIds() {
-      return get(/databases/$(database)/documents/accessLists/$(request.auth.uid)).data.groupIds;
+      return getAccessList().groupIds;
+    }
+
+    // The server's verdicts (domain/src/moderation/restriction.ts) cost no further document read.
+    function hasAllowance() {
+      return getAccessList().get('limitEndsAt', request.time) <= request.time;
+    }
+
+    function isSuspended() {
+      return 'suspensionReason' in getAccessList();
     }
 
     function isLeader(groupId) {
@@ -118,6 +131,7 @@ service cloud.firestore {
     function isPhotoUpload(data) {
       return hasExactKeys(data, ['ownerId', 'bytes', 'createdAt'])
         && isOwner(data.ownerId)
+        && hasAllowance()
         && data.bytes is bytes && data.bytes.size() <= 1000000
         && data.createdAt == request.time;
     }
@@ -139,6 +153,7 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if hasAccount();
       allow update: if isOwner(userId)
+        && !isSuspended()
         && changesOnly(['displayName', 'churchName', 'avatar'])
         && isName(request.resource.data.displayName, 30)
         && isText(request.resource.data.churchName, 40)
@@ -147,7 +162,9 @@ service cloud.firestore {
 
       match /photos/{photoId} {
         allow get: if hasAccount();
-        allow create, update: if isUser(userId) && isPhotoUpload(request.resource.data);
+        allow create, update: if isUser(userId)
+          && isPhotoUpload(request.resource.data)
+          && !isSuspended();
         allow delete: if isOwner(userId);
       }
     }
@@ -232,6 +249,7 @@ service cloud.firestore {
       function isValidFollow(follow) {
         return hasExactKeys(follow, ['followerId', 'followeeId', 'createdAt'])
           && isOwner(follow.followerId)
+          && !isSuspended()
           && followId == follow.followerId + '_' + follow.followeeId
           && follow.followeeId != follow.followerId
           && follow.createdAt == request.time
@@ -330,6 +348,7 @@ service cloud.firestore {
 
       function isValidPublication(post) {
         return post.status == 'published'
+          && (!isSuspended() || isPrivate(post))
           && post.publishedAt == request.time
           && post.targetGroupIds.size() > 0
           && getGroupIds().hasAll(post.targetGroupIds)
@@ -340,7 +359,8 @@ service cloud.firestore {
       function isValidNewPost(post) {
         return hasExactKeys(post, getClientKeys())
           && hasValidContent(post)
-          && (post.status == 'draft' ? post.publishedAt == null : isValidPublication(post));
+          && (post.status == 'draft' ? post.publishedAt == null : isValidPublication(post))
+          && ((resource != null && post.status == 'draft') || hasAllowance());
       }
 
       // Targets only shrink, so a comment never reaches a group that its writer did not see.
@@ -353,6 +373,7 @@ service cloud.firestore {
           && hasValidContent(post)
           && (isPrivate(post)
             || (post.targetGroupIds.size() > 0
+              && !isSuspended()
               && resource.data.targetGroupIds.hasAll(post.targetGroupIds)));
       }
 
@@ -374,6 +395,7 @@ service cloud.firestore {
 
       function canCommentOrReact(post) {
         return hasAccount()
+          && (!isSuspended() || isPrivate(post))
           && post.status == 'published'
           && canReadPost(post)
           && !hasBlocked(post.authorId, request.auth.uid);
@@ -393,6 +415,7 @@ service cloud.firestore {
         allow get: if canReadPost(getPost());
         allow create, update: if isUser(getPost().authorId)
           && getPost().status != 'deleted'
+          && (!isSuspended() || getPost().status == 'draft' || isPrivate(getPost()))
           && isPhotoUpload(request.resource.data);
         allow delete: if isOwner(getPost().authorId);
       }
@@ -445,7 +468,9 @@ service cloud.firestore {
         }
 
         allow read: if canReadPost(getPost());
-        allow create: if isValidNewComment(request.resource.data) && canCommentOrReact(getPost());
+        allow create: if isValidNewComment(request.resource.data)
+          && canCommentOrReact(getPost())
+          && hasAllowance();
         allow update: if isOwner(resource.data.authorId)
           && resource.data.deletedAt == null
           && (isCommentDeletion(request.resource.data)
@@ -487,7 +512,9 @@ service cloud.firestore {
 
       allow get: if isSignedIn() && (resource == null || isUser(resource.data.ownerId));
       allow list: if isUser(resource.data.ownerId);
-      allow create: if isId(noteId) && isValidNoteRevision(request.resource.data);
+      allow create: if isId(noteId)
+        && isValidNoteRevision(request.resource.data)
+        && (request.resource.data.status == 'deleted' || hasAllowance());
       allow update: if isUser(resource.data.ownerId)
         && resource.data.status != 'deleted'
         && isValidNoteRevision(request.resource.data);
@@ -515,6 +542,8 @@ service cloud.firestore {
 
       function canSend(conversation) {
         return hasAccount()
+          && hasAllowance()
+          && !isSuspended()
           && isParticipant(conversation)
           && (conversation.kind == 'group'
             || (conversation.memberIds.size() == 2
@@ -642,7 +671,8 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
-      allow read: if isLeader(resource.data.groupId);
+      allow read: if isLeader(resource.data.groupId)
+        && resource.data.target.userId != request.auth.uid;
     }
   }
 }

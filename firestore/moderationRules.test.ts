@@ -70,9 +70,30 @@ describe('reports', () => {
 
   it.each([
     ['read', (firestore) => getDocFromServer(doc(firestore, REPORT_PATH))],
-    ['list', listDocuments('reports', 'groupId', GROUP_ID)],
+    [
+      'list',
+      (firestore, role) =>
+        getDocsFromServer(
+          query(
+            collection(firestore, 'reports'),
+            where('groupId', '==', GROUP_ID),
+            where('target.userId', '!=', role),
+          ),
+        ),
+    ],
   ])('lets only the group’s leader %s a report', async (_verb, operation) => {
     expect(await findAllowedRoles(operation)).toEqual(['leader']);
+  });
+
+  it.each([
+    ['read', (firestore) => getDocFromServer(doc(firestore, REPORT_PATH))],
+    ['list', listDocuments('reports', 'groupId', GROUP_ID)],
+  ])('does not let a leader %s a report on their own content', async (_verb, operation) => {
+    await seedDocuments({
+      [REPORT_PATH]: { ...REPORT, target: { ...REPORT.target, userId: 'leader' } },
+    });
+
+    expect(await isAllowed('leader', operation)).toBe(false);
   });
 
   it.each([
@@ -83,3 +104,15 @@ describe('reports', () => {
     expect(await findAllowedRoles(operation)).toEqual([]);
   });
 });
+
+it.each(['reportSubmissions/report', 'dailyUsage/owner_2027-01-10'])(
+  'closes %s to every client',
+  async (path) => {
+    await seedDocuments({ [path]: { userId: 'owner', reporterId: 'owner' } });
+
+    expect(await findAllowedRoles((firestore) => getDocFromServer(doc(firestore, path)))).toEqual(
+      [],
+    );
+    expect(await findAllowedRoles((firestore) => deleteDoc(doc(firestore, path)))).toEqual([]);
+  },
+);

@@ -29,6 +29,7 @@ export const failureReasonSchema = z.enum([
   'invalidInput',
   'accountMissing',
   'accountDeleted',
+  'accountSuspended',
   'emailCodeWrong',
   'emailCodeExpired',
   'emailCodeAttemptsExceeded',

@@ -12,8 +12,17 @@ export function getPhotoId(key: string): string {
   return key.slice(key.lastIndexOf('/') + 1);
 }
 
+const THUMBNAIL_SUFFIX = '-thumbnail';
+
 export function getVariantKey(key: string, variant: PhotoVariant): string {
-  return variant === 'full' ? key : `${key}-thumbnail`;
+  return variant === 'full' ? key : `${key}${THUMBNAIL_SUFFIX}`;
+}
+
+/** The inverse of `getVariantKey`. */
+export function getPhotoKey(variantKey: string): string {
+  return variantKey.endsWith(THUMBNAIL_SUFFIX)
+    ? variantKey.slice(0, -THUMBNAIL_SUFFIX.length)
+    : variantKey;
 }
 
 /** Every MediaStore key that holds bytes of the photo with this `key`. */

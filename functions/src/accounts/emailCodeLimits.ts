@@ -4,8 +4,9 @@ import type { RateLimit } from '../core/rateLimit';
 
 const HOUR_MS = 3_600_000;
 
+/** `name+alias@host` is delivered to `name@host`, so all of its aliases share one key. */
 export function getEmailRateLimitKey(email: string): string {
-  return `emailCode:${email}`;
+  return `emailCode:${email.replace(/\+.*@/, '@')}`;
 }
 
 export function getEmailCodeRateLimits(email: string, clientAddress: string): RateLimit[] {

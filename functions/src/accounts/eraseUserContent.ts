@@ -15,6 +15,7 @@ const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
   [COLLECTIONS.attendance, 'userId'],
   [COLLECTIONS.blocks, 'blockedId'],
   [COLLECTIONS.blocks, 'blockerId'],
+  [COLLECTIONS.dailyUsage, 'userId'],
   [COLLECTIONS.emailIdentities, 'userId'],
   [COLLECTIONS.follows, 'followeeId'],
   [COLLECTIONS.follows, 'followerId'],
@@ -23,6 +24,8 @@ const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
   [COLLECTIONS.notifications, 'actorId'],
   [COLLECTIONS.notifications, 'recipientId'],
   [COLLECTIONS.readMarks, 'userId'],
+  [COLLECTIONS.reportSubmissions, 'reporterId'],
+  [COLLECTIONS.reportSubmissions, 'target.userId'],
   [COLLECTIONS.reports, 'target.userId'],
   [COLLECTIONS.sermonNotes, 'ownerId'],
 ];

@@ -1,5 +1,4 @@
 import { getFirestore } from 'firebase-admin/firestore';
-import { region } from 'firebase-functions/v1';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 
 import {
@@ -12,7 +11,6 @@ import {
   storeAppleTokenContract,
   unlinkSignInMethodContract,
 } from '@streamside/domain/accounts/signInMethods';
-import { FUNCTIONS_REGION } from '@streamside/domain/callable';
 import { COLLECTIONS } from '@streamside/domain/collections';
 
 import { applePrivateKey, exchangeAppleCode } from './appleTokens';
@@ -21,6 +19,7 @@ import { createAccount } from './createAccount';
 import { finishAccountDeletion, startAccountDeletion } from './deleteAccount';
 import { linkEmailMethod, readSignInMethods, unlinkMethod } from './signInMethods';
 import { createCallable } from '../core/callable';
+import { v1Functions } from '../core/firebase';
 
 export const initializeAccount = createCallable(initializeAccountContract, createAccount, {
   requirement: 'signedIn',
@@ -39,9 +38,8 @@ export const onAccountClosed = onDocumentCreated(
 );
 
 /** For a user whom the operator deletes in the console. Only the v1 API has this trigger. */
-export const onAuthUserDeleted = region(FUNCTIONS_REGION)
-  .runWith({ failurePolicy: true })
-  .auth.user()
+export const onAuthUserDeleted = v1Functions.auth
+  .user()
   .onDelete(({ uid }) => closeAccount({ firestore: getFirestore(), userId: uid }));
 
 export { requestEmailCode, verifyEmailCode } from './emailSignIn';

@@ -5,10 +5,13 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { sermonNoteSchema } from '@streamside/domain/journal/sermonNote';
 
 import { recordAttendance } from './recordAttendance';
+import { recordUsage } from '../moderation/dailyUsage';
 
 export const onSermonNoteWritten = onDocumentWritten(
   { document: `${COLLECTIONS.sermonNotes}/{noteId}`, retry: true },
   async ({ data, params }) => {
+    if (data && !data.before.exists)
+      await recordUsage(data.after, data.after.get('ownerId'), 'posts');
     // Undefined for a deleted note, and for an impossible date, which no retry could record.
     const note = sermonNoteSchema.safeParse({ ...data?.after.data(), id: params.noteId }).data;
     const earlierDates: string[] = data?.before.get('localDates') ?? [];

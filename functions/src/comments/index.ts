@@ -8,6 +8,7 @@ import { reactionSchema } from '@streamside/domain/comments/reaction';
 import { projectReaction } from './projectReaction';
 import { recountComments } from './recountComments';
 import { parseSnapshot } from '../core/documents';
+import { recordUsage } from '../moderation/dailyUsage';
 import {
   hideCommentNotifications,
   notifyOfComment,
@@ -18,6 +19,9 @@ export const onCommentWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}/${COLLECTIONS.comments}/{commentId}`, retry: true },
   async ({ data, params: { postId, commentId } }) => {
     const comment = parseSnapshot(data?.after, commentSchema);
+    if (comment && data && !data.before.exists) {
+      await recordUsage(data.after, comment.authorId, 'commentsAndMessages');
+    }
     const wasCounted = data?.before.get('deletedAt') === null;
     const isCounted = comment?.deletedAt === null;
     if (wasCounted === isCounted) return;

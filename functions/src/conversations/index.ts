@@ -10,10 +10,12 @@ import { updateLastMessage } from './lastMessage';
 import { deleteMessagePhoto } from './messagePhoto';
 import { createCallable } from '../core/callable';
 import { parseSnapshot } from '../core/documents';
+import { recordUsage } from '../moderation/dailyUsage';
 
 export const openDirectConversation = createCallable(
   openDirectConversationContract,
   findOrCreateDirectConversation,
+  { requirement: 'unsuspended' },
 );
 
 export const onMessageWritten = onDocumentWritten(
@@ -29,5 +31,7 @@ export const onMessageWritten = onDocumentWritten(
       await deleteMessagePhoto(firestore, previousMessage);
     }
     await updateLastMessage(firestore, params.conversationId, data.after.get('erasedAt'));
+    if (!data.before.exists)
+      await recordUsage(data.after, data.after.get('senderId'), 'commentsAndMessages');
   },
 );

@@ -12,8 +12,11 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 
 import { createFailure } from './failure';
 
-/** `member` requires an initialized account; `signedIn` requires only a valid token. */
-type CallerRequirement = 'member' | 'signedIn';
+/**
+ * `signedIn` requires only a valid token, `member` an initialized account, and `unsuspended` an
+ * account that the operator has not suspended.
+ */
+type CallerRequirement = 'signedIn' | 'member' | 'unsuspended';
 
 export interface Caller {
   firestore: Firestore;
@@ -33,10 +36,12 @@ async function authenticateCaller(
   const userId = request.auth?.uid;
   if (userId === undefined) throw createFailure('unauthenticated', 'request.auth is missing');
   const firestore = getFirestore();
-  if (requirement === 'member') {
+  if (requirement !== 'signedIn') {
     const accessList = await firestore.collection(COLLECTIONS.accessLists).doc(userId).get();
     if (!accessList.exists)
       throw createFailure('accountMissing', `userId (${userId}) has no account`);
+    if (requirement === 'unsuspended' && accessList.get('suspensionReason') !== undefined)
+      throw createFailure('accountSuspended', `userId (${userId}) is suspended`);
   }
   return { firestore, userId };
 }

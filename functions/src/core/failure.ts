@@ -13,6 +13,7 @@ const CODES_BY_REASON: Partial<Record<FailureReason, FunctionsErrorCode>> = {
   groupNotFound: 'not-found',
   joinRequestNotFound: 'not-found',
   contentNotFound: 'not-found',
+  accountSuspended: 'permission-denied',
   notLeader: 'permission-denied',
   notAllowed: 'permission-denied',
 };

@@ -32,15 +32,22 @@ import {
 } from './memberActions';
 import { createCallable } from '../core/callable';
 
-export const createGroup = createCallable(createGroupContract, createSharedGroup);
-export const updateGroup = createCallable(updateGroupContract, updateGroupDetails);
+/** For the callables that show the caller's text or name to other people. */
+const UNSUSPENDED = { requirement: 'unsuspended' } as const;
+
+export const createGroup = createCallable(createGroupContract, createSharedGroup, UNSUSPENDED);
+export const updateGroup = createCallable(updateGroupContract, updateGroupDetails, UNSUSPENDED);
 export const deleteGroup = createCallable(deleteGroupContract, deleteSharedGroup);
 
 export const previewInvite = createCallable(previewInviteContract, findInvitedGroup);
-export const joinGroupByCode = createCallable(joinGroupByCodeContract, joinByCode);
+export const joinGroupByCode = createCallable(joinGroupByCodeContract, joinByCode, UNSUSPENDED);
 export const regenerateInviteCode = createCallable(regenerateInviteCodeContract, replaceInviteCode);
 
-export const createJoinRequest = createCallable(createJoinRequestContract, submitRequest);
+export const createJoinRequest = createCallable(
+  createJoinRequestContract,
+  submitRequest,
+  UNSUSPENDED,
+);
 export const cancelJoinRequest = createCallable(cancelJoinRequestContract, cancelRequest);
 export const decideJoinRequest = createCallable(decideJoinRequestContract, decideRequest);
 

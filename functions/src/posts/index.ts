@@ -4,9 +4,14 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { COLLECTIONS } from '@streamside/domain/collections';
 
 import { handlePostChange } from './postChange';
+import { recordUsage } from '../moderation/dailyUsage';
 
 // One trigger for all areas, since every reaction and comment count also fires it.
 export const onPostWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
-  ({ data }) => data && handlePostChange(getFirestore(), data.before, data.after),
+  async ({ data }) => {
+    if (!data) return;
+    if (!data.before.exists) await recordUsage(data.after, data.after.get('authorId'), 'posts');
+    await handlePostChange(getFirestore(), data.before, data.after);
+  },
 );

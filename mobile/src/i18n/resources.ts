@@ -15,6 +15,7 @@ import { photos } from './messages/photos';
 import { policies } from './messages/policies';
 import { composer, feed, lifePosts, posts } from './messages/posts';
 import { profiles } from './messages/profiles';
+import { restrictions } from './messages/restrictions';
 import { scripture } from './messages/scripture';
 
 const AREAS = {
@@ -41,6 +42,7 @@ const AREAS = {
   posts,
   profiles,
   reactions,
+  restrictions,
   scripture,
   settings,
   setup,

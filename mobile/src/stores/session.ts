@@ -22,6 +22,7 @@ import { createRecordStore, type RecordStore } from './core/recordStore';
 import { getSessionQuery, type StoreContext } from './core/storeContext';
 import { createGroupStore } from './groups/groupStore';
 import { createNoteStore, type NoteStore } from './journal/noteStore';
+import { createStandingStore } from './moderation/standingStore';
 import { createPostStore, type PostStore } from './posts/postStore';
 import { createFolloweeStore } from './profiles/relationshipStore';
 import type { ReleaseStore } from './releaseStore';
@@ -59,7 +60,7 @@ export async function createSession(
   const liveQueries = createLiveQueries(queryClient);
   const cleanups = [liveQueries.dispose];
   let isDisposed = false;
-  const context: StoreContext = {
+  const baseContext: Omit<StoreContext, 'standing'> = {
     ...dependencies.firebaseClient,
     userId,
     deviceId,
@@ -75,6 +76,8 @@ export async function createSession(
     isDisposed: () => isDisposed,
     onDispose: (cleanup) => cleanups.push(cleanup),
   };
+  const standing = createStandingStore(baseContext);
+  const context: StoreContext = { ...baseContext, standing };
 
   const groups = createGroupStore(context);
   const followeeIds = createFolloweeStore(context);
@@ -93,7 +96,15 @@ export async function createSession(
     createCommentStore(context),
   ]);
   const messages = await createMessageStore(context, { settings, blockedUserIds, unsentTexts });
-  const liveStores = { settings, notificationPrefs, groups, followeeIds, blockedUserIds, messages };
+  const liveStores = {
+    standing,
+    settings,
+    notificationPrefs,
+    groups,
+    followeeIds,
+    blockedUserIds,
+    messages,
+  };
 
   posts.mirror.state.subscribe((postsById) =>
     comments.mirror.eraseComments((postId) => postsById[postId]?.status === 'deleted'),

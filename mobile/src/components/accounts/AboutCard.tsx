@@ -1,10 +1,8 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '@/hooks/core/appContexts';
-import { copyText } from '@/hooks/core/menuActions';
+import { useSupportContact } from '@/hooks/accounts/useSupportContact';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ListRow } from '../ui/ListRow';
@@ -13,12 +11,7 @@ import { RowCard } from '../ui/RowCard';
 export function AboutCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { supportEmail } = useAppStore().dependencies.operatorConfig;
-
-  function handlePressSupport(): void {
-    // A device with no mail app rejects the link.
-    openURL(`mailto:${supportEmail}`).catch(() => copyText(supportEmail));
-  }
+  const { supportEmail, writeToSupport } = useSupportContact();
 
   return (
     <RowCard>
@@ -39,7 +32,7 @@ export function AboutCard(): ReactElement {
         title={t('settings.support')}
         subtitle={supportEmail}
         hasChevron
-        onPress={handlePressSupport}
+        onPress={writeToSupport}
       />
       <ListRow
         icon="information-circle-outline"

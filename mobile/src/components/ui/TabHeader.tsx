@@ -5,6 +5,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { OfflineBanner } from './OfflineBanner';
+import { RestrictionBanner } from '../moderation/RestrictionBanner';
 
 interface TabHeaderProps {
   title: string;
@@ -12,7 +13,7 @@ interface TabHeaderProps {
   children?: ReactNode;
 }
 
-/** The large title of a tab, with the Offline banner under it. */
+/** The large title of a tab, with the Offline and restriction banners under it. */
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   return (
     <>
@@ -23,6 +24,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
         {children}
       </View>
       <OfflineBanner />
+      <RestrictionBanner />
     </>
   );
 }

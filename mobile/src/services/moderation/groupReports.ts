@@ -23,14 +23,16 @@ export interface ReportedContent {
   photoCount: number;
 }
 
+/** A report on the leader's own content is for the other leaders. */
 export function listenToGroupReports(
-  { firestore }: ServiceContext,
+  { firestore, userId }: ServiceContext,
   groupId: string,
   observer: Observer<Report[]>,
 ): Unsubscribe {
   const reports = query(
     collection(firestore, COLLECTIONS.reports),
     where('groupId', '==', groupId),
+    where('target.userId', '!=', userId),
     orderBy('reportedAt', 'desc'),
     limit(MAX_LISTED_REPORTS),
   );

@@ -6,6 +6,7 @@ import type { Observer, Unsubscribe } from '@/services/firebase/listeners';
 import type { ServiceContext } from '@/services/firebase/serviceContext';
 
 import type { LiveQueries, LiveQuery } from './liveQueries';
+import type { StandingStore } from '../moderation/standingStore';
 import type { ReleaseStore } from '../releaseStore';
 
 /** What every store of a signed-in session is built from. */
@@ -14,6 +15,7 @@ export interface StoreContext extends ServiceContext {
   deviceId: string;
   queryClient: QueryClient;
   release: ReleaseStore;
+  standing: StandingStore;
   getLiveQuery: LiveQueries['getLiveQuery'];
   /** Removes the data of every query under `queryKey` from memory and from storage. */
   evictQueries(queryKey: QueryKey): void;
@@ -25,7 +27,7 @@ export interface StoreContext extends ServiceContext {
 
 /** A live query that runs for the whole session, and that the app needs to start offline. */
 export function getSessionQuery<Data>(
-  context: StoreContext,
+  context: ServiceContext & Pick<StoreContext, 'getLiveQuery'>,
   name: string,
   cacheSchema: z.ZodType<Data>,
   listenToData: (context: ServiceContext, observer: Observer<Data>) => Unsubscribe,

@@ -10,13 +10,18 @@ import { registerCleanup } from '../../../../tests/support/cleanup';
 
 const UNAVAILABLE = { code: 'unavailable' };
 
-async function setUpQueue(sendWrite, handlerOptions = {}) {
+async function setUpQueue(sendWrite, handlerOptions = {}, limitEndsAt = 0) {
   const errorReporter = { reportError: jest.fn() };
   const context = {
     userId: 'hannah',
     auth: { authStateReady: async () => {}, currentUser: { uid: 'hannah' } },
     dependencies: { errorReporter, storage: createKeyValueStorage(errorReporter) },
     release: { isOutdated: createStore(() => false), checkSupport: async () => true },
+    standing: {
+      state: createStore(() => ({})),
+      getData: () => ({ limitEndsAt }),
+      checkAllowance: async () => limitEndsAt <= Date.now(),
+    },
     isDisposed: () => false,
     onDispose: registerCleanup,
   };
@@ -123,5 +128,40 @@ describe('createWriteQueue', () => {
     await queue.enqueueWrite('note', 'text');
 
     expect(await AsyncStorage.getAllKeys()).toEqual(['data/v1/hannah/queue-test/note']);
+  });
+});
+
+describe('during the daily limit', () => {
+  const LIMIT_DURATION_MS = 3_600_000;
+
+  async function setUpLimitedQueue() {
+    const limitEndsAt = Date.now() + LIMIT_DURATION_MS;
+    const storedPayloads = [];
+    const sendWrite = jest.fn(async ({ payload }) => {
+      if (payload !== 'deletion' && Date.now() < limitEndsAt) throw { code: 'permission-denied' };
+      storedPayloads.push(payload);
+    });
+    const queue = await setUpQueue(sendWrite, { getOrderingKey: () => 'chat' }, limitEndsAt);
+    await queue.enqueueWrite('a', 'first');
+    await queue.enqueueWrite('b', 'second');
+    return { queue, sendWrite, storedPayloads };
+  }
+
+  it('tries each write once, and sends them in order when the limit ends', async () => {
+    const { sendWrite, storedPayloads } = await setUpLimitedQueue();
+
+    await jest.advanceTimersByTimeAsync(LIMIT_DURATION_MS + 1);
+
+    expect(storedPayloads).toEqual(['first', 'second']);
+    expect(sendWrite).toHaveBeenCalledTimes(4);
+  });
+
+  it('sends a deletion ahead of the deferred writes', async () => {
+    const { queue, storedPayloads } = await setUpLimitedQueue();
+
+    await queue.enqueueWrite('c', 'deletion');
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(storedPayloads).toEqual(['deletion']);
   });
 });

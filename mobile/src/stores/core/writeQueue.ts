@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isDailyLimitActive } from '@streamside/domain/moderation/restriction';
 import { createRecords, type Records } from '@streamside/domain/records';
 
 import { subscribeToBackground, subscribeToResume } from '@/platform/appActivity';
@@ -75,6 +76,8 @@ export async function createWriteQueue<Payload>(
   const writes = await createRecordStore(context, 'data', `queue-${handler.name}`, schema);
   const failureCounts = createStore<Records<number>>(() => createRecords());
   const nextAttemptTimes = new Map<string, number>();
+  /** Writes that the server denied during the daily limit. They wait for its end. */
+  const deferredIds = new Set<string>();
   const activeOrderingKeys = new Set<string>();
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -88,6 +91,7 @@ export async function createWriteQueue<Payload>(
   function clearFailures(documentId: string): void {
     setRecord(failureCounts, documentId, undefined);
     nextAttemptTimes.delete(documentId);
+    deferredIds.delete(documentId);
   }
 
   function removeWrite(documentId: string): void {
@@ -96,6 +100,10 @@ export async function createWriteQueue<Payload>(
   }
 
   function scheduleRetry({ documentId }: Write, error: unknown): void {
+    if (isPermanentError(error) && isDailyLimitActive(context.standing.getData(), Date.now())) {
+      deferredIds.add(documentId);
+      return;
+    }
     const failureCount = (failureCounts.getState()[documentId] ?? 0) + 1;
     if (failureCount === 3 && !isNetworkError(error)) {
       context.dependencies.errorReporter.reportError(error);
@@ -110,11 +118,12 @@ export async function createWriteQueue<Payload>(
       await handler.sendWrite(write);
       if (!isSuperseded(write) && !context.isDisposed()) removeWrite(write.documentId);
     } catch (error) {
-      // A denial that sign-out or an outdated app caused says nothing about the write.
+      // A denial that sign-out, an outdated app or the daily limit caused says nothing about the write.
       const isWriteRefused =
         isPermanentError(error) &&
         (await isAuthenticated(context)) &&
-        (await context.release.checkSupport());
+        (await context.release.checkSupport()) &&
+        (await context.standing.checkAllowance());
       if (isSuperseded(write) || context.isDisposed()) return;
       if (!isWriteRefused) return scheduleRetry(write, error);
       void writes.putRecords({ [write.documentId]: { ...write, isRefused: true } });
@@ -128,12 +137,16 @@ export async function createWriteQueue<Payload>(
       return;
 
     const visitedKeys = new Set(activeOrderingKeys);
-    let nextDueTime = Infinity;
+    const limitEndsAt = context.standing.getData()?.limitEndsAt ?? 0;
+    if (limitEndsAt <= Date.now()) deferredIds.clear();
+    let nextDueTime = deferredIds.size > 0 ? limitEndsAt : Infinity;
     for (const write of getWrites()) {
       // The end of each active write flushes the queue again.
       if (activeOrderingKeys.size === MAX_CONCURRENT_WRITES) return;
       const orderingKey = getOrderingKey(write);
-      if (write.isRefused || visitedKeys.has(orderingKey)) continue;
+      // Neither holds back a later write of its ordering key, which may be a deletion.
+      if (write.isRefused || deferredIds.has(write.documentId)) continue;
+      if (visitedKeys.has(orderingKey)) continue;
       visitedKeys.add(orderingKey);
 
       // In the background nothing is delayed, since the system may end the app there.
@@ -162,6 +175,7 @@ export async function createWriteQueue<Payload>(
   context.onDispose(() => clearTimeout(flushTimer));
   context.onDispose(subscribeToBackground(flushQueue));
   context.onDispose(context.release.isOutdated.subscribe(flushQueue));
+  context.onDispose(context.standing.state.subscribe(flushQueue));
   context.onDispose(
     subscribeToResume(() => {
       nextAttemptTimes.clear();
