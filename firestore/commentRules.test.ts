@@ -204,3 +204,16 @@ describe('notifications', () => {
     expect(await findAllowedRoles(runOperation)).toEqual([]);
   });
 });
+
+describe('the addressee of a comment', () => {
+  it.each([
+    ['a user on a reply', { parentCommentId: 'comment', addresseeId: 'owner' }, true],
+    ['a number', { parentCommentId: 'comment', addresseeId: 1 }, false],
+    ['a user on a top-level comment', { addresseeId: 'owner' }, false],
+  ])('can be %s: %j, %s', async (_name, fields, isExpected) => {
+    await seedDocuments({ [COMMENT_PATH]: createCommentData('post', 'owner') });
+    expect(
+      await isAllowed('member', (firestore) => createComment(firestore, 'member', fields)),
+    ).toBe(isExpected);
+  });
+});

@@ -442,9 +442,13 @@ service cloud.firestore {
         }
 
         function isValidNewComment(comment) {
-          return hasExactKeys(comment, [
-              'postId', 'authorId', 'parentCommentId', 'body', 'createdAt', 'editedAt', 'deletedAt'
-            ])
+          let keys = [
+            'postId', 'authorId', 'parentCommentId', 'body', 'createdAt', 'editedAt', 'deletedAt'
+          ];
+          return (hasExactKeys(comment, keys)
+              || (hasExactKeys(comment, keys.concat(['addresseeId']))
+                && isId(comment.addresseeId)
+                && comment.parentCommentId != null))
             && isId(commentId)
             && comment.postId == postId
             && isUser(comment.authorId)

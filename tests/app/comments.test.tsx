@@ -76,6 +76,19 @@ describe('writing a comment', () => {
     await waitForComments(postId, [{ body: 'I needed this' }]);
   });
 
+  it('returns a refused comment to the input, with no Retry', async () => {
+    const { author, reader } = await createSharedPost();
+    const block = { blockerId: author.userId, blockedId: reader.userId, createdAt: new Date() };
+    await writeDocuments({ [`blocks/${author.userId}_${reader.userId}`]: block });
+    await launchOnPost(reader);
+
+    await sendText('I needed this');
+
+    await screen.findByText(/You can’t comment on this post/);
+    expect(screen.getByDisplayValue('I needed this')).toBeOnTheScreen();
+    expect(screen.queryByText(/Retry/)).toBeNull();
+  });
+
   it('stores one comment when the acknowledgement is lost', async () => {
     const { reader, postId } = await createSharedPost();
     const device = await launchOnPost(reader);
@@ -112,7 +125,7 @@ describe('writing a comment', () => {
     expect(screen.getByText('Replying to Grace Kim')).toBeOnTheScreen();
   });
 
-  it('stores a reply to a reply in the same thread', async () => {
+  it('stores a reply to a reply in the same thread, and names its addressee', async () => {
     const { author, reader, postId } = await createSharedPost();
     const parentCommentId = await createTestComment(postId, reader);
     await createTestComment(postId, author, { parentCommentId });
@@ -123,9 +136,14 @@ describe('writing a comment', () => {
 
     await waitUntil(async () =>
       expect(await readComments(postId)).toContainEqual(
-        expect.objectContaining({ body: 'See you then', parentCommentId }),
+        expect.objectContaining({
+          body: 'See you then',
+          parentCommentId,
+          addresseeId: author.userId,
+        }),
       ),
     );
+    expect(screen.getByText('To Grace Kim')).toBeOnTheScreen();
   });
 });
 
@@ -184,7 +202,7 @@ describe('reading comments', () => {
     expect(screen.getByText(/^Author · /)).toBeOnTheScreen();
   });
 
-  it('hides the comments of a blocked user', async () => {
+  it('hides the comments of a blocked user, and counts them as the feed does', async () => {
     const { author, reader, postId } = await createSharedPost();
     await createTestComment(postId, { userId: 'daniel' }, { body: 'Unkind words' });
     await createTestComment(postId, author, { body: 'Kind words' });
@@ -195,6 +213,8 @@ describe('reading comments', () => {
 
     await screen.findByText('Kind words');
     await waitFor(() => expect(screen.queryByText('Unkind words')).toBeNull());
+    expect(screen.getByText(/^Hidden comment/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '2 comments' })).toBeOnTheScreen();
   });
 
   it('shows the newest comments with the parents of their replies, and earlier ones on request', async () => {
@@ -249,6 +269,7 @@ describe('reading comments', () => {
     expect(await screen.findByText('Mar 8, 2026')).toBeOnTheScreen();
     expect(await screen.findByText('Hannah Lee')).toBeOnTheScreen();
     expect(screen.getByLabelText('Add a follow-up note…')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: '2 comments' })).toBeOnTheScreen();
   });
 
   it.each([

@@ -89,6 +89,30 @@ describe('reporting', () => {
     expect(await readDocument(`blocks/${member.userId}_${author.userId}`)).toBeDefined();
   });
 
+  it('says that only the block worked when the report fails', async () => {
+    const { device } = await openReportForm();
+    await pressControl('radio', SPAM_REASON);
+    await pressControl('checkbox', 'Also block Marcus Bell');
+    device.proxy.refusePath('reportContent');
+
+    await pressButton('Send report');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /blocked, but your report wasn’t sent/,
+    );
+  });
+
+  it('shows a leader a reported post whose author they blocked', async () => {
+    const { leader, author } = await createReportedPost();
+    await createBlock(leader, author.userId);
+    await renderApp({ user: leader });
+    await openGroupReports();
+
+    await pressButton(new RegExp(REPORTED_POST_BODY));
+
+    expect(await screen.findByRole('checkbox', { name: 'Amen' })).toBeOnTheScreen();
+  });
+
   it('reports a message from its menu in the group chat', async () => {
     const { member, author, groupId } = await createGroupWithPost();
     await sendTestMessage(author, getGroupConversationId(groupId), 'Buy now');

@@ -1,12 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { removeMemberContract } from '@streamside/domain/groups/groupCallables';
+
 import { NotificationList } from '@/components/notifications/NotificationList';
-import { eraseComment } from '@/services/comments/commentDocuments';
+import { eraseComment, updateCommentBody } from '@/services/comments/commentDocuments';
 import { writeReaction } from '@/services/comments/reactionDocuments';
+import { invokeCallable } from '@/services/firebase/requests';
 
 import { createCommentData, createNotificationData } from '../support/commentDocuments';
 import { createSharedPost, createTestComment } from '../support/commentFixtures';
-import { readDocuments, where, writeDocuments } from '../support/database';
+import { readDocument, readDocuments, where, writeDocuments } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser, signInUser } from '../support/fixtures';
 import { createMemberProject } from '../support/memberProject';
 import { pressButton, renderApp } from '../support/renderApp';
@@ -80,6 +83,49 @@ it('opens the post at a comment that is older than the first page', async () => 
 
   await screen.findByText('Show earlier comments');
   expect(await screen.findByText('I needed this')).toBeOnTheScreen();
+});
+
+it('quotes the current text of an edited comment', async () => {
+  const { author, reader, postId } = await createSharedPost();
+  const id = await createTestComment(postId, reader, { body: 'I neded this' });
+  await renderApp({ user: author });
+  await pressButton(UNREAD_BELL);
+  await screen.findByText('I neded this');
+
+  await updateCommentBody(await signInUser(reader), { postId, id }, 'I needed this');
+
+  expect(await screen.findByText('I needed this')).toBeOnTheScreen();
+});
+
+it('leaves a comment unread that the opened post does not show', async () => {
+  const { author, reader, postId } = await createSharedPost();
+  const createUnread = (commentId: string | null) =>
+    createNotificationData(author.userId, reader.userId, { type: 'comment', postId, commentId });
+  await writeDocuments({
+    [`notifications/shown-${postId}`]: createUnread(null),
+    [`notifications/older-${postId}`]: createUnread('older'),
+  });
+  await renderApp({ user: author });
+
+  await pressButton(/Planted by the water/);
+
+  await waitUntil(async () =>
+    expect((await readDocument(`notifications/shown-${postId}`)).readAt).not.toBeNull(),
+  );
+  expect((await readDocument(`notifications/older-${postId}`)).readAt).toBeNull();
+});
+
+it('tells a removed member, with the name of the group that they can no longer read', async () => {
+  const { author, reader, groupId } = await createSharedPost();
+  await invokeCallable(await signInUser(reader), removeMemberContract, {
+    groupId,
+    userId: author.userId,
+  });
+  await renderApp({ user: author });
+
+  await pressButton(UNREAD_BELL);
+
+  expect(await screen.findByText('A leader removed you from Tuesday QT')).toBeOnTheScreen();
 });
 
 it('marks a post’s notifications as read when it is opened from the feed', async () => {

@@ -7,6 +7,8 @@ export const commentSchema = z.object({
   postId: z.string(),
   authorId: z.string(),
   parentCommentId: z.string().nullable(),
+  /** The user whom a reply answers. A reply without it answers its parent's writer. */
+  addresseeId: z.string().optional(),
   body: z.string(),
   createdAt: timestampSchema,
   editedAt: timestampSchema.nullable(),

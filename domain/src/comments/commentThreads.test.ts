@@ -39,9 +39,13 @@ describe('listCommentEntries', () => {
     expect(listLabels(comments, ['daniel'])).toEqual(['blocked', '> reply']);
   });
 
-  it('omits a thread in which everything is deleted or blocked', () => {
-    const comments = [createComment('first', { deletedAt: 1 }), reply];
-    expect(listLabels(comments, ['grace'])).toEqual([]);
+  it('leaves a placeholder for each comment and reply of a blocked user', () => {
+    expect(listLabels([createComment('first'), reply], ['grace'])).toEqual(['blocked', 'blocked']);
+  });
+
+  it('omits a thread in which everything is deleted', () => {
+    const comments = [createComment('first', { deletedAt: 1 }), { ...reply, deletedAt: 1 }];
+    expect(listLabels(comments)).toEqual([]);
   });
 
   it('keeps a reply whose parent has not loaded', () => {

@@ -3,7 +3,7 @@ import type { Comment } from './comment';
 export interface CommentEntry {
   comment: Comment;
   isReply: boolean;
-  /** Set when the comment is only listed to hold its replies: why its text is not shown. */
+  /** Why its text is not shown. A deleted comment is listed only to hold its replies. */
   placeholder: 'deleted' | 'blocked' | null;
 }
 
@@ -23,10 +23,10 @@ export function listCommentEntries(comments: Comment[], blockedUserIds: string[]
     const parentThread = threadsById.get(comment.parentCommentId);
     const entry = createEntry(comment, parentThread !== undefined);
     if (!parentThread) threadsById.set(comment.id, [entry]);
-    else if (entry.placeholder === null) parentThread.push(entry);
+    else if (entry.placeholder !== 'deleted') parentThread.push(entry);
   }
   return [...threadsById.values()]
-    .filter((thread) => thread.some(({ placeholder }) => placeholder === null))
+    .filter((thread) => thread.some(({ placeholder }) => placeholder !== 'deleted'))
     .flat();
 }
 

@@ -46,6 +46,8 @@ export const activityNotificationSchema = z.object({
   groupName: nameSchema.nullable().default(null),
   reactionType: reactionTypeSchema.nullable(),
   createdAt: timestampSchema,
+  /** When its comment was last edited. */
+  editedAt: timestampSchema.optional(),
   readAt: timestampSchema.nullable(),
   isHidden: z.boolean(),
 });

@@ -10,24 +10,27 @@ import { recountComments } from './recountComments';
 import { parseSnapshot } from '../core/documents';
 import { recordUsage } from '../moderation/dailyUsage';
 import {
-  hideCommentNotifications,
+  updateCommentNotifications,
   notifyOfComment,
   notifyOfReaction,
 } from '../notifications/commentNotifications';
 
 export const onCommentWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}/${COLLECTIONS.comments}/{commentId}`, retry: true },
-  async ({ data, params: { postId, commentId } }) => {
+  async ({ data, params }) => {
     const comment = parseSnapshot(data?.after, commentSchema);
     if (comment && data && !data.before.exists) {
       await recordUsage(data.after, comment.authorId, 'commentsAndMessages');
     }
     const wasCounted = data?.before.get('deletedAt') === null;
     const isCounted = comment?.deletedAt === null;
+    const editedAt = data?.after.get('editedAt');
+    if (wasCounted && isCounted && editedAt)
+      await updateCommentNotifications(getFirestore(), params, { editedAt });
     if (wasCounted === isCounted) return;
-    await recountComments(getFirestore(), postId);
+    await recountComments(getFirestore(), params.postId);
     if (isCounted) await notifyOfComment(getFirestore(), comment);
-    else await hideCommentNotifications(getFirestore(), postId, commentId);
+    else await updateCommentNotifications(getFirestore(), params, { isHidden: true });
   },
 );
 

@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
@@ -28,8 +28,8 @@ export function notifyOfReaction(
   ]);
 }
 
-/** A reply to a reply is stored under the same parent, so it answers all who wrote before it. */
-async function readRepliedUserIds(
+/** The writers of a reply's parent and of the earlier replies to it, the parent's first. */
+async function readThreadUserIds(
   comments: CollectionReference,
   { parentCommentId, createdAt }: Comment,
 ): Promise<string[]> {
@@ -56,21 +56,33 @@ export function notifyOfComment(firestore: Firestore, comment: Comment): Promise
   };
 
   return fanOutPostActivities(firestore, comment.postId, async ({ authorId }) => {
-    const repliedUserIds = await readRepliedUserIds(comments, comment);
-    const reply: Activity = { ...activity, type: 'reply', recipientIds: repliedUserIds };
-    if (repliedUserIds.includes(authorId)) return [reply];
-    return [reply, { ...activity, type: 'comment', recipientIds: [authorId] }];
+    const threadUserIds = await readThreadUserIds(comments, comment);
+    const addresseeId = comment.addresseeId ?? threadUserIds[0];
+    const addresseeIds = threadUserIds.filter((userId) => userId === addresseeId);
+    const otherIds = threadUserIds.filter(
+      (userId) => userId !== addresseeId && userId !== authorId,
+    );
+    return [
+      { ...activity, type: 'reply', recipientIds: addresseeIds },
+      { ...activity, type: 'threadReply', recipientIds: otherIds },
+      {
+        ...activity,
+        type: 'comment',
+        recipientIds: addresseeIds.includes(authorId) ? [] : [authorId],
+      },
+    ];
   });
 }
 
-export async function hideCommentNotifications(
+/** Hides the notifications of a deleted comment, or makes them quote an edited one anew. */
+export async function updateCommentNotifications(
   firestore: Firestore,
-  postId: string,
-  commentId: string,
+  { postId, commentId }: { postId: string; commentId: string },
+  fields: { isHidden: true } | { editedAt: Timestamp },
 ): Promise<void> {
   const { docs } = await queryVisibleNotifications(firestore)
     .where('postId', '==', postId)
     .where('commentId', '==', commentId)
     .get();
-  await Promise.all(docs.map(({ ref }) => ref.update({ isHidden: true })));
+  await Promise.all(docs.map(({ ref }) => ref.update(fields)));
 }

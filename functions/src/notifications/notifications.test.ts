@@ -4,7 +4,7 @@ import { commentSchema } from '@streamside/domain/comments/comment';
 import { postRecordSchema } from '@streamside/domain/posts/post';
 
 import {
-  hideCommentNotifications,
+  updateCommentNotifications,
   notifyOfComment,
   notifyOfReaction,
 } from './commentNotifications';
@@ -78,9 +78,14 @@ async function setReaction(userId: string, isSelected = true, type = 'amen') {
   await notifyOfReaction(firestore, 'post', reaction);
 }
 
-async function addComment(id: string, authorId: string, parentCommentId: string | null = null) {
+async function addComment(
+  id: string,
+  authorId: string,
+  parentCommentId: string | null = null,
+  fields = {},
+) {
   const ref = firestore.doc(`posts/post/comments/${id}`);
-  await ref.set(createCommentData('post', authorId, { parentCommentId }));
+  await ref.set(createCommentData('post', authorId, { parentCommentId, ...fields }));
   const comment = parseSnapshot(await ref.get(), commentSchema);
   await notifyOfComment(firestore, comment);
   return comment;
@@ -188,11 +193,22 @@ describe('a comment', () => {
     expect(await listVisible('reply')).toEqual(['daniel reply']);
   });
 
-  it('notifies those who replied earlier in its thread', async () => {
+  it('tells only its addressee that it replies to them', async () => {
     await addComment('first', 'daniel');
     await addComment('reply', 'hannah', 'first');
-    await addComment('answer', 'daniel', 'first');
-    expect(await listVisible('reply')).toEqual(['daniel reply', 'hannah reply']);
+    await markAllRead();
+    await addComment('answer', 'grace', 'first', { addresseeId: 'hannah' });
+    const { docs } = await queryVisibleNotifications(firestore).where('readAt', '==', null).get();
+    expect(docs.map((snapshot) => snapshot.data())).toMatchObject([
+      { type: 'reply', recipientId: 'hannah' },
+      { type: 'threadReply', recipientId: 'daniel' },
+    ]);
+  });
+
+  it('does not notify an addressee who is not in the thread', async () => {
+    await addComment('first', 'daniel');
+    await addComment('reply', 'grace', 'first', { addresseeId: 'hannah' });
+    expect(await listVisible('reply')).toEqual([]);
   });
 
   it('notifies the post’s author once when it replies to them', async () => {
@@ -211,7 +227,11 @@ describe('a comment', () => {
   it('stays hidden after deletion, even if its creation event arrives again', async () => {
     const comment = await addComment('first', 'daniel');
     await firestore.doc('posts/post/comments/first').update({ deletedAt: new Date() });
-    await hideCommentNotifications(firestore, 'post', 'first');
+    await updateCommentNotifications(
+      firestore,
+      { postId: 'post', commentId: 'first' },
+      { isHidden: true },
+    );
     await notifyOfComment(firestore, comment);
     expect(await listVisible('comment')).toEqual([]);
   });
@@ -232,6 +252,14 @@ describe('an answered prayer', () => {
     await setGroupIds('daniel', []);
     await changePost({ answeredAt: new Date() });
     expect(await listVisible('prayerAnswered')).toEqual([]);
+  });
+
+  it('notifies again when it is reopened and answered again', async () => {
+    await changePost({ answeredAt: new Date() });
+    await markAllRead();
+    await changePost({ answeredAt: null });
+    await changePost({ answeredAt: new Date() });
+    expect(await countUnread()).toBe(1);
   });
 
   it('hides its notifications when the answer is withdrawn', async () => {

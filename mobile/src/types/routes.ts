@@ -33,7 +33,7 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  PostDetail: { postId: string; commentId?: string; isCommenting?: boolean };
+  PostDetail: { postId: string; commentId?: string; isCommenting?: boolean; isReview?: boolean };
   MeditationComposer: ComposerParams | undefined;
   LifeComposer: ComposerParams | undefined;
   AnswerPrayer: { postId: string };

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Post } from '@streamside/domain/posts/post';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useCommentCountPrefix } from '@/hooks/comments/useCommentCountPrefix';
 import type { CommentList } from '@/hooks/comments/useComments';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { getCommentTextPrefix } from '@/i18n/postText';
@@ -20,6 +21,7 @@ export function CommentListHeader({ post, list }: { post: Post; list: CommentLis
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const textPrefix = getCommentTextPrefix(post);
+  const countPrefix = useCommentCountPrefix(post);
   const { commentCount: count, isLoaded, hasMore, error } = list;
 
   function getHint(): string | undefined {
@@ -34,7 +36,7 @@ export function CommentListHeader({ post, list }: { post: Post; list: CommentLis
       <View style={styles.header}>
         <Divider />
         <AppText role="heading" variant="subheading" weight="bold" style={styles.title}>
-          {count > 0 ? t(`${textPrefix}.count`, { count }) : t(`${textPrefix}.title`)}
+          {count > 0 ? t(`${countPrefix}.count`, { count }) : t(`${textPrefix}.title`)}
         </AppText>
         {hint && (
           <AppText variant="secondary" color="textSecondary">
@@ -43,7 +45,7 @@ export function CommentListHeader({ post, list }: { post: Post; list: CommentLis
         )}
         {hasMore && (
           <Button
-            label={t(`${textPrefix}.showEarlier`)}
+            label={t(`${countPrefix}.showEarlier`)}
             variant="outline"
             size="small"
             isBusy={list.isLoadingMore && isOnline && !error}

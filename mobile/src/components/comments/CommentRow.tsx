@@ -10,6 +10,7 @@ import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import type { CommentActions } from '@/hooks/comments/useCommentActions';
 import { useDeliveryState } from '@/hooks/comments/useUnsentComments';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useMarkSubjectAsRead } from '@/hooks/notifications/useUnreadNotifications';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { CommentByline } from './CommentByline';
@@ -31,12 +32,22 @@ interface CommentRowProps {
   isHighlighted: boolean;
 }
 
+function Addressee({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="caption" weight="semibold" color="accent" numberOfLines={1}>
+      {t('comments.addressee', { name: useDisplayName(userId) })}
+    </AppText>
+  );
+}
+
 export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { comment, isReply } = entry;
   const name = useDisplayName(comment.authorId);
   const deliveryState = useDeliveryState(comment.id);
+  useMarkSubjectAsRead(post.id, comment.id);
   const isByPostAuthor = comment.authorId === post.authorId;
   const isPrivate = isPrivatePost(post);
   const isNote = isPrivate && isByPostAuthor && !isReply;
@@ -63,6 +74,7 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
       )}
       <View style={styles.texts}>
         <CommentByline comment={comment} isByPostAuthor={isByPostAuthor} isNote={isNote} />
+        {comment.addresseeId && <Addressee userId={comment.addresseeId} />}
         <LinkedText
           text={comment.body}
           color={deliveryState === 'stored' ? 'text' : 'textSecondary'}
@@ -87,12 +99,18 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
   );
 }
 
-/** Holds the position of a deleted or blocked comment above its replies. */
-export function CommentPlaceholder({ reason }: { reason: 'deleted' | 'blocked' }): ReactElement {
+/** Stands for a blocked user's comment, or for a deleted one above its replies. */
+export function CommentPlaceholder({
+  reason,
+  isReply,
+}: {
+  reason: 'deleted' | 'blocked';
+  isReply: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.row, styles.placeholder]}>
+    <View style={[styles.row, isReply && styles.reply, styles.placeholder]}>
       <View style={styles.placeholderIcon}>
         <Icon name="chatbubble-outline" size={16} color="textSecondary" />
       </View>

@@ -6,6 +6,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { CHIP_HIT_SLOP, SIZE, SPACING } from '@/constants/layout';
+import { useCommentCountPrefix } from '@/hooks/comments/useCommentCountPrefix';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { getCommentTextPrefix } from '@/i18n/postText';
 
@@ -18,12 +19,13 @@ import { Touchable } from '../ui/Touchable';
 export function PostFooter({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const countPrefix = useCommentCountPrefix(post);
   if (post.publishedAt === null) return null;
 
   const { id: postId, commentCount: count } = post;
   const isPrivate = isPrivatePost(post);
   const textPrefix = getCommentTextPrefix(post);
-  const label = count > 0 ? t(`${textPrefix}.count`, { count }) : t(`${textPrefix}.add`);
+  const label = count > 0 ? t(`${countPrefix}.count`, { count }) : t(`${textPrefix}.add`);
 
   return (
     <View style={styles.row}>

@@ -9,7 +9,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useCommentActions } from '@/hooks/comments/useCommentActions';
 import { useComments } from '@/hooks/comments/useComments';
 import { useScrollToComment } from '@/hooks/comments/useScrollToComment';
-import { useMarkPostAsRead } from '@/hooks/notifications/useUnreadNotifications';
+import { useMarkSubjectAsRead } from '@/hooks/notifications/useUnreadNotifications';
 
 import { CommentInput } from './CommentInput';
 import { CommentListHeader } from './CommentListHeader';
@@ -24,6 +24,8 @@ interface PostWithCommentsProps {
   /** The comment to scroll to and highlight. */
   linkedCommentId: string | undefined;
   isCommenting: boolean;
+  /** A leader is reviewing a report, so blocks hide nothing. */
+  isReview: boolean;
 }
 
 const getEntryKey = ({ comment }: CommentEntry): string => comment.id;
@@ -34,16 +36,18 @@ export function PostWithComments({
   post,
   linkedCommentId,
   isCommenting,
+  isReview,
 }: PostWithCommentsProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
-  const list = useComments(post, linkedCommentId);
+  const list = useComments(post, linkedCommentId, isReview);
   const actions = useCommentActions(post, () => inputRef.current?.focus());
   const { listProps, scrollToComment } = useScrollToComment(list.entries, linkedCommentId);
-  useMarkPostAsRead(post.id);
+  useMarkSubjectAsRead(post.id, null);
   const isPublished = post.publishedAt !== null;
 
   function renderEntry({ item: entry }: { item: CommentEntry }): ReactElement {
-    if (entry.placeholder) return <CommentPlaceholder reason={entry.placeholder} />;
+    if (entry.placeholder)
+      return <CommentPlaceholder reason={entry.placeholder} isReply={entry.isReply} />;
     const isHighlighted = entry.comment.id === linkedCommentId;
     return <CommentRow post={post} entry={entry} actions={actions} isHighlighted={isHighlighted} />;
   }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_GUTTER } from '@/constants/layout';
-import { getCommentInputId } from '@/hooks/comments/useCommentInput';
 import { useUnsentComments } from '@/hooks/comments/useUnsentComments';
 import { copyText } from '@/hooks/core/menuActions';
 import { useUnsentText } from '@/hooks/core/useUnsentText';
+import { getCommentInputId } from '@/stores/comments/commentStore';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -10,6 +10,7 @@ import { useRelativeTime } from '@/hooks/core/useClock';
 import { useGroup } from '@/hooks/groups/useMyGroups';
 import { useNotificationExcerpt } from '@/hooks/notifications/useNotificationList';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
+import type { ExcerptSource } from '@/services/notifications/notificationExcerpt';
 import { getNotificationRoute } from '@/services/notifications/notificationRoutes';
 import { describeActors, describeNotification } from '@/services/notifications/notificationText';
 
@@ -17,8 +18,8 @@ import { NotificationAvatar } from './NotificationAvatar';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
-function Excerpt(props: { postId: string; commentId: string | null }): ReactElement {
-  const excerpt = useNotificationExcerpt(props.postId, props.commentId);
+function Excerpt(source: ExcerptSource): ReactElement {
+  const excerpt = useNotificationExcerpt(source);
   return (
     <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
       {excerpt}
@@ -77,7 +78,11 @@ export const NotificationRow = memo(function NotificationRow({
             <ActorSentence actorId={latest.actorId} group={group} groupName={groupName} />
           )}
           {latest.postId !== null && (
-            <Excerpt postId={latest.postId} commentId={latest.commentId} />
+            <Excerpt
+              postId={latest.postId}
+              commentId={latest.commentId}
+              editedAt={latest.editedAt}
+            />
           )}
           <AppText variant="caption" color={isNew ? 'accent' : 'textSecondary'}>
             {time}

@@ -6,10 +6,9 @@ import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { getCommentTextPrefix } from '@/i18n/postText';
-import type { InputTarget } from '@/stores/comments/commentStore';
+import { getCommentInputId, type InputTarget } from '@/stores/comments/commentStore';
 import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
-import { getCommentInputId } from './useCommentInput';
 import { useSendComment } from './useUnsentComments';
 import { useSession } from '../core/appContexts';
 import { createCopyAction, createDeleteAction } from '../core/menuActions';

@@ -4,7 +4,7 @@ import type { Comment } from '@streamside/domain/comments/comment';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import type { InputTarget } from '@/stores/comments/commentStore';
+import { getCommentInputId, type InputTarget } from '@/stores/comments/commentStore';
 
 import { useSendComment } from './useUnsentComments';
 import { useSession } from '../core/appContexts';
@@ -19,11 +19,6 @@ export interface CommentInputState {
   /** Goes back to writing a new comment. It drops an edit's text, and keeps a reply's. */
   clearTarget(): void;
   submitText(): void;
-}
-
-/** An edit has text of its own, so that starting one never replaces an unsent comment. */
-export function getCommentInputId(postId: string, target?: InputTarget): string {
-  return target?.mode === 'edit' ? `comment-edit-${target.commentId}` : `comment-${postId}`;
 }
 
 export function useCommentInput(
@@ -49,7 +44,12 @@ export function useCommentInput(
   function submitText(): void {
     if (target?.mode === 'edit') return void saveEdit.run(target.commentId);
     const parentCommentId = target?.parentCommentId ?? null;
-    const comment = comments.addComment({ postId: post.id, parentCommentId, body: text });
+    const comment = comments.addComment({
+      postId: post.id,
+      parentCommentId,
+      addresseeId: target?.userId,
+      body: text,
+    });
     sendComment(comment);
     setText('');
     clearTarget();

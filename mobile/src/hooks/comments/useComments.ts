@@ -69,7 +69,11 @@ function useCommentsById(postId: string, commentIds: string[]): Comment[] {
  * The post's newest comments in threads. However old they are, the comment `linkedCommentId` and
  * the parent of each listed reply are included.
  */
-export function useComments(post: Post, linkedCommentId: string | undefined): CommentList {
+export function useComments(
+  post: Post,
+  linkedCommentId: string | undefined,
+  includesBlocked = false,
+): CommentList {
   const { items, ...list } = useNewestComments(post);
   const unsentComments = useUnsentComments(post.id);
   const blockedUserIds = useBlockedUserIds();
@@ -91,12 +95,15 @@ export function useComments(post: Post, linkedCommentId: string | undefined): Co
     const storedComments = [...(items ?? []), ...olderComments].reverse();
     const storedIds = new Set(storedComments.map(({ id }) => id));
     const newComments = unsentComments.filter(({ id }) => !storedIds.has(id));
-    return listCommentEntries([...storedComments, ...newComments], blockedUserIds);
-  }, [blockedUserIds, items, linkedComments, parentComments, unsentComments]);
+    return listCommentEntries(
+      [...storedComments, ...newComments],
+      includesBlocked ? [] : blockedUserIds,
+    );
+  }, [blockedUserIds, includesBlocked, items, linkedComments, parentComments, unsentComments]);
 
   const isComplete = items !== undefined && !list.hasMore;
   const commentCount = isComplete
-    ? entries.filter(({ placeholder }) => placeholder === null).length
+    ? entries.filter(({ placeholder }) => placeholder !== 'deleted').length
     : post.commentCount + unsentComments.length;
   return { ...list, entries, isLoaded: items !== undefined, commentCount };
 }

@@ -1,4 +1,5 @@
 import { onlineManager, useQueries } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -23,6 +24,15 @@ export function useReactionUserIds(post: Post): ReactionUserIds {
   const { userId, reactions } = useSession();
   const choices = useStore(reactions.choices, (state) => state[post.id]);
   const blockedUserIds = useBlockedUserIds();
+
+  useEffect(() => {
+    for (const type of REACTION_TYPES) {
+      const choice = reactions.choices.getState()[post.id]?.[type];
+      const isListed = post.reactionUserIds[type].includes(userId);
+      if (choice !== undefined && choice !== isListed) void reactions.verifyChoice(post.id, type);
+    }
+  }, [post.id, post.reactionUserIds, reactions, userId]);
+
   const reactionUserIds = applyReactionChoices(post.reactionUserIds, userId, choices ?? {});
   for (const type of REACTION_TYPES) {
     reactionUserIds[type] = reactionUserIds[type].filter((id) => !blockedUserIds.includes(id));

@@ -4,6 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Comment } from '@streamside/domain/comments/comment';
 
+import { isPermissionDenied } from '@/services/firebase/errors';
+import { getCommentInputId } from '@/stores/comments/commentStore';
 import { showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
@@ -34,10 +36,21 @@ export function useDeliveryState(commentId: string): DeliveryState {
 /** Sends an unsent comment, and says why if it fails. */
 export function useSendComment(): (comment: Comment) => void {
   const { t } = useTranslation();
-  const { comments } = useSession();
+  const { comments, unsentTexts } = useSession();
+
+  /** A retry would be refused too, so the text goes back into the input. */
+  function returnToInput({ id, postId, body }: Comment): void {
+    const inputId = getCommentInputId(postId);
+    const text = [body, unsentTexts.getRecord(inputId)].filter(Boolean).join('\n');
+    void unsentTexts.putRecords({ [inputId]: text });
+    comments.unsentComments.removeRecord(id);
+    showToast(t('comments.refused'));
+  }
+
   return (comment) => {
-    comments
-      .sendComment(comment)
-      .catch((error) => showToast(t('comments.sendFailed', { reason: describeError(error) })));
+    comments.sendComment(comment).catch((error) => {
+      if (isPermissionDenied(error)) returnToInput(comment);
+      else showToast(t('comments.sendFailed', { reason: describeError(error) }));
+    });
   };
 }

@@ -72,14 +72,15 @@ export function useReportActions(group: Group, { id, target }: Report): ReportAc
       return {
         dismissal,
         removal: { ...postRemoval, run: () => postRemoval.run(group, target.postId) },
-        openContent: () => navigation.navigate('PostDetail', { postId: target.postId }),
+        openContent: () =>
+          navigation.navigate('PostDetail', { postId: target.postId, isReview: true }),
       };
     case 'comment': {
       const { postId, commentId } = target;
       return {
         dismissal,
         removal: { ...commentRemoval, run: () => commentRemoval.run(postId, commentId) },
-        openContent: () => navigation.navigate('PostDetail', { postId, commentId }),
+        openContent: () => navigation.navigate('PostDetail', { postId, commentId, isReview: true }),
       };
     }
     case 'message':

@@ -31,6 +31,7 @@ export function useReportForm(target: ReportTarget): ReportForm {
   const navigation = useAppNavigation();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [isBlockChecked, setIsBlockChecked] = useState(false);
+  const [hasBlocked, setHasBlocked] = useState(false);
   const form = useTextForm({ details: '' }, { details: [0, LIMITS.reportDetailsLength] });
   const allowLeaving = useDiscardGuard(form.hasChanges);
 
@@ -39,7 +40,10 @@ export function useReportForm(target: ReportTarget): ReportForm {
       const values = form.validate();
       if (!values || reason === null) return;
       // First, because repeating it after a failure is harmless and repeating the report is not.
-      if (isBlockChecked) await blockUser(session, target.userId);
+      if (isBlockChecked) {
+        await blockUser(session, target.userId);
+        setHasBlocked(true);
+      }
       await invokeCallable(session, reportContentContract, {
         target,
         reason,
@@ -52,6 +56,10 @@ export function useReportForm(target: ReportTarget): ReportForm {
     { errorDisplay: 'inline' },
   );
 
+  const submitError =
+    hasBlocked && submit.errorMessage
+      ? t('moderation.report.onlyBlocked', { reason: submit.errorMessage })
+      : submit.errorMessage;
   const isReasonMissing = form.isSubmitted && reason === null;
   return {
     reason,
@@ -59,7 +67,7 @@ export function useReportForm(target: ReportTarget): ReportForm {
     detailsField: form.bindField('details'),
     isBlockChecked,
     setIsBlockChecked,
-    errorMessage: isReasonMissing ? t('moderation.report.reasonMissing') : submit.errorMessage,
+    errorMessage: isReasonMissing ? t('moderation.report.reasonMissing') : submitError,
     submit,
   };
 }

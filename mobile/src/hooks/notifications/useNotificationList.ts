@@ -12,7 +12,11 @@ import {
 } from '@streamside/domain/notifications/notificationGroups';
 
 import { listenToNotifications } from '@/services/notifications/notificationDocuments';
-import { getExcerptQuery, getPostExcerpt } from '@/services/notifications/notificationExcerpt';
+import {
+  getExcerptQuery,
+  getPostExcerpt,
+  type ExcerptSource,
+} from '@/services/notifications/notificationExcerpt';
 import { findCachedPost } from '@/services/posts/postCache';
 
 import { useMarkNotificationsAsRead, useUnreadNotifications } from './useUnreadNotifications';
@@ -60,15 +64,13 @@ export function useNotificationList(): NotificationList {
 }
 
 /** Empty while loading. A post that is already cached costs no read. */
-export function useNotificationExcerpt(
-  postId: string,
-  commentId: ActivityNotification['commentId'],
-): string {
+export function useNotificationExcerpt(source: ExcerptSource): string {
+  const { postId, commentId } = source;
   const session = useSession();
   const ownPost = useOwnPosts(({ postsById }) => postsById[postId]);
   const localPost = commentId === null && (ownPost ?? findCachedPost(session.queryClient, postId));
   const { data } = useQuery({
-    ...getExcerptQuery(session, postId, commentId),
+    ...getExcerptQuery(session, source),
     enabled: !localPost,
   });
   return localPost ? getPostExcerpt(localPost) : (data ?? '');

@@ -37,7 +37,11 @@ export function useMarkNotificationsAsRead(notifications: ActivityNotification[]
   }, [isFocused, isOnline, joinedIds, session]);
 }
 
-/** Marks the unread notifications of `postId` as read. */
-export function useMarkPostAsRead(postId: string): void {
-  useMarkNotificationsAsRead(useUnreadNotifications().filter((unread) => unread.postId === postId));
+/** Marks the notifications of one comment as read, or with a null `commentId`, the post's own. */
+export function useMarkSubjectAsRead(postId: string, commentId: string | null): void {
+  useMarkNotificationsAsRead(
+    useUnreadNotifications().filter(
+      (unread) => unread.postId === postId && unread.commentId === commentId,
+    ),
+  );
 }

@@ -37,7 +37,7 @@ function listenToVisiblePost(
 }
 
 /** One post, live. It shows at once from a feed, the mirror or the write queue. */
-export function usePost(postId: string): PostStatus & LoadState {
+export function usePost(postId: string, { includesBlocked = false } = {}): PostStatus & LoadState {
   const session = useSession();
   const ownPost = useOwnPosts(({ postsById }) => postsById[postId]);
   const { data, error, retry } = useLiveQuery<Post | null>({
@@ -53,7 +53,7 @@ export function usePost(postId: string): PostStatus & LoadState {
     isQueued: useOwnPosts(({ pendingChanges }) => pendingChanges.has(postId)),
     viewerId: session.userId,
     viewerGroupIds: useStore(session.groups.state).data?.map(({ id }) => id),
-    isAuthorBlocked: useIsBlocked(fetchedPost?.authorId),
+    isAuthorBlocked: useIsBlocked(fetchedPost?.authorId) && !includesBlocked,
   });
   return { ...status, error, retry };
 }

@@ -55,7 +55,7 @@ export const notifications = defineMessages(
     unnamedGroup: '그룹',
     sentences: {
       amen: '{{actors}}이 내 글에 아멘으로 화답했어요',
-      heart: '{{actors}}이 내 글에 사랑을 전했어요',
+      heart: '{{actors}}이 내 글을 좋아해요',
       praying: '{{actors}}이 함께 기도하고 있어요',
       reaction: '{{actors}}이 내 글에 반응했어요',
       comment: '{{actors}}이 내 글에 댓글을 남겼어요',

@@ -15,8 +15,8 @@ import type { ScreenProps } from '@/types/routes';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { postId, commentId, isCommenting = false } = route.params;
-  const { status, post, error, retry } = usePost(postId);
+  const { postId, commentId, isCommenting = false, isReview = false } = route.params;
+  const { status, post, error, retry } = usePost(postId, { includesBlocked: isReview });
   const openPostMenu = usePostMenu();
 
   return (
@@ -56,6 +56,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
           post={post}
           linkedCommentId={commentId}
           isCommenting={isCommenting}
+          isReview={isReview}
         />
       )}
     </KeyboardScreen>

@@ -1,9 +1,11 @@
 import {
   collection,
   doc,
+  limit,
   orderBy,
   query,
   serverTimestamp,
+  where,
   type DocumentReference,
 } from 'firebase/firestore';
 
@@ -16,9 +18,12 @@ import {
   type Observer,
   type Unsubscribe,
 } from '../firebase/listeners';
-import { commitTransaction } from '../firebase/requests';
+import { commitTransaction, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { getPostRef } from '../posts/postDocuments';
+
+// More than one, since some may be deleted.
+const OTHERS_SAMPLE_SIZE = 10;
 
 export type CommentKey = Pick<Comment, 'postId' | 'id'>;
 
@@ -56,7 +61,13 @@ export function listenToComment(
 /** Does nothing when a comment with this id is stored, so a retry never duplicates it. */
 export function createComment(
   context: ServiceContext,
-  { id, postId, parentCommentId, body }: CommentKey & Pick<Comment, 'parentCommentId' | 'body'>,
+  {
+    id,
+    postId,
+    parentCommentId,
+    addresseeId,
+    body,
+  }: CommentKey & Pick<Comment, 'parentCommentId' | 'addresseeId' | 'body'>,
 ): Promise<void> {
   const ref = getCommentRef(context, { postId, id });
   return commitTransaction(context.firestore, async (transaction) => {
@@ -65,6 +76,7 @@ export function createComment(
       postId,
       authorId: context.userId,
       parentCommentId,
+      ...(addresseeId && { addresseeId }),
       body,
       createdAt: serverTimestamp(),
       editedAt: null,
@@ -92,4 +104,17 @@ export function eraseComment(context: ServiceContext, key: CommentKey): Promise<
     if ((await transaction.get(ref)).get('deletedAt') !== null) return;
     transaction.update(ref, { body: '', deletedAt: serverTimestamp() });
   });
+}
+
+/** Whether anyone but the user has a comment on the post. */
+export async function fetchHasOthersComments(
+  context: ServiceContext,
+  postId: string,
+): Promise<boolean> {
+  const comments = collection(getPostRef(context, postId), COLLECTIONS.comments);
+  const othersComments = await fetchDocuments(
+    query(comments, where('authorId', '!=', context.userId), limit(OTHERS_SAMPLE_SIZE)),
+    commentSchema,
+  );
+  return othersComments.some(({ deletedAt }) => deletedAt === null);
 }

@@ -1,11 +1,28 @@
-import { doc, serverTimestamp } from 'firebase/firestore';
+import { doc, serverTimestamp, type DocumentReference } from 'firebase/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
-import type { ReactionType } from '@streamside/domain/comments/reaction';
+import { reactionSchema, type ReactionType } from '@streamside/domain/comments/reaction';
 
-import { commitTransaction } from '../firebase/requests';
+import { commitTransaction, fetchDocument } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { getPostRef } from '../posts/postDocuments';
+
+function getReactionRef(
+  context: ServiceContext,
+  postId: string,
+  type: ReactionType,
+): DocumentReference {
+  const reactionId = createCompositeId(context.userId, type);
+  return doc(getPostRef(context, postId), COLLECTIONS.reactions, reactionId);
+}
+
+export async function fetchHasReaction(
+  context: ServiceContext,
+  postId: string,
+  type: ReactionType,
+): Promise<boolean> {
+  return (await fetchDocument(getReactionRef(context, postId, type), reactionSchema)) !== null;
+}
 
 export function writeReaction(
   context: ServiceContext,
@@ -14,8 +31,7 @@ export function writeReaction(
   isSelected: boolean,
 ): Promise<void> {
   const { firestore, userId } = context;
-  const reactionId = createCompositeId(userId, type);
-  const ref = doc(getPostRef(context, postId), COLLECTIONS.reactions, reactionId);
+  const ref = getReactionRef(context, postId, type);
   return commitTransaction(firestore, (transaction) => {
     if (isSelected) transaction.set(ref, { userId, type, createdAt: serverTimestamp() });
     else transaction.delete(ref);

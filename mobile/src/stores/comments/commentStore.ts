@@ -24,6 +24,11 @@ const inputTargetSchema = z.discriminatedUnion('mode', [
 /** What the text in a post's input is for, when it is not a new top-level comment. */
 export type InputTarget = z.infer<typeof inputTargetSchema>;
 
+/** An edit has text of its own, so that starting one never replaces an unsent comment. */
+export function getCommentInputId(postId: string, target?: InputTarget): string {
+  return target?.mode === 'edit' ? `comment-edit-${target.commentId}` : `comment-${postId}`;
+}
+
 export interface CommentStore {
   mirror: CommentMirror;
   /** The user's comments that the server has not confirmed, by id. They survive a restart. */
@@ -33,7 +38,7 @@ export interface CommentStore {
   /** By post id. Kept like the input's text, so that an unsent reply stays a reply. */
   inputTargets: RecordStore<InputTarget>;
   /** Adds to `unsentComments`. */
-  addComment(fields: Pick<Comment, 'postId' | 'parentCommentId' | 'body'>): Comment;
+  addComment(fields: Pick<Comment, 'postId' | 'parentCommentId' | 'addresseeId' | 'body'>): Comment;
   /** Rejects when the comment stays unsent. It is safe to call again. */
   sendComment(comment: Comment): Promise<void>;
   editComment(key: CommentKey, body: string): Promise<void>;

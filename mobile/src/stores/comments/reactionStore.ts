@@ -9,15 +9,12 @@ import {
 import type { Post } from '@streamside/domain/posts/post';
 import { createRecords, type Records } from '@streamside/domain/records';
 
-import { subscribeToForeground } from '@/platform/appActivity';
-import { writeReaction } from '@/services/comments/reactionDocuments';
+import { fetchHasReaction, writeReaction } from '@/services/comments/reactionDocuments';
+import { isNetworkError } from '@/services/firebase/errors';
 
 import { setRecord } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 import type { PostStore } from '../posts/postStore';
-
-/** By this time after the last write, the server has copied every reaction to its post. */
-export const REACTION_PROJECTION_DELAY_MS = 60_000;
 
 export interface ReactionStore {
   /**
@@ -27,13 +24,17 @@ export interface ReactionStore {
   choices: StoreApi<Records<ReactionChoices>>;
   /** Applies at once. Rejects, after rolling back, when the last choice could not be stored. */
   toggleReaction(post: Pick<Post, 'id' | 'reactionUserIds'>, type: ReactionType): Promise<void>;
+  /**
+   * For a post that disagrees with a settled choice: either it lags, or another device has changed
+   * the reaction. Reads the user's reaction, and in the second case drops the choice.
+   */
+  verifyChoice(postId: string, type: ReactionType): Promise<void>;
 }
 
 export function createReactionStore(context: StoreContext, posts: PostStore): ReactionStore {
   const { userId } = context;
   const choices = createStore<Records<ReactionChoices>>(() => createRecords());
   const sendingIds = new Set<string>();
-  let lastWriteTime = 0;
 
   function getChoice(postId: string, type: ReactionType): boolean | undefined {
     return choices.getState()[postId]?.[type];
@@ -56,7 +57,7 @@ export function createReactionStore(context: StoreContext, posts: PostStore): Re
     try {
       await writeReaction(context, postId, type, isSelected);
       if (context.isDisposed()) return;
-      lastWriteTime = Date.now();
+
       cacheChoices(postId, { [type]: isSelected });
     } catch (error) {
       if (context.isDisposed()) return;
@@ -68,18 +69,21 @@ export function createReactionStore(context: StoreContext, posts: PostStore): Re
     if (getChoice(postId, type) !== isSelected) await sendChoice(postId, type);
   }
 
-  // While the app was in the background, the user may have changed a reaction on another device.
-  function clearStoredChoices(): void {
-    if (sendingIds.size > 0 || Date.now() - lastWriteTime < REACTION_PROJECTION_DELAY_MS) return;
-    for (const [postId, postChoices] of Object.entries(choices.getState())) {
-      cacheChoices(postId, postChoices);
-    }
-    choices.setState(createRecords<ReactionChoices>(), true);
-  }
-  context.onDispose(subscribeToForeground(clearStoredChoices));
-
   return {
     choices,
+    async verifyChoice(postId, type) {
+      if (sendingIds.has(createCompositeId(postId, type))) return;
+      const checkedChoices = choices.getState()[postId];
+      try {
+        const isStored = await fetchHasReaction(context, postId, type);
+        const isCurrent = choices.getState()[postId] === checkedChoices;
+        if (isCurrent && isStored !== checkedChoices?.[type]) setChoice(postId, type, undefined);
+      } catch (error) {
+        if (!isNetworkError(error) && !context.isDisposed())
+          context.dependencies.errorReporter.reportError(error);
+      }
+    },
+
     async toggleReaction({ id: postId, reactionUserIds }, type) {
       const wasSelected = getChoice(postId, type) ?? reactionUserIds[type].includes(userId);
       setChoice(postId, type, !wasSelected);
