@@ -64,6 +64,12 @@ function createMark(
   return { year: toNumber(year), month: Number(month), day: Number(day) };
 }
 
+/** A spreadsheet counts days from 1899-12-30. */
+function parseSpreadsheetSerial(serial: number): DateMark {
+  const date = new Date(Date.UTC(1899, 11, 30 + serial));
+  return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
+}
+
 /** Of the formats that match, the one that starts first applies. */
 const DATE_FORMATS: [RegExp, (match: string[]) => DateMark][] = [
   [
@@ -93,6 +99,7 @@ const DATE_FORMATS: [RegExp, (match: string[]) => DateMark][] = [
       isOrderUnknown: true,
     }),
   ],
+  [/^[45]\d{4}(?!\d)/, ([serial]) => parseSpreadsheetSerial(Number(serial))],
   // Elsewhere in a line, these forms are chapters and verses.
   [
     /^(\d\d)\. ?(\d{1,2})\. ?(\d{1,2})(?![\d:])/,

@@ -135,6 +135,7 @@ describe.each([
 it.each([
   [CHAT_MESSAGE, ['빈손으로 돌아오는 길', '', '']],
   [BOOKLET_PAGE, ['그물을 내려놓고']],
+  ['Jan 4,Mark 1,Grace (part one) 🙏,checked', ['Grace (part one) 🙏']],
   [SECTIONED_PAGE, ['빈손으로 돌아오는 길']],
   [LABELLED_FIELDS, ['성벽 앞의 눈물', '다시 세우는 손']],
 ])('finds the titles of layout %#', (text, expectedTitles) => {

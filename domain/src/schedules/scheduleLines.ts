@@ -25,10 +25,13 @@ const LABEL_PATTERN =
   /(?:날 ?짜|성 ?경|본 ?문|말 ?씀|제 ?목|\b(?:date|passage|reading|scripture|title)) ?:/gi;
 const TAG_PATTERN = /\[[^[\]]{0,20}\]/g;
 const BARE_WEEKDAY_PATTERN = /(?:^|\d[일.]?[ \t,])[월화목금토][ \t,]/m;
-const TITLE_PATTERN = /[\p{L}\d](?:.*[\p{L}\d])?[?!.]?/u;
+// From the first to the last character that is neither a separator nor a stray bracket.
+const TITLE_PATTERN = /[^\s,;:_\-–—~/)\]>.](?:.*[^\s,;:_\-–—~/([<])?/u;
+// A comma with no space after it separates the cells of a CSV row.
+const FIELD_BREAK_PATTERN = /\t|,(?=\p{L})/u;
 
 function findTitle(rest: string): string {
-  const fields = rest.replace(TAG_PATTERN, FIELD_BREAK).split(FIELD_BREAK);
+  const fields = rest.replace(TAG_PATTERN, FIELD_BREAK).split(FIELD_BREAK_PATTERN);
   const titles = fields.flatMap((field) => TITLE_PATTERN.exec(field) ?? []);
   return titles.find((title) => /\p{L}/u.test(title) && !/^(?:and|본문|말씀)$/.test(title)) ?? '';
 }

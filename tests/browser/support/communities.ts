@@ -1,6 +1,6 @@
 import type { Community } from '../../../dev/seed/community';
 
-const { SEED_SUFFIX = '' } = process.env;
+const SEED_SUFFIX = process.env.SEED_SUFFIX ?? '';
 
 export const SCREENSHOT_COMMUNITIES = {
   english: { id: `en${SEED_SUFFIX}`, locale: 'en', textSize: 'default' },
