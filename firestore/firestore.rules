@@ -179,6 +179,7 @@ service cloud.firestore {
           && (isUnchanged('guidelinesAcceptedAt') || settings.guidelinesAcceptedAt == request.time)
           && (isUnchanged('faithRecordsConsentedAt')
             || settings.faithRecordsConsentedAt == request.time)
+          && isId(settings.get('preferredScheduleId', 'none'))
           && isIdList(settings.mutedConversationIds, 1000)
           && isIdList(settings.lastTargetGroupIds, 20);
       }
@@ -186,6 +187,7 @@ service cloud.firestore {
       allow get: if isUser(userId);
       allow update: if isOwner(userId)
         && changesOnly([
+          'preferredScheduleId',
           'locale', 'themeMode', 'colorTheme', 'textSize', 'timezone', 'guidelinesAcceptedAt',
           'faithRecordsConsentedAt', 'mutedConversationIds', 'lastTargetGroupIds'
         ])
@@ -241,6 +243,25 @@ service cloud.firestore {
     match /joinRequests/{requestId} {
       allow get: if isIdSuffixUser(requestId) || isLeader(requestId.split('_')[0]);
       allow list: if isUser(resource.data.userId) || isLeader(resource.data.groupId);
+    }
+
+    // ---- Schedules and sharing marks ----
+
+    // These ids are a group's id, an underscore, and a month or a date.
+    function isInGroupOf(documentId) {
+      return isSignedIn() && documentId.replace('_[0-9-]+$', '') in getGroupIds();
+    }
+
+    match /readingMonths/{monthId} {
+      allow get: if isInGroupOf(monthId);
+    }
+
+    match /sharingWeeks/{weekId} {
+      allow get: if isInGroupOf(weekId);
+    }
+
+    match /sharingSummaries/{groupId} {
+      allow get: if isLeader(groupId);
     }
 
     // ---- Follows and blocks ----

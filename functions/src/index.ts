@@ -9,4 +9,5 @@ export * from './notifications';
 export * from './photos';
 export * from './posts';
 export * from './profiles';
+export * from './schedules';
 export * from './scripture';

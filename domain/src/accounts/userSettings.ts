@@ -26,6 +26,8 @@ export const userSettingsSchema = displaySettingsSchema.extend({
   faithRecordsConsentedAt: timestampSchema.nullable(),
   mutedConversationIds: z.array(z.string()),
   lastTargetGroupIds: z.array(z.string()),
+  /** The group whose reading leads on a day when several schedules have one. */
+  preferredScheduleId: z.string().optional(),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 

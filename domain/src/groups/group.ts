@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, nameSchema, timestampSchema } from '../fields';
 import { LIMITS } from '../limits';
+import { groupNoticeSchema } from '../schedules/groupNotice';
 
 export const groupSchema = z.object({
   id: z.string(),
@@ -15,6 +16,9 @@ export const groupSchema = z.object({
   /** In order of joining. */
   memberIds: z.array(z.string()),
   leaderIds: z.array(z.string()),
+  notice: groupNoticeSchema.nullable().default(null),
+  /** The version of each month (`yyyy-MM`) that the group's reading schedule has. */
+  scheduleVersions: z.record(z.string(), z.number()).default({}),
   createdAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
 });

@@ -9,6 +9,7 @@ import { COLLECTIONS, type CollectionName } from '@streamside/domain/collections
 
 import type { Caller } from '../core/callable';
 import { deleteMatches, forEachMatch } from '../core/queryBatches';
+import { eraseScheduleData } from '../schedules/eraseScheduleData';
 
 /** Documents that are deleted when the field holds the user's id. */
 const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
@@ -79,6 +80,7 @@ export async function eraseUserContent(caller: Caller): Promise<void> {
   );
   await eraseCommentsAndMessages(caller);
   await leaveDirectConversations(caller);
+  await eraseScheduleData(caller);
   await deleteMatches(firestore.collectionGroup(COLLECTIONS.photos).where('ownerId', '==', userId));
   await deleteMatches(
     firestore.collectionGroup(COLLECTIONS.reactions).where('userId', '==', userId),

@@ -72,7 +72,13 @@ function removeTarget(
 /** Removes what remains of a deleted group. It can be interrupted at any point and run again. */
 export async function cleanUpGroup(firestore: Firestore, groupId: string): Promise<void> {
   const conversationId = getGroupConversationId(groupId);
-  for (const collectionName of [COLLECTIONS.joinRequests, COLLECTIONS.reports]) {
+  for (const collectionName of [
+    COLLECTIONS.joinRequests,
+    COLLECTIONS.readingMonths,
+    COLLECTIONS.reports,
+    COLLECTIONS.sharingSummaries,
+    COLLECTIONS.sharingWeeks,
+  ]) {
     await deleteMatches(firestore.collection(collectionName).where('groupId', '==', groupId));
   }
   await forEachBatch(

@@ -7,6 +7,7 @@ import { joinRequestSchema, membershipSchema } from '@streamside/domain/groups/g
 import { notifyOfJoinRequest, notifyOfNewMember } from './groupNotifications';
 import { recheckGroupAccess } from './notificationAccess';
 import { parseSnapshot } from '../core/documents';
+import { refreshLastActiveTime } from '../schedules/sharingMarks';
 
 // Posts, reactions and comments notify from their own triggers.
 
@@ -26,6 +27,8 @@ export const onMembershipWritten = onDocumentWritten(
   async ({ data }) => {
     const before = parseSnapshot(data?.before, membershipSchema);
     const after = parseSnapshot(data?.after, membershipSchema);
+    const membership = after ?? before;
+    if (membership) await refreshLastActiveTime(getFirestore(), membership);
     if (after && !before) await notifyOfNewMember(getFirestore(), after);
     if (before && !after) await recheckGroupAccess(getFirestore(), before.groupId, before.userId);
   },

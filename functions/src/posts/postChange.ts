@@ -5,6 +5,7 @@ import { postRecordSchema, type PostRecord } from '@streamside/domain/posts/post
 import { recordAttendance } from '../activity/recordAttendance';
 import { notifyOfPostChange } from '../notifications/postNotifications';
 import { deleteUnusedPhotos } from '../photos/unusedPhotos';
+import { updateSharingMarks } from '../schedules/sharingMarks';
 
 async function deleteSubcollections(ref: DocumentReference): Promise<void> {
   const subcollections = await ref.listCollections();
@@ -25,6 +26,8 @@ export async function handlePostChange(
   const before = parsePost(beforeSnapshot);
   const after = parsePost(afterSnapshot);
   const tasks = [notifyOfPostChange(firestore, before, after)];
+
+  tasks.push(updateSharingMarks(firestore, before, after));
 
   if (after?.status === 'deleted') {
     if (before?.status !== 'deleted') tasks.push(deleteSubcollections(afterSnapshot.ref));

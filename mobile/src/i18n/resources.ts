@@ -16,6 +16,7 @@ import { policies } from './messages/policies';
 import { composer, feed, lifePosts, posts } from './messages/posts';
 import { profiles } from './messages/profiles';
 import { restrictions } from './messages/restrictions';
+import { schedules } from './messages/schedules';
 import { scripture } from './messages/scripture';
 
 const AREAS = {
@@ -43,6 +44,7 @@ const AREAS = {
   profiles,
   reactions,
   restrictions,
+  schedules,
   scripture,
   settings,
   setup,

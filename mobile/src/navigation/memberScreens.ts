@@ -21,6 +21,11 @@ import { MeditationComposerScreen } from '@/screens/posts/MeditationComposerScre
 import { PostDetailScreen } from '@/screens/posts/PostDetailScreen';
 import { EditProfileScreen } from '@/screens/profiles/EditProfileScreen';
 import { ProfileScreen } from '@/screens/profiles/ProfileScreen';
+import { GroupNoticeScreen } from '@/screens/schedules/GroupNoticeScreen';
+import { ReadingDayScreen } from '@/screens/schedules/ReadingDayScreen';
+import { ReadingScheduleScreen } from '@/screens/schedules/ReadingScheduleScreen';
+import { ScheduleBookScreen } from '@/screens/schedules/ScheduleBookScreen';
+import { ScheduleCopyScreen } from '@/screens/schedules/ScheduleCopyScreen';
 import { PassageReaderScreen } from '@/screens/scripture/PassageReaderScreen';
 
 import type { ScreenMap } from './screenMap';
@@ -36,6 +41,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   Export: ExportScreen,
   GroupDetail: GroupDetailScreen,
   GroupForm: GroupFormScreen,
+  GroupNotice: GroupNoticeScreen,
   GroupReports: GroupReportsScreen,
   GroupSearch: GroupSearchScreen,
   JoinGroup: JoinGroupScreen,
@@ -50,7 +56,11 @@ export const MEMBER_SCREENS: ScreenMap = {
   Policy: PolicyScreen,
   PostDetail: PostDetailScreen,
   Profile: ProfileScreen,
+  ReadingDay: ReadingDayScreen,
+  ReadingSchedule: ReadingScheduleScreen,
   Report: ReportScreen,
+  ScheduleBook: ScheduleBookScreen,
+  ScheduleCopy: ScheduleCopyScreen,
   Settings: SettingsScreen,
   Thread: ThreadScreen,
 };

@@ -44,6 +44,11 @@ export type RootStackParamList = {
   JoinGroup: { inviteCode: string } | undefined;
   GroupSearch: undefined;
   GroupDetail: { groupId: string; tab?: 'posts' | 'members' | 'admin' };
+  GroupNotice: { groupId: string };
+  ReadingSchedule: { groupId: string; month?: string };
+  ReadingDay: { groupId: string; date: string };
+  ScheduleBook: { groupId: string };
+  ScheduleCopy: { groupId: string };
   Profile: { userId: string };
   EditProfile: undefined;
 

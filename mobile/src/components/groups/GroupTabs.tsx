@@ -2,17 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getWeekStart } from '@streamside/domain/dates/week';
 import type { Group } from '@streamside/domain/groups/group';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
+import { useToday } from '@/hooks/core/useClock';
 import { useGroupJoinRequests } from '@/hooks/groups/useJoinRequests';
+import { useInactiveMembers, useSharingWeek } from '@/hooks/schedules/useSharing';
 import { formatGroupSummary } from '@/i18n/groupText';
 
 import { AdminTab } from './AdminTab';
 import { GroupTile } from './GroupTile';
+import { HomeTab } from './HomeTab';
 import { MembersTab } from './MembersTab';
-import { PostsTab } from './PostsTab';
 import { AppText } from '../ui/AppText';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { UnderlineTabs, type TabItem } from '../ui/UnderlineTabs';
@@ -30,7 +33,7 @@ interface GroupTabsProps {
   onDelete(): void;
 }
 
-/** The group's name above its Posts, Members and Admin tabs. */
+/** The group's name above its Home, Members and Admin tabs. */
 export function GroupTabs({
   group,
   requestedTab,
@@ -39,10 +42,13 @@ export function GroupTabs({
 }: GroupTabsProps): ReactElement {
   const { t } = useTranslation();
   const isLeader = group.leaderIds.includes(useSession().userId);
+  // Both listeners outlast a change of tab, so that opening Members reads only profiles.
+  useSharingWeek(group.id, getWeekStart(useToday()));
+  const inactiveMembers = useInactiveMembers(group);
   const requests = useGroupJoinRequests(group);
   const tab = requestedTab === 'admin' && !isLeader ? 'posts' : requestedTab;
   const tabs: TabItem<GroupTab>[] = [
-    { key: 'posts', label: t('groups.tabs.posts') },
+    { key: 'posts', label: t('schedules.home.tab') },
     { key: 'members', label: t('groups.tabs.members') },
   ];
   if (isLeader) {
@@ -68,8 +74,8 @@ export function GroupTabs({
       </View>
       <OfflineBanner />
       <UnderlineTabs tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
-      {tab === 'posts' && <PostsTab group={group} />}
-      {tab === 'members' && <MembersTab group={group} />}
+      {tab === 'posts' && <HomeTab key={group.id} group={group} />}
+      {tab === 'members' && <MembersTab group={group} inactiveMembers={inactiveMembers} />}
       {tab === 'admin' && (
         <AdminTab
           group={group}

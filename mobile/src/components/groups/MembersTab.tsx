@@ -1,71 +1,94 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { addLocalDays, parseLocalDate } from '@streamside/domain/dates/localDate';
+import { DAYS_PER_WEEK, getWeekStart, listLocalDates } from '@streamside/domain/dates/week';
 import type { Group } from '@streamside/domain/groups/group';
+import { SHARING_WEEK_COUNT, type InactiveMember } from '@streamside/domain/schedules/sharingMarks';
 
-import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
-import { useSession, useTheme } from '@/hooks/core/appContexts';
-import { useMemberMenu } from '@/hooks/groups/useMemberMenu';
-import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useToday } from '@/hooks/core/useClock';
+import { useScaledWidth } from '@/hooks/core/useTextScale';
+import { useSharingWeek } from '@/hooks/schedules/useSharing';
+import { formatDate } from '@/i18n/dateText';
 
-import { PersonRow } from '../profiles/PersonRow';
-import { Badge } from '../ui/Badge';
+import { MemberRow } from './MemberRow';
+import { InactiveMemberList } from '../schedules/InactiveMemberList';
+import { PeriodSwitcher } from '../schedules/PeriodSwitcher';
+import { WeekdayLabels } from '../schedules/WeekMarks';
+import { Caption } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
-import { IconButton } from '../ui/IconButton';
 import { List } from '../ui/List';
+import { InlineError } from '../ui/LoadStates';
 
-interface MemberProps {
+// At the default text size, the screen width from which a name and its marks share a line.
+const INLINE_ROW_WIDTH = 360;
+
+interface MembersTabProps {
   group: Group;
-  userId: string;
-}
-
-function MemberMenuButton({ group, userId }: MemberProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const name = useDisplayName(userId);
-  const { isPending, openMenu } = useMemberMenu(group, userId);
-  if (isPending) return <ActivityIndicator color={colors.accent} style={styles.spinner} />;
-  return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      size={20}
-      color="textSecondary"
-      label={t('groups.members.menuLabel', { name })}
-      onPress={openMenu}
-    />
-  );
-}
-
-function MemberRow({ group, userId }: MemberProps): ReactElement {
-  const { t } = useTranslation();
-  const isViewer = userId === useSession().userId;
-  return (
-    <PersonRow userId={userId} subtitle={isViewer ? t('common.you') : undefined}>
-      {group.leaderIds.includes(userId) && <Badge label={t('groups.leader')} icon="ribbon" />}
-      {/* The key keeps a recycled row from inheriting another member's busy state. */}
-      {!isViewer && <MemberMenuButton key={userId} group={group} userId={userId} />}
-    </PersonRow>
-  );
+  inactiveMembers: InactiveMember[];
 }
 
 /** Leaders first, then in order of joining. Only the rows on screen read their profile. */
-export function MembersTab({ group }: { group: Group }): ReactElement {
+export function MembersTab({ group, inactiveMembers }: MembersTabProps): ReactElement {
+  const { t } = useTranslation();
   const { leaderIds, memberIds } = group;
   const userIds = useMemo(() => [...new Set([...leaderIds, ...memberIds])], [leaderIds, memberIds]);
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const weekStart = getWeekStart(addLocalDays(useToday(), -weeksAgo * DAYS_PER_WEEK));
+  const { data: week, error, retry } = useSharingWeek(group.id, weekStart);
+  const isStacked = useWindowDimensions().width < useScaledWidth(INLINE_ROW_WIDTH);
+  const dates = listLocalDates(weekStart, DAYS_PER_WEEK);
+  const markCount = userIds.flatMap((userId) => Object.keys(week?.postIds[userId] ?? {})).length;
+  const formatDay = (dayOffset: number): string =>
+    formatDate(parseLocalDate(addLocalDays(weekStart, dayOffset)), 'monthDay');
+
   return (
-    <List
-      data={userIds}
-      extraData={group}
-      keyExtractor={(userId) => userId}
-      renderItem={({ item }) => <MemberRow group={group} userId={item} />}
-      ItemSeparatorComponent={Divider}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <InlineError error={error} onRetry={retry} />
+      <List
+        data={userIds}
+        keyExtractor={(userId) => userId}
+        renderItem={({ item }) => (
+          <MemberRow group={group} userId={item} dates={dates} week={week} isStacked={isStacked} />
+        )}
+        ItemSeparatorComponent={Divider}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            <InactiveMemberList members={inactiveMembers} />
+            <PeriodSwitcher
+              title={t('schedules.marks.range', {
+                start: formatDay(0),
+                end: formatDay(DAYS_PER_WEEK - 1),
+              })}
+              subtitle={
+                week === undefined
+                  ? t('scripture.today.notLoaded')
+                  : t('schedules.marks.total', { count: markCount })
+              }
+              previous={{
+                label: t('schedules.marks.previousWeek'),
+                isDisabled: weeksAgo === SHARING_WEEK_COUNT - 1,
+              }}
+              next={{ label: t('schedules.marks.nextWeek'), isDisabled: weeksAgo === 0 }}
+              onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
+            />
+            <WeekdayLabels dates={dates} isWide={isStacked} />
+          </>
+        }
+        ListFooterComponent={
+          <Caption isCentered style={styles.footer}>
+            {t('schedules.marks.footer')}
+          </Caption>
+        }
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
-  spinner: { width: SIZE.touchTarget },
+  footer: { paddingTop: SPACING.md },
 });

@@ -2,69 +2,58 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatPassageRef } from '@streamside/domain/scripture/passage';
-
 import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useLocale } from '@/hooks/core/useLocale';
+import { usePassageActions } from '@/hooks/schedules/usePassageActions';
+import { useScheduleMenu } from '@/hooks/schedules/useScheduleMenu';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
 import { useTodayPassage, type TodayPassage } from '@/hooks/scripture/useTodayPassage';
 import { useTodaySharing, type TodaySharing } from '@/hooks/scripture/useTodaySharing';
+import { formatPassageRefs } from '@/i18n/scheduleText';
 
 import { DailyBanner } from './DailyBanner';
-import { MeditateButton } from './MeditateButton';
 import { PendingText } from './PendingText';
 import { SharedToday } from './SharedToday';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
-interface PassagePreviewProps {
-  today: TodayPassage['today'];
+interface VersePreviewProps {
   passageRef: string;
   keyVerseText?: string;
+  onPress(): void;
 }
 
-function PassagePreview({ today, passageRef, keyVerseText }: PassagePreviewProps): ReactElement {
-  const locale = useLocale();
-  const navigation = useAppNavigation();
-  const { text, error, retry } = usePassageText(passageRef, locale);
+function VersePreview({ passageRef, keyVerseText, onPress }: VersePreviewProps): ReactElement {
+  const { text, error, retry } = usePassageText(passageRef, useLocale());
+  if (!text) return <PendingText isMissing={text === null} error={error} onRetry={retry} />;
   return (
-    <>
-      <Touchable onPress={() => navigation.navigate('PassageReader', { passageRef })}>
-        <DailyBanner today={today} title={formatPassageRef(passageRef, locale)} />
-        {text && (
-          <View style={styles.text}>
-            <AppText variant="scripture" numberOfLines={2}>
-              {keyVerseText ?? text.verses[0]?.text}
-            </AppText>
-          </View>
-        )}
-      </Touchable>
-      {/* Outside the Touchable, which would hide the Retry button from screen readers. */}
-      {!text && (
-        <View style={styles.text}>
-          <PendingText isMissing={text === null} error={error} onRetry={retry} />
-        </View>
-      )}
-    </>
+    <Touchable onPress={onPress}>
+      <AppText variant="scripture" numberOfLines={2}>
+        {keyVerseText ?? text.verses[0]?.text}
+      </AppText>
+    </Touchable>
   );
 }
 
-/** The picture and the key verse, which open the reader; or why there is no passage to open. */
-function PassageSummary({ today, passage, error, retry }: TodayPassage): ReactElement {
+/** The picture with the reading's title or a verse, which open the reader; or why there is none. */
+function PassageSummary({ todayPassage }: { todayPassage: TodayPassage }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { passage, readings, error, retry } = todayPassage;
+  const { openReader } = usePassageActions(passage?.passageRefs ?? []);
 
   if (!passage) {
     const pendingTitle = isOnline && !error ? '' : t('scripture.today.notLoaded');
     return (
       <>
         <DailyBanner
-          today={today}
+          todayPassage={todayPassage}
           title={passage === null ? t('scripture.today.none') : pendingTitle}
         />
         <View style={styles.text}>
@@ -80,65 +69,106 @@ function PassageSummary({ today, passage, error, retry }: TodayPassage): ReactEl
     );
   }
 
-  const { passageRef, text } = passage;
+  const { title, question } = readings[0] ?? {};
   return (
-    <PassagePreview
-      today={today}
-      passageRef={passageRef}
-      keyVerseText={text?.passageRef === passageRef ? text.keyVerseText : undefined}
-    />
+    <>
+      <DailyBanner
+        todayPassage={todayPassage}
+        title={formatPassageRefs(passage.passageRefs)}
+        onPressTitle={openReader}
+      />
+      <View style={styles.text}>
+        {title ? (
+          <Touchable onPress={openReader}>
+            <AppText variant="scripture" numberOfLines={2}>
+              {title}
+            </AppText>
+          </Touchable>
+        ) : (
+          <VersePreview
+            passageRef={passage.passageRef}
+            keyVerseText={passage.keyVerseText}
+            onPress={openReader}
+          />
+        )}
+        {question ? (
+          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+            {question}
+          </AppText>
+        ) : null}
+      </View>
+    </>
   );
 }
 
-function WrittenSummary(props: { passageRef?: string; sharing: TodaySharing }): ReactElement {
-  const { passageRef, sharing } = props;
+function WrittenSummary(props: {
+  todayPassage: TodayPassage;
+  sharing: TodaySharing;
+}): ReactElement {
+  const {
+    todayPassage: { passage, readings },
+    sharing,
+  } = props;
   const { t } = useTranslation();
   const { tints } = useTheme();
-  const locale = useLocale();
-  const navigation = useAppNavigation();
-  const content = (
-    <View style={styles.writtenRow}>
-      <View style={styles.writtenTitle}>
-        <Icon name="checkmark-circle" size={20} tintColor={tints.grace.foreground} />
-        <AppText variant="label" style={styles.writtenLabel}>
-          {passageRef ? formatPassageRef(passageRef, locale) : t('dates.today')}
-        </AppText>
-      </View>
-      <SharedToday sharing={sharing} />
-    </View>
+  const { openReader } = usePassageActions(passage?.passageRefs ?? []);
+  const openScheduleMenu = useScheduleMenu(readings);
+  const title = (
+    <>
+      <Icon name="checkmark-circle" size={20} tintColor={tints.grace.foreground} />
+      <AppText variant="label" style={styles.writtenLabel}>
+        {passage ? formatPassageRefs(sharing.passageRefs) : t('dates.today')}
+      </AppText>
+    </>
   );
-  if (!passageRef) return content;
   return (
-    <Touchable onPress={() => navigation.navigate('PassageReader', { passageRef })}>
-      {content}
-    </Touchable>
+    <View style={styles.written}>
+      <View style={styles.writtenRow}>
+        {passage ? (
+          <Touchable hitSlop={SPACING.md} onPress={openReader} style={styles.writtenTitle}>
+            {title}
+          </Touchable>
+        ) : (
+          <View style={styles.writtenTitle}>{title}</View>
+        )}
+        <SharedToday sharing={sharing} />
+      </View>
+      <IconButton
+        icon="chevron-down"
+        size={16}
+        color="textSecondary"
+        label={t('schedules.title')}
+        onPress={openScheduleMenu}
+      />
+    </View>
   );
 }
 
-/** Today's passage at the top of the Feed. It shrinks to one line once the user has written. */
+/** Today's passage at the top of the Feed. It shrinks to one line once the user has written on it. */
 export function DailyPassageCard({ targetGroupId }: { targetGroupId?: string }): ReactElement {
   const { t } = useTranslation();
   const todayPassage = useTodayPassage();
-  const sharing = useTodaySharing(todayPassage.today);
-  const passageRef = todayPassage.passage?.passageRef;
+  const passageRefs = todayPassage.passage?.passageRefs ?? [];
+  const sharing = useTodaySharing(todayPassage.today, passageRefs);
+  const { openComposer } = usePassageActions(passageRefs, targetGroupId);
 
   if (sharing.hasWritten) {
     return (
       <Card style={styles.card}>
-        <WrittenSummary passageRef={passageRef} sharing={sharing} />
+        <WrittenSummary todayPassage={todayPassage} sharing={sharing} />
       </Card>
     );
   }
   return (
     <Card style={styles.card}>
-      <PassageSummary {...todayPassage} />
+      <PassageSummary todayPassage={todayPassage} />
       <View style={styles.footer}>
         <SharedToday sharing={sharing} />
-        <MeditateButton
+        <Button
           label={t('scripture.today.meditate')}
+          variant="accent"
           size="small"
-          passageRef={passageRef}
-          targetGroupId={targetGroupId}
+          onPress={openComposer}
         />
       </View>
     </Card>
@@ -163,7 +193,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  written: { flexDirection: 'row', alignItems: 'center' },
   writtenRow: {
+    flex: 1,
     minHeight: SIZE.button,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -171,7 +203,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
   writtenTitle: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { choosePassage } from '@/hooks/schedules/choosePassage';
 import { useTodayPassage } from '@/hooks/scripture/useTodayPassage';
 
 import { Caption } from '../ui/AppText';
@@ -28,8 +29,11 @@ export function TodayPassageButton({
     );
   }
 
-  const props = { label: t('scripture.today.title'), onPress: () => onSelect(passage.passageRef) };
-  return passage.passageRef === passageRef ? (
+  const props = {
+    label: t('scripture.today.title'),
+    onPress: () => choosePassage(passage.passageRefs, onSelect),
+  };
+  return passageRef !== null && passage.passageRefs.includes(passageRef) ? (
     <Chip {...props} icon="checkmark" isSelected />
   ) : (
     <Button {...props} variant="outline" size="small" />

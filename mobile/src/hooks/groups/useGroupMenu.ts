@@ -5,7 +5,7 @@ import { deleteGroupContract, leaveGroupContract } from '@streamside/domain/grou
 
 import { invokeCallable } from '@/services/firebase/requests';
 import { setConfirmedGroup } from '@/stores/groups/groupStore';
-import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+import { showMenu, showNotice, showToast, type MenuAction } from '@/stores/overlayStore';
 
 import { useGroup } from './useMyGroups';
 import { useSession } from '../core/appContexts';
@@ -23,7 +23,13 @@ export function useGroupMenu(groupId: string): GroupMenu {
   const { t } = useTranslation();
   const session = useSession();
   const navigation = useAppNavigation();
-  const { name = '', leaderIds = [], memberIds = [] } = useGroup(groupId) ?? {};
+  const {
+    name = '',
+    description,
+    notice,
+    leaderIds = [],
+    memberIds = [],
+  } = useGroup(groupId) ?? {};
 
   function exitGroup(toastMessage: string): void {
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Groups' });
@@ -89,8 +95,26 @@ export function useGroupMenu(groupId: string): GroupMenu {
       isDestructive: true,
       onPress: isLastLeader({ leaderIds }, session.userId) ? openLastLeaderMenu : leave.run,
     };
-    const isLeader = leaderIds.includes(session.userId);
-    showMenu({ title: name, actions: isLeader ? [editAction, leaveAction] : [leaveAction] });
+    const noticeAction: MenuAction = {
+      label: t(notice ? 'schedules.notice.edit' : 'schedules.notice.post'),
+      icon: 'megaphone-outline',
+      onPress: () => navigation.navigate('GroupNotice', { groupId }),
+    };
+    const actions: MenuAction[] = [
+      {
+        label: t('schedules.title'),
+        icon: 'calendar-outline',
+        onPress: () => navigation.navigate('ReadingSchedule', { groupId }),
+      },
+    ];
+    if (description)
+      actions.push({
+        label: t('groups.about'),
+        icon: 'information-circle-outline',
+        onPress: () => showNotice(name, description),
+      });
+    if (leaderIds.includes(session.userId)) actions.push(noticeAction, editAction);
+    showMenu({ title: name, actions: [...actions, leaveAction] });
   }
 
   return {

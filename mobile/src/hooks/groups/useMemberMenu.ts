@@ -12,6 +12,7 @@ import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 import { useOpenDirectConversation } from '../conversations/useOpenDirectConversation';
 import { useSession } from '../core/appContexts';
 import { useConfirmedAction } from '../core/useAction';
+import { useAppNavigation } from '../core/useAppNavigation';
 import { useDisplayName } from '../profiles/useProfile';
 
 interface MemberMenu {
@@ -23,6 +24,7 @@ interface MemberMenu {
 export function useMemberMenu(group: Group, userId: string): MemberMenu {
   const { t } = useTranslation();
   const session = useSession();
+  const navigation = useAppNavigation();
   const name = useDisplayName(userId);
   const target = { groupId: group.id, userId };
   const openConversation = useOpenDirectConversation();
@@ -55,6 +57,11 @@ export function useMemberMenu(group: Group, userId: string): MemberMenu {
   function openMenu(): void {
     const isLeader = group.leaderIds.includes(session.userId);
     const actions: MenuAction[] = [
+      {
+        label: t('schedules.marks.viewProfile'),
+        icon: 'person-outline',
+        onPress: () => navigation.navigate('Profile', { userId }),
+      },
       {
         label: t('profiles.message'),
         icon: 'chatbubble-outline',

@@ -16,6 +16,7 @@ import { useSession } from '../core/appContexts';
 import { useToday } from '../core/useClock';
 import { useLocale } from '../core/useLocale';
 import { useOwnPosts } from '../posts/useOwnPosts';
+import { useMyReadings } from '../schedules/useMyReadings';
 
 function selectReminderPrefs(prefs: ReminderPrefs | null | undefined): ReminderPrefs | null {
   if (!prefs) return null;
@@ -31,6 +32,7 @@ export function useReminderSchedule(): void {
   const locale = useLocale();
   const today = useToday();
   const passagesByDate = useQuery(getDailyPassagesQuery(session, locale)).data;
+  const { readings } = useMyReadings();
   const hasMeditationToday = useOwnPosts(({ publishedPosts }) =>
     publishedPosts.some(({ kind, localDate }) => kind === 'meditation' && localDate === today),
   );
@@ -48,7 +50,9 @@ export function useReminderSchedule(): void {
         const reminders = planReminders({ prefs, nowMs: Date.now(), timezone, hasMeditationToday });
         await dependencies.localNotifier.activate(getChannelNames());
         await dependencies.localNotifier.replaceSchedule(
-          reminders.map((reminder) => createReminderNotification(reminder, passagesByDate)),
+          reminders.map((reminder) =>
+            createReminderNotification(reminder, passagesByDate, readings),
+          ),
         );
       });
 
@@ -58,5 +62,5 @@ export function useReminderSchedule(): void {
       isCurrent = false;
       unsubscribeFromForeground();
     };
-  }, [hasMeditationToday, locale, passagesByDate, permission, prefs, session, today]);
+  }, [hasMeditationToday, locale, passagesByDate, permission, prefs, readings, session, today]);
 }

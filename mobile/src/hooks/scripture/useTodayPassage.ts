@@ -10,17 +10,38 @@ import { useSession } from '../core/appContexts';
 import { useToday } from '../core/useClock';
 import type { LoadState } from '../core/useLiveQuery';
 import { useLocale } from '../core/useLocale';
+import { useMyReadings } from '../schedules/useMyReadings';
+import type { ScheduledReading } from '../schedules/useReadings';
+
+interface DayPassage {
+  passageRefs: string[];
+  /** The first of `passageRefs`. */
+  passageRef: string;
+  /** Only the app's daily passage has a key verse. */
+  keyVerseText?: string;
+}
 
 export interface TodayPassage extends LoadState {
   today: string;
+  /** Today's reading of each of the user's schedules. The first is the source of `passage`. */
+  readings: ScheduledReading[];
   /** Undefined until it is known; null when today has none. */
-  passage: DailyPassage | null | undefined;
+  passage: DayPassage | null | undefined;
 }
 
+function toDayPassage(dailyPassage: DailyPassage | null): DayPassage | null {
+  if (!dailyPassage || !parsePassageRef(dailyPassage.passageRef)) return null;
+  const { passageRef, text } = dailyPassage;
+  const keyVerseText = text?.passageRef === passageRef ? text.keyVerseText : undefined;
+  return { passageRef, passageRefs: [passageRef], keyVerseText };
+}
+
+/** A scheduled reading, or on a day without one the app's daily passage. */
 export function useTodayPassage(): TodayPassage {
   const session = useSession();
   const locale = useLocale();
   const today = useToday();
+  const schedules = useMyReadings();
   const { data, error, refetch } = useQuery(getDailyPassagesQuery(session, locale));
 
   // The query's key does not change at midnight, so nothing else would extend the cached days.
@@ -28,11 +49,14 @@ export function useTodayPassage(): TodayPassage {
     void session.queryClient.prefetchQuery(getDailyPassagesQuery(session, locale));
   }, [session, locale, today]);
 
-  const passage = data?.[today];
-  return {
-    today,
-    passage: passage && (parsePassageRef(passage.passageRef) ? passage : null),
-    error,
-    retry: () => void refetch(),
-  };
+  const readings = schedules.readings.filter(({ date }) => date === today);
+  const passageRefs = readings[0]?.passageRefs ?? [];
+  const [passageRef] = passageRefs;
+  const result = { today, readings, error: schedules.error, retry: schedules.retry };
+  if (passageRef) return { ...result, passage: { passageRef, passageRefs } };
+  if (!schedules.isLoaded) return { ...result, passage: undefined };
+
+  const dailyPassage = data?.[today];
+  const passage = dailyPassage === undefined ? undefined : toDayPassage(dailyPassage);
+  return { today, readings, passage, error, retry: () => void refetch() };
 }

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+import { overlapsAnyPassage } from '@streamside/domain/schedules/readingPassages';
 
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import type { FeedPage } from '@/services/posts/feedPages';
@@ -15,9 +16,11 @@ import { useUnblockedItems } from '../profiles/useRelationships';
 const ALL_FEED_QUERY_KEY = getFeedQueryKey({ type: 'all' });
 
 export interface TodaySharing {
-  /** The user has posted a meditation today, in private or not. */
+  /** The user has posted a meditation on the passage today, in private or not. */
   hasWritten: boolean;
-  /** Who shared a meditation with one of the user's groups today, the user first. */
+  /** The passages that the check and the count concern: once the user has written, only theirs. */
+  passageRefs: string[];
+  /** Who shared a meditation on `passageRefs` with one of the user's groups today, the user first. */
   sharerIds: string[];
   /** The loaded pages do not reach back to yesterday, so there may be more sharers. */
   isPartial: boolean;
@@ -48,7 +51,8 @@ function findTodayMeditations(posts: Post[], today: string): Post[] {
   return meditations;
 }
 
-export function useTodaySharing(today: string): TodaySharing {
+/** With no `todayRefs`, a meditation on any passage counts. */
+export function useTodaySharing(today: string, todayRefs: string[]): TodaySharing {
   const { userId } = useSession();
   const pages = useCachedAllFeed();
   const ownPosts = useOwnPosts(({ publishedPosts }) => publishedPosts);
@@ -60,15 +64,25 @@ export function useTodaySharing(today: string): TodaySharing {
     'authorId',
   );
 
-  return useMemo(() => {
-    const ownMeditations = findTodayMeditations(ownPosts, today);
-    const hasShared = ownMeditations.some((post) => !isPrivatePost(post));
-    const otherIds = feedMeditations.map(({ authorId }) => authorId).filter((id) => id !== userId);
-    const cursor = pages?.at(-1)?.nextCursor;
-    return {
-      hasWritten: ownMeditations.length > 0,
-      sharerIds: [...new Set(hasShared ? [userId, ...otherIds] : otherIds)],
-      isPartial: cursor ? getDeviceLocalDate(cursor.publishedAt) >= today : pages === undefined,
-    };
-  }, [feedMeditations, ownPosts, pages, today, userId]);
+  const allOwnMeditations = findTodayMeditations(ownPosts, today);
+  const writtenRefs = todayRefs.filter((todayRef) =>
+    allOwnMeditations.some(({ passageRef }) => overlapsAnyPassage(passageRef, [todayRef])),
+  );
+  const passageRefs = writtenRefs.length > 0 ? writtenRefs : todayRefs;
+  const isOnPassage = ({ passageRef }: Post): boolean =>
+    passageRefs.length === 0 || overlapsAnyPassage(passageRef, passageRefs);
+
+  const ownMeditations = allOwnMeditations.filter(isOnPassage);
+  const hasShared = ownMeditations.some((post) => !isPrivatePost(post));
+  const otherIds = feedMeditations
+    .filter(isOnPassage)
+    .map(({ authorId }) => authorId)
+    .filter((id) => id !== userId);
+  const cursor = pages?.at(-1)?.nextCursor;
+  return {
+    hasWritten: ownMeditations.length > 0,
+    passageRefs,
+    sharerIds: [...new Set(hasShared ? [userId, ...otherIds] : otherIds)],
+    isPartial: cursor ? getDeviceLocalDate(cursor.publishedAt) >= today : pages === undefined,
+  };
 }

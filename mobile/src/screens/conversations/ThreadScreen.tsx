@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ThreadFooter } from '@/components/conversations/ThreadFooter';
 import { ThreadHeader } from '@/components/conversations/ThreadHeader';
 import { ThreadMessages } from '@/components/conversations/ThreadMessages';
+import { GroupNoticeCard } from '@/components/schedules/GroupNoticeCard';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { KeyboardScreen, Screen } from '@/components/ui/Screen';
@@ -37,6 +38,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
     <KeyboardScreen key={conversationId}>
       <ThreadHeader conversation={conversation} />
       <OfflineBanner />
+      <GroupNoticeCard groupId={conversation.groupId} isCompact />
       <ThreadMessages conversation={conversation} />
       <ThreadFooter conversation={conversation} />
     </KeyboardScreen>

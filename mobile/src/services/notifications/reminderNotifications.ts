@@ -3,26 +3,31 @@ import { z } from 'zod';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { getReminderId, type Reminder } from '@streamside/domain/notifications/reminders';
-import { formatPassageRef, parsePassageRef } from '@streamside/domain/scripture/passage';
+import type { ReadingDay } from '@streamside/domain/schedules/reading';
+import { parsePassageRef } from '@streamside/domain/scripture/passage';
 import { getPlanPassageRef } from '@streamside/domain/scripture/readingPlan';
 
-import { getCurrentLocale, i18n } from '@/i18n/i18n';
+import { i18n } from '@/i18n/i18n';
+import { formatPassageRefs } from '@/i18n/scheduleText';
 import type { ScheduledNotification } from '@/platform/localNotifier';
 
 import { fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 import type { PassagesByDate } from '../scripture/dailyPassagesQuery';
 
-/** Names the day's stored passage, or the reading plan's where `passagesByDate` has none. */
+/** Names the day's first item of `readings`, or else its stored passage, or else the reading plan's. */
 export function createReminderNotification(
   reminder: Reminder,
   passagesByDate: PassagesByDate = {},
+  readings: ReadingDay[] = [],
 ): ScheduledNotification {
   const { kind, localDate, triggerAt } = reminder;
   const storedRef = passagesByDate[localDate]?.passageRef;
-  const passageRef =
+  const dailyRef =
     storedRef && parsePassageRef(storedRef) ? storedRef : getPlanPassageRef(localDate);
-  const reference = formatPassageRef(passageRef, getCurrentLocale());
+  const passageRefs = readings.find(({ date }) => date === localDate)?.passageRefs ?? [dailyRef];
+  const [passageRef = dailyRef] = passageRefs;
+  const reference = formatPassageRefs(passageRefs);
   return {
     id: getReminderId(reminder),
     channelId: 'reminders',

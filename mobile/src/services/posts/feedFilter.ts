@@ -3,7 +3,8 @@ import type { Post } from '@streamside/domain/posts/post';
 export type FeedFilter =
   | { type: 'all' }
   | { type: 'following' }
-  | { type: 'group'; groupId: string }
+  /** `localDate` narrows it to the posts written on that day. */
+  | { type: 'group'; groupId: string; localDate?: string }
   | { type: 'author'; authorId: string };
 
 /** Whether a published post by the viewer belongs in the feed that `filter` selects. */
@@ -14,7 +15,10 @@ export function includesOwnPost(filter: FeedFilter, post: Post): boolean {
     case 'following':
       return false;
     case 'group':
-      return post.targetGroupIds.includes(filter.groupId);
+      return (
+        post.targetGroupIds.includes(filter.groupId) &&
+        (!filter.localDate || post.localDate === filter.localDate)
+      );
     case 'author':
       return post.authorId === filter.authorId;
   }

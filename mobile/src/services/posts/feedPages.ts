@@ -64,8 +64,12 @@ function planFeed(
   const isMine = where('authorId', '==', viewerId);
   const isInMyGroups = where('targetGroupIds', 'array-contains-any', sharedGroupIds);
 
-  if (filter.type === 'group')
-    return createPlan(where('targetGroupIds', 'array-contains', filter.groupId));
+  if (filter.type === 'group') {
+    const isInGroup = where('targetGroupIds', 'array-contains', filter.groupId);
+    return createPlan(
+      filter.localDate ? and(isInGroup, where('localDate', '==', filter.localDate)) : isInGroup,
+    );
+  }
   if (filter.type === 'all')
     return createPlan(sharedGroupIds.length > 0 ? or(isInMyGroups, isMine) : isMine);
   if (filter.type === 'author' && filter.authorId === viewerId) return createPlan(isMine);

@@ -1,0 +1,149 @@
+import {
+  FieldValue,
+  type DocumentReference,
+  type Firestore,
+  type Query,
+} from 'firebase-admin/firestore';
+
+import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
+import { addLocalDays, getLocalDate, parseLocalDate } from '@streamside/domain/dates/localDate';
+import { DAYS_PER_WEEK, getWeekStart } from '@streamside/domain/dates/week';
+import { timestampSchema } from '@streamside/domain/fields';
+import {
+  getSharedGroupIds,
+  isPersonalSpaceId,
+  type Membership,
+} from '@streamside/domain/groups/group';
+import type { PostRecord } from '@streamside/domain/posts/post';
+import {
+  SHARING_WEEK_COUNT,
+  sharingSummarySchema,
+  sharingWeekSchema,
+} from '@streamside/domain/schedules/sharingMarks';
+
+import { getDocumentRef, parseSnapshot } from '../core/documents';
+
+type Member = Pick<Membership, 'groupId' | 'userId'>;
+
+// One week more than the app shows, which covers every timezone.
+const RETENTION_DAY_COUNT = (SHARING_WEEK_COUNT + 1) * DAYS_PER_WEEK;
+
+function getMembershipRef(firestore: Firestore, { groupId, userId }: Member): DocumentReference {
+  return getDocumentRef(firestore, COLLECTIONS.memberships, createCompositeId(groupId, userId));
+}
+
+export function getSharingWeekRef(
+  firestore: Firestore,
+  groupId: string,
+  localDate: string,
+): DocumentReference {
+  const weekId = createCompositeId(groupId, getWeekStart(localDate));
+  return getDocumentRef(firestore, COLLECTIONS.sharingWeeks, weekId);
+}
+
+export function isMarkableDate(localDate: string): boolean {
+  const today = getLocalDate(Date.now(), 'UTC');
+  return (
+    localDate >= addLocalDays(today, -RETENTION_DAY_COUNT) && localDate <= addLocalDays(today, 1)
+  );
+}
+
+function queryLastSharedPost(firestore: Firestore, { groupId, userId }: Member): Query {
+  return firestore
+    .collection(COLLECTIONS.posts)
+    .where('authorId', '==', userId)
+    .where('status', '==', 'published')
+    .where('targetGroupIds', 'array-contains', groupId)
+    .orderBy('publishedAt', 'desc')
+    .select('publishedAt')
+    .limit(1);
+}
+
+/**
+ * Sets the member's mark of `localDate` from their posts. The query runs outside the transaction,
+ * so a write is checked by another pass, which corrects it if a post changed meanwhile.
+ */
+export async function refreshMark(
+  firestore: Firestore,
+  member: Member,
+  localDate: string,
+): Promise<void> {
+  const { groupId, userId } = member;
+  const posts = await queryLastSharedPost(firestore, member)
+    .where('localDate', '==', localDate)
+    .get();
+  const weekRef = getSharingWeekRef(firestore, groupId, localDate);
+
+  const hasWritten = await firestore.runTransaction(async (transaction) => {
+    const [week, membership] = await transaction.getAll(
+      weekRef,
+      getMembershipRef(firestore, member),
+    );
+    // Without a membership nothing is added, so a late event cannot undo an erasure.
+    const postId = membership?.exists ? posts.docs[0]?.id : undefined;
+    const storedId = parseSnapshot(week, sharingWeekSchema)?.postIds[userId]?.[localDate];
+    if (postId === storedId) return false;
+    transaction.set(
+      weekRef,
+      {
+        groupId,
+        userIds: FieldValue.arrayUnion(userId),
+        postIds: { [userId]: { [localDate]: postId ?? FieldValue.delete() } },
+        expiresAt: parseLocalDate(addLocalDays(getWeekStart(localDate), RETENTION_DAY_COUNT)),
+      },
+      { merge: true },
+    );
+    return true;
+  });
+  if (hasWritten) await refreshMark(firestore, member, localDate);
+}
+
+/** Sets or removes the member's item of the group's summary, and checks it as `refreshMark` does. */
+export async function refreshLastActiveTime(firestore: Firestore, member: Member): Promise<void> {
+  const { groupId, userId } = member;
+  if (isPersonalSpaceId(groupId)) return;
+  const posts = await queryLastSharedPost(firestore, member).get();
+  const sharedAt = timestampSchema.catch(0).parse(posts.docs[0]?.get('publishedAt'));
+  const summaryRef = getDocumentRef(firestore, COLLECTIONS.sharingSummaries, groupId);
+
+  const hasWritten = await firestore.runTransaction(async (transaction) => {
+    const [summary, membership] = await transaction.getAll(
+      summaryRef,
+      getMembershipRef(firestore, member),
+    );
+    const joinedAt = timestampSchema.safeParse(membership?.get('joinedAt')).data;
+    const activeAt = joinedAt === undefined ? undefined : Math.max(joinedAt, sharedAt);
+    if (activeAt === parseSnapshot(summary, sharingSummarySchema)?.lastActiveTimes[userId])
+      return false;
+    const lastActiveTimes = { [userId]: activeAt ?? FieldValue.delete() };
+    transaction.set(summaryRef, { groupId, lastActiveTimes }, { merge: true });
+    return true;
+  });
+  if (hasWritten) await refreshLastActiveTime(firestore, member);
+}
+
+function listSharedGroupIds(post: PostRecord | null): string[] {
+  return post?.status === 'published' ? getSharedGroupIds(post.targetGroupIds) : [];
+}
+
+/** Refreshes each group that the post entered or left. It does no I/O for any other change. */
+export async function updateSharingMarks(
+  firestore: Firestore,
+  before: PostRecord | null,
+  after: PostRecord | null,
+): Promise<void> {
+  const post = after?.status === 'published' ? after : before;
+  if (post?.status !== 'published') return;
+  const beforeIds = listSharedGroupIds(before);
+  const afterIds = listSharedGroupIds(after);
+  const changedIds = [...new Set([...beforeIds, ...afterIds])].filter(
+    (groupId) => beforeIds.includes(groupId) !== afterIds.includes(groupId),
+  );
+  await Promise.all(
+    changedIds.map(async (groupId) => {
+      const member = { groupId, userId: post.authorId };
+      if (isMarkableDate(post.localDate)) await refreshMark(firestore, member, post.localDate);
+      await refreshLastActiveTime(firestore, member);
+    }),
+  );
+}

@@ -1,0 +1,26 @@
+import { parseLocalDate } from '@streamside/domain/dates/localDate';
+import type { Group } from '@streamside/domain/groups/group';
+import { formatPassageRef } from '@streamside/domain/scripture/passage';
+
+import { formatDate } from './dateText';
+import { getCurrentLocale, i18n } from './i18n';
+
+/** "Mark 3:1–12 · Psalm 4:1–8". */
+export function formatPassageRefs(passageRefs: string[]): string {
+  return passageRefs
+    .map((passageRef) => formatPassageRef(passageRef, getCurrentLocale()))
+    .join(' · ');
+}
+
+/** "Tue, Jan 12". */
+export function formatScheduleDate(date: string): string {
+  return formatDate(parseLocalDate(date), 'weekdayMonthDay');
+}
+
+export function formatWeekdayInitial(date: string): string {
+  return i18n.t('schedules.weekdayInitials').charAt(parseLocalDate(date).getDay());
+}
+
+export function formatScheduleName({ isPersonal, name }: Group): string {
+  return isPersonal ? i18n.t('schedules.myShortName') : name;
+}

@@ -1,0 +1,126 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { parseLocalDate } from '@streamside/domain/dates/localDate';
+import { DAYS_PER_WEEK, getWeekStart, listLocalDates } from '@streamside/domain/dates/week';
+import type { Group } from '@streamside/domain/groups/group';
+import {
+  BOOK_PACES,
+  planBookReadings,
+  type BookPlan,
+} from '@streamside/domain/schedules/planBookReadings';
+import { BOOKS, getBookTitle, type BookId } from '@streamside/domain/scripture/books';
+
+import { ScheduleGate } from '@/components/schedules/ScheduleGate';
+import { SchedulePreview } from '@/components/schedules/SchedulePreview';
+import { StartDateRow } from '@/components/schedules/StartDateRow';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { FieldMessage } from '@/components/ui/FieldMessage';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowCard } from '@/components/ui/RowCard';
+import { SPACING } from '@/constants/layout';
+import { useToday } from '@/hooks/core/useClock';
+import { useLocale } from '@/hooks/core/useLocale';
+import { formatDate } from '@/i18n/dateText';
+import { showMenu } from '@/stores/overlayStore';
+import type { ScreenProps } from '@/types/routes';
+
+const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+function BookPlanner({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const today = useToday();
+  const [bookId, setBookId] = useState<BookId>();
+  const [startDate, setStartDate] = useState(today);
+  const [weekdays, setWeekdays] = useState(ALL_WEEKDAYS);
+  const [pace, setPace] = useState<BookPlan['pace']>('verses');
+  const days = useMemo(
+    () => (bookId ? planBookReadings({ bookId, startDate, weekdays, pace }, locale) : []),
+    [bookId, locale, pace, startDate, weekdays],
+  );
+
+  function openBookMenu(): void {
+    showMenu({
+      title: t('schedules.book.choose'),
+      actions: BOOKS.map(({ id }) => ({
+        label: getBookTitle(id, locale),
+        isSelected: id === bookId,
+        onPress: () => setBookId(id),
+      })),
+    });
+  }
+
+  function toggleWeekday(weekday: number): void {
+    setWeekdays(
+      weekdays.includes(weekday)
+        ? weekdays.filter((other) => other !== weekday)
+        : [...weekdays, weekday],
+    );
+  }
+
+  return (
+    <SchedulePreview title={t('schedules.book.action')} group={group} days={days}>
+      <RowCard>
+        <ListRow
+          icon="book-outline"
+          title={t('schedules.book.book')}
+          value={bookId ? getBookTitle(bookId, locale) : t('schedules.book.choose')}
+          hasChevron
+          onPress={openBookMenu}
+        />
+        <StartDateRow date={startDate} onChange={setStartDate} />
+      </RowCard>
+      <View style={styles.field}>
+        <AppText variant="secondary" weight="semibold">
+          {t('schedules.book.weekdays')}
+        </AppText>
+        <View style={styles.chips}>
+          {listLocalDates(getWeekStart(today), DAYS_PER_WEEK).map((date, weekday) => (
+            <Chip
+              key={date}
+              role="checkbox"
+              label={formatDate(parseLocalDate(date), 'shortWeekday')}
+              isSelected={weekdays.includes(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+            />
+          ))}
+        </View>
+        {weekdays.length === 0 && (
+          <FieldMessage errorMessage={t('schedules.book.weekdayRequired')} />
+        )}
+      </View>
+      <View style={styles.field}>
+        <AppText variant="secondary" weight="semibold">
+          {t('schedules.book.pace')}
+        </AppText>
+        <View role="radiogroup" style={styles.chips}>
+          {BOOK_PACES.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`schedules.book.${option}`)}
+              isSelected={option === pace}
+              onPress={() => setPace(option)}
+            />
+          ))}
+        </View>
+      </View>
+    </SchedulePreview>
+  );
+}
+
+export function ScheduleBookScreen({ route }: ScreenProps<'ScheduleBook'>): ReactElement {
+  return (
+    <ScheduleGate groupId={route.params.groupId}>
+      {(group) => <BookPlanner group={group} />}
+    </ScheduleGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
