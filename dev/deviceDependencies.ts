@@ -1,11 +1,13 @@
 import Constants from 'expo-constants';
 
 import type { AppDependencies } from '@/platform/appDependencies';
+import { nativeBiometrics } from '@/platform/biometrics';
 import { nativeFileStore } from '@/platform/fileStore';
 import { createKeyValueStorage } from '@/platform/keyValueStorage';
 import { createNativeNotifier } from '@/platform/localNotifier';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
-import { createSecurePersistence } from '@/platform/secureStorage';
+import { nativePdfPrinter } from '@/platform/pdfPrinter';
+import { createSecurePersistence, createSecureStorage } from '@/platform/secureStorage';
 import { nativeShareSheet } from '@/platform/shareSheet';
 import { nativeSystemUi } from '@/platform/systemUi';
 
@@ -32,6 +34,9 @@ export function createDeviceDependencies(): AppDependencies {
         : createFirestoreMediaStore(firebaseClient, nativeFileStore),
     localNotifier: createNativeNotifier(),
     fileStore: nativeFileStore,
+    secureStorage: createSecureStorage(storage),
+    biometrics: nativeBiometrics,
+    pdfPrinter: nativePdfPrinter,
     shareSheet: nativeShareSheet,
     systemUi: nativeSystemUi,
   };

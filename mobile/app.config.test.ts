@@ -24,18 +24,19 @@ beforeAll(() => {
 });
 
 describe('the iOS config', () => {
-  it('asks for neither the microphone nor Face ID', () => {
+  it('does not ask for the microphone', () => {
     expect(infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
-    expect(infoPlist).not.toHaveProperty('NSFaceIDUsageDescription');
   });
 
-  it.each(['CFBundleDisplayName', 'NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'])(
-    'has %s in both languages',
-    (key) => {
-      expect(infoPlist[key]).toContain('Streamside');
-      expect(config.locales.ko.ios[key]).toMatch(/[가-힣]/);
-    },
-  );
+  it.each([
+    'CFBundleDisplayName',
+    'NSCameraUsageDescription',
+    'NSFaceIDUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ])('has %s in both languages', (key) => {
+    expect(infoPlist[key]).toContain('Streamside');
+    expect(config.locales.ko.ios[key]).toMatch(/[가-힣]/);
+  });
 
   it('has the entitlement for Sign in with Apple', () => {
     expect(config.ios.entitlements['com.apple.developer.applesignin']).toEqual(['Default']);

@@ -25,6 +25,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
     plugins: [
       ...(config.plugins ?? []),
       './plugins/withAsyncStorageSize',
+      './plugins/withRecentsCover',
       'expo-apple-authentication',
       'expo-image',
       ['@react-native-google-signin/google-signin', { iosUrlScheme: getGoogleUrlScheme() }],

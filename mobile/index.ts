@@ -7,15 +7,17 @@ import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
 import { App } from '@/App';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { defineBackgroundTask } from '@/platform/backgroundTask';
+import { nativeBiometrics } from '@/platform/biometrics';
 import { nativeFileStore } from '@/platform/fileStore';
 import { createFirebaseClient } from '@/platform/firebaseClient';
 import { createKeyValueStorage } from '@/platform/keyValueStorage';
 import { createNativeNotifier } from '@/platform/localNotifier';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 import { createNativeCredentialProvider } from '@/platform/nativeCredentialProvider';
+import { nativePdfPrinter } from '@/platform/pdfPrinter';
 import { nativePushGateway } from '@/platform/pushGateway';
 import { readReleaseConfig } from '@/platform/releaseConfig';
-import { createSecurePersistence } from '@/platform/secureStorage';
+import { createSecurePersistence, createSecureStorage } from '@/platform/secureStorage';
 import { createSentryErrorReporter } from '@/platform/sentryErrorReporter';
 import { nativeShareSheet } from '@/platform/shareSheet';
 import { nativeSystemUi } from '@/platform/systemUi';
@@ -42,6 +44,9 @@ const dependencies: AppDependencies = {
   pushGateway: nativePushGateway,
   localNotifier: createNativeNotifier(),
   fileStore: nativeFileStore,
+  secureStorage: createSecureStorage(storage),
+  biometrics: nativeBiometrics,
+  pdfPrinter: nativePdfPrinter,
   shareSheet: nativeShareSheet,
   systemUi: nativeSystemUi,
   operatorConfig,

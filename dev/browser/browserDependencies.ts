@@ -40,6 +40,16 @@ export function createBrowserDependencies(): AppDependencies {
     ),
     fileStore,
     mediaStore: createFirestoreMediaStore(firebaseClient, fileStore),
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      removeItem: async (key) => localStorage.removeItem(key),
+    },
+    // A browser makes a PDF only through its print dialog, so the preview downloads the page.
+    pdfPrinter: {
+      printToFile: (html) =>
+        fileStore.writeBytes('cache', 'print.html', new TextEncoder().encode(html)),
+    },
     shareSheet: {
       shareText: async (message) => console.info('Shared text:', message),
       async shareFile(uri) {

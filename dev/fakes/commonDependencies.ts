@@ -1,5 +1,6 @@
 import type { AppDependencies } from '@/platform/appDependencies';
 
+import { createFakeBiometrics } from './fakeBiometrics';
 import { createFakeCredentialProvider } from './fakeCredentialProvider';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakePushGateway } from './fakePushGateway';
@@ -11,6 +12,7 @@ export function createCommonDependencies() {
   return {
     appVersion: appJson.expo.version,
     credentialProvider: createFakeCredentialProvider(),
+    biometrics: createFakeBiometrics(),
     pushGateway: createFakePushGateway(),
     localNotifier: createFakeNotifier(),
     errorReporter: { reportError: console.error },

@@ -13,6 +13,7 @@ import { AppStoreContext, ThemeContext } from '@/hooks/core/appContexts';
 import { useAppStartup } from '@/hooks/core/useAppStartup';
 import { useAppTheme } from '@/hooks/core/useAppTheme';
 import { i18n } from '@/i18n/i18n';
+import { AppLockGate } from '@/navigation/AppLockGate';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppDependencies } from '@/platform/appDependencies';
 import type { AppStore } from '@/stores/appStore';
@@ -27,10 +28,12 @@ function ThemedApp({ appStore }: { appStore: AppStore }): ReactElement {
     <AppStoreContext value={appStore}>
       <ThemeContext value={theme}>
         <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
-        <CrashBoundary>
-          <RootNavigator />
-        </CrashBoundary>
-        <ToastHost />
+        <AppLockGate>
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
+          <ToastHost />
+        </AppLockGate>
       </ThemeContext>
     </AppStoreContext>
   );

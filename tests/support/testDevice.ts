@@ -6,7 +6,7 @@ import { terminate } from 'firebase/firestore';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { createKeyValueStorage } from '@/platform/keyValueStorage';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
-import { createSecurePersistence } from '@/platform/secureStorage';
+import { createSecurePersistence, createSecureStorage } from '@/platform/secureStorage';
 import { createAppStore } from '@/stores/appStore';
 
 import { registerCleanup } from './cleanup';
@@ -40,10 +40,16 @@ export async function createTestDevice(
 ) {
   const proxy = await createNetworkProxy();
   const appName = randomUUID();
+  const fileStore = createMemoryFileStore();
   const fakes = {
     ...createCommonDependencies(),
     errorReporter: { reportError: jest.fn() },
-    fileStore: createMemoryFileStore(),
+    fileStore,
+    pdfPrinter: {
+      printToFile: jest.fn((html: string) =>
+        fileStore.writeBytes('cache', 'print.pdf', new TextEncoder().encode(html)),
+      ),
+    },
     shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     systemUi: { applyTheme: jest.fn(async () => {}), openAppSettings: jest.fn(async () => {}) },
   };
@@ -62,7 +68,13 @@ export async function createTestDevice(
       appName,
     });
     const mediaStore = createFirestoreMediaStore(firebaseClient, fakes.fileStore);
-    const defaults = { ...fakes, firebaseClient, mediaStore, storage };
+    const defaults = {
+      ...fakes,
+      firebaseClient,
+      mediaStore,
+      storage,
+      secureStorage: createSecureStorage(storage),
+    };
     dependencies = {
       ...defaults,
       ...(typeof overrides === 'function' ? overrides(defaults, proxy.ports.firestore) : overrides),

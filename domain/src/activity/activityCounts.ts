@@ -22,8 +22,8 @@ export function createEmptyMonthCounts(): MonthCounts {
 }
 
 /** A post and its shared copies count once, on the earliest of their days. */
-function removeCopies(posts: CountedPost[]): CountedPost[] {
-  const earliestBySource = new Map<string, CountedPost>();
+export function removeCopies<Item extends CountedPost>(posts: Item[]): Item[] {
+  const earliestBySource = new Map<string, Item>();
   for (const post of posts) {
     const sourceId = post.sourcePostId ?? post.id;
     const earliest = earliestBySource.get(sourceId);

@@ -2,6 +2,7 @@ import { subMonths } from 'date-fns/subMonths';
 
 import { parseLocalDate, toLocalDate } from '../dates/localDate';
 import { getMonth } from '../dates/month';
+import { groupByKey } from '../groupByKey';
 import { memoizeByIdentity } from '../memoize';
 import type { Post } from '../posts/post';
 import { getPostTexts, getPostTopic } from '../posts/postContent';
@@ -41,16 +42,9 @@ export function listEntries(posts: Post[], filter: JournalFilter = 'all'): Post[
 }
 
 /** By `yyyy-MM`. Months and their entries are latest first. */
-export const groupEntriesByMonth = memoizeByIdentity((posts: Post[]) => {
-  const entriesByMonth = new Map<string, Post[]>();
-  for (const post of listEntries(posts)) {
-    const month = getMonth(post.localDate);
-    const entries = entriesByMonth.get(month) ?? [];
-    entries.push(post);
-    entriesByMonth.set(month, entries);
-  }
-  return entriesByMonth;
-});
+const groupEntriesByMonth = memoizeByIdentity((posts: Post[]) =>
+  groupByKey(listEntries(posts), (post) => getMonth(post.localDate)),
+);
 
 /** Undefined when that month lacks the day, as February lacks the 30th. */
 function findPostMonthsAgo(posts: Post[], today: string, monthCount: number): Post | undefined {

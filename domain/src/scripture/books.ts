@@ -88,3 +88,8 @@ export function getBookName(bookId: BookId, locale: Locale): string {
 export function getBookTitle(bookId: BookId, locale: Locale): string {
   return bookId === 'Ps' && locale === 'en' ? 'Psalms' : getBookName(bookId, locale);
 }
+
+/** `Gen` or `창`. The OSIS id serves as the English one. */
+export function getBookAbbreviation(bookId: BookId, locale: Locale): string {
+  return (locale === 'ko' && BOOKS_BY_ID.get(bookId)?.koAbbreviation) || bookId;
+}

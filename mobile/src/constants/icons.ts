@@ -10,3 +10,8 @@ export const TOPIC_ICONS = {
   thanks: 'sunny',
   prayer: 'flame',
 } as const satisfies Record<PostTopic, IconName>;
+
+export const BIOMETRIC_ICONS = {
+  face: 'scan-outline',
+  fingerprint: 'finger-print',
+} as const satisfies Record<string, IconName>;

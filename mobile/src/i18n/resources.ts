@@ -3,6 +3,8 @@ import type { Locale } from '@streamside/domain/fields';
 import { accounts, auth, settings, setup } from './messages/accounts';
 import { activity } from './messages/activity';
 import { audience } from './messages/audience';
+import { appLock } from './messages/appLock';
+import { review } from './messages/review';
 import { comments, reactions } from './messages/comments';
 import { common, dates } from './messages/common';
 import { conversations } from './messages/conversations';
@@ -23,6 +25,7 @@ const AREAS = {
   accounts,
   activity,
   alerts,
+  appLock,
   audience,
   auth,
   comments,
@@ -45,6 +48,7 @@ const AREAS = {
   reactions,
   restrictions,
   schedules,
+  review,
   scripture,
   settings,
   setup,

@@ -1,8 +1,12 @@
+import { AppLockScreen } from '@/screens/accounts/AppLockScreen';
 import { DeleteAccountScreen } from '@/screens/accounts/DeleteAccountScreen';
 import { LinkEmailCodeScreen, LinkEmailScreen } from '@/screens/accounts/EmailScreens';
 import { PolicyScreen } from '@/screens/accounts/PolicyScreen';
 import { SettingsScreen } from '@/screens/accounts/SettingsScreen';
+import { BookCoverageScreen } from '@/screens/activity/BookCoverageScreen';
+import { BookEntriesScreen } from '@/screens/activity/BookEntriesScreen';
 import { DayDetailScreen } from '@/screens/activity/DayDetailScreen';
+import { MonthReviewScreen } from '@/screens/activity/MonthReviewScreen';
 import { NewMessageScreen } from '@/screens/conversations/NewMessageScreen';
 import { ThreadScreen } from '@/screens/conversations/ThreadScreen';
 import { GroupDetailScreen } from '@/screens/groups/GroupDetailScreen';
@@ -34,7 +38,10 @@ import { TabNavigator } from './TabNavigator';
 export const MEMBER_SCREENS: ScreenMap = {
   Tabs: TabNavigator,
   AnswerPrayer: AnswerPrayerScreen,
+  AppLock: AppLockScreen,
   BlockedUsers: BlockedUsersScreen,
+  BookCoverage: BookCoverageScreen,
+  BookEntries: BookEntriesScreen,
   DayDetail: DayDetailScreen,
   DeleteAccount: DeleteAccountScreen,
   EditProfile: EditProfileScreen,
@@ -49,6 +56,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   LinkEmail: LinkEmailScreen,
   LinkEmailCode: LinkEmailCodeScreen,
   MeditationComposer: MeditationComposerScreen,
+  MonthReview: MonthReviewScreen,
   NewMessage: NewMessageScreen,
   NoteEditor: NoteEditorScreen,
   Notifications: NotificationsScreen,

@@ -1,3 +1,6 @@
+import type { ReactNativeAsyncStorage } from 'firebase/auth';
+
+import type { Biometrics } from './biometrics';
 import type { CredentialProvider } from './credentialProvider';
 import type { ErrorReporter } from './errorReporter';
 import type { FileStore } from './fileStore';
@@ -5,6 +8,7 @@ import type { FirebaseClient } from './firebaseClient';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocalNotifier } from './localNotifier';
 import type { MediaStore } from './mediaStore';
+import type { PdfPrinter } from './pdfPrinter';
 import type { PushGateway } from './pushGateway';
 import type { ShareSheet } from './shareSheet';
 import type { SystemUi } from './systemUi';
@@ -21,6 +25,10 @@ export interface AppDependencies {
   appVersion: string;
   firebaseClient: FirebaseClient;
   storage: KeyValueStorage;
+  /** The keychain or keystore. */
+  secureStorage: ReactNativeAsyncStorage;
+  biometrics: Biometrics;
+  pdfPrinter: PdfPrinter;
   credentialProvider: CredentialProvider;
   mediaStore: MediaStore;
   pushGateway: PushGateway;

@@ -6,6 +6,8 @@ import {
 } from 'expo-image-picker';
 import { z } from 'zod';
 
+import { runSystemPrompt } from './systemPrompt';
+
 export type ImageSource = 'library' | 'camera';
 
 type PickResult = { status: 'picked'; uris: string[] } | { status: 'denied' };
@@ -27,11 +29,11 @@ function launchPicker(source: ImageSource, maxCount: number): Promise<ImagePicke
  * empty when the user cancels, and can exceed `maxCount` on Android pickers that have no limit.
  */
 export async function pickImages(source: ImageSource, maxCount: number): Promise<PickResult> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+  if (source === 'camera' && !(await runSystemPrompt(requestCameraPermissionsAsync)).granted) {
     return { status: 'denied' };
   }
   try {
-    const { assets } = await launchPicker(source, maxCount);
+    const { assets } = await runSystemPrompt(() => launchPicker(source, maxCount));
     return { status: 'picked', uris: (assets ?? []).map(({ uri }) => uri) };
   } catch (error) {
     if (permissionErrorSchema.safeParse(error).success) return { status: 'denied' };

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { alertSubjectSchema, type AlertSubject } from '@streamside/domain/notifications/alert';
 
 import { registerBackgroundTask, unregisterBackgroundTask } from './backgroundTask';
+import { runSystemPrompt } from './systemPrompt';
 
 /** `undetermined` means that the system would still show its prompt. */
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
@@ -108,7 +109,7 @@ export function createNativeNotifier(): LocalNotifier {
     async requestPermission(channelNames) {
       // Android 13 shows no prompt until the app has a channel.
       await createChannels(channelNames);
-      return toPermission(await Notifications.requestPermissionsAsync());
+      return toPermission(await runSystemPrompt(Notifications.requestPermissionsAsync));
     },
 
     async activate(channelNames) {

@@ -21,6 +21,7 @@ import type {
   CredentialProvider,
   ProviderCredential,
 } from './credentialProvider';
+import { runSystemPrompt } from './systemPrompt';
 
 export interface GoogleClientIds {
   webClientId: string;
@@ -55,7 +56,7 @@ async function requestAppleCredential(): Promise<ProviderCredential | null> {
 
 async function requestGoogleCredential(): Promise<ProviderCredential | null> {
   await GoogleSignin.hasPlayServices();
-  const response = await GoogleSignin.signIn();
+  const response = await runSystemPrompt(() => GoogleSignin.signIn());
   if (response.type === 'cancelled') return null;
   // Otherwise Android would reuse this account for the next person, without showing the chooser.
   await GoogleSignin.signOut();

@@ -1,6 +1,8 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { runSystemPrompt } from './systemPrompt';
+
 export interface ShareSheet {
   shareText(message: string): Promise<void>;
   shareFile(uri: string, mimeType: string): Promise<void>;
@@ -8,7 +10,7 @@ export interface ShareSheet {
 
 export const nativeShareSheet: ShareSheet = {
   async shareText(message) {
-    await Share.share({ message });
+    await runSystemPrompt(() => Share.share({ message }));
   },
-  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  shareFile: (uri, mimeType) => runSystemPrompt(() => shareAsync(uri, { mimeType })),
 };

@@ -9,6 +9,7 @@ import type { AppDependencies } from '@/platform/appDependencies';
 import { signOutUser, subscribeToUserId } from '@/services/accounts/authState';
 import { clearNotifications } from '@/services/notifications/notifierQueue';
 
+import { getAppLockKey } from './accounts/appLockStore';
 import { cleanUpFormerUsers, eraseUserData } from './accounts/formerUsers';
 import { createSignedOutState, loadDeviceStore, type DeviceStore } from './deviceStore';
 import { clearOverlays, showToast } from './overlayStore';
@@ -101,6 +102,8 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
       const { userId } = device.getState();
       await scheduleSwitch(null);
       await signOutUser(firebaseClient);
+      // Only now, so that closing the app during a sign-out cannot leave it signed in and unlocked.
+      if (userId !== null) await dependencies.secureStorage.removeItem(getAppLockKey(userId));
       if (userId !== null && options?.isAccountDeleted) await eraseUserData(dependencies, userId);
     },
 

@@ -13,6 +13,7 @@ import { listenToBlockedUserIds } from '@/services/profiles/relationships';
 import { createQueryClient } from '@/services/storage/queryClient';
 import { createQueryPersister } from '@/services/storage/queryPersister';
 
+import { createAppLockStore, type AppLockStore } from './accounts/appLockStore';
 import { createUserDocumentStore, type UserDocumentStore } from './accounts/userDocumentStore';
 import { createCommentStore, type CommentStore } from './comments/commentStore';
 import { createReactionStore, type ReactionStore } from './comments/reactionStore';
@@ -32,6 +33,7 @@ const MIRROR_LOAD_DELAY_MS = 500;
 
 /** Everything that belongs to one signed-in user. It is created at sign-in and never shared. */
 export interface Session extends StoreContext {
+  appLock: AppLockStore;
   settings: UserDocumentStore<UserSettings>;
   notificationPrefs: UserDocumentStore<NotificationPrefs>;
   groups: LiveQuery<Group[]>;
@@ -87,14 +89,16 @@ export async function createSession(
     z.array(z.string()),
     listenToBlockedUserIds,
   );
-  const [settings, notificationPrefs, unsentTexts, posts, notes, comments] = await Promise.all([
-    createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
-    createUserDocumentStore(context, COLLECTIONS.notificationPrefs, notificationPrefsSchema),
-    createRecordStore(context, 'data', 'unsent-texts', z.string()),
-    createPostStore(context),
-    createNoteStore(context),
-    createCommentStore(context),
-  ]);
+  const [appLock, settings, notificationPrefs, unsentTexts, posts, notes, comments] =
+    await Promise.all([
+      createAppLockStore(context),
+      createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
+      createUserDocumentStore(context, COLLECTIONS.notificationPrefs, notificationPrefsSchema),
+      createRecordStore(context, 'data', 'unsent-texts', z.string()),
+      createPostStore(context),
+      createNoteStore(context),
+      createCommentStore(context),
+    ]);
   const messages = await createMessageStore(context, { settings, blockedUserIds, unsentTexts });
   const liveStores = {
     standing,
@@ -117,6 +121,7 @@ export async function createSession(
   return {
     ...context,
     ...liveStores,
+    appLock,
     posts,
     reactions: createReactionStore(context, posts),
     comments,

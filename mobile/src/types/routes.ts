@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { JournalFilter } from '@streamside/domain/journal/journalPosts';
 import type { ReportTarget } from '@streamside/domain/moderation/report';
+import type { BookId } from '@streamside/domain/scripture/books';
 
 export type TabParamList = {
   Feed: undefined;
@@ -53,6 +54,10 @@ export type RootStackParamList = {
   EditProfile: undefined;
 
   Export: undefined;
+  BookCoverage: undefined;
+  BookEntries: { bookId: BookId };
+  MonthReview: { month: string };
+  AppLock: undefined;
   NoteEditor: { noteId: string } | undefined;
   DayDetail: { localDate: string };
 

@@ -9,7 +9,6 @@ import {
   listEntries,
   type JournalFilter,
 } from '@streamside/domain/journal/journalPosts';
-import type { Post } from '@streamside/domain/posts/post';
 
 import { TOPIC_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
@@ -18,9 +17,8 @@ import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useToday } from '@/hooks/core/useClock';
 import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 
-import { EntryList } from './EntryList';
-import { JournalRow } from './JournalRow';
 import { MemoryCard } from './MemoryCard';
+import { PostEntryList } from './PostEntryList';
 import { WriteButton } from '../posts/WriteButton';
 import { Chip, ChipRow } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -30,13 +28,10 @@ interface EntriesSectionProps {
   onChangeFilter(filter: JournalFilter): void;
 }
 
-const getPostDate = (post: Post): string => post.localDate;
-const renderPost = (post: Post): ReactElement => <JournalRow post={post} />;
-
 /** Every post that the user wrote, shared or not. */
 export function EntriesSection({ filter, onChangeFilter }: EntriesSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { userId, posts } = useSession();
+  const { userId } = useSession();
   const navigation = useAppNavigation();
   const today = useToday();
   const ownPosts = useOwnPosts(({ publishedPosts }) => publishedPosts);
@@ -66,12 +61,11 @@ export function EntriesSection({ filter, onChangeFilter }: EntriesSectionProps):
 
   return (
     <>
-      <EntryList
+      <PostEntryList
         label={t('journal.entries')}
-        mirror={posts.mirror}
+
         items={listEntries(ownPosts, filter)}
-        getLocalDate={getPostDate}
-        renderEntry={renderPost}
+
         header={
           <View style={styles.header}>
             <ChipRow>

@@ -31,7 +31,7 @@ import { Skeleton } from '../ui/Skeleton';
 /** The list lays out every row that it is given, so it is given more as the user scrolls. */
 const PAGE_SIZE = 50;
 
-interface EntryListProps<Item> {
+export interface EntryListProps<Item> {
   label: string;
   /** The source of the items. It syncs whenever the screen gains focus. */
   mirror: Pick<Mirror<unknown>, 'status' | 'syncRecords'>;

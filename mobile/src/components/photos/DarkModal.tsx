@@ -5,7 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { createTheme } from '@/constants/theme';
+import { useAppLockState, useIsAppConcealed } from '@/hooks/accounts/useAppLock';
 import { ThemeContext, useAppStore } from '@/hooks/core/appContexts';
+
+import { AppCover } from '../accounts/AppCover';
 
 interface DarkModalProps {
   /** Called for Android's back button and the screen reader's escape gesture. */
@@ -17,8 +20,13 @@ interface DarkModalProps {
 export function DarkModal({ onClose, children }: DarkModalProps): ReactElement {
   const display = useStore(useAppStore().device, (state) => state.display);
   const theme = useMemo(() => createTheme('dark', display), [display]);
+  const isLocked = useAppLockState((state) => state.isLocked);
+  const isConcealed = useIsAppConcealed();
+
+  // A modal is drawn above the app's root, and so above the lock screen and the cover.
   return (
     <Modal
+      visible={!isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,6 +37,7 @@ export function DarkModal({ onClose, children }: DarkModalProps): ReactElement {
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView aria-modal onAccessibilityEscape={onClose} style={styles.root}>
         <ThemeContext value={theme}>{children}</ThemeContext>
+        {isConcealed && <AppCover />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { Emblem } from './Emblem';
 import { IconTile } from './IconTile';
-import { Illustration } from './Illustration';
 
 interface EmptyStateProps {
   title: string;
@@ -21,13 +21,7 @@ interface EmptyStateProps {
 export function EmptyState({ title, message, icon, actions = [] }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      {icon ? (
-        <IconTile icon={icon} size={64} />
-      ) : (
-        <View style={styles.picture}>
-          <Illustration crop="emblem" />
-        </View>
-      )}
+      {icon ? <IconTile icon={icon} size={64} /> : <Emblem />}
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -57,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: SPACING.xxxl,
   },
-  picture: { width: 112, height: 112, borderRadius: RADIUS.pill, overflow: 'hidden' },
+
   title: { marginTop: SPACING.sm },
   message: { maxWidth: 320 },
   actions: {

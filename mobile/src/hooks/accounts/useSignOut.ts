@@ -6,7 +6,13 @@ import { clearPushToken } from '@/tasks/pushToken';
 import { useAppStore, useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
 
-export function useSignOut(): { isPending: boolean; confirmSignOut(): Promise<void> } {
+interface SignOut {
+  isPending: boolean;
+  signOut(): Promise<boolean>;
+  confirmSignOut(): Promise<void>;
+}
+
+export function useSignOut(): SignOut {
   const { t } = useTranslation();
   const appStore = useAppStore();
   const session = useSession();
@@ -27,5 +33,5 @@ export function useSignOut(): { isPending: boolean; confirmSignOut(): Promise<vo
     if (isConfirmed) await signOut.run();
   }
 
-  return { isPending: signOut.isPending, confirmSignOut };
+  return { isPending: signOut.isPending, signOut: signOut.run, confirmSignOut };
 }

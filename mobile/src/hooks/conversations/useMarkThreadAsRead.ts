@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import type { Message } from '@streamside/domain/conversations/message';
 
 import { useSession } from '../core/appContexts';
+import { useIsScreenVisible } from '../core/useIsScreenVisible';
 
 const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(listener);
 const isAppFocused = () => focusManager.isFocused();
@@ -15,7 +15,7 @@ export function useMarkThreadAsRead(
   newestMessage: Message | undefined,
 ): void {
   const { readMarks } = useSession().messages;
-  const isScreenFocused = useIsFocused();
+  const isScreenFocused = useIsScreenVisible();
   const isInForeground = useSyncExternalStore(subscribeToAppFocus, isAppFocused);
   const sentAt = newestMessage?.sentAt;
 

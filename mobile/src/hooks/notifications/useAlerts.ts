@@ -12,7 +12,7 @@ import { useReminderOffer } from './useReminderOffer';
 import { useReminderSchedule } from './useReminderSchedule';
 import { useSession } from '../core/appContexts';
 
-function useNotificationTaps(): void {
+export function useNotificationTaps(): void {
   const { localNotifier } = useSession().dependencies;
   const navigation = use(NavigationContainerRefContext);
   useEffect(
@@ -33,7 +33,9 @@ function useLiveAlerts(isPermitted: boolean): void {
   const areBlocksKnown = useStore(session.blockedUserIds.state, ({ data }) => data !== undefined);
   useEffect(() => {
     if (!isPermitted || !areBlocksKnown) return;
-    return startLiveAlerts(session, () => navigation?.getCurrentRoute());
+    return startLiveAlerts(session, () =>
+      session.appLock.state.getState().isLocked ? undefined : navigation?.getCurrentRoute(),
+    );
   }, [areBlocksKnown, isPermitted, navigation, session]);
 }
 
@@ -59,5 +61,4 @@ export function useAlerts(): void {
   useReminderSchedule();
   useLiveAlerts(isPermitted);
   usePushToken(isPermitted);
-  useNotificationTaps();
 }

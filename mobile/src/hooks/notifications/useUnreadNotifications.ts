@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
@@ -11,6 +10,7 @@ import {
 
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';
+import { useIsScreenVisible } from '../core/useIsScreenVisible';
 import { useLiveQuery } from '../core/useLiveQuery';
 
 const NO_NOTIFICATIONS: ActivityNotification[] = [];
@@ -22,7 +22,7 @@ export function useUnreadNotifications(): ActivityNotification[] {
 /** Marks `notifications` as read while the screen is focused and the device is online. */
 export function useMarkNotificationsAsRead(notifications: ActivityNotification[]): void {
   const session = useSession();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenVisible();
   const isOnline = useIsOnline();
   const joinedIds = notifications.map(({ id }) => id).join();
 

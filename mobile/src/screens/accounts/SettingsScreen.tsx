@@ -13,11 +13,13 @@ import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useAppLockState } from '@/hooks/accounts/useAppLock';
 import { useSignOut } from '@/hooks/accounts/useSignOut';
 import type { ScreenProps } from '@/types/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
+  const hasAppLock = useAppLockState(({ record }) => record !== null);
   const signOut = useSignOut();
 
   return (
@@ -36,6 +38,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </SettingsSection>
         <SettingsSection title={t('settings.privacy')}>
           <RowCard>
+            <ListRow
+              icon="lock-closed-outline"
+              title={t('appLock.title')}
+              value={t(hasAppLock ? 'appLock.on' : 'appLock.off')}
+              hasChevron
+              onPress={() => navigation.navigate('AppLock')}
+            />
             <ListRow
               icon="ban-outline"
               title={t('settings.blockedUsers')}

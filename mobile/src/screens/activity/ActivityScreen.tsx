@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getMonth, shiftMonth } from '@streamside/domain/dates/month';
 
 import { AttendanceCalendar } from '@/components/activity/AttendanceCalendar';
+import { LookingBack } from '@/components/activity/LookingBack';
 import { MonthlyChart } from '@/components/activity/MonthlyChart';
 import { StreakCard } from '@/components/activity/StreakCard';
 import { MyProfileButton } from '@/components/profiles/ProfileLink';
@@ -32,6 +33,7 @@ function ActivityContent({ activity }: { activity: ActivityRecord }): ReactEleme
         onMoveMonth={(monthDelta) => setMonthOffset(monthOffset + monthDelta)}
       />
       <MonthlyChart activity={activity} month={month} />
+      <LookingBack month={month} />
       <Caption isCentered>{t('activity.onlyYou')}</Caption>
     </View>
   );

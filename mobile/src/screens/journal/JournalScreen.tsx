@@ -42,6 +42,11 @@ export function JournalScreen({ route, navigation }: JournalScreenProps): ReactE
           icon: 'share-outline',
           onPress: () => navigate('Export'),
         },
+        {
+          label: t('appLock.title'),
+          icon: 'lock-closed-outline',
+          onPress: () => navigate('AppLock'),
+        },
       ],
     });
   }
