@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
+import createAppConfig from './app.config';
+
 let config;
 let infoPlist;
 let androidResults;
@@ -71,6 +73,24 @@ describe('the Android config', () => {
     expect(androidResults.gradleProperties).toContainEqual(
       expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '256' }),
     );
+  });
+});
+
+describe('Sentry’s build plugin', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['absent without SENTRY_ORG', '', false],
+    ['present with SENTRY_ORG', 'church', true],
+  ])('is %s', (_description, organization, isExpected) => {
+    jest.replaceProperty(process, 'env', {
+      EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'client',
+      SENTRY_ORG: organization,
+    });
+
+    const { plugins } = createAppConfig({ config: {} });
+
+    expect(plugins.flat().includes('@sentry/react-native')).toBe(isExpected);
   });
 });
 

@@ -7,6 +7,12 @@ function getGoogleUrlScheme(): string {
   return clientId.split('.').reverse().join('.');
 }
 
+/** The plugin uploads source maps in a native build, and a failed upload fails that build. */
+function getSentryPlugins(): NonNullable<ExpoConfig['plugins']> {
+  const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+  return organization ? [['@sentry/react-native', { organization, project }]] : [];
+}
+
 /** Adds the images and the release-only services to app.json, which the dev app shares. */
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   return {
@@ -29,10 +35,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
       'expo-apple-authentication',
       'expo-image',
       ['@react-native-google-signin/google-signin', { iosUrlScheme: getGoogleUrlScheme() }],
-      [
-        '@sentry/react-native',
-        { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
-      ],
+      ...getSentryPlugins(),
       ['expo-notifications', { icon: './assets/notification-icon.png', color: '#5B54B8' }],
       [
         'expo-splash-screen',

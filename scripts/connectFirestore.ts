@@ -13,6 +13,9 @@ export async function connectFirestore(projectId: string): Promise<Firestore> {
   }
   const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
   if (emulatorHost) {
+    // Auth follows, so that a command never mixes emulated data with real users.
+    const { host, port } = firebaseJson.emulators.auth;
+    process.env.FIREBASE_AUTH_EMULATOR_HOST ??= `${host}:${port}`;
     process.env.METADATA_SERVER_DETECTION = 'none';
     // The Admin SDK would retry an emulator that is not running for minutes.
     const signal = AbortSignal.timeout(EMULATOR_TIMEOUT_MS);

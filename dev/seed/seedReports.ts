@@ -8,7 +8,10 @@ import {
   getTimestampMinutesAgo,
   type SeedStep,
 } from './community';
-import { writeGroupReports } from '../../functions/src/moderation/groupReports';
+import {
+  createSubmission,
+  storeSubmission,
+} from '../../functions/src/moderation/reportSubmissions';
 
 export const REPORTED_COMMENT_BODY: Record<Locale, string> = {
   en: 'Amen! By the way, I’m selling vitamin sets at half price this week. Message me for the link.',
@@ -17,15 +20,21 @@ export const REPORTED_COMMENT_BODY: Record<Locale, string> = {
 
 /** Two open reports in the small group: a prayer request, and a comment that advertises. */
 export const seedReports: SeedStep = async (firestore, community) => {
+  const reporterId = getSeedUserId(community, 'minjun');
   const groupIds = [getSeedGroupId(community, 'tuesday')];
   const posts = firestore.collection(COLLECTIONS.posts);
 
   const prayerRef = posts.doc(getSeedPostId(community, 1));
   const prayerAuthorId = getSeedUserId(community, 'daniel');
-  await writeGroupReports(
+  const prayerTarget = { type: 'post', userId: prayerAuthorId, postId: prayerRef.id } as const;
+  const prayerTexts = [(await prayerRef.get()).get('body')];
+  await storeSubmission(
     firestore,
-    { target: { type: 'post', userId: prayerAuthorId, postId: prayerRef.id }, reason: 'privacy' },
-    { groupIds, path: prayerRef.path },
+    createSubmission(
+      reporterId,
+      { target: prayerTarget, reason: 'privacy', details: '' },
+      { groupIds, path: prayerRef.path, texts: prayerTexts, photoKeys: [] },
+    ),
   );
 
   const postId = getSeedPostId(community, 3);
@@ -40,9 +49,14 @@ export const seedReports: SeedStep = async (firestore, community) => {
     editedAt: null,
     deletedAt: null,
   });
-  await writeGroupReports(
+  const commentTarget = { type: 'comment', userId, postId, commentId: commentRef.id } as const;
+  const commentTexts = [REPORTED_COMMENT_BODY[community.locale]];
+  await storeSubmission(
     firestore,
-    { target: { type: 'comment', userId, postId, commentId: commentRef.id }, reason: 'spam' },
-    { groupIds, path: commentRef.path },
+    createSubmission(
+      reporterId,
+      { target: commentTarget, reason: 'spam', details: '' },
+      { groupIds, path: commentRef.path, texts: commentTexts, photoKeys: [] },
+    ),
   );
 };

@@ -61,5 +61,7 @@ export function readGroupReports(groupId: string) {
 /** The support address is shared by every test, so this selects by reporter. */
 export async function readReportEmails(reporter: TestUser) {
   const emails = await readEmails(DEVELOPMENT_SUPPORT_EMAIL);
-  return emails.filter(({ text }) => text.includes(`Reporter: ${reporter.userId}`));
+  return emails.filter(({ text }) =>
+    text.includes(`Reported by: ${reporter.displayName} (${reporter.userId})`),
+  );
 }

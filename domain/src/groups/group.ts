@@ -16,6 +16,8 @@ export const groupSchema = z.object({
   /** In order of joining. */
   memberIds: z.array(z.string()),
   leaderIds: z.array(z.string()),
+  /** The items that several members reported (moderation/hiddenItems.ts). */
+  hiddenItemKeys: z.array(z.string()).optional(),
   notice: groupNoticeSchema.nullable().default(null),
   /** The version of each month (`yyyy-MM`) that the group's reading schedule has. */
   scheduleVersions: z.record(z.string(), z.number()).default({}),

@@ -39,15 +39,37 @@ export function isGroupContent(target: ReportTarget): boolean {
   return target.type !== 'message' || target.conversationId.startsWith(getGroupConversationId(''));
 }
 
+const reportedContentSchema = z.object({ text: z.string(), photoCount: z.number() });
+export type ReportedContent = z.infer<typeof reportedContentSchema>;
+
 /**
  * What a group's leaders see: one document for each reported item, deleted once it is resolved.
- * It names no reporter and holds no text, so a leader reads the content with their own access.
+ * It names no reporter.
  */
 export const reportSchema = z.object({
   id: z.string(),
   groupId: z.string(),
   target: contentTargetSchema,
   reasons: z.array(reportReasonSchema),
+  /** The item when it was first reported. Null in a report that version 1.0 stored. */
+  content: reportedContentSchema.nullable().default(null),
+  reporterCount: z.number().default(1),
   reportedAt: timestampSchema,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** What the operator sees: one document for each reported item and reporter. */
+export const reportSubmissionSchema = z.object({
+  /** The same for every report on one item. The operator's commands take it. */
+  reportId: z.string(),
+  path: z.string(),
+  target: reportTargetSchema,
+  reporterId: z.string(),
+  reason: reportReasonSchema,
+  details: z.string(),
+  text: z.string(),
+  photoKeys: z.array(z.string()),
+  groupIds: z.array(z.string()),
+  reportedAt: timestampSchema,
+});
+export type ReportSubmission = z.infer<typeof reportSubmissionSchema>;

@@ -1,5 +1,5 @@
 import { defineBoolean, defineInt, defineSecret, defineString } from 'firebase-functions/params';
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 
 const smtpHost = defineString('SMTP_HOST');
 const smtpPort = defineInt('SMTP_PORT', { default: 587 });
@@ -18,15 +18,33 @@ export interface Email {
   text: string;
 }
 
-export async function sendEmail(email: Email): Promise<void> {
-  const transport = createTransport({
-    host: smtpHost.value(),
-    port: smtpPort.value(),
-    requireTLS: isTlsRequired.value(),
-    auth: { user: smtpUser.value(), pass: smtpPassword.value() },
+interface SmtpSettings {
+  host: string;
+  port: number;
+  user: string;
+  password: string;
+  isTlsRequired: boolean;
+}
+
+export function createSmtpTransport(settings: SmtpSettings): Transporter {
+  return createTransport({
+    host: settings.host,
+    port: settings.port,
+    requireTLS: settings.isTlsRequired,
+    auth: { user: settings.user, pass: settings.password },
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
+  });
+}
+
+export async function sendEmail(email: Email): Promise<void> {
+  const transport = createSmtpTransport({
+    host: smtpHost.value(),
+    port: smtpPort.value(),
+    user: smtpUser.value(),
+    password: smtpPassword.value(),
+    isTlsRequired: isTlsRequired.value(),
   });
   await transport.sendMail({ from: senderAddress.value(), ...email });
 }

@@ -4,6 +4,7 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import { messageSchema } from '@streamside/domain/conversations/message';
 
+import { writeReportClosures } from './groupReports';
 import type { Caller } from '../core/callable';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { readGroupAsLeader } from '../groups/groupGuards';
@@ -29,7 +30,7 @@ export async function eraseGroupMessage(
     const group = await readGroupAsLeader(caller, transaction, groupId);
     const message = parseSnapshot(await transaction.get(messageRef), messageSchema);
 
-    for (const report of reports.docs) transaction.delete(report.ref);
+    writeReportClosures(transaction, reports.docs, caller.userId);
     if (message?.erasedAt !== null) return;
     transaction.update(messageRef, {
       body: '',

@@ -7,6 +7,7 @@ import { canRemoveComment } from '@streamside/domain/moderation/permissions';
 import { postRecordSchema } from '@streamside/domain/posts/post';
 import { excludeTarget } from '@streamside/domain/posts/postTargets';
 
+import { writeReportClosures, writeReportDismissal } from './groupReports';
 import type { Caller } from '../core/callable';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { createFailure } from '../core/failure';
@@ -36,7 +37,11 @@ export async function deleteReport(
   await firestore.runTransaction(async (transaction) => {
     await readGroupAsLeader(caller, transaction, groupId);
     const report = await transaction.get(getDocumentRef(firestore, COLLECTIONS.reports, reportId));
-    if (report.get('groupId') === groupId) transaction.delete(report.ref);
+    if (report.get('groupId') !== groupId) return;
+    if (report.get('target.userId') === caller.userId) {
+      throw createFailure('notAllowed', `reportId (${reportId}) concerns the caller's own content`);
+    }
+    writeReportDismissal(transaction, report);
   });
 }
 
@@ -52,7 +57,7 @@ export async function removePostTarget(
     const group = await readGroupAsLeader(caller, transaction, groupId);
     const post = parseSnapshot(await transaction.get(postRef), postRecordSchema);
 
-    for (const report of reports.docs) transaction.delete(report.ref);
+    writeReportClosures(transaction, reports.docs, caller.userId);
     if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return;
     // `revision` stays, so that an edit queued on the author's device does not conflict.
     transaction.update(postRef, {
@@ -90,7 +95,7 @@ export async function eraseComment(
     }
     const comment = parseSnapshot(await transaction.get(commentRef), commentSchema);
 
-    for (const report of reports.docs) transaction.delete(report.ref);
+    writeReportClosures(transaction, reports.docs, userId);
     if (comment?.deletedAt !== null) return;
     transaction.update(commentRef, { body: '', deletedAt: FieldValue.serverTimestamp() });
 

@@ -41,12 +41,14 @@ describe('a report on group content', () => {
     await sendReport(member, postTarget, { details: '<b>A & B</b> {{count}}' });
 
     const [{ subject, text }] = await readReportEmails(member);
-    expect(subject).toBe('Streamside report: post (spam)');
+    expect(subject).toBe('Streamside: a post was reported (Spam, selling or asking for money)');
+    expect(text).toContain('Written by: Marcus Bell');
+    expect(text).toContain('Group: Tuesday QT');
     expect(text).toContain(`> ${REPORTED_POST_BODY}`);
     expect(text).toContain('> <b>A & B</b> {{count}}');
   });
 
-  it('is stored for the leaders with no text and no reporter', async () => {
+  it('is stored for the leaders with its text and no reporter', async () => {
     const { member, groupId, postTarget } = await createGroupWithPost();
 
     await sendReport(member, postTarget, { details: 'He asked me for money' });
@@ -57,6 +59,8 @@ describe('a report on group content', () => {
         groupId,
         target: postTarget,
         reasons: ['spam'],
+        content: { text: REPORTED_POST_BODY, photoCount: 0 },
+        reporterCount: 1,
         reportedAt: expect.anything(),
       },
     ]);

@@ -1,12 +1,12 @@
 import { error as logError } from 'firebase-functions/logger';
-import { defineString } from 'firebase-functions/params';
+import { defineString, projectID } from 'firebase-functions/params';
 import { HttpsError } from 'firebase-functions/v2/https';
 
 import type { ReportInput } from '@streamside/domain/moderation/moderationCallables';
 
-import { writeGroupReports } from './groupReports';
 import { readReportedItem } from './reportedItem';
 import { createReportMessage } from './reportMessage';
+import { createSubmission, storeSubmission } from './reportSubmissions';
 import type { Caller } from '../core/callable';
 import { createFailure } from '../core/failure';
 import { sendEmail } from '../core/mailer';
@@ -31,10 +31,12 @@ export async function submitReport(caller: Caller, input: ReportInput): Promise<
   ]);
   if (!reservation) throw createFailure('rateLimited', 'report rate limit exceeded');
 
-  await writeGroupReports(firestore, input, item);
+  const submission = createSubmission(userId, input, item);
+  await storeSubmission(firestore, submission);
   await notifyOfReport(firestore, item.groupIds, [userId, item.authorId]);
+  const message = await createReportMessage(firestore, submission, projectID.value());
   try {
-    await sendEmail({ to: supportEmail.value(), ...createReportMessage(userId, input, item) });
+    await sendEmail({ to: supportEmail.value(), ...message });
   } catch (error) {
     logError('sendEmail failed in reportContent', error);
     await reservation.release();
