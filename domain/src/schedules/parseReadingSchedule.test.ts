@@ -89,6 +89,7 @@ const LAYOUTS = [
     ['01-01 1 Peter 1:3–9', '01-02 2 Kings 5:1–14; Luke 4:27'],
   ],
   ['weekdays with no dates', UNDATED_TEXT, ['01-02 Romans 13:1–16:27', '01-03 2 Kings 1:1–3:27']],
+  ['a spreadsheet’s date serial', '46391,Mark 1:1', ['01-04 Mark 1:1']],
   [
     'numbered days',
     'Day 1: Mark 1:1-8\nDay 2: Mark 1:9-15',
