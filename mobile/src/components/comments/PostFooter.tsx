@@ -1,63 +1,77 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { CHIP_HIT_SLOP, SIZE, SPACING } from '@/constants/layout';
 import { useCommentCountPrefix } from '@/hooks/comments/useCommentCountPrefix';
+import { useTheme } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { getCommentTextPrefix } from '@/i18n/postText';
 
 import { ReactionBar } from './ReactionBar';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { AppText, getTextProps } from '../ui/AppText';
+import { getIconProps, Icon } from '../ui/Icon';
+import { addPressedStyle, Touchable } from '../ui/Touchable';
 
-/** The reactions and the comment count under a post in a list. */
-export function PostFooter({ post }: { post: Post }): ReactElement | null {
+/** Only a private post needs a query to name its count. */
+function PrivatePostFooter({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const countPrefix = useCommentCountPrefix(post);
-  if (post.publishedAt === null) return null;
-
   const { id: postId, commentCount: count } = post;
-  const isPrivate = isPrivatePost(post);
-  const textPrefix = getCommentTextPrefix(post);
-  const label = count > 0 ? t(`${countPrefix}.count`, { count }) : t(`${textPrefix}.add`);
-
+  const label =
+    count > 0 ? t(`${countPrefix}.count`, { count }) : t(`${getCommentTextPrefix(post)}.add`);
   return (
     <View style={styles.row}>
-      {!isPrivate && <ReactionBar post={post} size="small" />}
       <Touchable
         aria-label={label}
         hitSlop={CHIP_HIT_SLOP}
         onPress={() => navigation.navigate('PostDetail', { postId, isCommenting: count === 0 })}
         style={styles.comments}
       >
-        <Icon
-          name={isPrivate ? 'create-outline' : 'chatbubble-outline'}
-          size={19}
-          color="textSecondary"
-        />
-        {(isPrivate || count > 0) && (
-          <AppText variant="secondary" color="textSecondary" style={styles.label}>
-            {isPrivate ? label : count}
-          </AppText>
-        )}
+        <Icon name="create-outline" size={19} color="textSecondary" />
+        <AppText variant="secondary" color="textSecondary" style={styles.label}>
+          {label}
+        </AppText>
       </Touchable>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+/** The reactions and the comment count under a post in a list. */
+export function PostFooter({ post }: { post: Post }): ReactElement | null {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigation = useAppNavigation();
+  if (post.publishedAt === null) return null;
+  if (isPrivatePost(post)) return <PrivatePostFooter post={post} />;
 
-    gap: SPACING.sm,
-  },
+  const { id: postId, commentCount: count } = post;
+  return (
+    <ReactionBar post={post} size="small">
+      <Pressable
+        role="button"
+        aria-label={count > 0 ? t('comments.comment.count', { count }) : t('comments.comment.add')}
+        hitSlop={CHIP_HIT_SLOP}
+        onPress={() => navigation.navigate('PostDetail', { postId, isCommenting: count === 0 })}
+        style={addPressedStyle(styles.comments)}
+      >
+        <Text {...getIconProps('chatbubble-outline', 19, theme.colors.textSecondary)} />
+        {count > 0 && (
+          <Text {...getTextProps(theme, { variant: 'secondary', color: 'textSecondary' })}>
+            {count}
+          </Text>
+        )}
+      </Pressable>
+    </ReactionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   comments: {
     minWidth: SIZE.touchTarget,
     maxWidth: '100%',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 import { getPostTopic } from '@streamside/domain/posts/postContent';
@@ -9,24 +9,28 @@ import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 import { TOPIC_ICONS } from '@/constants/icons';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useRelativeTime } from '@/hooks/core/useClock';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
-import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { useProfile } from '@/hooks/profiles/useProfile';
 
 import { Audience } from './Audience';
-import { ProfileLink } from '../profiles/ProfileLink';
-import { UserAvatar } from '../profiles/UserAvatar';
-import { AppText, Caption } from '../ui/AppText';
+import { Avatar } from '../profiles/UserAvatar';
+import { getTextProps } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { NewDot } from '../ui/NewDot';
+import { addPressedStyle } from '../ui/Touchable';
 
 /** The author, the audience, the time or queued state, and the kind of post. */
 export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { tints } = useTheme();
-  const authorName = useDisplayName(post.authorId);
+  const theme = useTheme();
+  const navigation = useAppNavigation();
+  const userId = post.authorId;
+  const profile = useProfile(userId);
+  const name = profile === null ? t('common.deletedUser') : (profile?.displayName ?? '…');
   const audienceLabel = useAudienceLabel(post.targetGroupIds);
   const queuedState = useQueuedState(post.id);
   const topic = getPostTopic(post);
@@ -35,31 +39,57 @@ export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolea
   const hasSeveralGroups = post.targetGroupIds.length > 1;
   const details = hasSeveralGroups ? status : `${audienceLabel} · ${status}`;
 
+  const icons = [queuedState && 'time-outline', isPrivatePost(post) && 'lock-closed'] as const;
+  const nameText = (
+    <Text {...getTextProps(theme, { variant: 'label', style: styles.name })} numberOfLines={1}>
+      {name}
+    </Text>
+  );
+  const detailText = (
+    <Text
+      {...getTextProps(theme, { variant: 'caption', color: 'textSecondary', style: styles.name })}
+      numberOfLines={queuedState ? undefined : 2}
+    >
+      {details}
+    </Text>
+  );
+
   return (
     <View style={styles.header}>
-      <ProfileLink
-        userId={post.authorId}
+      <Pressable
+        role="button"
+        aria-label={t('common.openProfile', { name })}
         aria-valuetext={isNew ? `${t('common.new')} · ${details}` : details}
-        style={styles.author}
+        onPress={() => navigation.navigate('Profile', { userId })}
+        style={addPressedStyle(styles.author)}
       >
-        <UserAvatar userId={post.authorId} />
+        <Avatar userId={userId} profile={profile} />
         <View style={styles.texts}>
-          <View style={styles.details}>
-            <AppText variant="label" numberOfLines={1} style={styles.name}>
-              {authorName}
-            </AppText>
-            {isNew && <NewDot />}
-          </View>
-          <View style={styles.details}>
-            {queuedState && <Icon name="time-outline" size={13} color="textSecondary" />}
-            {isPrivatePost(post) && <Icon name="lock-closed" size={12} color="textSecondary" />}
-            <Caption numberOfLines={queuedState ? undefined : 2} style={styles.texts}>
-              {details}
-            </Caption>
-          </View>
+          {isNew ? (
+            <View style={styles.details}>
+              {nameText}
+              <NewDot />
+            </View>
+          ) : (
+            nameText
+          )}
+          {icons.some(Boolean) ? (
+            <View style={styles.details}>
+              {icons.map(
+                (icon) => icon && <Icon key={icon} name={icon} size={13} color="textSecondary" />,
+              )}
+              {detailText}
+            </View>
+          ) : (
+            detailText
+          )}
         </View>
-      </ProfileLink>
-      <Badge label={t(`posts.badges.${topic}`)} icon={TOPIC_ICONS[topic]} tint={tints[topic]} />
+      </Pressable>
+      <Badge
+        label={t(`posts.badges.${topic}`)}
+        icon={TOPIC_ICONS[topic]}
+        tint={theme.tints[topic]}
+      />
       {hasSeveralGroups && (
         <View style={styles.audience}>
           <Audience targetGroupIds={post.targetGroupIds} />

@@ -1,22 +1,23 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
 import { findPreviewPart } from '@streamside/domain/posts/postContent';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useLocale } from '@/hooks/core/useLocale';
+import { getCurrentLocale } from '@/i18n/i18n';
 
 import { AnsweredPanel } from './AnsweredPanel';
 import { PostHeader } from './PostHeader';
 import { PostFooter } from '../comments/PostFooter';
 import { PostPhotoPreview } from '../photos/PostPhotoPreview';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { AppText, getTextProps } from '../ui/AppText';
+import { addPressedStyle } from '../ui/Touchable';
 
 interface PostRowProps {
   post: Post;
@@ -24,42 +25,50 @@ interface PostRowProps {
   isNew?: boolean;
 }
 
+const LABEL_TEXT = { weight: 'semibold', color: 'accent' } as const;
+
+/** It uses plain `Text` and `Pressable`, since a screenful of rows mounts on every change of feed. */
 export const PostRow = memo(function PostRow({ post, isNew }: PostRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const locale = useLocale();
+  const theme = useTheme();
   const navigation = useAppNavigation();
   const part = findPreviewPart(post);
 
   return (
     <View style={styles.row}>
       <PostHeader post={post} isNew={isNew} />
-      <Touchable
+      <Pressable
+        role="button"
         onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
-        style={styles.content}
+        style={addPressedStyle(styles.content)}
       >
         {post.passageRef && (
-          <AppText variant="caption" weight="semibold" color="accent">
-            {formatPassageRef(post.passageRef, locale)}
-          </AppText>
+          <Text {...getTextProps(theme, { ...LABEL_TEXT, variant: 'caption' })}>
+            {formatPassageRef(post.passageRef, getCurrentLocale())}
+          </Text>
         )}
         {post.rhema !== '' && (
-          <AppText variant="scripture" numberOfLines={2}>
-            {post.rhema}
-          </AppText>
+          <Text
+            {...getTextProps(theme, { variant: 'scripture', children: post.rhema })}
+            numberOfLines={2}
+          />
         )}
         {part && (
-          <AppText color={post.rhema ? 'textSecondary' : 'text'} numberOfLines={post.rhema ? 2 : 4}>
-            <AppText variant="secondary" weight="semibold" color="accent">
-              {`${t(`posts.parts.${part}`)} `}
-            </AppText>
+          <Text
+            {...getTextProps(theme, { color: post.rhema ? 'textSecondary' : 'text' })}
+            numberOfLines={post.rhema ? 2 : 4}
+          >
+            <Text
+              {...getTextProps(theme, { ...LABEL_TEXT, variant: 'secondary' })}
+            >{`${t(`posts.parts.${part}`)} `}</Text>
             <Text>{post[part]}</Text>
-          </AppText>
+          </Text>
         )}
         {post.body !== '' && <AppText numberOfLines={4}>{post.body}</AppText>}
-        <PostPhotoPreview post={post} />
-        <AnsweredPanel post={post} />
-      </Touchable>
+        {post.photos.length > 0 && <PostPhotoPreview post={post} />}
+        {post.answeredAt !== null && <AnsweredPanel post={post} />}
+      </Pressable>
       <PostFooter post={post} />
     </View>
   );

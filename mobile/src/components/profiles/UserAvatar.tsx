@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { getInitials } from '@streamside/domain/profiles/initials';
+import type { Profile } from '@streamside/domain/profiles/profile';
 
 import { RADIUS, SIZE } from '@/constants/layout';
 import { getTintForId } from '@/constants/theme';
@@ -9,7 +10,7 @@ import { useSession, useTheme } from '@/hooks/core/appContexts';
 import { useProfile } from '@/hooks/profiles/useProfile';
 
 import { PhotoLayer } from '../photos/PhotoImage';
-import { AppText } from '../ui/AppText';
+import { getTextProps } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 interface UserAvatarProps {
@@ -20,13 +21,18 @@ interface UserAvatarProps {
 }
 
 /** Decorative: the name beside it, or the control around it, carries the label. */
-export function UserAvatar({
+export function UserAvatar(props: UserAvatarProps): ReactElement {
+  return <Avatar {...props} profile={useProfile(props.userId)} />;
+}
+
+/** For a caller that already has the `profile`. */
+export function Avatar({
   userId,
+  profile,
   size = SIZE.avatar,
   displayName,
-}: UserAvatarProps): ReactElement {
+}: UserAvatarProps & { profile: Profile | null | undefined }): ReactElement {
   const theme = useTheme();
-  const profile = useProfile(userId);
   const { foreground: color, background: backgroundColor } =
     userId === useSession().userId
       ? { foreground: theme.colors.accent, background: theme.colors.accentSurface }
@@ -39,13 +45,15 @@ export function UserAvatar({
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       {initials ? (
-        <AppText
-          weight="semibold"
+        <Text
+          {...getTextProps(theme, {
+            weight: 'semibold',
+            style: { color, fontSize, lineHeight: fontSize * 1.3 },
+          })}
           allowFontScaling={false}
-          style={{ color, fontSize, lineHeight: fontSize * 1.3 }}
         >
           {initials}
-        </AppText>
+        </Text>
       ) : (
         <Icon name="person" size={size * 0.5} tintColor={color} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import type { ColorName } from '@/constants/theme';
+import type { ColorName, Theme } from '@/constants/theme';
 import { FONTS, getSerifFont, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/core/appContexts';
 
@@ -13,15 +13,18 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({
-  variant = 'body',
-  color = 'text',
-  weight,
-  isCentered = false,
-  style,
-  ...textProps
-}: AppTextProps): ReactElement {
-  const theme = useTheme();
+/** For a plain `Text` in a list row, where a wrapper for each text would double the components. */
+export function getTextProps(
+  theme: Theme,
+  {
+    variant = 'body',
+    color = 'text',
+    weight,
+    isCentered = false,
+    style,
+    ...textProps
+  }: AppTextProps,
+): TextProps {
   const textStyle = { ...theme.getTextStyle(variant), color: theme.colors[color] };
   if (weight) textStyle.fontFamily = FONTS[weight];
   if (textStyle.fontFamily === FONTS.serif && typeof textProps.children === 'string') {
@@ -29,17 +32,21 @@ export function AppText({
   }
   if (isCentered) textStyle.textAlign = 'center';
 
-  return (
-    <Text
-      lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={theme.maxFontSizeMultiplier}
-      style={[textStyle, style]}
-      {...textProps}
-    />
-  );
+  return {
+    lineBreakStrategyIOS: 'hangul-word',
+    maxFontSizeMultiplier: theme.maxFontSizeMultiplier,
+    style: [textStyle, style],
+    ...textProps,
+  };
+}
+
+export function AppText(props: AppTextProps): ReactElement {
+  return <Text {...getTextProps(useTheme(), props)} />;
 }
 
 /** Small secondary text, such as a time or a hint. */
 export function Caption(props: AppTextProps): ReactElement {
-  return <AppText variant="caption" color="textSecondary" {...props} />;
+  return (
+    <Text {...getTextProps(useTheme(), { variant: 'caption', color: 'textSecondary', ...props })} />
+  );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -7,8 +7,8 @@ import type { Tint } from '@/constants/theme';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { AppText, getTextProps } from './AppText';
+import { getIconProps } from './Icon';
 
 interface BadgeProps {
   label: string;
@@ -19,14 +19,21 @@ interface BadgeProps {
 
 export function Badge({ label, icon, tint }: BadgeProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
   const color = tint?.foreground ?? colors.accent;
   return (
     <View style={[styles.badge, { backgroundColor: tint?.background ?? colors.accentSurface }]}>
-      {icon && <Icon name={icon} size={13} tintColor={color} />}
-      <AppText variant="caption" weight="semibold" style={[styles.label, { color }]}>
+      {icon && <Text {...getIconProps(icon, 13, color)} />}
+      <Text
+        {...getTextProps(theme, {
+          variant: 'caption',
+          weight: 'semibold',
+          style: [styles.label, { color }],
+        })}
+      >
         {label}
-      </AppText>
+      </Text>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
@@ -13,8 +14,19 @@ interface IconProps {
   tintColor?: string;
 }
 
+/** For a plain `Text`, alone or inside a line of text. The font is loaded at startup. */
+export function getIconProps(name: IconName, fontSize: number, color: string): TextProps {
+  return {
+    'aria-hidden': true,
+    allowFontScaling: false,
+    selectable: false,
+    style: { fontFamily: Ionicons.getFontFamily(), fontSize, color },
+    children: String.fromCodePoint(Number(Ionicons.glyphMap[name])),
+  };
+}
+
 /** Decorative: the control around it carries the label. */
 export function Icon({ name, size = 22, color = 'text', tintColor }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={tintColor ?? colors[color]} aria-hidden />;
+  return <Text {...getIconProps(name, size, tintColor ?? colors[color])} />;
 }

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { GowunBatang_400Regular } from '@expo-google-fonts/gowun-batang/400Regular';
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { useFonts } from 'expo-font';
@@ -11,6 +12,7 @@ import type { AppDependencies } from '@/platform/appDependencies';
 import { createAppStore, type AppStore } from '@/stores/appStore';
 
 const FONT_SOURCES = {
+  ...Ionicons.font,
   [FONTS.regular]: pretendardRegular,
   [FONTS.semibold]: pretendardSemibold,
   [FONTS.bold]: pretendardBold,
