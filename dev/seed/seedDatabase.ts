@@ -8,6 +8,7 @@ import { seedPhotos } from './seedPhotos';
 import { seedPosts } from './seedPosts';
 import { seedRelationships } from './seedRelationships';
 import { seedReports } from './seedReports';
+import { seedSchedules } from './seedSchedules';
 import { seedTranslations } from './seedTranslations';
 import { connectAdminFirestore } from '../adminFirestore';
 import type { EmulatorEnvironment } from '../emulators';
@@ -23,6 +24,7 @@ const SEED_STEPS: Record<string, SeedStep> = {
   seedPhotos,
   seedConversations,
   seedNotes,
+  seedSchedules,
   seedHighlights,
   seedReports,
 };

@@ -6,10 +6,16 @@ import { GROUP_STEPS } from './groupSteps';
 import type { MigrationStep } from './migrationStep';
 import { REPAIR_STEPS } from './repairSteps';
 import { SCRIPTURE_STEP } from './scriptureStep';
+import { SHARING_STEPS } from './sharingSteps';
 import { forEachBatch } from '../../functions/src/core/queryBatches';
 
 /** In the order in which they run. */
-const MIGRATION_STEPS: MigrationStep[] = [...REPAIR_STEPS, SCRIPTURE_STEP, ...GROUP_STEPS];
+const MIGRATION_STEPS: MigrationStep[] = [
+  ...REPAIR_STEPS,
+  SCRIPTURE_STEP,
+  ...GROUP_STEPS,
+  ...SHARING_STEPS,
+];
 
 /** The oldest app that works with the migrated data and the current rules. */
 const MINIMUM_APP_VERSION = '1.1.0';

@@ -5,7 +5,6 @@ import { getMonth } from '../dates/month';
 import { localDateSchema, localeSchema } from '../fields';
 
 export const READING_LIMITS = {
-  passageCount: 5,
   titleLength: 100,
   questionLength: 300,
   /** How far from today a day can be changed, in either direction. */

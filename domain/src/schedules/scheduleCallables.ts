@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NOTICE_LENGTH } from './groupNotice';
+import { MAX_PASSAGES_PER_DAY } from './parseReadingSchedule';
 import { READING_LIMITS } from './reading';
 import { defineCallable, emptyOutputSchema } from '../callable';
 import { createTextSchema, idSchema, localDateSchema, localeSchema } from '../fields';
@@ -8,7 +9,7 @@ import { LONG_REQUEST_TIMEOUT_MS } from '../limits';
 
 const readingDaySchema = z.strictObject({
   date: localDateSchema,
-  passageRefs: z.array(z.string().max(40)).max(READING_LIMITS.passageCount),
+  passageRefs: z.array(z.string().max(40)).max(MAX_PASSAGES_PER_DAY),
   title: createTextSchema(0, READING_LIMITS.titleLength).default(''),
   question: createTextSchema(0, READING_LIMITS.questionLength).default(''),
 });

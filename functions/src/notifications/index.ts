@@ -27,9 +27,10 @@ export const onMembershipWritten = onDocumentWritten(
   async ({ data }) => {
     const before = parseSnapshot(data?.before, membershipSchema);
     const after = parseSnapshot(data?.after, membershipSchema);
-    const membership = after ?? before;
-    if (membership) await refreshLastActiveTime(getFirestore(), membership);
+
     if (after && !before) await notifyOfNewMember(getFirestore(), after);
     if (before && !after) await recheckGroupAccess(getFirestore(), before.groupId, before.userId);
+    const membership = after ?? before;
+    if (membership) await refreshLastActiveTime(getFirestore(), membership);
   },
 );

@@ -6,14 +6,36 @@ import type { NoticeInput } from '@streamside/domain/schedules/scheduleCallables
 
 import type { Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
+import { deleteMatches } from '../core/queryBatches';
 import { readGroupAsLeader } from '../groups/groupGuards';
+import { notifyOfGroupChange } from '../notifications/notificationWrites';
 
-export function writeGroupNotice(caller: Caller, { groupId, body }: NoticeInput): Promise<void> {
+/** Sending the present `body` again changes nothing, so a retry notifies nobody twice. */
+export async function writeGroupNotice(
+  caller: Caller,
+  { groupId, body }: NoticeInput,
+): Promise<void> {
   const { firestore, userId } = caller;
-  return firestore.runTransaction(async (transaction) => {
+  const groupRef = getDocumentRef(firestore, COLLECTIONS.groups, groupId);
+  const isRemoval = isBlank(body);
+
+  await firestore.runTransaction(async (transaction) => {
     const group = await readGroupAsLeader(caller, transaction, groupId);
-    if (group.notice?.body === body) return;
-    const notice = isBlank(body) ? null : { body, authorId: userId, postedAt: Timestamp.now() };
-    transaction.update(getDocumentRef(firestore, COLLECTIONS.groups, groupId), { notice });
+    if (isRemoval) {
+      transaction.update(groupRef, { notice: null });
+    } else if (group.notice?.body !== body) {
+      transaction.update(groupRef, {
+        notice: { body, authorId: userId, postedAt: Timestamp.now() },
+      });
+      const recipientIds = group.memberIds.filter((memberId) => memberId !== userId);
+      notifyOfGroupChange(firestore, transaction, { type: 'groupNotice', group, recipientIds });
+    }
   });
+  if (!isRemoval) return;
+  await deleteMatches(
+    firestore
+      .collection(COLLECTIONS.notifications)
+      .where('groupId', '==', groupId)
+      .where('type', '==', 'groupNotice'),
+  );
 }

@@ -28,7 +28,10 @@ type Member = Pick<Membership, 'groupId' | 'userId'>;
 // One week more than the app shows, which covers every timezone.
 const RETENTION_DAY_COUNT = (SHARING_WEEK_COUNT + 1) * DAYS_PER_WEEK;
 
-function getMembershipRef(firestore: Firestore, { groupId, userId }: Member): DocumentReference {
+export function getMembershipRef(
+  firestore: Firestore,
+  { groupId, userId }: Member,
+): DocumentReference {
   return getDocumentRef(firestore, COLLECTIONS.memberships, createCompositeId(groupId, userId));
 }
 
@@ -41,11 +44,14 @@ export function getSharingWeekRef(
   return getDocumentRef(firestore, COLLECTIONS.sharingWeeks, weekId);
 }
 
+export function getFirstMarkableDate(): string {
+  return addLocalDays(getLocalDate(Date.now(), 'UTC'), -RETENTION_DAY_COUNT);
+}
+
+/** The author's date can be a day after the date in UTC. */
 export function isMarkableDate(localDate: string): boolean {
-  const today = getLocalDate(Date.now(), 'UTC');
-  return (
-    localDate >= addLocalDays(today, -RETENTION_DAY_COUNT) && localDate <= addLocalDays(today, 1)
-  );
+  const lastDate = addLocalDays(getLocalDate(Date.now(), 'UTC'), 1);
+  return localDate >= getFirstMarkableDate() && localDate <= lastDate;
 }
 
 function queryLastSharedPost(firestore: Firestore, { groupId, userId }: Member): Query {

@@ -30,6 +30,7 @@ import { ReadingDayScreen } from '@/screens/schedules/ReadingDayScreen';
 import { ReadingScheduleScreen } from '@/screens/schedules/ReadingScheduleScreen';
 import { ScheduleBookScreen } from '@/screens/schedules/ScheduleBookScreen';
 import { ScheduleCopyScreen } from '@/screens/schedules/ScheduleCopyScreen';
+import { SchedulePasteScreen } from '@/screens/schedules/SchedulePasteScreen';
 import { PassageReaderScreen } from '@/screens/scripture/PassageReaderScreen';
 
 import type { ScreenMap } from './screenMap';
@@ -69,6 +70,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   Report: ReportScreen,
   ScheduleBook: ScheduleBookScreen,
   ScheduleCopy: ScheduleCopyScreen,
+  SchedulePaste: SchedulePasteScreen,
   Settings: SettingsScreen,
   Thread: ThreadScreen,
 };

@@ -49,6 +49,7 @@ export type RootStackParamList = {
   ReadingSchedule: { groupId: string; month?: string };
   ReadingDay: { groupId: string; date: string };
   ScheduleBook: { groupId: string };
+  SchedulePaste: { groupId: string };
   ScheduleCopy: { groupId: string };
   Profile: { userId: string };
   EditProfile: undefined;

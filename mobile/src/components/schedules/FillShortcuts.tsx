@@ -12,6 +12,7 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 const SHORTCUTS = [
+  { screenName: 'SchedulePaste', icon: 'clipboard-outline', labelKey: 'schedules.paste.action' },
   { screenName: 'ScheduleBook', icon: 'book-outline', labelKey: 'schedules.book.action' },
   { screenName: 'ScheduleCopy', icon: 'copy-outline', labelKey: 'schedules.copy.action' },
 ] as const;

@@ -11,7 +11,6 @@ import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useRelativeTime } from '@/hooks/core/useClock';
 import { useGroup } from '@/hooks/groups/useMyGroups';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 
 import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -42,9 +41,9 @@ export function GroupNoticeCard({
   const { userId } = useSession();
   const navigation = useAppNavigation();
   const group = useGroup(groupId);
-  const isBlocked = useIsBlocked(group?.notice?.authorId);
+
   const [isOpen, setIsOpen] = useState(false);
-  if (!group?.notice || isBlocked) return null;
+  if (!group?.notice) return null;
   const { notice } = group;
 
   return (

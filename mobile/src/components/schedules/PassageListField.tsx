@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { READING_LIMITS } from '@streamside/domain/schedules/reading';
+import { MAX_PASSAGES_PER_DAY } from '@streamside/domain/schedules/parseReadingSchedule';
 
 import { formatPassageRefs } from '@/i18n/scheduleText';
 
@@ -57,14 +57,14 @@ export function PassageListField({
           }
         />
       ))}
-      {passageRefs.length < READING_LIMITS.passageCount ? (
+      {passageRefs.length < MAX_PASSAGES_PER_DAY ? (
         <ListRow
           icon="add-circle-outline"
           title={t('schedules.day.addPassage')}
           onPress={() => setSelector({ index: passageRefs.length, isOpen: true })}
         />
       ) : (
-        <Caption>{t('schedules.day.passageLimit', { count: READING_LIMITS.passageCount })}</Caption>
+        <Caption>{t('schedules.day.passageLimit', { count: MAX_PASSAGES_PER_DAY })}</Caption>
       )}
       <FieldMessage errorMessage={errorMessage} />
       <PassageSelector

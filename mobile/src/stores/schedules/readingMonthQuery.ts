@@ -7,7 +7,8 @@ import { readingMonthSchema, type ReadingMonth } from '@streamside/domain/schedu
 
 import { fetchDocument } from '@/services/firebase/requests';
 import type { ServiceContext } from '@/services/firebase/serviceContext';
-import { getGroupQueryKey } from '@/stores/groups/groupStore';
+
+import { getGroupQueryKey } from '../groups/groupStore';
 
 const OUTDATED_REFETCH_INTERVAL_MS = 10_000;
 
