@@ -14,6 +14,10 @@ export function createImageUri(image: TestImage = { width: 800, height: 600 }, b
 
 export const UNREADABLE_IMAGE_URI = `data:image/jpeg;base64,${btoa('not an image')}`;
 
+// One pixel, with no alpha channel.
+const OPAQUE_PNG_URI =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4//8/AAX+Av4N70a4AAAAAElFTkSuQmCC';
+
 export function parseTestImage(bytes: Uint8Array): TestImage {
   return JSON.parse(new TextDecoder().decode(bytes));
 }
@@ -38,13 +42,16 @@ function createImageRef({ width, height, bytesPerPixel = 0 }: TestImage) {
     bytesPerPixel,
     release() {},
     saveAsync: async ({ format, compress }) => ({
-      uri: createImageUri({ width, height, format }, width * height * bytesPerPixel * compress),
+      uri:
+        format === 'png'
+          ? OPAQUE_PNG_URI
+          : createImageUri({ width, height, format }, width * height * bytesPerPixel * compress),
     }),
   };
 }
 
 export const imageManipulatorMock = {
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate(source: string | TestImage) {
       let task = typeof source === 'string' ? decodeImage(source) : Promise.resolve(source);

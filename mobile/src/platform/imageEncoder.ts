@@ -11,8 +11,14 @@ import type { PhotoTransform } from '@streamside/domain/photos/photoEdit';
 import type { PhotoVariant } from '@streamside/domain/photos/photoKeys';
 
 import type { FileStore } from './fileStore';
+import { encodeBitmapOverWhite, hasTransparency } from './opaqueBitmap';
+import { decodeAlphaPng, type Pixels } from './pngPixels';
+import { createRandomId } from './randomId';
 
 const JPEG_QUALITIES = [0.8, 0.65, 0.5, 0.35, 0.2, 0.05];
+
+// Enough to show whether an image has transparent areas, and quick to decode in JavaScript.
+const TRANSPARENCY_SAMPLE_LONG_EDGE = 64;
 
 interface EncodedImage extends Size {
   bytes: Uint8Array;
@@ -59,6 +65,43 @@ function encodeJpeg(
   });
 }
 
+/** Null for an image without an alpha channel. */
+function readAlphaPixels(
+  fileStore: FileStore,
+  source: ImageRef,
+  longEdge: number,
+): Promise<Pixels | null> {
+  const context = ImageManipulator.manipulate(source).resize(limitSize(source, longEdge));
+  return withRenderedImage(context, async (image) => {
+    const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+    const png = await fileStore.readBytes(uri);
+    await fileStore.deleteTemporaryFile(uri);
+    return decodeAlphaPng(png);
+  });
+}
+
+/** Android's JPEG encoder makes transparent pixels black, and the manipulator cannot fill them. */
+async function withOpaqueImage<Result>(
+  fileStore: FileStore,
+  image: ImageRef,
+  processImage: (image: ImageRef) => Promise<Result>,
+): Promise<Result> {
+  const sample = await readAlphaPixels(fileStore, image, TRANSPARENCY_SAMPLE_LONG_EDGE);
+  const pixels =
+    sample &&
+    hasTransparency(sample) &&
+    (await readAlphaPixels(fileStore, image, LIMITS.photoLongEdge));
+  if (!pixels) return processImage(image);
+
+  const path = `${createRandomId()}.bmp`;
+  const uri = await fileStore.writeBytes('cache', path, encodeBitmapOverWhite(pixels));
+  try {
+    return await withRenderedImage(ImageManipulator.manipulate(uri), processImage);
+  } finally {
+    await fileStore.deletePath('cache', path);
+  }
+}
+
 /**
  * Decodes the image upright and encodes its pixels again, which drops all metadata, the location
  * included. Sizes come from the decoded image, since a picker may report them before orientation.
@@ -74,8 +117,10 @@ export function encodeImage(
     // The crop comes first, because iOS can round the size of a rotated image down by a pixel.
     context.crop({ originX, originY, width, height }).rotate(transform.quarterTurns * 90);
   }
-  return withRenderedImage(context, async (image) => ({
-    full: await encodeJpeg(fileStore, image, LIMITS.photoLongEdge),
-    thumbnail: await encodeJpeg(fileStore, image, LIMITS.thumbnailLongEdge),
-  }));
+  return withRenderedImage(context, (decodedImage) =>
+    withOpaqueImage(fileStore, decodedImage, async (image) => ({
+      full: await encodeJpeg(fileStore, image, LIMITS.photoLongEdge),
+      thumbnail: await encodeJpeg(fileStore, image, LIMITS.thumbnailLongEdge),
+    })),
+  );
 }

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +20,7 @@ import { useAction } from '@/hooks/core/useAction';
 import { BrightnessSlider } from './BrightnessSlider';
 import { CropCanvas } from './CropCanvas';
 import { DarkModal } from './DarkModal';
+import { DiscardEditPrompt } from './DiscardEditPrompt';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -45,13 +47,17 @@ export function PhotoEditor({
   const { t } = useTranslation();
   const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   const [edit, setEdit] = useState(initialEdit);
+  const [isAsking, setIsAsking] = useState(false);
   const applyEdit = useAction(() => onApply(edit).then(onClose), {
     errorDisplay: 'inline',
     worksOffline: true,
   });
 
-  function handleCancel(): void {
-    if (!applyEdit.isPending) onClose();
+  // A second Back dismisses the question.
+  function handleBack(): void {
+    if (applyEdit.isPending) return;
+    if (replaceEqualDeep(initialEdit, edit) === initialEdit) onClose();
+    else setIsAsking(!isAsking);
   }
 
   function handleReset(): void {
@@ -59,15 +65,15 @@ export function PhotoEditor({
   }
 
   return (
-    <DarkModal onClose={handleCancel}>
-      <View style={[styles.screen, { paddingTop, paddingBottom }]}>
+    <DarkModal onClose={handleBack}>
+      <View aria-hidden={isAsking} style={[styles.screen, { paddingTop, paddingBottom }]}>
         <View style={styles.header}>
           <Button
             label={t('common.cancel')}
             variant="text"
             size="small"
             isDisabled={applyEdit.isPending}
-            onPress={handleCancel}
+            onPress={onClose}
           />
           <AppText role="heading" variant="subheading" isCentered style={styles.flexible}>
             {t('photos.editor.title')}
@@ -123,6 +129,7 @@ export function PhotoEditor({
           </View>
         </View>
       </View>
+      {isAsking && <DiscardEditPrompt onDiscard={onClose} onKeep={() => setIsAsking(false)} />}
     </DarkModal>
   );
 }

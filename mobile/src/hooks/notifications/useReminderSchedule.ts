@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { planReminders, type ReminderPrefs } from '@streamside/domain/notifications/reminders';
+import { isOriginalMeditation } from '@streamside/domain/posts/postContent';
 
 import { subscribeToForeground } from '@/platform/appActivity';
 import { getDeviceTimezone } from '@/platform/deviceLocale';
@@ -34,7 +35,7 @@ export function useReminderSchedule(): void {
   const passagesByDate = useQuery(getDailyPassagesQuery(session, locale)).data;
   const { readings } = useMyReadings();
   const hasMeditationToday = useOwnPosts(({ publishedPosts }) =>
-    publishedPosts.some(({ kind, localDate }) => kind === 'meditation' && localDate === today),
+    publishedPosts.some((post) => isOriginalMeditation(post) && post.localDate === today),
   );
 
   useEffect(() => {
