@@ -100,6 +100,7 @@ describe('messages', () => {
   it.each([
     ['edit', updatePath(MESSAGE_PATH, { body: 'Changed' })],
     ['remove', deletePath(MESSAGE_PATH)],
+    ['mark as removed', updatePath(MESSAGE_PATH, { ...ERASURE, isRemoved: true })],
     ['move', updatePath(MESSAGE_PATH, { ...ERASURE, sentAt: serverTimestamp() })],
     [
       'overwrite',
@@ -148,6 +149,10 @@ describe('messages', () => {
     ['a photo of another conversation', { photo: createPhoto(DIRECT_CHAT) }, false],
     ['the device’s time', { sentAt: new Date() }, false],
     ['an unknown field', { isPinned: true }, false],
+    ['a reply', { replyToId: 'stored' }, true],
+    ['a reply to a number', { replyToId: 1 }, false],
+    ['a reply to a path', { replyToId: '../stored' }, false],
+    ['the mark of a leader’s removal', { isRemoved: true }, false],
   ])('checks a message with %s', async (_name, fields, isExpectedAllowed) => {
     expect(await isAllowed('owner', sendMessage(GROUP_CHAT, fields))).toBe(isExpectedAllowed);
   });
