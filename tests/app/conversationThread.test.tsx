@@ -5,44 +5,31 @@ import { Linking } from 'react-native';
 import { leaveGroupContract } from '@streamside/domain/groups/groupCallables';
 import { LIMITS } from '@streamside/domain/limits';
 
-import { advanceReadMark } from '@/services/conversations/readMarks';
 import { invokeCallable } from '@/services/firebase/requests';
 
 import {
   createChatMembers,
   createDirectChat,
-  getMessagePath,
   readMessageBodies,
   readMessages,
   storeBlock,
+  storeErasure,
   storeMessages,
+  storeReadMark,
 } from '../support/conversationFixtures';
 import { readDocument, writeDocuments } from '../support/database';
 import { signInUser } from '../support/fixtures';
 import { createImageUri, selectLibraryImages } from '../support/imageMocks';
 import { nativeState, setAppState } from '../support/nativeState';
 import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
+import { createBodies, openThread, pressMessageAction, sendText } from '../support/threadActions';
 import { waitUntil } from '../support/waitUntil';
 
-const createBodies = (count: number) =>
-  Array.from({ length: count }, (_, index) => `Message ${index}`);
-
-async function openThread(user, title = /Tuesday QT/) {
-  const device = await renderApp({ user });
-  await pressTab('Messages');
-  await pressButton(title);
-  return device;
-}
-
-async function sendText(text: string) {
-  await enterText('Send a message', text);
-  await pressButton('Send');
-}
+const getListProps = () => screen.UNSAFE_getAllByProps({ testID: 'message-list' })[0].props;
 
 /** Every loaded message from top to bottom; the list mounts only the rows in view. */
 function getThreadBodies(): string[] {
-  const { data } = screen.UNSAFE_getAllByProps({ testID: 'message-list' })[0].props;
-  return data.map(({ message }) => message.body);
+  return getListProps().data.map(({ message }) => message.body);
 }
 
 async function waitUntilCached(text: string) {
@@ -71,7 +58,7 @@ describe('New message', () => {
 describe('a thread', () => {
   it('puts the day label and the divider above the first unread message', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
-    await advanceReadMark(await signInUser(hannah), { conversationId: groupChatId, lastReadAt: 1 });
+
     await storeMessages(groupChatId, grace, ['Unread']);
 
     await openThread(hannah);
@@ -84,6 +71,22 @@ describe('a thread', () => {
       'New messages',
       'Unread',
     ]);
+  });
+
+  it('opens at the first of 45 unread messages', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, createBodies(50));
+    const { sentAt } = (await readMessages(groupChatId))[4];
+    await storeReadMark(groupChatId, hannah, sentAt.toDate());
+
+    await openThread(hannah);
+
+    await screen.findByTestId('message-list');
+    const { data, initialScrollIndex } = getListProps();
+    expect(data[initialScrollIndex]).toMatchObject({
+      isFirstUnread: true,
+      message: { body: 'Message 5' },
+    });
   });
 
   it('marks its newest message as read', async () => {
@@ -111,8 +114,6 @@ describe('a thread', () => {
     await storeMessages(groupChatId, grace, createBodies(35));
     device.proxy.setMode('pass');
     setAppState('active');
-    await screen.findByText('Message 34');
-    await pressButton('Show earlier messages');
 
     await waitFor(() => expect(getThreadBodies()).toEqual(['First', ...createBodies(35)]));
   });
@@ -120,13 +121,12 @@ describe('a thread', () => {
   it('shows the erasure of a message before the newest page', async () => {
     const { hannah, grace, groupChatId } = await createChatMembers();
     await storeMessages(groupChatId, grace, createBodies(31));
+    await storeReadMark(groupChatId, hannah);
     await openThread(hannah);
     await pressButton('Show earlier messages');
     await waitFor(() => expect(getThreadBodies()).toHaveLength(31));
 
-    await writeDocuments({
-      [getMessagePath(groupChatId, 'Message 0')]: { body: '', erasedAt: new Date() },
-    });
+    await storeErasure(groupChatId, 'Message 0');
 
     await waitFor(() => expect(getThreadBodies()[0]).toBe(''));
   });
@@ -251,6 +251,43 @@ describe('a message', () => {
       }),
     );
     expect(await readMessageBodies(groupChatId)).toEqual(['']);
+  });
+
+  it('is removed by a leader', async () => {
+    const { hannah, grace: leader, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, hannah, ['Buy my vitamins']);
+    await openThread(leader);
+
+    await pressMessageAction('Buy my vitamins', 'Remove from chat');
+    await pressButton('Remove');
+
+    expect(await screen.findByText('Removed by a leader')).toBeOnTheScreen();
+  });
+
+  it('offers no removal to a member', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['See you at seven']);
+    await openThread(hannah);
+
+    fireEvent(await screen.findByText('See you at seven'), 'longPress');
+
+    await screen.findByRole('button', { name: 'Report message' });
+    expect(screen.queryByRole('button', { name: 'Remove from chat' })).toBeNull();
+  });
+
+  it('is marked in the list as not sent, beside the preview of a newer one', async () => {
+    const { hannah, grace, directChatId } = await createDirectChat();
+    await storeMessages(directChatId, hannah, ['Hello']);
+    await storeBlock(grace, hannah);
+    await openThread(hannah, /You: Hello/);
+    await sendText('Are you there?');
+    await screen.findByText('Not sent');
+
+    await storeMessages(directChatId, grace, ['Sorry, I am back']);
+    await pressButton('Back');
+
+    const row = await screen.findByRole('button', { name: /Sorry, I am back/ });
+    expect(within(row).getByText('1 not sent')).toBeOnTheScreen();
   });
 
   it('stays when it is refused, and is sent by Retry', async () => {

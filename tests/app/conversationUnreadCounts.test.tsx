@@ -1,4 +1,7 @@
-import { joinGroupByCodeContract } from '@streamside/domain/groups/groupCallables';
+import {
+  joinGroupByCodeContract,
+  leaveGroupContract,
+} from '@streamside/domain/groups/groupCallables';
 
 import { advanceReadMark } from '@/services/conversations/readMarks';
 import { fetchUnreadConversations } from '@/services/conversations/unreadCounts';
@@ -9,6 +12,7 @@ import {
   createDirectChat,
   readMessages,
   storeBlock,
+  storeErasure,
   storeMessages,
 } from '../support/conversationFixtures';
 import { readDocument } from '../support/database';
@@ -63,6 +67,30 @@ describe('unread counts', () => {
     expect(unreadConversations).toMatchObject([
       { conversation: { id: groupChatId }, unreadCount: 1 },
     ]);
+  });
+
+  it('start again when I rejoin a group', async () => {
+    const { hannah, grace, groupId, groupChatId } = await createChatMembers();
+    const client = await signInUser(hannah);
+    await advanceReadMark(client, { conversationId: groupChatId, lastReadAt: 1 });
+    await invokeCallable(client, leaveGroupContract, { groupId });
+    await storeMessages(groupChatId, grace, ['While away']);
+
+    const { inviteCode } = await readDocument(`groupInvites/${groupId}`);
+    await invokeCallable(client, joinGroupByCodeContract, { inviteCode });
+
+    expect(await fetchUnreadConversations(client, [])).toEqual([]);
+  });
+
+  it.each(['One', 'Two'])('drop the message %s when it is erased', async (body) => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, ['One', 'Two']);
+    const device = await startReader(hannah);
+    await device.waitForSummary(groupChatId, { unreadCount: 2 });
+
+    await storeErasure(groupChatId, body);
+
+    await device.waitForSummary(groupChatId, { unreadCount: 1 });
   });
 
   it('follow what I read on another device', async () => {

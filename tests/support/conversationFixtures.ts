@@ -34,7 +34,7 @@ export function createMessageData(senderId: string, body: string, sentAt = new D
   return { senderId, body, photo: null, sentAt, erasedAt: null };
 }
 
-function getMessageId(body: string) {
+export function getMessageId(body: string) {
   return body.replace(/\W/g, '-');
 }
 
@@ -63,6 +63,18 @@ export async function storeMessages(
     };
   });
   await writeDocuments(dataByPath);
+}
+
+export function storeReadMark(conversationId: string, { userId }, lastReadAt = new Date()) {
+  return writeDocuments({
+    [`readMarks/${conversationId}_${userId}`]: { conversationId, userId, lastReadAt },
+  });
+}
+
+export function storeErasure(conversationId: string, body: string) {
+  return writeDocuments({
+    [getMessagePath(conversationId, body)]: { body: '', erasedAt: new Date() },
+  });
 }
 
 /** Oldest first. */

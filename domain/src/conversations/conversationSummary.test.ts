@@ -38,6 +38,19 @@ describe('summarizeConversation', () => {
     });
   });
 
+  it.each([
+    [50, 'stored', 'sent'],
+    [150, 'refused', 'refused'],
+  ])('with a message refused at %i, previews the %s one', (sentAt, body, deliveryStatus) => {
+    const unsentMessages = [{ message: createMessage('refused', sentAt), status: 'refused' }];
+
+    expect(createSummary({ unsentMessages })).toMatchObject({
+      lastMessage: { body },
+      deliveryStatus,
+      refusedCount: 1,
+    });
+  });
+
   it('previews a sent message before the conversation reflects it', () => {
     const ownChanges = [createMessage('older', 50), createMessage('newer', 150)];
 

@@ -8,6 +8,8 @@ export interface ConversationSummary extends Conversation {
   unreadCount: number;
   /** The status of `lastMessage`. */
   deliveryStatus: DeliveryStatus;
+  /** The user's messages that the server refused, however many have followed them. */
+  refusedCount: number;
   /** A blocked user sent the last message, so `lastMessage` is null. */
   isLastMessageHidden: boolean;
 }
@@ -41,7 +43,10 @@ export function summarizeConversation(
   local: LocalConversationState,
 ): ConversationSummary {
   const stored = local.ownChanges.reduce(applyOwnChange, conversation);
-  const unsent = local.unsentMessages.at(-1);
+  // A queued message will be the newest once it is sent; a refused one stays at its own time.
+  const unsent = local.unsentMessages
+    .filter(({ message, status }) => status === 'queued' || message.sentAt > stored.lastMessageAt)
+    .at(-1);
   const { lastMessage, lastMessageAt } = unsent
     ? replaceLastMessage(stored, unsent.message)
     : stored;
@@ -55,12 +60,14 @@ export function summarizeConversation(
     isMuted: local.isMuted,
     unreadCount: local.unreadCount,
     deliveryStatus: unsent?.status ?? 'sent',
+    refusedCount: local.unsentMessages.filter(({ status }) => status === 'refused').length,
     isLastMessageHidden,
   };
 }
 
 /** A direct conversation is listed from its first message on, unless its partner is blocked. */
 export function isListed(summary: ConversationSummary, blockedUserIds: string[]): boolean {
-  const { partnerId, lastMessage } = summary;
-  return partnerId === null || (lastMessage !== null && !blockedUserIds.includes(partnerId));
+  const { partnerId, lastMessage, refusedCount } = summary;
+  const hasMessages = lastMessage !== null || refusedCount > 0;
+  return partnerId === null || (hasMessages && !blockedUserIds.includes(partnerId));
 }

@@ -39,13 +39,19 @@ export function addOlderPage(
   history: MessageHistory,
   cursor: Message,
   page: Message[],
+  pageSize = MESSAGE_PAGE_SIZE,
 ): MessageHistory {
   if (history.messages[0]?.id !== cursor.id) return history;
   return {
     ...history,
     messages: mergeMessages(history.messages, page),
-    hasOlder: page.length >= MESSAGE_PAGE_SIZE,
+    hasOlder: page.length >= pageSize,
   };
+}
+
+/** True when every message after `time` is loaded, and one before them if there is any. */
+export function isLoadedSince({ messages, hasOlder }: MessageHistory, time: number): boolean {
+  return !hasOlder || (messages[0]?.sentAt ?? Infinity) <= time;
 }
 
 /** Applies the `changes` that erase one of `messages` or are newer than all of them. */

@@ -54,8 +54,11 @@ export function buildThreadRows(
   const firstUnread =
     unreadRange &&
     sentMessages.find(
-      ({ senderId, sentAt }) =>
-        senderId !== userId && sentAt > unreadRange.start && sentAt <= unreadRange.end,
+      ({ senderId, sentAt, erasedAt }) =>
+        senderId !== userId &&
+        erasedAt === null &&
+        sentAt > unreadRange.start &&
+        sentAt <= unreadRange.end,
     );
 
   let latestDate = '';

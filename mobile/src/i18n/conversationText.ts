@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
+import type { MessagePreview } from '@streamside/domain/conversations/conversation';
 import { parseLocalDate } from '@streamside/domain/dates/localDate';
 
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
@@ -25,4 +26,11 @@ export function formatConversationTime(timeMs: number, today: string): string {
   if (dayCount <= 0) return formatDate(timeMs, 'time');
   if (dayCount === 1) return i18n.t('dates.yesterday');
   return dayCount < 7 ? formatDate(date, 'weekday') : formatShortDate(date);
+}
+
+/** A message on one line, or what became of it. */
+export function formatMessagePreview({ body, isErased, isRemoved }: MessagePreview): string {
+  if (isRemoved) return i18n.t('conversations.message.removed');
+  if (isErased) return i18n.t('conversations.message.erased');
+  return body.replace(/\s+/g, ' ') || i18n.t('conversations.message.photo');
 }

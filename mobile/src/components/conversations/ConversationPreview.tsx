@@ -7,6 +7,7 @@ import type { ConversationSummary } from '@streamside/domain/conversations/conve
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { formatMessagePreview } from '@/i18n/conversationText';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -27,9 +28,7 @@ export function ConversationPreview({ summary }: { summary: ConversationSummary 
 
   function describeMessage(): string {
     if (isLastMessageHidden) return t('conversations.list.hiddenMessage');
-    if (!lastMessage) return t('conversations.list.noMessages');
-    if (lastMessage.isErased) return t('conversations.message.erased');
-    return lastMessage.body.replace(/\s+/g, ' ') || t('conversations.message.photo');
+    return lastMessage ? formatMessagePreview(lastMessage) : t('conversations.list.noMessages');
   }
 
   return (

@@ -29,7 +29,14 @@ interface ConversationRowProps {
 function StatusText({ summary }: ConversationRowProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const { deliveryStatus, lastMessage, lastMessageAt, unreadCount } = summary;
+  const { deliveryStatus, lastMessage, lastMessageAt, unreadCount, refusedCount } = summary;
+  if (refusedCount > 0 && deliveryStatus !== 'refused') {
+    return (
+      <AppText variant="caption" color="danger">
+        {t('conversations.list.refusedCount', { count: refusedCount })}
+      </AppText>
+    );
+  }
   if (!lastMessage) return null;
   if (deliveryStatus === 'sent') {
     return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 
@@ -24,6 +24,8 @@ const BUBBLE_HIT_SLOP = 2;
 interface MessageBubbleProps {
   message: Message;
   isOwn: boolean;
+  /** The original, if the message is a reply. */
+  quote: ReactNode;
   onOpenMenu(): void;
   onOpenPhoto(photo: Photo): void;
 }
@@ -33,8 +35,9 @@ function getPhotoAspectRatio({ width, height }: Photo): number {
 }
 
 export function MessageBubble({
-  message: { senderId, body, photo, erasedAt },
+  message: { senderId, body, photo, erasedAt, isRemoved },
   isOwn,
+  quote,
   onOpenMenu,
   onOpenPhoto,
 }: MessageBubbleProps): ReactElement {
@@ -47,7 +50,7 @@ export function MessageBubble({
       <View style={[styles.bubble, styles.erased]}>
         <Icon name="ban-outline" size={15} color="textSecondary" />
         <AppText variant="secondary" color="textSecondary" style={styles.shrinkable}>
-          {t('conversations.message.erased')}
+          {t(isRemoved ? 'conversations.message.removed' : 'conversations.message.erased')}
         </AppText>
       </View>
     );
@@ -66,7 +69,8 @@ export function MessageBubble({
     else onOpenMenu();
   }
 
-  return (
+  const bubbleStyle = [styles.bubble, isOwn ? styles.own : styles.received];
+  const content = (
     <Touchable
       role={photo ? 'button' : undefined}
       aria-label={prefix + (body || t('conversations.message.photo'))}
@@ -87,7 +91,7 @@ export function MessageBubble({
         />
       )}
       {body !== '' && (
-        <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
+        <View style={!quote && bubbleStyle}>
           <LinkedText
             text={body}
             color={isOwn ? 'onAccent' : 'text'}
@@ -96,6 +100,15 @@ export function MessageBubble({
         </View>
       )}
     </Touchable>
+  );
+
+  // The quote is beside the content, not inside it, so that a screen reader can reach both.
+  if (!quote) return content;
+  return (
+    <View style={[styles.shrinkable, bubbleStyle]}>
+      {quote}
+      {content}
+    </View>
   );
 }
 

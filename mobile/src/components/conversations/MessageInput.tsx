@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
 
 import { getConversationPath } from '@streamside/domain/conversations/conversation';
 import { LIMITS } from '@streamside/domain/limits';
 
 import { SIZE } from '@/constants/layout';
+import type { Thread } from '@/hooks/conversations/useThread';
 import { useSession, useTheme } from '@/hooks/core/appContexts';
 import { useUnsentText } from '@/hooks/core/useUnsentText';
 import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
 
+import { ReplyBanner } from './ReplyBanner';
 import { IconButton } from '../ui/IconButton';
 import { SendBar } from '../ui/SendBar';
 
@@ -17,10 +20,11 @@ const MAX_PHOTOS_PER_PICK = 5;
 
 interface MessageInputProps {
   conversationId: string;
+  thread: Thread;
 }
 
 /** Each picked photo becomes a message of its own. */
-function PhotoButton({ conversationId }: MessageInputProps): ReactElement {
+function PhotoButton({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { messages } = useSession();
@@ -51,10 +55,18 @@ function PhotoButton({ conversationId }: MessageInputProps): ReactElement {
   );
 }
 
-export function MessageInput({ conversationId }: MessageInputProps): ReactElement {
+export function MessageInput({ conversationId, thread }: MessageInputProps): ReactElement {
   const { t } = useTranslation();
   const { messages } = useSession();
   const [text, setText] = useUnsentText(conversationId);
+  const replyToId = useStore(messages.replyTargets.state, (targets) => targets[conversationId]);
+  const inputRef = useRef<TextInput>(null);
+  // Choosing a message opens the keyboard. A reply that was begun before this mount does not.
+  const previousReplyToIdRef = useRef(replyToId);
+  useEffect(() => {
+    if (replyToId && replyToId !== previousReplyToIdRef.current) inputRef.current?.focus();
+    previousReplyToIdRef.current = replyToId;
+  }, [replyToId]);
 
   function handleSend(): void {
     void messages.sendMessage(conversationId, text);
@@ -63,6 +75,17 @@ export function MessageInput({ conversationId }: MessageInputProps): ReactElemen
 
   return (
     <SendBar
+      inputRef={inputRef}
+      banner={
+        replyToId && (
+          <ReplyBanner
+            conversationId={conversationId}
+            messageId={replyToId}
+            loadedMessage={thread.findMessage(replyToId)}
+          />
+        )
+      }
+
       text={text}
       placeholder={t('conversations.thread.placeholder')}
       maxLength={LIMITS.messageLength}

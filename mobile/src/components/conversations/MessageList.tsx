@@ -31,8 +31,15 @@ const getRowType = ({ message }: ThreadRow): string => (message.photo ? 'photo' 
 /** Opens at the first unread message if that is loaded, and otherwise at the end. */
 export function MessageList({ conversation, thread }: MessageListProps): ReactElement {
   const { rows } = thread;
-  const { listRef, initialIndex, isScrolledUp, missedCount, handleScroll, scrollToLatest } =
-    useThreadScroll(thread);
+  const {
+    listRef,
+    initialIndex,
+    highlightedId,
+    isScrolledUp,
+    missedCount,
+    handleScroll,
+    scrollToLatest,
+  } = useThreadScroll(thread);
   const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
   const photos = rows.flatMap(({ message }) => message.photo ?? []);
   const openPhotoIndex = photos.findIndex(({ key }) => key === openPhoto?.key);
@@ -48,6 +55,9 @@ export function MessageList({ conversation, thread }: MessageListProps): ReactEl
             {...item}
             conversationId={conversation.id}
             hasSenderName={conversation.kind === 'group'}
+            quotedMessage={thread.findMessage(item.message.replyToId)}
+            isHighlighted={item.message.id === highlightedId}
+            onRevealMessage={thread.revealMessage}
             onOpenPhoto={setOpenPhoto}
           />
         )}

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Message } from '@streamside/domain/conversations/message';
 import type { ThreadRow } from '@streamside/domain/conversations/threadRows';
 import type { Photo } from '@streamside/domain/photos/photo';
 
@@ -11,8 +12,11 @@ import { useSession } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { formatDate } from '@/i18n/dateText';
+import type { ThreadStore } from '@/stores/conversations/threadStore';
 
 import { MessageBubble } from './MessageBubble';
+import { MessageQuote } from './MessageQuote';
+import { SwipeToReply } from './SwipeToReply';
 import { DayLabel, UnreadDivider } from './ThreadLabels';
 import { ProfileLink } from '../profiles/ProfileLink';
 import { UserAvatar } from '../profiles/UserAvatar';
@@ -27,6 +31,10 @@ const AVATAR_HIT_SLOP = 5;
 interface MessageRowProps extends ThreadRow {
   conversationId: string;
   hasSenderName: boolean;
+  /** The message that this one answers, if the thread has loaded it. */
+  quotedMessage: Message | undefined;
+  isHighlighted: boolean;
+  onRevealMessage: ThreadStore['revealMessage'];
   onOpenPhoto(photo: Photo): void;
 }
 
@@ -65,43 +73,65 @@ function DeliveryMark({
 export const MessageRow = memo(function MessageRow({
   conversationId,
   hasSenderName,
+  quotedMessage,
+  isHighlighted,
+  onRevealMessage,
   onOpenPhoto,
   ...row
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { message, status, dayLabel, isFirstUnread, isGroupStart } = row;
-  const { senderId } = message;
+  const { senderId, replyToId } = message;
   const isOwn = senderId === useSession().userId;
   const actions = useMessageActions(conversationId, message, status);
+
+  const quote = replyToId !== null && (
+    <MessageQuote
+      conversationId={conversationId}
+      messageId={replyToId}
+      loadedMessage={quotedMessage}
+      isOnAccent={isOwn}
+      onReveal={onRevealMessage}
+      onLongPress={actions.openMenu}
+    />
+  );
 
   return (
     <View style={styles.row}>
       {dayLabel !== null && <DayLabel localDate={dayLabel} />}
       {isFirstUnread && <UnreadDivider />}
-      <View style={[styles.message, isGroupStart && styles.groupStart]}>
-        <View style={styles.avatar}>
-          {!isOwn && isGroupStart && (
-            <ProfileLink userId={senderId} hitSlop={AVATAR_HIT_SLOP}>
-              <UserAvatar userId={senderId} size={AVATAR_SIZE} />
-            </ProfileLink>
-          )}
-        </View>
-        <View style={styles.content}>
-          {!isOwn && isGroupStart && hasSenderName && <SenderName userId={senderId} />}
-          <View style={[styles.line, isOwn && styles.ownLine]}>
-            <MessageBubble
-              message={message}
-              isOwn={isOwn}
-              onOpenMenu={actions.openMenu}
-              onOpenPhoto={onOpenPhoto}
-            />
-            <View style={[styles.mark, isOwn && styles.ownMark]}>
-              <DeliveryMark {...row} />
+      <SwipeToReply
+        messageId={message.id}
+        isEnabled={actions.canReply}
+        onReply={actions.startReply}
+      >
+        {isHighlighted && <View testID="highlighted-message" style={styles.highlight} />}
+        <View style={[styles.message, isGroupStart && styles.groupStart]}>
+          <View style={styles.avatar}>
+            {!isOwn && isGroupStart && (
+              <ProfileLink userId={senderId} hitSlop={AVATAR_HIT_SLOP}>
+                <UserAvatar userId={senderId} size={AVATAR_SIZE} />
+              </ProfileLink>
+            )}
+          </View>
+          <View style={styles.content}>
+            {!isOwn && isGroupStart && hasSenderName && <SenderName userId={senderId} />}
+            <View style={[styles.line, isOwn && styles.ownLine]}>
+              <MessageBubble
+                message={message}
+                isOwn={isOwn}
+                quote={quote}
+                onOpenMenu={actions.openMenu}
+                onOpenPhoto={onOpenPhoto}
+              />
+              <View style={[styles.mark, isOwn && styles.ownMark]}>
+                <DeliveryMark {...row} />
+              </View>
             </View>
           </View>
         </View>
-      </View>
+      </SwipeToReply>
       {status === 'refused' && (
         <View style={styles.refusal}>
           <AppText variant="caption" weight="semibold" color="danger">
@@ -125,7 +155,15 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-const useStyles = createThemedStyles(({ textScale }) => ({
+const useStyles = createThemedStyles(({ colors, textScale }) => ({
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: -SPACING.xs,
+    left: -SPACING.lg,
+    right: -SPACING.lg,
+    backgroundColor: colors.accentSurface,
+  },
   row: { paddingHorizontal: SPACING.lg },
   message: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
   groupStart: { paddingTop: SPACING.md },

@@ -5,14 +5,20 @@ import { StyleSheet } from 'react-native';
 import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
 
 import { SPACING } from '@/constants/layout';
+import type { Thread } from '@/hooks/conversations/useThread';
 import { useSession } from '@/hooks/core/appContexts';
 import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 
 import { MessageInput } from './MessageInput';
 import { Notice } from '../ui/Notice';
 
+interface ThreadFooterProps {
+  conversation: Conversation;
+  thread: Thread;
+}
+
 /** The message input, or the reason why nothing can be sent. */
-export function ThreadFooter({ conversation }: { conversation: Conversation }): ReactElement {
+export function ThreadFooter({ conversation, thread }: ThreadFooterProps): ReactElement {
   const { t } = useTranslation();
   const partnerId = getPartnerId(conversation, useSession().userId);
 
@@ -20,7 +26,7 @@ export function ThreadFooter({ conversation }: { conversation: Conversation }): 
   const isPartnerBlocked = useIsBlocked(partnerId);
 
   if (!isPartnerDeleted && !isPartnerBlocked) {
-    return <MessageInput conversationId={conversation.id} />;
+    return <MessageInput conversationId={conversation.id} thread={thread} />;
   }
   return (
     <Notice

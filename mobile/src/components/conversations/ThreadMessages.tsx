@@ -4,20 +4,22 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Conversation } from '@streamside/domain/conversations/conversation';
 
-import { useMarkThreadAsRead } from '@/hooks/conversations/useMarkThreadAsRead';
-import { useThread } from '@/hooks/conversations/useThread';
+import type { Thread } from '@/hooks/conversations/useThread';
 
 import { MessageList } from './MessageList';
 import { EmptyState } from '../ui/EmptyState';
 import { InlineError, PendingState } from '../ui/LoadStates';
 
-/** The messages of a thread with all of their states. */
-export function ThreadMessages({ conversation }: { conversation: Conversation }): ReactElement {
-  const { t } = useTranslation();
-  const thread = useThread(conversation.id);
-  useMarkThreadAsRead(conversation.id, thread.messages.at(-1));
+interface ThreadMessagesProps {
+  conversation: Conversation;
+  thread: Thread;
+}
 
-  if (thread.rows.length > 0 || thread.hasOlder) {
+/** The messages of a thread with all of their states. */
+export function ThreadMessages({ conversation, thread }: ThreadMessagesProps): ReactElement {
+  const { t } = useTranslation();
+  // The list mounts after a seek, so that its first frame is at the first unread message.
+  if (!thread.isSeekingUnread && (thread.rows.length > 0 || thread.hasOlder)) {
     return (
       <>
         <InlineError error={thread.error} onRetry={thread.retry} />
@@ -26,7 +28,7 @@ export function ThreadMessages({ conversation }: { conversation: Conversation })
     );
   }
 
-  const isEmpty = thread.isLoaded || conversation.lastMessage === null;
+  const isEmpty = !thread.isSeekingUnread && (thread.isLoaded || conversation.lastMessage === null);
   return (
     <ScrollView contentContainerStyle={isEmpty && styles.centered}>
       {isEmpty ? (

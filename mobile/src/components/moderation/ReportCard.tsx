@@ -55,7 +55,7 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
           onPress={dismissal.run}
           style={styles.button}
         />
-        {removal && content.data && (
+        {content.data && (
           <Button
             label={t('moderation.remove')}
             variant="danger"

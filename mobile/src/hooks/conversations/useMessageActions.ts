@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { DeliveryStatus, Message } from '@streamside/domain/conversations/message';
 
 import { playLightHaptic } from '@/platform/haptics';
-import { showMenu } from '@/stores/overlayStore';
+import { showMenu, type MenuAction } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
 import { createCopyAction, createDeleteAction } from '../core/menuActions';
 import { useModerationActions } from '../moderation/useModerationActions';
 
 interface MessageActions {
+  canReply: boolean;
+  startReply(): void;
   openMenu(): void;
   retrySend(): void;
   confirmDeletion(): void;
@@ -30,11 +32,24 @@ export function useMessageActions(
     () => messages.deleteMessage(conversationId, message),
   );
 
+  const canReply = status !== 'refused' && message.erasedAt === null;
+
+  function startReply(): void {
+    playLightHaptic();
+    void messages.replyTargets.putRecords({ [conversationId]: message.id });
+  }
+
   function openMenu(): void {
+    const replyAction: MenuAction = {
+      label: t('conversations.reply.action'),
+      icon: 'arrow-undo-outline',
+      onPress: startReply,
+    };
     const isOwn = message.senderId === userId;
     playLightHaptic();
     showMenu({
       actions: [
+        ...(canReply ? [replyAction] : []),
         ...(message.body === '' ? [] : [createCopyAction(message.body)]),
         ...(isOwn ? [deleteAction] : getMessageActions(conversationId, message)),
       ],
@@ -42,6 +57,8 @@ export function useMessageActions(
   }
 
   return {
+    canReply,
+    startReply,
     openMenu,
     retrySend: () => messages.queue.retryWrite(message.id),
     confirmDeletion: deleteAction.onPress,

@@ -1,7 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { applyMessageChanges } from '@streamside/domain/conversations/messageHistory';
+import type { Message } from '@streamside/domain/conversations/message';
+import {
+  applyMessageChanges,
+  isLoadedSince,
+} from '@streamside/domain/conversations/messageHistory';
 import { buildThreadRows, type ThreadRow } from '@streamside/domain/conversations/threadRows';
 
 import { getDeviceTimezone } from '@/platform/deviceLocale';
@@ -15,8 +19,13 @@ import {
 import { useSession } from '../core/appContexts';
 import { useUnblockedItems } from '../profiles/useRelationships';
 
-export interface Thread extends ThreadState, Pick<ThreadStore, 'retry' | 'loadOlder'> {
+export interface Thread
+  extends ThreadState, Pick<ThreadStore, 'retry' | 'loadOlder' | 'revealMessage'> {
   rows: ThreadRow[];
+  /** False while the first unread message is in a page that has not loaded. */
+  isUnreadStartLoaded: boolean;
+  /** Finds a loaded or unsent message, also one of a blocked user. */
+  findMessage(messageId: string | null): Message | undefined;
 }
 
 /** `conversationId` must stay the same while the component is mounted. */
@@ -37,8 +46,11 @@ export function useThread(conversationId: string): Thread {
     return applyMessageChanges(messages, ownChanges);
   }, [confirmedMessages, conversationId, messages, writes]);
   const visibleMessages = useUnblockedItems(currentMessages, 'senderId');
-  const isUnreadStartLoaded =
-    !hasOlder || (messages[0]?.sentAt ?? Infinity) <= (unreadRange?.start ?? 0);
+  const isUnreadStartLoaded = unreadRange === null || isLoadedSince(state, unreadRange.start);
+  const messagesById = useMemo(
+    () => new Map(currentMessages.map((message) => [message.id, message])),
+    [currentMessages],
+  );
 
   const rows = useMemo(() => {
     const allRows = buildThreadRows(visibleMessages, getUnsentMessages(writes, conversationId), {
@@ -59,5 +71,16 @@ export function useThread(conversationId: string): Thread {
     writes,
   ]);
 
-  return { ...state, rows, retry: thread.retry, loadOlder: thread.loadOlder };
+  return {
+    ...state,
+    rows,
+    isUnreadStartLoaded,
+    retry: thread.retry,
+    loadOlder: thread.loadOlder,
+    revealMessage: thread.revealMessage,
+    findMessage: (messageId) =>
+      messageId === null
+        ? undefined
+        : (messagesById.get(messageId) ?? writes[messageId]?.payload.message),
+  };
 }

@@ -13,10 +13,14 @@ import { useKeyboardEvent } from '../core/useKeyboardEvent';
 /** The list follows new messages while its end is within this share of its height. */
 export const FOLLOW_THRESHOLD = 0.2;
 
+const HIGHLIGHT_DURATION_MS = 2000;
+
 interface ThreadScroll {
   listRef: RefObject<FlashListRef<ThreadRow> | null>;
   /** The first unread row, if it was loaded when the list mounted. */
   initialIndex: number | undefined;
+  /** The message that a quote has just led to. */
+  highlightedId: string | undefined;
   isScrolledUp: boolean;
   /** Messages from others that have arrived since the reader scrolled up. */
   missedCount: number;
@@ -24,7 +28,7 @@ interface ThreadScroll {
   scrollToLatest(): void;
 }
 
-export function useThreadScroll({ rows, scrollRequestCount }: Thread): ThreadScroll {
+export function useThreadScroll({ rows, scrollRequest }: Thread): ThreadScroll {
   const { userId } = useSession();
   const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
@@ -41,13 +45,22 @@ export function useThreadScroll({ rows, scrollRequestCount }: Thread): ThreadScr
 
   const unreadIndex = rows.findIndex(({ isFirstUnread }) => isFirstUnread);
   const [initialIndex] = useState(unreadIndex >= 0 ? unreadIndex : undefined);
-  const handledRequestRef = useRef(scrollRequestCount);
+  const targetIndex = rows.findIndex(({ message }) => message.id === scrollRequest.messageId);
+  const handledRequestRef = useRef(scrollRequest);
   useEffect(() => {
-    if (handledRequestRef.current === scrollRequestCount) return;
-    handledRequestRef.current = scrollRequestCount;
-    if (unreadIndex >= 0) void listRef.current?.scrollToIndex({ index: unreadIndex });
-    else listRef.current?.scrollToEnd({ animated: false });
-  }, [scrollRequestCount, unreadIndex]);
+    if (handledRequestRef.current === scrollRequest) return;
+    handledRequestRef.current = scrollRequest;
+    const list = listRef.current;
+    if (targetIndex >= 0) void list?.scrollToIndex({ index: targetIndex, viewPosition: 0.4 });
+    else if (unreadIndex >= 0) void list?.scrollToIndex({ index: unreadIndex });
+    else list?.scrollToEnd({ animated: false });
+  }, [scrollRequest, targetIndex, unreadIndex]);
+
+  const [fadedRequest, setFadedRequest] = useState(scrollRequest);
+  useEffect(() => {
+    const timer = setTimeout(() => setFadedRequest(scrollRequest), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [scrollRequest]);
 
   // Sending takes the reader to their message. One that was queued before this mount does not.
   const lastRow = rows.at(-1);
@@ -80,6 +93,7 @@ export function useThreadScroll({ rows, scrollRequestCount }: Thread): ThreadScr
   return {
     listRef,
     initialIndex,
+    highlightedId: scrollRequest === fadedRequest ? undefined : scrollRequest.messageId,
     isScrolledUp: seenUntil !== null,
     missedCount: receivedRows.filter(({ message }) => message.sentAt > (seenUntil ?? Infinity))
       .length,

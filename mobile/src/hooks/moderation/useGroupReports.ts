@@ -52,8 +52,7 @@ export function useReportedContent(report: Report): UseQueryResult<ReportedConte
 
 interface ReportActions {
   dismissal: Action<[]>;
-  /** Null for a message, which only its sender can erase. */
-  removal: Action<[]> | null;
+  removal: Action<[]>;
   openContent(): void;
 }
 
@@ -61,7 +60,7 @@ export function useReportActions(group: Group, { id, target }: Report): ReportAc
   const { t } = useTranslation();
   const session = useSession();
   const navigation = useAppNavigation();
-  const { postRemoval, commentRemoval } = useRemovalActions();
+  const { postRemoval, commentRemoval, messageRemoval } = useRemovalActions();
   const dismissal = useAction(async () => {
     await invokeCallable(session, resolveReportContract, { groupId: group.id, reportId: id });
     showToast(t('moderation.reports.dismissed'));
@@ -86,7 +85,7 @@ export function useReportActions(group: Group, { id, target }: Report): ReportAc
     case 'message':
       return {
         dismissal,
-        removal: null,
+        removal: { ...messageRemoval, run: () => messageRemoval.run(group.id, target.messageId) },
         openContent: () => navigation.navigate('Thread', { conversationId: target.conversationId }),
       };
   }

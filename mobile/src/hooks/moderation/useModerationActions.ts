@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Comment } from '@streamside/domain/comments/comment';
+import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import type { Group } from '@streamside/domain/groups/group';
 import { canRemoveComment, findModeratedGroups } from '@streamside/domain/moderation/permissions';
 import type { ReportTarget } from '@streamside/domain/moderation/report';
@@ -31,7 +32,7 @@ export function useModerationActions(): ModerationActions {
   const session = useSession();
   const navigation = useAppNavigation();
   const { block, unblock } = useBlockActions();
-  const { postRemoval, commentRemoval } = useRemovalActions();
+  const { postRemoval, commentRemoval, messageRemoval } = useRemovalActions();
   const getGroups = (): Group[] => session.groups.getData() ?? [];
 
   function getBlockAction(userId: string): MenuAction {
@@ -87,8 +88,24 @@ export function useModerationActions(): ModerationActions {
       return actions;
     },
 
-    getMessageActions: (conversationId, { id: messageId, senderId: userId }) =>
-      getReportAndBlockActions({ type: 'message', userId, conversationId, messageId }),
+    getMessageActions(conversationId, { id: messageId, senderId: userId }) {
+      const actions = getReportAndBlockActions({
+        type: 'message',
+        userId,
+        conversationId,
+        messageId,
+      });
+      const group = getGroups().find(({ id }) => getGroupConversationId(id) === conversationId);
+      if (group?.leaderIds.includes(session.userId)) {
+        actions.push({
+          label: t('conversations.removal.action'),
+          icon: 'remove-circle-outline',
+          isDestructive: true,
+          onPress: () => messageRemoval.run(group.id, messageId),
+        });
+      }
+      return actions;
+    },
 
     getUserActions: (userId) => getReportAndBlockActions({ type: 'user', userId }),
   };

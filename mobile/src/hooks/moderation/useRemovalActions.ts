@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Group } from '@streamside/domain/groups/group';
 import {
   removeCommentContract,
+  removeMessageContract,
   removePostFromGroupContract,
 } from '@streamside/domain/moderation/moderationCallables';
 import { canViewPost, restrictTargets } from '@streamside/domain/posts/postTargets';
@@ -19,6 +20,7 @@ import { useAction, type Action } from '../core/useAction';
 interface RemovalActions {
   postRemoval: Action<[group: Group, postId: string]>;
   commentRemoval: Action<[postId: string, commentId: string]>;
+  messageRemoval: Action<[groupId: string, messageId: string]>;
 }
 
 /** Removes `groupId` from the cached post, and evicts the post unless it is still visible. */
@@ -59,5 +61,12 @@ export function useRemovalActions(): RemovalActions {
     showToast(t('moderation.commentRemoval.done'));
   });
 
-  return { postRemoval, commentRemoval };
+  const messageRemoval = useAction(async (groupId: string, messageId: string) => {
+    const title = t('conversations.removal.title');
+    if (!(await confirmRemoval(title, t('conversations.removal.message')))) return;
+    await invokeCallable(session, removeMessageContract, { groupId, messageId });
+    showToast(t('conversations.removal.done'));
+  });
+
+  return { postRemoval, commentRemoval, messageRemoval };
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ThreadFooter } from '@/components/conversations/ThreadFooter';
+import { ThreadContent } from '@/components/conversations/ThreadContent';
 import { ThreadHeader } from '@/components/conversations/ThreadHeader';
-import { ThreadMessages } from '@/components/conversations/ThreadMessages';
 import { GroupNoticeCard } from '@/components/schedules/GroupNoticeCard';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -39,8 +38,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
       <ThreadHeader conversation={conversation} />
       <OfflineBanner />
       <GroupNoticeCard groupId={conversation.groupId} isCompact />
-      <ThreadMessages conversation={conversation} />
-      <ThreadFooter conversation={conversation} />
+      <ThreadContent conversation={conversation} />
     </KeyboardScreen>
   );
 }

@@ -19,7 +19,12 @@ import {
   type Message,
 } from '@streamside/domain/conversations/message';
 
-import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
+import {
+  listenToDocument,
+  listenToQuery,
+  type Observer,
+  type Unsubscribe,
+} from '../firebase/listeners';
 import { commitTransaction, fetchPage, parseSnapshot } from '../firebase/requests';
 import { fetchCommittedDocument } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
@@ -57,13 +62,24 @@ export function fetchOlderMessages(
   context: ServiceContext,
   conversationId: string,
   cursor: Message,
+  pageSize: number,
 ): Promise<Message[]> {
   const cursorConstraint = startAfter(createTimestamp(cursor.sentAt), cursor.id);
   return fetchPage(
     query(createNewestFirstQuery(context, conversationId), cursorConstraint),
     messageSchema,
-    MESSAGE_PAGE_SIZE,
+    pageSize,
   );
+}
+
+export function listenToMessage(
+  context: ServiceContext,
+  conversationId: string,
+  messageId: string,
+  observer: Observer<Message | null>,
+): Unsubscribe {
+  const ref = doc(getMessagesRef(context, conversationId), messageId);
+  return listenToDocument(ref, messageSchema, observer);
 }
 
 /** The most recently erased messages, however old they are. */

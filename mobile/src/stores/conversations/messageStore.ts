@@ -53,6 +53,8 @@ export interface MessageStore {
   queue: WriteQueue<MessageWrite>;
   /** The latest sends and erasures by conversation id, which a listener may not have seen yet. */
   confirmedMessages: StoreApi<Records<Message[]>>;
+  /** By conversation id, the message that the user's next one will answer. */
+  replyTargets: RecordStore<string>;
   /** Resolves to whether the device has stored the message. It shows at once. */
   sendMessage(conversationId: string, body: string, photo?: Photo): Promise<boolean>;
   /** Erases one of the user's messages for everyone, or cancels it if it is unsent. */
@@ -72,7 +74,8 @@ export async function createMessageStore(
     z.array(conversationSchema),
     listenToConversations,
   );
-  const [confirmed, readMarks] = await Promise.all([
+  const [replyTargets, confirmed, readMarks] = await Promise.all([
+    createRecordStore(context, 'data', 'reply-targets', z.string()),
     createRecordStore(context, 'cache', 'own-messages', z.array(messageSchema)),
     createReadMarkStore(context),
   ]);
@@ -97,6 +100,7 @@ export async function createMessageStore(
     }
     confirmed.removeRecord(conversationId);
     unsentTexts.removeRecord(conversationId);
+    replyTargets.removeRecord(conversationId);
     unreadCounts.removeCount(conversationId);
     void discardStagedPath(context, getConversationPath(conversationId));
     void evictCachedPhotos(context, getConversationPath(conversationId));
@@ -126,6 +130,7 @@ export async function createMessageStore(
     readMarks,
     queue,
     confirmedMessages: confirmed.state,
+    replyTargets,
 
     sendMessage(conversationId, body, photo) {
       const message: Message = {
@@ -136,8 +141,9 @@ export async function createMessageStore(
         sentAt: Date.now(),
         erasedAt: null,
         isRemoved: false,
-        replyToId: null,
+        replyToId: replyTargets.getRecord(conversationId) ?? null,
       };
+      replyTargets.removeRecord(conversationId);
       return queue.enqueueWrite(message.id, { conversationId, message, wasSent: false });
     },
 

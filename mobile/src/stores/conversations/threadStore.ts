@@ -12,6 +12,7 @@ import {
   addOlderPage,
   applyMessageChanges,
   EMPTY_HISTORY,
+  isLoadedSince,
   type MessageHistory,
 } from '@streamside/domain/conversations/messageHistory';
 import type { UnreadRange } from '@streamside/domain/conversations/threadRows';
@@ -25,6 +26,11 @@ import {
 
 import type { Session } from '../session';
 
+// Reaching a given message reads larger pages than scrolling does, and a bounded number of them.
+const SEEK_PAGE_SIZE = 100;
+const MAX_UNREAD_PAGE_COUNT = 3;
+const MAX_QUOTE_PAGE_COUNT = 10;
+
 export interface ThreadState extends MessageHistory {
   /** False until the cache or the server provides the newest page. */
   isLoaded: boolean;
@@ -32,8 +38,10 @@ export interface ThreadState extends MessageHistory {
   olderPageStatus: 'idle' | 'loading' | 'failed';
   /** Where the "New messages" divider goes. It is set by the first page, and again after a gap. */
   unreadRange: UnreadRange | null;
-  /** Increases when the list must scroll to the divider, or to its end without one. */
-  scrollRequestCount: number;
+  /** True while the pages back to the first unread message load. */
+  isSeekingUnread: boolean;
+  /** Each new object scrolls the list: to `messageId`, or else to the divider or the end. */
+  scrollRequest: { messageId?: string };
 }
 
 /** One open thread. The newest page is live and persisted; older pages last while it is open. */
@@ -43,7 +51,11 @@ export interface ThreadStore {
   start(): () => void;
   retry(): void;
   loadOlder(): Promise<void>;
+  /** Loads the pages back to `message` and scrolls to it. */
+  revealMessage(message: Message): Promise<SeekResult>;
 }
+
+type SeekResult = 'loaded' | 'limitReached' | 'failed';
 
 const getNewestTime = ({ messages }: MessageHistory): number => messages.at(-1)?.sentAt ?? 0;
 
@@ -63,14 +75,60 @@ export function createThreadStore(session: Session, conversationId: string): Thr
     error: null,
     olderPageStatus: 'idle',
     unreadRange: null,
-    scrollRequestCount: 0,
+    isSeekingUnread: false,
+    scrollRequest: {},
   }));
+  let pendingPage: Promise<void> | undefined;
+
+  async function fetchOlderPage(pageSize: number): Promise<void> {
+    const { messages, hasOlder } = state.getState();
+    const [cursor] = messages;
+    if (!cursor || !hasOlder || !onlineManager.isOnline()) return;
+    state.setState({ olderPageStatus: 'loading' });
+    await fetchOlderMessages(session, conversationId, cursor, pageSize).then(
+      (page) =>
+        state.setState({
+          ...addOlderPage(state.getState(), cursor, page, pageSize),
+          olderPageStatus: 'idle',
+        }),
+      () => state.setState({ olderPageStatus: 'failed' }),
+    );
+  }
+
+  /** A call while a page is loading waits for that page. */
+  function loadOlderPage(pageSize: number): Promise<void> {
+    pendingPage ??= fetchOlderPage(pageSize).finally(() => {
+      pendingPage = undefined;
+    });
+    return pendingPage;
+  }
+
+  async function loadPagesSince(time: number, maxPageCount: number): Promise<SeekResult> {
+    for (let pageCount = 0; !isLoadedSince(state.getState(), time); pageCount++) {
+      if (pageCount === maxPageCount) return 'limitReached';
+      await loadOlderPage(SEEK_PAGE_SIZE);
+      if (state.getState().olderPageStatus === 'failed' || !onlineManager.isOnline())
+        return 'failed';
+    }
+    return 'loaded';
+  }
+
+  /** With more unread messages than the limit, the divider goes above the oldest loaded one. */
+  async function seekUnread(range: UnreadRange): Promise<void> {
+    const result = await loadPagesSince(range.start, MAX_UNREAD_PAGE_COUNT);
+    const { messages, unreadRange } = state.getState();
+    // A later gap has started a seek of its own.
+    if (unreadRange !== range) return;
+    const start = result === 'limitReached' ? (messages[0]?.sentAt ?? 0) : range.start;
+    state.setState({ unreadRange: { ...range, start }, isSeekingUnread: false });
+  }
 
   function findUnreadRange(history: MessageHistory): UnreadRange | null {
     const conversation = conversations.getData()?.find(({ id }) => id === conversationId);
-    const start = readMarks.state.getState()?.[conversationId];
+    const times = readMarks.state.getState();
+    const start = times?.[conversationId] ?? 0;
     const end = Math.max(conversation?.lastMessageAt ?? 0, getNewestTime(history));
-    return start !== undefined && start < end ? { start, end } : null;
+    return times && start < end ? { start, end } : null;
   }
 
   function applyNewestPage(): void {
@@ -83,8 +141,19 @@ export function createThreadStore(session: Session, conversationId: string): Thr
     // A cached page can lack messages that were unread when the thread opened.
     const unreadEnd = unreadRange?.end ?? 0;
     const hasCaughtUp = getNewestTime(previous) < unreadEnd && getNewestTime(history) >= unreadEnd;
-    const scrollRequestCount = previous.scrollRequestCount + Number(isReplaced || hasCaughtUp);
-    state.setState({ ...history, isLoaded: true, error, unreadRange, scrollRequestCount });
+    const scrollRequest = isReplaced || hasCaughtUp ? {} : previous.scrollRequest;
+    const needsSeek =
+      isReplaced && unreadRange !== null && !isLoadedSince(history, unreadRange.start);
+    const isSeekingUnread = isReplaced ? needsSeek : previous.isSeekingUnread;
+    state.setState({
+      ...history,
+      isLoaded: true,
+      error,
+      unreadRange,
+      isSeekingUnread,
+      scrollRequest,
+    });
+    if (needsSeek) void seekUnread(unreadRange);
   }
 
   function applyErasures(): void {
@@ -114,23 +183,11 @@ export function createThreadStore(session: Session, conversationId: string): Thr
       applyNewestPage();
       return () => [stopWaiting, ...unsubscribes].forEach((unsubscribe) => unsubscribe());
     },
-    async loadOlder() {
-      const {
-        messages: [cursor],
-        hasOlder,
-        olderPageStatus,
-      } = state.getState();
-      if (!cursor || !hasOlder || olderPageStatus === 'loading' || !onlineManager.isOnline())
-        return;
-      state.setState({ olderPageStatus: 'loading' });
-      await fetchOlderMessages(session, conversationId, cursor).then(
-        (page) =>
-          state.setState({
-            ...addOlderPage(state.getState(), cursor, page),
-            olderPageStatus: 'idle',
-          }),
-        () => state.setState({ olderPageStatus: 'failed' }),
-      );
+    loadOlder: () => loadOlderPage(MESSAGE_PAGE_SIZE),
+    async revealMessage({ id: messageId, sentAt }) {
+      const result = await loadPagesSince(sentAt - 1, MAX_QUOTE_PAGE_COUNT);
+      if (result === 'loaded') state.setState({ scrollRequest: { messageId } });
+      return result;
     },
   };
 }
