@@ -16,6 +16,10 @@ export function createMemoryFileStore(): FileStore {
 
     readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 
+    readText: async (area, path) => filesByPath.get(`${area}/${path}`)?.blob.text(),
+
+    writeText: async (area, path, text) => void storeFile(area, path, [text]),
+
     writeBytes: async (area, path, bytes) => storeFile(area, path, [new Uint8Array(bytes)]),
 
     appendBytes: async (area, path, bytes) =>

@@ -29,7 +29,8 @@ it('converts the placeholders and marks that 1.0 stored as text', async () => {
 it('makes the book downloadable', async () => {
   const { readData } = await migrateVersion1Book();
 
-  const { chaptersJson, checksum } = await readData('scriptureBooks/ko_Ruth');
+  const { chaptersJson } = await readData('scriptureBooks/ko_Ruth');
+  const { checksum } = await readData('scriptureChapters/ko_Ruth_1');
 
   expect(JSON.parse(chaptersJson)).toMatchObject([{ chapter: 1 }, { chapter: 2 }]);
   expect(await readData('scriptureManifests/ko')).toMatchObject({

@@ -51,7 +51,7 @@ export async function writeBook(
     batch.set(getChapterRef(data.chapter), { ...data, bookId, checksum });
   batch.set(
     getDocumentRef(firestore, COLLECTIONS.scriptureBooks, getBookDocumentId(locale, bookId)),
-    { chaptersJson, checksum },
+    { chaptersJson },
   );
   batch.set(
     getDocumentRef(firestore, COLLECTIONS.scriptureManifests, locale),

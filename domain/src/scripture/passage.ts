@@ -73,10 +73,3 @@ export function listPassageChapters({ start, end }: Passage): number[] {
   if (chapterCount > MAX_PASSAGE_CHAPTER_COUNT) return [];
   return Array.from({ length: chapterCount }, (_, index) => start.chapter + index);
 }
-
-export function expandToChapters({ bookId, start, end }: Passage, locale: Locale): Passage {
-  return {
-    ...createChapterPassage(bookId, end.chapter, locale),
-    start: { chapter: start.chapter, verse: 1 },
-  };
-}

@@ -18,7 +18,6 @@ export type TranslationManifest = z.infer<typeof translationManifestSchema>;
 export const scriptureBookSchema = z.object({
   /** The book's chapters. A phone writes it to a file without parsing it. */
   chaptersJson: z.string(),
-  checksum: z.string(),
 });
 
 export function getBookDocumentId(locale: Locale, bookId: BookId): string {

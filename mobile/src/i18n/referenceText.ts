@@ -1,4 +1,5 @@
 import { getBookName, type BookId } from '@streamside/domain/scripture/books';
+import type { ChapterAddress } from '@streamside/domain/scripture/chapterOrder';
 import { MAX_PASSAGE_CHAPTER_COUNT } from '@streamside/domain/scripture/passage';
 import type { TypedReferenceError } from '@streamside/domain/scripture/typedReference';
 
@@ -28,4 +29,13 @@ export function describeReferenceError(error: TypedReferenceError): string {
     default:
       return i18n.t(`scripture.errors.${error.reason}`);
   }
+}
+
+/** `John 15` or `요한복음 15장`. */
+export function formatChapterReference({ bookId, chapter }: ChapterAddress): string {
+  const book = getBookName(bookId, getCurrentLocale());
+  return i18n.t(bookId === 'Ps' ? 'reader.psalmReference' : 'reader.chapterReference', {
+    book,
+    chapter,
+  });
 }

@@ -8,6 +8,10 @@ export interface FileStore {
   /** The file's current URI, or null if it does not exist. */
   findUri(area: FileArea, path: string): Promise<string | null>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** The file's UTF-8 text, or undefined if it does not exist. */
+  readText(area: FileArea, path: string): Promise<string | undefined>;
+  /** Creates or replaces the file. */
+  writeText(area: FileArea, path: string, text: string): Promise<void>;
   /** Creates or replaces the file and returns its URI. */
   writeBytes(area: FileArea, path: string, bytes: Uint8Array): Promise<string>;
   /** Appends to a file that `writeBytes` created, and returns its URI. */
@@ -18,6 +22,13 @@ export interface FileStore {
   deleteTemporaryFile(uri: string): Promise<void>;
 }
 
+function writeFile(area: FileArea, path: string, content: string | Uint8Array): string {
+  const file = new File(Paths[area], path);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return file.uri;
+}
+
 export const nativeFileStore: FileStore = {
   async findUri(area, path) {
     const file = new File(Paths[area], path);
@@ -26,12 +37,14 @@ export const nativeFileStore: FileStore = {
 
   readBytes: (uri) => new File(uri).bytes(),
 
-  async writeBytes(area, path, bytes) {
+  async readText(area, path) {
     const file = new File(Paths[area], path);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
-    return file.uri;
+    return file.exists ? file.text() : undefined;
   },
+
+  writeText: async (area, path, text) => void writeFile(area, path, text),
+
+  writeBytes: async (area, path, bytes) => writeFile(area, path, bytes),
 
   async appendBytes(area, path, bytes) {
     const file = new File(Paths[area], path);

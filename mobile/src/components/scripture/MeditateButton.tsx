@@ -6,12 +6,13 @@ import type { ComposerParams } from '@/types/routes';
 
 import { Button, type ButtonProps } from '../ui/Button';
 
-type MeditateButtonProps = Pick<ComposerParams, 'passageRef' | 'targetGroupId'> &
+type MeditateButtonProps = Pick<ComposerParams, 'passageRef' | 'passageLocale' | 'targetGroupId'> &
   Partial<Pick<ButtonProps, 'label' | 'variant' | 'size' | 'icon' | 'style'>>;
 
 /** Opens the composer on a passage. */
 export function MeditateButton({
   passageRef,
+  passageLocale,
   targetGroupId,
   ...buttonProps
 }: MeditateButtonProps): ReactElement {
@@ -21,7 +22,9 @@ export function MeditateButton({
     <Button
       label={t('posts.meditateOnPassage')}
       variant="accent"
-      onPress={() => navigation.navigate('MeditationComposer', { passageRef, targetGroupId })}
+      onPress={() =>
+        navigation.navigate('MeditationComposer', { passageRef, passageLocale, targetGroupId })
+      }
       {...buttonProps}
     />
   );

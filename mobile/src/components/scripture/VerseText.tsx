@@ -26,10 +26,16 @@ function toSuperscript(number: number): string {
 }
 
 /** The first verse of a further chapter starts a line, and is labelled with that chapter. */
-function formatLabel({ chapter, verse, lastVerse }: PassageVerse, previous?: PassageVerse): string {
+export function formatVerseLabel(
+  { chapter, verse, lastVerse }: PassageVerse,
+  previous?: PassageVerse,
+): string {
   const numbers = lastVerse === verse ? [verse] : [verse, lastVerse];
-  if (previous && previous.chapter !== chapter) return `\n${chapter}:${numbers.join('–')}`;
-  return numbers.map(toSuperscript).join('⁻');
+  const isNewChapter = previous && previous.chapter !== chapter;
+  const label = isNewChapter
+    ? `\n${chapter}:${numbers.join('–')}`
+    : numbers.map(toSuperscript).join('⁻');
+  return label + NO_BREAK_SPACE;
 }
 
 /** Verses as one paragraph. */
@@ -52,7 +58,7 @@ export function VerseText({
     >
       {verses.map((verse, index) => (
         <Text key={`${verse.chapter}:${verse.verse}`}>
-          <Text style={styles.label}>{formatLabel(verse, verses[index - 1]) + NO_BREAK_SPACE}</Text>
+          <Text style={styles.label}>{formatVerseLabel(verse, verses[index - 1])}</Text>
           <Text
             role={onPressVerse && 'link'}
             onPress={onPressVerse && (() => onPressVerse(verse))}

@@ -15,16 +15,20 @@ export interface PassageTextResult extends LoadState {
   text: PassageText | null | undefined;
 }
 
-/** A cached daily passage brings its own text, so it is readable offline and costs no read. */
-export function usePassageText(passageRef: string, locale: Locale): PassageTextResult {
-  const session = useSession();
-  const { data: dailyText } = useQuery({
-    ...getDailyPassagesQuery(session, locale),
+/** The text of the cached daily passage with this reference, if there is one. It costs no read. */
+export function useDailyText(passageRef: string, locale: Locale): PassageText | null | undefined {
+  return useQuery({
+    ...getDailyPassagesQuery(useSession(), locale),
     enabled: false,
     select: (passagesByDate) =>
       Object.values(passagesByDate).find((daily) => daily?.text?.passageRef === passageRef)?.text,
-  });
+  }).data;
+}
 
+/** A cached daily passage brings its own text; any other is taken from its chapters. */
+export function usePassageText(passageRef: string, locale: Locale): PassageTextResult {
+  const session = useSession();
+  const dailyText = useDailyText(passageRef, locale);
   const passage = parsePassageRef(passageRef);
   const chapterQueries =
     passage && !dailyText

@@ -1,73 +1,91 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import {
-  expandToChapters,
-  formatPassageRef,
-  parsePassageRef,
-  toPassageRef,
-  type Passage,
-} from '@streamside/domain/scripture/passage';
+import { getChapterIndex } from '@streamside/domain/scripture/chapterOrder';
 
-import { MeditateButton } from '@/components/scripture/MeditateButton';
-import { ReaderText } from '@/components/scripture/ReaderText';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { ChapterPage } from '@/components/scripture/ChapterPage';
+import { ChapterSelector } from '@/components/scripture/ChapterSelector';
+import { ReaderFooter } from '@/components/scripture/ReaderFooter';
+import { ReaderHeader } from '@/components/scripture/ReaderHeader';
+import { TranslationSheet } from '@/components/scripture/TranslationSheet';
 import { UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
-import { useLocale } from '@/hooks/core/useLocale';
+import { SwipePager } from '@/components/ui/SwipePager';
+import { useSession } from '@/hooks/core/appContexts';
+import { useChapterEntries } from '@/hooks/scripture/useChapterEntries';
+import { useIsDownloaded } from '@/hooks/scripture/useDownload';
+import { useManifests } from '@/hooks/scripture/useManifests';
+import { parseReadablePassage, useReader } from '@/hooks/scripture/useReader';
 import type { ScreenProps } from '@/types/routes';
 
-function Reader({ passage }: { passage: Passage }): ReactElement {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const [isWholeChapter, setIsWholeChapter] = useState(false);
-  const passageRef = toPassageRef(passage);
-  const chaptersRef = toPassageRef(expandToChapters(passage, locale));
-  const visibleRef = isWholeChapter ? chaptersRef : passageRef;
+function ReaderContent({ params }: { params: ReaderParams }): ReactElement {
+  const reader = useReader(params);
+  const { position, previousChapter, nextChapter, openChapter } = reader;
+  const entries = useChapterEntries(position);
+  const { currentManifest } = useManifests(reader.locale);
+  const isDownloaded = useIsDownloaded(currentManifest);
+  const [openSheet, setOpenSheet] = useState<'chapters' | 'translations' | null>(null);
+  const openTranslations = (): void => setOpenSheet('translations');
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
-      {/* The key returns to the top when the visible verses change. */}
-      <ScrollView key={visibleRef} contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="title">
-          {formatPassageRef(visibleRef, locale)}
-        </AppText>
-        <ReaderText visibleRef={visibleRef} passage={passage} />
-        {chaptersRef !== passageRef && (
-          <Button
-            label={t(isWholeChapter ? 'scripture.showPassageOnly' : 'scripture.readChapter')}
-            variant="outline"
-            onPress={() => setIsWholeChapter(!isWholeChapter)}
-          />
-        )}
-      </ScrollView>
-      <MeditateButton passageRef={passageRef} style={styles.meditateButton} />
+      <ReaderHeader
+        reader={reader}
+        onOpenChapters={() => setOpenSheet('chapters')}
+        onOpenTranslations={openTranslations}
+      />
+      {!isDownloaded && <OfflineBanner />}
+      <SwipePager
+        pageIndex={getChapterIndex(position)}
+        onPrevious={previousChapter && (() => openChapter(previousChapter))}
+        onNext={nextChapter && (() => openChapter(nextChapter))}
+      >
+        <ChapterPage key={reader.pageKey} reader={reader} entries={entries} />
+      </SwipePager>
+      <ReaderFooter
+        reader={reader}
+        entries={entries}
+        translationName={currentManifest?.translation.name}
+        onOpenTranslations={openTranslations}
+      />
+      <ChapterSelector isOpen={openSheet === 'chapters'} reader={reader} onClose={closeSheet} />
+      <TranslationSheet
+        isOpen={openSheet === 'translations'}
+        reader={reader}
+        onClose={closeSheet}
+      />
     </>
   );
 }
 
-export function PassageReaderScreen({ route }: ScreenProps<'PassageReader'>): ReactElement {
+/** The Bible. Without a `passageRef`, it opens where the user stopped. */
+export function PassageReaderScreen({
+  route,
+  navigation,
+}: ScreenProps<'PassageReader'>): ReactElement {
   const { t } = useTranslation();
-  const passage = parsePassageRef(route.params.passageRef);
+  const { mirror } = useSession().scripture.highlights;
+  const params = route.params ?? {};
+  const isReadable =
+    params.passageRef === undefined || parseReadablePassage(params.passageRef) !== null;
+
+  useEffect(() => void mirror.syncRecords(), [mirror]);
+  // From iOS 26, a swipe anywhere would go back instead of turning the chapter.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   return (
     <Screen>
-      <StackHeader title={t('scripture.readerTitle')} />
-      <OfflineBanner />
-      {passage ? (
-        <Reader key={route.params.passageRef} passage={passage} />
+      {isReadable ? (
+        <ReaderContent key={params.passageRef} params={params} />
       ) : (
-        <UnavailableState title={t('scripture.textMissingTitle')} />
+        <>
+          <StackHeader title={t('reader.title')} />
+          <UnavailableState title={t('scripture.textMissingTitle')} />
+        </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
-  meditateButton: { marginHorizontal: SCREEN_GUTTER, marginVertical: SPACING.sm },
-});

@@ -1,0 +1,42 @@
+import { foldText } from '../search/foldText';
+import { hasTerm, type SearchQuery, type SearchTerm } from '../search/searchQuery';
+import type { BookId } from './books';
+import {
+  includesVerse,
+  listChapterVerses,
+  type PassageVerse,
+  type ScriptureChapter,
+} from './scriptureText';
+
+export interface IndexedVerse {
+  bookId: BookId;
+  verse: PassageVerse;
+  foldedText: string;
+}
+
+export function indexBook(bookId: BookId, chapters: ScriptureChapter[]): IndexedVerse[] {
+  return chapters
+    .flatMap(listChapterVerses)
+    .map((verse) => ({ bookId, verse, foldedText: foldText(verse.text) }));
+}
+
+/** `John 3` names a passage to look in, but `John` alone is a word. */
+function filterByTerm(verses: IndexedVerse[], term: SearchTerm): IndexedVerse[] {
+  const { passage } = term;
+  return passage && Number.isFinite(passage.end.chapter)
+    ? verses.filter(
+        ({ bookId, verse }) => bookId === passage.bookId && includesVerse(passage, verse),
+      )
+    : verses.filter(({ foldedText }) => hasTerm(foldedText, term));
+}
+
+/** The verses that match every term, in the order of `index`. */
+export function searchVerses(index: IndexedVerse[], { terms }: SearchQuery): IndexedVerse[] {
+  return terms.reduce(filterByTerm, index);
+}
+
+export function countByBook(verses: IndexedVerse[]): Map<BookId, number> {
+  const counts = new Map<BookId, number>();
+  for (const { bookId } of verses) counts.set(bookId, (counts.get(bookId) ?? 0) + 1);
+  return counts;
+}
