@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useTextSizeMenu } from '@/hooks/accounts/useTextSizeMenu';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useFittedFontSize } from '@/hooks/core/useTextScale';
@@ -30,7 +29,7 @@ export function ReaderHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const showTextSizeMenu = useTextSizeMenu();
+  const { showTextSizeMenu } = useDisplayMenus(useSession().settings.updateFields);
   const fontSize = useFittedFontSize('label', 0.05);
   const reference = formatChapterReference(reader.position);
 
