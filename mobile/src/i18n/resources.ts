@@ -2,9 +2,8 @@ import type { Locale } from '@streamside/domain/fields';
 
 import { accounts, auth, settings, setup } from './messages/accounts';
 import { activity } from './messages/activity';
-import { audience } from './messages/audience';
 import { appLock } from './messages/appLock';
-import { review } from './messages/review';
+import { audience } from './messages/audience';
 import { comments, reactions } from './messages/comments';
 import { common, dates } from './messages/common';
 import { conversations } from './messages/conversations';
@@ -18,7 +17,9 @@ import { policies } from './messages/policies';
 import { composer, feed, lifePosts, posts } from './messages/posts';
 import { profiles } from './messages/profiles';
 import { restrictions } from './messages/restrictions';
+import { review } from './messages/review';
 import { schedules } from './messages/schedules';
+import { reader } from './messages/reader';
 import { scripture } from './messages/scripture';
 
 const AREAS = {
@@ -46,6 +47,7 @@ const AREAS = {
   posts,
   profiles,
   reactions,
+  reader,
   restrictions,
   schedules,
   review,

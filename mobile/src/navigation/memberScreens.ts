@@ -31,7 +31,9 @@ import { ReadingScheduleScreen } from '@/screens/schedules/ReadingScheduleScreen
 import { ScheduleBookScreen } from '@/screens/schedules/ScheduleBookScreen';
 import { ScheduleCopyScreen } from '@/screens/schedules/ScheduleCopyScreen';
 import { SchedulePasteScreen } from '@/screens/schedules/SchedulePasteScreen';
+import { HighlightsScreen } from '@/screens/scripture/HighlightsScreen';
 import { PassageReaderScreen } from '@/screens/scripture/PassageReaderScreen';
+import { ScriptureSearchScreen } from '@/screens/scripture/ScriptureSearchScreen';
 
 import type { ScreenMap } from './screenMap';
 import { TabNavigator } from './TabNavigator';
@@ -52,6 +54,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   GroupNotice: GroupNoticeScreen,
   GroupReports: GroupReportsScreen,
   GroupSearch: GroupSearchScreen,
+  Highlights: HighlightsScreen,
   JoinGroup: JoinGroupScreen,
   LifeComposer: LifeComposerScreen,
   LinkEmail: LinkEmailScreen,
@@ -71,6 +74,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ScheduleBook: ScheduleBookScreen,
   ScheduleCopy: ScheduleCopyScreen,
   SchedulePaste: SchedulePasteScreen,
+  ScriptureSearch: ScriptureSearchScreen,
   Settings: SettingsScreen,
   Thread: ThreadScreen,
 };

@@ -27,6 +27,7 @@ import { createStandingStore } from './moderation/standingStore';
 import { createPostStore, type PostStore } from './posts/postStore';
 import { createFolloweeStore } from './profiles/relationshipStore';
 import type { ReleaseStore } from './releaseStore';
+import { createScriptureStore, type ScriptureStore } from './scripture/scriptureStore';
 
 // The first screen renders before the whole journal is read from storage.
 const MIRROR_LOAD_DELAY_MS = 500;
@@ -43,6 +44,7 @@ export interface Session extends StoreContext {
   reactions: ReactionStore;
   comments: CommentStore;
   notes: NoteStore;
+  scripture: ScriptureStore;
   messages: MessageStore;
   /** Text typed into a comment or message input and not sent, keyed by that input. */
   unsentTexts: RecordStore<string>;
@@ -89,7 +91,7 @@ export async function createSession(
     z.array(z.string()),
     listenToBlockedUserIds,
   );
-  const [appLock, settings, notificationPrefs, unsentTexts, posts, notes, comments] =
+  const [appLock, settings, notificationPrefs, unsentTexts, posts, notes, scripture, comments] =
     await Promise.all([
       createAppLockStore(context),
       createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
@@ -97,6 +99,7 @@ export async function createSession(
       createRecordStore(context, 'data', 'unsent-texts', z.string()),
       createPostStore(context),
       createNoteStore(context),
+      createScriptureStore(context),
       createCommentStore(context),
     ]);
   const messages = await createMessageStore(context, { settings, blockedUserIds, unsentTexts });
@@ -115,7 +118,10 @@ export async function createSession(
   );
 
   function syncMirrors(): void {
-    if (!isDisposed) for (const { mirror } of [posts, comments, notes]) void mirror.syncRecords();
+    if (isDisposed) return;
+    void scripture.downloads.syncDownloads();
+    for (const { mirror } of [scripture.highlights, posts, comments, notes])
+      void mirror.syncRecords();
   }
 
   return {
@@ -126,6 +132,7 @@ export async function createSession(
     reactions: createReactionStore(context, posts),
     comments,
     notes,
+    scripture,
     unsentTexts,
     startSync() {
       const unsubscribes = Object.values(liveStores).map((store) => store.start());

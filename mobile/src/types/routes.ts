@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Locale } from '@streamside/domain/fields';
 import type { JournalFilter } from '@streamside/domain/journal/journalPosts';
 import type { ReportTarget } from '@streamside/domain/moderation/report';
 import type { BookId } from '@streamside/domain/scripture/books';
@@ -23,7 +24,13 @@ export interface ComposerParams {
   /** The group or personal space whose screen opened the composer. */
   targetGroupId?: string;
   passageRef?: string;
+  /** The translation whose verse numbers `passageRef` follows. Defaults to the app's language. */
+  passageLocale?: Locale;
+  /** Verses to start the rhema with, one a line. */
+  quotation?: string;
 }
+
+export type ReaderParams = Pick<ComposerParams, 'passageRef' | 'passageLocale'>;
 
 export type RootStackParamList = {
   SignIn: undefined;
@@ -38,7 +45,9 @@ export type RootStackParamList = {
   MeditationComposer: ComposerParams | undefined;
   LifeComposer: ComposerParams | undefined;
   AnswerPrayer: { postId: string };
-  PassageReader: { passageRef: string };
+  PassageReader: ReaderParams | undefined;
+  ScriptureSearch: { locale: Locale };
+  Highlights: undefined;
   Notifications: undefined;
 
   GroupForm: { groupId: string } | undefined;

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useDisplayMenus } from '@/hooks/accounts/useDisplayMenus';
+import { useSession } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useFittedFontSize } from '@/hooks/core/useTextScale';

@@ -74,8 +74,8 @@ export function VerseResults({
     return (
       <EmptyState
         icon="search"
-        title={t('reader.search.promptTitle', translation)}
-        message={t('reader.search.promptMessage')}
+        title={t('reader.search.promptTitle')}
+        message={t('reader.search.promptMessage', translation)}
       />
     );
   }

@@ -12,6 +12,7 @@ import { parsePassageRef, type Passage } from '@streamside/domain/scripture/pass
 import type { VerseSelection } from '@streamside/domain/scripture/verseSelection';
 
 import { getChapterQuery } from '@/services/scripture/chapterQuery';
+import type { ReaderParams } from '@/types/routes';
 
 import { useSession } from '../core/appContexts';
 import { useLocale } from '../core/useLocale';

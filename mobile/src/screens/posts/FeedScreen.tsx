@@ -8,6 +8,7 @@ import { WriteButton } from '@/components/posts/WriteButton';
 import { FollowSuggestions } from '@/components/profiles/FollowSuggestions';
 import { MyProfileButton } from '@/components/profiles/ProfileLink';
 import { DailyPassageCard } from '@/components/scripture/DailyPassageCard';
+import { OpenReaderButton } from '@/components/scripture/OpenReaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
@@ -20,6 +21,7 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen isTab>
       <TabHeader title={t('common.tabs.Feed')}>
+        <OpenReaderButton />
         <NotificationBell />
         <MyProfileButton />
       </TabHeader>

@@ -18,7 +18,7 @@ import { useChapterEntries } from '@/hooks/scripture/useChapterEntries';
 import { useIsDownloaded } from '@/hooks/scripture/useDownload';
 import { useManifests } from '@/hooks/scripture/useManifests';
 import { parseReadablePassage, useReader } from '@/hooks/scripture/useReader';
-import type { ScreenProps } from '@/types/routes';
+import type { ReaderParams, ScreenProps } from '@/types/routes';
 
 function ReaderContent({ params }: { params: ReaderParams }): ReactElement {
   const reader = useReader(params);
