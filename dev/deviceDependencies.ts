@@ -12,14 +12,14 @@ import { nativeShareSheet } from '@/platform/shareSheet';
 import { nativeSystemUi } from '@/platform/systemUi';
 
 import { createEmulatorClient } from './emulatorClient';
-import { DEVELOPMENT_ENVIRONMENT, LOOPBACK_HOST } from './emulators';
+import { DEVELOPMENT_ENVIRONMENT, getPagesUrl, LOOPBACK_HOST } from './emulators';
 import { createCommonDependencies } from './fakes/commonDependencies';
 import { createFileMediaStore } from './fakes/fileMediaStore';
 
 export function createDeviceDependencies(): AppDependencies {
   // The emulators run on the computer that serves the bundle.
   const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
-  const commonDependencies = createCommonDependencies();
+  const commonDependencies = createCommonDependencies(getPagesUrl(DEVELOPMENT_ENVIRONMENT, host));
   const storage = createKeyValueStorage(commonDependencies.errorReporter);
   const persistence = createSecurePersistence(storage);
   const firebaseClient = createEmulatorClient({ ...DEVELOPMENT_ENVIRONMENT, host, persistence });

@@ -1,3 +1,5 @@
+import { FUNCTIONS_REGION } from '@streamside/domain/callable';
+
 import developmentConfig from '../firebase.json';
 import testConfig from '../firebase.test.json';
 
@@ -26,3 +28,11 @@ export const TEST_INBOX_PORT = 12580;
 
 export const LOOPBACK_HOST = '127.0.0.1';
 export const DEVELOPMENT_SUPPORT_EMAIL = 'support@streamside.example';
+
+/** Where the Functions emulator on `host` serves `publicPages`. */
+export function getPagesUrl(
+  { projectId, ports }: EmulatorEnvironment,
+  host: string = LOOPBACK_HOST,
+): string {
+  return `http://${host}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/publicPages`;
+}

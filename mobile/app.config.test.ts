@@ -44,6 +44,12 @@ describe('the iOS config', () => {
     expect(config.ios.entitlements['com.apple.developer.applesignin']).toEqual(['Default']);
   });
 
+  it('has the entitlement for the host of invite links', () => {
+    expect(config.ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+      'applinks:pages.example.com',
+    ]);
+  });
+
   it('registers the URL scheme of the Google client', () => {
     expect(infoPlist.CFBundleURLTypes).toContainEqual({
       CFBundleURLSchemes: ['com.googleusercontent.apps.your-ios-client'],
@@ -68,6 +74,18 @@ describe('the Android config', () => {
       });
     },
   );
+
+  it('opens invite links as verified app links', () => {
+    const [activity] = androidResults.manifest.manifest.application[0].activity;
+    const link = { 'android:scheme': 'https', 'android:host': 'pages.example.com' };
+
+    expect(activity['intent-filter']).toContainEqual(
+      expect.objectContaining({
+        $: expect.objectContaining({ 'android:autoVerify': 'true' }),
+        data: [{ $: { ...link, 'android:path': '/join' } }],
+      }),
+    );
+  });
 
   it('raises the size limit of AsyncStorage', () => {
     expect(androidResults.gradleProperties).toContainEqual(

@@ -13,15 +13,36 @@ function getSentryPlugins(): NonNullable<ExpoConfig['plugins']> {
   return organization ? [['@sentry/react-native', { organization, project }]] : [];
 }
 
+/** The host whose invite links open the app. It must serve the `.well-known` files at its root. */
+function getAppLinkHost(): string {
+  const pagesUrl = process.env.EXPO_PUBLIC_PAGES_URL;
+  if (!pagesUrl) throw new Error('EXPO_PUBLIC_PAGES_URL is not set; see .env.example');
+  const { host, pathname } = new URL(pagesUrl);
+  if (pathname !== '/') throw new Error(`EXPO_PUBLIC_PAGES_URL (${pagesUrl}) must have no path`);
+  return host;
+}
+
 /** Adds the images and the release-only services to app.json, which the dev app shares. */
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   return {
     ...config,
     icon: './assets/icon.png',
-    ios: { ...config.ios, usesAppleSignIn: true },
+    ios: {
+      ...config.ios,
+      usesAppleSignIn: true,
+      associatedDomains: [`applinks:${getAppLinkHost()}`],
+    },
     android: {
       ...config.android,
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host: getAppLinkHost(), path: '/join' }],
+        },
+      ],
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-foreground.png',
         backgroundImage: './assets/adaptive-background.png',

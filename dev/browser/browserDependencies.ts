@@ -5,7 +5,7 @@ import { createKeyValueStorage } from '@/platform/keyValueStorage';
 import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 
 import { createEmulatorClient } from '../emulatorClient';
-import { DEVELOPMENT_ENVIRONMENT, TEST_ENVIRONMENT } from '../emulators';
+import { DEVELOPMENT_ENVIRONMENT, getPagesUrl, TEST_ENVIRONMENT } from '../emulators';
 import { createCommonDependencies } from '../fakes/commonDependencies';
 import { createCrashingCredentialProvider } from '../fakes/fakeCredentialProvider';
 import { createFakeNotifier } from '../fakes/fakeNotifier';
@@ -19,9 +19,11 @@ export function createBrowserDependencies(): AppDependencies {
   const params = new URLSearchParams(location.search);
   // As an uncaught error, which fails the screenshot run.
   const errorReporter = { reportError: (error: unknown) => window.reportError(error) };
+  const environment =
+    params.get('emulators') === 'test' ? TEST_ENVIRONMENT : DEVELOPMENT_ENVIRONMENT;
   const firebaseClient = createEmulatorClient({
     ...errorReporter,
-    ...(params.get('emulators') === 'test' ? TEST_ENVIRONMENT : DEVELOPMENT_ENVIRONMENT),
+    ...environment,
     host: location.hostname,
     persistence: browserLocalPersistence,
   });
@@ -31,7 +33,7 @@ export function createBrowserDependencies(): AppDependencies {
   const fileStore = createMemoryFileStore();
 
   return {
-    ...createCommonDependencies(),
+    ...createCommonDependencies(getPagesUrl(environment, location.hostname)),
     firebaseClient,
     errorReporter,
     storage: createKeyValueStorage(errorReporter),

@@ -8,7 +8,7 @@ import appJson from '../../mobile/app.json';
 import { DEVELOPMENT_SUPPORT_EMAIL } from '../emulators';
 
 /** The stand-ins that the device, the browser preview and the tests have in common. */
-export function createCommonDependencies() {
+export function createCommonDependencies(pagesUrl: string) {
   return {
     appVersion: appJson.expo.version,
     credentialProvider: createFakeCredentialProvider(),
@@ -16,6 +16,6 @@ export function createCommonDependencies() {
     pushGateway: createFakePushGateway(),
     localNotifier: createFakeNotifier(),
     errorReporter: { reportError: console.error },
-    operatorConfig: { supportEmail: DEVELOPMENT_SUPPORT_EMAIL, downloadUrl: null },
+    operatorConfig: { supportEmail: DEVELOPMENT_SUPPORT_EMAIL, pagesUrl, downloadUrl: null },
   } satisfies Partial<AppDependencies>;
 }

@@ -1,6 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 
-import { DEVELOPMENT_SUPPORT_EMAIL, LOOPBACK_HOST, type EmulatorEnvironment } from '../emulators';
+import {
+  DEVELOPMENT_SUPPORT_EMAIL,
+  getPagesUrl,
+  LOOPBACK_HOST,
+  type EmulatorEnvironment,
+} from '../emulators';
 
 function formatEnvFile(values: Record<string, string | number | boolean>): string {
   return Object.entries(values)
@@ -9,10 +14,8 @@ function formatEnvFile(values: Record<string, string | number | boolean>): strin
 }
 
 /** Writes the git-ignored files from which the Functions emulator reads parameters and secrets. */
-export async function writeFunctionParameters({
-  projectId,
-  ports,
-}: EmulatorEnvironment): Promise<void> {
+export async function writeFunctionParameters(environment: EmulatorEnvironment): Promise<void> {
+  const { projectId, ports } = environment;
   await writeFile(
     `functions/.env.${projectId}`,
     formatEnvFile({
@@ -23,6 +26,9 @@ export async function writeFunctionParameters({
       MAIL_FROM: 'no-reply@streamside.example',
       SUPPORT_EMAIL: DEVELOPMENT_SUPPORT_EMAIL,
       APPLE_CLIENT_ID: 'app.streamside.dev',
+      APP_STORE_ID: '0',
+      ANDROID_PACKAGE: 'app.streamside.dev',
+      PUBLIC_PAGES_URL: getPagesUrl(environment),
       APPLE_TEAM_ID: 'emulator',
       APPLE_KEY_ID: 'emulator',
       // No Apple token exists in the emulator; the address keeps any attempt on this computer.

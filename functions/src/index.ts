@@ -6,6 +6,7 @@ export * from './conversations';
 export * from './groups';
 export * from './moderation';
 export * from './notifications';
+export * from './pages';
 export * from './photos';
 export * from './posts';
 export * from './profiles';

@@ -15,7 +15,7 @@ import { setConnected } from './nativeState';
 import { createNetworkProxy } from './networkProxy';
 import { waitUntil } from './waitUntil';
 import { createEmulatorClient } from '../../dev/emulatorClient';
-import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
+import { getPagesUrl, LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
 import { createCommonDependencies } from '../../dev/fakes/commonDependencies';
 import { createMemoryFileStore } from '../../dev/fakes/memoryFileStore';
 
@@ -42,7 +42,7 @@ export async function createTestDevice(
   const appName = randomUUID();
   const fileStore = createMemoryFileStore();
   const fakes = {
-    ...createCommonDependencies(),
+    ...createCommonDependencies(getPagesUrl(TEST_ENVIRONMENT)),
     errorReporter: { reportError: jest.fn() },
     fileStore,
     pdfPrinter: {

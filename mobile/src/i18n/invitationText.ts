@@ -2,16 +2,15 @@ import { createInviteLink, formatInviteCode } from '@streamside/domain/groups/in
 
 import { i18n } from './i18n';
 
-/** Plain text that needs no link support, since many chat apps do not open a custom scheme. */
+/** The link is last and on its own line, so that a chat app makes all of it tappable. */
 export function createInvitationText(
   groupName: string,
   inviteCode: string,
-  downloadUrl: string | null,
+  pagesUrl: string,
 ): string {
-  return [
-    i18n.t('groups.invite.greeting', { name: groupName, code: formatInviteCode(inviteCode) }),
-    ...(downloadUrl ? [i18n.t('groups.invite.download', { url: downloadUrl })] : []),
-    i18n.t('groups.invite.steps'),
-    i18n.t('groups.invite.link', { link: createInviteLink(inviteCode) }),
-  ].join('\n\n');
+  return i18n.t('invitations.text', {
+    name: groupName,
+    code: formatInviteCode(inviteCode),
+    link: createInviteLink(pagesUrl, inviteCode),
+  });
 }

@@ -1,3 +1,4 @@
+import { policies } from '@streamside/domain/accounts/policies';
 import type { Locale } from '@streamside/domain/fields';
 
 import { accounts, auth, settings, setup } from './messages/accounts';
@@ -13,7 +14,7 @@ import { journal, notes } from './messages/journal';
 import { moderation } from './messages/moderation';
 import { alerts, notifications } from './messages/notifications';
 import { photos } from './messages/photos';
-import { policies } from './messages/policies';
+import { invitations } from './messages/invitations';
 import { composer, feed, lifePosts, posts } from './messages/posts';
 import { profiles } from './messages/profiles';
 import { restrictions } from './messages/restrictions';
@@ -37,6 +38,7 @@ const AREAS = {
   errors,
   feed,
   groups,
+  invitations,
   journal,
   lifePosts,
   moderation,

@@ -21,7 +21,7 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
 };
-const MODAL_SCREEN_NAMES = ['MeditationComposer', 'LifeComposer'];
+const MODAL_SCREEN_NAMES = ['MeditationComposer', 'LifeComposer', 'GroupInvite'];
 
 interface AppStackProps {
   /** The first is the initial screen. */

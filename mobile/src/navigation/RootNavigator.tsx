@@ -12,6 +12,7 @@ import { PolicyScreen } from '@/screens/accounts/PolicyScreen';
 import { ProfileSetupScreen } from '@/screens/accounts/ProfileSetupScreen';
 import { SignInScreen } from '@/screens/accounts/SignInScreen';
 import { UpdateScreen } from '@/screens/accounts/UpdateScreen';
+import { InvitationScreen } from '@/screens/groups/InvitationScreen';
 
 import { AppStack } from './AppStack';
 import { MEMBER_SCREENS } from './memberScreens';
@@ -19,6 +20,7 @@ import type { ScreenMap } from './screenMap';
 
 const SIGN_IN_SCREENS: ScreenMap = {
   SignIn: SignInScreen,
+  Invitation: InvitationScreen,
   Email: EmailScreen,
   EmailCode: EmailCodeScreen,
   Policy: PolicyScreen,

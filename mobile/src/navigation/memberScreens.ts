@@ -11,8 +11,10 @@ import { NewMessageScreen } from '@/screens/conversations/NewMessageScreen';
 import { ThreadScreen } from '@/screens/conversations/ThreadScreen';
 import { GroupDetailScreen } from '@/screens/groups/GroupDetailScreen';
 import { GroupFormScreen } from '@/screens/groups/GroupFormScreen';
+import { GroupInviteScreen } from '@/screens/groups/GroupInviteScreen';
 import { GroupSearchScreen } from '@/screens/groups/GroupSearchScreen';
 import { JoinGroupScreen } from '@/screens/groups/JoinGroupScreen';
+import { JoinRequestScreen } from '@/screens/groups/JoinRequestScreen';
 import { ExportScreen } from '@/screens/journal/ExportScreen';
 import { NoteEditorScreen } from '@/screens/journal/NoteEditorScreen';
 import { BlockedUsersScreen } from '@/screens/moderation/BlockedUsersScreen';
@@ -52,10 +54,12 @@ export const MEMBER_SCREENS: ScreenMap = {
   GroupDetail: GroupDetailScreen,
   GroupForm: GroupFormScreen,
   GroupNotice: GroupNoticeScreen,
+  GroupInvite: GroupInviteScreen,
   GroupReports: GroupReportsScreen,
   GroupSearch: GroupSearchScreen,
   Highlights: HighlightsScreen,
   JoinGroup: JoinGroupScreen,
+  JoinRequest: JoinRequestScreen,
   LifeComposer: LifeComposerScreen,
   LinkEmail: LinkEmailScreen,
   LinkEmailCode: LinkEmailCodeScreen,

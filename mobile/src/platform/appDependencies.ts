@@ -15,7 +15,9 @@ import type { SystemUi } from './systemUi';
 
 export interface OperatorConfig {
   supportEmail: string;
-  /** Where invitations send people to install the app; null until the app is published. */
+  /** The base address of the `publicPages` function, without a trailing slash. */
+  pagesUrl: string;
+  /** Where an outdated app sends its user to update; null until the app is published. */
   downloadUrl: string | null;
 }
 

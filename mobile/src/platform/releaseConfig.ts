@@ -13,6 +13,7 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: requiredSchema,
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: requiredSchema,
   EXPO_PUBLIC_SUPPORT_EMAIL: requiredSchema,
+  EXPO_PUBLIC_PAGES_URL: z.url({ protocol: /^https$/, error: 'is not an https address' }),
   EXPO_PUBLIC_SENTRY_DSN: z.string().optional(),
   EXPO_PUBLIC_DOWNLOAD_URL: z.string().optional(),
 });
@@ -34,6 +35,7 @@ export function readReleaseConfig(): ReleaseConfig {
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    EXPO_PUBLIC_PAGES_URL: process.env.EXPO_PUBLIC_PAGES_URL,
     EXPO_PUBLIC_SENTRY_DSN: process.env.EXPO_PUBLIC_SENTRY_DSN,
     EXPO_PUBLIC_DOWNLOAD_URL: process.env.EXPO_PUBLIC_DOWNLOAD_URL,
   });
@@ -52,6 +54,7 @@ export function readReleaseConfig(): ReleaseConfig {
     sentryDsn: environment.EXPO_PUBLIC_SENTRY_DSN || undefined,
     operatorConfig: {
       supportEmail: environment.EXPO_PUBLIC_SUPPORT_EMAIL,
+      pagesUrl: environment.EXPO_PUBLIC_PAGES_URL.replace(/\/+$/, ''),
       downloadUrl: environment.EXPO_PUBLIC_DOWNLOAD_URL || null,
     },
   };

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Locale } from '@streamside/domain/fields';
 import type { JournalFilter } from '@streamside/domain/journal/journalPosts';
+import type { DirectoryEntry } from '@streamside/domain/groups/groupDirectory';
 import type { ReportTarget } from '@streamside/domain/moderation/report';
 import type { BookId } from '@streamside/domain/scripture/books';
 
@@ -34,6 +35,7 @@ export type ReaderParams = Pick<ComposerParams, 'passageRef' | 'passageLocale'>;
 
 export type RootStackParamList = {
   SignIn: undefined;
+  Invitation: undefined;
   Email: undefined;
   EmailCode: { email: string };
   ProfileSetup: undefined;
@@ -53,6 +55,8 @@ export type RootStackParamList = {
   GroupForm: { groupId: string } | undefined;
   JoinGroup: { inviteCode: string } | undefined;
   GroupSearch: undefined;
+  JoinRequest: DirectoryEntry;
+  GroupInvite: { groupId: string };
   GroupDetail: { groupId: string; tab?: 'posts' | 'members' | 'admin' };
   GroupNotice: { groupId: string };
   ReadingSchedule: { groupId: string; month?: string };

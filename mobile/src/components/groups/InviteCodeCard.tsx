@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Group } from '@streamside/domain/groups/group';
-import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
 
 import { SPACING } from '@/constants/layout';
 import { copyText } from '@/hooks/core/menuActions';
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useInviteCode } from '@/hooks/groups/useInviteCode';
 
-import { AppText, Caption } from '../ui/AppText';
+import { InviteCodeText } from './InviteCodeText';
+import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -20,7 +20,7 @@ import { Skeleton } from '../ui/Skeleton';
 export function InviteCodeCard({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const { data: inviteCode, error, retry, regenerate, share } = useInviteCode(group);
-  const fontSize = useFittedFontSize('title', 0.08);
+  const navigation = useAppNavigation();
   if (!inviteCode) {
     const skeleton = <Skeleton shape="post" count={1} />;
     return <PendingState error={error} onRetry={retry} skeleton={skeleton} />;
@@ -32,17 +32,7 @@ export function InviteCodeCard({ group }: { group: Group }): ReactNode {
         {t('groups.inviteCode')}
       </Caption>
       <View style={styles.codeRow}>
-        {/* The label makes a screen reader spell the code. */}
-        <AppText
-          aria-label={[...inviteCode].join(' ')}
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          isCentered
-          style={[styles.code, { fontSize }]}
-        >
-          {formatInviteCode(inviteCode)}
-        </AppText>
+        <InviteCodeText inviteCode={inviteCode} />
         <IconButton
           icon="copy-outline"
           size={20}
@@ -67,6 +57,12 @@ export function InviteCodeCard({ group }: { group: Group }): ReactNode {
           style={styles.action}
         />
       </View>
+      <Button
+        label={t('invitations.showQrCode')}
+        icon="qr-code-outline"
+        variant="text"
+        onPress={() => navigation.navigate('GroupInvite', { groupId: group.id })}
+      />
     </Card>
   );
 }
@@ -74,7 +70,7 @@ export function InviteCodeCard({ group }: { group: Group }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginVertical: SPACING.md },
   codeRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  code: { flexShrink: 1, letterSpacing: 4 },
+
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, minWidth: '48%' },
 });

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useInviteCodeForm } from '@/hooks/groups/useJoinGroup';
+import type { Action } from '@/hooks/core/useAction';
+import { useInviteCodeForm } from '@/hooks/groups/useInviteCodeForm';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -14,15 +14,28 @@ import { TextField } from '../ui/TextField';
 // Android has no `ascii-capable`, and would open the Hangul keyboard.
 const LATIN_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
-export function InviteCodeForm(): ReactElement {
+interface InviteCodeFormProps {
+  title: string;
+  submitLabel: string;
+  /** Runs with a well-formed code. */
+  submission: Action<[inviteCode: string]>;
+  /** A button for a user who has no code. */
+  children?: ReactNode;
+}
+
+export function InviteCodeForm({
+  title,
+  submitLabel,
+  submission,
+  children,
+}: InviteCodeFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const form = useInviteCodeForm();
+  const form = useInviteCodeForm(submission);
   return (
     <FormScreen
-      title={t('groups.join.title')}
+      title={title}
       message={t('groups.join.message')}
-      submit={{ label: t('groups.join.submit'), isBusy: form.isPending, onPress: form.submit }}
+      submit={{ label: submitLabel, isBusy: submission.isPending, onPress: form.submit }}
     >
       <View style={styles.field}>
         <TextField
@@ -54,12 +67,7 @@ export function InviteCodeForm(): ReactElement {
           size="small"
           onPress={form.paste}
         />
-        <Button
-          label={t('groups.join.searchInstead')}
-          variant="text"
-          size="small"
-          onPress={() => navigation.replace('GroupSearch')}
-        />
+        {children}
       </View>
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useInvitation } from '@/hooks/groups/useInvitation';
+import { useClearInviteOnExit } from '@/hooks/groups/useInviteLink';
 import { useJoinGroup } from '@/hooks/groups/useJoinGroup';
 
 import { GroupTile } from './GroupTile';
@@ -24,6 +25,7 @@ export function InviteConfirmation({ inviteCode }: { inviteCode: string }): Reac
   const navigation = useAppNavigation();
   const join = useJoinGroup();
   const { entry, error, retry } = useInvitation(inviteCode, join.isPending);
+  useClearInviteOnExit(inviteCode);
 
   function renderContent(): ReactNode {
     if (entry === undefined) {

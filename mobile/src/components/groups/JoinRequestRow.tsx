@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { JoinRequest } from '@streamside/domain/groups/group';
 
+import { RADIUS, SPACING } from '@/constants/layout';
 import { useRelativeTime } from '@/hooks/core/useClock';
 import { useJoinRequestDecision } from '@/hooks/groups/useJoinRequests';
-import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { useDisplayName, useProfile } from '@/hooks/profiles/useProfile';
 
 import { PersonRow } from '../profiles/PersonRow';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 
 function DecisionButtons({ request }: { request: JoinRequest }): ReactElement {
   const { t } = useTranslation();
@@ -41,10 +45,26 @@ function DecisionButtons({ request }: { request: JoinRequest }): ReactElement {
 
 export function JoinRequestRow({ request }: { request: JoinRequest }): ReactElement {
   const time = useRelativeTime(request.createdAt);
+  const churchName = useProfile(request.userId)?.churchName;
   return (
-    <PersonRow userId={request.userId} subtitle={time}>
-      {/* The key keeps a recycled row from inheriting another request's busy state. */}
-      <DecisionButtons key={request.id} request={request} />
-    </PersonRow>
+    <View>
+      <PersonRow userId={request.userId} subtitle={[churchName, time].filter(Boolean).join(' · ')}>
+        {/* The key keeps a recycled row from inheriting another request's busy state. */}
+        <DecisionButtons key={request.id} request={request} />
+      </PersonRow>
+      {request.introduction !== '' && (
+        <Card style={styles.introduction}>
+          <AppText variant="secondary">{request.introduction}</AppText>
+        </Card>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: {
+    marginBottom: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.tile,
+  },
+});

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { DirectoryEntry } from '@streamside/domain/groups/groupDirectory';
 
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useCreateJoinRequest } from '@/hooks/groups/useJoinRequests';
 import { useGroup } from '@/hooks/groups/useMyGroups';
 
 import { CancelRequestButton } from './CancelRequestButton';
@@ -17,10 +16,10 @@ interface SearchResultProps {
   isRequested: boolean;
 }
 
-function ResultAction({ entry: { id, name }, isRequested }: SearchResultProps): ReactElement {
+function ResultAction({ entry, isRequested }: SearchResultProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const request = useCreateJoinRequest(id);
+  const { id, name } = entry;
 
   if (useGroup(id)) {
     return (
@@ -40,8 +39,7 @@ function ResultAction({ entry: { id, name }, isRequested }: SearchResultProps): 
       accessibilityLabel={t('groups.requests.requestLabel', { name })}
       variant="accent"
       size="small"
-      isBusy={request.isPending}
-      onPress={request.run}
+      onPress={() => navigation.navigate('JoinRequest', entry)}
     />
   );
 }

@@ -19,6 +19,8 @@ import { useProfile } from '../profiles/useProfile';
 
 interface GroupForm {
   form: TextForm<keyof GroupInput>;
+  isListed: boolean;
+  setIsListed(isListed: boolean): void;
   submit: Action<[]>;
 }
 
@@ -40,18 +42,30 @@ export function useGroupForm(groupId: string | undefined): GroupForm {
     churchName: [0, LIMITS.churchNameLength],
     description: [0, LIMITS.groupDescriptionLength],
   });
-  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const [wasListed] = useState(group?.isListed ?? true);
+  const [isListed, setIsListed] = useState(wasListed);
+  const allowLeaving = useDiscardGuard(form.hasChanges || isListed !== wasListed);
 
   async function submitNewGroup(input: GroupInput): Promise<void> {
-    const created = await invokeCallable(session, createGroupContract, { ...input, requestId });
+    const created = await invokeCallable(session, createGroupContract, {
+      ...input,
+      isListed,
+      requestId,
+    });
     if (!navigation.isFocused()) return;
     allowLeaving();
-    // The Admin tab has the invite code, which a new leader needs first.
-    navigation.replace('GroupDetail', { groupId: created.groupId, tab: 'admin' });
+    navigation.replace('GroupDetail', created);
+    navigation.navigate('GroupInvite', created);
   }
 
   async function submitChanges(editedGroupId: string, input: GroupInput): Promise<void> {
-    await invokeCallable(session, updateGroupContract, { ...input, groupId: editedGroupId });
+    // Only changed fields are sent, so that a co-leader's edit of another field is kept.
+    const initialFields: Record<string, unknown> = { ...initialValues, isListed: wasListed };
+    const changes = Object.entries({ ...input, isListed }).filter(
+      ([name, value]) => value !== initialFields[name],
+    );
+    const update = { ...Object.fromEntries(changes), groupId: editedGroupId };
+    await invokeCallable(session, updateGroupContract, update);
     showToast(t('groups.form.saved'));
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
@@ -64,5 +78,5 @@ export function useGroupForm(groupId: string | undefined): GroupForm {
     },
     { errorDisplay: 'inline' },
   );
-  return { form, submit };
+  return { form, isListed, setIsListed, submit };
 }

@@ -7,6 +7,7 @@ import { invokeCallable } from '@/services/firebase/requests';
 import { setConfirmedGroup } from '@/stores/groups/groupStore';
 import { showMenu, showNotice, showToast, type MenuAction } from '@/stores/overlayStore';
 
+import { useDemotion } from './useDemotion';
 import { useGroup } from './useMyGroups';
 import { useSession } from '../core/appContexts';
 import { useConfirmedAction } from '../core/useAction';
@@ -30,6 +31,8 @@ export function useGroupMenu(groupId: string): GroupMenu {
     leaderIds = [],
     memberIds = [],
   } = useGroup(groupId) ?? {};
+
+  const demotion = useDemotion(groupId, session.userId);
 
   function exitGroup(toastMessage: string): void {
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Groups' });

@@ -50,9 +50,7 @@ export function useInviteCode(group: Group): InviteCode {
 
   const share = useAction(
     (inviteCode: string) =>
-      shareSheet.shareText(
-        createInvitationText(group.name, inviteCode, operatorConfig.downloadUrl),
-      ),
+      shareSheet.shareText(createInvitationText(group.name, inviteCode, operatorConfig.pagesUrl)),
     { worksOffline: true },
   );
 

@@ -26,14 +26,29 @@ export function useInviteLinkCapture(): void {
   }, [device]);
 }
 
-/** Opens the confirmation for a stored invite link, once. */
+/** Opens the confirmation for a stored invitation. */
 export function usePendingInvite(): void {
   const { device } = useAppStore();
   const navigation = useAppNavigation();
   const inviteCode = useStore(device, (state) => state.pendingInviteCode);
   useEffect(() => {
-    if (!inviteCode) return;
-    device.setState({ pendingInviteCode: null });
-    navigation.navigate('JoinGroup', { inviteCode });
+    if (inviteCode) navigation.navigate('JoinGroup', { inviteCode });
+  }, [inviteCode, navigation]);
+}
+
+/** Clears the stored invitation when the user leaves its confirmation, so a restart there keeps it. */
+export function useClearInviteOnExit(inviteCode: string): void {
+  const { device } = useAppStore();
+  const navigation = useAppNavigation();
+  useEffect(() => {
+    function clearInvite(): void {
+      if (device.getState().pendingInviteCode !== inviteCode) return;
+      device.setState({ pendingInviteCode: null });
+    }
+    const unsubscribes = [
+      navigation.addListener('beforeRemove', clearInvite),
+      navigation.addListener('blur', clearInvite),
+    ];
+    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
   }, [device, inviteCode, navigation]);
 }

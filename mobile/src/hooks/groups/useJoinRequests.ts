@@ -6,7 +6,6 @@ import { z } from 'zod';
 import { joinRequestSchema, type Group, type JoinRequest } from '@streamside/domain/groups/group';
 import {
   cancelJoinRequestContract,
-  createJoinRequestContract,
   decideJoinRequestContract,
   type JoinRequestDecision,
 } from '@streamside/domain/groups/groupCallables';
@@ -50,15 +49,6 @@ export function useGroupJoinRequests(group: Group): LiveQueryResult<JoinRequest[
 /** The name of a group that the user is not in; an ellipsis while loading. */
 export function useRequestedGroupName(groupId: string): string {
   return useQuery(getDirectoryEntryQuery(useSession(), groupId)).data?.name ?? '…';
-}
-
-export function useCreateJoinRequest(groupId: string): Action<[]> {
-  const { t } = useTranslation();
-  const session = useSession();
-  return useAction(async () => {
-    await invokeCallable(session, createJoinRequestContract, { groupId });
-    showToast(t('groups.requests.sent'));
-  });
 }
 
 export function useCancelJoinRequest(groupId: string): Action<[]> {

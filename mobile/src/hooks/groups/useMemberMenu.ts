@@ -9,6 +9,7 @@ import {
 import { invokeCallable } from '@/services/firebase/requests';
 import { showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
 
+import { useDemotion } from './useDemotion';
 import { useOpenDirectConversation } from '../conversations/useOpenDirectConversation';
 import { useSession } from '../core/appContexts';
 import { useConfirmedAction } from '../core/useAction';
@@ -28,6 +29,8 @@ export function useMemberMenu(group: Group, userId: string): MemberMenu {
   const name = useDisplayName(userId);
   const target = { groupId: group.id, userId };
   const openConversation = useOpenDirectConversation();
+
+  const demotion = useDemotion(group.id, userId);
 
   const promotion = useConfirmedAction(
     {
@@ -75,6 +78,7 @@ export function useMemberMenu(group: Group, userId: string): MemberMenu {
         onPress: promotion.run,
       });
     }
+    if (isLeader && group.leaderIds.includes(userId)) actions.push(demotion.menuAction);
     if (isLeader) {
       actions.push({
         label: t('groups.members.remove'),
@@ -87,7 +91,7 @@ export function useMemberMenu(group: Group, userId: string): MemberMenu {
   }
 
   return {
-    isPending: openConversation.isPending || promotion.isPending || removal.isPending,
+    isPending: [openConversation, promotion, demotion, removal].some(({ isPending }) => isPending),
     openMenu,
   };
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SignInButtons } from '@/components/accounts/SignInButtons';
+import { PendingInvitation } from '@/components/groups/PendingInvitation';
 import { AppText, Caption } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -60,6 +61,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       </View>
       <View style={[styles.panel, { paddingBottom: bottom + SPACING.sm }]}>
         <SignInButtons onPressEmail={() => navigation.navigate('Email')} />
+        <PendingInvitation />
         <View>
           <Caption isCentered>{t('auth.agreement')}</Caption>
           <View style={styles.links}>

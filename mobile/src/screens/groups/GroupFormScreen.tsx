@@ -4,6 +4,8 @@ import type { TextInput } from 'react-native';
 
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
+import { RowCard } from '@/components/ui/RowCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { useGroupForm } from '@/hooks/groups/useGroupForm';
 import type { ScreenProps } from '@/types/routes';
@@ -12,7 +14,7 @@ export function GroupFormScreen({ route }: ScreenProps<'GroupForm'>): ReactEleme
   const { t } = useTranslation();
   const groupId = route.params?.groupId;
   const isNew = groupId === undefined;
-  const { form, submit } = useGroupForm(groupId);
+  const { form, isListed, setIsListed, submit } = useGroupForm(groupId);
   const churchInputRef = useRef<TextInput>(null);
   const descriptionInputRef = useRef<TextInput>(null);
 
@@ -56,7 +58,18 @@ export function GroupFormScreen({ route }: ScreenProps<'GroupForm'>): ReactEleme
         multiline
         {...form.bindField('description')}
       />
-      <Notice icon="eye-outline" message={t('groups.form.visibility')} />
+      <RowCard>
+        <SwitchRow
+          icon="search"
+          title={t('groups.form.isListed')}
+          isOn={isListed}
+          onChange={setIsListed}
+        />
+      </RowCard>
+      <Notice
+        icon={isListed ? 'eye-outline' : 'eye-off-outline'}
+        message={t(isListed ? 'groups.form.listedVisibility' : 'groups.form.unlistedVisibility')}
+      />
     </FormScreen>
   );
 }

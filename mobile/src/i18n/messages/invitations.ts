@@ -1,0 +1,46 @@
+import { defineMessages } from '../defineMessages';
+
+export const invitations = defineMessages(
+  {
+    title: 'Invite',
+    open: 'Invite people',
+    showQrCode: 'Show QR code',
+    scanHint: 'Point a phone’s camera here to join',
+    qrCode: 'QR code of the invite link',
+    admission: 'Anyone with the code joins without approval',
+    copyLink: 'Copy link',
+    share: 'Share',
+    leadersOnly: 'Only leaders can invite',
+    leadersOnlyMessage: 'Ask a leader of the group for its invite link.',
+    text: 'Join “{{name}}” on Streamside.\nInvite code: {{code}}\n\n{{link}}',
+    signIn: {
+      action: 'Have an invitation?',
+      title: 'Enter your invitation',
+      submit: 'Continue',
+      savedTitle: 'Invite code {{code}}',
+      saved: 'Sign in, and we’ll take you to your group.',
+      change: 'Change',
+    },
+  },
+  {
+    title: '초대하기',
+    open: '초대하기',
+    showQrCode: 'QR 코드 보기',
+    scanHint: '휴대폰 카메라로 비추면 바로 참여할 수 있어요',
+    qrCode: '초대 링크 QR 코드',
+    admission: '코드를 아는 사람은 승인 없이 들어와요',
+    copyLink: '링크 복사',
+    share: '초대장 보내기',
+    leadersOnly: '리더만 초대할 수 있어요',
+    leadersOnlyMessage: '그룹 리더에게 초대 링크를 받아 주세요.',
+    text: '시냇가의 ‘{{name}}’ 그룹에 초대해요.\n초대 코드: {{code}}\n\n{{link}}',
+    signIn: {
+      action: '초대를 받으셨나요?',
+      title: '초대 코드 입력',
+      submit: '계속하기',
+      savedTitle: '초대 코드 {{code}}',
+      saved: '로그인하면 그룹으로 안내해 드릴게요.',
+      change: '변경',
+    },
+  },
+);
