@@ -48,15 +48,25 @@ it('loads today’s passage with the composer’s button', async () => {
   expect(await screen.findByLabelText('Psalm 1:1–3, change passage')).toBeOnTheScreen();
 });
 
-it('widens the reader from the passage to its chapter', async () => {
+it('opens the reader on the chapter of today’s passage', async () => {
   const project = await createProjectWithPassages();
   await project.writeDocuments({ 'scriptureChapters/en_Ps_1': createChapterData('en', 'Ps', 1) });
   await project.launchApp();
+
   await pressButton(/Psalm 1:1–3/);
 
-  await pressButton('Read the whole chapter');
+  expect(await screen.findByText('Sample Ps 1:4.')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByText('Sample Ps 1:6.')).toBeOnTheScreen();
+it('shows today’s passage in the reader offline, without the rest of its chapter', async () => {
+  const device = await (await createProjectWithPassages()).launchApp();
+  await screen.findByText('Psalm 1:1–3');
+  device.goOffline();
+
+  await pressButton(/Psalm 1:1–3/);
+
+  expect(await screen.findByText('Sample Ps 1:1.')).toBeOnTheScreen();
+  expect(screen.getByText(/^The rest of this chapter will appear/)).toBeOnTheScreen();
 });
 
 it('keeps manual selection when there is no passage today', async () => {

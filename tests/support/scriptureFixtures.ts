@@ -2,7 +2,7 @@ import type { Locale } from '@streamside/domain/fields';
 import type { BookId } from '@streamside/domain/scripture/books';
 import { parsePassageRef } from '@streamside/domain/scripture/passage';
 import { extractPassageText } from '@streamside/domain/scripture/scriptureText';
-import { getVerseCount } from '@streamside/domain/scripture/versification';
+import { getChapterCount, getVerseCount } from '@streamside/domain/scripture/versification';
 
 const TRANSLATIONS = {
   en: { locale: 'en', name: 'Sample Version', attribution: '' },
@@ -24,4 +24,29 @@ export function createDailyPassageData(passageRef: string) {
   const chapter = createChapterData('en', passage.bookId, passage.start.chapter);
   const text = extractPassageText(passage, [chapter]);
   return { passageRef, text: { ...text, passageRef, keyVerseText: text.verses.at(-1).text } };
+}
+
+/** The documents that the importer writes for these books. A new `checksum` is a new import. */
+export function createTranslationDocuments(
+  locale: Locale,
+  bookIds: BookId[],
+  { checksum = 'first', createChapter = createChapterData } = {},
+) {
+  const documents = {};
+  const booksById = {};
+  for (const bookId of bookIds) {
+    const chapters = Array.from({ length: getChapterCount(bookId) }, (_, index) => ({
+      ...createChapter(locale, bookId, index + 1),
+      checksum,
+    }));
+    for (const data of chapters)
+      documents[`scriptureChapters/${locale}_${bookId}_${data.chapter}`] = data;
+    const chaptersJson = JSON.stringify(chapters);
+    documents[`scriptureBooks/${locale}_${bookId}`] = { chaptersJson };
+    booksById[bookId] = { checksum, byteCount: chaptersJson.length };
+  }
+  return {
+    ...documents,
+    [`scriptureManifests/${locale}`]: { translation: TRANSLATIONS[locale], booksById },
+  };
 }

@@ -1,0 +1,130 @@
+import { expect } from '@playwright/test';
+
+import { getBookName } from '@streamside/domain/scripture/books';
+
+import { test, type AppDriver } from './support/appFixture';
+import { MEDITATION_TEXTS } from '../../dev/seed/meditationTexts';
+
+const findVerse = ({ findControl }: AppDriver, verse: number) =>
+  findControl('button', new RegExp(`^${verse} `));
+
+async function openChapterSelector({ t, pressButton }: AppDriver) {
+  await pressButton(new RegExp(t('reader.changeChapter', { reference: '' })));
+}
+
+async function goToReference(app: AppDriver, reference: string) {
+  const label = app.t('scripture.referenceLabel');
+  await openChapterSelector(app);
+  await app.enterText(label, reference);
+  await app.page.keyboard.press('Enter');
+  await app.findControl('textbox', label).waitFor({ state: 'hidden' });
+}
+
+async function chooseMenuAction({ t, pressButton }: AppDriver, label: string) {
+  await pressButton(t('common.more'));
+  await pressButton(label);
+}
+
+/** Korean is imported only where SCRIPTURE_KO_PATH is set; English then stands in for it. */
+async function readTranslation({ firestore, community }: AppDriver) {
+  const manifest = await firestore.doc(`scriptureManifests/${community.locale}`).get();
+  return (manifest.exists ? manifest : await firestore.doc('scriptureManifests/en').get()).get(
+    'translation',
+  );
+}
+
+test('reading, selecting and highlights @main', async ({ app }) => {
+  const { t, community } = app;
+  await app.open();
+  await app.pressButton(t('reader.title'));
+  await findVerse(app, 1).waitFor();
+  await app.capture('reader-first-chapter');
+
+  await openChapterSelector(app);
+  await app.capture('reader-books');
+  await app.pressButton(getBookName('John', community.locale));
+  await app.capture('reader-chapters');
+  await app.pressButton('15');
+  await findVerse(app, 4).click();
+  await app.capture('reader-selection');
+
+  await goToReference(app, MEDITATION_TEXTS[0].passageRef.split('-')[0]);
+  await app.findControl('button', new RegExp(t('reader.hasEntry'))).click();
+  await app.capture('reader-entries');
+
+  await goToReference(app, 'Ps 119:105-108');
+  await expect(findVerse(app, 105)).toBeInViewport();
+  await app.capture('reader-passage');
+
+  await app.pressButton(t('common.more'));
+  await app.capture('reader-menu');
+  await app.pressButton(t('reader.highlights.title'));
+  await app.waitForText(t('common.onlyMe'));
+  await app.capture('reader-highlights');
+});
+
+test('resuming where the reader was scrolled to', async ({ app }) => {
+  const { t, page } = app;
+  await app.open(await app.createUser());
+  await app.pressButton(t('reader.title'));
+  await findVerse(app, 3).hover();
+  await page.mouse.wheel(0, 1200);
+  const readPosition = () =>
+    page.evaluate(
+      () => Object.entries(localStorage).find(([key]) => key.includes('reader-position'))[1],
+    );
+  await expect.poll(readPosition).toMatch(/Gen\.1\.\d\d/);
+  const verse = Number(/(\d+)"$/.exec(await readPosition())[1]);
+
+  await page.reload();
+  await app.pressButton(t('reader.title'));
+
+  await expect(findVerse(app, verse)).toBeInViewport();
+  await app.capture('reader-resumed');
+  await chooseMenuAction(app, t('reader.highlights.title'));
+  await app.waitForText(t('reader.highlights.emptyTitle'));
+  await app.capture('reader-highlights-empty');
+});
+
+test('downloading and searching @main', async ({ app }) => {
+  const { t } = app;
+  const { name, locale } = await readTranslation(app);
+  await app.open(await app.createUser());
+  await app.pressButton(t('reader.title'));
+  await app.pressButton(name);
+  await app.capture('reader-translations');
+  await app.pressButton(new RegExp(`^${name} .*${t(`settings.languages.${locale}`)}`));
+
+  await app.setOffline(true);
+  await goToReference(app, 'Ruth 2');
+  await app.waitForText(t('reader.offlineTitle'));
+  await app.capture('reader-offline');
+  await app.setOffline(false);
+
+  await app.pressButton(t('reader.search.title'));
+  await app.waitForText(t('reader.search.offerTitle'));
+  await app.capture('reader-search-offer');
+  await app.pressButton(t('reader.download.startNamed', { name }));
+  await expect(app.page.getByRole('progressbar')).not.toHaveAttribute('aria-valuenow', '0');
+  await app.setOffline(true);
+  await app.waitForText(t('reader.download.continuesOnline'));
+  await app.capture('reader-download-paused', { isLoading: true });
+  await app.setOffline(false);
+
+  const fieldLabel = t('reader.search.placeholder');
+  await app.findControl('textbox', fieldLabel).waitFor({ timeout: 60_000 });
+  await app.capture('reader-search');
+  await app.enterText(fieldLabel, locale === 'ko' ? '포도나무' : 'vine');
+  await app.findControl('radio', new RegExp(t('reader.search.allBooks'))).waitFor();
+  await app.capture('reader-search-results');
+  await app.enterText(fieldLabel, 'xyzzy');
+  await app.waitForText(t('reader.search.noResults'));
+  await app.capture('reader-search-none');
+
+  await app.pressButton(t('common.back'));
+  await chooseMenuAction(app, t('reader.translations.menuLabel'));
+  await app.capture('reader-downloaded');
+  await app.pressButton(t('reader.download.remove'));
+  await app.waitForText(t('reader.download.removeMessage'));
+  await app.capture('reader-download-remove');
+});
