@@ -1,7 +1,6 @@
 import { getConversationPath } from '@streamside/domain/conversations/conversation';
 
 import { createMessage as deliverMessage } from '@/services/conversations/messages';
-import { stagePhoto } from '@/services/photos/stagedPhotos';
 import { overlayStore } from '@/stores/overlayStore';
 
 import { createDirectChat, readMessageBodies, readMessages } from '../support/conversationFixtures';
@@ -132,9 +131,8 @@ describe('message delivery', () => {
       const [{ payload }] = Object.values(messages.queue.state.getState());
       messages.deleteMessage(directChatId, payload.message);
     });
-    const photo = await stagePhoto(device.getSession(), createImageUri(), conversationPath);
 
-    await messages.sendMessage(directChatId, '', photo);
+    await messages.sendPhoto(directChatId, createImageUri());
     await waitUntil(() => expect(messages.queue.state.getState()).toEqual({}));
 
     expect(cancelMessage).toHaveBeenCalled();

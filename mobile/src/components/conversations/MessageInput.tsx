@@ -1,16 +1,14 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getConversationPath } from '@streamside/domain/conversations/conversation';
 import { LIMITS } from '@streamside/domain/limits';
 
-import { SIZE } from '@/constants/layout';
 import type { Thread } from '@/hooks/conversations/useThread';
-import { useSession, useTheme } from '@/hooks/core/appContexts';
+import { useSession } from '@/hooks/core/appContexts';
 import { useUnsentText } from '@/hooks/core/useUnsentText';
-import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
+import { useImagePicker } from '@/hooks/photos/useImagePicker';
 
 import { ReplyBanner } from './ReplyBanner';
 import { IconButton } from '../ui/IconButton';
@@ -26,25 +24,15 @@ interface MessageInputProps {
 /** Each picked photo becomes a message of its own. */
 function PhotoButton({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const { messages } = useSession();
-  const { openPicker, pendingCount } = usePhotoPicker({
-    parentPath: getConversationPath(conversationId),
-    maxCount: MAX_PHOTOS_PER_PICK,
-    onPick(photos) {
-      for (const photo of photos) void messages.sendMessage(conversationId, '', photo);
+  const openPicker = useImagePicker({
+    getMaxCount: () => MAX_PHOTOS_PER_PICK,
+    onPick(uris) {
+      for (const uri of uris) void messages.sendPhoto(conversationId, uri);
     },
   });
 
-  if (pendingCount > 0) {
-    return (
-      <ActivityIndicator
-        accessibilityLabel={t('common.loading')}
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
-  }
   return (
     <IconButton
       icon="image-outline"
@@ -95,7 +83,3 @@ export function MessageInput({ conversationId, thread }: MessageInputProps): Rea
     />
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { width: SIZE.touchTarget, height: SIZE.touchTarget },
-});

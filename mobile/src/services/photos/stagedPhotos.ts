@@ -35,16 +35,17 @@ function getImagePath(context: PhotoContext, key: string): string {
   return `${getStagingPath(context, key)}/image.jpg`;
 }
 
-/** Encodes an image and keeps it on the device under a new key. It needs no network. */
-export async function stagePhoto(
+// The encodings that `stageReservedPhoto` has begun or lined up, by variant key.
+const pendingEncodings = new Map<string, Promise<unknown>>();
+
+async function writeStagedFiles(
   context: PhotoContext,
   sourceUri: string,
-  parentPath: string,
-  transform: PhotoTransform | null = null,
+  key: string,
+  transform: PhotoTransform | null,
 ): Promise<Photo> {
   const { fileStore } = context.dependencies;
   const images = await encodeImage(fileStore, sourceUri, transform);
-  const key = createPhotoKey(parentPath, createRandomId());
   for (const variant of PHOTO_VARIANTS) {
     const path = getImagePath(context, getVariantKey(key, variant));
     await fileStore.writeBytes('document', path, images[variant].bytes);
@@ -52,9 +53,41 @@ export async function stagePhoto(
   return { key, width: images.full.width, height: images.full.height, brightness: 0 };
 }
 
+/** Encodes an image and keeps it on the device under a new key. It needs no network. */
+export function stagePhoto(
+  context: PhotoContext,
+  sourceUri: string,
+  parentPath: string,
+  transform: PhotoTransform | null = null,
+): Promise<Photo> {
+  return writeStagedFiles(
+    context,
+    sourceUri,
+    createPhotoKey(parentPath, createRandomId()),
+    transform,
+  );
+}
+
+/** Stages under a `key` that is already in use, whose readers wait. One image is decoded at a time. */
+export function stageReservedPhoto(
+  context: PhotoContext,
+  sourceUri: string,
+  key: string,
+): Promise<Photo> {
+  const staging = Promise.all(pendingEncodings.values()).then(() =>
+    writeStagedFiles(context, sourceUri, key, null),
+  );
+  for (const variantKey of getVariantKeys(key)) {
+    const clearPending = (): boolean => pendingEncodings.delete(variantKey);
+    pendingEncodings.set(variantKey, staging.then(clearPending, clearPending));
+  }
+  return staging;
+}
+
 /** The staged file if there is one, otherwise the MediaStore's. */
 export async function resolvePhotoUri(context: PhotoContext, key: string): Promise<string> {
   const { fileStore, mediaStore } = context.dependencies;
+  await pendingEncodings.get(key);
   const stagedUri = await fileStore.findUri('document', getImagePath(context, key));
   return stagedUri ?? runWithTimeout(mediaStore.urlFor(key), LONG_REQUEST_TIMEOUT_MS);
 }

@@ -8,7 +8,6 @@ import {
   type Conversation,
 } from '@streamside/domain/conversations/conversation';
 import { messageSchema, type Message } from '@streamside/domain/conversations/message';
-import type { Photo } from '@streamside/domain/photos/photo';
 import type { Records } from '@streamside/domain/records';
 
 import { i18n } from '@/i18n/i18n';
@@ -29,6 +28,7 @@ import {
   getUnsentMessages,
   type MessageWrite,
 } from './messageWrites';
+import { createReservedPhoto } from './queuedPhotos';
 import { createReadMarkStore, type ReadMarkStore } from './readMarkStore';
 import { createSummaryStore, type SummaryStore } from './summaryStore';
 import { createUnreadCountStore } from './unreadCountStore';
@@ -56,7 +56,9 @@ export interface MessageStore {
   /** By conversation id, the message that the user's next one will answer. */
   replyTargets: RecordStore<string>;
   /** Resolves to whether the device has stored the message. It shows at once. */
-  sendMessage(conversationId: string, body: string, photo?: Photo): Promise<boolean>;
+  sendMessage(conversationId: string, body: string): Promise<boolean>;
+  /** Like `sendMessage`, for a picked image that is not encoded yet. */
+  sendPhoto(conversationId: string, sourceUri: string): Promise<boolean>;
   /** Erases one of the user's messages for everyone, or cancels it if it is unsent. */
   deleteMessage(conversationId: string, message: Message): void;
   markAllAsRead(conversationId: string): void;
@@ -83,6 +85,29 @@ export async function createMessageStore(
     createMessageWriteQueue(context, confirmed),
     createUnreadCountStore(context, { conversations, readMarks, blockedUserIds }),
   ]);
+
+  function enqueueMessage(
+    conversationId: string,
+    body: string,
+    photoSourceUri?: string,
+  ): Promise<boolean> {
+    const message: Message = {
+      id: createRandomId(),
+      senderId: context.userId,
+      body: body.trim(),
+      photo: photoSourceUri ? createReservedPhoto(conversationId) : null,
+      sentAt: Date.now(),
+      erasedAt: null,
+      isRemoved: false,
+      replyToId: null,
+    };
+    return queue.enqueueWrite(message.id, {
+      conversationId,
+      message,
+      wasSent: false,
+      photoSourceUri,
+    });
+  }
 
   /** Evicts a conversation from local storage. Text that can no longer be sent is shown once more. */
   function evictConversation(conversationId: string): void {
@@ -132,20 +157,8 @@ export async function createMessageStore(
     confirmedMessages: confirmed.state,
     replyTargets,
 
-    sendMessage(conversationId, body, photo) {
-      const message: Message = {
-        id: createRandomId(),
-        senderId: context.userId,
-        body: body.trim(),
-        photo: photo ?? null,
-        sentAt: Date.now(),
-        erasedAt: null,
-        isRemoved: false,
-        replyToId: replyTargets.getRecord(conversationId) ?? null,
-      };
-      replyTargets.removeRecord(conversationId);
-      return queue.enqueueWrite(message.id, { conversationId, message, wasSent: false });
-    },
+    sendMessage: (conversationId, body) => enqueueMessage(conversationId, body),
+    sendPhoto: (conversationId, sourceUri) => enqueueMessage(conversationId, '', sourceUri),
 
     // An unsent message is erased too: the server may hold it after a lost acknowledgement.
     deleteMessage(conversationId, message) {

@@ -15,6 +15,7 @@ import { createMessage, eraseMessage } from '@/services/conversations/messages';
 import { removeUploadedPhoto, uploadPhotos } from '@/services/photos/photoUploads';
 import { discardStagedPhotos } from '@/services/photos/stagedPhotos';
 
+import { encodeQueuedPhotos } from './queuedPhotos';
 import type { RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 import { createWriteQueue, type QueuedWrite, type WriteQueue } from '../core/writeQueue';
@@ -28,6 +29,8 @@ const messageWriteSchema = z.object({
   wasSent: z.boolean(),
   /** The photo of the erased message, which may have been uploaded although it never arrived. */
   erasedPhotoKey: z.string().optional(),
+  /** The picked image, until it has been encoded as `message.photo`. */
+  photoSourceUri: z.string().optional(),
 });
 export type MessageWrite = z.infer<typeof messageWriteSchema>;
 type MessageWrites = Records<QueuedWrite<MessageWrite>>;
@@ -114,5 +117,6 @@ export async function createMessageWriteQueue(
     sendWrite,
     handleRefusal,
   });
+  encodeQueuedPhotos(context, queue);
   return queue;
 }
