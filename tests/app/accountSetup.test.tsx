@@ -7,7 +7,7 @@ import { completeProfileSetup, signInWithEmail } from '../support/signUpActions'
 
 it('starts from the phone’s language after another user signs out', async () => {
   const device = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
-  await screen.findByRole('tab', { name: '그룹' });
+  await screen.findAllByRole('tab', { name: '그룹' });
 
   await device.getDependencies().firebaseClient.auth.signOut();
 
