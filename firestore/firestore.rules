@@ -227,6 +227,10 @@ service cloud.firestore {
       allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
     }
 
+    match /memberNames/{groupId} {
+      allow get: if hasAccount() && groupId in getGroupIds();
+    }
+
     match /groupInvites/{groupId} {
       allow get: if isLeader(groupId);
     }

@@ -18,6 +18,7 @@ export const COLLECTIONS = {
   groups: 'groups',
   highlights: 'highlights',
   joinRequests: 'joinRequests',
+  memberNames: 'memberNames',
   memberships: 'memberships',
   messages: 'messages',
   notificationPrefs: 'notificationPrefs',

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { isOlderVersion, RELEASE_DOCUMENT_PATH } from '@streamside/domain/release';
 
 import { GROUP_STEPS } from './groupSteps';
+import { MEMBER_NAME_STEP } from './memberNameStep';
 import type { MigrationStep } from './migrationStep';
 import { REPAIR_STEPS } from './repairSteps';
 import { SCRIPTURE_STEP } from './scriptureStep';
@@ -14,6 +15,7 @@ const MIGRATION_STEPS: MigrationStep[] = [
   ...REPAIR_STEPS,
   SCRIPTURE_STEP,
   ...GROUP_STEPS,
+  MEMBER_NAME_STEP,
   ...SHARING_STEPS,
 ];
 

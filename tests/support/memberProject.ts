@@ -44,8 +44,10 @@ export async function createMemberProject({ groupCount = 1, memberCount = 8 } = 
     const profile = { displayName: `Member ${index}`, churchName: '', avatar: null, createdAt };
     documents[`users/${id}`] = { ...profile, ...counts };
   });
+  const namesByUserId = Object.fromEntries(memberIds.map((id, index) => [id, `Member ${index}`]));
   groupIds.forEach((groupId, index) => {
     documents[`groups/${groupId}`] = createGroupData(`Group ${index}`, memberIds);
+    documents[`memberNames/${groupId}`] = { namesByUserId };
     documents[`conversations/${getGroupConversationId(groupId)}`] = {
       kind: 'group',
       groupId,

@@ -99,5 +99,6 @@ export async function cleanUpGroup(firestore: Firestore, groupId: string): Promi
   await firestore.recursiveDelete(
     getDocumentRef(firestore, COLLECTIONS.conversations, conversationId),
   );
+  await getDocumentRef(firestore, COLLECTIONS.memberNames, groupId).delete();
   await getDocumentRef(firestore, COLLECTIONS.groups, groupId).delete();
 }

@@ -7,6 +7,7 @@ import { joinRequestSchema, membershipSchema } from '@streamside/domain/groups/g
 import { notifyOfJoinRequest, notifyOfNewMember } from './groupNotifications';
 import { recheckGroupAccess } from './notificationAccess';
 import { parseSnapshot } from '../core/documents';
+import { syncMemberName } from '../groups/memberNames';
 import { refreshLastActiveTime } from '../schedules/sharingMarks';
 
 // Posts, reactions and comments notify from their own triggers.
@@ -30,6 +31,8 @@ export const onMembershipWritten = onDocumentWritten(
 
     if (after && !before) await notifyOfNewMember(getFirestore(), after);
     if (before && !after) await recheckGroupAccess(getFirestore(), before.groupId, before.userId);
+    const membership = after ?? before;
+    if (membership && !(before && after)) await syncMemberName(getFirestore(), membership);
     const membership = after ?? before;
     if (membership) await refreshLastActiveTime(getFirestore(), membership);
   },

@@ -15,7 +15,6 @@ import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { PendingState } from '../ui/LoadStates';
-import { Skeleton } from '../ui/Skeleton';
 
 interface RecipientRowProps {
   recipient: Recipient;
@@ -27,9 +26,10 @@ const getRowKey = ({ userId }: Recipient): string => userId;
 
 function RecipientRow({ recipient, isBusy, onPress }: RecipientRowProps): ReactElement {
   const { colors } = useTheme();
+  const profileName = useDisplayName(recipient.userId);
   return (
     <ListRow
-      title={useDisplayName(recipient.userId)}
+      title={recipient.name ?? profileName}
       subtitle={recipient.groupNames.join(' · ')}
       leading={<UserAvatar userId={recipient.userId} />}
       trailing={isBusy && <ActivityIndicator color={colors.accent} />}
@@ -44,7 +44,7 @@ export function RecipientList({ searchText }: { searchText: string }): ReactNode
   const navigation = useAppNavigation();
   const { groups } = useSession();
   const groupsError = useStore(groups.state, ({ error }) => error);
-  const { recipients, isSearching } = useRecipients(searchText);
+  const recipients = useRecipients(searchText);
   const openConversation = useOpenDirectConversation('replace');
   const [selectedUserId, setSelectedUserId] = useState<string>();
 
@@ -55,7 +55,6 @@ export function RecipientList({ searchText }: { searchText: string }): ReactNode
   }
 
   function renderEmptyState(): ReactElement {
-    if (isSearching) return <Skeleton shape="row" />;
     if (searchText.trim() !== '') {
       return (
         <EmptyState

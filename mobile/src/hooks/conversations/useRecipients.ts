@@ -1,38 +1,44 @@
-import { useQueries } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
+import type { Locale } from '@streamside/domain/fields';
 import type { Group } from '@streamside/domain/groups/group';
+import { memberNamesSchema, type MemberNames } from '@streamside/domain/groups/memberNames';
 import { normalizeSearchText } from '@streamside/domain/search/normalizeSearchText';
 
-import { getProfileQuery } from '@/services/profiles/profileDocument';
+import { listenToMemberNames } from '@/services/groups/memberNames';
+import { getGroupQueryKey } from '@/stores/groups/groupStore';
 
 import { useSession } from '../core/appContexts';
+import { useIsOnline } from '../core/useIsOnline';
+import { useLiveQueries } from '../core/useLiveQuery';
+import { useLocale } from '../core/useLocale';
 import { useSharedGroups } from '../groups/useMyGroups';
-import { useBlockedUserIds } from '../profiles/useRelationships';
-
-const PROFILE_BATCH_SIZE = 50;
+import { useUnblockedItems } from '../profiles/useRelationships';
 
 export interface Recipient {
   userId: string;
+  /** Undefined until the server has listed it. */
+  name: string | undefined;
   groupNames: string[];
 }
 
-interface Recipients {
-  /** Undefined until the user's groups are known. */
-  recipients: Recipient[] | undefined;
-  /** Names are still loading, so more results may follow. */
-  isSearching: boolean;
-}
-
-function listRecipients(groups: Group[], excludedUserIds: string[]): Recipient[] {
+/** Sorted by name; those without one are last. */
+function listRecipients(groups: Group[], nameLists: MemberNames[], locale: Locale): Recipient[] {
+  const names = new Map(nameLists.flatMap(({ namesByUserId }) => Object.entries(namesByUserId)));
   const groupNamesByUserId = new Map<string, string[]>();
   for (const { name, memberIds } of groups) {
     for (const userId of memberIds) {
       groupNamesByUserId.set(userId, [...(groupNamesByUserId.get(userId) ?? []), name]);
     }
   }
-  for (const userId of excludedUserIds) groupNamesByUserId.delete(userId);
-  return [...groupNamesByUserId].map(([userId, groupNames]) => ({ userId, groupNames }));
+  const collator = new Intl.Collator(locale);
+  return [...groupNamesByUserId]
+    .map(([userId, groupNames]) => ({ userId, name: names.get(userId), groupNames }))
+    .sort(
+      (first, second) =>
+        Number(!first.name) - Number(!second.name) ||
+        collator.compare(first.name ?? '', second.name ?? ''),
+    );
 }
 
 /** Punctuation and emoji, which normalization drops, are matched as typed. */
@@ -43,33 +49,27 @@ function matchesName(displayName: string, searchText: string): boolean {
     : normalizeSearchText(displayName).includes(normalizedText);
 }
 
-/** The members of the user's groups whose name contains `searchText`. */
-export function useRecipients(searchText: string): Recipients {
+/** The members of the user's groups whose name contains `searchText`. Undefined while loading. */
+export function useRecipients(searchText: string): Recipient[] | undefined {
   const session = useSession();
+  const locale = useLocale();
+  const isOnline = useIsOnline();
   const groups = useSharedGroups();
-  const blockedUserIds = useBlockedUserIds();
-  const allRecipients = useMemo(
-    () => groups && listRecipients(groups, [session.userId, ...blockedUserIds]),
-    [blockedUserIds, groups, session.userId],
+  const nameLists = useLiveQueries<MemberNames>(
+    (groups ?? []).map(({ id }) => ({
+      queryKey: [...getGroupQueryKey(id), 'memberNames'],
+      cacheSchema: memberNamesSchema,
+      listen: (observer) => listenToMemberNames(session, id, observer),
+    })),
   );
+  const members = useMemo(
+    () => listRecipients(groups ?? [], nameLists, locale),
+    [groups, locale, nameLists],
+  );
+  const recipients = useUnblockedItems(members, 'userId');
 
-  // Without a search, each row reads its own profile. A search needs all, a batch at a time.
-  const hasSearch = searchText.trim() !== '';
-  const [searchedCount, setSearchedCount] = useState(PROFILE_BATCH_SIZE);
-  const candidates = hasSearch ? (allRecipients ?? []) : [];
-  const profiles = useQueries({
-    queries: candidates
-      .slice(0, searchedCount)
-      .map(({ userId }) => getProfileQuery(session, userId)),
-  });
-  const isSearching = profiles.some(({ isLoading }) => isLoading);
-  if (!isSearching && searchedCount < candidates.length) {
-    setSearchedCount(searchedCount + PROFILE_BATCH_SIZE);
-  }
-
-  const matches = candidates.filter((_recipient, index) => {
-    const profile = profiles[index]?.data;
-    return profile && matchesName(profile.displayName, searchText);
-  });
-  return { recipients: hasSearch ? matches : allRecipients, isSearching };
+  if (!groups || (isOnline && nameLists.length < groups.length)) return undefined;
+  return recipients.filter(
+    ({ userId, name = '' }) => userId !== session.userId && matchesName(name, searchText),
+  );
 }

@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { RecipientList } from '@/components/conversations/RecipientList';
+import { List } from '@/components/ui/List';
+
+import { createTestGroup, createTestUser } from '../support/fixtures';
+import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
+
+const NAME_PATTERN = /^(Zoe|abel|Mina)$/;
+
+const listNames = () => screen.queryAllByText(NAME_PATTERN).map(({ props }) => props.children);
+
+async function openNewMessage() {
+  const [user, ...members] = await Promise.all(
+    ['Hannah Lee', 'Zoe', 'abel', 'Mina'].map((name) => createTestUser(name)),
+  );
+  await createTestGroup(user, members);
+  await renderApp({ user });
+  await pressTab('Messages');
+  await pressButton('New message');
+}
+
+it('lists the recipients by name', async () => {
+  await openNewMessage();
+
+  await waitUntil(() =>
+    expect(
+      screen
+        .UNSAFE_getByType(RecipientList)
+        .findByType(List)
+        .props.data.map(({ name }) => name),
+    ).toEqual(['abel', 'Mina', 'Zoe']),
+  );
+});
+
+it('finds a recipient by part of their name', async () => {
+  await openNewMessage();
+
+  await enterText(/^Search/, 'min');
+
+  await waitUntil(() => expect(listNames()).toEqual(['Mina']));
+});
