@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { BarChart } from 'react-native-gifted-charts';
 
 import { addLocalDays, getLocalDate, parseLocalDate } from '@streamside/domain/dates/localDate';
 
+import { MonthlyChart } from '@/components/activity/MonthlyChart';
 import { formatDate } from '@/i18n/dateText';
 
 import { writeDocuments } from '../support/database';
@@ -55,6 +57,26 @@ describe('Activity', () => {
     setAppState('active');
 
     expect(await screen.findByText('Nothing yet today')).toBeOnTheScreen();
+  });
+
+  it('says that the entry of a marked day was deleted', async () => {
+    await openActivity([0]);
+
+    await pressButton(/, attended$/);
+
+    expect(await screen.findByText('This day’s entry was deleted')).toBeOnTheScreen();
+  });
+
+  it('names the chart’s series above its bars', async () => {
+    await openActivity([0]);
+    await screen.findByText('Last six months');
+
+    const chart = screen.UNSAFE_getByType(MonthlyChart);
+    const [firstPart] = chart.findAll(
+      ({ type, props }) => type === BarChart || props.children === 'Meditations',
+    );
+
+    expect(firstPart.props.children).toBe('Meditations');
   });
 
   it('lists the posts of a tapped day', async () => {

@@ -76,7 +76,7 @@ describe('the editor', () => {
 
     await pressButton(/^\w{3}, \w{3} \d+$/);
     const picker = await waitFor(() => screen.UNSAFE_getByType('DateTimePicker'));
-    fireEvent(picker, 'valueChange', {}, new Date(2026, 11, 25, 23, 30));
+    fireEvent(picker, 'valueChange', {}, new Date('2026-12-25T23:30Z'));
     await pressButton('Done');
     await pressButton(/^(Sunday [AP]M|Wednesday|Friday prayer|Dawn|Other)$/);
     await pressButton('Dawn');

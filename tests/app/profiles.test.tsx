@@ -3,9 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { setFollowing } from '@/services/profiles/relationships';
 
 import { readDocument, writeDocuments } from '../support/database';
-import { createTestGroup, createTestPost, signInUser } from '../support/fixtures';
+import {
+  createSignedInUser,
+  createTestGroup,
+  createTestPost,
+  createTestUser,
+  signInUser,
+} from '../support/fixtures';
 import { createTuesdayGroup, openTuesdayGroup } from '../support/groupActions';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
 
 async function createGroupWithMemberPost() {
   const group = await createTuesdayGroup();
@@ -97,6 +104,37 @@ describe('following', () => {
     await pressButton('Follow Grace Kim');
 
     expect(await screen.findByText('This person isn’t available.')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Follow Grace Kim' })).toBeOnTheScreen();
+  });
+});
+
+describe('the follow lists', () => {
+  async function openOwnProfile(user) {
+    await renderApp({ user });
+    await pressTab('Activity');
+    await pressButton('My profile');
+  }
+
+  it('unfollow someone who shares no group with the user', async () => {
+    const [user, stranger] = await Promise.all([createSignedInUser(), createTestUser('Grace Kim')]);
+    await setFollowing(user, stranger.userId, true);
+    await openOwnProfile(user);
+
+    await pressButton(/^Following \d/);
+    await pressButton('Unfollow Grace Kim');
+
+    await waitUntil(async () =>
+      expect(await readDocument(`follows/${user.userId}_${stranger.userId}`)).toBeUndefined(),
+    );
+  });
+
+  it('name the followers', async () => {
+    const [user, follower] = await Promise.all([createTestUser(), createSignedInUser('Grace Kim')]);
+    await setFollowing(follower, user.userId, true);
+    await openOwnProfile(user);
+
+    await pressButton(/^Followers? \d/);
+
     expect(await screen.findByRole('button', { name: 'Follow Grace Kim' })).toBeOnTheScreen();
   });
 });

@@ -201,7 +201,7 @@ describe('the settings', () => {
     await pressButton(/^Reminder time/);
 
     const picker = await waitUntil(() => screen.UNSAFE_getByType('DateTimePicker'));
-    fireEvent(picker, 'valueChange', {}, new Date(2000, 0, 1, 19, 30));
+    fireEvent(picker, 'valueChange', {}, new Date('2000-01-01T19:30Z'));
 
     const triggerAt = Date.parse(`${getTomorrow()}T19:30Z`);
     await waitForScheduled(localNotifier, `meditationReminder-${getTomorrow()}`, { triggerAt });

@@ -49,6 +49,7 @@ export const joinRequestSchema = z.object({
   status: z.enum(['pending', 'approved', 'rejected', 'cancelled']),
   createdAt: timestampSchema,
   decidedBy: z.string().nullable(),
+  rejectedAt: timestampSchema.nullish(),
   /** For the leaders. It is erased once the request is no longer pending. */
   introduction: z.string().default(''),
 });

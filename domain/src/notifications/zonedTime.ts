@@ -1,3 +1,15 @@
+function createFormatter(timezone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone: timezone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  });
+}
+
 /** The wall clock of `timezone` at `timeMs`, read as if it were UTC. */
 function getWallClockMs(timeMs: number, formatter: Intl.DateTimeFormat): number {
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = (
@@ -14,15 +26,7 @@ function getWallClockMs(timeMs: number, formatter: Intl.DateTimeFormat): number 
 export function createZonedTimeParser(
   timezone: string,
 ): (localDate: string, timeOfDay: string) => number {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone: timezone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hour12: false,
-  });
+  const formatter = createFormatter(timezone);
   const getOffsetMs = (timeMs: number): number => getWallClockMs(timeMs, formatter) - timeMs;
 
   return (localDate, timeOfDay) => {
@@ -31,4 +35,9 @@ export function createZonedTimeParser(
     const estimateMs = wallClockMs - getOffsetMs(wallClockMs);
     return wallClockMs - getOffsetMs(estimateMs);
   };
+}
+
+/** The wall clock of `timezone` at `timeMs`, as `yyyy-MM-ddTHH:mm`. */
+export function formatZonedTime(timeMs: number, timezone: string): string {
+  return new Date(getWallClockMs(timeMs, createFormatter(timezone))).toISOString().slice(0, 16);
 }

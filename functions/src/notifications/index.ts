@@ -32,8 +32,8 @@ export const onMembershipWritten = onDocumentWritten(
     if (after && !before) await notifyOfNewMember(getFirestore(), after);
     if (before && !after) await recheckGroupAccess(getFirestore(), before.groupId, before.userId);
     const membership = after ?? before;
-    if (membership && !(before && after)) await syncMemberName(getFirestore(), membership);
-    const membership = after ?? before;
-    if (membership) await refreshLastActiveTime(getFirestore(), membership);
+    if (!membership) return;
+    await syncMemberName(getFirestore(), membership);
+    await refreshLastActiveTime(getFirestore(), membership);
   },
 );

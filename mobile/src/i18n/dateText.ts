@@ -24,15 +24,19 @@ export function formatShortDate(date: Date | number, nowMs: number = Date.now())
   return formatDate(date, isSameYear(date, nowMs) ? 'monthDay' : 'fullDate');
 }
 
-/** "12m", "3h", "Yesterday", "Wed", then the date. */
-export function formatRelativeTime(timeMs: number, nowMs: number = Date.now()): string {
+/** "12m", "3h", "Yesterday", "Wed", then the date. `day` replaces the day of `timeMs` in this zone. */
+export function formatRelativeTime(
+  timeMs: number,
+  nowMs: number = Date.now(),
+  day: Date | number = timeMs,
+): string {
   const minuteCount = Math.floor((nowMs - timeMs) / MINUTE_MS);
-  const dayCount = differenceInCalendarDays(nowMs, timeMs);
+  const dayCount = differenceInCalendarDays(nowMs, day);
   if (minuteCount < 1) return i18n.t('dates.justNow');
   if (minuteCount < 60) return i18n.t('dates.minutesAgo', { count: minuteCount });
-  if (dayCount === 0 || minuteCount < 6 * 60) {
+  if (dayCount <= 0 || minuteCount < 6 * 60) {
     return i18n.t('dates.hoursAgo', { count: Math.floor(minuteCount / 60) });
   }
   if (dayCount === 1) return i18n.t('dates.yesterday');
-  return dayCount < 7 ? formatDate(timeMs, 'weekday') : formatShortDate(timeMs, nowMs);
+  return dayCount < 7 ? formatDate(day, 'weekday') : formatShortDate(day, nowMs);
 }

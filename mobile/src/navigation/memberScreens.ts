@@ -26,6 +26,7 @@ import { LifeComposerScreen } from '@/screens/posts/LifeComposerScreen';
 import { MeditationComposerScreen } from '@/screens/posts/MeditationComposerScreen';
 import { PostDetailScreen } from '@/screens/posts/PostDetailScreen';
 import { EditProfileScreen } from '@/screens/profiles/EditProfileScreen';
+import { FolloweesScreen, FollowersScreen } from '@/screens/profiles/FollowScreens';
 import { ProfileScreen } from '@/screens/profiles/ProfileScreen';
 import { GroupNoticeScreen } from '@/screens/schedules/GroupNoticeScreen';
 import { ReadingDayScreen } from '@/screens/schedules/ReadingDayScreen';
@@ -51,6 +52,8 @@ export const MEMBER_SCREENS: ScreenMap = {
   DeleteAccount: DeleteAccountScreen,
   EditProfile: EditProfileScreen,
   Export: ExportScreen,
+  Followees: FolloweesScreen,
+  Followers: FollowersScreen,
   GroupDetail: GroupDetailScreen,
   GroupForm: GroupFormScreen,
   GroupNotice: GroupNoticeScreen,

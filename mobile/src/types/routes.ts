@@ -66,6 +66,8 @@ export type RootStackParamList = {
   ScheduleCopy: { groupId: string };
   Profile: { userId: string };
   EditProfile: undefined;
+  Followers: undefined;
+  Followees: undefined;
 
   Export: undefined;
   BookCoverage: undefined;

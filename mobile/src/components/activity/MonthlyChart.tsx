@@ -29,8 +29,20 @@ const BAR_GAP = 3;
 
 interface MonthlyChartProps {
   activity: ActivityRecord;
-  /** The last month of the chart, whose counts the legend shows. */
+  /** The last month of the chart, whose counts the cards show. */
   month: string;
+}
+
+function SeriesLabel({ name }: { name: (typeof SERIES)[number] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const backgroundColor = CHART_COLORS[useTheme().colorScheme][name];
+  return (
+    <View style={styles.legendLabel}>
+      <View style={[styles.dot, { backgroundColor }]} />
+      <Caption>{t(`activity.series.${name}`)}</Caption>
+    </View>
+  );
 }
 
 export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactElement {
@@ -67,7 +79,13 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
           {t('activity.emptyChart')}
         </AppText>
       )}
+      <View aria-hidden style={styles.legend}>
+        {SERIES.map((name) => (
+          <SeriesLabel key={name} name={name} />
+        ))}
+      </View>
       <View>
+        {' '}
         <View aria-hidden style={styles.plot}>
           <BarChart
             data={bars}
@@ -114,14 +132,12 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
           ))}
         </View>
       </View>
-      <View style={styles.legend}>
+      <View style={styles.counts}>
+        {' '}
         {SERIES.map((name) => (
-          <Card key={name} accessible style={styles.legendCard}>
+          <Card key={name} accessible style={styles.countCard}>
             <AppText variant="heading">{getCounts(month)[name]}</AppText>
-            <View style={styles.legendLabel}>
-              <View style={[styles.dot, { backgroundColor: seriesColors[name] }]} />
-              <Caption>{t(`activity.series.${name}`)}</Caption>
-            </View>
+            <SeriesLabel name={name} />
           </Card>
         ))}
       </View>
@@ -135,8 +151,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   axisLabel: { color: colors.textSecondary, fontFamily: FONTS.regular, fontSize: 11 },
   months: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
   month: { flex: 1 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  legendCard: {
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  countCard: {
     flexGrow: 1,
     minWidth: 104,
     paddingHorizontal: SPACING.md,

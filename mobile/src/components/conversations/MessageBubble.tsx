@@ -4,6 +4,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 
 import type { Message } from '@streamside/domain/conversations/message';
 import type { Photo } from '@streamside/domain/photos/photo';
+import { listLinkUrls } from '@streamside/domain/text/links';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
@@ -12,7 +13,7 @@ import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { PhotoImage } from '../photos/PhotoImage';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { LinkedText, listLinkUrls, openLink } from '../ui/LinkedText';
+import { LinkedText, openLink } from '../ui/LinkedText';
 import { Touchable } from '../ui/Touchable';
 
 const PHOTO_WIDTH = 210;

@@ -15,9 +15,25 @@ import { SectionTitle } from '../ui/SectionTitle';
 
 function SentRequestRow({ request }: { request: JoinRequest }): ReactElement {
   const { t } = useTranslation();
-  const { tints } = useTheme();
+  const { colors, tints } = useTheme();
   const name = useRequestedGroupName(request.groupId);
-  const time = useRelativeTime(request.createdAt);
+  const time = useRelativeTime(
+    (request.status === 'rejected' && request.rejectedAt) || request.createdAt,
+  );
+  if (request.status === 'rejected') {
+    return (
+      <ListRow
+        title={name}
+        subtitle={t('groups.requests.notApprovedAt', { time })}
+        leading={
+          <IconTile
+            icon="close-circle-outline"
+            tint={{ foreground: colors.textSecondary, background: colors.surface }}
+          />
+        }
+      />
+    );
+  }
   return (
     <ListRow
       title={name}
@@ -28,12 +44,14 @@ function SentRequestRow({ request }: { request: JoinRequest }): ReactElement {
   );
 }
 
-/** The user's own pending join requests. */
+/** The user's own join requests. */
 export function SentRequestList({ requests }: { requests: JoinRequest[] }): ReactElement[] {
   const { t } = useTranslation();
+  const isWaiting = requests.every(({ status }) => status === 'pending');
+  const title = t(isWaiting ? 'groups.requests.waiting' : 'groups.requests.mine');
   return requests.map((request, index) => (
     <Fragment key={request.id}>
-      {index === 0 ? <SectionTitle title={t('groups.requests.waiting')} /> : <Divider />}
+      {index === 0 ? <SectionTitle title={title} /> : <Divider />}
       <SentRequestRow request={request} />
     </Fragment>
   ));

@@ -15,13 +15,24 @@ import { UserAvatar } from './UserAvatar';
 import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Touchable } from '../ui/Touchable';
 
-function Count({ count, label }: { count: number; label: string }): ReactElement {
+interface CountProps {
+  count: number;
+  label: string;
+  /** Only its owner can list a profile's follows. */
+  onPress: (() => void) | undefined;
+}
+
+function Count({ count, label, onPress }: CountProps): ReactElement {
+  const Container = onPress ? Touchable : View;
   return (
-    <View accessible aria-label={`${label} ${count}`} style={styles.count}>
-      <AppText variant="heading">{count}</AppText>
+    <Container accessible aria-label={`${label} ${count}`} onPress={onPress} style={styles.count}>
+      <AppText variant="heading" color={onPress ? 'accent' : 'text'}>
+        {count}
+      </AppText>
       <Caption>{label}</Caption>
-    </View>
+    </Container>
   );
 }
 
@@ -65,8 +76,16 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
         </View>
       </View>
       <Card style={styles.counts}>
-        <Count count={followerCount} label={t('profiles.followers', { count: followerCount })} />
-        <Count count={followingCount} label={t('profiles.followees')} />
+        <Count
+          count={followerCount}
+          label={t('profiles.followers', { count: followerCount })}
+          onPress={isOwn ? () => navigation.navigate('Followers') : undefined}
+        />
+        <Count
+          count={followingCount}
+          label={t('profiles.followees')}
+          onPress={isOwn ? () => navigation.navigate('Followees') : undefined}
+        />
       </Card>
       <View style={styles.actions}>
         {isOwn ? (

@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { removeBlankLines } from '@streamside/domain/text/preview';
+
 import type { ColorName, Theme } from '@/constants/theme';
 import { FONTS, getSerifFont, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/core/appContexts';
@@ -22,13 +24,14 @@ export function getTextProps(
     weight,
     isCentered = false,
     style,
+    children,
     ...textProps
   }: AppTextProps,
 ): TextProps {
   const textStyle = { ...theme.getTextStyle(variant), color: theme.colors[color] };
   if (weight) textStyle.fontFamily = FONTS[weight];
-  if (textStyle.fontFamily === FONTS.serif && typeof textProps.children === 'string') {
-    textStyle.fontFamily = getSerifFont(textProps.children);
+  if (textStyle.fontFamily === FONTS.serif && typeof children === 'string') {
+    textStyle.fontFamily = getSerifFont(children);
   }
   if (isCentered) textStyle.textAlign = 'center';
 
@@ -36,6 +39,10 @@ export function getTextProps(
     lineBreakStrategyIOS: 'hangul-word',
     maxFontSizeMultiplier: theme.maxFontSizeMultiplier,
     style: [textStyle, style],
+    children:
+      textProps.numberOfLines && typeof children === 'string'
+        ? removeBlankLines(children)
+        : children,
     ...textProps,
   };
 }

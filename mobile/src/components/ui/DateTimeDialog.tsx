@@ -1,10 +1,16 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { toLocalDate } from '@streamside/domain/dates/localDate';
+import { createZonedTimeParser, formatZonedTime } from '@streamside/domain/notifications/zonedTime';
+
 import { useTheme } from '@/hooks/core/appContexts';
 import { useLocale } from '@/hooks/core/useLocale';
+import { getDeviceTimezone } from '@/platform/deviceLocale';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -20,9 +26,21 @@ interface DateTimeDialogProps {
 
 type AndroidDialogProps = Omit<DateTimeDialogProps, 'isOpen' | 'title'>;
 
+// The native picker works in the device's current zone, and `Date` in the zone that the app started
+// in. These two convert between them, and keep the wall clock.
+
+function toPickerDate(date: Date): Date {
+  const parseZonedTime = createZonedTimeParser(getDeviceTimezone());
+  return new Date(parseZonedTime(toLocalDate(date), lightFormat(date, 'HH:mm')));
+}
+
+function fromPickerDate(date: Date): Date {
+  return parseISO(formatZonedTime(date.getTime(), getDeviceTimezone()));
+}
+
 /** The library resets its open dialog whenever `value` or a callback changes, so none of them does. */
 function AndroidDialog({ mode, value, onChange, onClose }: AndroidDialogProps): ReactElement {
-  const [initialValue] = useState(value);
+  const [initialValue] = useState(() => toPickerDate(value));
   const callbacksRef = useRef({ onChange, onClose });
   useEffect(() => {
     callbacksRef.current = { onChange, onClose };
@@ -31,7 +49,7 @@ function AndroidDialog({ mode, value, onChange, onClose }: AndroidDialogProps): 
   const handleDismiss = useCallback(() => callbacksRef.current.onClose(), []);
   const handleValueChange = useCallback((_event: unknown, date: Date) => {
     callbacksRef.current.onClose();
-    callbacksRef.current.onChange(date);
+    callbacksRef.current.onChange(fromPickerDate(date));
   }, []);
 
   return (
@@ -56,6 +74,8 @@ export function DateTimeDialog({
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const locale = useLocale();
+  // A closed dialog renders with its screen, and the conversion creates an Intl formatter.
+  const pickerDate = isOpen ? toPickerDate(value) : value;
 
   if (Platform.OS === 'android') {
     if (!isOpen) return null;
@@ -66,11 +86,11 @@ export function DateTimeDialog({
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
-        value={value}
+        value={pickerDate}
         locale={locale}
         accentColor={colors.accent}
         themeVariant={colorScheme}
-        onValueChange={(_event, date) => onChange(date)}
+        onValueChange={(_event, date) => onChange(fromPickerDate(date))}
         style={styles.picker}
       />
       <Button label={t('common.done')} onPress={onClose} />

@@ -1,14 +1,13 @@
 import { openURL } from 'expo-linking';
-import { tokenize } from 'linkifyjs';
 import type { ReactElement } from 'react';
-import { Text, StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+
+import { splitLinks } from '@streamside/domain/text/links';
 
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/stores/overlayStore';
 
 import { AppText, type AppTextProps } from './AppText';
-
-const WEB_URL_PATTERN = /^https?:\/\//i;
 
 interface LinkedTextProps extends AppTextProps {
   text: string;
@@ -18,19 +17,6 @@ interface LinkedTextProps extends AppTextProps {
 
 export function openLink(url: string): void {
   openURL(url).catch(() => showToast(i18n.t('errors.unknown')));
-}
-
-function splitLinks(text: string): { content: string; url: string | null }[] {
-  return tokenize(text).map((token) => {
-    const url = token.toHref('https');
-    const isWebLink = token.isLink && WEB_URL_PATTERN.test(url);
-    return { content: token.toString(), url: isWebLink ? url : null };
-  });
-}
-
-/** The distinct addresses that `LinkedText` makes tappable in `text`. */
-export function listLinkUrls(text: string): string[] {
-  return [...new Set(splitLinks(text).flatMap(({ url }) => url ?? []))];
 }
 
 /** A user's text, with its web addresses tappable. Other schemes stay plain text. */

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { addLocalDays } from '@streamside/domain/dates/localDate';
 import { joinRequestSchema, type Group, type JoinRequest } from '@streamside/domain/groups/group';
 import {
   cancelJoinRequestContract,
@@ -10,29 +11,42 @@ import {
   type JoinRequestDecision,
 } from '@streamside/domain/groups/groupCallables';
 
+import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { invokeCallable } from '@/services/firebase/requests';
 import { getDirectoryEntryQuery } from '@/services/groups/groupDirectory';
-import { listenToPendingRequests } from '@/services/groups/joinRequests';
+import { listenToRequests } from '@/services/groups/joinRequests';
 import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { showToast } from '@/stores/overlayStore';
 
+import { useSharedGroups } from './useMyGroups';
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
+import { useToday } from '../core/useClock';
 import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';
 
+const REJECTION_LISTED_DAY_COUNT = 14;
 const cacheSchema = z.array(joinRequestSchema);
 
 // The Groups tab stays mounted, so both listeners run only while their screen is focused.
 
-/** The user's own pending requests. */
-export function useMyJoinRequests(): LiveQueryResult<JoinRequest[]> {
+/** The user's own pending requests, and the recently rejected ones to groups that they are not in. */
+export function useMyJoinRequests(): JoinRequest[] {
   const session = useSession();
-  return useLiveQuery<JoinRequest[]>({
+  const groups = useSharedGroups();
+  const oldestListedDate = addLocalDays(useToday(), -REJECTION_LISTED_DAY_COUNT);
+  const { data = [] } = useLiveQuery<JoinRequest[]>({
     queryKey: ['myJoinRequests'],
     cacheSchema,
     isEnabled: useIsFocused(),
-    listen: (observer) => listenToPendingRequests(session, 'userId', session.userId, observer),
+    listen: (observer) =>
+      listenToRequests(session, 'userId', session.userId, ['pending', 'rejected'], observer),
   });
+  return data.filter(
+    ({ status, groupId, rejectedAt, createdAt }) =>
+      status === 'pending' ||
+      (getDeviceLocalDate(rejectedAt ?? createdAt) >= oldestListedDate &&
+        !groups?.some(({ id }) => id === groupId)),
+  );
 }
 
 /** The pending requests to join `group`. It has no data unless the user leads the group. */
@@ -42,7 +56,7 @@ export function useGroupJoinRequests(group: Group): LiveQueryResult<JoinRequest[
     queryKey: [...getGroupQueryKey(group.id), 'joinRequests'],
     cacheSchema,
     isEnabled: useIsFocused() && group.leaderIds.includes(session.userId),
-    listen: (observer) => listenToPendingRequests(session, 'groupId', group.id, observer),
+    listen: (observer) => listenToRequests(session, 'groupId', group.id, ['pending'], observer),
   });
 }
 

@@ -40,7 +40,7 @@ export function usePostMenu(): (post: Post) => void {
         onPress: () => navigation.navigate(composerRoute, { postId: post.id }),
       },
       hasGroups && {
-        label: t('posts.shareWithGroup'),
+        label: t(isPrivatePost(post) ? 'posts.shareWithGroup' : 'posts.shareWithOtherGroup'),
         icon: 'people-outline',
         onPress: () => navigation.navigate(composerRoute, { sourcePostId: post.id }),
       },

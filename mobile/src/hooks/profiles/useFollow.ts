@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { LIMITS } from '@streamside/domain/limits';
 
 import { playLightHaptic } from '@/platform/haptics';
 import { isPermissionDenied } from '@/services/firebase/errors';
 import { getProfileQuery } from '@/services/profiles/profileDocument';
-import { setFollowing } from '@/services/profiles/relationships';
+import { listenToFollowerIds, setFollowing } from '@/services/profiles/relationships';
 import { showToast } from '@/stores/overlayStore';
 import { setConfirmedFollow } from '@/stores/profiles/relationshipStore';
 
@@ -14,6 +15,9 @@ import { useProfile } from './useProfile';
 import { useFolloweeIds } from './useRelationships';
 import { useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
+import { useLiveList, type LiveList } from '../core/useLiveList';
+
+const FOLLOWER_PAGE_SIZE = 30;
 
 interface FollowState {
   /** Shows the user's choice at once, and reverts if the server refuses it. */
@@ -57,4 +61,14 @@ export function useFollow(userId: string): FollowState {
 
   const isFollowing = change.isPending ? lastChoice : followeeIds.includes(userId);
   return { isFollowing, toggleFollow: () => change.run(!isFollowing) };
+}
+
+export function useFollowerIds(): LiveList<string> {
+  const session = useSession();
+  return useLiveList({
+    queryKey: ['followerIds'],
+    cacheSchema: z.array(z.string()),
+    firstPageSize: FOLLOWER_PAGE_SIZE,
+    listen: (maxCount, observer) => listenToFollowerIds(session, maxCount, observer),
+  });
 }

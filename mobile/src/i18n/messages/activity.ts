@@ -24,6 +24,8 @@ export const activity = defineMessages(
       '{{month}}. Meditations: {{meditations}}. Life posts: {{lifePosts}}. Days attended: {{attendanceDays}}.',
     onlyYou: 'Only you can see your activity',
     day: {
+      deletedTitle: 'This day’s entry was deleted',
+      deletedMessage: 'You wrote on this day, so it still counts toward your streak.',
       emptyTitle: 'Nothing from this day',
       emptyMessage: 'The meditations, life posts and sermon notes of a day are gathered here.',
     },
@@ -50,6 +52,8 @@ export const activity = defineMessages(
       '{{month}}. 묵상 {{meditations}}개, 삶 나눔 {{lifePosts}}개, 출석 {{attendanceDays}}일.',
     onlyYou: '활동 기록은 나만 볼 수 있어요',
     day: {
+      deletedTitle: '이날의 기록은 삭제되었어요',
+      deletedMessage: '기록을 남긴 날이라 출석은 그대로 남아 있어요.',
       emptyTitle: '이날의 기록이 없어요',
       emptyMessage: '그날 쓴 묵상, 삶 나눔, 설교 노트가 여기에 모여요.',
     },

@@ -59,6 +59,7 @@ export const posts = defineMessages(
     },
     meditateOnPassage: 'Meditate on this passage',
     shareWithGroup: 'Share with a group',
+    shareWithOtherGroup: 'Share with a group',
     makePrivate: {
       action: 'Make private',
       title: 'Make this post private?',
@@ -88,7 +89,7 @@ export const posts = defineMessages(
   {
     kinds: { meditation: '묵상', life: '삶 나눔' },
     topics: { meditation: '묵상', grace: '은혜', thanks: '감사', prayer: '기도 제목' },
-    badges: { meditation: '묵상', grace: '삶 · 은혜', thanks: '삶 · 감사', prayer: '삶 · 기도' },
+    badges: { meditation: '묵상', grace: '은혜', thanks: '감사', prayer: '기도 제목' },
     parts: { rhema: '레마', observation: '관찰', interpretation: '해석', application: '적용' },
     formerGroup: '이전 그룹',
     moreGroups: '{{name}} 외 {{count}}곳',
@@ -128,6 +129,7 @@ export const posts = defineMessages(
     },
     meditateOnPassage: '이 말씀으로 묵상하기',
     shareWithGroup: '그룹에 나누기',
+    shareWithOtherGroup: '다른 그룹에도 나누기',
     makePrivate: {
       action: '나만 보기로 바꾸기',
       title: '나만 보기로 바꿀까요?',
@@ -213,7 +215,7 @@ export const composer = defineMessages(
     prompts: {
       rhema: '마음에 와닿은 말씀은 무엇인가요?',
       observation: '본문은 무엇을 말하고 있나요?',
-      interpretation: '하나님은 어떤 분이신가요?',
+      interpretation: '이 말씀은 어떤 뜻일까요?',
       application: '오늘 어떻게 실천할까요?',
     },
     errors: {

@@ -7,6 +7,19 @@ export const profiles = defineMessages(
     followers_one: 'Follower',
     followers_other: 'Followers',
     followees: 'Following',
+    lists: {
+      followers: {
+        title: 'Followers',
+        emptyTitle: 'No followers yet',
+        emptyMessage:
+          'People who follow you appear here. They see only what you share with their groups.',
+      },
+      followees: {
+        title: 'Following',
+        emptyTitle: 'You don’t follow anyone yet',
+        emptyMessage: 'Open someone’s profile and tap Follow to gather their posts in your feed.',
+      },
+    },
     follow: 'Follow',
     followLabel: 'Follow {{name}}',
     unfollow: 'Unfollow',
@@ -35,6 +48,19 @@ export const profiles = defineMessages(
   {
     followers_other: '팔로워',
     followees: '팔로잉',
+    lists: {
+      followers: {
+        title: '팔로워',
+        emptyTitle: '아직 팔로워가 없어요',
+        emptyMessage:
+          '나를 팔로우하는 분이 여기에 보여요. 팔로워도 함께 있는 그룹에 나눈 글만 볼 수 있어요.',
+      },
+      followees: {
+        title: '팔로잉',
+        emptyTitle: '아직 팔로우한 분이 없어요',
+        emptyMessage: '프로필에서 팔로우를 누르면 그분의 글을 모아 볼 수 있어요.',
+      },
+    },
     follow: '팔로우',
     followLabel: '{{name}}님 팔로우',
     unfollow: '팔로우 취소',

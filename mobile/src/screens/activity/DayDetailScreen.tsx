@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -17,6 +18,7 @@ import { useSession } from '@/hooks/core/appContexts';
 import { useToday } from '@/hooks/core/useClock';
 import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 import { formatDate } from '@/i18n/dateText';
+import { getActivitySummaryQuery } from '@/services/activity/activitySummary';
 import type { ScreenProps } from '@/types/routes';
 
 export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>): ReactElement {
@@ -25,6 +27,9 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   const session = useSession();
   const postStatus = useStore(session.posts.mirror.status);
   const noteStatus = useStore(session.notes.mirror.status);
+  const isAttended = useQuery(getActivitySummaryQuery(session)).data?.attendanceDates.includes(
+    localDate,
+  );
   const isToday = useToday() === localDate;
   const posts = useOwnPosts(({ publishedPosts }) => publishedPosts).filter(
     (post) => post.localDate === localDate,
@@ -50,8 +55,8 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
     }
     return (
       <EmptyState
-        title={t('activity.day.emptyTitle')}
-        message={t('activity.day.emptyMessage')}
+        title={t(isAttended ? 'activity.day.deletedTitle' : 'activity.day.emptyTitle')}
+        message={t(isAttended ? 'activity.day.deletedMessage' : 'activity.day.emptyMessage')}
         actions={isToday ? [writeAction] : []}
       />
     );

@@ -21,7 +21,7 @@ export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>): R
   const { t } = useTranslation();
   const [queryText, setQueryText] = useState('');
   const search = useGroupSearch(queryText);
-  const requests = useMyJoinRequests().data ?? [];
+  const requests = useMyJoinRequests().filter(({ status }) => status === 'pending');
   const joinAction = {
     label: t('groups.joinByCode'),
     onPress: () => navigation.replace('JoinGroup'),

@@ -13,7 +13,7 @@ import { useMyJoinRequests } from '@/hooks/groups/useJoinRequests';
 
 export function GroupsScreen(): ReactElement {
   const { t } = useTranslation();
-  const requests = useMyJoinRequests().data ?? [];
+  const requests = useMyJoinRequests();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 

@@ -6,16 +6,17 @@ import { joinRequestSchema, type JoinRequest } from '@streamside/domain/groups/g
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import type { ServiceContext } from '../firebase/serviceContext';
 
-/** The pending requests whose `field` equals `id`, newest first. */
-export function listenToPendingRequests(
+/** The requests with one of `statuses` whose `field` equals `id`, newest first. */
+export function listenToRequests(
   { firestore }: ServiceContext,
   field: 'userId' | 'groupId',
   id: string,
+  statuses: JoinRequest['status'][],
   { onData, onError }: Observer<JoinRequest[]>,
 ): Unsubscribe {
   const requests = collection(firestore, COLLECTIONS.joinRequests);
   return listenToQuery(
-    query(requests, where(field, '==', id), where('status', '==', 'pending')),
+    query(requests, where(field, '==', id), where('status', 'in', statuses)),
     joinRequestSchema,
     {
       onData: (data) => onData(data.sort((first, second) => second.createdAt - first.createdAt)),

@@ -19,6 +19,19 @@ export function listenToFolloweeIds(
   );
 }
 
+export function listenToFollowerIds(
+  { firestore, userId }: ServiceContext,
+  maxCount: number,
+  observer: Observer<string[]>,
+): Unsubscribe {
+  return listenToQuery(
+    query(collection(firestore, COLLECTIONS.follows), where('followeeId', '==', userId)),
+    followSchema.transform((follow) => follow.followerId),
+    observer,
+    maxCount,
+  );
+}
+
 /** Idempotent, so a retry after a lost acknowledgement succeeds. */
 export function setFollowing(
   { firestore, userId: followerId }: ServiceContext,
