@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
@@ -9,6 +8,7 @@ import { CHIP_HIT_SLOP, SIZE, SPACING } from '@/constants/layout';
 import { useCommentCountPrefix } from '@/hooks/comments/useCommentCountPrefix';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useRowTranslation } from '@/hooks/core/useLocale';
 import { getCommentTextPrefix } from '@/i18n/postText';
 
 import { ReactionBar } from './ReactionBar';
@@ -18,7 +18,7 @@ import { addPressedStyle, Touchable } from '../ui/Touchable';
 
 /** Only a private post needs a query to name its count. */
 function PrivatePostFooter({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const navigation = useAppNavigation();
   const countPrefix = useCommentCountPrefix(post);
   const { id: postId, commentCount: count } = post;
@@ -43,7 +43,7 @@ function PrivatePostFooter({ post }: { post: Post }): ReactElement {
 
 /** The reactions and the comment count under a post in a list. */
 export function PostFooter({ post }: { post: Post }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const theme = useTheme();
   const navigation = useAppNavigation();
   if (post.publishedAt === null) return null;

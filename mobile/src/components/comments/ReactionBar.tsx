@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -18,6 +17,7 @@ import { useReactionUserIds, useToggleReaction } from '@/hooks/comments/useReact
 import { useSession, useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
+import { useRowTranslation } from '@/hooks/core/useLocale';
 
 import { getTextProps } from '../ui/AppText';
 import { addPressedStyle } from '../ui/Touchable';
@@ -41,7 +41,7 @@ function PopAnimation({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function ReactionBar({ post, size, children }: ReactionBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const theme = useTheme();
   const styles = useStyles();
   const { userId } = useSession();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
@@ -11,6 +10,7 @@ import { SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useRelativeTime } from '@/hooks/core/useClock';
+import { useRowTranslation } from '@/hooks/core/useLocale';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
 import { useProfile } from '@/hooks/profiles/useProfile';
@@ -25,7 +25,7 @@ import { addPressedStyle } from '../ui/Touchable';
 
 /** The author, the audience, the time or queued state, and the kind of post. */
 export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const theme = useTheme();
   const navigation = useAppNavigation();
   const userId = post.authorId;

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 
 import type { Post } from '@streamside/domain/posts/post';
@@ -10,6 +9,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useRowTranslation } from '@/hooks/core/useLocale';
 import { getCurrentLocale } from '@/i18n/i18n';
 
 import { AnsweredPanel } from './AnsweredPanel';
@@ -29,7 +29,7 @@ const LABEL_TEXT = { weight: 'semibold', color: 'accent' } as const;
 
 /** It uses plain `Text` and `Pressable`, since a screenful of rows mounts on every change of feed. */
 export const PostRow = memo(function PostRow({ post, isNew }: PostRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const styles = useStyles();
   const theme = useTheme();
   const navigation = useAppNavigation();

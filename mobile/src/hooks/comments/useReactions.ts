@@ -1,6 +1,5 @@
 import { onlineManager, useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import {
@@ -17,6 +16,7 @@ import { showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
 import { describeError } from '../core/describeError';
+import { useRowTranslation } from '../core/useLocale';
 import { useBlockedUserIds } from '../profiles/useRelationships';
 
 /** Who reacted, with the user's latest choices applied and without the users they blocked. */
@@ -41,7 +41,7 @@ export function useReactionUserIds(post: Post): ReactionUserIds {
 }
 
 export function useToggleReaction(post: Post): (type: ReactionType) => void {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const { reactions } = useSession();
   return (type) => {
     if (!onlineManager.isOnline()) return showToast(t('reactions.offline'));
@@ -54,7 +54,7 @@ export function useToggleReaction(post: Post): (type: ReactionType) => void {
 
 /** "You", "You and Daniel Park" or "You, Daniel Park and 4 others". */
 export function useReactionSummary(userIds: string[]): string {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const session = useSession();
   const namedIds = userIds.slice(0, 2);
   const profiles = useQueries({ queries: namedIds.map((id) => getProfileQuery(session, id)) });

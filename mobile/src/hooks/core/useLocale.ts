@@ -1,11 +1,20 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import type { Locale } from '@streamside/domain/fields';
 
-import { getCurrentLocale } from '@/i18n/i18n';
+import { getCurrentLocale, i18n } from '@/i18n/i18n';
+
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
 
 export function useLocale(): Locale {
-  // Subscribes the component to language changes.
-  useTranslation();
-  return getCurrentLocale();
+  return useSyncExternalStore(subscribeToLanguage, getCurrentLocale);
+}
+
+/** `t` for a list row: `useTranslation` copies the i18n instance for each component that mounts. */
+export function useRowTranslation(): typeof i18n.t {
+  useLocale();
+  return i18n.t;
 }

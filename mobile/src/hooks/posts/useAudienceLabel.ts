@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { getSharedGroupIds } from '@streamside/domain/groups/group';
 import { getAudienceNames } from '@streamside/domain/posts/audience';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { showNotice } from '@/stores/overlayStore';
 
+import { useRowTranslation } from '../core/useLocale';
 import { useSharedGroups } from '../groups/useMyGroups';
 
 /** "Only me", "Tuesday QT" or "Tuesday QT +2". Groups that the viewer is not in are only counted. */
 export function useAudienceLabel(targetGroupIds: string[]): string {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const groups = useSharedGroups();
   if (isPrivatePost({ targetGroupIds })) return t('common.onlyMe');
   if (!groups) return '…';
@@ -28,7 +27,7 @@ interface AudienceSummary {
 }
 
 export function useAudienceSummary(targetGroupIds: string[]): AudienceSummary {
-  const { t } = useTranslation();
+  const t = useRowTranslation();
   const shortLabel = useAudienceLabel(targetGroupIds);
   const { names, summaryNames, unknownCount } = getAudienceNames(
     getSharedGroupIds(targetGroupIds),
