@@ -1,11 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createImageUri, selectLibraryImages } from './imageMocks';
-import { pressButton } from './renderApp';
+import { enterText, pressButton } from './renderApp';
 
 export async function openLifeComposer() {
   await pressButton('Write');
   await pressButton(/Grace, thanks or a prayer request/);
+}
+
+/** For a user whose audience is Only me. */
+export async function postPrivately(body: string) {
+  await openLifeComposer();
+  await enterText('What you’d like to share', body);
+  await pressButton('Post privately');
 }
 
 export async function chooseFromLibrary(uris: string[]) {

@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
+import type { ReportTarget } from '@streamside/domain/moderation/report';
 
 import { invokeCallable } from '@/services/firebase/requests';
 
 import { readDocuments, readEmails, where, writeDocuments } from './database';
-import { createSignedInUser, createTestGroup, createTestPost, type TestUser } from './fixtures';
+import {
+  createSignedInUser,
+  createTestGroup,
+  createTestPost,
+  type SignedInUser,
+  type TestUser,
+} from './fixtures';
 import { DEVELOPMENT_SUPPORT_EMAIL } from '../../dev/emulators';
 
 export const REPORTED_POST_BODY = 'Half-price vitamins this week';
@@ -22,13 +29,32 @@ export async function createGroupWithPost() {
   return { leader, author, member, groupId, postId, postTarget };
 }
 
+export function reportAsSpam(reporter: SignedInUser, target: ReportTarget) {
+  return invokeCallable(reporter, reportContentContract, { target, reason: 'spam', details: '' });
+}
+
+/** A post that three members have reported. `member` has not. */
+export async function createHiddenPost() {
+  const [leader, author, member, ...reporters] = await Promise.all(
+    ['Hannah Lee', 'Marcus Bell', 'Grace Kim', 'Daniel Park', 'Sujin Choi', 'Joseph Oh'].map(
+      (name) => createSignedInUser(name),
+    ),
+  );
+  const { groupId } = await createTestGroup(leader, [author, member, ...reporters]);
+  const postId = await createTestPost(author, {
+    kind: 'life',
+    category: 'prayer',
+    body: REPORTED_POST_BODY,
+    targetGroupIds: [groupId],
+  });
+  const postTarget = { type: 'post', userId: author.userId, postId } as const;
+  for (const reporter of reporters) await reportAsSpam(reporter, postTarget);
+  return { leader, author, member, reporters, groupId, postId, postTarget };
+}
+
 export async function createReportedPost() {
   const group = await createGroupWithPost();
-  await invokeCallable(group.member, reportContentContract, {
-    target: group.postTarget,
-    reason: 'spam',
-    details: '',
-  });
+  await reportAsSpam(group.member, group.postTarget);
   const [{ id: reportId }] = await readGroupReports(group.groupId);
   return { ...group, reportId };
 }

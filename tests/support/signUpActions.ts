@@ -13,6 +13,7 @@ export async function signInWithEmail(email: string) {
 
 export async function completeProfileSetup() {
   await enterText('Name', 'Hannah Lee');
+  await pressControl('checkbox', 'I am 14 or older');
   await pressControl('checkbox', /I agree to the Community Guidelines/);
   await pressControl('checkbox', /I consent/);
   await pressButton('Get started');

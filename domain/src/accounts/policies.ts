@@ -23,7 +23,7 @@ const en = {
       },
       {
         heading: 'When something is wrong',
-        body: 'You can report any post, comment, message or person, and block anyone. Leaders can remove content and members from their group, and we may close an account that breaks these guidelines.',
+        body: 'You can report any post, comment, message or person, and block anyone. Leaders can remove content and members from their group, and we may suspend or close an account that breaks these guidelines.',
       },
     ],
   },
@@ -32,7 +32,7 @@ const en = {
     sections: [
       {
         heading: 'What we store',
-        body: 'Your sign-in address, name, church and photo; your settings and time zone; and what you write and do here: posts, drafts, notes, comments, reactions, messages, follows and attendance. These reveal your religious beliefs, so we ask for your consent separately.',
+        body: 'Streamside is for people aged 14 or older. We store your sign-in address, name, church and photo; your settings and time zone; and what you write and do here: posts, drafts, notes, comments, reactions, messages, follows and attendance. These reveal your religious beliefs, so we ask for your consent separately.',
       },
       {
         heading: 'Who can see it',
@@ -40,7 +40,7 @@ const en = {
       },
       {
         heading: 'How it is used',
-        body: 'Only to run Streamside. There are no ads, and nothing is sold. Data is kept on Google Firebase, encrypted in transit and at rest, though not end to end. Content that someone reports is sent to our support team. Crash reports go to Sentry, without your writing or address.',
+        body: 'Only to run Streamside. There are no ads, and nothing is sold. Data is kept on Google Firebase, encrypted in transit and at rest, though not end to end. A copy of content that someone reports goes to our support team and, if it was shared with a group, to its leaders. Crash reports go to Sentry, without your writing or address.',
       },
       {
         heading: 'Your choices',
@@ -82,7 +82,7 @@ const ko: typeof en = {
     sections: [
       {
         heading: '보관하는 정보',
-        body: '로그인 주소, 이름, 교회, 프로필 사진, 설정과 시간대, 그리고 글, 임시 저장 글, 설교 노트, 댓글, 반응, 메시지, 팔로우, 출석 기록을 보관해요. 종교적 신념이 드러나는 민감정보라서 따로 동의를 받아요.',
+        body: '시냇가는 만 14세 이상만 쓸 수 있어요. 로그인 주소, 이름, 교회, 프로필 사진, 설정과 시간대, 그리고 글, 임시 저장 글, 설교 노트, 댓글, 반응, 메시지, 팔로우, 출석 기록을 보관해요. 종교적 신념이 드러나는 민감정보라서 따로 동의를 받아요.',
       },
       {
         heading: '볼 수 있는 사람',
@@ -90,7 +90,7 @@ const ko: typeof en = {
       },
       {
         heading: '정보를 쓰는 방법',
-        body: '시냇가를 제공하는 데에만 써요. 광고가 없고 정보를 팔지 않아요. 정보는 Google Firebase에 보관하며 전송하고 저장할 때 암호화하지만 종단 간 암호화는 아니에요. 신고된 내용은 운영팀에 전달돼요. 오류 보고는 글과 주소를 빼고 Sentry로 보내요.',
+        body: '시냇가를 제공하는 데에만 써요. 광고가 없고 정보를 팔지 않아요. 정보는 Google Firebase에 보관하며 전송하고 저장할 때 암호화하지만 종단 간 암호화는 아니에요. 신고된 내용의 사본은 운영팀에, 그룹에 나눈 내용이면 그 그룹의 리더에게도 전달돼요. 오류 보고는 글과 주소를 빼고 Sentry로 보내요.',
       },
       {
         heading: '나의 권리',

@@ -16,8 +16,12 @@ function createComment(id: string, fields: Partial<Comment> = {}): Comment {
 
 const reply = createComment('reply', { parentCommentId: 'first' });
 
-function listLabels(comments: Comment[], blockedUserIds: string[] = []) {
-  return listCommentEntries(comments, blockedUserIds).map(
+function listLabels(
+  comments: Comment[],
+  blockedUserIds: string[] = [],
+  hiddenItemKeys: string[] = [],
+) {
+  return listCommentEntries(comments, blockedUserIds, hiddenItemKeys).map(
     ({ comment, isReply, placeholder }) =>
       placeholder ?? (isReply ? `> ${comment.id}` : comment.id),
   );
@@ -37,6 +41,13 @@ describe('listCommentEntries', () => {
   it('leaves a placeholder for a blocked user’s comment that has replies', () => {
     const comments = [createComment('first', { authorId: 'daniel' }), reply];
     expect(listLabels(comments, ['daniel'])).toEqual(['blocked', '> reply']);
+  });
+
+  it('leaves a placeholder for a comment that a report hides', () => {
+    expect(listLabels([createComment('first'), reply], [], ['grace/first'])).toEqual([
+      'reported',
+      '> reply',
+    ]);
   });
 
   it('leaves a placeholder for each comment and reply of a blocked user', () => {

@@ -1,19 +1,26 @@
 import type { Comment } from './comment';
+import { createItemKey } from '../moderation/hiddenItems';
 
 export interface CommentEntry {
   comment: Comment;
   isReply: boolean;
   /** Why its text is not shown. A deleted comment is listed only to hold its replies. */
-  placeholder: 'deleted' | 'blocked' | null;
+  placeholder: 'deleted' | 'blocked' | 'reported' | null;
 }
 
 /**
  * Flattens `comments`, given oldest first, into each thread's comment followed by its replies.
  * A reply whose parent is not among them is listed as a thread of its own.
  */
-export function listCommentEntries(comments: Comment[], blockedUserIds: string[]): CommentEntry[] {
+export function listCommentEntries(
+  comments: Comment[],
+  blockedUserIds: string[],
+  hiddenItemKeys: string[],
+): CommentEntry[] {
   function createEntry(comment: Comment, isReply: boolean): CommentEntry {
     if (comment.deletedAt !== null) return { comment, isReply, placeholder: 'deleted' };
+    if (hiddenItemKeys.includes(createItemKey(comment.authorId, comment.id)))
+      return { comment, isReply, placeholder: 'reported' };
     const isBlocked = blockedUserIds.includes(comment.authorId);
     return { comment, isReply, placeholder: isBlocked ? 'blocked' : null };
   }

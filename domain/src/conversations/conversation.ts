@@ -35,6 +35,10 @@ export function getGroupConversationId(groupId: string): string {
   return `group_${groupId}`;
 }
 
+export function isGroupConversationId(conversationId: string): boolean {
+  return conversationId.startsWith(getGroupConversationId(''));
+}
+
 /** The same for both users, whichever of them asks. */
 export function getDirectConversationId(firstUserId: string, secondUserId: string): string {
   return ['dm', ...[firstUserId, secondUserId].sort()].join('_');

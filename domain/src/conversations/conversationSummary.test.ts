@@ -18,6 +18,7 @@ function createSummary(localState = {}, fields: Partial<Conversation> = {}) {
     {
       userId: 'hannah',
       blockedUserIds: [],
+      hiddenItemKeys: [],
       isMuted: false,
       unreadCount: 0,
       ownChanges: [],

@@ -1,5 +1,6 @@
 import { createMessagePreview, getPartnerId, type Conversation } from './conversation';
 import type { DeliveryStatus, Message, UnsentMessage } from './message';
+import { createItemKey } from '../moderation/hiddenItems';
 
 /** A conversation as the user's list shows it. */
 export interface ConversationSummary extends Conversation {
@@ -10,7 +11,7 @@ export interface ConversationSummary extends Conversation {
   deliveryStatus: DeliveryStatus;
   /** The user's messages that the server refused, however many have followed them. */
   refusedCount: number;
-  /** A blocked user sent the last message, so `lastMessage` is null. */
+  /** The last message is a blocked user's or was reported, so `lastMessage` is null. */
   isLastMessageHidden: boolean;
 }
 
@@ -18,6 +19,7 @@ export interface ConversationSummary extends Conversation {
 export interface LocalConversationState {
   userId: string;
   blockedUserIds: string[];
+  hiddenItemKeys: string[];
   isMuted: boolean;
   unreadCount: number;
   /** The user's own sends and erasures, which the document reflects only after a trigger. */
@@ -51,7 +53,9 @@ export function summarizeConversation(
     ? replaceLastMessage(stored, unsent.message)
     : stored;
   const isLastMessageHidden =
-    lastMessage !== null && local.blockedUserIds.includes(lastMessage.senderId);
+    lastMessage !== null &&
+    (local.blockedUserIds.includes(lastMessage.senderId) ||
+      local.hiddenItemKeys.includes(createItemKey(lastMessage.senderId, lastMessage.id)));
   return {
     ...conversation,
     lastMessage: isLastMessageHidden ? null : lastMessage,
@@ -67,7 +71,7 @@ export function summarizeConversation(
 
 /** A direct conversation is listed from its first message on, unless its partner is blocked. */
 export function isListed(summary: ConversationSummary, blockedUserIds: string[]): boolean {
-  const { partnerId, lastMessage, refusedCount } = summary;
-  const hasMessages = lastMessage !== null || refusedCount > 0;
+  const { partnerId, lastMessage, isLastMessageHidden, refusedCount } = summary;
+  const hasMessages = lastMessage !== null || isLastMessageHidden || refusedCount > 0;
   return partnerId === null || (hasMessages && !blockedUserIds.includes(partnerId));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getGroupConversationId } from '../conversations/conversation';
+import { isGroupConversationId } from '../conversations/conversation';
 import { idSchema, timestampSchema } from '../fields';
 
 export const REPORT_REASONS = [
@@ -36,7 +36,7 @@ export type ReportTarget = z.infer<typeof reportTargetSchema>;
 /** True when a report on `target` also reaches a group's leaders. */
 export function isGroupContent(target: ReportTarget): boolean {
   if (target.type === 'user') return false;
-  return target.type !== 'message' || target.conversationId.startsWith(getGroupConversationId(''));
+  return target.type !== 'message' || isGroupConversationId(target.conversationId);
 }
 
 const reportedContentSchema = z.object({ text: z.string(), photoCount: z.number() });

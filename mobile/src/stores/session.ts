@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { userSettingsSchema, type UserSettings } from '@streamside/domain/accounts/userSettings';
 import { COLLECTIONS } from '@streamside/domain/collections';
@@ -23,6 +24,7 @@ import { createRecordStore, type RecordStore } from './core/recordStore';
 import { getSessionQuery, type StoreContext } from './core/storeContext';
 import { createGroupStore } from './groups/groupStore';
 import { createNoteStore, type NoteStore } from './journal/noteStore';
+import { createHiddenItemStore } from './moderation/hiddenItemStore';
 import { createStandingStore } from './moderation/standingStore';
 import { createPostStore, type PostStore } from './posts/postStore';
 import { createFolloweeStore } from './profiles/relationshipStore';
@@ -40,6 +42,7 @@ export interface Session extends StoreContext {
   groups: LiveQuery<Group[]>;
   followeeIds: LiveQuery<string[]>;
   blockedUserIds: LiveQuery<string[]>;
+  hiddenItemKeys: StoreApi<string[]>;
   posts: PostStore;
   reactions: ReactionStore;
   comments: CommentStore;
@@ -84,6 +87,7 @@ export async function createSession(
   const context: StoreContext = { ...baseContext, standing };
 
   const groups = createGroupStore(context);
+  const hiddenItemKeys = createHiddenItemStore(context, groups);
   const followeeIds = createFolloweeStore(context);
   const blockedUserIds = getSessionQuery(
     context,
@@ -102,7 +106,12 @@ export async function createSession(
       createScriptureStore(context),
       createCommentStore(context),
     ]);
-  const messages = await createMessageStore(context, { settings, blockedUserIds, unsentTexts });
+  const messages = await createMessageStore(context, {
+    settings,
+    blockedUserIds,
+    hiddenItemKeys,
+    unsentTexts,
+  });
   const liveStores = {
     standing,
     settings,
@@ -127,6 +136,7 @@ export async function createSession(
   return {
     ...context,
     ...liveStores,
+    hiddenItemKeys,
     appLock,
     posts,
     reactions: createReactionStore(context, posts),

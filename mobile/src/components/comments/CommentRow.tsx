@@ -99,12 +99,12 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
   );
 }
 
-/** Stands for a blocked user's comment, or for a deleted one above its replies. */
+/** Stands for a blocked user's or a reported comment, or for a deleted one above its replies. */
 export function CommentPlaceholder({
   reason,
   isReply,
 }: {
-  reason: 'deleted' | 'blocked';
+  reason: 'deleted' | 'blocked' | 'reported';
   isReply: boolean;
 }): ReactElement {
   const { t } = useTranslation();

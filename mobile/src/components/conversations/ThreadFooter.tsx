@@ -7,6 +7,7 @@ import { getPartnerId, type Conversation } from '@streamside/domain/conversation
 import { SPACING } from '@/constants/layout';
 import type { Thread } from '@/hooks/conversations/useThread';
 import { useSession } from '@/hooks/core/appContexts';
+import { useRestriction } from '@/hooks/moderation/useRestriction';
 import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 
 import { MessageInput } from './MessageInput';
@@ -25,6 +26,15 @@ export function ThreadFooter({ conversation, thread }: ThreadFooterProps): React
   const isPartnerDeleted = partnerId !== null && !conversation.memberIds.includes(partnerId);
   const isPartnerBlocked = useIsBlocked(partnerId);
 
+  if (useRestriction().suspensionReason !== null) {
+    return (
+      <Notice
+        icon="information-circle-outline"
+        message={t('restrictions.suspension.messages')}
+        style={styles.notice}
+      />
+    );
+  }
   if (!isPartnerDeleted && !isPartnerBlocked) {
     return <MessageInput conversationId={conversation.id} thread={thread} />;
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Group } from '@streamside/domain/groups/group';
+import { HIDING_REPORT_COUNT } from '@streamside/domain/moderation/hiddenItems';
 import type { Report } from '@streamside/domain/moderation/report';
 
 import { SIZE, SPACING } from '@/constants/layout';
@@ -18,6 +19,7 @@ import { AppText, Caption } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 
 export function ReportCard({ group, report }: { group: Group; report: Report }): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +47,14 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
           </View>
         ))}
       </View>
-      <ReportedContentPanel content={content} onOpen={openContent} />
+      <ReportedContentPanel
+        reportedContent={report.content}
+        content={content}
+        onOpen={openContent}
+      />
+      {report.reporterCount >= HIDING_REPORT_COUNT && content.data !== null && (
+        <Notice icon="eye-off-outline" tone="warning" message={t('restrictions.hiddenFromGroup')} />
+      )}
       <View style={styles.wrappingRow}>
         <Button
           label={t('moderation.reports.dismiss')}
@@ -55,7 +64,7 @@ export function ReportCard({ group, report }: { group: Group; report: Report }):
           onPress={dismissal.run}
           style={styles.button}
         />
-        {content.data && (
+        {content.data !== null && (
           <Button
             label={t('moderation.remove')}
             variant="danger"

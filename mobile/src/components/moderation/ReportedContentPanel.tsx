@@ -3,41 +3,61 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import type { ReportedContent } from '@streamside/domain/moderation/report';
+
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { describeError } from '@/hooks/core/describeError';
-import type { ReportedContent } from '@/services/moderation/groupReports';
 
-import { AppText } from '../ui/AppText';
+import { AppText, Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 interface ReportedContentPanelProps {
+  /** The item as it was reported. */
+  reportedContent: ReportedContent | null;
+  /** The item as it is now. */
   content: UseQueryResult<ReportedContent | null>;
   onOpen(): void;
 }
 
-export function ReportedContentPanel({ content, onOpen }: ReportedContentPanelProps): ReactElement {
+export function ReportedContentPanel({
+  reportedContent,
+  content,
+  onOpen,
+}: ReportedContentPanelProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { data, error, isLoading, refetch } = content;
+  const { data: currentContent, error, isLoading, refetch } = content;
+  const shownContent = reportedContent ?? currentContent;
 
-  if (data) {
+  if (shownContent) {
+    const isEdited = !!currentContent && currentContent.text !== shownContent.text;
+    // Only an unchanged item can be opened to read the rest of it.
+    const lineCount = isEdited || currentContent === null ? undefined : 8;
     return (
-      <Touchable onPress={onOpen} style={styles.panel}>
-        <View style={styles.texts}>
-          {data.text !== '' && <AppText numberOfLines={8}>{data.text}</AppText>}
-          {data.photoCount > 0 && (
-            <AppText variant="secondary" color="textSecondary">
-              {t('photos.count', { count: data.photoCount })}
-            </AppText>
+      <>
+        <Touchable onPress={onOpen} disabled={currentContent === null} style={styles.panel}>
+          <View style={styles.texts}>
+            {shownContent.text !== '' && (
+              <AppText numberOfLines={lineCount}>{shownContent.text}</AppText>
+            )}
+            {shownContent.photoCount > 0 && (
+              <AppText variant="secondary" color="textSecondary">
+                {t('photos.count', { count: shownContent.photoCount })}
+              </AppText>
+            )}
+          </View>
+          {currentContent !== null && (
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
           )}
-        </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      </Touchable>
+        </Touchable>
+        {isEdited && <Caption>{t('restrictions.editedSinceReport')}</Caption>}
+        {currentContent === null && <Caption>{t('moderation.reports.contentUnavailable')}</Caption>}
+      </>
     );
   }
   if (isLoading) {
@@ -50,7 +70,9 @@ export function ReportedContentPanel({ content, onOpen }: ReportedContentPanelPr
   return (
     <View style={styles.panel}>
       <AppText variant="secondary" color="textSecondary" style={styles.texts}>
-        {data === null ? t('moderation.reports.contentUnavailable') : describeError(error)}
+        {currentContent === null
+          ? t('moderation.reports.contentUnavailable')
+          : describeError(error)}
       </AppText>
       {error && <Button label={t('common.retry')} variant="text" size="small" onPress={refetch} />}
     </View>

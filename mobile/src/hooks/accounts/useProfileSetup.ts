@@ -12,6 +12,7 @@ import { useAction, type Action } from '../core/useAction';
 import { useProfileForm, type ProfileForm } from '../profiles/useEditProfile';
 
 interface Agreements {
+  minimumAge: boolean;
   guidelines: boolean;
   faithRecords: boolean;
 }
@@ -32,9 +33,13 @@ export function useProfileSetup(onAgreementMissing: () => void): ProfileSetup {
   const deleteAccount = useAccountDeletion();
   const session = useSession();
   const form = useProfileForm({ displayName: getProviderDisplayName(session), churchName: '' });
-  const [agreements, setAgreements] = useState({ guidelines: false, faithRecords: false });
+  const [agreements, setAgreements] = useState({
+    minimumAge: false,
+    guidelines: false,
+    faithRecords: false,
+  });
   const [wasAgreementMissing, setWasAgreementMissing] = useState(false);
-  const hasAgreed = agreements.guidelines && agreements.faithRecords;
+  const hasAgreed = Object.values(agreements).every(Boolean);
 
   const submit = useAction(
     async () => {

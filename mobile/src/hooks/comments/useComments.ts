@@ -16,7 +16,7 @@ import { useUnsentComments } from './useUnsentComments';
 import { useSession } from '../core/appContexts';
 import { useLiveList, type LiveList } from '../core/useLiveList';
 import { useLiveQueries } from '../core/useLiveQuery';
-import { useBlockedUserIds } from '../profiles/useRelationships';
+import { useBlockedUserIds, useHiddenItemKeys } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZE = 30;
 const cacheSchema = z.array(commentSchema);
@@ -77,6 +77,7 @@ export function useComments(
   const { items, ...list } = useNewestComments(post);
   const unsentComments = useUnsentComments(post.id);
   const blockedUserIds = useBlockedUserIds();
+  const hiddenItemKeys = useHiddenItemKeys();
 
   const isLinkedCommentOlder = list.hasMore && !items?.some(({ id }) => id === linkedCommentId);
   const linkedComments = useCommentsById(
@@ -98,8 +99,17 @@ export function useComments(
     return listCommentEntries(
       [...storedComments, ...newComments],
       includesBlocked ? [] : blockedUserIds,
+      includesBlocked ? [] : hiddenItemKeys,
     );
-  }, [blockedUserIds, includesBlocked, items, linkedComments, parentComments, unsentComments]);
+  }, [
+    blockedUserIds,
+    hiddenItemKeys,
+    includesBlocked,
+    items,
+    linkedComments,
+    parentComments,
+    unsentComments,
+  ]);
 
   const isComplete = items !== undefined && !list.hasMore;
   const commentCount = isComplete

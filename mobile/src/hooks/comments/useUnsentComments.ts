@@ -10,6 +10,7 @@ import { showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
 import { describeError } from '../core/describeError';
+import { describeRestriction } from '../moderation/describeRestriction';
 
 export type DeliveryState = 'stored' | 'sending' | 'failed';
 
@@ -36,20 +37,21 @@ export function useDeliveryState(commentId: string): DeliveryState {
 /** Sends an unsent comment, and says why if it fails. */
 export function useSendComment(): (comment: Comment) => void {
   const { t } = useTranslation();
-  const { comments, unsentTexts } = useSession();
+  const session = useSession();
+  const { comments, unsentTexts } = session;
 
   /** A retry would be refused too, so the text goes back into the input. */
-  function returnToInput({ id, postId, body }: Comment): void {
+  function returnToInput({ id, postId, body }: Comment, error: unknown): void {
     const inputId = getCommentInputId(postId);
     const text = [body, unsentTexts.getRecord(inputId)].filter(Boolean).join('\n');
     void unsentTexts.putRecords({ [inputId]: text });
     comments.unsentComments.removeRecord(id);
-    showToast(t('comments.refused'));
+    showToast(describeRestriction(session, error) ?? t('comments.refused'));
   }
 
   return (comment) => {
     comments.sendComment(comment).catch((error) => {
-      if (isPermissionDenied(error)) returnToInput(comment);
+      if (isPermissionDenied(error)) returnToInput(comment, error);
       else showToast(t('comments.sendFailed', { reason: describeError(error) }));
     });
   };

@@ -24,7 +24,8 @@ export function useConversation(conversationId: string): ConversationResult {
     data?.find(({ id }) => id === conversationId),
   );
   const listError = useStore(conversations.state, ({ error }) => error);
-  // A conversation that is not in the list may be one that the listener has yet to deliver.
+  // A conversation that is not in the list may be one that the listener has yet to deliver, or a
+  // direct one that more recent ones have displaced.
   const accessCheck = useQuery({
     queryKey: ['conversationAccess', conversationId],
     queryFn: () => fetchConversation(session, conversationId),
@@ -34,7 +35,7 @@ export function useConversation(conversationId: string): ConversationResult {
   });
 
   return {
-    conversation,
+    conversation: conversation ?? (accessCheck.data?.kind === 'dm' ? accessCheck.data : undefined),
     isUnavailable: isPermissionDenied(accessCheck.error),
     error: accessCheck.error ?? listError,
     retry() {

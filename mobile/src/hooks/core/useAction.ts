@@ -1,5 +1,5 @@
 import { onlineManager, QueryClient, useMutation } from '@tanstack/react-query';
-import { useId } from 'react';
+import { use, useId } from 'react';
 
 import {
   getFailureReason,
@@ -9,8 +9,9 @@ import {
 } from '@/services/firebase/errors';
 import { requestConfirmation, showToast, type Confirmation } from '@/stores/overlayStore';
 
-import { useAppStore } from './appContexts';
+import { SessionContext, useAppStore } from './appContexts';
 import { describeError } from './describeError';
+import { describeRestriction } from '../moderation/describeRestriction';
 
 export interface Action<Args extends unknown[]> {
   /** Resolves to whether it succeeded. A call while another is pending does nothing. */
@@ -36,6 +37,9 @@ export function useAction<Args extends unknown[]>(
   { errorDisplay = 'toast', worksOffline = false }: ActionOptions = {},
 ): Action<Args> {
   const { errorReporter } = useAppStore().dependencies;
+  const session = use(SessionContext);
+  const describeFailure = (cause: unknown): string =>
+    describeRestriction(session, cause) ?? describeError(cause);
   const mutationKey = [useId()];
   const { mutateAsync, isPending, error, reset } = useMutation(
     {
@@ -50,7 +54,7 @@ export function useAction<Args extends unknown[]>(
         const isExpected =
           getFailureReason(cause) || isNetworkError(cause) || isPermissionDenied(cause);
         if (!isExpected) errorReporter.reportError(cause);
-        if (errorDisplay === 'toast') showToast(describeError(cause));
+        if (errorDisplay === 'toast') showToast(describeFailure(cause));
       },
     },
     actionClient,
@@ -59,7 +63,7 @@ export function useAction<Args extends unknown[]>(
 
   return {
     isPending,
-    errorMessage: error && errorDisplay === 'inline' ? describeError(error) : undefined,
+    errorMessage: error && errorDisplay === 'inline' ? describeFailure(error) : undefined,
     clearError() {
       if (error) reset();
     },

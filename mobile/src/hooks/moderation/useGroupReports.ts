@@ -4,14 +4,14 @@ import { z } from 'zod';
 
 import type { Group } from '@streamside/domain/groups/group';
 import { resolveReportContract } from '@streamside/domain/moderation/moderationCallables';
-import { reportSchema, type Report } from '@streamside/domain/moderation/report';
+import {
+  reportSchema,
+  type Report,
+  type ReportedContent,
+} from '@streamside/domain/moderation/report';
 
 import { invokeCallable } from '@/services/firebase/requests';
-import {
-  fetchReportedContent,
-  listenToGroupReports,
-  type ReportedContent,
-} from '@/services/moderation/groupReports';
+import { fetchReportedContent, listenToGroupReports } from '@/services/moderation/groupReports';
 import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { showToast } from '@/stores/overlayStore';
 
@@ -40,7 +40,7 @@ export function useGroupReports(
   return { ...reports, ledGroup };
 }
 
-/** Never stored on the device, since its author may make it private at any time. */
+/** The item as it is now. Never stored on the device, since its author may make it private at any time. */
 export function useReportedContent(report: Report): UseQueryResult<ReportedContent | null> {
   const session = useSession();
   return useQuery({

@@ -6,6 +6,7 @@ import { reportContentContract } from '@streamside/domain/moderation/moderationC
 import type { ReportReason, ReportTarget } from '@streamside/domain/moderation/report';
 
 import { invokeCallable } from '@/services/firebase/requests';
+import { setConfirmedReport } from '@/stores/moderation/hiddenItemStore';
 import { showToast } from '@/stores/overlayStore';
 import { blockUser } from '@/tasks/blocking';
 
@@ -49,6 +50,7 @@ export function useReportForm(target: ReportTarget): ReportForm {
         reason,
         details: values.details,
       });
+      setConfirmedReport(session.standing, target);
       showToast(t('moderation.report.done'));
       allowLeaving();
       if (navigation.isFocused()) navigation.goBack();

@@ -70,6 +70,11 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>):
         onLayout={({ nativeEvent }) => setAgreementsOffset(nativeEvent.layout.y)}
         style={styles.agreements}
       >
+        <Checkbox
+          label={t('setup.confirmAge')}
+          isChecked={agreements.minimumAge}
+          onChange={(isAgreed) => setAgreement('minimumAge', isAgreed)}
+        />
         {AGREEMENTS.map(({ name, labelKey, document }) => (
           <View key={name} style={styles.row}>
             <Checkbox

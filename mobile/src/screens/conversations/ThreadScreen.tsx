@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ThreadContent } from '@/components/conversations/ThreadContent';
 import { ThreadHeader } from '@/components/conversations/ThreadHeader';
+import { RestrictionBanner } from '@/components/moderation/RestrictionBanner';
 import { GroupNoticeCard } from '@/components/schedules/GroupNoticeCard';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -37,6 +38,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
     <KeyboardScreen key={conversationId}>
       <ThreadHeader conversation={conversation} />
       <OfflineBanner />
+      <RestrictionBanner />
       <GroupNoticeCard groupId={conversation.groupId} isCompact />
       <ThreadContent conversation={conversation} />
     </KeyboardScreen>

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
+
 import { PostWithComments } from '@/components/comments/PostWithComments';
 import { UnsentCommentNotice } from '@/components/comments/UnsentCommentNotice';
+import { RestrictionBanner } from '@/components/moderation/RestrictionBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -11,12 +14,19 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { usePost } from '@/hooks/posts/usePost';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
+import { useHiddenItemKeys } from '@/hooks/profiles/useRelationships';
 import type { ScreenProps } from '@/types/routes';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
   const { postId, commentId, isCommenting = false, isReview = false } = route.params;
-  const { status, post, error, retry } = usePost(postId, { includesBlocked: isReview });
+  const { status, post: loadedPost, error, retry } = usePost(postId, { includesBlocked: isReview });
+  const hiddenItemKeys = useHiddenItemKeys();
+  const isHidden =
+    !isReview &&
+    !!loadedPost &&
+    hiddenItemKeys.includes(createItemKey(loadedPost.authorId, postId));
+  const post = isHidden ? undefined : loadedPost;
   const openPostMenu = usePostMenu();
 
   return (
@@ -34,6 +44,13 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
         }
       />
       <OfflineBanner />
+      <RestrictionBanner />
+      {isHidden && (
+        <UnavailableState
+          title={t('restrictions.hiddenPost.title')}
+          message={t('restrictions.hiddenPost.message')}
+        />
+      )}
       {status === 'loading' && (
         <PendingState
           error={error}

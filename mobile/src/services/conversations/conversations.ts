@@ -1,4 +1,4 @@
-import { collection, doc, query, where, type Query } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import {
@@ -15,10 +15,16 @@ export function getConversationQueryKey(conversationId: string): string[] {
   return ['conversation', conversationId];
 }
 
+export const MAX_LISTED_CONVERSATIONS = 100;
+
+/** Every group's chat, since `group` sorts after `dm`, then the most recent direct conversations. */
 function createConversationsQuery({ firestore, userId }: ServiceContext): Query {
   return query(
     collection(firestore, COLLECTIONS.conversations),
     where('memberIds', 'array-contains', userId),
+    orderBy('kind', 'desc'),
+    orderBy('lastMessageAt', 'desc'),
+    limit(MAX_LISTED_CONVERSATIONS),
   );
 }
 

@@ -1,15 +1,24 @@
-import { collection, doc, query, where, type Query } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { readMarkSchema, type ReadMark } from '@streamside/domain/conversations/readMark';
 
+import { MAX_LISTED_CONVERSATIONS } from './conversations';
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction, fetchDocuments, parseSnapshot } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { createTimestamp } from '../firebase/timestamps';
 
+// More than the listed conversations, since a partly read one has an older mark.
+const MAX_READ_MARKS = 3 * MAX_LISTED_CONVERSATIONS;
+
 function createReadMarksQuery({ firestore, userId }: ServiceContext): Query {
-  return query(collection(firestore, COLLECTIONS.readMarks), where('userId', '==', userId));
+  return query(
+    collection(firestore, COLLECTIONS.readMarks),
+    where('userId', '==', userId),
+    orderBy('lastReadAt', 'desc'),
+    limit(MAX_READ_MARKS),
+  );
 }
 
 export function listenToReadMarks(

@@ -3,7 +3,11 @@ import { collection, doc, limit, orderBy, query, where } from 'firebase/firestor
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { commentSchema } from '@streamside/domain/comments/comment';
 import { messageSchema } from '@streamside/domain/conversations/message';
-import { reportSchema, type Report } from '@streamside/domain/moderation/report';
+import {
+  reportSchema,
+  type Report,
+  type ReportedContent,
+} from '@streamside/domain/moderation/report';
 import { postRecordSchema } from '@streamside/domain/posts/post';
 import { getPostTexts } from '@streamside/domain/posts/postContent';
 
@@ -17,11 +21,6 @@ import { getPostRef } from '../posts/postDocuments';
 
 /** Older reports move into the list as newer ones are resolved. */
 const MAX_LISTED_REPORTS = 100;
-
-export interface ReportedContent {
-  text: string;
-  photoCount: number;
-}
 
 /** A report on the leader's own content is for the other leaders. */
 export function listenToGroupReports(
@@ -53,7 +52,10 @@ async function fetchContent(
   const post = await fetchDocument(getPostRef(context, target.postId), postRecordSchema);
   if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return null;
   if (target.type === 'post') {
-    return { text: getPostTexts(post).join('\n'), photoCount: post.photos.length };
+    return {
+      text: [...getPostTexts(post), post.answerNote].filter(Boolean).join('\n'),
+      photoCount: post.photos.length,
+    };
   }
 
   const commentRef = getCommentRef(context, { postId: target.postId, id: target.commentId });

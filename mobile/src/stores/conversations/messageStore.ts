@@ -5,6 +5,7 @@ import type { UserSettings } from '@streamside/domain/accounts/userSettings';
 import {
   conversationSchema,
   getConversationPath,
+  isGroupConversationId,
   type Conversation,
 } from '@streamside/domain/conversations/conversation';
 import { messageSchema, type Message } from '@streamside/domain/conversations/message';
@@ -15,6 +16,7 @@ import { createRandomId } from '@/platform/randomId';
 import {
   getConversationQueryKey,
   listenToConversations,
+  MAX_LISTED_CONVERSATIONS,
 } from '@/services/conversations/conversations';
 import {
   discardStagedPath,
@@ -42,6 +44,7 @@ import { showNotice } from '../overlayStore';
 interface MessageStoreSources {
   settings: UserDocumentStore<UserSettings>;
   blockedUserIds: LiveQuery<string[]>;
+  hiddenItemKeys: StoreApi<string[]>;
   /** A message input keeps its text under the conversation's id. */
   unsentTexts: RecordStore<string>;
 }
@@ -68,7 +71,7 @@ export interface MessageStore {
 
 export async function createMessageStore(
   context: StoreContext,
-  { settings, blockedUserIds, unsentTexts }: MessageStoreSources,
+  { settings, blockedUserIds, hiddenItemKeys, unsentTexts }: MessageStoreSources,
 ): Promise<MessageStore> {
   const conversations = getSessionQuery(
     context,
@@ -139,7 +142,12 @@ export async function createMessageStore(
       ...Object.values(queue.state.getState()).map(({ payload }) => payload.conversationId),
     ]);
     for (const { id } of data) lostIds.delete(id);
-    for (const conversationId of lostIds) evictConversation(conversationId);
+    for (const conversationId of lostIds) {
+      // A full list leaves out the least recent direct conversations, which the user is still in.
+      const isDisplaced =
+        data.length === MAX_LISTED_CONVERSATIONS && !isGroupConversationId(conversationId);
+      if (!isDisplaced) evictConversation(conversationId);
+    }
   });
 
   return {
@@ -151,6 +159,7 @@ export async function createMessageStore(
       confirmed,
       settings,
       blockedUserIds,
+      hiddenItemKeys: { state: hiddenItemKeys },
     }),
     readMarks,
     queue,

@@ -25,6 +25,7 @@ interface SummarySources {
   confirmed: RecordStore<Message[]>;
   settings: UserDocumentStore<UserSettings>;
   blockedUserIds: LiveQuery<string[]>;
+  hiddenItemKeys: { state: StoreApi<string[]> };
 }
 
 /** The conversation list, most recent first. Undefined until first read. */
@@ -44,6 +45,7 @@ export function createSummaryStore(userId: string, sources: SummarySources): Sum
         return summarizeConversation(conversation, {
           userId,
           blockedUserIds: blockedIds,
+          hiddenItemKeys: sources.hiddenItemKeys.state.getState(),
           isMuted: mutedIds.includes(id),
           unreadCount: unreadCounts.state.getState()[id] ?? 0,
           ownChanges: [...(confirmed.getRecord(id) ?? []), ...getQueuedErasures(writes, id)],

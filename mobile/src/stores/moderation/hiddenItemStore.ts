@@ -1,0 +1,35 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Group } from '@streamside/domain/groups/group';
+import { createItemKey, getTargetKey } from '@streamside/domain/moderation/hiddenItems';
+import type { ReportTarget } from '@streamside/domain/moderation/report';
+
+import type { StandingStore } from './standingStore';
+import { createDerivedStore } from '../core/derivedStore';
+import type { LiveQuery } from '../core/liveQueries';
+import type { StoreContext } from '../core/storeContext';
+
+/** The keys of the items that the user reported, and of others' items that a group has hidden. */
+export function createHiddenItemStore(
+  { standing, userId }: StoreContext,
+  groups: LiveQuery<Group[]>,
+): StoreApi<string[]> {
+  return createDerivedStore<string[]>([standing.state, groups.state], (previousKeys) => {
+    const groupKeys = (groups.getData() ?? [])
+      .flatMap(({ hiddenItemKeys = [] }) => hiddenItemKeys)
+      .filter((key) => !key.startsWith(createItemKey(userId, '')));
+    return replaceEqualDeep(previousKeys, [
+      ...(standing.getData()?.reportedItemKeys ?? []),
+      ...groupKeys,
+    ]);
+  });
+}
+
+/** Applies what the server has confirmed, ahead of the listener. */
+export function setConfirmedReport(standing: StandingStore, target: ReportTarget): void {
+  const data = standing.getData();
+  const itemKey = getTargetKey(target);
+  if (data && itemKey)
+    standing.setData({ ...data, reportedItemKeys: [...data.reportedItemKeys, itemKey] });
+}
