@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+
+import { getWeekStart } from '@streamside/domain/dates/week';
+
+import { formatScheduleDate } from '@/i18n/scheduleText';
+
+import { writeDocuments } from '../support/database';
+import { createPostData, createTestGroup, createTestUser } from '../support/fixtures';
+import { openTuesdayGroup } from '../support/groupActions';
+import { createMemberProject } from '../support/memberProject';
+import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { createScheduleDocuments, getTestDate } from '../support/scheduleFixtures';
+
+const GENESIS_DAY = { passageRefs: ['Gen.2.4-Gen.2.9'], title: 'A garden' };
+const MARK_DAY = { passageRefs: ['Mark.2.1-Mark.2.12'], title: 'Through the roof' };
+
+async function createProjectWithSchedule(daysByOffset, options = {}) {
+  const project = await createMemberProject(options);
+  await project.writeDocuments(createScheduleDocuments('group-0', daysByOffset));
+  return project;
+}
+
+describe('the Feed card', () => {
+  it('checks and counts only meditations on its own passage', async () => {
+    const { userId, otherUserIds, groupIds, ...project } = await createProjectWithSchedule({
+      0: GENESIS_DAY,
+    });
+    const createPost = (authorId, passageRef) =>
+      createPostData(authorId, { targetGroupIds: groupIds, passageRef });
+    await project.writeDocuments({
+      'posts/own': createPost(userId, 'Mark.2.1'),
+      'posts/mark': createPost(otherUserIds[0], 'Mark.2.1'),
+      'posts/genesis': createPost(otherUserIds[1], 'Gen.2.7'),
+    });
+
+    await project.launchApp();
+
+    await screen.findByText('A garden');
+    expect(await screen.findByText('1 shared today')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Meditate' })).toBeOnTheScreen();
+  });
+
+  it('remembers the chosen schedule across an offline restart', async () => {
+    const project = await createProjectWithSchedule({ 0: GENESIS_DAY }, { groupCount: 2 });
+    await project.writeDocuments(createScheduleDocuments('group-1', { 0: MARK_DAY }));
+    const device = await project.launchApp();
+    await screen.findByText('A garden');
+    await pressButton('Group 0, reading schedules');
+    await pressButton(/^Group 1/);
+    await screen.findByText('Through the roof');
+
+    device.goOffline();
+    await device.restart();
+
+    expect(await screen.findByText('Through the roof')).toBeOnTheScreen();
+  });
+
+  it('asks which of several passages to meditate on', async () => {
+    const project = await createProjectWithSchedule({ 0: { passageRefs: ['Mark.2.1', 'Ps.4.1'] } });
+    await project.launchApp();
+    await screen.findByText('Mark 2:1 · Psalm 4:1');
+
+    await pressButton('Meditate');
+    await screen.findByText('Which passage?');
+    await pressButton('Psalm 4:1');
+
+    expect(await screen.findByLabelText('Psalm 4:1, change passage')).toBeOnTheScreen();
+  });
+});
+
+it('narrows a group’s Home to the posts of a tapped day', async () => {
+  const { otherUserIds, groupIds, ...project } = await createMemberProject();
+  const sunday = getWeekStart(getTestDate());
+  const createPost = (rhema, time) =>
+    createPostData(otherUserIds[0], { targetGroupIds: groupIds, rhema }, time);
+  await project.writeDocuments({
+    'posts/sunday': createPost('From Sunday', new Date(sunday)),
+    'posts/earlier': createPost('From last month', new Date(getTestDate(-40))),
+  });
+  await project.launchApp();
+  await pressTab('Groups');
+  await pressButton(/^Group 0/);
+  await screen.findByText('From last month');
+
+  await pressButton(new RegExp(`^${formatScheduleDate(sunday)},`));
+
+  expect(await screen.findByText('From Sunday')).toBeOnTheScreen();
+  expect(screen.queryByText('From last month')).toBeNull();
+});
+
+describe('a leader', () => {
+  async function openSchedule(prepare = async (_leader) => {}) {
+    const leader = await createTestUser();
+    await createTestGroup(leader);
+    await prepare(leader);
+    const device = await renderApp({ user: leader });
+    await openTuesdayGroup();
+    await pressButton('Set up');
+    return device;
+  }
+
+  it('keeps a paste whose save failed', async () => {
+    const device = await openSchedule();
+    await pressButton('Paste a list');
+    await enterText('Schedule text', `${getTestDate()} Mark 2:1-12`);
+    device.goOffline();
+
+    await pressButton('Save 1 day');
+
+    await screen.findByText(/^You’re offline/);
+    expect(screen.getByLabelText('Schedule text')).toHaveDisplayValue(/Mark 2:1-12/);
+  });
+
+  it('is refused a paste of over 100,000 characters', async () => {
+    await openSchedule();
+    await pressButton('Paste a list');
+
+    await enterText('Schedule text', 'a'.repeat(100_001));
+
+    expect(screen.getByText(/^That’s over 100,000 characters/)).toBeOnTheScreen();
+  });
+
+  it('confirms the start date of a list without dates', async () => {
+    await openSchedule();
+    await pressButton('Paste a list');
+    await enterText('Schedule text', 'Mark 1\nMark 2');
+
+    await pressButton('Save 2 days');
+
+    expect(
+      await screen.findByText(`Start on ${formatScheduleDate(getTestDate())}?`),
+    ).toBeOnTheScreen();
+  });
+
+  it('copies the upcoming days of another group', async () => {
+    await openSchedule(async (leader) => {
+      const { groupId } = await createTestGroup(leader, [], { name: 'Young Adults' });
+      await writeDocuments(createScheduleDocuments(groupId, { '-1': GENESIS_DAY, 0: MARK_DAY }));
+    });
+
+    await pressButton('From a group');
+    await pressButton('Save 1 day');
+
+    expect(
+      await screen.findByRole('button', { name: /Mark 2:1–12, Through the roof/ }),
+    ).toBeOnTheScreen();
+  });
+});
