@@ -21,7 +21,7 @@ it('Read the Bible offline', async () => {
 
   await pressButton('Search the Bible');
   await enterText('Words or a phrase', '"SAMPLE ruth 4:2"');
-  expect(await screen.findByRole('radio', { name: 'Ruth 4' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Ruth (4)' })).toBeOnTheScreen();
   await pressButton(/^Ruth 4:21/);
   expect(await screen.findByLabelText('21 Sample Ruth 4:21.')).toBeOnTheScreen();
 });

@@ -29,6 +29,9 @@ import { List } from '../ui/List';
 // A verse counts as on screen once most of it is, or a reopened chapter would creep backwards.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, waitForInteraction: true };
 
+// Holds the text still while the verses above it are measured for the first time.
+const SCROLL_ANCHORING = { disabled: false };
+
 interface VerseListProps {
   reader: Reader;
   text: PassageText;
@@ -51,6 +54,8 @@ export function VerseList({ reader, text, entries, header }: VerseListProps): Re
   const highlightsByVerse = useStore(highlights.highlightsByVerse);
   const listRef = useRef<FlashListRef<PassageVerse>>(null);
 
+  // Index 0 would scroll the chapter's title away.
+  const initialIndex = findVerseIndex(verses, position.verse) || undefined;
   const entryIndexes = entries
     .filter((entry) => entry.passage.start.chapter === chapter)
     .map((entry) => findVerseIndex(verses, entry.passage.start.verse));
@@ -81,6 +86,11 @@ export function VerseList({ reader, text, entries, header }: VerseListProps): Re
     [bookId, selection, translation, verses],
   );
 
+  /** `initialScrollIndex` estimates the heights of the verses above; this measures them. */
+  function alignInitialVerse(): void {
+    if (initialIndex) void listRef.current?.scrollToIndex({ index: initialIndex, animated: false });
+  }
+
   /** The selection panel takes space from the list, and would hide a verse at its bottom. */
   function revealSelectedVerse({ nativeEvent }: LayoutChangeEvent): void {
     const list = listRef.current;
@@ -105,8 +115,9 @@ export function VerseList({ reader, text, entries, header }: VerseListProps): Re
       <List
         ref={listRef}
         data={verses}
-        // Index 0 would scroll the chapter's title away.
-        initialScrollIndex={findVerseIndex(verses, position.verse) || undefined}
+        initialScrollIndex={initialIndex}
+        onLoad={alignInitialVerse}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyExtractor={({ verse }) => String(verse)}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}

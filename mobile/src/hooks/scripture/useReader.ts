@@ -8,7 +8,12 @@ import {
   getChapterIndex,
   type ChapterAddress,
 } from '@streamside/domain/scripture/chapterOrder';
-import { parsePassageRef, type Passage } from '@streamside/domain/scripture/passage';
+import {
+  createChapterPassage,
+  parsePassageRef,
+  toPassageRef,
+  type Passage,
+} from '@streamside/domain/scripture/passage';
 import type { VerseSelection } from '@streamside/domain/scripture/verseSelection';
 
 import { getChapterQuery } from '@/services/scripture/chapterQuery';
@@ -94,7 +99,12 @@ export function useReader({ passageRef, passageLocale }: ReaderParams): Reader {
     previousChapter,
     nextChapter,
     openChapter: (address) => moveReader({ position: { ...address, verse: 1 } }),
-    openPassage: (passage) => moveReader({ position: getStartPosition(passage), passage }),
+    openPassage(passage) {
+      const position = getStartPosition(passage);
+      const wholeChapter = createChapterPassage(position.bookId, position.chapter, appLocale);
+      const isWholeChapter = toPassageRef(passage) === toPassageRef(wholeChapter);
+      moveReader({ position, passage: isWholeChapter ? null : passage });
+    },
     selectLocale(locale) {
       void chosenLocale.putRecords({ value: locale });
       const last = findLastPosition();

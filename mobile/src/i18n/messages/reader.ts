@@ -72,7 +72,7 @@ export const reader = defineMessages(
       promptMessage:
         'Searches {{name}}. Put a phrase in quotes, or add a chapter, like Psalm 23 shepherd.',
       allBooks: 'All',
-      bookCount: '{{book}} {{count, number}}',
+      bookCount: '{{book}} ({{count, number}})',
       noResults: 'No verses found',
       noResultsMessage: 'Try fewer words, or the wording that {{name}} uses.',
       offerTitle: 'Download to search',
@@ -150,7 +150,7 @@ export const reader = defineMessages(
       promptMessage:
         '{{name}}에서 찾아요. 따옴표로 묶으면 그대로 찾고, ‘시 23 목자’처럼 장을 정할 수도 있어요.',
       allBooks: '전체',
-      bookCount: '{{book}} {{count, number}}',
+      bookCount: '{{book}} ({{count, number}})',
       noResults: '찾는 말씀이 없어요',
       noResultsMessage: '단어를 줄이거나 {{name}}의 표현으로 찾아보세요.',
       offerTitle: '내려받으면 검색할 수 있어요',
