@@ -1,16 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { getWeekStart } from '@streamside/domain/dates/week';
 
 import { formatScheduleDate } from '@/i18n/scheduleText';
 
+import { registerCleanup } from '../support/cleanup';
 import { writeDocuments } from '../support/database';
 import { createPostData, createTestGroup, createTestUser } from '../support/fixtures';
 import { openTuesdayGroup } from '../support/groupActions';
 import { createMemberProject } from '../support/memberProject';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
 import { createScheduleDocuments, getTestDate } from '../support/scheduleFixtures';
+import { createChapterData } from '../support/scriptureFixtures';
+import { waitUntil } from '../support/waitUntil';
 
+const DAY_MS = 24 * 60 * 60_000;
 const GENESIS_DAY = { passageRefs: ['Gen.2.4-Gen.2.9'], title: 'A garden' };
 const MARK_DAY = { passageRefs: ['Mark.2.1-Mark.2.12'], title: 'Through the roof' };
 
@@ -53,6 +58,26 @@ describe('the Feed card', () => {
     await device.restart();
 
     expect(await screen.findByText('Through the roof')).toBeOnTheScreen();
+  });
+
+  it('has the reading of 14 days ahead and its text offline', async () => {
+    const project = await createProjectWithSchedule({
+      0: GENESIS_DAY,
+      14: { passageRefs: ['Ps.4.2'] },
+    });
+    await project.writeDocuments({ 'scriptureChapters/en_Ps_4': createChapterData('en', 'Ps', 4) });
+    const device = await project.launchApp();
+    await waitUntil(async () =>
+      expect((await AsyncStorage.getAllKeys()).join()).toMatch(/scriptureChapter.*Ps/),
+    );
+    device.goOffline();
+    const getRealTime = Date.now;
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 14 * DAY_MS);
+    registerCleanup(() => clock.mockRestore());
+
+    await device.restart();
+
+    expect(await screen.findByText('Sample Ps 4:2.')).toBeOnTheScreen();
   });
 
   it('asks which of several passages to meditate on', async () => {

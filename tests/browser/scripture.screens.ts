@@ -19,16 +19,15 @@ function getTodayReference({ community }: AppDriver) {
 test('today’s passage and the reader @main', async ({ app }) => {
   const { t, community } = app;
   const [newestRhema] = MEDITATION_TEXTS[0][community.locale];
-  await app.open();
-  await app.waitForText(newestRhema);
+  await app.open(await app.createUser());
   await app.waitForText(getTodayReference(app));
   await app.capture('scripture-card');
 
-  await app.pressButton(new RegExp(t('scripture.today.title')));
+  await app.pressButton(getTodayReference(app));
   await app.waitForText(t('posts.meditateOnPassage'));
   await app.capture('scripture-reader');
 
-  await app.pressButton(t('common.back'));
+  await app.open();
   await app.page.getByText(newestRhema).first().click();
   const reference = formatPassageRef(MEDITATION_TEXTS[0].passageRef, community.locale);
   await app.pressButton(t('scripture.readPassage', { reference }));

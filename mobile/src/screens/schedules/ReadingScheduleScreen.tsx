@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,11 +28,18 @@ import type { ScreenProps } from '@/types/routes';
 
 const MAX_MONTH_OFFSET = 12;
 
-function Schedule({ group, initialMonth }: { group: Group; initialMonth?: string }): ReactElement {
+function Schedule({
+  group,
+  requestedMonth,
+}: {
+  group: Group;
+  requestedMonth?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const currentMonth = getMonth(today);
-  const [month, setMonth] = useState(initialMonth ?? currentMonth);
+  const month = requestedMonth ?? currentMonth;
+  const navigation = useNavigation<ScreenProps<'ReadingSchedule'>['navigation']>();
   const canEdit = group.leaderIds.includes(useSession().userId);
   const schedule = useReadings([group], [month]);
   const saveReadings = useSaveReadings(group.id);
@@ -94,7 +102,7 @@ function Schedule({ group, initialMonth }: { group: Group; initialMonth?: string
             label: t('schedules.nextMonth'),
             isDisabled: month >= shiftMonth(currentMonth, MAX_MONTH_OFFSET),
           }}
-          onStep={(offset) => setMonth(shiftMonth(month, offset))}
+          onStep={(offset) => navigation.setParams({ month: shiftMonth(month, offset) })}
         />
       </View>
       <ScheduleMonth
@@ -112,7 +120,7 @@ export function ReadingScheduleScreen({ route }: ScreenProps<'ReadingSchedule'>)
   const { groupId, month } = route.params;
   return (
     <ScheduleGate groupId={groupId}>
-      {(group) => <Schedule key={month} group={group} initialMonth={month} />}
+      {(group) => <Schedule group={group} requestedMonth={month} />}
     </ScheduleGate>
   );
 }
