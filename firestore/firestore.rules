@@ -241,7 +241,8 @@ service cloud.firestore {
     }
 
     match /memberships/{membershipId} {
-      allow read: if isSignedIn() && resource.data.groupId in getGroupIds();
+      allow read: if isUser(resource.data.userId)
+        || (isSignedIn() && resource.data.groupId in getGroupIds());
     }
 
     match /joinRequests/{requestId} {
@@ -361,6 +362,7 @@ service cloud.firestore {
         return (post.kind == 'meditation' ? isValidMeditation(post) : isValidLifePost(post))
           && (post.answeredAt == null || (post.answeredAt is timestamp && post.category == 'prayer'))
           && isText(post.answerNote, 1000)
+          && post.get('isArchived', false) is bool
           && isIdList(post.targetGroupIds, 20)
           && (post.sourcePostId == null || isText(post.sourcePostId, 200))
           && post.createdAt is timestamp
@@ -382,7 +384,7 @@ service cloud.firestore {
 
       // A draft's targets are not checked, since only its author can read it.
       function isValidNewPost(post) {
-        return hasExactKeys(post, getClientKeys())
+        return post.keys().removeAll(['isArchived']).toSet() == getClientKeys().toSet()
           && hasValidContent(post)
           && (post.status == 'draft' ? post.publishedAt == null : isValidPublication(post))
           && ((resource != null && post.status == 'draft') || hasAllowance());
@@ -392,8 +394,8 @@ service cloud.firestore {
       function isValidEdit(post) {
         return changesOnly([
             'passageRef', 'passageLocale', 'rhema', 'observation', 'interpretation', 'application',
-            'category', 'body', 'photos', 'answeredAt', 'answerNote', 'targetGroupIds', 'revision',
-            'writeId', 'deviceId', 'updatedAt'
+            'category', 'body', 'photos', 'answeredAt', 'answerNote', 'isArchived', 'targetGroupIds',
+            'revision', 'writeId', 'deviceId', 'updatedAt'
           ])
           && hasValidContent(post)
           && (isPrivate(post)
@@ -509,6 +511,18 @@ service cloud.firestore {
 
     match /{parentPath=**}/comments/{commentId} {
       allow read: if isUser(resource.data.authorId);
+    }
+
+    match /readStates/{userId} {
+      function isKeyList(value) {
+        return isListOf(value, 300, '[\\w-]{1,220}');
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isOwner(userId)
+        && hasExactKeys(request.resource.data, ['readKeys', 'prayedKeys'])
+        && isKeyList(request.resource.data.readKeys)
+        && isKeyList(request.resource.data.prayedKeys);
     }
 
     // ---- Sermon notes and activity ----

@@ -28,6 +28,7 @@ export const COLLECTIONS = {
   rateLimits: 'rateLimits',
   reactions: 'reactions',
   readMarks: 'readMarks',
+  readStates: 'readStates',
   reportSubmissions: 'reportSubmissions',
   readingMonths: 'readingMonths',
   reports: 'reports',

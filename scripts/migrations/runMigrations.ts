@@ -5,6 +5,8 @@ import { isOlderVersion, RELEASE_DOCUMENT_PATH } from '@streamside/domain/releas
 import { GROUP_STEPS } from './groupSteps';
 import { MEMBER_NAME_STEP } from './memberNameStep';
 import type { MigrationStep } from './migrationStep';
+import { NOTIFICATION_STEPS } from './notificationSteps';
+import { PRAYER_STEPS } from './prayerSteps';
 import { REPAIR_STEPS } from './repairSteps';
 import { SCRIPTURE_STEP } from './scriptureStep';
 import { SHARING_STEPS } from './sharingSteps';
@@ -17,6 +19,8 @@ const MIGRATION_STEPS: MigrationStep[] = [
   ...GROUP_STEPS,
   MEMBER_NAME_STEP,
   ...SHARING_STEPS,
+  ...NOTIFICATION_STEPS,
+  ...PRAYER_STEPS,
 ];
 
 /** The oldest app that works with the migrated data and the current rules. */

@@ -82,6 +82,8 @@ describe('Firestore data of version 1.0', () => {
   it.each(Object.entries(SCHEMAS_BY_COLLECTION))('parses in %s', (collectionId, schema) => {
     const documents = Object.entries(decodeDocuments(Date.parse))
       .filter(([path]) => path.split('/').at(-2) === collectionId)
+      // A migration deletes the notifications of new posts.
+      .filter(([, data]) => data.type !== 'groupPost')
       .map(([path, data]) => ({ ...data, id: path.split('/').at(-1) }));
 
     expect(documents).not.toHaveLength(0);

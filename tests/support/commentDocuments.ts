@@ -17,7 +17,7 @@ export function createNotificationData(recipientId: string, actorId: string, fie
   return {
     recipientId,
     actorId,
-    type: 'groupPost',
+    type: 'prayerAnswered',
     postId: null,
     commentId: null,
     groupId: null,

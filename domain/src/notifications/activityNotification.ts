@@ -3,13 +3,16 @@ import { z } from 'zod';
 import { reactionTypeSchema } from '../comments/reaction';
 import { nameSchema, timestampSchema } from '../fields';
 
+/** Firestore's TTL policy on `expiresAt` deletes a notification at this age. */
+export const NOTIFICATION_LIFETIME_MS = 90 * 24 * 3_600_000;
+
 /** What a named user did. */
 const USER_ACTIVITY_TYPES = [
   'reaction',
   'comment',
   'reply',
   'threadReply',
-  'groupPost',
+
   'prayerAnswered',
   'joinRequest',
   'memberJoined',

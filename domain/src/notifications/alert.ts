@@ -13,6 +13,7 @@ const notificationLinkSchema = activityNotificationSchema.pick({
 export const alertSubjectSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('activity'), notification: notificationLinkSchema }),
   z.object({ type: z.literal('conversation'), conversationId: z.string() }),
+  z.object({ type: z.literal('newSharing') }),
   z.object({ type: z.literal('passage'), passageRef: z.string() }),
   z.object({ type: z.literal('meditation'), passageRef: z.string() }),
 ]);

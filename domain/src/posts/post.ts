@@ -24,6 +24,8 @@ export const postContentSchema = z.object({
   photos: z.array(photoSchema),
   answeredAt: timestampSchema.nullable(),
   answerNote: z.string(),
+  /** A prayer request that its author took off the list without an answer. */
+  isArchived: z.boolean().default(false),
   targetGroupIds: z.array(z.string()),
   sourcePostId: z.string().nullable(),
 });
@@ -46,6 +48,11 @@ export const postSchema = postFieldsSchema.extend({
   publishedAt: timestampSchema.nullable(),
   reactionUserIds: reactionUserIdsSchema.prefault({}),
   commentCount: z.number().default(0),
+  /** The newest top-level comment of a prayer request's author. */
+  latestUpdate: z
+    .object({ id: z.string(), body: z.string(), createdAt: timestampSchema })
+    .nullable()
+    .default(null),
   ...revisionFields,
 });
 export type Post = z.infer<typeof postSchema>;

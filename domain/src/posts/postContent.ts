@@ -32,6 +32,7 @@ export function createEmptyContent(kind: PostKind, targetGroupIds: string[]): Po
     photos: [],
     answeredAt: null,
     answerNote: '',
+    isArchived: false,
     targetGroupIds,
     sourcePostId: null,
   };

@@ -21,6 +21,7 @@ const COLLECTIONS_KEYED_BY_USER = [
   COLLECTIONS.accessLists,
   COLLECTIONS.activitySummaries,
   COLLECTIONS.notificationPrefs,
+  COLLECTIONS.readStates,
   COLLECTIONS.users,
   COLLECTIONS.userSettings,
 ];

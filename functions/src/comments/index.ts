@@ -10,10 +10,11 @@ import { recountComments } from './recountComments';
 import { parseSnapshot } from '../core/documents';
 import { recordUsage } from '../moderation/dailyUsage';
 import {
-  updateCommentNotifications,
   notifyOfComment,
   notifyOfReaction,
+  updateCommentNotifications,
 } from '../notifications/commentNotifications';
+import { projectLatestUpdate } from '../prayers/latestUpdate';
 
 export const onCommentWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}/${COLLECTIONS.comments}/{commentId}`, retry: true },
@@ -22,6 +23,7 @@ export const onCommentWritten = onDocumentWritten(
     if (comment && data && !data.before.exists) {
       await recordUsage(data.after, comment.authorId, 'commentsAndMessages');
     }
+    if (comment) await projectLatestUpdate(getFirestore(), comment);
     const wasCounted = data?.before.get('deletedAt') === null;
     const isCounted = comment?.deletedAt === null;
     const editedAt = data?.after.get('editedAt');

@@ -5,7 +5,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-const RESPONSE_FIELDS = ['reactionUserIds', 'commentCount'];
+const RESPONSE_FIELDS = ['reactionUserIds', 'commentCount', 'latestUpdate'];
 
 /**
  * Writes the fields that `readFields` derives from a post's reactions or comments.

@@ -29,7 +29,7 @@ export interface Activity extends Partial<
   isActive?(transaction: Transaction): Promise<boolean>;
 }
 
-export function isRecent(timeMs: number): boolean {
+function isRecent(timeMs: number): boolean {
   return Date.now() - timeMs < MAX_ACTIVITY_AGE_MS;
 }
 

@@ -2,9 +2,10 @@ import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/fire
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Group } from '@streamside/domain/groups/group';
-import type {
-  ActivityNotification,
-  GroupChangeType,
+import {
+  NOTIFICATION_LIFETIME_MS,
+  type ActivityNotification,
+  type GroupChangeType,
 } from '@streamside/domain/notifications/activityNotification';
 
 import { getDocumentRef } from '../core/documents';
@@ -25,6 +26,7 @@ export function writeNotification(
   transaction.set(getDocumentRef(firestore, COLLECTIONS.notifications, id), {
     ...fields,
     createdAt: Timestamp.fromMillis(createdAt),
+    expiresAt: Timestamp.fromMillis(createdAt + NOTIFICATION_LIFETIME_MS),
   });
 }
 

@@ -1,24 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
-import { groupSchema } from '@streamside/domain/groups/group';
 import type { Post, PostRecord } from '@streamside/domain/posts/post';
 
-import { fanOutPostActivities, isRecent, type Activity } from './fanOut';
+import { fanOutPostActivities, type Activity } from './fanOut';
 import { recheckPostAccess, toSharedPost } from './notificationAccess';
-import { getDocumentRef, parseSnapshot } from '../core/documents';
-
-async function readPublication(firestore: Firestore, post: Post): Promise<Activity> {
-  const groups = await firestore.getAll(
-    ...post.targetGroupIds.map((groupId) => getDocumentRef(firestore, COLLECTIONS.groups, groupId)),
-  );
-  return {
-    type: 'groupPost',
-    actorId: post.authorId,
-    createdAt: post.publishedAt ?? post.updatedAt,
-    recipientIds: groups.flatMap((group) => parseSnapshot(group, groupSchema)?.memberIds ?? []),
-  };
-}
+import { getDocumentRef } from '../core/documents';
 
 async function readAnswer(firestore: Firestore, post: Post): Promise<Activity> {
   const { docs } = await getDocumentRef(firestore, COLLECTIONS.posts, post.id)
@@ -43,12 +30,7 @@ export async function notifyOfPostChange(
   const before = toSharedPost(beforeRecord);
   const after = toSharedPost(afterRecord);
 
-  if (!before) {
-    if (!after || !isRecent(after.updatedAt)) return;
-    return fanOutPostActivities(firestore, after.id, async (post) => [
-      await readPublication(firestore, post),
-    ]);
-  }
+  if (!before) return;
 
   if (after && before.answeredAt === null && after.answeredAt !== null) {
     await fanOutPostActivities(firestore, after.id, async (post) => [

@@ -12,10 +12,12 @@ import { errors } from './messages/errors';
 import { groups } from './messages/groups';
 import { journal, notes } from './messages/journal';
 import { moderation } from './messages/moderation';
+import { newSharing } from './messages/newSharing';
 import { alerts, notifications } from './messages/notifications';
 import { photos } from './messages/photos';
 import { invitations } from './messages/invitations';
 import { composer, feed, lifePosts, posts } from './messages/posts';
+import { prayers } from './messages/prayers';
 import { profiles } from './messages/profiles';
 import { restrictions } from './messages/restrictions';
 import { review } from './messages/review';
@@ -42,11 +44,13 @@ const AREAS = {
   journal,
   lifePosts,
   moderation,
+  newSharing,
   notes,
   notifications,
   photos,
   policies,
   posts,
+  prayers,
   profiles,
   reactions,
   reader,

@@ -21,7 +21,14 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
 };
-const MODAL_SCREEN_NAMES = ['MeditationComposer', 'LifeComposer', 'GroupInvite'];
+const MODAL_SCREEN_NAMES = [
+  'MeditationComposer',
+  'LifeComposer',
+  'MeetingList',
+  'NewSharing',
+  'PrayNow',
+  'GroupInvite',
+];
 
 interface AppStackProps {
   /** The first is the initial screen. */

@@ -24,7 +24,10 @@ import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen
 import { AnswerPrayerScreen } from '@/screens/posts/AnswerPrayerScreen';
 import { LifeComposerScreen } from '@/screens/posts/LifeComposerScreen';
 import { MeditationComposerScreen } from '@/screens/posts/MeditationComposerScreen';
+import { NewSharingScreen } from '@/screens/posts/NewSharingScreen';
 import { PostDetailScreen } from '@/screens/posts/PostDetailScreen';
+import { MeetingListScreen } from '@/screens/prayers/MeetingListScreen';
+import { PrayNowScreen } from '@/screens/prayers/PrayNowScreen';
 import { EditProfileScreen } from '@/screens/profiles/EditProfileScreen';
 import { FolloweesScreen, FollowersScreen } from '@/screens/profiles/FollowScreens';
 import { ProfileScreen } from '@/screens/profiles/ProfileScreen';
@@ -68,12 +71,15 @@ export const MEMBER_SCREENS: ScreenMap = {
   LinkEmailCode: LinkEmailCodeScreen,
   MeditationComposer: MeditationComposerScreen,
   MonthReview: MonthReviewScreen,
+  MeetingList: MeetingListScreen,
   NewMessage: NewMessageScreen,
+  NewSharing: NewSharingScreen,
   NoteEditor: NoteEditorScreen,
   Notifications: NotificationsScreen,
   PassageReader: PassageReaderScreen,
   Policy: PolicyScreen,
   PostDetail: PostDetailScreen,
+  PrayNow: PrayNowScreen,
   Profile: ProfileScreen,
   ReadingDay: ReadingDayScreen,
   ReadingSchedule: ReadingScheduleScreen,

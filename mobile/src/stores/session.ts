@@ -26,7 +26,10 @@ import { createGroupStore } from './groups/groupStore';
 import { createNoteStore, type NoteStore } from './journal/noteStore';
 import { createHiddenItemStore } from './moderation/hiddenItemStore';
 import { createStandingStore } from './moderation/standingStore';
+import { createNewPostStore, type NewPostStore } from './posts/newPostStore';
 import { createPostStore, type PostStore } from './posts/postStore';
+import { createReadStateStore, type ReadStateStore } from './posts/readStateStore';
+import { createPrayerStore, type PrayerStore } from './prayers/prayerStore';
 import { createFolloweeStore } from './profiles/relationshipStore';
 import type { ReleaseStore } from './releaseStore';
 import { createScriptureStore, type ScriptureStore } from './scripture/scriptureStore';
@@ -44,6 +47,9 @@ export interface Session extends StoreContext {
   blockedUserIds: LiveQuery<string[]>;
   hiddenItemKeys: StoreApi<string[]>;
   posts: PostStore;
+  readState: ReadStateStore;
+  newPosts: NewPostStore;
+  prayers: PrayerStore;
   reactions: ReactionStore;
   comments: CommentStore;
   notes: NoteStore;
@@ -95,17 +101,30 @@ export async function createSession(
     z.array(z.string()),
     listenToBlockedUserIds,
   );
-  const [appLock, settings, notificationPrefs, unsentTexts, posts, notes, scripture, comments] =
-    await Promise.all([
-      createAppLockStore(context),
-      createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
-      createUserDocumentStore(context, COLLECTIONS.notificationPrefs, notificationPrefsSchema),
-      createRecordStore(context, 'data', 'unsent-texts', z.string()),
-      createPostStore(context),
-      createNoteStore(context),
-      createScriptureStore(context),
-      createCommentStore(context),
-    ]);
+  const [
+    appLock,
+    settings,
+    notificationPrefs,
+    unsentTexts,
+    posts,
+    notes,
+    scripture,
+    comments,
+    readState,
+  ] = await Promise.all([
+    createAppLockStore(context),
+    createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
+    createUserDocumentStore(context, COLLECTIONS.notificationPrefs, notificationPrefsSchema),
+    createRecordStore(context, 'data', 'unsent-texts', z.string()),
+    createPostStore(context),
+    createNoteStore(context),
+    createScriptureStore(context),
+    createCommentStore(context),
+    createReadStateStore(context),
+  ]);
+  const reactions = createReactionStore(context, posts);
+  const prayers = await createPrayerStore(context, readState, reactions);
+  const newPosts = createNewPostStore(context, groups, readState);
   const messages = await createMessageStore(context, {
     settings,
     blockedUserIds,
@@ -119,6 +138,8 @@ export async function createSession(
     groups,
     followeeIds,
     blockedUserIds,
+    readState,
+    newPosts,
     messages,
   };
 
@@ -139,7 +160,8 @@ export async function createSession(
     hiddenItemKeys,
     appLock,
     posts,
-    reactions: createReactionStore(context, posts),
+    reactions,
+    prayers,
     comments,
     notes,
     scripture,

@@ -18,9 +18,11 @@ import { fetchBlockedUserIds } from '@/services/moderation/blocks';
 import {
   createActivityCandidates,
   createMessageCandidates,
+  createNewPostCandidates,
 } from '@/services/notifications/alertCandidates';
 import { deliverAlerts } from '@/services/notifications/deliverAlerts';
 import type { AlertRecipient } from '@/services/notifications/handledAlerts';
+import { fetchPostsSinceLastAlert, markPostsChecked } from '@/services/notifications/newPostAlerts';
 import { fetchUnreadNotifications } from '@/services/notifications/notificationDocuments';
 import { clearNotifications, enqueueNotifierTask } from '@/services/notifications/notifierQueue';
 import { fetchHasMeditation } from '@/services/notifications/reminderNotifications';
@@ -47,14 +49,18 @@ async function deliverUnreadItems(
   const unreadConversations = await fetchUnreadConversations(context, blockedUserIds);
   const conversations = unreadConversations.map(({ conversation }) => conversation);
 
+  const { posts, newPosts } = await fetchPostsSinceLastAlert(context, groups);
+
   const candidateContext = { ...context, queryClient: createQueryClient() };
   const candidates = [
     ...createActivityCandidates(candidateContext, notifications, groups),
+    ...createNewPostCandidates(candidateContext, newPosts, groups, blockedUserIds),
     ...createMessageCandidates(candidateContext, conversations, groups),
   ];
   await deliverAlerts(context, candidates, (candidate) =>
     isAlertAllowed(candidate, { isActivityOn: true, mutedConversationIds, blockedUserIds }),
   );
+  await markPostsChecked(context, posts);
 }
 
 /** For a meditation that the user wrote on another device while this one was closed. */

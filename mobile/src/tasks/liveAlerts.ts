@@ -2,12 +2,14 @@ import { focusManager } from '@tanstack/react-query';
 
 import type { Group } from '@streamside/domain/groups/group';
 import { isAlertAllowed } from '@streamside/domain/notifications/alert';
+import { isNewPost } from '@streamside/domain/posts/readState';
 
 import { subscribeToForeground } from '@/platform/appActivity';
 import { isNetworkError, isPermissionDenied } from '@/services/firebase/errors';
 import {
   createActivityCandidates,
   createMessageCandidates,
+  createNewPostCandidates,
   createPushCandidate,
   type AlertCandidate,
 } from '@/services/notifications/alertCandidates';
@@ -16,7 +18,7 @@ import { getUnreadNotificationsSource } from '@/services/notifications/notificat
 import { isSubjectVisible, type OpenRoute } from '@/services/notifications/notificationRoutes';
 import type { Session } from '@/stores/session';
 
-/** Shows alerts for activity, messages and pushes while the app runs. Returns the stop function. */
+/** Shows alerts for activity, new posts, messages and pushes while the app runs. Returns the stop function. */
 export function startLiveAlerts(
   session: Session,
   getOpenRoute: () => OpenRoute | undefined,
@@ -63,11 +65,21 @@ export function startLiveAlerts(
     );
   }
 
+  function handleLatestPosts(): void {
+    const reader = session.newPosts.reader.getState();
+    const { data: posts = [] } = session.newPosts.latestPosts.getState();
+    const newPosts = posts.filter((post) => reader && isNewPost(post, reader));
+    const blockedUserIds = session.blockedUserIds.getData() ?? [];
+    handleCandidates(createNewPostCandidates(session, newPosts, getGroups(), blockedUserIds));
+  }
+
   handleConversations();
   handleNotifications();
+  handleLatestPosts();
   const unsubscribes = [
     subscribeToForeground(() => (foregroundTime = Date.now())),
     conversations.state.subscribe(handleConversations),
+    session.newPosts.latestPosts.subscribe(handleLatestPosts),
     unreadNotifications.start(),
     unreadNotifications.state.subscribe(handleNotifications),
     pushGateway.onReceive((alert) => handleCandidates([createPushCandidate(alert)])),

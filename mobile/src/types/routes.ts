@@ -2,16 +2,21 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Locale } from '@streamside/domain/fields';
-import type { JournalFilter } from '@streamside/domain/journal/journalPosts';
 import type { DirectoryEntry } from '@streamside/domain/groups/groupDirectory';
+import type { JournalFilter } from '@streamside/domain/journal/journalPosts';
 import type { ReportTarget } from '@streamside/domain/moderation/report';
+import type { LifeCategory } from '@streamside/domain/posts/post';
 import type { BookId } from '@streamside/domain/scripture/books';
 
 export type TabParamList = {
   Feed: undefined;
   Groups: undefined;
   Journal:
-    | { section?: 'entries' | 'sermonNotes'; filter?: JournalFilter; isSearching?: boolean }
+    | {
+        section?: 'entries' | 'prayers' | 'sermonNotes';
+        filter?: JournalFilter;
+        isSearching?: boolean;
+      }
     | undefined;
   Messages: undefined;
   Activity: undefined;
@@ -25,6 +30,10 @@ export interface ComposerParams {
   /** The group or personal space whose screen opened the composer. */
   targetGroupId?: string;
   passageRef?: string;
+  /** The initial category of a new life post. */
+  category?: LifeCategory;
+  /** Starts the id of a new post. */
+  newPostIdPrefix?: string;
   /** The translation whose verse numbers `passageRef` follows. Defaults to the app's language. */
   passageLocale?: Locale;
   /** Verses to start the rhema with, one a line. */
@@ -47,6 +56,9 @@ export type RootStackParamList = {
   MeditationComposer: ComposerParams | undefined;
   LifeComposer: ComposerParams | undefined;
   AnswerPrayer: { postId: string };
+  NewSharing: undefined;
+  PrayNow: { groupId?: string; isRepeating?: boolean } | undefined;
+  MeetingList: { groupId: string };
   PassageReader: ReaderParams | undefined;
   ScriptureSearch: { locale: Locale };
   Highlights: undefined;
@@ -57,7 +69,7 @@ export type RootStackParamList = {
   GroupSearch: undefined;
   JoinRequest: DirectoryEntry;
   GroupInvite: { groupId: string };
-  GroupDetail: { groupId: string; tab?: 'posts' | 'members' | 'admin' };
+  GroupDetail: { groupId: string; tab?: 'posts' | 'prayers' | 'members' | 'admin' };
   GroupNotice: { groupId: string };
   ReadingSchedule: { groupId: string; month?: string };
   ReadingDay: { groupId: string; date: string };

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -24,6 +24,12 @@ interface CommentInputProps {
   post: Post;
   inputRef: Ref<TextInput>;
   autoFocus: boolean;
+  /** Replaces the placeholder that names the audience. */
+  placeholder?: string;
+  /** Shown at the top of the bar. */
+  header?: ReactNode;
+  /** A control after the input. */
+  trailing?: ReactNode;
   onCommentAdded(comment: Comment): void;
 }
 
@@ -63,6 +69,9 @@ export function CommentInput({
   post,
   inputRef,
   autoFocus,
+  placeholder,
+  header,
+  trailing,
   onCommentAdded,
 }: CommentInputProps): ReactElement {
   const { t } = useTranslation();
@@ -82,13 +91,16 @@ export function CommentInput({
       inputRef={inputRef}
       autoFocus={autoFocus && isOnline}
       text={text}
-      placeholder={t(`${textPrefix}.placeholder`, { audience })}
+      trailing={trailing}
+      placeholder={placeholder ?? t(`${textPrefix}.placeholder`, { audience })}
       maxLength={LIMITS.commentLength}
       isSendDisabled={!isOnline || isSaving}
       onChangeText={setText}
       onSend={submitText}
       banner={
         <>
+          {header}
+
           {isAudienceShown && (
             <View style={styles.audience}>
               <Audience targetGroupIds={post.targetGroupIds} />

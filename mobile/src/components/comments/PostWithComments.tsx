@@ -10,6 +10,7 @@ import { useCommentActions } from '@/hooks/comments/useCommentActions';
 import { useComments } from '@/hooks/comments/useComments';
 import { useScrollToComment } from '@/hooks/comments/useScrollToComment';
 import { useMarkSubjectAsRead } from '@/hooks/notifications/useUnreadNotifications';
+import { useMarkPostAsSeen } from '@/hooks/posts/useNewPosts';
 
 import { CommentInput } from './CommentInput';
 import { CommentListHeader } from './CommentListHeader';
@@ -43,6 +44,7 @@ export function PostWithComments({
   const actions = useCommentActions(post, () => inputRef.current?.focus());
   const { listProps, scrollToComment } = useScrollToComment(list.entries, linkedCommentId);
   useMarkSubjectAsRead(post.id, null);
+  useMarkPostAsSeen(post);
   const isPublished = post.publishedAt !== null;
 
   function renderEntry({ item: entry }: { item: CommentEntry }): ReactElement {

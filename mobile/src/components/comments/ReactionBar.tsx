@@ -26,6 +26,8 @@ interface ReactionBarProps {
   post: Post;
   /** `large` also shows each reaction's name. */
   size: 'small' | 'large';
+  /** All of them by default. */
+  types?: readonly ReactionType[];
   /** Follows the reactions in their row. */
   children?: ReactNode;
 }
@@ -40,7 +42,12 @@ function PopAnimation({ children }: { children: ReactNode }): ReactElement {
   return <Animated.View style={style}>{children}</Animated.View>;
 }
 
-export function ReactionBar({ post, size, children }: ReactionBarProps): ReactElement {
+export function ReactionBar({
+  post,
+  size,
+  types = REACTION_TYPES,
+  children,
+}: ReactionBarProps): ReactElement {
   const t = useRowTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -94,7 +101,7 @@ export function ReactionBar({ post, size, children }: ReactionBarProps): ReactEl
 
   return (
     <View style={styles.bar}>
-      {REACTION_TYPES.map(renderButton)}
+      {types.map(renderButton)}
       {children}
     </View>
   );

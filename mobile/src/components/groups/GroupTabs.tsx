@@ -16,11 +16,12 @@ import { AdminTab } from './AdminTab';
 import { GroupTile } from './GroupTile';
 import { HomeTab } from './HomeTab';
 import { MembersTab } from './MembersTab';
+import { PrayerList } from '../prayers/PrayerList';
 import { AppText } from '../ui/AppText';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { UnderlineTabs, type TabItem } from '../ui/UnderlineTabs';
 
-type GroupTab = 'posts' | 'members' | 'admin';
+type GroupTab = 'posts' | 'prayers' | 'members' | 'admin';
 
 // The header does not scroll, so a longer name gets a smaller size.
 const MAX_TITLE_SIZE_LENGTH = 18;
@@ -33,7 +34,7 @@ interface GroupTabsProps {
   onDelete(): void;
 }
 
-/** The group's name above its Home, Members and Admin tabs. */
+/** The group's name above its Home, Prayers, Members and Admin tabs. */
 export function GroupTabs({
   group,
   requestedTab,
@@ -49,6 +50,7 @@ export function GroupTabs({
   const tab = requestedTab === 'admin' && !isLeader ? 'posts' : requestedTab;
   const tabs: TabItem<GroupTab>[] = [
     { key: 'posts', label: t('schedules.home.tab') },
+    { key: 'prayers', label: t('prayers.title') },
     { key: 'members', label: t('groups.tabs.members') },
   ];
   if (isLeader) {
@@ -75,6 +77,7 @@ export function GroupTabs({
       <OfflineBanner />
       <UnderlineTabs tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
       {tab === 'posts' && <HomeTab key={group.id} group={group} />}
+      {tab === 'prayers' && <PrayerList key={group.id} groupId={group.id} />}
       {tab === 'members' && <MembersTab group={group} inactiveMembers={inactiveMembers} />}
       {tab === 'admin' && (
         <AdminTab

@@ -10,6 +10,7 @@ import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useGroupJoinRequests } from '@/hooks/groups/useJoinRequests';
 import { useSharedGroups } from '@/hooks/groups/useMyGroups';
+import { useNewPosts } from '@/hooks/posts/useNewPosts';
 import { formatGroupSummary } from '@/i18n/groupText';
 
 import { GroupTile } from './GroupTile';
@@ -18,26 +19,31 @@ import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { InlineError, PendingState } from '../ui/LoadStates';
+import { NewDot } from '../ui/NewDot';
 import { SectionTitle } from '../ui/SectionTitle';
 
 function GroupRow({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requestCount = useGroupJoinRequests(group).data?.length ?? 0;
+  const hasNewPosts = useNewPosts().posts.some((post) => post.targetGroupIds.includes(group.id));
   return (
     <ListRow
       title={group.name}
       subtitle={formatGroupSummary(group)}
       leading={<GroupTile groupId={group.id} />}
       trailing={
-        requestCount > 0 && (
-          <View
-            collapsable={false}
-            aria-label={t('groups.requests.count', { count: requestCount })}
-          >
-            <CountBadge count={requestCount} />
-          </View>
-        )
+        <>
+          {hasNewPosts && <NewDot />}
+          {requestCount > 0 && (
+            <View
+              collapsable={false}
+              aria-label={t('groups.requests.count', { count: requestCount })}
+            >
+              <CountBadge count={requestCount} />
+            </View>
+          )}
+        </>
       }
       hasChevron
       onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}

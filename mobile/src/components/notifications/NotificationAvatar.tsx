@@ -22,7 +22,7 @@ const TYPE_ICONS: Record<NotificationType, IconName> = {
   comment: 'chatbubble',
   reply: 'arrow-undo',
   threadReply: 'chatbubbles',
-  groupPost: 'book',
+
   prayerAnswered: 'sparkles',
   joinRequest: 'person-add',
   memberJoined: 'people',

@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useFeed } from '@/hooks/posts/useFeed';
+import { useIsNewPost } from '@/hooks/posts/useNewPosts';
 import type { FeedFilter } from '@/services/posts/feedFilter';
 
 import { PostRow } from './PostRow';
@@ -25,7 +26,6 @@ interface FeedListProps {
   emptyState: ReactElement;
 }
 
-const renderPost: ListRenderItem<Post> = ({ item }) => <PostRow post={item} />;
 const getPostKey = (post: Post): string => post.id;
 const getRowType = (post: Post): string => (post.photos.length > 0 ? 'photo' : post.kind);
 
@@ -36,6 +36,11 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
   const isOnline = useIsOnline();
   const feed = useFeed(filter);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const isNew = useIsNewPost();
+  const renderPost = useCallback<ListRenderItem<Post>>(
+    ({ item }) => <PostRow post={item} isNew={isNew(item)} />,
+    [isNew],
+  );
 
   async function handleRefresh(): Promise<void> {
     if (!isOnline) return;

@@ -27,7 +27,7 @@ export function PrayerAnswer({ post }: { post: Post }): ReactElement {
       t('lifePosts.unmark.message'),
       t('lifePosts.unmark.confirm'),
     );
-    if (isConfirmed) saveAnswer({ answeredAt: null, answerNote: '' });
+    if (isConfirmed) saveAnswer({ answeredAt: null, answerNote: '', isArchived: false });
   }
 
   if (post.category !== 'prayer' || post.authorId !== userId) {
@@ -35,12 +35,20 @@ export function PrayerAnswer({ post }: { post: Post }): ReactElement {
   }
   if (post.answeredAt === null) {
     return (
-      <Button
-        label={t('lifePosts.markAnswered')}
-        icon="checkmark-circle-outline"
-        variant="outline"
-        onPress={openForm}
-      />
+      <View style={styles.answer}>
+        <Button
+          label={t('lifePosts.markAnswered')}
+          icon="checkmark-circle-outline"
+          variant="outline"
+          onPress={openForm}
+        />
+        <Button
+          label={t(post.isArchived ? 'prayers.news.restore' : 'prayers.news.archive')}
+          variant="text"
+          size="small"
+          onPress={() => saveAnswer({ isArchived: !post.isArchived })}
+        />
+      </View>
     );
   }
   return (

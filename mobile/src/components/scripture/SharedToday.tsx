@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useSharedGroups } from '@/hooks/groups/useMyGroups';
+import { useNewPosts } from '@/hooks/posts/useNewPosts';
 import type { TodaySharing } from '@/hooks/scripture/useTodaySharing';
 
+import { NewPostsLink } from '../posts/NewPostsLink';
 import { AvatarStack } from '../profiles/AvatarStack';
 import { Caption } from '../ui/AppText';
 
@@ -21,9 +23,11 @@ function useSharingLabel({ hasWritten, sharerIds, isPartial }: TodaySharing): st
   return isPartial ? null : t('scripture.today.beFirst');
 }
 
-/** Who shared a meditation today, or an invitation when nobody has. */
+/** The link to new posts; without any, who shared a meditation today or an invitation. */
 export function SharedToday({ sharing }: { sharing: TodaySharing }): ReactElement {
   const label = useSharingLabel(sharing);
+  const newPosts = useNewPosts().posts;
+  if (newPosts.length > 0) return <NewPostsLink posts={newPosts} />;
   return (
     <View style={styles.row}>
       {sharing.sharerIds.length > 0 && <AvatarStack userIds={sharing.sharerIds} />}

@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/core/appContexts';
 const VIEW_BOXES = {
   full: '0 0 390 520',
   banner: '-330 226 760 200',
+  landscape: '0 190 390 270',
   emblem: '80 200 300 300',
 };
 

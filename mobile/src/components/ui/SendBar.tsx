@@ -23,6 +23,8 @@ interface SendBarProps {
   banner?: ReactNode;
   /** A control before the input, such as the photo button. */
   leading?: ReactNode;
+  /** A control after Send, which then shows only while there is text. */
+  trailing?: ReactNode;
   inputRef?: Ref<TextInput>;
   autoFocus?: boolean;
 }
@@ -37,6 +39,7 @@ export function SendBar({
   isSendDisabled = false,
   banner,
   leading,
+  trailing,
   inputRef,
   autoFocus,
 }: SendBarProps): ReactElement {
@@ -59,15 +62,18 @@ export function SendBar({
           onChangeText={onChangeText}
           style={styles.input}
         />
-        <IconButton
-          icon="arrow-up"
-          size={22}
-          label={t('common.send')}
-          color={canSend ? 'onAccent' : 'text'}
-          isDisabled={!canSend}
-          onPress={onSend}
-          style={[styles.send, canSend && styles.activeSend]}
-        />
+        {(!trailing || text !== '') && (
+          <IconButton
+            icon="arrow-up"
+            size={22}
+            label={t('common.send')}
+            color={canSend ? 'onAccent' : 'text'}
+            isDisabled={!canSend}
+            onPress={onSend}
+            style={[styles.send, canSend && styles.activeSend]}
+          />
+        )}
+        {trailing}
       </View>
       <FieldMessage text={text} maxLength={maxLength} />
     </View>

@@ -7,6 +7,7 @@ import { BackHandler } from 'react-native';
 import { EntriesSection } from '@/components/journal/EntriesSection';
 import { JournalSearch } from '@/components/journal/JournalSearch';
 import { NoteList } from '@/components/journal/NoteList';
+import { PrayerList } from '@/components/prayers/PrayerList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -71,6 +72,7 @@ export function JournalScreen({ route, navigation }: JournalScreenProps): ReactE
       <UnderlineTabs
         tabs={[
           { key: 'entries', label: t('journal.entries') },
+          { key: 'prayers', label: t('prayers.title') },
           { key: 'sermonNotes', label: t('notes.title') },
         ]}
         selectedKey={section}
@@ -82,6 +84,7 @@ export function JournalScreen({ route, navigation }: JournalScreenProps): ReactE
           onChangeFilter={(nextFilter) => navigation.setParams({ filter: nextFilter })}
         />
       )}
+      {section === 'prayers' && <PrayerList />}
       {section === 'sermonNotes' && <NoteList />}
     </Screen>
   );

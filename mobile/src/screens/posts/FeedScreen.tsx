@@ -5,6 +5,7 @@ import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { FeedEmptyState } from '@/components/posts/FeedEmptyState';
 import { FeedList } from '@/components/posts/FeedList';
 import { WriteButton } from '@/components/posts/WriteButton';
+import { PrayerPrompt } from '@/components/prayers/PrayerPrompt';
 import { FollowSuggestions } from '@/components/profiles/FollowSuggestions';
 import { MyProfileButton } from '@/components/profiles/ProfileLink';
 import { DailyPassageCard } from '@/components/scripture/DailyPassageCard';
@@ -30,6 +31,7 @@ export function FeedScreen(): ReactElement {
         header={
           <>
             <DailyPassageCard targetGroupId={group?.id} />
+            <PrayerPrompt />
             <UnderlineTabs
               tabs={[
                 { key: 'all', label: t('feed.all') },

@@ -4,6 +4,7 @@ import type { Conversation } from '@streamside/domain/conversations/conversation
 import type { Group } from '@streamside/domain/groups/group';
 import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
 import { alertSubjectSchema, type Alert } from '@streamside/domain/notifications/alert';
+import type { Post } from '@streamside/domain/posts/post';
 
 import { i18n } from '@/i18n/i18n';
 
@@ -72,6 +73,36 @@ export function createMessageCandidates(
       },
     };
   });
+}
+
+/** Every new post has this alert id, so that a later one replaces the notification. */
+export const NEW_SHARING_ALERT_ID = 'new-sharing';
+
+/** One for the first of `newPosts`, which are newest first, by an author who is not blocked. */
+export function createNewPostCandidates(
+  context: CandidateContext,
+  newPosts: Post[],
+  groups: Group[],
+  blockedUserIds: string[],
+): AlertCandidate[] {
+  const post = newPosts.find(({ authorId }) => !blockedUserIds.includes(authorId));
+  const group = groups.find(({ id }) => post?.targetGroupIds.includes(id));
+  if (!post?.publishedAt || !group) return [];
+  return [
+    {
+      id: NEW_SHARING_ALERT_ID,
+      actorId: post.authorId,
+      createdAt: post.publishedAt,
+      subject: { type: 'newSharing' },
+      async fetchText() {
+        const name = await fetchDisplayName(context, post.authorId);
+        return {
+          title: i18n.t('newSharing.title'),
+          body: i18n.t('newSharing.alert', { name, group: group.name }),
+        };
+      },
+    },
+  ];
 }
 
 export function createPushCandidate({ title, body, ...fields }: Alert): AlertCandidate {

@@ -42,6 +42,11 @@ export async function findUnhandledAlerts<Item extends AlertIdentity>(
   return alerts.filter(({ id, createdAt }) => createdAt > (handledAlerts[id] ?? oldestTime));
 }
 
+/** An item with `alertId` alerts only if it was created after this time. */
+export async function readHandledTime(recipient: AlertRecipient, alertId: string): Promise<number> {
+  return (await readHandledAlerts(recipient))[alertId] ?? Date.now() - MAX_ALERT_AGE_MS;
+}
+
 export async function markAlertsHandled(
   recipient: AlertRecipient,
   alerts: AlertIdentity[],

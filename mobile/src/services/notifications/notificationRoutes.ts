@@ -38,7 +38,9 @@ export function getNotificationRoute({
 }
 
 type AlertRoute =
-  NotificationRoute | ['PassageReader' | 'MeditationComposer', { passageRef: string }];
+  | NotificationRoute
+  | ['NewSharing', undefined]
+  | ['PassageReader' | 'MeditationComposer', { passageRef: string }];
 
 export interface OpenRoute {
   name: string;
@@ -60,6 +62,8 @@ export function getAlertRoute(subject: AlertSubject): AlertRoute {
       return getNotificationRoute(subject.notification);
     case 'conversation':
       return ['Thread', { conversationId: subject.conversationId }];
+    case 'newSharing':
+      return ['NewSharing', undefined];
     case 'passage':
       return ['PassageReader', { passageRef: subject.passageRef }];
     case 'meditation':

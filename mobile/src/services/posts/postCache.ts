@@ -1,12 +1,17 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { Post } from '@streamside/domain/posts/post';
+import { z } from 'zod';
+
+import { postSchema, type Post } from '@streamside/domain/posts/post';
 
 import type { FeedFilter } from './feedFilter';
 import type { FeedPage } from './feedPages';
 
 export const FEEDS_QUERY_KEY = ['feed'];
 export const POSTS_QUERY_KEY = ['post'];
+/** The prefix of every query whose data is an array of posts. */
+export const POST_LISTS_QUERY_KEY = ['post-list'];
+export const postListSchema = z.array(postSchema);
 
 export function getFeedQueryKey(filter: FeedFilter): QueryKey {
   return [...FEEDS_QUERY_KEY, filter];
@@ -23,23 +28,30 @@ function getCachedFeeds(queryClient: QueryClient): [QueryKey, InfiniteData<FeedP
     .flatMap(([queryKey, feed]) => (feed ? [[queryKey, feed] as const] : []));
 }
 
-export function findCachedPost(queryClient: QueryClient, postId: string): Post | undefined {
-  return getCachedFeeds(queryClient)
-    .flatMap(([, feed]) => feed.pages.flatMap((page) => page.posts))
-    .find((post) => post.id === postId);
+function getCachedLists(queryClient: QueryClient): [QueryKey, Post[]][] {
+  return queryClient
+    .getQueriesData<Post[]>({ queryKey: POST_LISTS_QUERY_KEY })
+    .map(([queryKey, posts = []]) => [queryKey, posts]);
 }
 
-/** Replaces the post in every cached feed and in its own query; a null result removes it. */
+export function findCachedPost(queryClient: QueryClient, postId: string): Post | undefined {
+  return [
+    ...getCachedLists(queryClient).flatMap(([, posts]) => posts),
+    ...getCachedFeeds(queryClient).flatMap(([, feed]) => feed.pages.flatMap((page) => page.posts)),
+  ].find((post) => post.id === postId);
+}
+
+/** Replaces the post in every cached feed and list, and in its own query; a null result removes it. */
 export function updateCachedPost(
   queryClient: QueryClient,
   postId: string,
   update: (post: Post) => Post | null,
 ): void {
-  const hasPost = (page: FeedPage): boolean => page.posts.some((post) => post.id === postId);
-  const updatePage = (page: FeedPage): FeedPage => ({
-    ...page,
-    posts: page.posts.flatMap((post) => (post.id === postId ? (update(post) ?? []) : post)),
-  });
+  const hasPost = ({ posts }: Pick<FeedPage, 'posts'>): boolean =>
+    posts.some((post) => post.id === postId);
+  const updatePosts = (posts: Post[]): Post[] =>
+    posts.flatMap((post) => (post.id === postId ? (update(post) ?? []) : post));
+  const updatePage = (page: FeedPage): FeedPage => ({ ...page, posts: updatePosts(page.posts) });
 
   for (const [queryKey, feed] of getCachedFeeds(queryClient)) {
     if (!feed.pages.some(hasPost)) continue;
@@ -47,6 +59,9 @@ export function updateCachedPost(
     // The feed keeps its age, so that a patch does not postpone its refetch.
     const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
     queryClient.setQueryData(queryKey, { ...feed, pages }, { updatedAt });
+  }
+  for (const [queryKey, posts] of getCachedLists(queryClient)) {
+    if (hasPost({ posts })) queryClient.setQueryData(queryKey, updatePosts(posts));
   }
   queryClient.setQueryData<Post | null>(getPostQueryKey(postId), (post) => post && update(post));
 }

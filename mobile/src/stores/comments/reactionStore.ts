@@ -11,6 +11,7 @@ import { createRecords, type Records } from '@streamside/domain/records';
 
 import { fetchHasReaction, writeReaction } from '@/services/comments/reactionDocuments';
 import { isNetworkError } from '@/services/firebase/errors';
+import { findCachedPost } from '@/services/posts/postCache';
 
 import { setRecord } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
@@ -24,6 +25,8 @@ export interface ReactionStore {
   choices: StoreApi<Records<ReactionChoices>>;
   /** Applies at once. Rejects, after rolling back, when the last choice could not be stored. */
   toggleReaction(post: Pick<Post, 'id' | 'reactionUserIds'>, type: ReactionType): Promise<void>;
+  /** Like `toggleReaction`, but it leaves a reaction that the user already has. */
+  addReaction(postId: string, type: ReactionType): Promise<void>;
   /**
    * For a post that disagrees with a settled choice: either it lags, or another device has changed
    * the reaction. Reads the user's reaction, and in the second case drops the choice.
@@ -69,6 +72,22 @@ export function createReactionStore(context: StoreContext, posts: PostStore): Re
     if (getChoice(postId, type) !== isSelected) await sendChoice(postId, type);
   }
 
+  async function applyChoice(
+    postId: string,
+    type: ReactionType,
+    isSelected: boolean,
+  ): Promise<void> {
+    setChoice(postId, type, isSelected);
+    const sendingId = createCompositeId(postId, type);
+    if (sendingIds.has(sendingId)) return;
+    sendingIds.add(sendingId);
+    try {
+      await sendChoice(postId, type);
+    } finally {
+      sendingIds.delete(sendingId);
+    }
+  }
+
   return {
     choices,
     async verifyChoice(postId, type) {
@@ -84,18 +103,15 @@ export function createReactionStore(context: StoreContext, posts: PostStore): Re
       }
     },
 
-    async toggleReaction({ id: postId, reactionUserIds }, type) {
+    toggleReaction({ id: postId, reactionUserIds }, type) {
       const wasSelected = getChoice(postId, type) ?? reactionUserIds[type].includes(userId);
-      setChoice(postId, type, !wasSelected);
+      return applyChoice(postId, type, !wasSelected);
+    },
 
-      const sendingId = createCompositeId(postId, type);
-      if (sendingIds.has(sendingId)) return;
-      sendingIds.add(sendingId);
-      try {
-        await sendChoice(postId, type);
-      } finally {
-        sendingIds.delete(sendingId);
-      }
+    async addReaction(postId, type) {
+      const reactorIds = findCachedPost(context.queryClient, postId)?.reactionUserIds[type];
+      const wasSelected = getChoice(postId, type) ?? reactorIds?.includes(userId);
+      if (!wasSelected) await applyChoice(postId, type, true);
     },
   };
 }

@@ -5,7 +5,7 @@ import { groupSchema, type Group } from '@streamside/domain/groups/group';
 
 import { listenToMyGroups } from '@/services/groups/groupDocuments';
 import { evictCachedPhotos } from '@/services/photos/stagedPhotos';
-import { FEEDS_QUERY_KEY, POSTS_QUERY_KEY } from '@/services/posts/postCache';
+import { FEEDS_QUERY_KEY, POST_LISTS_QUERY_KEY, POSTS_QUERY_KEY } from '@/services/posts/postCache';
 import { reloadQueries } from '@/services/storage/queryClient';
 
 import type { LiveQuery } from '../core/liveQueries';
@@ -27,9 +27,12 @@ export function createGroupStore(context: StoreContext): LiveQuery<Group[]> {
     if (!groups || !previousGroups) return;
     const leftGroupIds = findMissingIds(previousGroups, groups);
     if (leftGroupIds.length > 0) {
-      [FEEDS_QUERY_KEY, POSTS_QUERY_KEY, ...leftGroupIds.map(getGroupQueryKey)].forEach(
-        context.evictQueries,
-      );
+      [
+        FEEDS_QUERY_KEY,
+        POST_LISTS_QUERY_KEY,
+        POSTS_QUERY_KEY,
+        ...leftGroupIds.map(getGroupQueryKey),
+      ].forEach(context.evictQueries);
       void evictCachedPhotos(context, COLLECTIONS.posts);
     } else if (findMissingIds(groups, previousGroups).length > 0) {
       void reloadQueries(context.queryClient, FEEDS_QUERY_KEY);

@@ -72,7 +72,7 @@ function createEditState({ posts }: Session, post: Post): ComposerState {
 
   // Since the edit was left unsaved, the post may have been answered or have lost a group.
   const { content, revision, baseContent } = unsavedEdit;
-  const { answeredAt, answerNote } = content.category === 'prayer' ? post : content;
+  const { answeredAt, answerNote, isArchived } = content.category === 'prayer' ? post : content;
   const targetGroupIds = restrictTargets(
     content.targetGroupIds,
     editedPost.targetGroupIds,
@@ -81,7 +81,7 @@ function createEditState({ posts }: Session, post: Post): ComposerState {
   return {
     ...state,
     version: { id: post.id, revision },
-    content: { ...content, answeredAt, answerNote, targetGroupIds },
+    content: { ...content, answeredAt, answerNote, isArchived, targetGroupIds },
     baseContent,
     hasChanges: true,
   };
@@ -98,6 +98,7 @@ function createCopyContent(session: Session, source: Post): PostContent {
     // The composer does not show the answer, so a copy would share it unseen.
     answeredAt: null,
     answerNote: '',
+    isArchived: false,
     sourcePostId: source.sourcePostId ?? source.id,
   };
 }
@@ -107,6 +108,7 @@ function createNewContent(session: Session, kind: PostKind, params: ComposerPara
     ? [params.targetGroupId]
     : (session.settings.state.getState()?.lastTargetGroupIds ?? []);
   const content = filterTargets(session, createEmptyContent(kind, defaultTargets));
+  if (params.category) return { ...content, category: params.category };
   if (!params.passageRef) return content;
   return { ...content, passageRef: params.passageRef, passageLocale: getCurrentLocale() };
 }
@@ -129,7 +131,7 @@ export function createInitialState(
   const source = findPost(params.sourcePostId);
   return {
     ...UNCHANGED_STATE,
-    version: { id: createRandomId(), revision: 0 },
+    version: { id: `${params.newPostIdPrefix ?? ''}${createRandomId()}`, revision: 0 },
     content: source ? createCopyContent(session, source) : createNewContent(session, kind, params),
   };
 }

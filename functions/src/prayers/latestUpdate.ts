@@ -1,0 +1,41 @@
+import { FieldValue, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { COLLECTIONS } from '@streamside/domain/collections';
+import type { Comment } from '@streamside/domain/comments/comment';
+
+import { updatePostAggregates } from '../comments/postAggregates';
+import { getDocumentRef } from '../core/documents';
+
+const getCreationTime = (comment: QueryDocumentSnapshot): number =>
+  comment.get('createdAt').toMillis();
+
+/**
+ * Copies the author's newest top-level comment to their prayer request, as `latestUpdate`. It reads
+ * the comments' current state, not the event's, so events may repeat or be reordered.
+ */
+export async function projectLatestUpdate(
+  firestore: Firestore,
+  { postId, authorId, parentCommentId }: Pick<Comment, 'postId' | 'authorId' | 'parentCommentId'>,
+): Promise<void> {
+  if (parentCommentId !== null) return;
+  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
+  const post = await postRef.get();
+  if (post.get('category') !== 'prayer' || post.get('authorId') !== authorId) return;
+
+  const updatesQuery = postRef
+    .collection(COLLECTIONS.comments)
+    .where('authorId', '==', authorId)
+    .where('parentCommentId', '==', null)
+    .where('deletedAt', '==', null);
+  await updatePostAggregates(postRef, async (transaction) => {
+    const { docs } = await transaction.get(updatesQuery);
+    const [latest] = docs.sort((first, second) => getCreationTime(second) - getCreationTime(first));
+    return {
+      latestUpdate: latest
+        ? { id: latest.id, body: latest.get('body'), createdAt: latest.get('createdAt') }
+        : null,
+      // The author's mirror and the query for recent requests both select by this field.
+      updatedAt: FieldValue.serverTimestamp(),
+    };
+  });
+}

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { getSharedGroupIds, membershipSchema, type Group } from '@streamside/domain/groups/group';
+import { postSchema, type Post } from '@streamside/domain/posts/post';
+import {
+  getReadKey,
+  isNewPost,
+  NEW_POST_MAX_AGE_MS,
+  type PostReader,
+} from '@streamside/domain/posts/readState';
+
+import { subscribeToResume } from '@/platform/appActivity';
+import { listenToQuery } from '@/services/firebase/listeners';
+import { getJoinTimes, listenToMyMemberships } from '@/services/groups/memberships';
+import { createLatestPostsQuery } from '@/services/posts/groupPosts';
+import { POST_LISTS_QUERY_KEY, postListSchema } from '@/services/posts/postCache';
+
+import type { ReadStateStore } from './readStateStore';
+import { createDerivedStore } from '../core/derivedStore';
+import type { LiveQuery } from '../core/liveQueries';
+import { getSessionQuery, type StoreContext } from '../core/storeContext';
+
+/** Only the newest posts are counted, which bounds the reads of a member who never catches up. */
+export const MAX_NEW_POST_COUNT = 30;
+
+export interface NewPostStore extends Pick<LiveQuery<unknown>, 'start' | 'retry'> {
+  /** The argument of `isNewPost`. Undefined until the read state and the memberships are known. */
+  reader: StoreApi<PostReader | undefined>;
+  /** The latest posts of the user's groups, newest first. They include the new ones. */
+  latestPosts: LiveQuery<Post[]>['state'];
+  markAsRead(post: Post): void;
+}
+
+/** Everything before the oldest new post is read, so a listener need not fetch it again. */
+function findStartTime(cachedPosts: Post[], reader: PostReader): number {
+  const firstPost = cachedPosts.findLast((post) => isNewPost(post, reader)) ?? cachedPosts[0];
+  return Math.max(
+    firstPost?.publishedAt ?? 0,
+    Date.now() - NEW_POST_MAX_AGE_MS,
+    Math.min(...reader.joinTimes.values()),
+  );
+}
+
+export function createNewPostStore(
+  context: StoreContext,
+  groups: LiveQuery<Group[]>,
+  readState: ReadStateStore,
+): NewPostStore {
+  const { userId } = context;
+  const memberships = getSessionQuery(
+    context,
+    'memberships',
+    z.array(membershipSchema),
+    listenToMyMemberships,
+  );
+
+  const reader = createDerivedStore([groups.state, memberships.state, readState.state], () => {
+    const readKeys = readState.state.getState()?.readKeys;
+    const sharedGroupIds = getSharedGroupIds(groups.getData()?.map(({ id }) => id) ?? []);
+    const joined = memberships.getData()?.filter(({ groupId }) => sharedGroupIds.includes(groupId));
+    if (!readKeys || !joined) return undefined;
+    return { userId, readKeys, joinTimes: getJoinTimes(joined) };
+  });
+
+  const latestPosts: LiveQuery<Post[]> = context.getLiveQuery({
+    queryKey: [...POST_LISTS_QUERY_KEY, 'latest'],
+    cacheSchema: postListSchema,
+    listen(observer) {
+      const currentReader = reader.getState();
+      if (!currentReader?.joinTimes.size) {
+        if (currentReader) observer.onData([]);
+        return () => undefined;
+      }
+      const startTime = findStartTime(latestPosts.getData() ?? [], currentReader);
+      const source = createLatestPostsQuery(
+        context,
+        [...currentReader.joinTimes.keys()],
+        startTime,
+      );
+      return listenToQuery(source, postSchema, observer, MAX_NEW_POST_COUNT);
+    },
+  });
+
+  reader.subscribe((current, previous) => {
+    const listGroupIds = (state?: PostReader): string | undefined =>
+      state && [...state.joinTimes.keys()].join();
+    if (listGroupIds(current) !== listGroupIds(previous)) latestPosts.retry();
+  });
+
+  function retry(): void {
+    [readState, memberships, latestPosts].forEach((source) => source.retry());
+  }
+
+  return {
+    reader,
+    latestPosts: latestPosts.state,
+    retry,
+    start() {
+      // A restart moves the listener's start time past what has been read since.
+      const unsubscribes = [
+        subscribeToResume(latestPosts.retry),
+        memberships.start(),
+        latestPosts.start(),
+      ];
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+    markAsRead(post) {
+      const currentReader = reader.getState();
+      if (!currentReader || !isNewPost(post, currentReader)) return;
+      readState.addKeys({ readKeys: [getReadKey(post)] });
+    },
+  };
+}

@@ -1,0 +1,128 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { getReadKey } from '@streamside/domain/posts/readState';
+
+import { runBackgroundCheck } from '@/tasks/backgroundCheck';
+
+import { createFakeNotifier } from '../../dev/fakes/fakeNotifier';
+import { getShownBodies, renderAppWithAlerts } from '../support/alertFixtures';
+import { createSharedPost } from '../support/commentFixtures';
+import { readDocuments, writeDocuments } from '../support/database';
+import { createTestPost } from '../support/fixtures';
+import { pressButton, pressTab, renderApp } from '../support/renderApp';
+import { startHeadlessApp } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
+
+const ALERT_BODY = 'Grace Kim posted in Tuesday QT';
+
+const waitForNoNewPosts = () => waitFor(() => expect(screen.queryByText(/new to read/)).toBeNull());
+
+function markAsReadElsewhere(userId: string, id: string, time: Date) {
+  const readKeys = [getReadKey({ id, publishedAt: time.getTime() })];
+  return writeDocuments({ [`readStates/${userId}`]: { readKeys, prayedKeys: [] } });
+}
+
+it('drops the dot of a post once it has been opened', async () => {
+  await renderApp({ user: (await createSharedPost()).reader });
+  await screen.findByLabelText('New');
+
+  await pressButton(/Planted by the water/);
+  await pressButton('Back');
+
+  expect(screen.queryByLabelText('New')).toBeNull();
+});
+
+it('marks the row of a group that has new posts', async () => {
+  await renderApp({ user: (await createSharedPost()).reader });
+  await pressTab(/^Groups/);
+  expect(await screen.findByLabelText('New')).toBeOnTheScreen();
+});
+
+it('stops counting a post that was read on another phone', async () => {
+  const { reader, author, groupId } = await createSharedPost();
+  const time = new Date();
+  const postId = await createTestPost(author, { targetGroupIds: [groupId] }, time);
+  await renderApp({ user: reader });
+  await screen.findByText('2 new to read');
+
+  await markAsReadElsewhere(reader.userId, postId, time);
+
+  expect(await screen.findByText('1 new to read')).toBeOnTheScreen();
+});
+
+it('stops counting a post that is made private', async () => {
+  const { reader, author, postId } = await createSharedPost();
+  await renderApp({ user: reader });
+  await screen.findByText('1 new to read');
+
+  await writeDocuments({ [`posts/${postId}`]: { targetGroupIds: [`personal_${author.userId}`] } });
+
+  await waitForNoNewPosts();
+});
+
+it('fills the comment box with a suggested reply, and sends nothing', async () => {
+  const { reader, postId } = await createSharedPost();
+  await renderApp({ user: reader });
+  await pressButton('1 new to read');
+
+  await pressButton('Praying with you');
+
+  expect(screen.getByLabelText('Encourage Grace Kim…')).toHaveDisplayValue('Praying with you');
+  expect(await readDocuments(`posts/${postId}/comments`)).toEqual([]);
+});
+
+it('turns the page on a swipe', async () => {
+  await renderApp({ user: (await createSharedPost()).reader });
+  await pressButton('1 new to read');
+  await screen.findByText('New sharing · 1 of 1');
+
+  fireGestureHandler(getByGestureTestId('swipe-pager'), [{ translationX: -150, velocityX: 0 }]);
+
+  expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+it('reads from the cache after a restart offline, with reactions disabled', async () => {
+  const device = await renderApp({ user: (await createSharedPost()).reader });
+  await screen.findByText('1 new to read');
+  device.goOffline();
+  await device.restart();
+
+  await pressButton('1 new to read');
+
+  expect(await screen.findByText('Planted by the water')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Amen' })).toBeDisabled();
+});
+
+describe('the alert', () => {
+  it('announces a post that arrives while the app is open', async () => {
+    const { reader, author, groupId } = await createSharedPost();
+    const { notifier } = await renderAppWithAlerts(reader);
+    await screen.findByText('1 new to read');
+
+    await createTestPost(author, { targetGroupIds: [groupId] });
+
+    await waitUntil(() => expect(getShownBodies(notifier)).toContain(ALERT_BODY));
+  });
+
+  async function countBackgroundAlerts(user, checkCount: number) {
+    const notifier = createFakeNotifier('granted');
+    const device = await startHeadlessApp({ user, overrides: { localNotifier: notifier } });
+    for (let index = 0; index < checkCount; index++)
+      await runBackgroundCheck(device.getDependencies());
+    return getShownBodies(notifier).filter((body) => body === ALERT_BODY).length;
+  }
+
+  it('announces a post once in the background', async () => {
+    expect(await countBackgroundAlerts((await createSharedPost()).reader, 2)).toBe(1);
+  });
+
+  it('does not announce a post that was read on another phone', async () => {
+    const { reader, postId } = await createSharedPost();
+    const time = new Date();
+    await writeDocuments({ [`posts/${postId}`]: { publishedAt: time } });
+    await markAsReadElsewhere(reader.userId, postId, time);
+
+    expect(await countBackgroundAlerts(reader, 1)).toBe(0);
+  });
+});
