@@ -28,6 +28,8 @@ export const noteFieldsSchema = noteContentSchema.extend({
   /** Each day on which the note was saved with a change; attendance derives from it. */
   localDates: z.array(localDateSchema),
   createdAt: timestampSchema,
+  /** When a conflict with another device made this note as a copy; null once the user clears that. */
+  copiedAt: timestampSchema.nullable().default(null),
 });
 export type NoteFields = z.infer<typeof noteFieldsSchema>;
 

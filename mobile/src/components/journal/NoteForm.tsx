@@ -12,6 +12,7 @@ import { useFlushOnExit } from '@/hooks/core/useFlushOnExit';
 import { useNoteMenu } from '@/hooks/journal/useNoteMenu';
 import type { NoteEditor } from '@/stores/journal/noteEditorStore';
 
+import { NoteCopyNotice } from './NoteCopyNotice';
 import { NoteField } from './NoteField';
 import { NoteFooter } from './NoteFooter';
 import { NotePassage } from './NotePassage';
@@ -30,13 +31,19 @@ export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
   const openMenu = useNoteMenu(editor);
   const overlongField = useStore(editor.content, findOverlongField);
   useEffect(() => editor.close, [editor]);
+  useEffect(() => editor.watchChanges(), [editor]);
   useFlushOnExit(editor.flushChanges);
 
   return (
     <>
       <StackHeader
         title={t('notes.editor.title')}
-        subtitle={<SaveStatus autosave={editor.autosave} />}
+        subtitle={
+          <SaveStatus
+            autosave={editor.autosave}
+            savedLabel={overlongField && t('common.saveState.savedLocally')}
+          />
+        }
         trailing={
           <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />
         }
@@ -52,6 +59,7 @@ export function NoteForm({ editor }: { editor: NoteEditor }): ReactElement {
           style={styles.notice}
         />
       )}
+      <NoteCopyNotice editor={editor} />
       <KeyboardScrollArea footer={<NoteFooter editor={editor} />}>
         <View style={styles.details}>
           <ServiceChips editor={editor} />

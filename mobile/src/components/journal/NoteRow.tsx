@@ -7,6 +7,7 @@ import type { SearchQuery } from '@streamside/domain/search/searchQuery';
 
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useBackupState } from '@/hooks/journal/useBackupState';
+import { formatCopyLabel } from '@/i18n/noteText';
 
 import { DateColumn } from './DateColumn';
 import { EntryRow } from './EntryRow';
@@ -46,6 +47,9 @@ export const NoteRow = memo(function NoteRow({ note, query = null }: NoteRowProp
         <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
           <HighlightedText text={excerpt} query={query} />
         </AppText>
+      )}
+      {note.copiedAt !== null && (
+        <IconCaption icon="copy-outline" weight="semibold" text={formatCopyLabel(note.copiedAt)} />
       )}
       {backupState && (
         <IconCaption

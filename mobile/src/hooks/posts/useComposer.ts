@@ -20,8 +20,8 @@ export function useComposer(kind: PostKind, params: ComposerParams = {}): Compos
   const [composer] = useState(() => createComposer(session, kind, params));
   useFlushOnExit(composer.autosave.flushSave);
   useEffect(() => composer.close, [composer]);
-  const version = useStore(composer.state, (state) => state.version);
-  useEffect(() => composer.watchChanges(), [composer, version]);
+  const postId = useStore(composer.state, ({ version }) => version.id);
+  useEffect(() => composer.watchChanges(), [composer, postId]);
   return composer;
 }
 

@@ -211,6 +211,11 @@ export const notes = defineMessages(
         '{{field}} is over {{maxLength, number}} characters, so this note is saved only on this phone.',
     },
     fields: { title: 'Title', preacher: 'Preacher', body: 'Notes' },
+    copy: {
+      label: 'Copy from {{date}}, {{time}}',
+      message: 'This note was edited on two phones, so both versions were kept.',
+      clear: 'Clear label',
+    },
     backup: {
       waiting: 'Backs up when you’re online',
       refused: 'Only on this phone',
@@ -263,6 +268,11 @@ export const notes = defineMessages(
       tooLong: '{{field}} 칸이 {{maxLength, number}}자를 넘어서 이 휴대폰에만 저장돼요.',
     },
     fields: { title: '제목', preacher: '설교자', body: '내용' },
+    copy: {
+      label: '{{date}} {{time}} 사본',
+      message: '두 휴대폰에서 고친 노트라 둘 다 남겨 두었어요.',
+      clear: '표시 지우기',
+    },
     backup: {
       waiting: '연결되면 백업돼요',
       refused: '이 휴대폰에만 있어요',

@@ -13,13 +13,14 @@ export const NOTE_SOURCE: RecordSource<NoteRecord, NoteFields> = {
   collectionName: COLLECTIONS.sermonNotes,
   ownerField: 'ownerId',
   schema: noteRecordSchema,
-  createChange: (ownerId, fields) => ({
+  createChange: (ownerId, { copiedAt, ...fields }) => ({
     mode: 'replace',
     data: {
       ...fields,
       ownerId,
       status: 'active',
       createdAt: Timestamp.fromMillis(fields.createdAt),
+      ...(copiedAt && { copiedAt: Timestamp.fromMillis(copiedAt) }),
     },
   }),
 };

@@ -65,7 +65,7 @@ export interface SyncedCollection<Stored, Fields> {
    * Listens to the record on the server. `onChange` gets another device's later revision, unless
    * this device has changes of its own, which become a conflict copy.
    */
-  watchRecord(version: RecordVersion, onChange: (stored: Stored) => void): () => void;
+  watchRecord(getVersion: () => RecordVersion, onChange: (stored: Stored) => void): () => void;
   /** Null `fields` deletes the record. Resolves to whether the device has stored the write. */
   saveRecord(version: RecordVersion, fields: Fields | null, delayMs?: number): Promise<boolean>;
 }
@@ -154,12 +154,16 @@ export async function createSyncedCollection<Stored extends RevisionedRecord, Fi
     return copy && config.isEditableCopy(copy) ? { id, revision: 0 } : version;
   }
 
-  function watchRecord(version: RecordVersion, onChange: (stored: Stored) => void): () => void {
-    const { id, revision } = version;
+  function watchRecord(
+    getVersion: () => RecordVersion,
+    onChange: (stored: Stored) => void,
+  ): () => void {
+    const { id } = getVersion();
     const unsubscribeFromMirror = mirror.state.subscribe(({ [id]: stored }, previousRecords) => {
       if (!stored || stored === previousRecords[id]) return;
+      const version = getVersion();
       const hasLocalChanges = id in queue.state.getState() || resolveVersion(version).id !== id;
-      if (stored.revision > revision && stored.deviceId !== deviceId && !hasLocalChanges) {
+      if (stored.revision > version.revision && stored.deviceId !== deviceId && !hasLocalChanges) {
         onChange(stored);
       }
     });

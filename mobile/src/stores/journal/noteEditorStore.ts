@@ -5,13 +5,20 @@ import {
   hasNoteContent,
   suggestServiceType,
 } from '@streamside/domain/journal/noteContent';
-import { noteContentSchema, type NoteContent } from '@streamside/domain/journal/sermonNote';
+import {
+  noteContentSchema,
+  type NoteContent,
+  type NoteRecord,
+} from '@streamside/domain/journal/sermonNote';
 
+import { i18n } from '@/i18n/i18n';
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { createRandomId } from '@/platform/randomId';
 
 import type { NoteStore } from './noteStore';
 import { createAutosave, type Autosave, type SaveState } from '../core/autosave';
+import type { RecordVersion } from '../core/syncedCollection';
+import { showToast } from '../overlayStore';
 
 /** The state of one open note. Each field subscribes to its own part of `content`. */
 export interface NoteEditor {
@@ -22,6 +29,11 @@ export interface NoteEditor {
   /** Saves what is unsaved and sends it, without waiting for either delay. */
   flushChanges(): void;
   deleteNote(): void;
+  /** Shows the changes of the user's other devices, until the returned function is called. */
+  watchChanges(): () => void;
+  /** The id of the note being edited, which is the copy's after a conflict. */
+  getNoteId(): string;
+  clearCopyLabel(): void;
   /** Deletes a new note that the user has emptied again. */
   close(): void;
 }
@@ -37,7 +49,7 @@ export function createNoteEditor(notes: NoteStore, noteId?: string): NoteEditor 
   if (noteId !== undefined && !note) return null;
 
   const isNew = !note;
-  const version = note ?? { id: createRandomId(), revision: 0 };
+  let version: RecordVersion = note ?? { id: createRandomId(), revision: 0 };
   const content = createStore(() => (note ? noteContentSchema.parse(note) : createNewContent()));
   let isStored = !isNew;
 
@@ -55,11 +67,21 @@ export function createNoteEditor(notes: NoteStore, noteId?: string): NoteEditor 
     isStored = false;
   }
 
+  function showNewerVersion(stored: NoteRecord): void {
+    if (stored.status === 'deleted' || autosave.hasUnsavedChanges()) return;
+    version = stored;
+    content.setState(noteContentSchema.parse(stored));
+    showToast(i18n.t('common.updatedElsewhere'));
+  }
+
   return {
     content,
     autosave,
     isNew,
     deleteNote,
+    watchChanges: () => notes.watchRecord(() => version, showNewerVersion),
+    getNoteId: () => notes.resolveVersion(version).id,
+    clearCopyLabel: () => notes.clearCopyLabel(version),
 
     updateContent(changes) {
       content.setState(changes);

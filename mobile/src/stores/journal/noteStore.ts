@@ -37,6 +37,7 @@ export interface NoteStore extends SyncedCollection<NoteRecord, NoteFields> {
   /** Sends a saved note now, without the autosave delay. */
   sendNote(version: RecordVersion): void;
   deleteNote(version: RecordVersion): void;
+  clearCopyLabel(version: RecordVersion): void;
 }
 
 function compareLatestFirst(first: SermonNote, second: SermonNote): number {
@@ -56,7 +57,7 @@ export async function createNoteStore(context: StoreContext): Promise<NoteStore>
         ownerId: context.userId,
         status: 'active',
       }),
-      createConflictCopy: (fields) => fields,
+      createConflictCopy: (fields) => ({ ...fields, copiedAt: Date.now() }),
       isEditableCopy: () => true,
       handleConflict: (outcome) =>
         showNotice(i18n.t('notes.conflict.title'), i18n.t(`notes.conflict.${outcome}`)),
@@ -92,8 +93,14 @@ export async function createNoteStore(context: StoreContext): Promise<NoteStore>
         ...trimmedContent,
         localDates: isChanged ? addLocalDate(localDates, getDeviceLocalDate()) : localDates,
         createdAt: previousNote?.createdAt ?? Date.now(),
+        copiedAt: previousNote?.copiedAt ?? null,
       };
       return saveRecord(version, fields, SERVER_AUTOSAVE_DELAY_MS);
+    },
+    clearCopyLabel(editedVersion) {
+      const version = resolveVersion(editedVersion);
+      const note = findNote(version.id);
+      if (note) void saveRecord(version, { ...noteFieldsSchema.parse(note), copiedAt: null });
     },
     sendNote: (version) => queue.retryWrite(resolveVersion(version).id),
     deleteNote: (version) => void saveRecord(resolveVersion(version), null),

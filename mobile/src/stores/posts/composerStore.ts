@@ -30,7 +30,7 @@ export interface Composer {
   autosave: Autosave;
   updateContent(changes: Partial<PostContent>): void;
   resumeDraft(draft: Post): void;
-  /** Keeps the composer current with the user's groups and other devices, for its present `version`. */
+  /** Keeps the composer current with the user's groups and other devices, for the id that it has now. */
   watchChanges(): () => void;
   /** Returns false, with `publishError` set, when the content is incomplete. */
   publish(): boolean;
@@ -119,7 +119,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
 
     watchChanges() {
       const unsubscribeFromGroups = session.groups.state.subscribe(updateTargets);
-      const unwatchRecord = posts.watchRecord(state.getState().version, showNewerVersion);
+      const unwatchRecord = posts.watchRecord(() => state.getState().version, showNewerVersion);
       return () => {
         unsubscribeFromGroups();
         unwatchRecord();
