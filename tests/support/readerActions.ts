@@ -4,10 +4,10 @@ import { createMemberProject } from './memberProject';
 import { enterText, pressButton } from './renderApp';
 import { createTranslationDocuments } from './scriptureFixtures';
 
-/** A project whose English translation has Ruth, Jude and Revelation. */
-export async function createReaderProject() {
+/** A project whose English translation has these books. */
+export async function createReaderProject(bookIds = ['Ruth', 'Jude', 'Rev']) {
   const project = await createMemberProject();
-  await project.writeDocuments(createTranslationDocuments('en', ['Ruth', 'Jude', 'Rev']));
+  await project.writeDocuments(createTranslationDocuments('en', bookIds));
   return project;
 }
 
