@@ -62,7 +62,7 @@ async function importScripture(): Promise<void> {
   const { chapters, titleLines } = await readTranslation(filePath, translation, values.encoding);
   const missingVerses = listMissingVerses(chapters);
   if (titleLines.length > 0) console.warn(`Skipped as a title:${formatList(titleLines)}`);
-  if (missingVerses.length > 0) console.warn(`Omitted verses:${formatList(missingVerses)}`);
+  if (missingVerses.length > 0) console.warn(`Omitted verses: ${missingVerses.join(', ')}`);
   if (values['dry-run']) return console.log(`The file is valid (${summarizeChapters(chapters)})`);
 
   const firestore = await connectFirestore(values.project);

@@ -27,6 +27,10 @@ it.each([
   expect(listMissingVerses(chapters)).toEqual([]);
 });
 
+it('lists consecutive absent verses as a range', () => {
+  expect(listMissingVerses(readChapters('시1:3 한 줄'))).toEqual(['Ps 1:1-2', 'Ps 1:4-6']);
+});
+
 it('keeps a refrain that returns after another verse', () => {
   const [{ verses }] = readChapters('시1:1 후렴\n시1:2 다른 줄\n시1:3 후렴');
 

@@ -27,14 +27,16 @@ export function groupIntoChapters(verses: SourceVerse[], translation: Translatio
   }));
 }
 
-/** The verses that the app lets a reader choose in these chapters, but that have no text. */
+/** The ranges of verses that the app lets a reader choose in these chapters, but that have no text. */
 export function listMissingVerses(chapters: BookChapter[]): string[] {
   return chapters.flatMap(({ translation, bookId, chapter, verses }) => {
-    const hasText = (number: number): boolean =>
-      verses.some((verse) => verse.verse <= number && number <= getLastVerse(verse));
-    const verseCount = getVerseCount(bookId, chapter, translation.locale);
-    return Array.from({ length: verseCount }, (_, index) => index + 1)
-      .filter((verse) => !hasText(verse))
-      .map((verse) => `${bookId} ${chapter}:${verse}`);
+    const endVerse = { verse: getVerseCount(bookId, chapter, translation.locale) + 1 };
+    return [...verses, endVerse].flatMap(({ verse }, index) => {
+      const previous = verses[index - 1];
+      const first = previous ? getLastVerse(previous) + 1 : 1;
+      const last = verse - 1;
+      if (first > last) return [];
+      return `${bookId} ${chapter}:${first === last ? first : `${first}-${last}`}`;
+    });
   });
 }

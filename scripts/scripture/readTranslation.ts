@@ -5,7 +5,7 @@ import type { Translation } from '@streamside/domain/scripture/scriptureText';
 import { groupIntoChapters, type BookChapter } from './chapters';
 import { parseVerseFile } from './verseFile';
 
-const MAX_LISTED_COUNT = 20;
+const MAX_LISTED_COUNT = 10;
 const HANGUL_PATTERN = /[가-힣]/;
 
 export function formatList(items: string[]): string {

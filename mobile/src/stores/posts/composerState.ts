@@ -110,7 +110,12 @@ function createNewContent(session: Session, kind: PostKind, params: ComposerPara
   const content = filterTargets(session, createEmptyContent(kind, defaultTargets));
   if (params.category) return { ...content, category: params.category };
   if (!params.passageRef) return content;
-  return { ...content, passageRef: params.passageRef, passageLocale: getCurrentLocale() };
+  return {
+    ...content,
+    passageRef: params.passageRef,
+    passageLocale: params.passageLocale ?? getCurrentLocale(),
+    rhema: params.quotation ?? '',
+  };
 }
 
 export function createInitialState(
