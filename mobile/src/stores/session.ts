@@ -30,6 +30,7 @@ import { createNewPostStore, type NewPostStore } from './posts/newPostStore';
 import { createPostStore, type PostStore } from './posts/postStore';
 import { createReadStateStore, type ReadStateStore } from './posts/readStateStore';
 import { createPrayerStore, type PrayerStore } from './prayers/prayerStore';
+import { trackProfileChanges } from './profiles/profileChanges';
 import { createFolloweeStore } from './profiles/relationshipStore';
 import type { ReleaseStore } from './releaseStore';
 import { createScriptureStore, type ScriptureStore } from './scripture/scriptureStore';
@@ -86,6 +87,7 @@ export async function createSession(
       void queryClient.resetQueries({ queryKey });
       liveQueries.restartListeners(queryKey);
     },
+    evictStoredQueries: persister.removeQueriesWithRecord,
     isDisposed: () => isDisposed,
     onDispose: (cleanup) => cleanups.push(cleanup),
   };
@@ -131,6 +133,7 @@ export async function createSession(
     hiddenItemKeys,
     unsentTexts,
   });
+  trackProfileChanges(context, groups, messages.conversations);
   const liveStores = {
     standing,
     settings,

@@ -9,6 +9,8 @@ declare module '@tanstack/react-query' {
       cacheSchema?: z.ZodType;
       /** The app needs it to start offline, so it is never evicted to free space. */
       isSessionData?: boolean;
+      /** The stored copy is shown, and read again whatever its age. */
+      isStaleOnRestore?: boolean;
     };
   }
 }

@@ -6,12 +6,13 @@ import {
   removeMessageContract,
   removePostFromGroupContract,
 } from '@streamside/domain/moderation/moderationCallables';
-import { canViewPost, restrictTargets } from '@streamside/domain/posts/postTargets';
+import { canViewPost, excludeTarget } from '@streamside/domain/posts/postTargets';
 
 import { updateCachedComment } from '@/services/comments/commentCache';
 import { invokeCallable } from '@/services/firebase/requests';
 import { getFeedQueryKey } from '@/services/posts/postCache';
 import { confirmDestructiveAction, showToast } from '@/stores/overlayStore';
+import { evictPost } from '@/stores/posts/postAccess';
 import type { Session } from '@/stores/session';
 
 import { useSession } from '../core/appContexts';
@@ -26,12 +27,16 @@ interface RemovalActions {
 /** Removes `groupId` from the cached post, and evicts the post unless it is still visible. */
 function removeCachedTarget(session: Session, groupId: string, postId: string): void {
   const myGroupIds = (session.groups.getData() ?? []).map(({ id }) => id);
+  let isVisible = false;
   session.posts.updateCachedPost(postId, (post) => {
-    const otherGroupIds = post.targetGroupIds.filter((targetId) => targetId !== groupId);
-    const targetGroupIds = restrictTargets(post.targetGroupIds, otherGroupIds, post.authorId);
-    const updatedPost = { ...post, targetGroupIds };
-    return canViewPost(updatedPost, session.userId, myGroupIds) ? updatedPost : null;
+    const updatedPost = {
+      ...post,
+      targetGroupIds: excludeTarget(post.targetGroupIds, groupId, post.authorId),
+    };
+    isVisible = canViewPost(updatedPost, session.userId, myGroupIds);
+    return updatedPost;
   });
+  if (!isVisible) evictPost(session, postId);
   void session.queryClient.invalidateQueries({
     queryKey: getFeedQueryKey({ type: 'group', groupId }),
   });

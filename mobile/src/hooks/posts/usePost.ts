@@ -7,6 +7,7 @@ import type { Observer, Unsubscribe } from '@/services/firebase/listeners';
 import { findCachedPost, getPostQueryKey } from '@/services/posts/postCache';
 import { listenToPost } from '@/services/posts/postDocuments';
 import { selectPostStatus, type PostStatus } from '@/services/posts/postStatus';
+import { evictPost } from '@/stores/posts/postAccess';
 import type { Session } from '@/stores/session';
 
 import { useOwnPosts } from './useOwnPosts';
@@ -24,8 +25,8 @@ function listenToVisiblePost(
 ): Unsubscribe {
   function handlePost(post: Post | null): void {
     observer.onData(post);
-    session.posts.updateCachedPost(postId, () => post);
-    if (!post) session.evictQueries([...getPostQueryKey(postId), 'comments']);
+    if (post) session.posts.updateCachedPost(postId, () => post);
+    else evictPost(session, postId);
   }
   return listenToPost(session, postId, {
     onData(record) {

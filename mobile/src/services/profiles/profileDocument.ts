@@ -13,17 +13,19 @@ import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/l
 import { commitTransaction, fetchDocument } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
+export const PROFILES_QUERY_KEY = ['profile'];
+
 const PROFILE_STALE_TIME_MS = 30 * 60_000;
 
 /** The data is null when the account was deleted. */
 export function getProfileQuery({ firestore }: ServiceContext, userId: string) {
   return queryOptions({
-    queryKey: ['profile', userId],
+    queryKey: [...PROFILES_QUERY_KEY, userId],
     queryFn: () => fetchDocument(doc(firestore, COLLECTIONS.users, userId), profileSchema),
     staleTime: PROFILE_STALE_TIME_MS,
     // A name has no Retry button of its own.
     refetchInterval: ({ state }) => (state.error ? REQUEST_TIMEOUT_MS : false),
-    meta: { cacheSchema: profileSchema.nullable() },
+    meta: { cacheSchema: profileSchema.nullable(), isStaleOnRestore: true },
   });
 }
 

@@ -23,6 +23,8 @@ export function createPagedCacheSchema(pageSchema: z.ZodType): z.ZodType {
 export interface QueryPersister {
   /** Removes every persisted query under `queryKey`. */
   removeQueries(queryKey: QueryKey): void;
+  /** Removes every persisted query whose data holds a record with the id `recordId`. */
+  removeQueriesWithRecord(recordId: string): void;
   /** Writes what is pending and stops persisting. */
   dispose(): Promise<void>;
 }
@@ -74,8 +76,14 @@ export async function createQueryPersister(
   function restoreQuery(query: Query, cacheSchema: z.ZodType): void {
     const entrySchema = z.object({ updatedAt: z.number(), data: cacheSchema });
     const entry = parseRecord(getEntries(query).get(query.queryHash), entrySchema);
-    if (entry)
-      query.setState({ status: 'success', data: entry.data, dataUpdatedAt: entry.updatedAt });
+    if (!entry) return;
+    const isInvalidated = query.meta?.isStaleOnRestore ?? false;
+    query.setState({
+      status: 'success',
+      data: entry.data,
+      dataUpdatedAt: entry.updatedAt,
+      isInvalidated,
+    });
   }
 
   function removeEntries(queryHashes: string[]): Promise<void> {
@@ -115,6 +123,12 @@ export async function createQueryPersister(
     removeQueries(queryKey) {
       void removeEntries(
         [...entries.keys()].filter((hash) => partialMatchKey(JSON.parse(hash), queryKey)),
+      );
+    },
+    removeQueriesWithRecord(recordId) {
+      const idField = `"id":${JSON.stringify(recordId)}`;
+      void removeEntries(
+        [...entries].flatMap(([hash, json]) => (json.includes(idField) ? hash : [])),
       );
     },
     dispose() {

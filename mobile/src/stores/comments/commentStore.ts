@@ -15,6 +15,7 @@ import {
 import { createCommentMirror, type CommentMirror } from './commentMirror';
 import { createRecordStore, type RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
+import { writeUnderPost } from '../posts/postAccess';
 
 const inputTargetSchema = z.discriminatedUnion('mode', [
   z.object({ mode: z.literal('reply'), parentCommentId: z.string(), userId: z.string() }),
@@ -78,7 +79,7 @@ export async function createCommentStore(context: StoreContext): Promise<Comment
       if (sendingIds.getState().includes(comment.id)) return;
       sendingIds.setState((ids) => [...ids, comment.id], true);
       try {
-        await createComment(context, comment);
+        await writeUnderPost(context, comment.postId, createComment(context, comment));
         if (context.isDisposed()) return;
         addCachedComment(queryClient, comment);
         mirror.putComment(comment);

@@ -15,6 +15,7 @@ import { findCachedPost } from '@/services/posts/postCache';
 
 import { setRecord } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
+import { writeUnderPost } from '../posts/postAccess';
 import type { PostStore } from '../posts/postStore';
 
 export interface ReactionStore {
@@ -58,7 +59,7 @@ export function createReactionStore(context: StoreContext, posts: PostStore): Re
   async function sendChoice(postId: string, type: ReactionType): Promise<void> {
     const isSelected = getChoice(postId, type) ?? false;
     try {
-      await writeReaction(context, postId, type, isSelected);
+      await writeUnderPost(context, postId, writeReaction(context, postId, type, isSelected));
       if (context.isDisposed()) return;
 
       cacheChoices(postId, { [type]: isSelected });

@@ -19,6 +19,8 @@ export interface StoreContext extends ServiceContext {
   getLiveQuery: LiveQueries['getLiveQuery'];
   /** Removes the data of every query under `queryKey` from memory and from storage. */
   evictQueries(queryKey: QueryKey): void;
+  /** Removes every stored query that holds the record with `recordId`, opened in this run or not. */
+  evictStoredQueries(recordId: string): void;
   /** True once the session has ended; a late response must then change nothing. */
   isDisposed(): boolean;
   /** Registers a function to run when the session ends. */
