@@ -6,10 +6,12 @@ import { messageSchema } from '@streamside/domain/conversations/message';
 import { noteRecordSchema } from '@streamside/domain/journal/sermonNote';
 import { postRecordSchema } from '@streamside/domain/posts/post';
 import { RELEASE_DOCUMENT_PATH } from '@streamside/domain/release';
+import { highlightRecordSchema } from '@streamside/domain/scripture/highlight';
 
 import { createCommentData } from '../tests/support/commentDocuments';
 import { createMessageData } from '../tests/support/conversationFixtures';
 import { createPostData } from '../tests/support/fixtures';
+import { createHighlightData } from '../tests/support/highlightFixtures';
 import { createNoteData } from '../tests/support/noteFixtures';
 import { GROUP_ID, ROLES, setUpRulesEnvironment } from '../tests/support/rulesEnvironment';
 
@@ -37,6 +39,7 @@ const CREATIONS = [
     createMessageData('owner', 'Hello'),
     { sentAt: now },
   ],
+  ['highlights', highlightRecordSchema, createHighlightData('owner'), { updatedAt: now }],
   ['sermonNotes', noteRecordSchema, createNoteData('owner'), { updatedAt: now }],
 ].map(([path, schema, data, overrides]) => [path, schema, { ...data, ...overrides }]);
 

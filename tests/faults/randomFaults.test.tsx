@@ -1,6 +1,7 @@
 // FAULT_OPERATIONS=1000 runs the long version; FAULT_SEED picks another sequence.
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 import { createEmptyNote } from '@streamside/domain/journal/noteContent';
+import { HIGHLIGHT_COLORS } from '@streamside/domain/scripture/highlight';
 
 import { overlayStore } from '@/stores/overlayStore';
 
@@ -17,6 +18,16 @@ const SEED = Number(process.env.FAULT_SEED ?? 20270110);
 const TIMEOUT_MS = 120_000 + OPERATION_COUNT * 1000;
 const MAX_PAUSE_MS = 120;
 const MEAN_BACKLOG_LENGTH = 25;
+const HIGHLIGHTED_VERSE_COUNT = 4;
+
+/** A verse that is stored twice has two colors. */
+function toColorsByVerse(documents) {
+  const colorsByVerse = {};
+  for (const { verse, color } of documents.filter(({ status }) => status !== 'deleted')) {
+    (colorsByVerse[verse] ??= []).push(color);
+  }
+  return colorsByVerse;
+}
 
 const toTextsById = (documents, field: string) =>
   Object.fromEntries(
@@ -24,14 +35,14 @@ const toTextsById = (documents, field: string) =>
   );
 
 it(
-  `stores ${OPERATION_COUNT} posts, notes and messages exactly once through random faults`,
+  `stores ${OPERATION_COUNT} posts, notes, highlights and messages exactly once through random faults`,
   async () => {
     const { getInteger, pickItem } = createSeededRandom(SEED);
     const user = await createTestUser();
     const { groupId } = await createTestGroup(user);
     const conversationId = getGroupConversationId(groupId);
     const device = await startHeadlessApp({ user });
-    const expected = { posts: {}, notes: {}, messages: [] };
+    const expected = { posts: {}, notes: {}, highlights: {}, messages: [] };
 
     async function pickOwnPost() {
       const { posts } = device.getSession();
@@ -67,6 +78,18 @@ it(
         notes.sendNote(version);
         expected.notes[id] = body;
       },
+      async function changeHighlight() {
+        const { highlights } = device.getSession().scripture;
+        await waitUntil(() => expect(highlights.mirror.status.getState().isLoaded).toBe(true));
+        const verse = 1 + getInteger(HIGHLIGHTED_VERSE_COUNT);
+        const color = pickItem([null, ...HIGHLIGHT_COLORS]);
+        await highlights.setHighlights(
+          [{ bookId: 'John', chapter: 15, verse, passageLocale: 'en' }],
+          color,
+        );
+        if (color) expected.highlights[verse] = [color];
+        else delete expected.highlights[verse];
+      },
       async function sendMessage(body: string) {
         await device.getSession().messages.sendMessage(conversationId, body);
         expected.messages.push(body);
@@ -90,9 +113,11 @@ it(
     async function sendBacklog() {
       device.proxy.dropCommitResponses(0);
       restoreNetwork();
-      const { posts, notes, messages } = device.getSession();
+      const { posts, notes, scripture, messages } = device.getSession();
       const getQueuedIds = () =>
-        [posts, notes, messages].flatMap(({ queue }) => Object.keys(queue.state.getState()));
+        [posts, notes, scripture.highlights, messages].flatMap(({ queue }) =>
+          Object.keys(queue.state.getState()),
+        );
       await waitUntil(() => expect(getQueuedIds()).toEqual([]), TIMEOUT_MS);
     }
 
@@ -114,6 +139,9 @@ it(
     expect({
       posts: toTextsById(await readPostsBy(user), 'rhema'),
       notes: toTextsById(storedNotes, 'body'),
+      highlights: toColorsByVerse(
+        await readDocuments('highlights', where('ownerId', '==', user.userId)),
+      ),
       messages: storedMessages.map(({ body }) => body),
     }).toEqual(expected);
     expect(overlayStore.getState().dialogs).toEqual([]);

@@ -35,6 +35,7 @@ import {
   createTestPost,
   getRefusalReason,
 } from '../../../tests/support/fixtures';
+import { createHighlightData } from '../../../tests/support/highlightFixtures';
 import {
   createProviderCredential,
   createUserWithMethods,
@@ -48,6 +49,7 @@ async function findPathsByTerm(...terms: string[]) {
   const firestore = getAdminFirestore();
   const rootNames = (await firestore.listCollections()).map(({ id }) => id);
   const names = new Set([...Object.values(COLLECTIONS), ...rootNames]);
+  names.delete(COLLECTIONS.scriptureBooks);
   names.delete(COLLECTIONS.scriptureChapters);
   const pathsByTerm = Object.fromEntries(terms.map((term) => [term, [] as string[]]));
   for (const name of names) {
@@ -145,6 +147,7 @@ async function createUserOfEveryFeature() {
       blockedId: userId,
       createdAt: now,
     },
+    [`highlights/${randomUUID()}`]: createHighlightData(userId),
     [`sermonNotes/${randomUUID()}`]: {
       ...{ ownerId: userId, status: 'active', title: text, preacher: '', body: text },
       ...{ serviceDate: '2027-01-03', serviceType: 'dawn', passageRef: null, passageLocale: null },
