@@ -1,5 +1,10 @@
 import type { Post, PostContent } from './post';
-import { getPersonalSpaceId, getSharedGroupIds, isPersonalSpaceId } from '../groups/group';
+import {
+  getPersonalSpaceId,
+  getSharedGroupIds,
+  isPersonalSpaceId,
+  type Group,
+} from '../groups/group';
 
 export function isPrivatePost(post: Pick<PostContent, 'targetGroupIds'>): boolean {
   return post.targetGroupIds.every(isPersonalSpaceId);
@@ -48,4 +53,19 @@ export function toggleTarget(
   const sharedIds = getSharedGroupIds(targetGroupIds);
   if (!sharedIds.includes(groupId)) return [...sharedIds, groupId];
   return excludeTarget(sharedIds, groupId, authorId);
+}
+
+/**
+ * The target groups that the author has left, as far as a member of `viewerGroups` can tell. While
+ * there is one, the post takes no comment or edit.
+ */
+export function findFormerGroupIds(
+  { authorId, targetGroupIds }: Pick<Post, 'authorId' | 'targetGroupIds'>,
+  viewerId: string,
+  viewerGroups: Pick<Group, 'id' | 'memberIds'>[],
+): string[] {
+  return getSharedGroupIds(targetGroupIds).filter((groupId) => {
+    const group = viewerGroups.find(({ id }) => id === groupId);
+    return group ? !group.memberIds.includes(authorId) : viewerId === authorId;
+  });
 }

@@ -7,17 +7,20 @@ import { LIMITS } from '@streamside/domain/limits';
 import type { Post } from '@streamside/domain/posts/post';
 
 import type { IconName } from '@/constants/icons';
-import { SIZE, SPACING } from '@/constants/layout';
+import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { useCommentInput } from '@/hooks/comments/useCommentInput';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
+import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { getCommentTextPrefix } from '@/i18n/postText';
 
+import { UnsentCommentNotice } from './UnsentCommentNotice';
 import { Audience } from '../posts/Audience';
 import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { SendBar } from '../ui/SendBar';
 
 interface CommentInputProps {
@@ -77,13 +80,29 @@ export function CommentInput({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const audience = useAudienceLabel(post.targetGroupIds);
+  const restriction = usePostRestriction(post);
   const textPrefix = getCommentTextPrefix(post);
   const { text, target, isSaving, setText, clearTarget, submitText } = useCommentInput(
     post,
     onCommentAdded,
   );
 
-  // The placeholder names one group, and only until the user types.
+  if (restriction) {
+    return (
+      <View style={styles.restriction}>
+        {header}
+        <UnsentCommentNotice postId={post.id} />
+        <Notice
+          icon="lock-closed-outline"
+          message={t(`audience.restrictions.${restriction}`)}
+          action={trailing}
+          style={styles.notice}
+        />
+      </View>
+    );
+  }
+
+  // The default placeholder names one group, and only until the user types.
   const isAudienceShown = post.targetGroupIds.length > 1 || text !== '';
 
   return (
@@ -126,6 +145,8 @@ export function CommentInput({
 }
 
 const styles = StyleSheet.create({
+  restriction: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  notice: { marginHorizontal: SCREEN_GUTTER },
   audience: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   banner: {
     minHeight: SIZE.touchTarget,

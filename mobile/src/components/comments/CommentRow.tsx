@@ -11,6 +11,7 @@ import type { CommentActions } from '@/hooks/comments/useCommentActions';
 import { useDeliveryState } from '@/hooks/comments/useUnsentComments';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useMarkSubjectAsRead } from '@/hooks/notifications/useUnreadNotifications';
+import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { CommentByline } from './CommentByline';
@@ -49,6 +50,7 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
   const deliveryState = useDeliveryState(comment.id);
   useMarkSubjectAsRead(post.id, comment.id);
   const isByPostAuthor = comment.authorId === post.authorId;
+  const isRestricted = usePostRestriction(post) !== null;
   const isPrivate = isPrivatePost(post);
   const isNote = isPrivate && isByPostAuthor && !isReply;
   const openMenu = (): void => actions.openMenu(comment);
@@ -83,7 +85,7 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
         <CommentFooter
           comment={comment}
           deliveryState={deliveryState}
-          canReply={!isPrivate}
+          canReply={!isPrivate && !isRestricted}
           actions={actions}
         />
       </View>

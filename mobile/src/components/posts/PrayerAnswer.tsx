@@ -7,6 +7,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
 import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
 import { confirmDestructiveAction } from '@/stores/overlayStore';
 
@@ -18,6 +19,7 @@ export function PrayerAnswer({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
   const navigation = useAppNavigation();
+  const isRestricted = usePostRestriction(post) !== null;
   const saveAnswer = useSaveAnswer(post);
   const openForm = (): void => navigation.navigate('AnswerPrayer', { postId: post.id });
 
@@ -30,7 +32,7 @@ export function PrayerAnswer({ post }: { post: Post }): ReactElement {
     if (isConfirmed) saveAnswer({ answeredAt: null, answerNote: '', isArchived: false });
   }
 
-  if (post.category !== 'prayer' || post.authorId !== userId) {
+  if (post.category !== 'prayer' || post.authorId !== userId || isRestricted) {
     return <AnsweredPanel post={post} isExpanded />;
   }
   if (post.answeredAt === null) {

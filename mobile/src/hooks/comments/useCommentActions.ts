@@ -14,6 +14,7 @@ import { useSession } from '../core/appContexts';
 import { createCopyAction, createDeleteAction } from '../core/menuActions';
 import { useAction } from '../core/useAction';
 import { useModerationActions } from '../moderation/useModerationActions';
+import { usePostRestriction } from '../posts/usePostRestriction';
 
 export interface CommentActions {
   startReply(comment: Comment): void;
@@ -26,6 +27,7 @@ export function useCommentActions(post: Post, focusInput: () => void): CommentAc
   const { userId, unsentTexts, comments } = useSession();
   const { unsentComments, sendingIds, inputTargets, deleteComment } = comments;
   const moderationActions = useModerationActions();
+  const isRestricted = usePostRestriction(post) !== null;
   const sendComment = useSendComment();
   const textPrefix = getCommentTextPrefix(post);
 
@@ -79,13 +81,18 @@ export function useCommentActions(post: Post, focusInput: () => void): CommentAc
       icon: 'arrow-undo-outline',
       onPress: () => startReply(comment),
     };
-    const commonActions = isPrivatePost(post) ? [copy] : [reply, copy];
+    const commonActions = isPrivatePost(post) || isRestricted ? [copy] : [reply, copy];
     if (comment.authorId !== userId) {
       return [...commonActions, ...moderationActions.getCommentActions(post, comment)];
     }
+    const edit: MenuAction = {
+      label: t('common.edit'),
+      icon: 'create-outline',
+      onPress: () => startEdit(comment),
+    };
     return [
       ...commonActions,
-      { label: t('common.edit'), icon: 'create-outline', onPress: () => startEdit(comment) },
+      ...(isRestricted ? [] : [edit]),
       createDeletion(() => deletion.run(comment)),
     ];
   }
