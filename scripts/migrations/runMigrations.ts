@@ -6,6 +6,7 @@ import { GROUP_STEPS } from './groupSteps';
 import { MEMBER_NAME_STEP } from './memberNameStep';
 import type { MigrationStep } from './migrationStep';
 import { NOTIFICATION_STEPS } from './notificationSteps';
+import { PHOTO_STEP } from './photoStep';
 import { PRAYER_STEPS } from './prayerSteps';
 import { REPAIR_STEPS } from './repairSteps';
 import { SCRIPTURE_STEP } from './scriptureStep';
@@ -17,6 +18,7 @@ const MIGRATION_STEPS: MigrationStep[] = [
   ...REPAIR_STEPS,
   SCRIPTURE_STEP,
   ...GROUP_STEPS,
+  PHOTO_STEP,
   MEMBER_NAME_STEP,
   ...SHARING_STEPS,
   ...NOTIFICATION_STEPS,

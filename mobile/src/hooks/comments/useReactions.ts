@@ -17,6 +17,7 @@ import { showToast } from '@/stores/overlayStore';
 import { useSession } from '../core/appContexts';
 import { describeError } from '../core/describeError';
 import { useRowTranslation } from '../core/useLocale';
+import { describeRestriction } from '../moderation/describeRestriction';
 import { useBlockedUserIds } from '../profiles/useRelationships';
 
 /** Who reacted, with the user's latest choices applied and without the users they blocked. */
@@ -42,13 +43,19 @@ export function useReactionUserIds(post: Post): ReactionUserIds {
 
 export function useToggleReaction(post: Post): (type: ReactionType) => void {
   const t = useRowTranslation();
-  const { reactions } = useSession();
+  const session = useSession();
   return (type) => {
     if (!onlineManager.isOnline()) return showToast(t('reactions.offline'));
     playLightHaptic();
-    reactions
+    session.reactions
       .toggleReaction(post, type)
-      .catch((error) => showToast(t('reactions.notSaved', { reason: describeError(error) })));
+      .catch((error) =>
+        showToast(
+          t('reactions.notSaved', {
+            reason: describeRestriction(session, error) ?? describeError(error),
+          }),
+        ),
+      );
   };
 }
 

@@ -10,7 +10,7 @@ import { listenToMessage } from '@/services/conversations/messages';
 import { useSession } from '../core/appContexts';
 import { describeError } from '../core/describeError';
 import { useIsOnline } from '../core/useIsOnline';
-import { useIsBlocked } from '../profiles/useRelationships';
+import { useUnblockedItems } from '../profiles/useRelationships';
 
 export interface QuoteSource {
   conversationId: string;
@@ -52,7 +52,8 @@ export function useQuote({ conversationId, messageId, loadedMessage }: QuoteSour
   // A recycled row still holds the result for its previous message.
   const result = lastResult?.messageId === messageId ? lastResult : undefined;
   const original = loadedMessage ?? result?.message;
-  const isHidden = useIsBlocked(original?.senderId);
+  const isHidden =
+    useUnblockedItems(original ? [original] : [], 'senderId').length === 0 && !!original;
 
   function describeMissingOriginal(): string {
     if (isHidden) return t('conversations.list.hiddenMessage');

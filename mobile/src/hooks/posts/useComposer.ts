@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { getSharedGroupIds } from '@streamside/domain/groups/group';
 import type { PostKind } from '@streamside/domain/posts/post';
 import { findPublishError } from '@streamside/domain/posts/postContent';
 
 import { playLightHaptic } from '@/platform/haptics';
+import { showNotice } from '@/stores/overlayStore';
 import { createComposer, type Composer } from '@/stores/posts/composerStore';
 import type { ComposerParams } from '@/types/routes';
 
@@ -13,6 +16,7 @@ import { useSession } from '../core/appContexts';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
 import { useFlushOnExit } from '../core/useFlushOnExit';
+import { useRestriction } from '../moderation/useRestriction';
 
 /** Creates the composer of the current screen, and saves it on backgrounding and on close. */
 export function useComposer(kind: PostKind, params: ComposerParams = {}): Composer {
@@ -28,6 +32,8 @@ export function useComposer(kind: PostKind, params: ComposerParams = {}): Compos
 /** Returns the function that posts or saves the composer's content. It never waits for the network. */
 export function usePublish(composer: Composer): () => Promise<void> {
   const navigation = useAppNavigation();
+  const { t } = useTranslation();
+  const { suspensionReason } = useRestriction();
   const hasUnsavedEdit = useStore(
     composer.state,
     ({ editedPost, hasChanges }) => editedPost !== null && hasChanges,
@@ -35,7 +41,11 @@ export function usePublish(composer: Composer): () => Promise<void> {
   const allowLeaving = useDiscardGuard(hasUnsavedEdit, composer.discardEdit);
 
   return async () => {
-    const isValid = findPublishError(composer.state.getState().content) === null;
+    const { content } = composer.state.getState();
+    if (suspensionReason !== null && getSharedGroupIds(content.targetGroupIds).length > 0) {
+      return showNotice(t('restrictions.suspension.title'), t('restrictions.suspension.posts'));
+    }
+    const isValid = findPublishError(content) === null;
     for (const confirmChange of isValid ? listEditConfirmations(composer) : []) {
       if (!(await confirmChange())) return;
     }

@@ -16,6 +16,7 @@ import { useFolloweeIds } from './useRelationships';
 import { useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
 import { useLiveList, type LiveList } from '../core/useLiveList';
+import { describeRestriction } from '../moderation/describeRestriction';
 
 const FOLLOWER_PAGE_SIZE = 30;
 
@@ -55,7 +56,7 @@ export function useFollow(userId: string): FollowState {
     } catch (error) {
       if (!isPermissionDenied(error)) throw error;
       // The rules refuse a deleted user and a blocking one alike.
-      showToast(t('errors.reasons.userUnavailable'));
+      showToast(describeRestriction(session, error) ?? t('errors.reasons.userUnavailable'));
     }
   });
 
