@@ -1,17 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { Platform, TurboModuleRegistry } from 'react-native';
 
 import { openSettings, renderAppWithAlerts, writePrefs } from '../support/alertFixtures';
 import { readDocument, readDocuments, where } from '../support/database';
 import { createTestUser } from '../support/fixtures';
-import { setAppState } from '../support/nativeState';
+import { nativeState, setAppState } from '../support/nativeState';
 import { enterText, pressButton, pressTab } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
 // Both libraries run as they do on a phone. Only their native modules are replaced.
 jest.unmock('@react-native-community/datetimepicker');
 jest.unmock('expo-localization');
+jest.mock(
+  'expo-localization/build/ExpoLocalization',
+  () => require('../support/nativeState').localizationMock,
+);
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
   const picker = { open: jest.fn(), dismiss: jest.fn() };
@@ -20,16 +23,11 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   return { ...registry, getEnforcing };
 });
 
-const localization = requireNativeModule('ExpoLocalization');
 const androidPicker = TurboModuleRegistry.getEnforcing<{ open: jest.Mock }>('RNCTimePicker');
-
-function setTimezone(timeZone: string) {
-  localization.getCalendars.mockReturnValue([{ timeZone }]);
-}
 
 function travelTo(timeZone: string) {
   setAppState('background');
-  setTimezone(timeZone);
+  nativeState.timezone = timeZone;
   setAppState('active');
 }
 
@@ -48,8 +46,7 @@ async function pickTime(buttonName: RegExp, time: string): Promise<number> {
 }
 
 async function launchInLondon() {
-  localization.getLocales.mockReturnValue([{ languageCode: 'en' }]);
-  setTimezone('Europe/London');
+  nativeState.timezone = 'Europe/London';
   const user = await createTestUser();
   await writePrefs(user, { meditationReminder: true });
   return { ...(await renderAppWithAlerts(user)), ...user };
@@ -85,7 +82,7 @@ describe('after the timezone changes while the app runs', () => {
     const { userId } = await launchInLondon();
     travelTo('Asia/Seoul');
     await pressTab('Journal');
-    await pressTab(/^Sermon/);
+    await pressTab('Sermon notes');
     await pressButton('New note');
 
     await pickTime(/^\w{3}, \w{3} \d+$/, '2026-12-25T00:00+09:00');

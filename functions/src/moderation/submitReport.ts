@@ -1,6 +1,5 @@
 import { error as logError } from 'firebase-functions/logger';
 import { defineString, projectID } from 'firebase-functions/params';
-import { HttpsError } from 'firebase-functions/v2/https';
 
 import type { ReportInput } from '@streamside/domain/moderation/moderationCallables';
 
@@ -38,9 +37,7 @@ export async function submitReport(caller: Caller, input: ReportInput): Promise<
   try {
     await sendEmail({ to: supportEmail.value(), ...message });
   } catch (error) {
+    // The report is stored and its leaders are told, so it has succeeded. The operator lists it.
     logError('sendEmail failed in reportContent', error);
-    await reservation.release();
-    // Not `emailSendFailed`, whose text asks the user to check an address that they typed.
-    throw new HttpsError('unavailable', 'the SMTP server did not accept the report');
   }
 }

@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/layout';
 import { useMessageActions } from '@/hooks/conversations/useMessageActions';
 import { useSession } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { copyText } from '@/hooks/core/menuActions';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 import { formatDate } from '@/i18n/dateText';
 import type { ThreadStore } from '@/stores/conversations/threadStore';
@@ -137,12 +138,14 @@ export const MessageRow = memo(function MessageRow({
           <AppText variant="caption" weight="semibold" color="danger">
             {t('conversations.message.refused')}
           </AppText>
-          <Button
-            label={t('common.retry')}
-            variant="outline"
-            size="small"
-            onPress={actions.retrySend}
-          />
+          {message.body !== '' && (
+            <Button
+              label={t('common.copy')}
+              variant="outline"
+              size="small"
+              onPress={() => copyText(message.body)}
+            />
+          )}
           <Button
             label={t('common.delete')}
             variant="danger"

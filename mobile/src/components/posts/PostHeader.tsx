@@ -34,7 +34,10 @@ export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolea
   const audienceLabel = useAudienceLabel(post.targetGroupIds);
   const queuedState = useQueuedState(post.id);
   const topic = getPostTopic(post);
-  const time = useRelativeTime(Math.min(post.createdAt, post.publishedAt ?? Infinity));
+  const time = useRelativeTime(
+    Math.min(post.createdAt, post.publishedAt ?? Infinity),
+    post.localDate,
+  );
   const status = queuedState ? t(`posts.queued.${queuedState}`) : time;
   const hasSeveralGroups = post.targetGroupIds.length > 1;
   const details = hasSeveralGroups ? status : `${audienceLabel} · ${status}`;

@@ -4,6 +4,7 @@ import { Pressable, Text, View } from 'react-native';
 import type { Post } from '@streamside/domain/posts/post';
 import { findPreviewPart } from '@streamside/domain/posts/postContent';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
+import { removeBlankLines } from '@streamside/domain/text/preview';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
@@ -50,8 +51,11 @@ export const PostRow = memo(function PostRow({ post, isNew }: PostRowProps): Rea
         )}
         {post.rhema !== '' && (
           <Text
-            {...getTextProps(theme, { variant: 'scripture', children: post.rhema })}
-            numberOfLines={2}
+            {...getTextProps(theme, {
+              variant: 'scripture',
+              numberOfLines: 2,
+              children: post.rhema,
+            })}
           />
         )}
         {part && (
@@ -62,7 +66,7 @@ export const PostRow = memo(function PostRow({ post, isNew }: PostRowProps): Rea
             <Text
               {...getTextProps(theme, { ...LABEL_TEXT, variant: 'secondary' })}
             >{`${t(`posts.parts.${part}`)} `}</Text>
-            <Text>{post[part]}</Text>
+            <Text>{removeBlankLines(post[part])}</Text>
           </Text>
         )}
         {post.body !== '' && <AppText numberOfLines={4}>{post.body}</AppText>}

@@ -13,7 +13,7 @@ interface MessageActions {
   canReply: boolean;
   startReply(): void;
   openMenu(): void;
-  retrySend(): void;
+
   confirmDeletion(): void;
 }
 
@@ -60,7 +60,7 @@ export function useMessageActions(
     canReply,
     startReply,
     openMenu,
-    retrySend: () => messages.queue.retryWrite(message.id),
+
     confirmDeletion: deleteAction.onPress,
   };
 }

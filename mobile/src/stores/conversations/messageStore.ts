@@ -34,12 +34,12 @@ import { createReservedPhoto } from './queuedPhotos';
 import { createReadMarkStore, type ReadMarkStore } from './readMarkStore';
 import { createSummaryStore, type SummaryStore } from './summaryStore';
 import { createUnreadCountStore } from './unreadCountStore';
+import { createUnsendableTexts } from './unsendableTexts';
 import type { UserDocumentStore } from '../accounts/userDocumentStore';
 import type { LiveQuery } from '../core/liveQueries';
 import { createRecordStore, type RecordStore } from '../core/recordStore';
 import { getSessionQuery, type StoreContext } from '../core/storeContext';
 import type { WriteQueue } from '../core/writeQueue';
-import { showNotice } from '../overlayStore';
 
 interface MessageStoreSources {
   settings: UserDocumentStore<UserSettings>;
@@ -79,10 +79,11 @@ export async function createMessageStore(
     z.array(conversationSchema),
     listenToConversations,
   );
-  const [replyTargets, confirmed, readMarks] = await Promise.all([
+  const [replyTargets, confirmed, readMarks, unsendableTexts] = await Promise.all([
     createRecordStore(context, 'data', 'reply-targets', z.string()),
     createRecordStore(context, 'cache', 'own-messages', z.array(messageSchema)),
     createReadMarkStore(context),
+    createUnsendableTexts(context),
   ]);
   const [queue, unreadCounts] = await Promise.all([
     createMessageWriteQueue(context, confirmed),
@@ -112,7 +113,7 @@ export async function createMessageStore(
     });
   }
 
-  /** Evicts a conversation from local storage. Text that can no longer be sent is shown once more. */
+  /** Evicts a conversation from local storage. Text that can no longer be sent is offered to copy. */
   function evictConversation(conversationId: string): void {
     const writes = queue.state.getState();
     const unsentBodies = getUnsentMessages(writes, conversationId).map(
@@ -120,9 +121,7 @@ export async function createMessageStore(
     );
     const inputText = unsentTexts.getRecord(conversationId)?.trim();
     if (inputText) unsentBodies.push(inputText);
-    if (unsentBodies.length > 0) {
-      showNotice(i18n.t('conversations.message.lostAccessTitle'), unsentBodies.join('\n'));
-    }
+    if (unsentBodies.length > 0) unsendableTexts.addText(unsentBodies.join('\n'));
     for (const { documentId } of getConversationWrites(writes, conversationId)) {
       queue.removeWrite(documentId);
     }
@@ -189,6 +188,7 @@ export async function createMessageStore(
     start() {
       const unsubscribes = [conversations.start(), readMarks.start()];
       void unreadCounts.updateCounts();
+      unsendableTexts.offerTexts();
       return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
     },
   };

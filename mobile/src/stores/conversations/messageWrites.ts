@@ -101,7 +101,7 @@ export async function createMessageWriteQueue(
     }
   }
 
-  // A refused message stays in the queue, where the thread shows it with Retry and Delete.
+  // A refused message stays in the queue, where the thread shows it with Copy and Delete.
   function handleRefusal({ documentId, payload }: QueuedWrite<MessageWrite>): void {
     if (payload.message.erasedAt === null) {
       return showToast(i18n.t('conversations.message.refusedToast'));
