@@ -6,6 +6,8 @@ import { seedAccounts, seedGroups } from './seedMembers';
 import { seedNotes } from './seedNotes';
 import { seedPhotos } from './seedPhotos';
 import { seedPosts } from './seedPosts';
+import { seedPrayers } from './seedPrayers';
+import { seedReadStates } from './seedReadStates';
 import { seedRelationships } from './seedRelationships';
 import { seedReports } from './seedReports';
 import { seedSchedules } from './seedSchedules';
@@ -27,6 +29,8 @@ const SEED_STEPS: Record<string, SeedStep> = {
   seedSchedules,
   seedHighlights,
   seedReports,
+  seedPrayers,
+  seedReadStates,
 };
 
 /** Runs each step once for each community. */
