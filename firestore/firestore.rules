@@ -343,7 +343,7 @@ service cloud.firestore {
         return hasValidPassage(post)
           && isText(post.rhema, 5000) && isText(post.observation, 5000)
           && isText(post.interpretation, 5000) && isText(post.application, 5000)
-          && post.category == null && post.body == '' && post.photos == []
+          && post.category == null && post.body == ''
           && (post.status == 'draft'
             || (post.passageRef != null && joinMeditationParts(post).trim().size() > 0));
       }
@@ -352,7 +352,6 @@ service cloud.firestore {
         return post.kind == 'life'
           && post.category in ['grace', 'thanks', 'prayer']
           && isText(post.body, 5000)
-          && hasValidPhotos(post.photos, 'posts/' + postId)
           && post.passageRef == null && post.passageLocale == null
           && joinMeditationParts(post) == ''
           && (post.status == 'draft' || post.body.trim().size() > 0 || post.photos.size() > 0);
@@ -360,6 +359,7 @@ service cloud.firestore {
 
       function hasValidContent(post) {
         return (post.kind == 'meditation' ? isValidMeditation(post) : isValidLifePost(post))
+          && hasValidPhotos(post.photos, 'posts/' + postId)
           && (post.answeredAt == null || (post.answeredAt is timestamp && post.category == 'prayer'))
           && isText(post.answerNote, 1000)
           && post.get('isArchived', false) is bool

@@ -81,14 +81,14 @@ describe('creating a post', () => {
     expect(await findAllowedRoles(createPost({}))).toEqual(['owner']);
   });
 
-  it('allows five photos', async () => {
+  it.each(['life', 'meditation'])('allows five photos on a %s post', async (kind) => {
     const photos = [1, 2, 3, 4, 5].map((number) => ({
       key: `${POST_PATH}/photos/${number}`,
       width: 1,
       height: 1,
       brightness: 0,
     }));
-    expect(await isAllowed('owner', createPost({ kind: 'life', photos }))).toBe(true);
+    expect(await isAllowed('owner', createPost({ kind, photos }))).toBe(true);
   });
 
   it('allows an incomplete draft for any target', async () => {
@@ -103,6 +103,10 @@ describe('creating a post', () => {
     ['the personal space with a group', { targetGroupIds: ['personal_owner', GROUP_ID] }],
     ['no passage', { passageRef: null }],
     ['only whitespace', { rhema: ' \n ' }],
+    [
+      'a meditation with a photo and no part',
+      { rhema: '', photos: [{ key: `${POST_PATH}/photos/1`, width: 1, height: 1, brightness: 0 }] },
+    ],
     ['an empty life post', { kind: 'life', body: '' }],
     ['a forged comment count', { commentCount: 9 }],
     ['forged reactions', { reactionUserIds: { amen: ['member'] } }],

@@ -1,10 +1,11 @@
+import { isInPeriod, type Period } from './period';
 import type { SermonNote } from './sermonNote';
 import type { Comment } from '../comments/comment';
 import type { Photo } from '../photos/photo';
 import type { Post } from '../posts/post';
 import type { Records } from '../records';
 
-export const EXPORT_FORMATS = ['markdown', 'json', 'zip'] as const;
+export const EXPORT_FORMATS = ['pdf', 'markdown', 'json', 'zip'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 /** A part of the user's writing that could not be read in full. */
@@ -35,7 +36,7 @@ export interface JournalExport {
   omissions: Omission[];
 }
 
-interface ArchivePhoto {
+export interface ArchivePhoto {
   photo: Photo;
   path: string;
 }
@@ -71,4 +72,15 @@ export function groupCommentsByPost({
     commentsByPostId.set(postId, [...(commentsByPostId.get(postId) ?? []), comment]);
   }
   return { commentsByOwnPostId, commentsByOtherPostId };
+}
+
+/** What is printed: the posts and sermon notes of `period`, and no unfinished writing. */
+export function selectPeriod(journal: JournalExport, period: Period): JournalExport {
+  return {
+    ...journal,
+    posts: journal.posts.filter(({ localDate }) => isInPeriod(localDate, period)),
+    notes: journal.notes.filter(({ serviceDate }) => isInPeriod(serviceDate, period)),
+    drafts: [],
+    unsavedEdits: [],
+  };
 }

@@ -88,9 +88,8 @@ export type PublishError =
 /** Returns null when `content` can be published. */
 export function findPublishError(content: PostContent): PublishError | null {
   if (content.kind === 'meditation' && content.passageRef === null) return 'passageMissing';
-  if (!hasWrittenContent(content)) {
-    return content.kind === 'meditation' ? 'meditationEmpty' : 'lifePostEmpty';
-  }
+  if (content.kind === 'meditation' && getPostTexts(content).length === 0) return 'meditationEmpty';
+  if (!hasWrittenContent(content)) return 'lifePostEmpty';
   if (hasOverlongText(trimPostTexts(content))) return 'textTooLong';
   return content.targetGroupIds.length === 0 ? 'targetMissing' : null;
 }

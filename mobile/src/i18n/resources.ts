@@ -8,6 +8,7 @@ import { audience } from './messages/audience';
 import { comments, reactions } from './messages/comments';
 import { common, dates } from './messages/common';
 import { conversations } from './messages/conversations';
+import { entry } from './messages/entry';
 import { errors } from './messages/errors';
 import { groups } from './messages/groups';
 import { journal, notes } from './messages/journal';
@@ -37,6 +38,7 @@ const AREAS = {
   composer,
   conversations,
   dates,
+  entry,
   errors,
   feed,
   groups,

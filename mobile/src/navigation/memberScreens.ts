@@ -15,6 +15,7 @@ import { GroupInviteScreen } from '@/screens/groups/GroupInviteScreen';
 import { GroupSearchScreen } from '@/screens/groups/GroupSearchScreen';
 import { JoinGroupScreen } from '@/screens/groups/JoinGroupScreen';
 import { JoinRequestScreen } from '@/screens/groups/JoinRequestScreen';
+import { DraftsScreen } from '@/screens/journal/DraftsScreen';
 import { ExportScreen } from '@/screens/journal/ExportScreen';
 import { NoteEditorScreen } from '@/screens/journal/NoteEditorScreen';
 import { BlockedUsersScreen } from '@/screens/moderation/BlockedUsersScreen';
@@ -53,6 +54,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   BookEntries: BookEntriesScreen,
   DayDetail: DayDetailScreen,
   DeleteAccount: DeleteAccountScreen,
+  Drafts: DraftsScreen,
   EditProfile: EditProfileScreen,
   Export: ExportScreen,
   Followees: FolloweesScreen,

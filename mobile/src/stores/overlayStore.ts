@@ -30,7 +30,7 @@ export type Dialog =
   | ({ type: 'confirmation'; resolve(isConfirmed: boolean): void } & Confirmation);
 
 interface OverlayState {
-  toast: { message: string } | null;
+  toast: { message: string; action?: MenuAction } | null;
   /** Shown one at a time, in order. */
   dialogs: Dialog[];
 }
@@ -45,8 +45,8 @@ export function closeDialog(dialog: Dialog): void {
   overlayStore.setState(({ dialogs }) => ({ dialogs: dialogs.filter((open) => open !== dialog) }));
 }
 
-export function showToast(message: string): void {
-  overlayStore.setState({ toast: { message } });
+export function showToast(message: string, action?: MenuAction): void {
+  overlayStore.setState({ toast: { message, action } });
 }
 
 export function showMenu(menu: Menu): void {

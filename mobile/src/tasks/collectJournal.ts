@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
 
+import type { Comment } from '@streamside/domain/comments/comment';
 import type { JournalExport, Omission } from '@streamside/domain/journal/journalExport';
 import { compareLatestWrittenFirst } from '@streamside/domain/journal/journalPosts';
 import type { Post } from '@streamside/domain/posts/post';
@@ -7,29 +9,27 @@ import { createRecords } from '@streamside/domain/records';
 
 import { isNetworkError } from '@/services/firebase/errors';
 import { fetchCommentedPosts } from '@/services/journal/commentedPosts';
-import { fetchOwnComments } from '@/services/journal/ownComments';
-import type { Mirror } from '@/stores/core/mirror';
+import type { MirrorStatus } from '@/stores/core/mirror';
 import type { Session } from '@/stores/session';
 
 /** Resolves to whether the mirror now holds everything that the server does. */
-async function syncMirror(
-  mirror: Pick<Mirror<unknown>, 'status' | 'syncRecords'>,
-): Promise<boolean> {
-  if (!onlineManager.isOnline()) return false;
+async function syncMirror(mirror: {
+  status: Pick<StoreApi<Pick<MirrorStatus, 'syncError'>>, 'getState'>;
+  syncRecords(): Promise<void>;
+}): Promise<boolean> {
   await mirror.syncRecords();
-  return mirror.status.getState().syncError === null;
+  return onlineManager.isOnline() && mirror.status.getState().syncError === null;
 }
 
-type OwnComments = Pick<JournalExport, 'comments' | 'commentedPostsById'>;
-
-/** Null when the server cannot be reached: comments are not kept on the device. */
-async function findOwnComments(session: Session): Promise<OwnComments | null> {
-  if (!onlineManager.isOnline()) return null;
+/** Null when the server cannot be reached. */
+async function findCommentedPosts(
+  session: Session,
+  comments: Comment[],
+): Promise<JournalExport['commentedPostsById'] | null> {
+  const { postsById } = session.posts.ownPosts.getState();
+  const otherPostIds = comments.map(({ postId }) => postId).filter((id) => !(id in postsById));
   try {
-    const comments = await fetchOwnComments(session);
-    const { postsById } = session.posts.ownPosts.getState();
-    const otherPostIds = comments.map(({ postId }) => postId).filter((id) => !(id in postsById));
-    return { comments, commentedPostsById: await fetchCommentedPosts(session, otherPostIds) };
+    return await fetchCommentedPosts(session, otherPostIds);
   } catch (error) {
     if (isNetworkError(error)) return null;
     throw error;
@@ -43,15 +43,19 @@ function sortOldestFirst(posts: Post[]): Post[] {
 /** Reads the user's writing, queued changes included, and names what it could not read. */
 export async function collectJournal(session: Session): Promise<JournalExport> {
   const { posts, notes, groups } = session;
-  const [hasAllPosts, hasAllNotes] = await Promise.all([
+  const [hasAllPosts, hasAllNotes, hasAllComments] = await Promise.all([
     syncMirror(posts.mirror),
     syncMirror(notes.mirror),
+    syncMirror(session.comments.mirror),
   ]);
-  const ownComments = await findOwnComments(session);
+  const comments = Object.values(session.comments.mirror.state.getState())
+    .filter(({ deletedAt }) => deletedAt === null)
+    .sort((first, second) => first.createdAt - second.createdAt);
+  const commentedPostsById = await findCommentedPosts(session, comments);
   const omissions: Omission[] = [];
   if (!hasAllPosts) omissions.push('posts');
   if (!hasAllNotes) omissions.push('notes');
-  if (!ownComments) omissions.push('comments');
+  if (!hasAllComments || !commentedPostsById) omissions.push('comments');
 
   const { publishedPosts, drafts } = posts.ownPosts.getState();
   const unsavedEdits = publishedPosts.flatMap((post) => {
@@ -65,8 +69,8 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
     drafts: sortOldestFirst(drafts),
     unsavedEdits: sortOldestFirst(unsavedEdits),
     notes: [...notes.ownNotes.getState()].reverse(),
-    comments: ownComments?.comments ?? [],
-    commentedPostsById: ownComments?.commentedPostsById ?? createRecords(),
+    comments,
+    commentedPostsById: commentedPostsById ?? createRecords(),
     groupNamesById: createRecords(...joinedGroups.map(({ id, name }) => ({ [id]: name }))),
     photoPathsByKey: {},
     omissions,

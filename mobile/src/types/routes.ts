@@ -81,6 +81,7 @@ export type RootStackParamList = {
   Followers: undefined;
   Followees: undefined;
 
+  Drafts: undefined;
   Export: undefined;
   BookCoverage: undefined;
   BookEntries: { bookId: BookId };

@@ -17,6 +17,7 @@ import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useToday } from '@/hooks/core/useClock';
 import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 
+import { DraftsRow } from './DraftsRow';
 import { MemoryCard } from './MemoryCard';
 import { PostEntryList } from './PostEntryList';
 import { WriteButton } from '../posts/WriteButton';
@@ -80,6 +81,7 @@ export function EntriesSection({ filter, onChangeFilter }: EntriesSectionProps):
                 />
               ))}
             </ChipRow>
+            <DraftsRow />
             {memory && <MemoryCard memory={memory} />}
           </View>
         }

@@ -14,6 +14,7 @@ import { IconTile } from '../ui/IconTile';
 import { Touchable } from '../ui/Touchable';
 
 const FORMAT_ICONS: Record<ExportFormat, IconName> = {
+  pdf: 'print',
   markdown: 'document-text',
   json: 'code-slash',
   zip: 'images',

@@ -25,10 +25,17 @@ interface ComposerLayoutProps {
   children: ReactNode;
   /** Holds the Post button while an attachment is being prepared. */
   isBusy?: boolean;
+  /** Stays in view above the audience and the keyboard. */
+  accessory?: ReactNode;
 }
 
 /** What both composers share: the header, the audience, drafts and the reason a post is refused. */
-export function ComposerLayout({ composer, children, isBusy }: ComposerLayoutProps): ReactElement {
+export function ComposerLayout({
+  composer,
+  children,
+  isBusy,
+  accessory,
+}: ComposerLayoutProps): ReactElement {
   const { t } = useTranslation();
   const kind = useStore(composer.state, ({ content }) => content.kind);
   const publishError = useStore(composer.state, (state) => state.publishError);
@@ -61,7 +68,12 @@ export function ComposerLayout({ composer, children, isBusy }: ComposerLayoutPro
         />
       )}
       <KeyboardScrollArea
-        footer={<AudienceBar composer={composer} onOpenPicker={() => setIsPickerOpen(true)} />}
+        footer={
+          <>
+            {accessory}
+            <AudienceBar composer={composer} onOpenPicker={() => setIsPickerOpen(true)} />
+          </>
+        }
       >
         {isCopy && !isEditing && <Notice icon="copy-outline" message={t('composer.copyNotice')} />}
         {children}

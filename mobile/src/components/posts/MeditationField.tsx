@@ -19,15 +19,21 @@ import { Icon } from '../ui/Icon';
 interface MeditationFieldProps {
   composer: Composer;
   part: MeditationPart;
+  onFocus(): void;
 }
 
-export function MeditationField({ composer, part }: MeditationFieldProps): ReactElement {
+export function MeditationField({ composer, part, onFocus }: MeditationFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const text = useStore(composer.state, ({ content }) => content[part]);
   const [isFocused, setIsFocused] = useState(false);
   const isDone = !isFocused && !isBlank(text);
   const label = t(`posts.parts.${part}`);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    onFocus();
+  }
 
   return (
     <View style={styles.row}>
@@ -55,7 +61,7 @@ export function MeditationField({ composer, part }: MeditationFieldProps): React
           placeholder={t(`composer.prompts.${part}`)}
           value={text}
           onChangeText={(nextText) => composer.updateContent({ [part]: nextText })}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, isFocused && styles.focusedInput]}
         />

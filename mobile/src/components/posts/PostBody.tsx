@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MEDITATION_PARTS, type Post } from '@streamside/domain/posts/post';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { SPACING } from '@/constants/layout';
 
 import { PostHeader } from './PostHeader';
 import { PrayerAnswer } from './PrayerAnswer';
+import { EntryHeader } from '../journal/EntryHeader';
+import { RhemaQuote } from '../journal/RhemaQuote';
 import { PostPhotoGallery } from '../photos/PostPhotoGallery';
 import { PassagePanel } from '../scripture/PassagePanel';
 import { AppText } from '../ui/AppText';
@@ -16,13 +19,19 @@ import { LinkedText } from '../ui/LinkedText';
 /** The whole post, as Post Detail shows it above the reactions and comments. */
 export function PostBody({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
+  const isPrivate = isPrivatePost(post);
+  const parts = MEDITATION_PARTS.filter(
+    (part) => post[part] !== '' && !(isPrivate && part === 'rhema'),
+  );
   return (
     <View style={styles.body}>
-      <PostHeader post={post} />
+      {' '}
+      {isPrivate ? <EntryHeader post={post} /> : <PostHeader post={post} />}
       {post.passageRef && (
         <PassagePanel passageRef={post.passageRef} passageLocale={post.passageLocale ?? 'en'} />
       )}
-      {MEDITATION_PARTS.filter((part) => post[part] !== '').map((part) => (
+      {isPrivate && post.rhema !== '' && <RhemaQuote rhema={post.rhema} />}
+      {parts.map((part) => (
         <View key={part} style={styles.part}>
           <AppText role="heading" variant="caption" weight="semibold" color="accent">
             {t(`posts.parts.${part}`)}

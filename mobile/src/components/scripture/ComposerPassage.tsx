@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
@@ -10,9 +9,9 @@ import { SIZE, SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
 import type { Composer } from '@/stores/posts/composerStore';
 
-import { PassageRow } from './PassageRow';
 import { PassageSelector } from './PassageSelector';
 import { QuotableText } from './QuotableText';
+import { ReadingQuestion } from './ReadingQuestion';
 import { TodayPassageButton } from './TodayPassageButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -46,14 +45,13 @@ function PassageHeader({ passageRef, onOpenSelector, onSelect }: HeaderProps): R
   );
 }
 
-/** The passage above the four parts. It shrinks to one line while the keyboard is open. */
+/** The passage above the four parts.  */
 export function ComposerPassage({ composer }: { composer: Composer }): ReactElement {
   const locale = useLocale();
   const passageRef = useStore(composer.state, ({ content }) => content.passageRef);
   const passageLocale = useStore(composer.state, ({ content }) => content.passageLocale ?? locale);
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
   const [isSelectorOpen, setIsSelectorOpen] = useState(false);
-  const isCollapsed = passageRef !== null && isKeyboardVisible && !isSelectorOpen;
 
   function selectPassage(nextRef: string): void {
     composer.updateContent({ passageRef: nextRef, passageLocale: locale });
@@ -61,28 +59,20 @@ export function ComposerPassage({ composer }: { composer: Composer }): ReactElem
 
   return (
     <Card style={styles.card}>
-      {isCollapsed ? (
-        <PassageRow
-          passageRef={passageRef}
-          isExpanded={false}
-          onPress={() => void KeyboardController.dismiss()}
-        />
-      ) : (
-        <PassageHeader
-          passageRef={passageRef}
-          onOpenSelector={() => setIsSelectorOpen(true)}
-          onSelect={selectPassage}
-        />
-      )}
+      <PassageHeader
+        passageRef={passageRef}
+        onOpenSelector={() => setIsSelectorOpen(true)}
+        onSelect={selectPassage}
+      />
       {passageRef && (
-        // Hidden, not unmounted, so that "Show all" still holds when the keyboard closes.
-        <View style={[styles.text, isCollapsed && styles.hidden]}>
+        <View style={styles.text}>
           <QuotableText
             key={passageRef}
             composer={composer}
             passageRef={passageRef}
             passageLocale={passageLocale}
           />
+          <ReadingQuestion passageRef={passageRef} />
         </View>
       )}
       <PassageSelector
@@ -115,5 +105,4 @@ const styles = StyleSheet.create({
   },
   referenceLabel: { flexShrink: 1 },
   text: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  hidden: { display: 'none' },
 });

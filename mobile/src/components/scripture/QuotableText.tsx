@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { formatCredit, type PassageVerse } from '@streamside/domain/scripture/scriptureText';
-import { hasQuote, toggleQuote } from '@streamside/domain/scripture/verseQuotes';
+import { formatQuote, hasQuote, toggleQuote } from '@streamside/domain/scripture/verseQuotes';
 
 import { SIZE, SPACING } from '@/constants/layout';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
@@ -27,14 +27,15 @@ export function QuotableText({
   composer,
   passageRef,
   passageLocale,
-}: PassageTextProps & { composer: Composer }): ReactElement {
+  isCollapsible = true,
+}: PassageTextProps & { composer: Composer; isCollapsible?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { text, error, retry } = usePassageText(passageRef, passageLocale);
   const quotedVerses = useStore(
     composer.state,
     useShallow(({ content }) =>
-      text?.verses.filter((verse) => hasQuote(content.rhema, verse.text)),
+      text?.verses.filter((verse) => hasQuote(content.rhema, formatQuote(verse))),
     ),
   );
   if (!text) return <PendingText isMissing={text === null} error={error} onRetry={retry} />;
@@ -42,11 +43,11 @@ export function QuotableText({
   function handlePressVerse(verse: PassageVerse): void {
     playLightHaptic();
     const { rhema } = composer.state.getState().content;
-    composer.updateContent({ rhema: toggleQuote(rhema, verse.text) });
+    composer.updateContent({ rhema: toggleQuote(rhema, formatQuote(verse)) });
   }
 
   const textLength = text.verses.reduce((sum, verse) => sum + verse.text.length, 0);
-  const isLong = textLength > COLLAPSED_LENGTHS[text.translation.locale];
+  const isLong = isCollapsible && textLength > COLLAPSED_LENGTHS[text.translation.locale];
   return (
     <View>
       <VerseText

@@ -9,8 +9,12 @@ import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { overlayStore } from '@/stores/overlayStore';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 
 const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+
+const hideToast = (): void => overlayStore.setState({ toast: null });
 
 /** Under the header, where neither the keyboard nor the floating button covers it. */
 export function ToastHost(): ReactElement {
@@ -21,17 +25,44 @@ export function ToastHost(): ReactElement {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => overlayStore.setState({ toast: null }), TOAST_DURATION_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
+
+  function handleAction(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
 
   return (
     <View style={[styles.container, { top: top + SIZE.header + SPACING.xs }]}>
       {toast && (
-        <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.toast}>
-          <AppText variant="secondary" weight="semibold" color="onInverse" isCentered>
+        <Animated.View
+          entering={FadeIn}
+          exiting={FadeOut}
+          style={[styles.toast, !toast.action && styles.inert]}
+        >
+          <AppText
+            variant="secondary"
+            weight="semibold"
+            color="onInverse"
+            isCentered
+            style={styles.message}
+          >
             {toast.message}
           </AppText>
+          {toast.action && (
+            <Button
+              label={toast.action.label}
+              icon={toast.action.icon}
+              variant="outline"
+              size="small"
+              onPress={handleAction}
+            />
+          )}
         </Animated.View>
       )}
     </View>
@@ -44,9 +75,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: SCREEN_GUTTER,
     right: SCREEN_GUTTER,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  message: { flexShrink: 1 },
+  inert: { pointerEvents: 'none' },
   toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.sheet,

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExportFormat, Omission } from '@streamside/domain/journal/journalExport';
+import type { Period } from '@streamside/domain/journal/period';
 
 import { requestConfirmation } from '@/stores/overlayStore';
 import { createExportFile, type PhotoProgress } from '@/tasks/exportFile';
@@ -9,7 +10,7 @@ import { createExportFile, type PhotoProgress } from '@/tasks/exportFile';
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
 
-interface Export extends Action<[ExportFormat]> {
+interface Export extends Action<[ExportFormat, Period]> {
   /** Null except while photos are being added. */
   photoProgress: PhotoProgress | null;
 }
@@ -30,10 +31,11 @@ export function useExport(): Export {
     });
   }
 
-  async function shareExport(format: ExportFormat): Promise<void> {
+  async function shareExport(format: ExportFormat, period: Period): Promise<void> {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     const { uri, mimeType, omissions } = await createExportFile(session, format, {
+      period,
       signal,
       onProgress: setPhotoProgress,
     }).finally(() => setPhotoProgress(null));

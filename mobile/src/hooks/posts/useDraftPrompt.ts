@@ -1,11 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Post } from '@streamside/domain/posts/post';
 import { hasWrittenContent } from '@streamside/domain/posts/postContent';
 
-import { confirmDestructiveAction } from '@/stores/overlayStore';
 import type { Composer } from '@/stores/posts/composerStore';
 
 import { getComposerRoute } from './composerRoute';
@@ -17,13 +15,12 @@ interface DraftPrompt {
   isOpen: boolean;
   drafts: Post[];
   resumeDraft(draft: Post): void;
-  confirmDiscard(draft: Post): Promise<void>;
+
   dismiss(): void;
 }
 
 /** Offers the user's drafts, from any of their devices, until they start to write. */
 export function useDraftPrompt(composer: Composer): DraftPrompt {
-  const { t } = useTranslation();
   const { posts } = useSession();
   const [isDismissed, setIsDismissed] = useState(false);
   const kind = useStore(composer.state, ({ content }) => content.kind);
@@ -49,13 +46,5 @@ export function useDraftPrompt(composer: Composer): DraftPrompt {
     drafts,
     resumeDraft: composer.resumeDraft,
     dismiss: () => setIsDismissed(true),
-    async confirmDiscard(draft) {
-      const isConfirmed = await confirmDestructiveAction(
-        t('composer.drafts.discardTitle'),
-        t('composer.drafts.discardMessage'),
-        t('common.discard'),
-      );
-      if (isConfirmed) posts.deletePost(draft);
-    },
   };
 }

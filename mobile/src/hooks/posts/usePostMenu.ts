@@ -4,11 +4,12 @@ import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { showMenu, type MenuAction } from '@/stores/overlayStore';
+import { createShareAction, formatPostText } from '@/stores/posts/postSharing';
 
 import { getComposerRoute } from './composerRoute';
 import { confirmMakePrivate } from './postConfirmations';
 import { useSession } from '../core/appContexts';
-import { createDeleteAction } from '../core/menuActions';
+import { createCopyAction, createDeleteAction } from '../core/menuActions';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useSharedGroups } from '../groups/useMyGroups';
 import { useModerationActions } from '../moderation/useModerationActions';
@@ -17,7 +18,8 @@ import { useModerationActions } from '../moderation/useModerationActions';
 export function usePostMenu(): (post: Post) => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { userId, posts } = useSession();
+  const session = useSession();
+  const { userId, posts } = session;
   const hasGroups = (useSharedGroups() ?? []).length > 0;
   const moderationActions = useModerationActions();
 
@@ -33,6 +35,8 @@ export function usePostMenu(): (post: Post) => void {
   function getAuthorActions(post: Post): (MenuAction | false)[] {
     if (posts.ownPosts.getState().pendingChanges.get(post.id)?.type === 'delete') return [];
     const composerRoute = getComposerRoute(post.kind);
+    const shareAction = createShareAction(session, post);
+    const copyAction = { ...createCopyAction(formatPostText(post)), label: t('entry.copyText') };
     return [
       {
         label: t('common.edit'),
@@ -44,6 +48,7 @@ export function usePostMenu(): (post: Post) => void {
         icon: 'people-outline',
         onPress: () => navigation.navigate(composerRoute, { sourcePostId: post.id }),
       },
+      ...(shareAction ? [copyAction, shareAction] : []),
       !isPrivatePost(post) && {
         label: t('posts.makePrivate.action'),
         icon: 'lock-closed-outline',

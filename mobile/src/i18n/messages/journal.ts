@@ -58,11 +58,12 @@ export const journal = defineMessages(
         'A copy of your posts, drafts, sermon notes and comments, to keep wherever you like.',
       action: 'Export',
       format: 'Format',
-      formats: { markdown: 'Markdown', json: 'JSON', zip: 'ZIP with photos' },
+      formats: { pdf: 'PDF', markdown: 'Markdown', json: 'JSON', zip: 'ZIP with photos' },
       formatHints: {
-        markdown: 'One document that’s easy to read and print.',
+        pdf: 'A book to print, with your photos.',
+        markdown: 'Everything as one text document.',
         json: 'Structured data, for moving to another app.',
-        zip: 'Both files, with every photo from your posts.',
+        zip: 'Markdown and JSON, with every photo from your posts.',
       },
       sections: {
         posts: 'Posts',
@@ -78,7 +79,7 @@ export const journal = defineMessages(
       omissions: {
         posts: 'Posts written on another phone may be missing.',
         notes: 'Sermon notes written on another phone may be missing.',
-        comments: 'Your comments are missing.',
+        comments: 'Some of your comments may be missing.',
         photos: 'Some photos are missing.',
       },
       document: {
@@ -145,11 +146,12 @@ export const journal = defineMessages(
       message: '내가 쓴 글, 임시 저장 글, 설교 노트, 댓글을 파일로 간직할 수 있어요.',
       action: '내보내기',
       format: '파일 형식',
-      formats: { markdown: '마크다운', json: 'JSON', zip: '사진을 포함한 ZIP' },
+      formats: { pdf: 'PDF', markdown: '마크다운', json: 'JSON', zip: '사진을 포함한 ZIP' },
       formatHints: {
-        markdown: '읽고 인쇄하기 좋은 문서 하나로 만들어요.',
+        pdf: '사진과 함께 책처럼 인쇄할 수 있어요.',
+        markdown: '모든 기록을 텍스트 문서 하나에 담아요.',
         json: '다른 앱으로 옮기기 좋은 데이터예요.',
-        zip: '두 파일과 글에 올린 사진을 모두 담아요.',
+        zip: '마크다운, JSON과 글에 올린 사진을 모두 담아요.',
       },
       sections: {
         posts: '글',
@@ -165,7 +167,7 @@ export const journal = defineMessages(
       omissions: {
         posts: '다른 휴대폰에서 쓴 글이 빠졌을 수 있어요.',
         notes: '다른 휴대폰에서 쓴 설교 노트가 빠졌을 수 있어요.',
-        comments: '댓글이 빠져 있어요.',
+        comments: '일부 댓글이 빠졌을 수 있어요.',
         photos: '일부 사진이 빠져 있어요.',
       },
       document: {

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
+import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { PostWithComments } from '@/components/comments/PostWithComments';
 import { UnsentCommentNotice } from '@/components/comments/UnsentCommentNotice';
+import { EntryPage } from '@/components/journal/EntryPage';
 import { RestrictionBanner } from '@/components/moderation/RestrictionBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
@@ -29,20 +31,32 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
   const post = isHidden ? undefined : loadedPost;
   const openPostMenu = usePostMenu();
 
+  const menuButton = post && (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('common.more')}
+      onPress={() => openPostMenu(post)}
+    />
+  );
+  const content = post && (
+    <PostWithComments
+      key={postId}
+      post={post}
+      linkedCommentId={commentId}
+      isCommenting={isCommenting}
+      isReview={isReview}
+    />
+  );
+
+  if (post && isPrivatePost(post))
+    return (
+      <EntryPage post={post} menuButton={menuButton}>
+        {content}
+      </EntryPage>
+    );
   return (
     <KeyboardScreen>
-      <StackHeader
-        title={post ? t(`posts.kinds.${post.kind}`) : undefined}
-        trailing={
-          post && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('common.more')}
-              onPress={() => openPostMenu(post)}
-            />
-          )
-        }
-      />
+      <StackHeader title={post ? t(`posts.kinds.${post.kind}`) : undefined} trailing={menuButton} />
       <OfflineBanner />
       <RestrictionBanner />
       {isHidden && (
@@ -67,15 +81,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
           <UnsentCommentNotice postId={postId} />
         </>
       )}
-      {post && (
-        <PostWithComments
-          key={postId}
-          post={post}
-          linkedCommentId={commentId}
-          isCommenting={isCommenting}
-          isReview={isReview}
-        />
-      )}
+      {content}
     </KeyboardScreen>
   );
 }

@@ -1,5 +1,4 @@
 import type { Comment } from '@streamside/domain/comments/comment';
-import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import { isBlank } from '@streamside/domain/fields';
 import { escapeMarkdownBlock, escapeMarkdownLine } from '@streamside/domain/journal/escapeMarkdown';
 import {
@@ -10,11 +9,11 @@ import {
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 import { MEDITATION_PARTS, type Post } from '@streamside/domain/posts/post';
 import { getPostTopic } from '@streamside/domain/posts/postContent';
-import { isPrivatePost } from '@streamside/domain/posts/postTargets';
-import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { formatDate } from '@/i18n/dateText';
-import { getCurrentLocale, i18n } from '@/i18n/i18n';
+import { i18n } from '@/i18n/i18n';
+
+import { formatAudience, formatDay, formatPassage, getOwnCommentLabel } from './exportLabels';
 
 /** Empty strings are dropped, here and in `joinLabels`. */
 function joinBlocks(blocks: string[]): string {
@@ -25,23 +24,8 @@ function joinLabels(labels: string[]): string {
   return escapeMarkdownLine(labels.filter(Boolean).join(' · '));
 }
 
-function formatDay(localDate: string): string {
-  return formatDate(parseLocalDate(localDate), 'weekdayFullDate');
-}
-
-function formatPassage(passageRef: string | null): string {
-  return passageRef ? formatPassageRef(passageRef, getCurrentLocale()) : '';
-}
-
 function formatLabeledText(label: string, text: string): string {
   return joinBlocks([`**${label}**`, escapeMarkdownBlock(text)]);
-}
-
-function formatAudience(post: Post, { groupNamesById }: JournalExport): string {
-  if (isPrivatePost(post)) return i18n.t('common.onlyMe');
-  return post.targetGroupIds
-    .map((groupId) => groupNamesById[groupId] ?? i18n.t('posts.formerGroup'))
-    .join(', ');
 }
 
 function formatAnswer({ answeredAt, answerNote }: Post): string {
@@ -82,9 +66,7 @@ function formatComment({ createdAt, body }: Comment, label: string): string {
 }
 
 function formatEntry(post: Post, comments: Comment[], journal: JournalExport): string {
-  const label = i18n.t(
-    `journal.export.document.${isPrivatePost(post) ? 'followUpNote' : 'comment'}`,
-  );
+  const label = getOwnCommentLabel(post);
   return joinBlocks([
     formatPost(post, journal),
     ...comments.map((comment) => formatComment(comment, label)),

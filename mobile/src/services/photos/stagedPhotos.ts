@@ -104,9 +104,9 @@ export async function stageEditedPhoto(
   return { ...photo, brightness: edit.brightness };
 }
 
-/** The full-size JPEG. Rejects with MediaNotFoundError when it was deleted. */
-export async function readPhotoBytes(context: PhotoContext, photo: Photo): Promise<Uint8Array> {
-  return context.dependencies.fileStore.readBytes(await resolvePhotoUri(context, photo.key));
+/** The JPEG under the variant key `key`. Rejects with MediaNotFoundError when it was deleted. */
+export async function readPhotoBytes(context: PhotoContext, key: string): Promise<Uint8Array> {
+  return context.dependencies.fileStore.readBytes(await resolvePhotoUri(context, key));
 }
 
 /** Deletes every staged file whose key starts with the path `keyPrefix`. It never rejects. */

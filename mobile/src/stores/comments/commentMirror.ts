@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 
 import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
 import type { Records } from '@streamside/domain/records';
@@ -13,14 +13,16 @@ import {
 } from '@/services/comments/changedComments';
 import { SYNC_PAGE_SIZE } from '@/services/firebase/changedRecords';
 
+import type { MirrorStatus } from '../core/mirror';
 import { createRecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 import { createSyncTask } from '../core/syncTask';
 
-/** The device's copy of the user's own comments, so that follow-up notes can be searched offline. */
+/** The device's copy of the user's own comments, for search and export offline. */
 export interface CommentMirror {
   /** Empty until `syncRecords` is first called. */
   state: StoreApi<Records<Comment>>;
+  status: StoreApi<Pick<MirrorStatus, 'syncError'>>;
   /** Loads the stored comments, then reads those that changed since the last sync. */
   syncRecords(): Promise<void>;
   putComment(comment: Comment): void;
@@ -43,6 +45,7 @@ export async function createCommentMirror(context: StoreContext): Promise<Commen
   // An evicted record lies before the cursors, so the sync must start again.
   const isIntact = checkpoint && (await records.countStoredRecords()) >= checkpoint.recordCount;
   const cursors = isIntact ? { ...checkpoint.cursors } : {};
+  const status = createStore<Pick<MirrorStatus, 'syncError'>>(() => ({ syncError: null }));
   let hasUnstoredPage = false;
   let loadPromise: Promise<boolean> | undefined;
 
@@ -62,14 +65,20 @@ export async function createCommentMirror(context: StoreContext): Promise<Commen
     if (page.length === SYNC_PAGE_SIZE) await fetchChanges(field);
   }
 
-  const syncChanges = createSyncTask(context, async () => {
+  async function fetchAllChanges(): Promise<void> {
     for (const field of COMMENT_TIME_FIELDS) await fetchChanges(field);
-  });
+    status.setState({ syncError: null });
+  }
+
+  const syncChanges = createSyncTask(context, fetchAllChanges, (syncError) =>
+    status.setState({ syncError }),
+  );
 
   const putComment = (comment: Comment): void => void records.putRecords({ [comment.id]: comment });
 
   return {
     state: records.state,
+    status,
     putComment,
     async syncRecords() {
       await (loadPromise ??= records.loadRecords());

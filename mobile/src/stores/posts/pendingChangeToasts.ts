@@ -9,7 +9,9 @@ import { i18n } from '@/i18n/i18n';
 import type { OwnPosts } from '@/services/posts/ownPosts';
 import { isChangeStored, type PendingChange } from '@/services/posts/pendingChanges';
 
-import { showToast } from '../overlayStore';
+import { createShareAction } from './postSharing';
+import type { StoreContext } from '../core/storeContext';
+import { showToast, type MenuAction } from '../overlayStore';
 
 function describeStoredChange({ type }: PendingChange, stored: PostRecord | undefined): string {
   const isPrivateEntry = type === 'post' && stored?.status === 'published' && isPrivatePost(stored);
@@ -20,20 +22,26 @@ function describeStoredChange({ type }: PendingChange, stored: PostRecord | unde
 
 /** Says that a change waits when it is queued offline, and that it is done once the server has it. */
 export function announcePendingChanges(
+  context: StoreContext,
   ownPosts: StoreApi<OwnPosts>,
   storedRecords: StoreApi<Records<PostRecord>>,
 ): () => void {
+  function createToastAction(postId: string, type: PendingChange['type']): MenuAction | undefined {
+    const post = ownPosts.getState().postsById[postId];
+    return post && type === 'post' ? createShareAction(context, post) : undefined;
+  }
+
   return ownPosts.subscribe(({ pendingChanges }, { pendingChanges: previousChanges }) => {
     for (const [postId, change] of previousChanges) {
       const stored = storedRecords.getState()[postId];
       if (!pendingChanges.has(postId) && isChangeStored(change, stored)) {
-        showToast(describeStoredChange(change, stored));
+        showToast(describeStoredChange(change, stored), createToastAction(postId, change.type));
       }
     }
     if (onlineManager.isOnline()) return;
     for (const [postId, { type, writeId }] of pendingChanges) {
       if (previousChanges.get(postId)?.writeId === writeId) continue;
-      showToast(i18n.t(`posts.queued.${type}.waiting`));
+      showToast(i18n.t(`posts.queued.${type}.waiting`), createToastAction(postId, type));
     }
   });
 }

@@ -98,7 +98,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
       previous,
     ),
   );
-  context.onDispose(announcePendingChanges(ownPosts, mirror.state));
+  context.onDispose(announcePendingChanges(context, ownPosts, mirror.state));
 
   function getIntendedTargets({ id, targetGroupIds }: Post): string[] {
     if (id in privacyQueue.state.getState()) return [getPersonalSpaceId(context.userId)];
