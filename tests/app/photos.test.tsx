@@ -191,6 +191,15 @@ describe('the photo editor', () => {
     expect((await publishPost()).photos).toMatchObject([{ width: 800, height: 600 }]);
   });
 
+  it('asks before Android’s Back drops an edit', async () => {
+    await launchEditor();
+    await pressButton('Rotate');
+
+    fireEvent(screen.getByText('Rotate'), 'requestClose');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('changes nothing on Cancel', async () => {
     const { publishPost } = await launchEditor();
     await pressButton('Rotate');

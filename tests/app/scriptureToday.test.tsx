@@ -126,6 +126,19 @@ it('shrinks the card once the user has written, without counting a private post'
   expect(screen.queryByRole('button', { name: 'Meditate' })).toBeNull();
 });
 
+it('does not take a copy of an earlier entry for today’s meditation', async () => {
+  const { userId, ...project } = await createProjectWithPassages();
+  await project.writeDocuments({
+    'posts/copy': createPostData(userId, { rhema: 'Copied words', sourcePostId: 'earlier' }),
+  });
+
+  await project.launchApp();
+
+  await screen.findByText('Copied words');
+  await screen.findByText('Psalm 1:1–3');
+  expect(screen.queryByText('You’ve meditated today')).toBeNull();
+});
+
 describe('who shared today', () => {
   it('counts each member once, and only for a meditation of today', async () => {
     const { otherUserIds, groupIds, userId, ...project } = await createProjectWithPassages();

@@ -106,6 +106,33 @@ test('stores a sideways, geotagged photo upright and without its location', asyn
   expect(bytes.includes(LOCATION_MARKER)).toBe(false);
 });
 
+test('puts white behind a transparent image', async ({ app }) => {
+  const userId = await openLifeComposer(app);
+  const pngUri = await app.page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 401, height: 300 });
+    const context = canvas.getContext('2d');
+    context.font = 'bold 96px sans-serif';
+    context.fillText('Amen', 70, 180);
+    context.fillStyle = 'red';
+    context.fillRect(0, 0, 40, 40);
+    return canvas.toDataURL('image/png');
+  });
+  await app.pressButton(app.t('photos.addPhotos'));
+  await app.choosePhotos([Buffer.from(pngUri.split(',')[1], 'base64')]);
+  await app.pressButton(app.t('photos.edit', { number: 1 }));
+  await app.pressButton(app.t('photos.editor.rotate'));
+  // The browser's Escape reaches a modal as Android's Back does.
+  await app.page.keyboard.press('Escape');
+  await app.waitForText(app.t('common.discardChanges'));
+  await app.capture('photo-editor-back');
+  await app.pressButton(app.t('common.discard'));
+
+  const { data } = decode((await publishAndReadPhoto(app, userId)).bytes);
+
+  expect(Math.min(...data.subarray(-4))).toBeGreaterThan(250);
+  expect([data[0] > 240, data[1] < 20, data[2] < 20]).toEqual([true, true, true]);
+});
+
 test('photo post and viewer @main', async ({ app }) => {
   const { t, page } = app;
   await app.open();

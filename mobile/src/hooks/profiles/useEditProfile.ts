@@ -37,10 +37,16 @@ export function useEditProfile(): { form: ProfileForm; submit: Action<[]> } {
     async () => {
       const input = form.validate();
       if (!input) return;
-      await updateProfile(session, input);
+      // Another device may have changed the other field since this form opened.
+      const changes = Object.fromEntries(
+        Object.entries(input).filter(
+          ([name, value]) => value !== initialValues[name as keyof ProfileInput],
+        ),
+      );
+      await updateProfile(session, changes);
       session.queryClient.setQueryData(
         getProfileQuery(session, session.userId).queryKey,
-        (profile) => profile && { ...profile, ...input },
+        (profile) => profile && { ...profile, ...changes },
       );
       showToast(t('profiles.saved'));
       allowLeaving();

@@ -2,6 +2,7 @@ import { notifyManager, type InfiniteData } from '@tanstack/react-query';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import type { Post } from '@streamside/domain/posts/post';
+import { isOriginalMeditation } from '@streamside/domain/posts/postContent';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 import { overlapsAnyPassage } from '@streamside/domain/schedules/readingPassages';
 
@@ -66,7 +67,9 @@ export function useTodaySharing(today: string, todayRefs: string[]): TodaySharin
 
   const allOwnMeditations = findTodayMeditations(ownPosts, today);
   const writtenRefs = todayRefs.filter((todayRef) =>
-    allOwnMeditations.some(({ passageRef }) => overlapsAnyPassage(passageRef, [todayRef])),
+    allOwnMeditations.some(
+      (post) => isOriginalMeditation(post) && overlapsAnyPassage(post.passageRef, [todayRef]),
+    ),
   );
   const passageRefs = writtenRefs.length > 0 ? writtenRefs : todayRefs;
   const isOnPassage = ({ passageRef }: Post): boolean =>
@@ -80,7 +83,7 @@ export function useTodaySharing(today: string, todayRefs: string[]): TodaySharin
     .filter((id) => id !== userId);
   const cursor = pages?.at(-1)?.nextCursor;
   return {
-    hasWritten: ownMeditations.length > 0,
+    hasWritten: ownMeditations.some(isOriginalMeditation),
     passageRefs,
     sharerIds: [...new Set(hasShared ? [userId, ...otherIds] : otherIds)],
     isPartial: cursor ? getDeviceLocalDate(cursor.publishedAt) >= today : pages === undefined,

@@ -39,7 +39,7 @@ export function listenToProfile(
 
 export function updateProfile(
   { firestore, userId }: ServiceContext,
-  input: ProfileInput,
+  input: Partial<ProfileInput>,
 ): Promise<void> {
   return commitTransaction(firestore, (transaction) => {
     transaction.update(doc(firestore, COLLECTIONS.users, userId), input);
