@@ -27,6 +27,17 @@ test('following @main', async ({ app }) => {
   await app.capture('profile');
 });
 
+test('follow lists @main', async ({ app }) => {
+  const { t } = app;
+  await app.open();
+  await app.pressButton(t('common.myProfile'));
+  await app.pressButton(new RegExp(`^${t('profiles.followees')} \\d`));
+  await app.capture('followees');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(new RegExp(`^${t('profiles.followers', { count: 1 })}s? \\d`));
+  await app.capture('followers');
+});
+
 test('followed posts', async ({ app }) => {
   await app.open();
   await app.pressTab(app.t('feed.following'));

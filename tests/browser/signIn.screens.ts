@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { expect } from '@playwright/test';
+
 import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
 
 import { test } from './support/appFixture';
@@ -45,8 +47,13 @@ test('sign-in and profile setup @main', async ({ app }) => {
   await app.firestore.doc(`userSettings/${identity.get('userId')}`).update({ textSize });
   await app.capture('profile-setup');
   await app.pressButton(t('setup.submit'));
-  await app.findControl('button', t('setup.decline')).scrollIntoViewIfNeeded();
+
   await app.capture('profile-setup-invalid');
+
+  await app.enterText(t('setup.name'), 'Hannah');
+  await app.pressButton(t('setup.submit'));
+  await expect(app.findControl('checkbox', t('setup.consentToRecords'))).toBeInViewport();
+  await app.capture('profile-setup-agreements');
 });
 
 test('the last used method', async ({ app }) => {
@@ -58,4 +65,15 @@ test('the last used method', async ({ app }) => {
   await app.page.reload();
   await app.waitForText(t('auth.lastUsed'));
   await app.capture('sign-in-last-used');
+});
+
+test('sign-in on a short screen', async ({ app }) => {
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.open(null);
+  await app.waitForText(app.t('auth.tagline'));
+
+  const tagline = await app.page.getByText(app.t('auth.tagline')).boundingBox();
+  const treetop = await app.page.locator('circle[cx="293"][cy="263"]').boundingBox();
+  expect(tagline.y + tagline.height).toBeLessThanOrEqual(treetop.y);
+  await app.capture('sign-in-short');
 });
