@@ -159,3 +159,30 @@ it('offers the download in place of search, and searches once it is stored', asy
 
   expect(await screen.findByLabelText('Words or a phrase')).toBeOnTheScreen();
 });
+
+it('explains a chapter that has not been imported', async () => {
+  await launchReader('John 3');
+
+  expect(await screen.findByText('This chapter isn’t here yet')).toBeOnTheScreen();
+});
+
+it('returns to a note’s open editor, and opens no second one', async () => {
+  await launchReader('Ruth 1', (userId) => ({
+    'sermonNotes/note': createNoteData(userId, {
+      passageRef: 'Ruth.1.2',
+      passageLocale: 'en',
+      title: 'Famine',
+    }),
+  }));
+  await pressVerse('Ruth 1:2');
+  await pressButton(/^Sermon note, /);
+  await pressButton(/^Read/);
+  await pressButton('Open in the Bible');
+  await pressVerse('Ruth 1:2');
+
+  await pressButton(/^Sermon note, /);
+
+  expect(
+    await screen.findAllByDisplayValue('Famine', { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});

@@ -128,3 +128,39 @@ test('downloading and searching @main', async ({ app }) => {
   await app.waitForText(t('reader.download.removeMessage'));
   await app.capture('reader-download-remove');
 });
+
+test('today’s passage offline, and a translation that is not imported', async ({ app }) => {
+  const { t, page, community } = app;
+  const { locale } = await readTranslation(app);
+  await app.open(await app.createUser());
+  await app.findControl('button', new RegExp(t('scripture.today.title'))).waitFor();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await app.setOffline(true);
+  await app.pressButton(new RegExp(t('scripture.today.title')));
+  await app.waitForText(t('reader.partialChapter'));
+  await app.capture('reader-partial');
+
+  // The seed is shared, so the translation is removed from the device's copy of the manifests.
+  await app.setOffline(false);
+  const findKey = () =>
+    page.evaluate(() =>
+      Object.keys(localStorage).find((key) => key.includes('scriptureManifests')),
+    );
+  await expect.poll(findKey).toBeDefined();
+  await page.evaluate(
+    ([key, removedLocale]) => {
+      const entry = JSON.parse(localStorage.getItem(key));
+      entry.data = entry.data.filter(({ translation }) => translation.locale !== removedLocale);
+      localStorage.setItem(key, JSON.stringify(entry));
+    },
+    [await findKey(), locale],
+  );
+  await page.reload();
+
+  await app.pressButton(t('reader.title'));
+  await goToReference(app, 'Jude 1');
+  await app.capture('reader-fallback');
+  await chooseMenuAction(app, t('reader.translations.menuLabel'));
+  await app.waitForText(t(`reader.translations.missing.${community.locale}`));
+  await app.capture('reader-translation-missing');
+});

@@ -32,11 +32,11 @@ const en = {
     sections: [
       {
         heading: 'What we store',
-        body: 'Streamside is for people aged 14 or older. We store your sign-in address, name, church and photo; your settings and time zone; and what you write and do here: posts, drafts, notes, comments, reactions, messages, follows and attendance. These reveal your religious beliefs, so we ask for your consent separately.',
+        body: 'Streamside is for people aged 14 or older. We store your sign-in address, name, church and photo; your settings and time zone; and what you write and do here: posts, drafts, notes, highlights, comments, reactions, messages, follows and attendance. These reveal your religious beliefs, so we ask for your consent separately.',
       },
       {
         heading: 'Who can see it',
-        body: 'Your personal space, drafts, sermon notes and activity are visible only to you. A shared post and its comments are visible to members of the groups you chose, and a message to the people in its conversation. Other members can see your name, church and photo.',
+        body: 'Your personal space, drafts, sermon notes, highlights and activity are visible only to you. A shared post and its comments are visible to members of the groups you chose, and a message to the people in its conversation. Other members can see your name, church and photo.',
       },
       {
         heading: 'How it is used',
@@ -82,11 +82,11 @@ const ko: typeof en = {
     sections: [
       {
         heading: '보관하는 정보',
-        body: '시냇가는 만 14세 이상만 쓸 수 있어요. 로그인 주소, 이름, 교회, 프로필 사진, 설정과 시간대, 그리고 글, 임시 저장 글, 설교 노트, 댓글, 반응, 메시지, 팔로우, 출석 기록을 보관해요. 종교적 신념이 드러나는 민감정보라서 따로 동의를 받아요.',
+        body: '시냇가는 만 14세 이상만 쓸 수 있어요. 로그인 주소, 이름, 교회, 프로필 사진, 설정과 시간대, 그리고 글, 임시 저장 글, 설교 노트, 형광펜, 댓글, 반응, 메시지, 팔로우, 출석 기록을 보관해요. 종교적 신념이 드러나는 민감정보라서 따로 동의를 받아요.',
       },
       {
         heading: '볼 수 있는 사람',
-        body: '나만의 공간, 임시 저장 글, 설교 노트, 활동 기록은 나만 볼 수 있어요. 나눈 글과 댓글은 내가 고른 그룹의 멤버가, 메시지는 그 대화에 있는 사람이 볼 수 있어요. 이름, 교회, 프로필 사진은 다른 사용자에게 보여요.',
+        body: '나만의 공간, 임시 저장 글, 설교 노트, 형광펜, 활동 기록은 나만 볼 수 있어요. 나눈 글과 댓글은 내가 고른 그룹의 멤버가, 메시지는 그 대화에 있는 사람이 볼 수 있어요. 이름, 교회, 프로필 사진은 다른 사용자에게 보여요.',
       },
       {
         heading: '정보를 쓰는 방법',
@@ -104,13 +104,13 @@ export const policies = { en, ko };
 
 export const DELETION_EFFECTS = {
   en: {
-    records: 'Your posts, drafts, sermon notes, photos and streak are erased.',
+    records: 'Your posts, drafts, sermon notes, highlights, photos and streak are erased.',
     comments: 'Your comments, reactions and messages are erased. Chats show “Deleted user”.',
     groups:
       'A group that only you lead passes to its longest-standing member. One with nobody else is deleted.',
   },
   ko: {
-    records: '내 글, 임시 저장 글, 설교 노트, 사진, 출석 기록이 지워져요.',
+    records: '내 글, 임시 저장 글, 설교 노트, 형광펜, 사진, 출석 기록이 지워져요.',
     comments: '내 댓글, 반응, 메시지가 지워지고 대화에는 ‘탈퇴한 사용자’로 표시돼요.',
     groups:
       '나 혼자 리더인 그룹은 가장 오래된 멤버가 리더가 돼요. 다른 멤버가 없는 그룹은 삭제돼요.',

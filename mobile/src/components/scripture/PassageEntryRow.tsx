@@ -28,8 +28,14 @@ export function PassageEntryRow({ entry }: { entry: PassageEntry }): ReactElemen
   const preview = createExcerpt(entry.preview, null);
 
   function openEntry(): void {
-    if (isNote) navigation.navigate('NoteEditor', { noteId: entry.id });
-    else navigation.navigate('PostDetail', { postId: entry.id });
+    if (!isNote) return navigation.navigate('PostDetail', { postId: entry.id });
+    // With two editors on one note, the older one would later save over the newer one's text.
+    const { routes } = navigation.getState();
+    const editorIndex = routes.findIndex(
+      ({ params }) => params && 'noteId' in params && params.noteId === entry.id,
+    );
+    if (editorIndex === -1) navigation.navigate('NoteEditor', { noteId: entry.id });
+    else navigation.pop(routes.length - 1 - editorIndex);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoteForm } from '@/components/journal/NoteForm';
@@ -9,10 +9,15 @@ import { useSession } from '@/hooks/core/appContexts';
 import { createNoteEditor } from '@/stores/journal/noteEditorStore';
 import type { ScreenProps } from '@/types/routes';
 
-export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
+export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'>): ReactElement {
   const { t } = useTranslation();
   const { notes } = useSession();
   const [editor] = useState(() => createNoteEditor(notes, route.params?.noteId));
+
+  // A new note's route gets its id too, so that the reader can find the open editor.
+  useEffect(() => {
+    if (editor?.isNew) navigation.setParams({ noteId: editor.getNoteId() });
+  }, [editor, navigation]);
 
   return (
     <Screen>
