@@ -16,6 +16,7 @@ describe('Join by invite code', () => {
     await pressButton('Create');
     await enterText('Group name', 'Tuesday QT');
     await pressButton('Create group');
+    await pressButton('Close');
     await pressButton('Group chat');
     await enterText('Send a message', 'Welcome, everyone');
     await pressButton('Send');

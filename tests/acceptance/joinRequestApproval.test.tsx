@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { writeDocuments } from '../support/database';
 import { createTestGroup, createTestUser } from '../support/fixtures';
 import { createChurchName, openTuesdayGroup } from '../support/groupActions';
 import { resetNativeState } from '../support/nativeState';
@@ -10,17 +11,22 @@ describe('Join request approval', () => {
     const [leader, requester] = await Promise.all([createTestUser(), createTestUser('Joseph Oh')]);
     const churchName = createChurchName();
     await createTestGroup(leader, [], { churchName });
+    await writeDocuments({ [`users/${requester.userId}`]: { churchName: 'Hope Church' } });
     const requesterDevice = await renderApp({ user: requester });
     await pressTab('Groups');
     await pressButton('Search');
     await enterText('Church or group name', churchName);
     await pressButton('Request to join Tuesday QT');
+    await enterText(/Introduce yourself/, 'Grace invited me');
+    await pressButton('Send request');
     await screen.findByText(`Requested · ${churchName}`);
     await requesterDevice.terminateApp();
     await resetNativeState();
 
     await renderApp({ user: leader });
     await openTuesdayGroup(/Admin/);
+    await screen.findByText('Grace invited me');
+    await screen.findByText(/^Hope Church · /);
     await pressButton('Approve Joseph Oh');
     await screen.findByText('No one is waiting to join.');
     await pressTab('Members');

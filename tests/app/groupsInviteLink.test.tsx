@@ -1,40 +1,61 @@
 import { screen } from '@testing-library/react-native';
 
-import { createInviteLink } from '@streamside/domain/groups/inviteCode';
-
 import { readDocument } from '../support/database';
 import { createTestEmail, createTestUser } from '../support/fixtures';
 import { createTuesdayGroup } from '../support/groupActions';
-import { pressButton, renderApp } from '../support/renderApp';
+import { openSystemLink } from '../support/nativeState';
+import { enterText, pressButton, renderApp } from '../support/renderApp';
 import { completeProfileSetup, signInWithEmail } from '../support/signUpActions';
 
-const mockLinking = { launchUrl: null, listeners: new Set<(event: { url: string }) => void>() };
+const WEB_LINK = 'https://example.com/join?code=';
+const SCHEME_LINK = 'streamside://join/';
 
-jest.mock('expo-linking', () => ({
-  getLinkingURL: () => mockLinking.launchUrl,
-  clearInitialURL: () => (mockLinking.launchUrl = null),
-  addEventListener(_type, listener) {
-    mockLinking.listeners.add(listener);
-    return { remove: () => mockLinking.listeners.delete(listener) };
-  },
-}));
+const findInvitation = () => screen.findByRole('button', { name: 'Join group' });
 
-function openLink(inviteCode: string) {
-  for (const listener of mockLinking.listeners) listener({ url: createInviteLink(inviteCode) });
-}
+describe.each([WEB_LINK, SCHEME_LINK])('a link that starts with %s', (linkPrefix) => {
+  it('opens the invitation when it launches the app', async () => {
+    const { inviteCode } = await createTuesdayGroup();
+    const device = await renderApp({ user: await createTestUser() });
+    await device.terminateApp();
 
-it('survives a restart, sign-in and profile setup, then joins on confirmation', async () => {
+    openSystemLink(linkPrefix + inviteCode);
+    await device.restart();
+
+    expect(await findInvitation()).toBeOnTheScreen();
+  });
+
+  it('opens the invitation in the running app', async () => {
+    const { inviteCode } = await createTuesdayGroup();
+    await renderApp({ user: await createTestUser() });
+
+    openSystemLink(linkPrefix + inviteCode);
+
+    expect(await findInvitation()).toBeOnTheScreen();
+  });
+});
+
+it('keeps a code that is pasted on the sign-in screen through sign-in and setup', async () => {
   const { inviteCode } = await createTuesdayGroup();
-  mockLinking.launchUrl = createInviteLink(inviteCode);
-  const device = await renderApp();
-  await screen.findByRole('button', { name: 'Continue with email' });
+  await renderApp();
 
-  await device.restart();
+  await pressButton('Have an invitation?');
+  await enterText('Invite code', `초대 코드: ${inviteCode}`);
+  await pressButton('Continue');
   await signInWithEmail(createTestEmail());
   await completeProfileSetup();
-  await pressButton('Join group');
 
-  expect(await screen.findByText('3 members')).toBeOnTheScreen();
+  expect(await findInvitation()).toBeOnTheScreen();
+});
+
+it('opens an unanswered invitation again after a restart', async () => {
+  const { inviteCode } = await createTuesdayGroup();
+  const device = await renderApp({ user: await createTestUser() });
+  openSystemLink(WEB_LINK + inviteCode);
+  await findInvitation();
+
+  await device.restart();
+
+  expect(await findInvitation()).toBeOnTheScreen();
 });
 
 it('joins nothing and does not open again after Not now', async () => {
@@ -43,7 +64,7 @@ it('joins nothing and does not open again after Not now', async () => {
     createTestUser(),
   ]);
   const device = await renderApp({ user });
-  openLink(inviteCode);
+  openSystemLink(WEB_LINK + inviteCode);
 
   await pressButton('Not now');
   await device.restart();
@@ -56,7 +77,7 @@ it('opens the group for a member', async () => {
   const { member, inviteCode } = await createTuesdayGroup();
   await renderApp({ user: member });
 
-  openLink(inviteCode);
+  openSystemLink(WEB_LINK + inviteCode);
 
   expect(await screen.findByRole('button', { name: 'Group chat' })).toBeOnTheScreen();
 });
@@ -64,7 +85,7 @@ it('opens the group for a member', async () => {
 it('says when the code of a link no longer exists', async () => {
   await renderApp({ user: await createTestUser() });
 
-  openLink('AAAAAAAA');
+  openSystemLink(`${WEB_LINK}AAAAAAAA`);
 
   expect(await screen.findByText('Code not found')).toBeOnTheScreen();
 });

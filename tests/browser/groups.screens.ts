@@ -109,6 +109,10 @@ test('invite link', async ({ app }) => {
 
   await app.waitForText(t('groups.join.invited'));
   await app.capture('group-invitation');
+
+  await app.updateDeviceState({ pendingInviteCode: 'AAAAAAAA' });
+  await app.waitForText(t('groups.join.codeOutdated'));
+  await app.capture('group-invitation-outdated');
 });
 
 test('a new group with a long name', async ({ app }) => {

@@ -10,8 +10,10 @@ import { drawLandscape } from '../../dev/seed/drawLandscape';
 import { MEMBER_NAMES, SEED_GROUPS } from '../../dev/seed/members';
 import { seedConversations } from '../../dev/seed/seedConversations';
 import { seedAccounts } from '../../dev/seed/seedMembers';
+import { updateLastMessage } from '../../functions/src/conversations/lastMessage';
 import { writeMembershipChange, writeNewGroup } from '../../functions/src/groups/membershipWrites';
 
+const QUESTIONS = { en: 'We may be two chairs short.', ko: '의자가 두 개 모자랄 것 같아요.' };
 const REPLIES = { en: 'I can bring the folding chairs', ko: '접이식 의자는 제가 가져갈게요' };
 
 /** A group with no invite code or directory entry, so that group search does not find it. */
@@ -45,7 +47,7 @@ async function createCommunity(app: AppDriver) {
 }
 
 /** A new user's only group, whose chat is open. */
-async function openOwnGroupChat(app: AppDriver, messageCount: number) {
+async function openOwnGroupChat(app: AppDriver, messageCount: number, unreadCount = 0) {
   const { firestore, community, t } = app;
   const userId = await app.createUser();
   const groupId = randomUUID();
@@ -53,19 +55,30 @@ async function openOwnGroupChat(app: AppDriver, messageCount: number) {
   await createGroup(app, groupId, name, [userId]);
   const conversationRef = firestore.doc(`conversations/${getGroupConversationId(groupId)}`);
   const startTime = Date.now() - 3_600_000;
-  const addMessage = (index: number) =>
-    conversationRef.collection('messages').add({
-      senderId: getSeedUserId(community, index % 3 === 0 ? 'esther' : 'sujin'),
-      body: `#${index}`,
-      photo: null,
-      sentAt: new Date(startTime + index * 20_000),
-      erasedAt: null,
-    });
+  const getSentAt = (index: number) => new Date(startTime + index * 20_000);
+  const addMessage = (index: number, fields = {}) =>
+    conversationRef
+      .collection('messages')
+      .doc(`message-${index}`)
+      .set({
+        senderId: getSeedUserId(community, index % 3 === 0 ? 'esther' : 'sujin'),
+        body: `#${index}`,
+        photo: null,
+        sentAt: getSentAt(index),
+        erasedAt: null,
+        ...fields,
+      });
   await Promise.all(Array.from({ length: messageCount }, (_, index) => addMessage(index)));
+  await firestore
+    .doc(`readMarks/${conversationRef.id}_${userId}`)
+    .update({ lastReadAt: getSentAt(messageCount - unreadCount - 1) });
   await app.open(userId);
   await app.pressTab(t('common.tabs.Messages'));
-  await app.pressButton(new RegExp(name));
-  return { conversationRef, addMessage };
+  const openThread = () => app.pressButton(new RegExp(name));
+  await openThread();
+  const findBubble = (index: number) =>
+    app.page.getByLabel(new RegExp(`^[^:]+: #${index}$`)).filter({ hasText: /^#/ });
+  return { conversationRef, addMessage, openThread, findBubble };
 }
 
 test('messages @main', async ({ app }) => {
@@ -154,9 +167,9 @@ test('an empty thread, a photo, and lost access', async ({ app }) => {
 
 test('a reader who has scrolled up stays in place', async ({ app }) => {
   const { page, t } = app;
-  const { addMessage } = await openOwnGroupChat(app, 34);
+  const { addMessage, findBubble } = await openOwnGroupChat(app, 34);
   const list = page.getByTestId('message-list');
-  const findBubble = (index: number) => list.getByText(`#${index}`, { exact: true });
+
   await expect(findBubble(33)).toBeInViewport();
   await app.waitForText(MEMBER_NAMES.sujin[app.community.locale]);
   await app.waitForText(MEMBER_NAMES.esther[app.community.locale]);
@@ -186,4 +199,69 @@ test('a reader who has scrolled up stays in place', async ({ app }) => {
 
   await app.pressButton(newMessageLabel);
   await expect(findBubble(34)).toBeInViewport();
+});
+
+test('a thread opens at the first of 45 unread messages', async ({ app }) => {
+  const { findBubble } = await openOwnGroupChat(app, 80, 45);
+
+  await app.waitForText(app.t('conversations.thread.newMessages'));
+  await app.capture('thread-first-unread');
+
+  await expect(app.page.getByText(app.t('conversations.thread.newMessages'))).toBeInViewport();
+  await expect(findBubble(35)).toBeInViewport();
+});
+
+for (const unreadCount of [25, 45]) {
+  test(`a cached thread opens at the first of ${unreadCount} newer messages`, async ({ app }) => {
+    const { page, t } = app;
+    const { conversationRef, addMessage, openThread, findBubble } = await openOwnGroupChat(app, 20);
+    await expect(findBubble(19)).toBeInViewport();
+    await app.pressButton(t('common.back'));
+    await Promise.all(Array.from({ length: unreadCount }, (_, index) => addMessage(20 + index)));
+    await updateLastMessage(app.firestore, conversationRef.id);
+    await app.findControl('img', t('common.unreadCount', { count: unreadCount })).waitFor();
+
+    await openThread();
+
+    await app.waitForText(t('conversations.thread.newMessages'));
+    await app.capture(`thread-stale-cache-${unreadCount}`);
+    await expect(page.getByText(t('conversations.thread.newMessages'))).toBeInViewport();
+    await expect(findBubble(20)).toBeInViewport();
+  });
+}
+
+test('replies and a removed message @main', async ({ app }) => {
+  const { page, t, community } = app;
+  const question = QUESTIONS[community.locale];
+  const { addMessage, findBubble } = await openOwnGroupChat(app, 50);
+  await expect(findBubble(49)).toBeInViewport();
+  await addMessage(50, { body: question });
+  await addMessage(51, { replyToId: 'message-3' });
+
+  await page.getByText(question, { exact: true }).last().click({ delay: 700 });
+  await app.waitForText(t('conversations.removal.action'));
+  await app.capture('thread-leader-menu');
+  await app.pressButton(t('conversations.reply.action'));
+  await app.enterText(t('conversations.thread.placeholder'), REPLIES[community.locale]);
+  await app.capture('thread-replying');
+  await app.pressButton(t('common.send'));
+  await expect(app.findControl('img', t('conversations.message.queued'))).toHaveCount(0);
+  await app.capture('thread-reply');
+
+  await page
+    .getByLabel(question)
+    .filter({ hasText: new RegExp(`^${question}`) })
+    .last()
+    .click({ delay: 700 });
+  await app.pressButton(t('conversations.removal.action'));
+  await app.capture('thread-removal-confirmation');
+  await app.pressButton(t('moderation.remove'));
+  await app.findControl('button', new RegExp(`: ${t('conversations.message.removed')}$`)).waitFor();
+  await expect(page.getByText(t('conversations.removal.done'))).toHaveCount(0);
+  await app.capture('thread-removed-message');
+
+  await app.pressButton(/: #3$/);
+  await expect(page.getByTestId('highlighted-message')).toBeInViewport();
+  await app.capture('thread-quote-jump');
+  await expect(findBubble(3)).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 
 function createDefaultState() {
   return {
@@ -8,6 +8,7 @@ function createDefaultState() {
     languageCode: 'en',
     timezone: 'UTC',
     clipboardText: '',
+    linkingUrl: null as string | null,
     listRowHeight: 60,
     secureValues: new Map<string, string>(),
   };
@@ -27,6 +28,12 @@ export function setConnected(isConnected: boolean) {
 export function setAppState(status: 'active' | 'inactive' | 'background') {
   AppState.currentState = status;
   for (const listener of appStateListeners) listener(status);
+}
+
+/** Does what the system does with a link to the app, whether or not the app is running. */
+export function openSystemLink(url: string) {
+  nativeState.linkingUrl = url;
+  DeviceEventEmitter.emit('url', { url });
 }
 
 export async function resetNativeState() {
@@ -69,5 +76,12 @@ export const clipboardMock = {
   async setStringAsync(text) {
     nativeState.clipboardText = text;
     return true;
+  },
+};
+
+export const linkingMock = {
+  getLinkingURL: () => nativeState.linkingUrl,
+  clearInitialURL() {
+    nativeState.linkingUrl = null;
   },
 };

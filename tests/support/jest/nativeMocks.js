@@ -31,6 +31,18 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// expo-linking and React Native's `Linking` run as they do in a release, over these native modules.
+jest.unmock('react-native/Libraries/Linking/Linking');
+jest.mock('react-native/Libraries/Linking/NativeLinkingManager', () => ({
+  addListener() {},
+  removeListeners() {},
+  openURL: async () => {},
+}));
+jest.mock(
+  '../../../node_modules/expo-linking/build/ExpoLinking',
+  () => require('../nativeState').linkingMock,
+);
+
 // Jest computes no layout, so FlashList gets a 390×844 viewport and rows of one height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const { nativeState } = require('../nativeState');

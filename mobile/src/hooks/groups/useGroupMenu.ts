@@ -117,6 +117,8 @@ export function useGroupMenu(groupId: string): GroupMenu {
         onPress: () => showNotice(name, description),
       });
     if (leaderIds.includes(session.userId)) actions.push(noticeAction, editAction);
+    if (leaderIds.includes(session.userId) && leaderIds.length > 1)
+      actions.push(demotion.menuAction);
     showMenu({ title: name, actions: [...actions, leaveAction] });
   }
 

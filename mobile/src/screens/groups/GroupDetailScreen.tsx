@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { useSession } from '@/hooks/core/appContexts';
 import { useGroupAccess } from '@/hooks/groups/useGroupAccess';
 import { useGroupMenu } from '@/hooks/groups/useGroupMenu';
 import type { ScreenProps } from '@/types/routes';
@@ -15,6 +16,7 @@ import type { ScreenProps } from '@/types/routes';
 export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetail'>): ReactElement {
   const { t } = useTranslation();
   const { groupId, tab = 'posts' } = route.params;
+  const { userId } = useSession();
   const { group, error, retry } = useGroupAccess(groupId);
   const { isExiting, openMenu, confirmDeletion } = useGroupMenu(groupId);
 
@@ -38,6 +40,13 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetai
       <StackHeader
         trailing={
           <>
+            {group.leaderIds.includes(userId) && (
+              <IconButton
+                icon="person-add-outline"
+                label={t('invitations.open')}
+                onPress={() => navigation.navigate('GroupInvite', { groupId })}
+              />
+            )}
             <IconButton
               icon="chatbubble-outline"
               label={t('groups.openChat')}
