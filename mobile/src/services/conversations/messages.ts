@@ -111,9 +111,9 @@ export async function createMessage(
         senderId,
         body,
         photo,
-        replyToId,
         sentAt: serverTimestamp(),
         erasedAt: null,
+        ...(replyToId !== null && { replyToId }),
       });
     }
     return stored;
