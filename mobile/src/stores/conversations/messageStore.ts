@@ -103,8 +103,9 @@ export async function createMessageStore(
       sentAt: Date.now(),
       erasedAt: null,
       isRemoved: false,
-      replyToId: null,
+      replyToId: replyTargets.getRecord(conversationId) ?? null,
     };
+    replyTargets.removeRecord(conversationId);
     return queue.enqueueWrite(message.id, {
       conversationId,
       message,
