@@ -31,6 +31,7 @@ export function createIsolatedProject(userId: string) {
   }
 
   return {
+    projectId,
     connectFirestore() {
       const firestore = createClient(TEST_ENVIRONMENT.ports.firestore);
       registerCleanup(() => deleteApp(firestore.app));

@@ -18,6 +18,8 @@ export const groupSchema = z.object({
   leaderIds: z.array(z.string()),
   /** The items that several members reported (moderation/hiddenItems.ts). */
   hiddenItemKeys: z.array(z.string()).optional(),
+  /** When a member last changed their name, church or photo. */
+  profilesChangedAt: timestampSchema.optional(),
   notice: groupNoticeSchema.nullable().default(null),
   /** The version of each month (`yyyy-MM`) that the group's reading schedule has. */
   scheduleVersions: z.record(z.string(), z.number()).default({}),

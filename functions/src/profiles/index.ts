@@ -5,6 +5,7 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { followSchema } from '@streamside/domain/profiles/follow';
 
 import { recountFollows } from './followCounts';
+import { announceProfileChange } from './profileChanges';
 import { parseSnapshot } from '../core/documents';
 import { syncNameInAllGroups } from '../groups/memberNames';
 
@@ -20,7 +21,9 @@ export const onFollowWritten = onDocumentWritten(
 export const onProfileUpdated = onDocumentUpdated(
   { document: `${COLLECTIONS.users}/{userId}`, retry: true },
   async ({ data, params }) => {
-    if (data?.before.get('displayName') === data?.after.get('displayName')) return;
+    if (!data) return;
+    await announceProfileChange(getFirestore(), data.before, data.after);
+    if (data.before.get('displayName') === data.after.get('displayName')) return;
     await syncNameInAllGroups(getFirestore(), params.userId);
   },
 );

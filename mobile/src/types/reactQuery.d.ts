@@ -1,5 +1,6 @@
 import '@tanstack/react-query';
 
+import type { QueryClient } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 declare module '@tanstack/react-query' {
@@ -9,8 +10,8 @@ declare module '@tanstack/react-query' {
       cacheSchema?: z.ZodType;
       /** The app needs it to start offline, so it is never evicted to free space. */
       isSessionData?: boolean;
-      /** The stored copy is shown, and read again whatever its age. */
-      isStaleOnRestore?: boolean;
+      /** When it returns true, the stored copy is shown, and read again whatever its age. */
+      isStaleOnRestore?(queryClient: QueryClient, fetchTimeMs: number): boolean;
     };
   }
 }

@@ -25,7 +25,7 @@ import { useLiveList, type LiveList } from '../core/useLiveList';
 import { useOwnPosts } from '../posts/useOwnPosts';
 import { useUnblockedItems } from '../profiles/useRelationships';
 
-const FIRST_PAGE_SIZE = 40;
+const FIRST_PAGE_SIZE = 15;
 
 export interface NotificationList extends Omit<LiveList<ActivityNotification>, 'items'> {
   /** Undefined while loading. */

@@ -30,6 +30,9 @@ function isShortFeed({ state }: Pick<Query, 'state'>): boolean {
   return pageCount <= MAX_AUTOMATIC_REFETCH_PAGES;
 }
 
+// Moving between screens happens often, and each refetch reads a whole page.
+const FOCUS_STALE_TIME_MS = 10 * 60_000;
+
 export interface Feed {
   posts: Post[];
   /** False until a first page has come from the cache or the server. */
@@ -75,11 +78,17 @@ export function useFeed(filter: FeedFilter): Feed {
 
   useFocusEffect(
     useCallback(() => {
+      const [latestPost] = session.newPosts.latestPosts.getState().data ?? [];
+      const isOutdated = ({ state }: Query): boolean =>
+        state.isInvalidated ||
+        state.dataUpdatedAt < Date.now() - FOCUS_STALE_TIME_MS ||
+        (latestPost?.authorId !== session.userId &&
+          state.dataUpdatedAt < (latestPost?.publishedAt ?? 0));
       void queryClient.refetchQueries(
-        { queryKey, stale: true, predicate: isShortFeed },
+        { queryKey, stale: true, predicate: (feed) => isShortFeed(feed) && isOutdated(feed) },
         { cancelRefetch: false },
       );
-    }, [queryClient, queryKey]),
+    }, [queryClient, queryKey, session]),
   );
 
   const pages = query.data?.pages;

@@ -20,20 +20,27 @@ const MISSING_PASSAGE_STALE_TIME_MS = 10 * 60_000;
 const passagesByDateSchema = z.record(z.string(), dailyPassageSchema.nullable());
 export type PassagesByDate = z.infer<typeof passagesByDateSchema>;
 
+/** Reads today's passage, which the operator may have changed, and the days that lack a cached text. */
 async function fetchDailyPassages(
   { firestore }: ServiceContext,
   locale: Locale,
+  cachedPassages: PassagesByDate = {},
 ): Promise<PassagesByDate> {
   const today = getDeviceLocalDate();
   const dates = Array.from({ length: CACHED_DAY_COUNT }, (_, index) => addLocalDays(today, index));
-  const ids = dates.map((date) => getDailyPassageId(date, locale));
+  const isCached = (date: string): boolean => date !== today && !!cachedPassages[date]?.text;
+  const ids = dates
+    .filter((date) => !isCached(date))
+    .map((date) => getDailyPassageId(date, locale));
   const passages = await fetchDocuments(
     query(collection(firestore, COLLECTIONS.dailyPassages), where(documentId(), 'in', ids)),
     dailyPassageSchema,
   );
-  return Object.fromEntries(
-    dates.map((date, index) => [date, passages.find(({ id }) => id === ids[index]) ?? null]),
-  );
+  const findPassage = (date: string) =>
+    isCached(date)
+      ? cachedPassages[date]
+      : passages.find(({ id }) => id === getDailyPassageId(date, locale));
+  return Object.fromEntries(dates.map((date) => [date, findPassage(date) ?? null]));
 }
 
 function getStaleTimeMs(passagesByDate: PassagesByDate = {}): number {
@@ -46,7 +53,8 @@ function getStaleTimeMs(passagesByDate: PassagesByDate = {}): number {
 export function getDailyPassagesQuery(context: ServiceContext, locale: Locale) {
   return queryOptions({
     queryKey: ['dailyPassages', locale],
-    queryFn: () => fetchDailyPassages(context, locale),
+    queryFn: ({ client, queryKey }): Promise<PassagesByDate> =>
+      fetchDailyPassages(context, locale, client.getQueryData(queryKey)),
     staleTime: ({ state }) => getStaleTimeMs(state.data),
     meta: { cacheSchema: passagesByDateSchema },
   });

@@ -77,7 +77,7 @@ export async function createQueryPersister(
     const entrySchema = z.object({ updatedAt: z.number(), data: cacheSchema });
     const entry = parseRecord(getEntries(query).get(query.queryHash), entrySchema);
     if (!entry) return;
-    const isInvalidated = query.meta?.isStaleOnRestore ?? false;
+    const isInvalidated = query.meta?.isStaleOnRestore?.(queryClient, entry.updatedAt) ?? false;
     query.setState({
       status: 'success',
       data: entry.data,

@@ -28,6 +28,8 @@ import type { Session } from '../session';
 
 // Reaching a given message reads larger pages than scrolling does, and a bounded number of them.
 const SEEK_PAGE_SIZE = 100;
+/** For the last read message, and the user's own and erased ones, which are not counted as unread. */
+const SEEK_MARGIN = 5;
 const MAX_UNREAD_PAGE_COUNT = 3;
 const MAX_QUOTE_PAGE_COUNT = 10;
 
@@ -60,7 +62,7 @@ type SeekResult = 'loaded' | 'limitReached' | 'failed';
 const getNewestTime = ({ messages }: MessageHistory): number => messages.at(-1)?.sentAt ?? 0;
 
 export function createThreadStore(session: Session, conversationId: string): ThreadStore {
-  const { conversations, readMarks } = session.messages;
+  const { conversations, readMarks, summaries } = session.messages;
   const getPageQuery = (name: string, listenToPage: typeof listenToNewestMessages) =>
     session.getLiveQuery<Message[]>({
       queryKey: [...getConversationQueryKey(conversationId), name],
@@ -115,6 +117,10 @@ export function createThreadStore(session: Session, conversationId: string): Thr
 
   /** With more unread messages than the limit, the divider goes above the oldest loaded one. */
   async function seekUnread(range: UnreadRange): Promise<void> {
+    // Usually a few messages are missing, and the unread count tells how many.
+    const { unreadCount = 0 } = summaries.getState()?.find(({ id }) => id === conversationId) ?? {};
+    const missingCount = Math.max(unreadCount - state.getState().messages.length, 0) + SEEK_MARGIN;
+    if (missingCount < SEEK_PAGE_SIZE) await loadOlderPage(missingCount);
     const result = await loadPagesSince(range.start, MAX_UNREAD_PAGE_COUNT);
     const { messages, unreadRange } = state.getState();
     // A later gap has started a seek of its own.

@@ -4,7 +4,11 @@ import { getUserPath } from '@streamside/domain/photos/photoKeys';
 
 import { subscribeToForeground } from '@/platform/appActivity';
 import { evictCachedPhotos } from '@/services/photos/stagedPhotos';
-import { getProfileQuery, PROFILES_QUERY_KEY } from '@/services/profiles/profileDocument';
+import {
+  getProfileQuery,
+  isProfileOutdated,
+  PROFILES_QUERY_KEY,
+} from '@/services/profiles/profileDocument';
 
 import type { LiveQuery } from '../core/liveQueries';
 import type { StoreContext } from '../core/storeContext';
@@ -26,29 +30,46 @@ function listDeletedPartnerIds(conversations: Conversation[], userId: string): s
   });
 }
 
-function listFormerMemberIds(groups: Group[], previousGroups: Group[]): string[] {
-  return groups.flatMap(({ id, memberIds }) => {
+/** The users who left a group, and every member of a group in which a profile changed. */
+function listChangedMemberIds(groups: Group[], previousGroups: Group[]): string[] {
+  return groups.flatMap(({ id, memberIds, profilesChangedAt }) => {
+    const previous = previousGroups.find((group) => group.id === id);
+    if (!previous) return [];
+    if (previous.profilesChangedAt !== profilesChangedAt)
+      return [...previous.memberIds, ...memberIds];
     const currentIds = new Set(memberIds);
-    const previousIds = previousGroups.find((group) => group.id === id)?.memberIds ?? [];
-    return previousIds.filter((memberId) => !currentIds.has(memberId));
+    return previous.memberIds.filter((memberId) => !currentIds.has(memberId));
   });
 }
 
-/** Reads names and photos again on each return to the app, and on any sign of a deleted account. */
+/** Reads names and photos again when they may have changed, and on any sign of a deleted account. */
 export function trackProfileChanges(
   context: StoreContext,
   groups: LiveQuery<Group[]>,
   conversations: LiveQuery<Conversation[]>,
 ): void {
-  const invalidateProfiles = (userId?: string): void =>
-    void context.queryClient.invalidateQueries(
-      { queryKey: userId ? [...PROFILES_QUERY_KEY, userId] : PROFILES_QUERY_KEY },
+  const { queryClient } = context;
+  const invalidateProfiles = (
+    isAffected: (userId: unknown, fetchTimeMs: number) => boolean,
+  ): void =>
+    void queryClient.invalidateQueries(
+      {
+        queryKey: PROFILES_QUERY_KEY,
+        predicate: ({ queryKey, state }) => isAffected(queryKey[1], state.dataUpdatedAt),
+      },
       { cancelRefetch: false },
     );
 
-  context.onDispose(subscribeToForeground(() => invalidateProfiles()));
+  context.onDispose(
+    subscribeToForeground(() =>
+      invalidateProfiles((userId, fetchTimeMs) =>
+        isProfileOutdated(queryClient, userId, fetchTimeMs),
+      ),
+    ),
+  );
   groups.state.subscribe(({ data = [] }, { data: previousData = [] }) => {
-    for (const userId of listFormerMemberIds(data, previousData)) invalidateProfiles(userId);
+    const changedIds = new Set<unknown>(listChangedMemberIds(data, previousData));
+    if (changedIds.size > 0) invalidateProfiles((userId) => changedIds.has(userId));
   });
   conversations.state.subscribe(({ data = [] }) => {
     for (const userId of listDeletedPartnerIds(data, context.userId)) evictProfile(context, userId);
