@@ -42,7 +42,8 @@ it('turns back across books on a swipe', async () => {
 });
 
 it('goes to a chosen book and chapter', async () => {
-  await launchReader('Rev 1');
+  await (await createReaderProject()).launchApp();
+  await pressButton('Bible');
 
   await pressButton(/go to another chapter$/);
   await pressButton('Ruth');

@@ -35,8 +35,14 @@ export function searchVerses(index: IndexedVerse[], { terms }: SearchQuery): Ind
   return terms.reduce(filterByTerm, index);
 }
 
+/** `verses` are in canonical order, so each book's are consecutive. */
 export function countByBook(verses: IndexedVerse[]): Map<BookId, number> {
   const counts = new Map<BookId, number>();
-  for (const { bookId } of verses) counts.set(bookId, (counts.get(bookId) ?? 0) + 1);
+  let firstIndex = 0;
+  verses.forEach(({ bookId }, index) => {
+    if (verses[index + 1]?.bookId === bookId) return;
+    counts.set(bookId, index + 1 - firstIndex);
+    firstIndex = index + 1;
+  });
   return counts;
 }
