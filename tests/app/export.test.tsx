@@ -5,7 +5,6 @@ import { strFromU8, unzipSync } from 'fflate';
 import { Bytes } from 'firebase/firestore/lite';
 
 import type { ExportFormat } from '@streamside/domain/journal/journalExport';
-
 import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
 
 import { createExportFile } from '@/tasks/exportFile';
@@ -17,6 +16,7 @@ import {
   createTestPost,
   createTestUser,
 } from '../support/fixtures';
+import { createHighlightData } from '../support/highlightFixtures';
 import { createTestNote } from '../support/noteFixtures';
 import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 import { startHeadlessApp } from '../support/testDevice';
@@ -79,6 +79,18 @@ describe('the file', () => {
       sermonNotes: [{ body: 'My note' }],
       comments: [{ body: 'My comment' }],
     });
+  });
+
+  it.each([
+    ['json', '"passageRef": "John.15.4"'],
+    ['markdown', '- John 15:4 · Green highlight'],
+  ])('holds highlights as %s', async (format, expectedText) => {
+    const user = await createTestUser();
+    await writeDocuments({ [`highlights/${randomUUID()}`]: createHighlightData(user.userId) });
+
+    const { bytes } = await exportFromNewDevice(user, format);
+
+    expect(strFromU8(bytes)).toContain(expectedText);
   });
 
   it('holds nothing of other users', async () => {

@@ -3,6 +3,7 @@ import { noteContentSchema, type SermonNote } from './sermonNote';
 import type { Comment } from '../comments/comment';
 import { postContentSchema, type Post } from '../posts/post';
 import { isPrivatePost } from '../posts/postTargets';
+import type { HighlightRun } from '../scripture/highlight';
 
 /** Changes when a field is renamed or removed. */
 const FORMAT_VERSION = 1;
@@ -34,6 +35,10 @@ function serializeNote(note: SermonNote): object {
   return { id: note.id, createdAt: formatTime(note.createdAt), ...noteContentSchema.parse(note) };
 }
 
+function serializeHighlight({ passageRef, passageLocale, color, createdAt }: HighlightRun): object {
+  return { passageRef, passageLocale, color, createdAt: formatTime(createdAt) };
+}
+
 function serializeComment({ id, postId, parentCommentId, createdAt, body }: Comment): object {
   return { id, postId, parentCommentId, createdAt: formatTime(createdAt), body };
 }
@@ -48,6 +53,7 @@ export function formatJson(journal: JournalExport): string {
     drafts: serializePosts(journal.drafts),
     unsavedEdits: serializePosts(journal.unsavedEdits),
     sermonNotes: journal.notes.map(serializeNote),
+    highlights: journal.highlights.map(serializeHighlight),
     comments: journal.comments.map(serializeComment),
   };
   return `${JSON.stringify(document, null, 2)}\n`;

@@ -4,12 +4,13 @@ import type { Comment } from '../comments/comment';
 import type { Photo } from '../photos/photo';
 import type { Post } from '../posts/post';
 import type { Records } from '../records';
+import type { HighlightRun } from '../scripture/highlight';
 
 export const EXPORT_FORMATS = ['pdf', 'markdown', 'json', 'zip'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 /** A part of the user's writing that could not be read in full. */
-export type Omission = 'posts' | 'notes' | 'comments' | 'photos';
+export type Omission = 'posts' | 'notes' | 'highlights' | 'comments' | 'photos';
 
 /** What names another user's post without quoting it. */
 export interface CommentedPost {
@@ -26,6 +27,7 @@ export interface JournalExport {
   /** Published posts with the changes that the user typed and did not save. */
   unsavedEdits: Post[];
   notes: SermonNote[];
+  highlights: HighlightRun[];
   comments: Comment[];
   /** The other users' posts that `comments` are on, if the user can still read them. */
   commentedPostsById: Records<CommentedPost>;
@@ -82,5 +84,7 @@ export function selectPeriod(journal: JournalExport, period: Period): JournalExp
     notes: journal.notes.filter(({ serviceDate }) => isInPeriod(serviceDate, period)),
     drafts: [],
     unsavedEdits: [],
+    highlights: [],
+    omissions: journal.omissions.filter((omission) => omission !== 'highlights'),
   };
 }

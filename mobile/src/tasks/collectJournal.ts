@@ -6,6 +6,7 @@ import type { JournalExport, Omission } from '@streamside/domain/journal/journal
 import { compareLatestWrittenFirst } from '@streamside/domain/journal/journalPosts';
 import type { Post } from '@streamside/domain/posts/post';
 import { createRecords } from '@streamside/domain/records';
+import { listHighlightRuns } from '@streamside/domain/scripture/highlight';
 
 import { isNetworkError } from '@/services/firebase/errors';
 import { fetchCommentedPosts } from '@/services/journal/commentedPosts';
@@ -43,10 +44,12 @@ function sortOldestFirst(posts: Post[]): Post[] {
 /** Reads the user's writing, queued changes included, and names what it could not read. */
 export async function collectJournal(session: Session): Promise<JournalExport> {
   const { posts, notes, groups } = session;
-  const [hasAllPosts, hasAllNotes, hasAllComments] = await Promise.all([
+  const { highlights } = session.scripture;
+  const [hasAllPosts, hasAllNotes, hasAllComments, hasAllHighlights] = await Promise.all([
     syncMirror(posts.mirror),
     syncMirror(notes.mirror),
     syncMirror(session.comments.mirror),
+    syncMirror(highlights.mirror),
   ]);
   const comments = Object.values(session.comments.mirror.state.getState())
     .filter(({ deletedAt }) => deletedAt === null)
@@ -55,6 +58,7 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
   const omissions: Omission[] = [];
   if (!hasAllPosts) omissions.push('posts');
   if (!hasAllNotes) omissions.push('notes');
+  if (!hasAllHighlights) omissions.push('highlights');
   if (!hasAllComments || !commentedPostsById) omissions.push('comments');
 
   const { publishedPosts, drafts } = posts.ownPosts.getState();
@@ -69,6 +73,7 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
     drafts: sortOldestFirst(drafts),
     unsavedEdits: sortOldestFirst(unsavedEdits),
     notes: [...notes.ownNotes.getState()].reverse(),
+    highlights: listHighlightRuns(highlights.highlightsByVerse.getState()).reverse(),
     comments,
     commentedPostsById: commentedPostsById ?? createRecords(),
     groupNamesById: createRecords(...joinedGroups.map(({ id, name }) => ({ [id]: name }))),

@@ -79,6 +79,7 @@ export const journal = defineMessages(
       omissions: {
         posts: 'Posts written on another phone may be missing.',
         notes: 'Sermon notes written on another phone may be missing.',
+        highlights: 'Highlights made on another phone may be missing.',
         comments: 'Some of your comments may be missing.',
         photos: 'Some photos are missing.',
       },
@@ -167,6 +168,7 @@ export const journal = defineMessages(
       omissions: {
         posts: '다른 휴대폰에서 쓴 글이 빠졌을 수 있어요.',
         notes: '다른 휴대폰에서 쓴 설교 노트가 빠졌을 수 있어요.',
+        highlights: '다른 휴대폰에서 표시한 형광펜이 빠졌을 수 있어요.',
         comments: '일부 댓글이 빠졌을 수 있어요.',
         photos: '일부 사진이 빠져 있어요.',
       },

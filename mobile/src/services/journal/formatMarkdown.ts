@@ -9,6 +9,7 @@ import {
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 import { MEDITATION_PARTS, type Post } from '@streamside/domain/posts/post';
 import { getPostTopic } from '@streamside/domain/posts/postContent';
+import type { HighlightRun } from '@streamside/domain/scripture/highlight';
 
 import { formatDate } from '@/i18n/dateText';
 import { i18n } from '@/i18n/i18n';
@@ -87,6 +88,11 @@ function formatCommentedPost(post: CommentedPost | undefined, comments: Comment[
   ]);
 }
 
+function formatHighlight({ passageRef, color, createdAt }: HighlightRun): string {
+  const colorName = i18n.t(`reader.highlights.colors.${color}`);
+  return `- ${joinLabels([formatPassage(passageRef), colorName, formatDate(createdAt, 'fullDate')])}`;
+}
+
 function formatSection(title: string, entries: string[]): string {
   return entries.length > 0 ? joinBlocks([`## ${title}`, ...entries]) : '';
 }
@@ -113,6 +119,7 @@ export function formatMarkdown(journal: JournalExport): string {
       formatPosts(journal.unsavedEdits),
     ),
     formatSection(i18n.t('journal.export.sections.notes'), journal.notes.map(formatNote)),
+    formatSection(i18n.t('reader.highlights.title'), journal.highlights.map(formatHighlight)),
     formatSection(i18n.t('journal.export.sections.comments'), commentedPosts),
   ]);
   return `${document}\n`;
