@@ -5,7 +5,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { splitIntoChunks } from '@streamside/domain/chunks';
 
 import type { ErrorReporter } from './errorReporter';
-import { formatKey, getTableVersion, parseKey, type StorageClass } from './storageKeys';
+import {
+  formatKey,
+  getTablePrefix,
+  getTableVersion,
+  parseKey,
+  type StorageClass,
+  type StorageKey,
+} from './storageKeys';
 import { STORAGE_MIGRATIONS, type StorageMigration } from './storageMigrations';
 
 // Android reads a result through a 2 MB window and SQLite allows 999 parameters.
@@ -57,12 +64,25 @@ async function readEntries(keys: string[]): Promise<Entry[]> {
 
 /** Lists the keys once and then tracks them, so a process must create only one. */
 export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueStorage {
-  const keys = new Set<string>();
+  const keysByPrefix = new Map<string, Set<string>>();
   const isFull = createStore(() => false);
-  const findKeys = (isMatch: (key: string) => boolean): string[] => [...keys].filter(isMatch);
+
+  function getTableKeys(key: string): Set<string> {
+    const prefix = getTablePrefix(key);
+    const tableKeys = keysByPrefix.get(prefix) ?? new Set();
+    keysByPrefix.set(prefix, tableKeys);
+    return tableKeys;
+  }
+
+  /** The keys of every table that passes `isMatch`. */
+  function findKeys(isMatch: (table: StorageKey) => boolean): string[] {
+    return [...keysByPrefix].flatMap(([prefix, keys]) =>
+      isMatch(parseKey(prefix)) ? [...keys] : [],
+    );
+  }
 
   async function removeKeys(removedKeys: string[]): Promise<void> {
-    for (const key of removedKeys) keys.delete(key);
+    for (const key of removedKeys) getTableKeys(key).delete(key);
     if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
   }
 
@@ -72,11 +92,11 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
    */
   async function evictRecords(entries: Entry[]): Promise<boolean> {
     const writtenKeys = entries.map(([key]) => key);
-    let candidates = findKeys(
-      (key) => parseKey(key).table === 'queries' && !writtenKeys.includes(key),
+    let candidates = findKeys(({ table }) => table === 'queries').filter(
+      (key) => !writtenKeys.includes(key),
     );
     if (candidates.length === 0 && writtenKeys.some((key) => key.startsWith('data/'))) {
-      candidates = findKeys((key) => parseKey(key).table.startsWith('mirror-'));
+      candidates = findKeys(({ table }) => table.startsWith('mirror-'));
     }
     const times = new Map(
       (await readEntries(candidates)).map(([key, json]) => [
@@ -93,7 +113,7 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
     if (entries.length === 0) return;
     try {
       // Tracked first, so that an erasure includes a write that is still in flight.
-      for (const [key] of entries) keys.add(key);
+      for (const [key] of entries) getTableKeys(key).add(key);
       await AsyncStorage.multiSet(entries);
     } catch (error) {
       if (!STORAGE_FULL_PATTERN.test(String(error))) throw error;
@@ -106,10 +126,9 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
   /** Writes each record before it removes the source, so an interrupted run can be repeated. */
   async function runMigration(migration: StorageMigration): Promise<void> {
     const { version, sourceTable, targetTable: table, convertRecord } = migration;
-    const sourceKeys = findKeys((key) => key.includes(`/${sourceTable}/`)).filter((key) => {
-      const source = parseKey(key);
-      return source.table === sourceTable && source.version < version;
-    });
+    const sourceKeys = findKeys(
+      (source) => source.table === sourceTable && source.version < version,
+    );
     for (const [key, json] of await readEntries(sourceKeys)) {
       const target = { ...parseKey(key), version, table };
       let entry: Entry = [formatKey(target), json];
@@ -130,9 +149,9 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
   }
 
   async function loadKeys(): Promise<{ wasEmpty: boolean }> {
-    for (const key of await AsyncStorage.getAllKeys()) keys.add(key);
+    for (const key of await AsyncStorage.getAllKeys()) getTableKeys(key).add(key);
     for (const migration of STORAGE_MIGRATIONS) await runMigration(migration);
-    return { wasEmpty: keys.size === 0 };
+    return { wasEmpty: keysByPrefix.size === 0 };
   }
   const loadPromise = loadKeys();
 
@@ -140,17 +159,17 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
     const version = getTableVersion(table);
     const prefix = formatKey({ storageClass, version, ownerId, table, recordId: '' });
     const addPrefix = (recordId: string): string => prefix + recordId;
-    const listKeys = (): string[] => findKeys((key) => key.startsWith(prefix));
+
     return {
       async readRecords(recordIds) {
         await loadPromise;
-        const entries = await readEntries(recordIds?.map(addPrefix) ?? listKeys());
+        const entries = await readEntries(recordIds?.map(addPrefix) ?? [...getTableKeys(prefix)]);
         return new Map(entries.map(([key, json]) => [key.slice(prefix.length), json]));
       },
       writeRecords: (entries) =>
         loadPromise.then(() => writeEntries(entries.map(([id, json]) => [addPrefix(id), json]))),
       removeRecords: (recordIds) => loadPromise.then(() => removeKeys(recordIds.map(addPrefix))),
-      countRecords: () => loadPromise.then(() => listKeys().length),
+      countRecords: () => loadPromise.then(() => getTableKeys(prefix).size),
     };
   }
 
@@ -166,7 +185,7 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
     async eraseRecords(storageClass, ownerId) {
       await loadPromise;
       await removeKeys(
-        findKeys((key) => key.startsWith(storageClass) && parseKey(key).ownerId === ownerId),
+        findKeys((table) => table.storageClass === storageClass && table.ownerId === ownerId),
       );
     },
   };

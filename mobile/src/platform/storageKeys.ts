@@ -33,3 +33,8 @@ export function parseKey(key: string): StorageKey {
 export function getTableVersion(table: string): number {
   return STORAGE_MIGRATIONS.findLast(({ targetTable }) => targetTable === table)?.version ?? 1;
 }
+
+/** `key` without its record id. */
+export function getTablePrefix(key: string): string {
+  return /^(?:[^/]*\/){4}/.exec(key)?.[0] ?? key;
+}
