@@ -179,7 +179,7 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
     isNewInstallation: async () => (await loadPromise).wasEmpty,
     async listOwnerIds(storageClass) {
       await loadPromise;
-      const classKeys = findKeys((key) => key.startsWith(storageClass));
+      const classKeys = findKeys((table) => table.storageClass === storageClass);
       return [...new Set(classKeys.map((key) => parseKey(key).ownerId))];
     },
     async eraseRecords(storageClass, ownerId) {
