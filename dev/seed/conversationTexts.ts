@@ -8,6 +8,8 @@ export interface SeedMessage {
   minutesAgo: number;
   /** Without a text, the message is a photo. */
   text?: Record<Locale, string>;
+  /** The index of the message that this one answers. */
+  replyToIndex?: number;
 }
 
 export interface SeedThread {
@@ -57,7 +59,15 @@ export const SEED_THREADS: SeedThread[] = [
       { sender: 'grace', minutesAgo: 22 },
       createMessage('grace', 21, 'On my way back from dawn prayer', '새벽기도 다녀오는 길이에요'),
       createMessage('sujin', 9, 'How beautiful!', '와, 정말 예쁘네요!'),
-      createMessage('daniel', 7, 'It looks just like today’s passage', '오늘 말씀이랑 꼭 닮았네요'),
+      {
+        ...createMessage(
+          'daniel',
+          7,
+          'It looks just like today’s passage',
+          '오늘 말씀이랑 꼭 닮았네요',
+        ),
+        replyToIndex: 4,
+      },
     ],
   },
   {

@@ -43,7 +43,7 @@ async function seedThread(
   const batch = firestore.batch();
   const sentTimes = thread.messages.map(({ minutesAgo }) => getTimestampMinutesAgo(minutesAgo));
 
-  thread.messages.forEach(({ sender, text }, index) => {
+  thread.messages.forEach(({ sender, text, replyToIndex }, index) => {
     const senderId = getSeedUserId(community, sender);
     const photo = text
       ? null
@@ -54,6 +54,7 @@ async function seedThread(
       photo,
       sentAt: sentTimes[index],
       erasedAt: null,
+      replyToId: replyToIndex === undefined ? null : `message-${replyToIndex}`,
     });
   });
 

@@ -9,6 +9,11 @@ import {
 } from './community';
 import { MEMBER_KEYS, type GroupKey, type MemberKey } from './members';
 
+const INTRODUCTIONS = {
+  en: 'Grace invited me after last Sunday’s service.',
+  ko: '지난 주일에 은혜 자매님이 소개해 주셨어요.',
+};
+
 const FOLLOWEES: Record<MemberKey, MemberKey[]> = {
   hannah: ['grace', 'daniel', 'esther'],
   grace: ['hannah', 'sujin'],
@@ -48,6 +53,7 @@ export const seedRelationships: SeedStep = async (firestore, community) => {
     batch.set(firestore.collection(COLLECTIONS.joinRequests).doc(requestId), {
       groupId,
       userId,
+      introduction: member === 'esther' ? INTRODUCTIONS[community.locale] : '',
       status: 'pending',
       createdAt: getTimestampMinutesAgo(minutesAgo),
       decidedBy: null,

@@ -20,11 +20,16 @@ function findMissingIds(groups: Group[], otherGroups: Group[]): string[] {
   return groups.map(({ id }) => id).filter((id) => !otherGroups.some((other) => other.id === id));
 }
 
-/** The user's groups and personal space. Leaving a group evicts its cached content. */
+/** The user's groups and personal space. Leaving a group or its leadership evicts its cached content. */
 export function createGroupStore(context: StoreContext): LiveQuery<Group[]> {
   const myGroups = getSessionQuery(context, 'groups', z.array(groupSchema), listenToMyGroups);
   myGroups.state.subscribe(({ data: groups }, { data: previousGroups }) => {
     if (!groups || !previousGroups) return;
+    const isLed = ({ leaderIds }: Group): boolean => leaderIds.includes(context.userId);
+    // The invite code, join requests and reports are cached under the group's key.
+    findMissingIds(previousGroups.filter(isLed), groups.filter(isLed))
+      .map(getGroupQueryKey)
+      .forEach(context.evictQueries);
     const leftGroupIds = findMissingIds(previousGroups, groups);
     if (leftGroupIds.length > 0) {
       [
