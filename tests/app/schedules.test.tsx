@@ -1,9 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { getWeekStart } from '@streamside/domain/dates/week';
 
 import { formatScheduleDate } from '@/i18n/scheduleText';
+
+import { readChapterFile } from '@/services/scripture/scriptureFiles';
 
 import { registerCleanup } from '../support/cleanup';
 import { writeDocuments } from '../support/database';
@@ -67,8 +68,9 @@ describe('the Feed card', () => {
     });
     await project.writeDocuments({ 'scriptureChapters/en_Ps_4': createChapterData('en', 'Ps', 4) });
     const device = await project.launchApp();
+    const { fileStore } = device.getDependencies();
     await waitUntil(async () =>
-      expect((await AsyncStorage.getAllKeys()).join()).toMatch(/scriptureChapter.*Ps/),
+      expect(await readChapterFile(fileStore, project.userId, 'en_Ps_4')).toBeTruthy(),
     );
     device.goOffline();
     const getRealTime = Date.now;
