@@ -19,7 +19,9 @@ import {
 import { createHighlightData } from '../support/highlightFixtures';
 import { createTestNote } from '../support/noteFixtures';
 import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
+import { createScheduleDocuments } from '../support/scheduleFixtures';
 import { startHeadlessApp } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
 
 const POST_TIME = new Date('2026-12-25T12:00:00Z');
 const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 1, 2, 3, 0xff, 0xd9]);
@@ -91,6 +93,18 @@ describe('the file', () => {
     const { bytes } = await exportFromNewDevice(user, format);
 
     expect(strFromU8(bytes)).toContain(expectedText);
+  });
+
+  it.each(['json', 'markdown'])('holds the personal reading schedule as %s', async (format) => {
+    const user = await createTestUser();
+    const day = { passageRefs: ['Ps.4.1'], question: 'What keeps me awake' };
+    await writeDocuments(createScheduleDocuments(`personal_${user.userId}`, { 0: day }));
+
+    const { bytes } = await exportFromNewDevice(user, format, ({ groups }) =>
+      waitUntil(() => expect(groups.getData()).toBeDefined()),
+    );
+
+    expect(strFromU8(bytes)).toContain('What keeps me awake');
   });
 
   it('holds nothing of other users', async () => {

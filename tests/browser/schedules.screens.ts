@@ -60,7 +60,7 @@ test('a group’s week @main', async ({ app }) => {
   await app.pressButton(t('schedules.marks.previousWeek'));
   await app.capture('week-members-earlier');
 
-  await app.pressTab(t('schedules.home.tab'));
+  await app.pressTab(t('groups.tabs.home'));
   await app.capture('week-home');
   await app.page.getByRole('button', { selected: false, name: /, 0/ }).last().click();
   await app.waitForText(t('schedules.home.showAllPosts'));

@@ -54,6 +54,7 @@ export function formatJson(journal: JournalExport): string {
     unsavedEdits: serializePosts(journal.unsavedEdits),
     sermonNotes: journal.notes.map(serializeNote),
     highlights: journal.highlights.map(serializeHighlight),
+    readingSchedule: journal.readings,
     comments: journal.comments.map(serializeComment),
   };
   return `${JSON.stringify(document, null, 2)}\n`;

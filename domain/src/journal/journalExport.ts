@@ -4,13 +4,14 @@ import type { Comment } from '../comments/comment';
 import type { Photo } from '../photos/photo';
 import type { Post } from '../posts/post';
 import type { Records } from '../records';
+import type { ReadingDay } from '../schedules/reading';
 import type { HighlightRun } from '../scripture/highlight';
 
 export const EXPORT_FORMATS = ['pdf', 'markdown', 'json', 'zip'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 /** A part of the user's writing that could not be read in full. */
-export type Omission = 'posts' | 'notes' | 'highlights' | 'comments' | 'photos';
+export type Omission = 'posts' | 'notes' | 'highlights' | 'readings' | 'comments' | 'photos';
 
 /** What names another user's post without quoting it. */
 export interface CommentedPost {
@@ -28,6 +29,8 @@ export interface JournalExport {
   unsavedEdits: Post[];
   notes: SermonNote[];
   highlights: HighlightRun[];
+  /** The schedule of the personal space. */
+  readings: ReadingDay[];
   comments: Comment[];
   /** The other users' posts that `comments` are on, if the user can still read them. */
   commentedPostsById: Records<CommentedPost>;
@@ -85,6 +88,9 @@ export function selectPeriod(journal: JournalExport, period: Period): JournalExp
     drafts: [],
     unsavedEdits: [],
     highlights: [],
-    omissions: journal.omissions.filter((omission) => omission !== 'highlights'),
+    readings: [],
+    omissions: journal.omissions.filter(
+      (omission) => omission !== 'highlights' && omission !== 'readings',
+    ),
   };
 }

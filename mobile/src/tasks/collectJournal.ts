@@ -13,6 +13,8 @@ import { fetchCommentedPosts } from '@/services/journal/commentedPosts';
 import type { MirrorStatus } from '@/stores/core/mirror';
 import type { Session } from '@/stores/session';
 
+import { collectOwnReadings } from './collectOwnReadings';
+
 /** Resolves to whether the mirror now holds everything that the server does. */
 async function syncMirror(mirror: {
   status: Pick<StoreApi<Pick<MirrorStatus, 'syncError'>>, 'getState'>;
@@ -55,10 +57,12 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
     .filter(({ deletedAt }) => deletedAt === null)
     .sort((first, second) => first.createdAt - second.createdAt);
   const commentedPostsById = await findCommentedPosts(session, comments);
+  const readings = await collectOwnReadings(session);
   const omissions: Omission[] = [];
   if (!hasAllPosts) omissions.push('posts');
   if (!hasAllNotes) omissions.push('notes');
   if (!hasAllHighlights) omissions.push('highlights');
+  if (!readings) omissions.push('readings');
   if (!hasAllComments || !commentedPostsById) omissions.push('comments');
 
   const { publishedPosts, drafts } = posts.ownPosts.getState();
@@ -74,6 +78,7 @@ export async function collectJournal(session: Session): Promise<JournalExport> {
     unsavedEdits: sortOldestFirst(unsavedEdits),
     notes: [...notes.ownNotes.getState()].reverse(),
     highlights: listHighlightRuns(highlights.highlightsByVerse.getState()).reverse(),
+    readings: readings ?? [],
     comments,
     commentedPostsById: commentedPostsById ?? createRecords(),
     groupNamesById: createRecords(...joinedGroups.map(({ id, name }) => ({ [id]: name }))),

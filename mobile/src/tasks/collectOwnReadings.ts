@@ -8,7 +8,7 @@ import type { Session } from '@/stores/session';
 /** The schedule of the user's personal space, by date. Null when a month cannot be read. */
 export async function collectOwnReadings(session: Session): Promise<ReadingDay[] | null> {
   const personalSpace = session.groups.getData()?.find(({ isPersonal }) => isPersonal);
-  if (!personalSpace) return null;
+  if (!personalSpace) return [];
   const days: ReadingDay[] = [];
   for (const [month, version] of Object.entries(personalSpace.scheduleVersions)) {
     const query = getReadingMonthQuery(session, personalSpace, month);

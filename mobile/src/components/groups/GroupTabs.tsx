@@ -49,7 +49,7 @@ export function GroupTabs({
   const requests = useGroupJoinRequests(group);
   const tab = requestedTab === 'admin' && !isLeader ? 'posts' : requestedTab;
   const tabs: TabItem<GroupTab>[] = [
-    { key: 'posts', label: t('schedules.home.tab') },
+    { key: 'posts', label: t('groups.tabs.home') },
     { key: 'prayers', label: t('prayers.title') },
     { key: 'members', label: t('groups.tabs.members') },
   ];

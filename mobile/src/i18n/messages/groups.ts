@@ -12,7 +12,7 @@ export const groups = defineMessages(
     inviteCode: 'Invite code',
     openChat: 'Group chat',
     about: 'About',
-    tabs: { posts: 'Posts', members: 'Members', admin: 'Admin' },
+    tabs: { home: 'Home', members: 'Members', admin: 'Admin' },
     unavailable: 'This group isn’t available',
     unavailableMessage: 'It was deleted, or you’re no longer a member.',
     empty: {
@@ -156,7 +156,7 @@ export const groups = defineMessages(
     inviteCode: '초대 코드',
     openChat: '그룹 대화',
     about: '소개',
-    tabs: { posts: '나눔', members: '멤버', admin: '관리' },
+    tabs: { home: '홈', members: '멤버', admin: '관리' },
     unavailable: '볼 수 없는 그룹이에요',
     unavailableMessage: '삭제됐거나 지금은 멤버가 아닌 그룹이에요.',
     empty: {

@@ -104,7 +104,6 @@ export const schedules = defineMessages(
       empty: 'It has no readings from today on.',
     },
     home: {
-      tab: 'Home',
       dayLabel_one: '{{date}}, 1 person shared',
       dayLabel_other: '{{date}}, {{count}} people shared',
       dayPosts: 'Posts from {{date}}',
@@ -235,7 +234,6 @@ export const schedules = defineMessages(
       empty: '오늘 이후의 본문이 없어요.',
     },
     home: {
-      tab: '홈',
       dayLabel_other: '{{date}}, {{count}}명이 나눴어요',
       dayPosts: '{{date}}의 나눔',
       showAllPosts: '전체 보기',

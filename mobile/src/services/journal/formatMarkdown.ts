@@ -9,10 +9,12 @@ import {
 import type { SermonNote } from '@streamside/domain/journal/sermonNote';
 import { MEDITATION_PARTS, type Post } from '@streamside/domain/posts/post';
 import { getPostTopic } from '@streamside/domain/posts/postContent';
+import type { ReadingDay } from '@streamside/domain/schedules/reading';
 import type { HighlightRun } from '@streamside/domain/scripture/highlight';
 
 import { formatDate } from '@/i18n/dateText';
 import { i18n } from '@/i18n/i18n';
+import { formatPassageRefs } from '@/i18n/scheduleText';
 
 import { formatAudience, formatDay, formatPassage, getOwnCommentLabel } from './exportLabels';
 
@@ -93,6 +95,13 @@ function formatHighlight({ passageRef, color, createdAt }: HighlightRun): string
   return `- ${joinLabels([formatPassage(passageRef), colorName, formatDate(createdAt, 'fullDate')])}`;
 }
 
+function formatReading({ date, passageRefs, title, question }: ReadingDay): string {
+  return joinBlocks([
+    `### ${joinLabels([formatDay(date), formatPassageRefs(passageRefs), title])}`,
+    escapeMarkdownBlock(question),
+  ]);
+}
+
 function formatSection(title: string, entries: string[]): string {
   return entries.length > 0 ? joinBlocks([`## ${title}`, ...entries]) : '';
 }
@@ -120,6 +129,7 @@ export function formatMarkdown(journal: JournalExport): string {
     ),
     formatSection(i18n.t('journal.export.sections.notes'), journal.notes.map(formatNote)),
     formatSection(i18n.t('reader.highlights.title'), journal.highlights.map(formatHighlight)),
+    formatSection(i18n.t('schedules.mine'), journal.readings.map(formatReading)),
     formatSection(i18n.t('journal.export.sections.comments'), commentedPosts),
   ]);
   return `${document}\n`;
