@@ -143,6 +143,12 @@ service cloud.firestore {
         && data.updatedAt == request.time;
     }
 
+    function hasValidChangeTimes(data) {
+      let changeTimes = data.get('changeTimes', {});
+      return data.keys().hasAll(changeTimes.keys())
+        && changeTimes.values().join(',').matches('[\\d,]{0,500}');
+    }
+
     function isTombstone(data, ownerKey) {
       return data.status == 'deleted'
         && hasExactKeys(data, [ownerKey, 'status', 'revision', 'writeId', 'deviceId', 'updatedAt']);
@@ -181,7 +187,8 @@ service cloud.firestore {
             || settings.faithRecordsConsentedAt == request.time)
           && isId(settings.get('preferredScheduleId', 'none'))
           && isIdList(settings.mutedConversationIds, 1000)
-          && isIdList(settings.lastTargetGroupIds, 20);
+          && isIdList(settings.lastTargetGroupIds, 20)
+          && hasValidChangeTimes(settings);
       }
 
       allow get: if isUser(userId);
@@ -189,7 +196,7 @@ service cloud.firestore {
         && changesOnly([
           'preferredScheduleId',
           'locale', 'themeMode', 'colorTheme', 'textSize', 'timezone', 'guidelinesAcceptedAt',
-          'faithRecordsConsentedAt', 'mutedConversationIds', 'lastTargetGroupIds'
+          'faithRecordsConsentedAt', 'mutedConversationIds', 'lastTargetGroupIds', 'changeTimes'
         ])
         && isValidSettings(request.resource.data);
     }
@@ -199,6 +206,7 @@ service cloud.firestore {
         return prefs.dailyWord is bool && isTimeOfDay(prefs.dailyWordTime)
           && prefs.meditationReminder is bool && isTimeOfDay(prefs.reminderTime)
           && prefs.activity is bool
+          && hasValidChangeTimes(prefs)
           && prefs.hasSeenReminderOffer is bool
           && (prefs.pushToken == null || isText(prefs.pushToken, 4096));
       }
@@ -207,7 +215,7 @@ service cloud.firestore {
       allow update: if isOwner(userId)
         && changesOnly([
           'dailyWord', 'dailyWordTime', 'meditationReminder', 'reminderTime', 'activity',
-          'hasSeenReminderOffer', 'pushToken'
+          'hasSeenReminderOffer', 'pushToken', 'changeTimes'
         ])
         && isValidPrefs(request.resource.data);
     }
@@ -401,7 +409,8 @@ service cloud.firestore {
           && (isPrivate(post)
             || (post.targetGroupIds.size() > 0
               && !isSuspended()
-              && resource.data.targetGroupIds.hasAll(post.targetGroupIds)));
+              && resource.data.targetGroupIds.hasAll(post.targetGroupIds)
+              && getGroupIds().hasAll(post.targetGroupIds)));
       }
 
       function isValidRevision(post) {
@@ -420,12 +429,28 @@ service cloud.firestore {
           && post.updatedAt == request.time;
       }
 
-      function canCommentOrReact(post) {
+      // A former member's post stays in the group, but is no way to write to it or to hear from it.
+      function isAuthorInEveryTarget(post) {
+        return get(/databases/$(database)/documents/accessLists/$(post.authorId))
+          .data.groupIds.hasAll(post.targetGroupIds);
+      }
+
+      function canReact(post) {
         return hasAccount()
           && (!isSuspended() || isPrivate(post))
           && post.status == 'published'
-          && canReadPost(post)
+          && post.targetGroupIds.hasAny(getGroupIds())
           && !hasBlocked(post.authorId, request.auth.uid);
+      }
+
+      function canComment(post) {
+        return canReact(post) && isAuthorInEveryTarget(post);
+      }
+
+      function canAddPhoto(post) {
+        return isUser(post.authorId)
+          && (post.status == 'draft' || (post.status == 'published' && isAuthorInEveryTarget(post)))
+          && (!isSuspended() || post.status == 'draft' || isPrivate(post));
       }
 
       allow get: if isSignedIn() && (resource == null || canReadPost(resource.data));
@@ -440,10 +465,7 @@ service cloud.firestore {
 
       match /photos/{photoId} {
         allow get: if canReadPost(getPost());
-        allow create, update: if isUser(getPost().authorId)
-          && getPost().status != 'deleted'
-          && (!isSuspended() || getPost().status == 'draft' || isPrivate(getPost()))
-          && isPhotoUpload(request.resource.data);
+        allow create, update: if canAddPhoto(getPost()) && isPhotoUpload(request.resource.data);
         allow delete: if isOwner(getPost().authorId);
       }
 
@@ -457,7 +479,7 @@ service cloud.firestore {
         }
 
         allow get: if isUser(reactionId.split('_')[0]);
-        allow create, update: if isValidReaction(request.resource.data) && canCommentOrReact(getPost());
+        allow create, update: if isValidReaction(request.resource.data) && canReact(getPost());
         allow delete: if isOwner(reactionId.split('_')[0]);
       }
 
@@ -500,12 +522,12 @@ service cloud.firestore {
 
         allow read: if canReadPost(getPost());
         allow create: if isValidNewComment(request.resource.data)
-          && canCommentOrReact(getPost())
+          && canComment(getPost())
           && hasAllowance();
         allow update: if isOwner(resource.data.authorId)
           && resource.data.deletedAt == null
           && (isCommentDeletion(request.resource.data)
-            || (isCommentEdit(request.resource.data) && canCommentOrReact(getPost())));
+            || (isCommentEdit(request.resource.data) && canComment(getPost())));
       }
     }
 
@@ -529,11 +551,12 @@ service cloud.firestore {
 
     match /sermonNotes/{noteId} {
       function isValidNote(note) {
-        return hasExactKeys(note, [
+        return note.keys().removeAll(['copiedAt']).toSet() == [
             'ownerId', 'status', 'serviceDate', 'serviceType', 'title', 'preacher', 'passageRef',
             'passageLocale', 'body', 'localDates', 'createdAt', 'revision', 'writeId', 'deviceId',
             'updatedAt'
-          ])
+          ].toSet()
+          && note.get('copiedAt', request.time) is timestamp
           && note.status == 'active'
           && isLocalDate(note.serviceDate)
           && note.serviceType in [

@@ -4,6 +4,7 @@ import { createEmptyNote } from '@streamside/domain/journal/noteContent';
 import { HIGHLIGHT_COLORS } from '@streamside/domain/scripture/highlight';
 
 import { overlayStore } from '@/stores/overlayStore';
+import { createComposer } from '@/stores/posts/composerStore';
 
 import { readDocuments, where } from '../support/database';
 import { createPostContent, createTestGroup, createTestUser } from '../support/fixtures';
@@ -50,6 +51,18 @@ it(
       return posts.ownPosts.getState().postsById[pickItem(Object.keys(expected.posts))];
     }
 
+    // An edit is typed in one operation and saved in a later one, with any faults in between.
+    const unsavedTexts = new Map<string, string>();
+    async function saveEdits() {
+      const session = device.getSession();
+      await waitUntil(() => expect(session.posts.mirror.status.getState().isLoaded).toBe(true));
+      for (const [postId, rhema] of unsavedTexts) {
+        createComposer(session, 'meditation', { postId }).publish();
+        expected.posts[postId] = rhema;
+      }
+      unsavedTexts.clear();
+    }
+
     const operations = [
       function publishPost(rhema: string) {
         const id = crypto.randomUUID();
@@ -60,6 +73,7 @@ it(
       async function changePost(rhema: string) {
         const post = await pickOwnPost();
         if (!post) return expect(expected.posts).toEqual({});
+        if (unsavedTexts.has(post.id)) return saveEdits();
         if (getInteger(4) === 0) {
           device.getSession().posts.deletePost(post);
           delete expected.posts[post.id];
@@ -68,6 +82,16 @@ it(
           expected.posts[post.id] = rhema;
         }
       },
+      async function typeEdit(rhema: string) {
+        const post = await pickOwnPost();
+        if (!post) return;
+        const composer = createComposer(device.getSession(), 'meditation', { postId: post.id });
+        composer.updateContent({ rhema });
+        composer.autosave.flushSave();
+        unsavedTexts.set(post.id, rhema);
+        if (getInteger(2) === 0) await device.restart();
+      },
+      saveEdits,
       async function saveNote(body: string) {
         const { notes } = device.getSession();
         await waitUntil(() => expect(notes.mirror.status.getState().isLoaded).toBe(true));
@@ -131,6 +155,7 @@ it(
       // Otherwise the backlog only grows, and few changes meet a stored document.
       if (getInteger(MEAN_BACKLOG_LENGTH) === 0) await sendBacklog();
     }
+    await saveEdits();
     await sendBacklog();
 
     const storedNotes = await readDocuments('sermonNotes', where('ownerId', '==', user.userId));

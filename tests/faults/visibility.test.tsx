@@ -1,11 +1,5 @@
 // MODEL_STEPS=300 runs a longer sequence; MODEL_SEED picks another one.
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  getDocsFromServer,
-  serverTimestamp,
-} from 'firebase/firestore';
+import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import {
   deleteGroupContract,
@@ -14,9 +8,10 @@ import {
   removeMemberContract,
 } from '@streamside/domain/groups/groupCallables';
 
-import { requestAccountDeletion } from '@/services/accounts/account';
+import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
+import { createComment } from '@/services/comments/commentDocuments';
 import { isPermissionDenied } from '@/services/firebase/errors';
-import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
+import { invokeCallable } from '@/services/firebase/requests';
 import { writeRevision } from '@/services/firebase/revisions';
 import { fetchFeedPage } from '@/services/posts/feedPages';
 import { POST_SOURCE, writePrivateTarget } from '@/services/posts/postDocuments';
@@ -39,7 +34,24 @@ function ignoreDenial(error: unknown) {
   if (!isPermissionDenied(error)) throw error;
 }
 
-/** The targets and comments of each post that the rules let `user` read. */
+/** Resolves to false when the rules deny `write`. */
+async function isAccepted(write: Promise<unknown>) {
+  return (await write.then(() => true).catch(ignoreDenial)) ?? false;
+}
+
+function writePost(user: TestUser, postId: string, rhema: string, targetGroupIds: string[]) {
+  const content = createPostContent(user.userId, { rhema, targetGroupIds });
+  const fields = {
+    ...content,
+    status: 'published',
+    createdAt: Date.now(),
+    localDate: '2027-01-10',
+  };
+  const stamp = { writeId: crypto.randomUUID(), deviceId: 'device', baseRevision: 0 };
+  return writeRevision(user, POST_SOURCE, postId, fields, stamp);
+}
+
+/** The targets, text and comments of each post that the rules let `user` read. */
 async function readAccessiblePosts({ firestore }: TestUser, postIds: string[]) {
   const entries = await Promise.all(
     postIds.map(async (postId) => {
@@ -50,7 +62,8 @@ async function readAccessiblePosts({ firestore }: TestUser, postIds: string[]) {
       ]);
       const targets = post?.get('targetGroupIds');
       const bodies = comments?.docs.map((comment) => comment.get('body')).filter(Boolean) ?? [];
-      return targets || bodies.length > 0 ? [[postId, { targets, bodies: bodies.sort() }]] : [];
+      const entry = { targets, text: post?.get('rhema'), bodies: bodies.sort() };
+      return targets || bodies.length > 0 ? [[postId, entry]] : [];
     }),
   );
   return Object.fromEntries(entries.flat());
@@ -70,6 +83,31 @@ it(
     const model = createVisibilityModel();
     const users = await Promise.all(Array.from({ length: USER_COUNT }, () => createSignedInUser()));
     const getLedGroups = ({ userId }) => model.groups.filter(({ leaderId }) => leaderId === userId);
+
+    const getOwnPosts = ({ userId }) => model.posts.filter(({ authorId }) => authorId === userId);
+    const isOpen = (post) => model.getFormerGroupIds(post).length === 0;
+    const pickClosedPost = (posts) => pickItem(posts.filter((post) => !isOpen(post)));
+
+    async function tryComment(user: TestUser, post) {
+      if (!post) return false;
+      const comment = {
+        id: crypto.randomUUID(),
+        postId: post.id,
+        parentCommentId: null,
+        body: crypto.randomUUID(),
+      };
+      expect(await isAccepted(createComment(user, comment))).toBe(isOpen(post));
+      if (isOpen(post)) post.comments.push({ authorId: user.userId, body: comment.body });
+    }
+
+    async function tryEdit(user: TestUser, post) {
+      if (!post) return false;
+      const text = crypto.randomUUID();
+      expect(await isAccepted(writePost(user, post.id, text, model.getTargets(post)))).toBe(
+        isOpen(post),
+      );
+      if (isOpen(post)) post.text = text;
+    }
 
     // Each returns false when it does not apply to `user`.
     const operations = {
@@ -111,32 +149,34 @@ it(
         const groupIds = model
           .getGroupsOf(user.userId)
           .flatMap(({ id }) => (getInteger(4) ? id : []));
-        const post = { id: crypto.randomUUID(), authorId: user.userId, groupIds, comments: [] };
-        const content = createPostContent(user.userId, { targetGroupIds: model.getTargets(post) });
-        const fields = {
-          ...content,
-          status: 'published',
-          createdAt: Date.now(),
-          localDate: '2027-01-10',
+        const post = {
+          id: crypto.randomUUID(),
+          authorId: user.userId,
+          groupIds,
+          text: 'First words',
+          comments: [],
         };
-        await writeRevision(user, POST_SOURCE, post.id, fields, {
-          writeId: post.id,
-          deviceId: 'device',
-          baseRevision: 0,
-        });
+        await writePost(user, post.id, post.text, model.getTargets(post));
         model.posts.push(post);
         model.allPostIds.push(post.id);
       },
-      async comment({ firestore, userId }: TestUser) {
-        const post = pickItem(model.getVisiblePosts(userId));
+      comment: (user: TestUser) => tryComment(user, pickItem(model.getVisiblePosts(user.userId))),
+      edit: (user: TestUser) => tryEdit(user, pickItem(getOwnPosts(user))),
+      commentAsFormerMember: (user: TestUser) =>
+        tryComment(user, pickClosedPost(getOwnPosts(user))),
+      commentToFormerMember(user: TestUser) {
+        const otherPosts = model
+          .getVisiblePosts(user.userId)
+          .filter(({ authorId }) => authorId !== user.userId);
+        return tryComment(user, pickClosedPost(otherPosts));
+      },
+      editAsFormerMember: (user: TestUser) => tryEdit(user, pickClosedPost(getOwnPosts(user))),
+      async dropFormerGroups(user: TestUser) {
+        const post = pickClosedPost(getOwnPosts(user));
         if (!post) return false;
-        const comment = { authorId: userId, body: crypto.randomUUID() };
-        const defaults = { parentCommentId: null, editedAt: null, deletedAt: null };
-        await commitTransaction(firestore, (transaction) => {
-          const data = { ...comment, ...defaults, postId: post.id, createdAt: serverTimestamp() };
-          transaction.set(doc(firestore, 'posts', post.id, 'comments', comment.body), data);
-        });
-        post.comments.push(comment);
+        const formerGroupIds = model.getFormerGroupIds(post);
+        post.groupIds = post.groupIds.filter((id) => !formerGroupIds.includes(id));
+        await writePost(user, post.id, post.text, model.getTargets(post));
       },
       async makePrivate(user: TestUser) {
         const post = pickItem(
@@ -163,7 +203,11 @@ it(
       const expectedPosts = model.getVisiblePosts(user.userId);
       const expectedEntries = expectedPosts.map((post) => [
         post.id,
-        { targets: model.getTargets(post), bodies: post.comments.map(({ body }) => body).sort() },
+        {
+          targets: model.getTargets(post),
+          text: post.text,
+          bodies: post.comments.map(({ body }) => body).sort(),
+        },
       ]);
       expect(await readAccessiblePosts(user, model.allPostIds)).toEqual(
         Object.fromEntries(expectedEntries),
@@ -175,7 +219,9 @@ it(
     }
 
     const growingNames = ['join', 'join', 'join', 'post', 'post', 'comment', 'comment'];
-    const allNames = [...growingNames, ...Object.keys(operations)];
+    // A former member's post exists only briefly, so the operations on one are tried more often.
+    const formerNames = Object.keys(operations).filter((name) => name.includes('Former'));
+    const allNames = [...growingNames, ...formerNames, ...formerNames, ...Object.keys(operations)];
     const history: string[] = [];
     while (history.length < STEP_COUNT || new Set(history).size < Object.keys(operations).length) {
       const name = pickItem(history.length < STEP_COUNT / 4 ? growingNames : allNames);

@@ -13,6 +13,7 @@ export interface ModelPost {
   id: string;
   authorId: string;
   groupIds: string[];
+  text: string;
   comments: { authorId: string; body: string }[];
 }
 
@@ -33,6 +34,10 @@ export function createVisibilityModel() {
           post.authorId === userId ||
           model.getGroupsOf(userId).some((group) => post.groupIds.includes(group.id)),
       ),
+
+    /** A post takes comments and edits only while its author is in each of its groups. */
+    getFormerGroupIds: ({ groupIds, authorId }: ModelPost) =>
+      groupIds.filter((groupId) => !model.getGroupsOf(authorId).some(({ id }) => id === groupId)),
 
     getTargets: ({ groupIds, authorId }: ModelPost) =>
       groupIds.length > 0 ? groupIds : [getPersonalSpaceId(authorId)],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { changeTimesSchema } from './settingChanges';
 import { localeSchema, timestampSchema, type Locale } from '../fields';
 
 export const THEME_MODES = ['light', 'dark', 'system'] as const;
@@ -26,6 +27,7 @@ export const userSettingsSchema = displaySettingsSchema.extend({
   faithRecordsConsentedAt: timestampSchema.nullable(),
   mutedConversationIds: z.array(z.string()),
   lastTargetGroupIds: z.array(z.string()),
+  changeTimes: changeTimesSchema,
   /** The group whose reading leads on a day when several schedules have one. */
   preferredScheduleId: z.string().optional(),
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { changeTimesSchema } from '../accounts/settingChanges';
+
 /** A time of day as `HH:mm`. */
 const timeOfDaySchema = z.iso.time({ precision: -1 });
 
@@ -11,6 +13,7 @@ export const notificationPrefsSchema = z.object({
   activity: z.boolean(),
   hasSeenReminderOffer: z.boolean(),
   pushToken: z.string().nullable(),
+  changeTimes: changeTimesSchema,
 });
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 

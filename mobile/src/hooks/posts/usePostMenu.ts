@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Post } from '@streamside/domain/posts/post';
-import { isPrivatePost } from '@streamside/domain/posts/postTargets';
+import { findFormerGroupIds, isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { showMenu, type MenuAction } from '@/stores/overlayStore';
+import { requestConfirmation, showMenu, type MenuAction } from '@/stores/overlayStore';
 import { createShareAction, formatPostText } from '@/stores/posts/postSharing';
 
 import { getComposerRoute } from './composerRoute';
@@ -27,6 +27,15 @@ export function usePostMenu(): (post: Post) => void {
     if (await confirmMakePrivate()) posts.makePostPrivate(post);
   }
 
+  async function removeFormerGroups(post: Post, targetGroupIds: string[]): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('audience.removeFormerGroups.title'),
+      message: t('audience.removeFormerGroups.message'),
+      confirmLabel: t('audience.removeFormerGroups.confirm'),
+    });
+    if (isConfirmed) posts.editPost(post, { targetGroupIds });
+  }
+
   function deletePost(post: Post): void {
     navigation.goBack();
     posts.deletePost(post);
@@ -37,8 +46,16 @@ export function usePostMenu(): (post: Post) => void {
     const composerRoute = getComposerRoute(post.kind);
     const shareAction = createShareAction(session, post);
     const copyAction = { ...createCopyAction(formatPostText(post)), label: t('entry.copyText') };
+    const formerGroupIds = findFormerGroupIds(post, userId, session.groups.getData() ?? []);
+    const joinedGroupIds = post.targetGroupIds.filter((id) => !formerGroupIds.includes(id));
     return [
-      {
+      formerGroupIds.length > 0 &&
+        joinedGroupIds.length > 0 && {
+          label: t('audience.removeFormerGroups.action'),
+          icon: 'exit-outline',
+          onPress: () => removeFormerGroups(post, joinedGroupIds),
+        },
+      formerGroupIds.length === 0 && {
         label: t('common.edit'),
         icon: 'create-outline',
         onPress: () => navigation.navigate(composerRoute, { postId: post.id }),

@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
+import {
+  createTimedPatch,
+  selectNewerFields,
+  type TimedFields,
+} from '@streamside/domain/accounts/settingChanges';
 import type { CollectionName } from '@streamside/domain/collections';
 
 import { i18n } from '@/i18n/i18n';
 import {
   fetchUserDocument,
   listenToUserDocument,
-  updateUserDocument,
+  writeNewerFields,
 } from '@/services/accounts/userDocuments';
 
 import { createDerivedStore } from '../core/derivedStore';
@@ -20,7 +25,7 @@ import { showToast } from '../overlayStore';
 export interface UserDocumentStore<Data> extends Pick<LiveQuery<unknown>, 'start' | 'retry'> {
   /** Undefined until first read; null when the document no longer exists. */
   state: StoreApi<Data | null | undefined>;
-  /** Applies at once, works offline, and sends only the fields in `patch`. */
+  /** Applies at once, works offline, and never replaces a later change from another device. */
   updateFields(patch: Partial<Data>): void;
   fetchDocument(): Promise<void>;
 }
@@ -39,14 +44,16 @@ export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
     (_context, observer) => listenToUserDocument(context, source, observer),
   );
 
-  const queue: WriteQueue<Partial<Data>> = await createWriteQueue(context, {
+  const queue: WriteQueue<TimedFields> = await createWriteQueue(context, {
     name: collectionName,
-    payloadSchema: schema.partial() as z.ZodType<Partial<Data>>,
-    mergePayloads: (queuedPatch, nextPatch) => ({ ...queuedPatch, ...nextPatch }),
+    payloadSchema: schema.partial() as z.ZodType<TimedFields>,
+    mergePayloads: (queuedPatch, nextPatch) => ({
+      ...queuedPatch,
+      ...selectNewerFields(nextPatch, queuedPatch),
+    }),
     async sendWrite({ payload }) {
-      await updateUserDocument(context, collectionName, payload);
-      const value = serverCopy.getData();
-      if (value) serverCopy.setData({ ...value, ...payload });
+      const stored = await writeNewerFields(context, source, payload);
+      if (stored && !context.isDisposed()) serverCopy.setData(stored);
     },
     handleRefusal({ documentId }) {
       queue.removeWrite(documentId);
@@ -54,12 +61,18 @@ export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
     },
   });
 
+  const state = createDerivedStore([serverCopy.state, queue.state], () => {
+    const value = serverCopy.getData();
+    const patch = queue.state.getState()[context.userId]?.payload;
+    return value && patch ? { ...value, ...selectNewerFields(patch, value) } : value;
+  });
+
   return {
-    state: createDerivedStore([serverCopy.state, queue.state], () => {
-      const value = serverCopy.getData();
-      return value && { ...value, ...queue.state.getState()[context.userId]?.payload };
-    }),
-    updateFields: (patch) => void queue.enqueueWrite(context.userId, patch),
+    state,
+    updateFields(fields) {
+      const patch = createTimedPatch(fields, state.getState() ?? {}, Date.now());
+      void queue.enqueueWrite(context.userId, patch);
+    },
     fetchDocument: async () => serverCopy.setData(await fetchUserDocument(context, source)),
     start: serverCopy.start,
     retry: serverCopy.retry,
