@@ -13,7 +13,7 @@ jest.unmock('@react-native-community/datetimepicker');
 jest.unmock('expo-localization');
 jest.mock(
   'expo-localization/build/ExpoLocalization',
-  () => require('../support/nativeState').localizationMock,
+  () => jest.requireActual('../support/nativeState').localizationMock,
 );
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');

@@ -85,7 +85,6 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
         ))}
       </View>
       <View>
-        {' '}
         <View aria-hidden style={styles.plot}>
           <BarChart
             data={bars}
@@ -133,7 +132,6 @@ export function MonthlyChart({ activity, month }: MonthlyChartProps): ReactEleme
         </View>
       </View>
       <View style={styles.counts}>
-        {' '}
         {SERIES.map((name) => (
           <Card key={name} accessible style={styles.countCard}>
             <AppText variant="heading">{getCounts(month)[name]}</AppText>
