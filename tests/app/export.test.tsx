@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { Bytes } from 'firebase/firestore/lite';
 
 import type { ExportFormat } from '@streamside/domain/journal/journalExport';
@@ -17,6 +17,7 @@ import {
   createTestUser,
 } from '../support/fixtures';
 import { createHighlightData } from '../support/highlightFixtures';
+import { parseTestImage } from '../support/imageMocks';
 import { createTestNote } from '../support/noteFixtures';
 import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 import { createScheduleDocuments } from '../support/scheduleFixtures';
@@ -46,16 +47,16 @@ async function exportFromNewDevice(user, format: ExportFormat, prepareSession?) 
   return { omissions, bytes: await device.fakes.fileStore.readBytes(uri) };
 }
 
-async function createPhotoPost(user, { isStored }: { isStored: boolean }) {
+async function createPhotoPost(user, { isStored, brightness = 0, bytes = PHOTO_BYTES }) {
   const postId = await createTestPost(user, { kind: 'life' }, POST_TIME);
   const key = `posts/${postId}/photos/photo`;
   const photo = {
     ownerId: user.userId,
-    bytes: Bytes.fromUint8Array(PHOTO_BYTES),
+    bytes: Bytes.fromUint8Array(bytes),
     createdAt: POST_TIME,
   };
   await writeDocuments({
-    [`posts/${postId}`]: { photos: [{ key, width: 800, height: 600, brightness: 0 }] },
+    [`posts/${postId}`]: { photos: [{ key, width: 800, height: 600, brightness }] },
     ...Object.fromEntries(getVariantKeys(key).map((path) => [path, isStored ? photo : null])),
   });
 }
@@ -202,6 +203,16 @@ describe('the file', () => {
     expect([...files[photoPath]]).toEqual([...PHOTO_BYTES]);
     expect(strFromU8(files['journal.md'])).toContain(`![](${photoPath})`);
     expect(JSON.parse(strFromU8(files['journal.json'])).posts[0].photos[0].path).toBe(photoPath);
+  });
+
+  it('archives a darkened photo as dark as the app shows it', async () => {
+    const user = await createTestUser();
+    const bytes = strToU8(JSON.stringify({ width: 800, height: 600 }));
+    await createPhotoPost(user, { isStored: true, brightness: -100, bytes });
+
+    const files = unzipSync((await exportFromNewDevice(user, 'zip')).bytes);
+
+    expect(parseTestImage(files['photos/2026-12-25-1.jpg']).grayLevel).toBe(127);
   });
 
   it('says when a photo could not be archived', async () => {

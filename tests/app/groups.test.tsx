@@ -12,7 +12,7 @@ import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
 import { invokeCallable } from '@/services/firebase/requests';
 import { searchGroups } from '@/services/groups/groupDirectory';
 
-import { readDocument, readDocuments, where } from '../support/database';
+import { readDocument, readDocuments, where, writeDocuments } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser, signInUser } from '../support/fixtures';
 import { createChurchName, createTuesdayGroup, openTuesdayGroup } from '../support/groupActions';
 import { nativeState } from '../support/nativeState';
@@ -165,6 +165,22 @@ describe('a leader', () => {
 
     await waitUntil(() => expect(screen.queryByRole('tab', { name: /Admin/ })).toBeNull());
     expect((await readDocument(`groups/${groupId}`)).leaderIds).toEqual([member.userId]);
+  });
+
+  it('keeps a description that a co-leader saved while the form was open', async () => {
+    const { leader, groupId } = await createTuesdayGroup();
+    await renderApp({ user: leader });
+    await openTuesdayGroup(/Admin/);
+    await pressButton('Edit group');
+    await enterText('Group name', 'Friday QT');
+    await writeDocuments({ [`groups/${groupId}`]: { description: 'We meet at dawn' } });
+
+    await pressButton('Save');
+
+    await screen.findByRole('heading', { name: 'Friday QT' });
+    expect(await readDocument(`groups/${groupId}`)).toMatchObject({
+      description: 'We meet at dawn',
+    });
   });
 
   it('removes a member', async () => {

@@ -5,6 +5,8 @@ export interface TestImage {
   format?: 'jpeg';
   /** The encoded size at quality 1. The size falls in proportion to the quality. */
   bytesPerPixel?: number;
+  /** From 0 to 255, once the app has changed the pixels, which start white. */
+  grayLevel?: number;
 }
 
 /** The file is the description as JSON, padded with spaces to `byteCount`. */
@@ -14,7 +16,7 @@ export function createImageUri(image: TestImage = { width: 800, height: 600 }, b
 
 export const UNREADABLE_IMAGE_URI = `data:image/jpeg;base64,${btoa('not an image')}`;
 
-// One pixel, with no alpha channel.
+// One white pixel, with no alpha channel.
 const OPAQUE_PNG_URI =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4//8/AAX+Av4N70a4AAAAAElFTkSuQmCC';
 
@@ -23,7 +25,10 @@ export function parseTestImage(bytes: Uint8Array): TestImage {
 }
 
 async function decodeImage(uri: string): Promise<TestImage> {
-  return (await fetch(uri)).json();
+  const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+  const isBitmap = String.fromCharCode(bytes[0], bytes[1]) === 'BM';
+  // The only bitmaps here are made from the one pixel of OPAQUE_PNG_URI.
+  return isBitmap ? { width: 1, height: 1, grayLevel: bytes.at(-2) } : parseTestImage(bytes);
 }
 
 function cropImage(image: TestImage, { originX, originY, width, height }) {
@@ -35,17 +40,21 @@ function cropImage(image: TestImage, { originX, originY, width, height }) {
   return { ...image, width, height };
 }
 
-function createImageRef({ width, height, bytesPerPixel = 0 }: TestImage) {
+function createImageRef({ width, height, grayLevel, bytesPerPixel = 0 }: TestImage) {
   return {
     width,
     height,
+    grayLevel,
     bytesPerPixel,
     release() {},
     saveAsync: async ({ format, compress }) => ({
       uri:
         format === 'png'
           ? OPAQUE_PNG_URI
-          : createImageUri({ width, height, format }, width * height * bytesPerPixel * compress),
+          : createImageUri(
+              { width, height, format, grayLevel },
+              width * height * bytesPerPixel * compress,
+            ),
     }),
   };
 }

@@ -25,6 +25,8 @@ function serializePost(post: Post, { groupNamesById, photoPathsByKey }: JournalE
     answeredAt: formatTime(post.answeredAt),
     photos: post.photos.map(({ key, ...photo }) => ({
       ...photo,
+      // An archived file has the brightness in its pixels.
+      brightness: photoPathsByKey[key] ? 0 : photo.brightness,
       path: photoPathsByKey[key] ?? null,
     })),
     groups: groupIds.map((id) => ({ id, name: groupNamesById[id] ?? null })),

@@ -2,6 +2,7 @@ import { fitRect, rotateRect, rotateSize, roundRect, type Rect, type Size } from
 import type { Photo } from './photo';
 
 export const MAX_BRIGHTNESS = 100;
+const MAX_BRIGHTNESS_OPACITY = 0.5;
 
 export const CROP_SHAPES = ['free', '1:1', '4:5', '16:9'] as const;
 type CropShape = (typeof CROP_SHAPES)[number];
@@ -59,4 +60,9 @@ export function getPhotoTransform(edit: PhotoEdit, photoSize: Size): PhotoTransf
   const crop = roundRect(rotateRect(edit.crop, rotatedSize, (4 - quarterTurns) % 4), photoSize);
   const isWholePhoto = crop.width === photoSize.width && crop.height === photoSize.height;
   return isWholePhoto && quarterTurns === 0 ? null : { crop, quarterTurns };
+}
+
+/** Brightness is white (above 0) or black (below 0) over the photo, at this opacity. */
+export function getBrightnessOpacity(brightness: number): number {
+  return Math.min(1, Math.abs(brightness) / MAX_BRIGHTNESS) * MAX_BRIGHTNESS_OPACITY;
 }

@@ -11,8 +11,8 @@ import type { PhotoTransform } from '@streamside/domain/photos/photoEdit';
 import type { PhotoVariant } from '@streamside/domain/photos/photoKeys';
 
 import type { FileStore } from './fileStore';
-import { encodeBitmapOverWhite, hasTransparency } from './opaqueBitmap';
-import { decodeAlphaPng, type Pixels } from './pngPixels';
+import { applyBrightness, encodeBitmapOverWhite, hasTransparency } from './opaqueBitmap';
+import { decodePng, type Pixels } from './pngPixels';
 import { createRandomId } from './randomId';
 
 const JPEG_QUALITIES = [0.8, 0.65, 0.5, 0.35, 0.2, 0.05];
@@ -65,19 +65,28 @@ function encodeJpeg(
   });
 }
 
-/** Null for an image without an alpha channel. */
-function readAlphaPixels(
-  fileStore: FileStore,
-  source: ImageRef,
-  longEdge: number,
-): Promise<Pixels | null> {
+function readPixels(fileStore: FileStore, source: ImageRef, longEdge: number): Promise<Pixels> {
   const context = ImageManipulator.manipulate(source).resize(limitSize(source, longEdge));
   return withRenderedImage(context, async (image) => {
     const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
     const png = await fileStore.readBytes(uri);
     await fileStore.deleteTemporaryFile(uri);
-    return decodeAlphaPng(png);
+    return decodePng(png);
   });
+}
+
+async function withPixelImage<Result>(
+  fileStore: FileStore,
+  pixels: Pixels,
+  processImage: (image: ImageRef) => Promise<Result>,
+): Promise<Result> {
+  const path = `${createRandomId()}.bmp`;
+  const uri = await fileStore.writeBytes('cache', path, encodeBitmapOverWhite(pixels));
+  try {
+    return await withRenderedImage(ImageManipulator.manipulate(uri), processImage);
+  } finally {
+    await fileStore.deletePath('cache', path);
+  }
 }
 
 /** Android's JPEG encoder makes transparent pixels black, and the manipulator cannot fill them. */
@@ -86,20 +95,30 @@ async function withOpaqueImage<Result>(
   image: ImageRef,
   processImage: (image: ImageRef) => Promise<Result>,
 ): Promise<Result> {
-  const sample = await readAlphaPixels(fileStore, image, TRANSPARENCY_SAMPLE_LONG_EDGE);
-  const pixels =
-    sample &&
-    hasTransparency(sample) &&
-    (await readAlphaPixels(fileStore, image, LIMITS.photoLongEdge));
-  if (!pixels) return processImage(image);
+  const sample = await readPixels(fileStore, image, TRANSPARENCY_SAMPLE_LONG_EDGE);
+  if (!hasTransparency(sample)) return processImage(image);
+  return withPixelImage(
+    fileStore,
+    await readPixels(fileStore, image, LIMITS.photoLongEdge),
+    processImage,
+  );
+}
 
-  const path = `${createRandomId()}.bmp`;
-  const uri = await fileStore.writeBytes('cache', path, encodeBitmapOverWhite(pixels));
-  try {
-    return await withRenderedImage(ImageManipulator.manipulate(uri), processImage);
-  } finally {
-    await fileStore.deletePath('cache', path);
-  }
+/** A JPEG with `brightness` in its pixels, for use outside the app. The manipulator has no such action. */
+export function encodeWithBrightness(
+  fileStore: FileStore,
+  sourceUri: string,
+  brightness: number,
+): Promise<EncodedImage> {
+  return withRenderedImage(ImageManipulator.manipulate(sourceUri), async (source) => {
+    const pixels = applyBrightness(
+      await readPixels(fileStore, source, LIMITS.photoLongEdge),
+      brightness,
+    );
+    return withPixelImage(fileStore, pixels, (image) =>
+      encodeJpeg(fileStore, image, LIMITS.photoLongEdge),
+    );
+  });
 }
 
 /**

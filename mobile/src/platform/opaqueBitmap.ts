@@ -1,6 +1,7 @@
-import type { Pixels } from './pngPixels';
+import { getBrightnessOpacity } from '@streamside/domain/photos/photoEdit';
 
-const OPAQUE_ALPHA = 255;
+import { OPAQUE_ALPHA, type Pixels } from './pngPixels';
+
 const WHITE = 255;
 const [FILE_HEADER_LENGTH, INFO_HEADER_LENGTH] = [14, 40];
 const DATA_OFFSET = FILE_HEADER_LENGTH + INFO_HEADER_LENGTH;
@@ -8,6 +9,16 @@ const BITMAP_SIGNATURE = 0x424d;
 
 export function hasTransparency({ rgba }: Pixels): boolean {
   return rgba.some((value, index) => index % 4 === 3 && value < OPAQUE_ALPHA);
+}
+
+/** Blends each color as `BrightnessOverlay` does on screen. */
+export function applyBrightness(pixels: Pixels, brightness: number): Pixels {
+  const overlayValue = brightness > 0 ? WHITE : 0;
+  const opacity = getBrightnessOpacity(brightness);
+  const rgba = pixels.rgba.map((value, index) =>
+    index % 4 === 3 ? value : value + (overlayValue - value) * opacity,
+  );
+  return { ...pixels, rgba };
 }
 
 function writeHeaders(bitmap: Uint8Array, { width, height }: Pixels): void {

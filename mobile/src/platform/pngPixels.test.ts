@@ -1,7 +1,7 @@
 import { zlibSync } from 'fflate';
 
 import { encodeBitmapOverWhite } from './opaqueBitmap';
-import { decodeAlphaPng } from './pngPixels';
+import { decodePng } from './pngPixels';
 
 function createChunk(type: string, data: Uint8Array) {
   const length = Buffer.alloc(4);
@@ -28,19 +28,19 @@ it.each([
   ['average', [3, 15, 73, 20, 0]],
   ['Paeth', [4, 10, 201, 10, 100]],
 ])('reverses the %s filter', (_filter, row) => {
-  const { rgba } = decodeAlphaPng(createPng(2, 8, 4, [[0, 10, 255, 40, 0], row]));
+  const { rgba } = decodePng(createPng(2, 8, 4, [[0, 10, 255, 40, 0], row]));
 
   expect([...rgba.subarray(8)]).toEqual([20, 20, 20, 200, 50, 50, 50, 100]);
 });
 
 it('reads the significant byte of 16-bit samples', () => {
-  const { rgba } = decodeAlphaPng(createPng(1, 16, 6, [[0, 1, 9, 2, 9, 3, 9, 4, 9]]));
+  const { rgba } = decodePng(createPng(1, 16, 6, [[0, 1, 9, 2, 9, 3, 9, 4, 9]]));
 
   expect([...rgba]).toEqual([1, 2, 3, 4]);
 });
 
 it('puts white behind transparent pixels and keeps opaque ones', () => {
-  const pixels = decodeAlphaPng(createPng(2, 8, 6, [[0, 0, 0, 0, 0, 10, 20, 30, 255]]));
+  const pixels = decodePng(createPng(2, 8, 6, [[0, 0, 0, 0, 0, 10, 20, 30, 255]]));
 
   expect([...encodeBitmapOverWhite(pixels).subarray(-8)]).toEqual([
     255, 255, 255, 30, 20, 10, 0, 0,

@@ -7,13 +7,20 @@ export interface Pixels extends Size {
   rgba: Uint8Array;
 }
 
+export const OPAQUE_ALPHA = 255;
+
 const SIGNATURE_LENGTH = 8;
 // The length and type before a chunk's data, and the checksum after it.
 const [CHUNK_HEADER_LENGTH, CHUNK_CHECKSUM_LENGTH] = [8, 4];
 const HEADER_OFFSETS = { width: 16, height: 20, bitDepth: 24, colorType: 25 };
 const IMAGE_DATA_CHUNK_TYPE = 0x49444154;
-// The channels of red, green, blue and alpha, for each color type that has alpha.
-const CHANNELS_BY_COLOR_TYPE: Record<number, number[]> = { 4: [0, 0, 0, 1], 6: [0, 1, 2, 3] };
+// The indexes of the red, green, blue and, if there is one, alpha samples of each color type.
+const CHANNELS_BY_COLOR_TYPE: Record<number, number[]> = {
+  0: [0, 0, 0],
+  2: [0, 1, 2],
+  4: [0, 0, 0, 1],
+  6: [0, 1, 2, 3],
+};
 
 function inflateImageData(png: Uint8Array, view: DataView): Uint8Array {
   const compressed = new Uint8Array(png.length);
@@ -56,11 +63,12 @@ function unfilterRow(
   }
 }
 
-/** Decodes a PNG as the system's encoder writes it, not interlaced. Null if it has no alpha channel. */
-export function decodeAlphaPng(png: Uint8Array): Pixels | null {
+/** Decodes a PNG as the system's encoder writes it, with no palette and no interlacing. */
+export function decodePng(png: Uint8Array): Pixels {
   const view = new DataView(png.buffer, png.byteOffset, png.length);
-  const channels = CHANNELS_BY_COLOR_TYPE[view.getUint8(HEADER_OFFSETS.colorType)];
-  if (!channels) return null;
+  const colorType = view.getUint8(HEADER_OFFSETS.colorType);
+  const channels = CHANNELS_BY_COLOR_TYPE[colorType];
+  if (!channels) throw new Error(`colorType (${colorType}) is not supported`);
   const width = view.getUint32(HEADER_OFFSETS.width);
   const height = view.getUint32(HEADER_OFFSETS.height);
   // iOS writes 16 bits a sample for a wide-color image; the first byte is the significant one.
@@ -69,14 +77,15 @@ export function decodeAlphaPng(png: Uint8Array): Pixels | null {
   const rowLength = 1 + width * pixelLength;
 
   const data = inflateImageData(png, view);
-  const rgba = new Uint8Array(width * height * 4);
+  const rgba = new Uint8Array(width * height * 4).fill(OPAQUE_ALPHA);
   let rowAbove: Uint8Array = new Uint8Array(rowLength);
   for (let y = 0; y < height; y += 1) {
     const row = data.subarray(y * rowLength + 1, (y + 1) * rowLength);
     unfilterRow(data[y * rowLength] ?? 0, row, rowAbove, pixelLength);
     for (let index = 0; index < width * 4; index += 1) {
-      const sampleOffset = (index >> 2) * pixelLength + (channels[index % 4] ?? 0) * sampleLength;
-      rgba[y * width * 4 + index] = row[sampleOffset] ?? 0;
+      const channel = channels[index % 4];
+      if (channel === undefined) continue;
+      rgba[y * width * 4 + index] = row[(index >> 2) * pixelLength + channel * sampleLength] ?? 0;
     }
     rowAbove = row;
   }

@@ -11,7 +11,8 @@ import {
   type Omission,
 } from '@streamside/domain/journal/journalExport';
 import { ALL_TIME, type Period } from '@streamside/domain/journal/period';
-import { getVariantKey, type PhotoVariant } from '@streamside/domain/photos/photoKeys';
+import type { Photo } from '@streamside/domain/photos/photo';
+import type { PhotoVariant } from '@streamside/domain/photos/photoKeys';
 
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { MediaNotFoundError } from '@/platform/mediaStore';
@@ -58,9 +59,13 @@ interface ExportFile {
 }
 
 /** Null for a photo that a retry would not bring; a download that merely failed rejects. */
-async function findPhotoBytes(session: Session, key: string): Promise<Uint8Array | null> {
+async function findPhotoBytes(
+  session: Session,
+  photo: Photo,
+  variant: PhotoVariant,
+): Promise<Uint8Array | null> {
   try {
-    return await readPhotoBytes(session, key);
+    return await readPhotoBytes(session, photo, variant);
   } catch (error) {
     if (error instanceof MediaNotFoundError || !onlineManager.isOnline()) return null;
     throw error;
@@ -87,7 +92,7 @@ async function readPhotos(
   for (const [index, archivePhoto] of photos.entries()) {
     if (signal?.aborted || byteCount > maxByteCount) break;
     onProgress?.({ index: index + 1, count: photos.length });
-    const bytes = await findPhotoBytes(session, getVariantKey(archivePhoto.photo.key, variant));
+    const bytes = await findPhotoBytes(session, archivePhoto.photo, variant);
     if (!bytes) continue;
     await handlePhoto(archivePhoto, bytes);
     readCount += 1;

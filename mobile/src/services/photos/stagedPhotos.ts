@@ -10,10 +10,11 @@ import {
   getVariantKey,
   getVariantKeys,
   PHOTO_VARIANTS,
+  type PhotoVariant,
 } from '@streamside/domain/photos/photoKeys';
 
 import type { AppDependencies } from '@/platform/appDependencies';
-import { encodeImage } from '@/platform/imageEncoder';
+import { encodeImage, encodeWithBrightness } from '@/platform/imageEncoder';
 import { getMediaCachePath } from '@/platform/mediaStore';
 import { createRandomId } from '@/platform/randomId';
 
@@ -104,9 +105,16 @@ export async function stageEditedPhoto(
   return { ...photo, brightness: edit.brightness };
 }
 
-/** The JPEG under the variant key `key`. Rejects with MediaNotFoundError when it was deleted. */
-export async function readPhotoBytes(context: PhotoContext, key: string): Promise<Uint8Array> {
-  return context.dependencies.fileStore.readBytes(await resolvePhotoUri(context, key));
+/** A JPEG of the photo as the app shows it. Rejects with MediaNotFoundError when it was deleted. */
+export async function readPhotoBytes(
+  context: PhotoContext,
+  { key, brightness }: Photo,
+  variant: PhotoVariant,
+): Promise<Uint8Array> {
+  const { fileStore } = context.dependencies;
+  const uri = await resolvePhotoUri(context, getVariantKey(key, variant));
+  if (brightness === 0) return fileStore.readBytes(uri);
+  return (await encodeWithBrightness(fileStore, uri, brightness)).bytes;
 }
 
 /** Deletes every staged file whose key starts with the path `keyPrefix`. It never rejects. */
