@@ -6,6 +6,7 @@ import {
   compareRequests,
   isOpenRequest,
   isRecentRequest,
+  splitIntoSections,
 } from '@streamside/domain/prayers/prayerRequests';
 
 import { getRequestListSource } from '@/services/prayers/requestDocuments';
@@ -19,6 +20,9 @@ import {
 import { useSession } from '../core/appContexts';
 import { useLiveQuery } from '../core/useLiveQuery';
 import { useSharedGroups } from '../groups/useMyGroups';
+
+// This many of the user's own older requests stay unfolded, so that they see "Any news?".
+const MAX_NEWS_PROMPT_COUNT = 3;
 
 export const REQUEST_FILTERS = ['open', 'mine', 'answered'] as const;
 export type RequestFilter = (typeof REQUEST_FILTERS)[number];
@@ -53,6 +57,28 @@ function useHasEarlierRequests(groupIds: string[]): boolean {
   return Boolean(data?.length);
 }
 
+function selectOwnRequests({ allRequests }: CurrentRequests, userId: string): Post[] {
+  const requests = allRequests.filter(({ authorId }) => authorId === userId);
+  return [...requests.filter(isOpenRequest), ...requests.filter((post) => !isOpenRequest(post))];
+}
+
+/** An own request older than the last page waits for its page, so that no gap opens above it. */
+function selectAnsweredRequests({ requests, hasMore }: RequestList, userId: string): Post[] {
+  const answered = requests.filter(({ answeredAt }) => answeredAt !== null);
+  const lastIndex = answered.findLastIndex(({ authorId }) => authorId !== userId);
+  return hasMore && lastIndex >= 0 ? answered.slice(0, lastIndex + 1) : answered;
+}
+
+/** The recent list also holds older requests: the user's own, and any that were edited lately. */
+function selectOlderRequests({ allRequests }: CurrentRequests, earlier: RequestList): Post[] {
+  const requestsById = new Map(
+    [...earlier.requests, ...allRequests].map((post) => [post.id, post]),
+  );
+  return [...requestsById.values()]
+    .filter((request) => isOpenRequest(request) && !isRecentRequest(request))
+    .sort(compareRequests);
+}
+
 /** Earlier and answered requests are read only when the user asks for them. */
 export function useRequestRows(filter: RequestFilter, groupId?: string): RequestRows {
   const { t } = useTranslation();
@@ -66,40 +92,33 @@ export function useRequestRows(filter: RequestFilter, groupId?: string): Request
   const state = { current, isEarlierOpen, toggleEarlier: () => setIsEarlierOpen(!isEarlierOpen) };
 
   if (filter === 'answered') {
-    // An own request older than the last page waits for its page, so that no gap opens above it.
-    const requests = answered.requests.filter(({ answeredAt }) => answeredAt !== null);
-    const endIndex = answered.hasMore
-      ? requests.findLastIndex(({ authorId }) => authorId !== userId) + 1
-      : 0;
     return {
       ...state,
       lastList: answered,
-      rows: createRows(requests.slice(0, endIndex || undefined)),
+      rows: createRows(selectAnsweredRequests(answered, userId)),
     };
   }
   if (filter === 'mine') {
-    const requests = current.allRequests.filter(({ authorId }) => authorId === userId);
-    const ownList = { ...current, isLoaded: true, hasMore: false };
-    const [openRequests, otherRequests] = [
-      requests.filter(isOpenRequest),
-      requests.filter((request) => !isOpenRequest(request)),
-    ];
-    return { ...state, lastList: ownList, rows: createRows([...openRequests, ...otherRequests]) };
+    const lastList = { ...current, isLoaded: true, hasMore: false };
+    return { ...state, lastList, rows: createRows(selectOwnRequests(current, userId)) };
   }
 
-  const rows = current.sections.flatMap(({ groupId: sectionId, requests }): RequestListRow[] => {
+  const olderRequests = selectOlderRequests(current, earlier);
+  const promptedRequests = olderRequests
+    .filter(({ authorId }) => authorId === userId)
+    .slice(0, MAX_NEWS_PROMPT_COUNT);
+  const foldedRequests = olderRequests.filter((request) => !promptedRequests.includes(request));
+  const sections = splitIntoSections(
+    [...current.requests, ...promptedRequests],
+    groupId ? [groupId] : groups.map(({ id }) => id),
+    userId,
+  );
+  const rows = sections.flatMap(({ groupId: sectionId, requests }): RequestListRow[] => {
     const title = groups.find(({ id }) => id === sectionId)?.name ?? t('prayers.filters.mine');
     const heading = { type: 'heading', key: `heading-${sectionId}`, title } as const;
     return sectionId === groupId ? createRows(requests) : [heading, ...createRows(requests)];
   });
-  const earlierRequests = [
-    ...new Map(
-      [...earlier.requests, ...current.allRequests].map((request) => [request.id, request]),
-    ).values(),
-  ]
-    .filter((request) => isOpenRequest(request) && !isRecentRequest(request))
-    .sort(compareRequests);
-  if (hasEarlier || earlierRequests.length > 0) rows.push({ type: 'earlier', key: 'earlier' });
-  if (isEarlierOpen) rows.push(...createRows(earlierRequests));
+  if (hasEarlier || foldedRequests.length > 0) rows.push({ type: 'earlier', key: 'earlier' });
+  if (isEarlierOpen) rows.push(...createRows(foldedRequests));
   return { ...state, rows, lastList: isEarlierOpen && !current.hasMore ? earlier : current };
 }

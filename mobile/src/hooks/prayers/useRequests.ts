@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Post } from '@streamside/domain/posts/post';
+import { canViewPost } from '@streamside/domain/posts/postTargets';
 import { getPrayedKey } from '@streamside/domain/posts/readState';
 import {
   compareRequests,
   isOpenRequest,
   isRecentRequest,
   splitIntoSections,
-  type RequestSection,
 } from '@streamside/domain/prayers/prayerRequests';
 
 import { reconcilePost } from '@/services/posts/mergeOwnPosts';
@@ -93,9 +93,10 @@ export function useRequestList(
     useMemo(
       () =>
         mergeOwnRequests(items ?? [], ownRequests, ownPosts)
+          .filter((request) => canViewPost(request, session.userId, groupIds ?? []))
           .filter(({ targetGroupIds }) => groupId === undefined || targetGroupIds.includes(groupId))
           .sort(compareRequests),
-      [groupId, items, ownPosts, ownRequests],
+      [groupId, groupIds, items, ownPosts, ownRequests, session.userId],
     ),
     'authorId',
   );
@@ -110,8 +111,6 @@ export function useIsPrayedToday(): (request: Post) => boolean {
 }
 
 export interface CurrentRequests extends RequestList {
-  /** `requests` by group, then the user's own. */
-  sections: RequestSection[];
   /** Everything that the list holds: the user's answered, archived and older requests too. */
   allRequests: Post[];
   /** Those of `requests` that the user has not prayed for today. */
@@ -133,7 +132,6 @@ export function useCurrentRequests(groupId?: string): CurrentRequests {
   const requests = sections.flatMap((section) => section.requests);
   return {
     ...list,
-    sections,
     requests,
     allRequests: list.requests,
     remainingRequests: requests.filter((request) => !isPrayedToday(request)),
