@@ -7,6 +7,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { SPACING } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useUnsentText } from '@/hooks/core/useUnsentText';
+import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
 import { getCommentInputId } from '@/stores/comments/commentStore';
 
 import { Chip, ChipRow } from '../ui/Chip';
@@ -18,7 +19,8 @@ export function ReplySuggestions({ post }: { post: Post }): ReactElement | null 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [text, setText] = useUnsentText(getCommentInputId(post.id));
-  if (text !== '' || !isOnline) return null;
+  const isRestricted = usePostRestriction(post) !== null;
+  if (text !== '' || !isOnline || isRestricted) return null;
 
   const keys = REPLY_KEYS.filter((key) => key !== 'blessed' || post.category !== 'prayer');
   return (

@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useRelativeTime } from '@/hooks/core/useClock';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
+import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
 import { useNewsMenu } from '@/hooks/prayers/useNewsMenu';
 import { useIsPrayedToday } from '@/hooks/prayers/useRequests';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
@@ -50,7 +51,8 @@ export function RequestRow({ request }: { request: Post }): ReactElement {
   const queuedState = useQueuedState(request.id);
   const isOpen = isOpenRequest(request);
   const isPrayed = useIsPrayedToday()(request);
-  const isDueForNews = isOwn && isOpen && !isRecentRequest(request);
+  const isRestricted = usePostRestriction(request) !== null;
+  const isDueForNews = isOwn && isOpen && !isRestricted && !isRecentRequest(request);
   const isShared = request.publishedAt !== null && !isPrivatePost(request);
 
   return (
