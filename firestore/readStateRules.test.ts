@@ -1,4 +1,12 @@
-import { doc, getDocFromServer, setDoc } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 
 import { MAX_READ_STATE_KEYS } from '@streamside/domain/posts/readState';
 
@@ -39,4 +47,10 @@ it.each([
   ['an extra field', { role: 'leader' }],
 ])('is denied with %s', async (_name, fields) => {
   expect(await isAllowed('owner', writeReadState(fields))).toBe(false);
+});
+
+it('lets only a user list their own memberships, which date the new posts', async () => {
+  const listMemberships = (firestore) =>
+    getDocsFromServer(query(collection(firestore, 'memberships'), where('userId', '==', 'owner')));
+  expect(await findAllowedRoles(listMemberships)).toEqual(['owner']);
 });

@@ -68,7 +68,9 @@ it('fills the comment box with a suggested reply, and sends nothing', async () =
 
   await pressButton('Praying with you');
 
-  expect(screen.getByLabelText('Encourage Grace Kim…')).toHaveDisplayValue('Praying with you');
+  expect(await screen.findByLabelText('Encourage Grace Kim…')).toHaveDisplayValue(
+    'Praying with you',
+  );
   expect(await readDocuments(`posts/${postId}/comments`)).toEqual([]);
 });
 

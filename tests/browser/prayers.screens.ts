@@ -35,11 +35,18 @@ async function createGroupWithPosts(app: AppDriver) {
   const prayingIds = ['sujin', 'minjun', 'esther'].map((member) =>
     getSeedUserId(community, member),
   );
+  const authorIds = { grace: await app.createUser(), daniel: await app.createUser() };
   const batch = firestore.batch();
+  for (const [member, id] of Object.entries(authorIds)) {
+    batch.update(firestore.doc(`users/${id}`), { displayName: MEMBER_NAMES[member][locale] });
+  }
+  batch.update(firestore.doc(`groups/${groupId}`), {
+    memberIds: [userId, ...Object.values(authorIds)],
+  });
   const addPost = (member, minutesAgo, content, fields = {}) =>
     batch.set(firestore.collection('posts').doc(), {
       ...createSeedPost(
-        getSeedUserId(community, member),
+        authorIds[member],
         { ...createEmptyContent(content.kind, [groupId]), ...content },
         minutesAgo,
       ),
@@ -94,7 +101,11 @@ test('new sharing @main', async ({ app }) => {
   await app.pressButton(t('newSharing.next'));
   await app.capture('new-sharing-offline');
   await app.setOffline(false);
-  await app.pressButton(t('newSharing.next'));
+  await app.page.mouse.move(260, 240);
+  await app.page.mouse.down();
+  await app.page.mouse.move(60, 240, { steps: 8 });
+  await app.page.mouse.up();
+  await app.waitForText(t('newSharing.position', { position: 3, total: 3 }));
   await app.pressButton(t('newSharing.next'));
   await app.waitForText(t('newSharing.closing.title'));
   await app.capture('new-sharing-closing');
@@ -121,9 +132,11 @@ test('prayer lists @main', async ({ app }) => {
   const { t, community } = app;
   await app.open();
   await app.pressTab(new RegExp(t('common.tabs.Groups')));
+  await app.findControl('img', t('common.new')).waitFor();
   await app.capture('groups-new-posts');
   await openJournalPrayers(app);
   await app.waitForText(t('prayers.prayNow'));
+  await app.waitForText(MEMBER_NAMES.joseph[community.locale]);
   await app.capture('prayers');
 
   await app.findControl('radio', t('prayers.filters.answered')).click();

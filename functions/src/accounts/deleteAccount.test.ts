@@ -135,6 +135,7 @@ async function createUserOfEveryFeature() {
     [`${directChat}/messages/own`]: { ...message, photo: createPhoto(directChat) },
     [`${directChat}/photos/${text}`]: photo,
     [`readMarks/${conversationId}_${userId}`]: { conversationId, userId, lastReadAt: now },
+    [`readStates/${userId}`]: { readKeys: ['1_post'], prayedKeys: [] },
     [`follows/${userId}_${memberId}`]: { followerId: userId, followeeId: memberId, createdAt: now },
     [`follows/${memberId}_${userId}`]: { followerId: memberId, followeeId: userId, createdAt: now },
     [`blocks/${userId}_${formerLeader.userId}`]: {

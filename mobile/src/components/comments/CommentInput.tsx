@@ -90,7 +90,7 @@ export function CommentInput({
   if (restriction) {
     return (
       <View style={styles.restriction}>
-        {header}
+        {header && <View style={styles.notice}>{header}</View>}
         <UnsentCommentNotice postId={post.id} />
         <Notice
           icon="lock-closed-outline"
