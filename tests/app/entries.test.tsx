@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
 import { createSharedPost } from '../support/commentFixtures';
@@ -13,6 +13,22 @@ import {
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
 
 const CHRISTMAS = new Date('2025-12-25T12:00:00Z');
+
+it('jumps to a month of an earlier year', async () => {
+  const user = await createTestUser();
+  await createTestPost(user, { rhema: 'Earlier words' }, CHRISTMAS);
+  await createTestPost(user, { rhema: 'Later words' }, new Date('2026-03-05T12:00:00Z'));
+  await renderApp({ user });
+  await pressTab('Journal');
+  await pressButton(/March 2026/);
+
+  await pressButton('Previous year');
+  await pressButton('December 2025');
+
+  const entries = within(screen.getByLabelText('Entries'));
+  expect(entries.getByText('Earlier words')).toBeOnTheScreen();
+  expect(entries.queryByText('Later words')).toBeNull();
+});
 
 describe('a private entry', () => {
   it('pages to the previous private entry, titled with its date', async () => {
@@ -110,5 +126,7 @@ it('opens a book’s meditations from Activity', async () => {
 
   await pressButton('Mark, 1 meditation');
 
-  expect(await screen.findByRole('button', { name: /25.*Through the roof/ })).toBeOnTheScreen();
+  expect(
+    await within(screen.getByLabelText('Mark')).findByText('Through the roof'),
+  ).toBeOnTheScreen();
 });

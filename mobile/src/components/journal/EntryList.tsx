@@ -1,24 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getMonth } from '@streamside/domain/dates/month';
 import { createSectionRows, type SectionRow } from '@streamside/domain/journal/sections';
+import type { SearchQuery } from '@streamside/domain/search/searchQuery';
 
 import { FLOATING_BUTTON_CLEARANCE, SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import type { Mirror } from '@/stores/core/mirror';
 
+import { LaterMonths } from './LaterMonths';
 import { MonthHeading, MonthPicker } from './MonthPicker';
 import { Caption } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
@@ -40,8 +34,8 @@ export interface EntryListProps<Item> {
   /** These two must keep their identity between renders, or each keystroke renders every row. */
   getLocalDate(item: Item): string;
   renderEntry(item: Item): ReactElement;
-  /** Whether `items` are the results of a search. */
-  isSearching?: boolean;
+  /** Set when `items` are the results of a search. */
+  query?: SearchQuery | null;
   /** Scrolls with the list. */
   header?: ReactNode;
   emptyState: ReactElement;
@@ -57,7 +51,7 @@ export function EntryList<Item extends { id: string }>({
   items,
   getLocalDate,
   renderEntry,
-  isSearching = false,
+  query = null,
   header,
   emptyState,
 }: EntryListProps<Item>): ReactElement {
@@ -66,25 +60,30 @@ export function EntryList<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<SectionRow<Item>>>(null);
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
   const [pickerMonth, setPickerMonth] = useState<string | null>(null);
-  const [scrollTarget, setScrollTarget] = useState<{ rowIndex: number } | null>(null);
+  // A jump starts the list at that month, since the offset of a row that is not laid out is a guess.
+  const [jump, setJump] = useState<{ month: string; query: SearchQuery | null } | null>(null);
 
   const getItemMonth = useCallback((item: Item) => getMonth(getLocalDate(item)), [getLocalDate]);
+  const startMonth = jump?.query === query ? jump.month : null;
+  const startIndex = startMonth
+    ? Math.max(
+        0,
+        items.findIndex((item) => getItemMonth(item) <= startMonth),
+      )
+    : 0;
+  const laterItem = items[startIndex - 1];
   const rows = useMemo(
-    () => createSectionRows(items.slice(0, itemLimit), getItemMonth),
-    [items, itemLimit, getItemMonth],
+    () => createSectionRows(items.slice(startIndex, startIndex + itemLimit), getItemMonth),
+    [items, startIndex, itemLimit, getItemMonth],
   );
 
   useFocusEffect(useCallback(() => void mirror.syncRecords(), [mirror]));
-  useEffect(() => {
-    if (scrollTarget) void listRef.current?.scrollToIndex({ index: scrollTarget.rowIndex });
-  }, [scrollTarget]);
 
-  function scrollToMonth(month: string): void {
-    const itemIndex = items.findIndex((item) => getItemMonth(item) === month);
-    const headingCount = new Set(items.slice(0, itemIndex).map(getItemMonth)).size;
+  function jumpToMonth(month: string | null): void {
     setPickerMonth(null);
-    setItemLimit(Math.max(itemLimit, itemIndex + PAGE_SIZE));
-    setScrollTarget({ rowIndex: itemIndex + headingCount });
+    setItemLimit(PAGE_SIZE);
+    setJump(month === null ? null : { month, query });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   const renderRow = useCallback<ListRenderItem<SectionRow<Item>>>(
@@ -103,7 +102,7 @@ export function EntryList<Item extends { id: string }>({
   function renderEmptyList(): ReactElement {
     if (!isLoaded) return <Skeleton shape="row" />;
     if (!isComplete) return <PendingState error={syncError} onRetry={mirror.syncRecords} />;
-    if (!isSearching) return emptyState;
+    if (!query) return emptyState;
     return (
       <EmptyState
         icon="search"
@@ -125,12 +124,18 @@ export function EntryList<Item extends { id: string }>({
         getItemType={getRowType}
         onEndReachedThreshold={2}
         onEndReached={
-          itemLimit < items.length ? () => setItemLimit(itemLimit + PAGE_SIZE) : undefined
+          startIndex + itemLimit < items.length
+            ? () => setItemLimit(itemLimit + PAGE_SIZE)
+            : undefined
         }
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
-            {header}
+            {laterItem ? (
+              <LaterMonths nextMonth={getItemMonth(laterItem)} onSelect={jumpToMonth} />
+            ) : (
+              header
+            )}
             {(hasRows || isComplete) && (
               <InlineError error={syncError} onRetry={mirror.syncRecords} />
             )}
@@ -141,7 +146,7 @@ export function EntryList<Item extends { id: string }>({
                 style={styles.note}
               />
             )}
-            {hasRows && isSearching && (
+            {hasRows && query && (
               <Caption accessibilityLiveRegion="polite" style={styles.note}>
                 {t('journal.resultCount', { count: items.length })}
               </Caption>
@@ -153,7 +158,7 @@ export function EntryList<Item extends { id: string }>({
       <MonthPicker
         selectedMonth={pickerMonth}
         listMonths={() => items.map(getItemMonth)}
-        onSelect={scrollToMonth}
+        onSelect={jumpToMonth}
         onClose={() => setPickerMonth(null)}
       />
     </>

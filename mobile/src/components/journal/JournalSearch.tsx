@@ -82,7 +82,7 @@ export function JournalSearch({ onClose }: { onClose(): void }): ReactElement {
         items={query ? results : NO_ITEMS}
         getLocalDate={getItemDate}
         renderEntry={renderItem}
-        isSearching={query !== null}
+        query={query}
         emptyState={
           <EmptyState
             icon="search"

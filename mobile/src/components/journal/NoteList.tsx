@@ -38,7 +38,7 @@ export function NoteList(): ReactElement {
         mirror={notes.mirror}
         items={search.results}
         getLocalDate={getServiceDate}
-        isSearching={search.query !== null}
+        query={search.query}
         renderEntry={renderNote}
         header={
           <View style={styles.search}>
