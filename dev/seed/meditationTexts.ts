@@ -1,8 +1,22 @@
 import type { Locale } from '@streamside/domain/fields';
 
-type MeditationText = [rhema: string, observation: string, application: string];
+export type MeditationText = [rhema: string, observation: string, application: string];
 
+/** The first is on today's reading of Tuesday QT. */
 export const MEDITATION_TEXTS: ({ passageRef: string } & Record<Locale, MeditationText>)[] = [
+  {
+    passageRef: 'Mark.1.35-Mark.1.45',
+    en: [
+      'He rose early, even after the busiest day.',
+      'Everyone was looking for him, and he still chose where to go next.',
+      'Ten quiet minutes before the first email.',
+    ],
+    ko: [
+      '가장 바쁜 날 다음에도 새벽에 일어나셨다',
+      '모두가 찾을 때에도 예수님은 기도하시고 갈 곳을 정하셨어요.',
+      '첫 메일을 열기 전에 10분 먼저 기도하기.',
+    ],
+  },
   {
     passageRef: 'Ps.1.1-Ps.1.6',
     en: [
@@ -14,19 +28,6 @@ export const MEDITATION_TEXTS: ({ passageRef: string } & Record<Locale, Meditati
       '열매는 철을 따라 맺힌다',
       '조급했던 마음을 내려놓습니다. 나무는 물을 찾아다니지 않고 심긴 자리에 머물러요.',
       '오늘은 결과보다 뿌리내리는 일에 마음을 두겠습니다.',
-    ],
-  },
-  {
-    passageRef: 'Mark.1.35-Mark.1.39',
-    en: [
-      'He rose early, even after the busiest day.',
-      'Everyone was looking for him, and he still chose where to go next.',
-      'Ten quiet minutes before the first email.',
-    ],
-    ko: [
-      '가장 바쁜 날 다음에도 새벽에 일어나셨다',
-      '모두가 찾을 때에도 예수님은 기도하시고 갈 곳을 정하셨어요.',
-      '첫 메일을 열기 전에 10분 먼저 기도하기.',
     ],
   },
   {

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { DocumentData } from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
@@ -19,6 +20,8 @@ import {
 import { LIFE_TEXTS } from './lifeTexts';
 import { MEDITATION_TEXTS } from './meditationTexts';
 import type { GroupKey, MemberKey } from './members';
+import { READING_MEDITATIONS } from './readingMeditations';
+import { READING_TEXTS, TODAY_READING_INDEX } from './readingTexts';
 
 interface PlannedPost {
   author: MemberKey;
@@ -66,6 +69,23 @@ function createMeditationFields(textIndex: number, locale: Locale): Partial<Post
   return { passageRef: text?.passageRef, passageLocale: locale, rhema, observation, application };
 }
 
+/** Takes a text on that day's reading out of `unusedTexts`. Empty for a day with none left. */
+function takeReadingFields(
+  unusedTexts: typeof READING_MEDITATIONS,
+  minutesAgo: number,
+  locale: Locale,
+): Partial<PostContent> {
+  const dayCount = differenceInCalendarDays(
+    Date.now(),
+    getTimestampMinutesAgo(minutesAgo).toDate(),
+  );
+  const readingIndex = TODAY_READING_INDEX - dayCount;
+  const text = unusedTexts[readingIndex]?.shift();
+  if (!text) return {};
+  const [rhema, observation, application] = text[locale];
+  return { passageRef: READING_TEXTS[readingIndex]?.[0], rhema, observation, application };
+}
+
 function createLifeFields(textIndex: number, locale: Locale): Partial<PostContent> {
   const text = LIFE_TEXTS[textIndex % LIFE_TEXTS.length];
   return { category: text?.category, body: text?.[locale] };
@@ -94,14 +114,17 @@ export function createSeedPost(
 export const seedPosts: SeedStep = async (firestore, community) => {
   const batch = firestore.batch();
   const textCounts = { meditation: 0, life: 0 };
+  const unusedTexts = structuredClone(READING_MEDITATIONS);
   planPosts().forEach(({ author, target, kind, minutesAgo }, postIndex) => {
     const authorId = getSeedUserId(community, author);
     const targetGroupId =
       target === 'private' ? getPersonalSpaceId(authorId) : getSeedGroupId(community, target);
     const createFields = kind === 'meditation' ? createMeditationFields : createLifeFields;
+    const isOnReading = postIndex > 0 && kind === 'meditation' && target === 'tuesday';
     const content = {
       ...createEmptyContent(kind, [targetGroupId]),
       ...createFields(textCounts[kind]++, community.locale),
+      ...(isOnReading && takeReadingFields(unusedTexts, minutesAgo, community.locale)),
     };
     batch.set(
       firestore.collection(COLLECTIONS.posts).doc(getSeedPostId(community, postIndex)),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
@@ -15,23 +15,42 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useFeedTabs } from '@/hooks/posts/useFeedTabs';
 
+// These parts do not depend on the filter, so a change of feed renders only the tabs and the rows.
+
+const FeedHeader = memo(function FeedHeader(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabHeader title={t('common.tabs.Feed')}>
+      <OpenReaderButton />
+      <NotificationBell />
+      <MyProfileButton />
+    </TabHeader>
+  );
+});
+
+const FeedCards = memo(function FeedCards({ groupId }: { groupId?: string }): ReactElement {
+  return (
+    <>
+      <DailyPassageCard targetGroupId={groupId} />
+      <PrayerPrompt />
+    </>
+  );
+});
+
+const FeedWriteButton = memo(WriteButton);
+
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const { filter, group, selectTab } = useFeedTabs();
 
   return (
     <Screen isTab>
-      <TabHeader title={t('common.tabs.Feed')}>
-        <OpenReaderButton />
-        <NotificationBell />
-        <MyProfileButton />
-      </TabHeader>
+      <FeedHeader />
       <FeedList
         filter={filter}
         header={
           <>
-            <DailyPassageCard targetGroupId={group?.id} />
-            <PrayerPrompt />
+            <FeedCards groupId={group?.id} />
             <UnderlineTabs
               tabs={[
                 { key: 'all', label: t('feed.all') },
@@ -55,7 +74,7 @@ export function FeedScreen(): ReactElement {
           )
         }
       />
-      <WriteButton targetGroupId={group?.id} />
+      <FeedWriteButton targetGroupId={group?.id} />
     </Screen>
   );
 }
