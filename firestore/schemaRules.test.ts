@@ -100,6 +100,22 @@ it.each([
 });
 
 it.each([
+  ['a time', new Date(), true],
+  ['text', 'yesterday', false],
+])('allows a note with %s as copiedAt', async (_name, copiedAt, expectedResult) => {
+  const note = { ...createNoteData('owner'), copiedAt, updatedAt: now };
+  expect(await canCreate('sermonNotes/note', note)).toBe(expectedResult);
+});
+
+it.each([
+  [{ locale: 1_800_000_000_000 }, true],
+  [{ locale: 'yesterday' }, false],
+  [{ unknownField: 1 }, false],
+])('allows settings with changeTimes %j: %s', async (changeTimes, expectedResult) => {
+  expect(await canUpdate('userSettings/owner', { changeTimes })).toBe(expectedResult);
+});
+
+it.each([
   ['a number', { lastTargetGroupIds: [1] }],
   ['900 KB of text', { mutedConversationIds: ['x'.repeat(900_000)] }],
 ])('denies settings that list %s as an id', async (_name, fields) => {

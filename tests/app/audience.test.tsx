@@ -76,6 +76,15 @@ describe('the composer', () => {
     await waitForStoredPosts(user, [{ status: 'published', targetGroupIds: groupIds }]);
   });
 
+  it('says that an overlong draft stays on this phone', async () => {
+    await renderApp({ user: await createTestUser() });
+    await openMeditationComposer();
+
+    await enterText('Rhema', 'a'.repeat(5060));
+
+    expect(screen.getByText('Saved on this phone only')).toBeOnTheScreen();
+  });
+
   it('shows the audience of each draft', async () => {
     const { user, groupIds } = await createMember(['Choir', 'Youth']);
     await createTestPost(user, { status: 'draft', publishedAt: null, targetGroupIds: groupIds });

@@ -79,7 +79,9 @@ export function CommentInput({
 }: CommentInputProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const audience = useAudienceLabel(post.targetGroupIds);
+  const groupCount = post.targetGroupIds.length;
+  const groupLabel = useAudienceLabel(post.targetGroupIds);
+  const audience = groupCount > 1 ? t('audience.groupCount', { groupCount }) : groupLabel;
   const restriction = usePostRestriction(post);
   const textPrefix = getCommentTextPrefix(post);
   const { text, target, isSaving, setText, clearTarget, submitText } = useCommentInput(
@@ -103,7 +105,7 @@ export function CommentInput({
   }
 
   // The default placeholder names one group, and only until the user types.
-  const isAudienceShown = post.targetGroupIds.length > 1 || text !== '';
+  const isAudienceShown = groupCount > 1 || text !== '';
 
   return (
     <SendBar

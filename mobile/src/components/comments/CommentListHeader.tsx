@@ -8,6 +8,7 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useCommentCountPrefix } from '@/hooks/comments/useCommentCountPrefix';
 import type { CommentList } from '@/hooks/comments/useComments';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
+import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
 import { getCommentTextPrefix } from '@/i18n/postText';
 
 import { AppText } from '../ui/AppText';
@@ -20,13 +21,14 @@ import { Skeleton } from '../ui/Skeleton';
 export function CommentListHeader({ post, list }: { post: Post; list: CommentList }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isRestricted = usePostRestriction(post) !== null;
   const textPrefix = getCommentTextPrefix(post);
   const countPrefix = useCommentCountPrefix(post);
   const { commentCount: count, isLoaded, hasMore, error } = list;
 
   function getHint(): string | undefined {
     if (post.publishedAt === null) return t('comments.postQueued');
-    if (count === 0) return t(`${textPrefix}.empty`);
+    if (count === 0) return isRestricted ? t('audience.noComments') : t(`${textPrefix}.empty`);
     return isLoaded || isOnline ? undefined : t('common.needsConnection');
   }
 

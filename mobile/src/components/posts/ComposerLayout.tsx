@@ -59,6 +59,15 @@ export function ComposerLayout({
         }
         trailing={<PostButton composer={composer} isBusy={isBusy} />}
       />
+      {isTooLong && !isEditing && !publishError && (
+        <Notice
+          icon="phone-portrait-outline"
+          tone="warning"
+          title={t('composer.savedLocally')}
+          message={t('composer.errors.textTooLong', { maxLength: LIMITS.postTextLength })}
+          style={styles.error}
+        />
+      )}
       {publishError && (
         <Notice
           icon="alert-circle-outline"

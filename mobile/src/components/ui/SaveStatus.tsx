@@ -23,7 +23,7 @@ export function SaveStatus({ autosave, savedLabel }: SaveStatusProps): ReactElem
   return (
     <View style={styles.row}>
       {saveState === 'saved' && <Icon name="checkmark-circle" size={13} color={color} />}
-      <AppText variant="caption" color={color} isCentered style={styles.label}>
+      <AppText variant="caption" color={color} numberOfLines={1}>
         {(saveState === 'saved' && savedLabel) || t(`common.saveState.${saveState}`)}
       </AppText>
     </View>
@@ -31,6 +31,5 @@ export function SaveStatus({ autosave, savedLabel }: SaveStatusProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

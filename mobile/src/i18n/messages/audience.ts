@@ -6,6 +6,8 @@ export const audience = defineMessages(
     notChosen: 'Choose who can see this',
     label: 'Audience: {{audience}}',
     listTitle: 'Shared with',
+    groupCount: '{{groupCount}} groups',
+    noComments: 'No comments.',
     restrictions: {
       deleting: 'This post is waiting to be deleted. Your groups can read it until then.',
       formerMember:
@@ -27,6 +29,8 @@ export const audience = defineMessages(
     notChosen: '볼 사람을 골라 주세요',
     label: '공개 범위: {{audience}}',
     listTitle: '이 글을 볼 수 있는 그룹',
+    groupCount: '그룹 {{groupCount}}곳',
+    noComments: '댓글이 없어요.',
     restrictions: {
       deleting: '삭제를 기다리는 글이에요. 그때까지는 그룹에 보여요.',
       formerMember:

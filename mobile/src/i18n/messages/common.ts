@@ -44,7 +44,7 @@ export const common = defineMessages(
     saveState: {
       saving: 'Saving…',
       saved: 'Saved',
-      savedLocally: 'Saved on this phone only',
+      savedLocally: 'On this phone',
       failed: 'Not saved',
     },
     updatedElsewhere: 'Updated from your other phone',
@@ -99,7 +99,7 @@ export const common = defineMessages(
     saveState: {
       saving: '저장 중…',
       saved: '저장됨',
-      savedLocally: '이 휴대폰에만 저장됨',
+      savedLocally: '이 휴대폰에만',
       failed: '저장하지 못했어요',
     },
     updatedElsewhere: '다른 휴대폰에서 고친 내용을 불러왔어요',

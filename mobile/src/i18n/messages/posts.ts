@@ -165,6 +165,7 @@ export const composer = defineMessages(
     postPrivatelyShort: 'Post',
 
     draftSaved: 'Draft saved',
+    savedLocally: 'Saved on this phone only',
     editing: 'Editing',
     shareWith: 'Share with',
     audienceLocked: 'Shared with · you can only remove groups',
@@ -206,6 +207,7 @@ export const composer = defineMessages(
     postPrivatelyShort: '저장',
 
     draftSaved: '임시 저장됨',
+    savedLocally: '이 휴대폰에만 저장돼요',
     editing: '수정 중',
     shareWith: '나눌 곳',
     audienceLocked: '나눈 곳 · 그룹을 빼는 것만 할 수 있어요',
