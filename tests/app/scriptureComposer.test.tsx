@@ -4,6 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { createPostData } from '../support/fixtures';
 import { createMemberProject } from '../support/memberProject';
 import { enterText, pressButton, pressControl, pressTab } from '../support/renderApp';
+import { createScheduleDocuments } from '../support/scheduleFixtures';
 import { createChapterData } from '../support/scriptureFixtures';
 
 const REFERENCE_LABEL = 'Passage reference';
@@ -108,6 +109,7 @@ describe('the composer’s passage', () => {
     await screen.findByText(/^The text of this passage isn’t available/);
 
     await enterText('Rhema', 'From my own Bible');
+    await pressControl('checkbox', 'Only me');
     await pressButton('Post privately');
 
     expect(await screen.findByText('Saved to your personal space')).toBeOnTheScreen();
@@ -123,6 +125,16 @@ describe('the composer’s passage', () => {
     await openComposerOn('John 15:9');
 
     expect(await screen.findByRole('link', { name: 'Sample John 15:9.' })).toBeOnTheScreen();
+  });
+
+  it('shows the group’s question for the day under it', async () => {
+    const day = { passageRefs: ['John.15.1-John.15.8'], question: 'Where do you need pruning?' };
+    await launchWithDocuments(createScheduleDocuments('group-0', { 1: day }));
+
+    await openComposerOn('John 15:4');
+
+    expect(await screen.findByText('Question from Group 0')).toBeOnTheScreen();
+    expect(screen.getByText(day.question)).toBeOnTheScreen();
   });
 
   it('opens above the keyboard, which stays open', async () => {

@@ -18,7 +18,19 @@ test('app lock @main', async ({ app }) => {
   await enterDigits(app, '246810');
   await enterDigits(app, '246810');
   await app.waitForText(t('appLock.changePasscode'));
+  await app.findControl('switch', t('appLock.unlockWith.fingerprint')).click();
+  await app.pressButton(new RegExp(t('appLock.immediately')));
+  await app.pressButton(t('appLock.afterMinutes', { count: 5 }));
+  await page.getByText(t('appLock.saved')).waitFor({ state: 'hidden' });
   await app.capture('app-lock-options');
+  await app.findControl('switch', t('appLock.unlockWith.fingerprint')).click();
+
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.getByTestId('app-cover').waitFor();
+  await app.capture('app-cover');
 
   await page.reload();
   await enterDigits(app, '135');

@@ -1,14 +1,16 @@
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
+import { getPostPath } from '@streamside/domain/photos/photoKeys';
 import { createEmptyContent } from '@streamside/domain/posts/postContent';
 
 import { test, type AppDriver } from './support/appFixture';
 import { MEDITATION_TEXTS } from '../../dev/seed/meditationTexts';
+import { addPhoto } from '../../dev/seed/seedPhotos';
 import { createSeedPost } from '../../dev/seed/seedPosts';
 import { createCommentData } from '../support/commentDocuments';
 
 const DAY_MINUTES = 1440;
 
-/** A user with three private meditations, the latest with a follow-up note, and one draft. */
+/** A user with three private meditations, the latest with a photo and a note, and one draft. */
 async function createJournaler({ createUser, firestore, community: { locale } }: AppDriver) {
   const userId = await createUser();
   for (const [index, text] of MEDITATION_TEXTS.slice(0, 4).entries()) {
@@ -22,10 +24,21 @@ async function createJournaler({ createUser, firestore, community: { locale } }:
       ...(index === 3 && { status: 'draft', publishedAt: null }),
     });
     if (index > 0) continue;
+    const batch = firestore.batch();
+    const postPath = getPostPath(postId);
+    const photo = addPhoto(
+      { firestore, batch },
+      { ownerId: userId, parentPath: postPath },
+      'dawn',
+      { width: 1080, height: 600 },
+    );
+    batch.update(firestore.doc(postPath), { photos: [photo], rhema: `${rhema} (1:3)` });
     const body = MEDITATION_TEXTS[4][locale][2];
-    await firestore
-      .collection(`posts/${postId}/comments`)
-      .add(createCommentData(postId, userId, { body }));
+    batch.set(
+      firestore.doc(`${postPath}/comments/note`),
+      createCommentData(postId, userId, { body }),
+    );
+    await batch.commit();
   }
   return userId;
 }
@@ -42,7 +55,7 @@ test('a private entry and drafts @main', async ({ app }) => {
   await app.capture('journal-with-draft');
 
   await app.pressButton(new RegExp(MEDITATION_TEXTS[0][locale][0]));
-  await app.waitForText(MEDITATION_TEXTS[4][locale][2]);
+  await app.waitForText(t('comments.note.count', { count: 1 }));
   await app.capture('entry');
   await page.mouse.move(60, 80);
   await page.mouse.down();
@@ -55,6 +68,7 @@ test('a private entry and drafts @main', async ({ app }) => {
   await app.pressButton(t('common.back'));
 
   await app.pressButton(t('entry.drafts.count', { count: 1 }));
+  await page.getByText(t('common.copied')).waitFor({ state: 'hidden' });
   await app.capture('drafts');
   await app.pressButton(t('composer.drafts.discard'));
   await app.pressButton(t('common.discard'));

@@ -14,7 +14,7 @@ import { getSerifFont } from '@/constants/typography';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
+import { useAudienceSummary } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
 
 import { DateColumn } from './DateColumn';
@@ -39,7 +39,7 @@ interface JournalRowProps {
 function PostLabels({ post, query = null }: JournalRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors, tints } = useTheme();
-  const audienceLabel = useAudienceLabel(post.targetGroupIds);
+  const { label: audienceLabel } = useAudienceSummary(post.targetGroupIds);
   const topic = getPostTopic(post);
   const subjectStyle = { color: topic === 'meditation' ? colors.accent : tints[topic].foreground };
   return (
