@@ -49,7 +49,7 @@ export function PassageEntryRow({ entry }: { entry: PassageEntry }): ReactElemen
         tint={isNote ? tints.grace : tints.meditation}
         size={32}
       />
-      <AppText variant="secondary" numberOfLines={1} style={styles.text}>
+      <AppText variant="secondary" numberOfLines={2} style={styles.text}>
         <Text style={styles.date}>{`${date}  `}</Text>
         {preview}
       </AppText>
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
     backgroundColor: colors.surface,
   },
