@@ -1,9 +1,9 @@
+import type { ChapterAddress } from './chapterOrder';
+import { parsePassageRef, type Passage } from './passage';
 import type { SermonNote } from '../journal/sermonNote';
 import type { Post } from '../posts/post';
 import { getPostTexts } from '../posts/postContent';
 import { isOverlapping } from '../search/passageMatch';
-import type { ChapterAddress } from './chapterOrder';
-import { parsePassageRef, type Passage } from './passage';
 
 /** A meditation or a sermon note of the user's, as the reader lists it beside a verse. */
 export interface PassageEntry {

@@ -1,5 +1,3 @@
-import { foldText } from '../search/foldText';
-import { hasTerm, type SearchQuery, type SearchTerm } from '../search/searchQuery';
 import type { BookId } from './books';
 import {
   includesVerse,
@@ -7,6 +5,8 @@ import {
   type PassageVerse,
   type ScriptureChapter,
 } from './scriptureText';
+import { foldText } from '../search/foldText';
+import { hasTerm, type SearchQuery, type SearchTerm } from '../search/searchQuery';
 
 export interface IndexedVerse {
   bookId: BookId;

@@ -1,6 +1,6 @@
-import { formatPassageRef, toPassageRef, type Passage } from './passage';
 import type { BookId } from './books';
 import type { VerseAddress } from './highlight';
+import { formatPassageRef, toPassageRef, type Passage } from './passage';
 import { formatCredit, type PassageText, type PassageVerse } from './scriptureText';
 
 /** A run of verses in one chapter. */

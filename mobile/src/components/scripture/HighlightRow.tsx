@@ -10,6 +10,7 @@ import { HIGHLIGHT_TINT_NAMES } from '@/constants/highlights';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { getSerifFont } from '@/constants/typography';
 import { useSession, useTheme } from '@/hooks/core/appContexts';
+import { describeError } from '@/hooks/core/describeError';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useLocale } from '@/hooks/core/useLocale';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
@@ -62,7 +63,7 @@ export function HighlightRow({ run }: { run: HighlightRun }): ReactElement {
     if (text === undefined && !error) return <TextSkeleton />;
     return (
       <AppText variant="secondary" color="textSecondary">
-        {t(text === null ? 'scripture.textMissing' : 'scripture.textOffline')}
+        {error ? describeError(error) : t('scripture.textMissing')}
       </AppText>
     );
   }
