@@ -6,7 +6,7 @@ import { registerCleanup } from '../support/cleanup';
 import { createPostData } from '../support/fixtures';
 import { createMemberProject } from '../support/memberProject';
 import { setAppState } from '../support/nativeState';
-import { enterText, pressButton } from '../support/renderApp';
+import { enterText, pressButton, pressControl } from '../support/renderApp';
 import { createChapterData, createDailyPassageData } from '../support/scriptureFixtures';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -119,6 +119,7 @@ it('shrinks the card once the user has written, without counting a private post'
   await screen.findByText('Psalm 1:1–3');
   await pressButton('Meditate');
   await enterText('Rhema', 'Planted');
+  await pressControl('checkbox', 'Only me');
 
   await pressButton('Post privately');
 
