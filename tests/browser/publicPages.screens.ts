@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import { policies } from '@streamside/domain/accounts/policies';
@@ -8,6 +10,25 @@ import { PAGE_TEXTS } from '../../functions/src/pages/pageTexts';
 
 const PAGES_URL = getPagesUrl(TEST_ENVIRONMENT);
 const JOIN_PATH = '/join?code=K7RM4XWP';
+
+const FONT_DIRECTORY = 'node_modules/pretendard/dist/web/static/woff2-subset';
+
+/** The pages use the phone's fonts. A CI machine has none for Hangul, so the app's stands in. */
+test.beforeEach(async ({ page }) => {
+  const readFont = (name: string) =>
+    readFileSync(`${FONT_DIRECTORY}/Pretendard-${name}.subset.woff2`, 'base64');
+  const fonts = [
+    ['Pretendard', readFont('Regular'), { weight: '400' }],
+    ['Pretendard', readFont('Bold'), { weight: '700' }],
+    ['Gowun Batang', readFont('Regular'), { unicodeRange: 'U+AC00-D7A3' }],
+  ];
+  await page.addInitScript((faces) => {
+    for (const [family, base64, descriptors] of faces) {
+      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+      document.fonts.add(new FontFace(family, bytes, descriptors));
+    }
+  }, fonts);
+});
 
 /** Opens a page, and checks that it loads only from its own address and fits the viewport. */
 async function openPage({ page }: AppDriver, path: string) {

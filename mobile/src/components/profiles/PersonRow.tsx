@@ -26,7 +26,7 @@ export function PersonRow({ userId, subtitle, children }: PersonRowProps): React
           <AppText variant="label" numberOfLines={2}>
             {name}
           </AppText>
-          {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+          {subtitle ? <Caption numberOfLines={2}>{subtitle}</Caption> : null}
         </View>
       </ProfileLink>
       <View style={styles.controls}>{children}</View>
