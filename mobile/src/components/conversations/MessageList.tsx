@@ -28,7 +28,7 @@ const SCROLL_ANCHORING = {
 const getRowKey = ({ message }: ThreadRow): string => message.id;
 const getRowType = ({ message }: ThreadRow): string => (message.photo ? 'photo' : 'text');
 
-/** Opens at the first unread message if that is loaded, and otherwise at the end. */
+/** Opens at the thread's anchor. */
 export function MessageList({ conversation, thread }: MessageListProps): ReactElement {
   const { rows } = thread;
   const {

@@ -23,7 +23,9 @@ export function ThreadMessages({ conversation, thread }: ThreadMessagesProps): R
     return (
       <>
         <InlineError error={thread.error} onRetry={thread.retry} />
-        <MessageList conversation={conversation} thread={thread} />
+        {/* A new anchor mounts a new list: FlashList answers new rows by scrolling to its end,
+            which overrides a `scrollToIndex`. */}
+        <MessageList key={thread.anchor.revision} conversation={conversation} thread={thread} />
       </>
     );
   }

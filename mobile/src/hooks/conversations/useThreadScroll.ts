@@ -14,10 +14,12 @@ import { useKeyboardEvent } from '../core/useKeyboardEvent';
 export const FOLLOW_THRESHOLD = 0.2;
 
 const HIGHLIGHT_DURATION_MS = 2000;
+/** The rows that stay in view above a quoted message. */
+const CONTEXT_ROW_COUNT = 2;
 
 interface ThreadScroll {
   listRef: RefObject<FlashListRef<ThreadRow> | null>;
-  /** The first unread row, if it was loaded when the list mounted. */
+  /** Undefined when the list starts at its end. */
   initialIndex: number | undefined;
   /** The message that a quote has just led to. */
   highlightedId: string | undefined;
@@ -28,7 +30,14 @@ interface ThreadScroll {
   scrollToLatest(): void;
 }
 
-export function useThreadScroll({ rows, scrollRequest }: Thread): ThreadScroll {
+function findInitialIndex(rows: ThreadRow[], messageId: string | undefined): number | undefined {
+  const messageIndex = rows.findIndex(({ message }) => message.id === messageId);
+  if (messageIndex >= 0) return Math.max(0, messageIndex - CONTEXT_ROW_COUNT);
+  const unreadIndex = rows.findIndex(({ isFirstUnread }) => isFirstUnread);
+  return unreadIndex >= 0 ? unreadIndex : undefined;
+}
+
+export function useThreadScroll({ rows, anchor }: Thread): ThreadScroll {
   const { userId } = useSession();
   const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
@@ -43,24 +52,12 @@ export function useThreadScroll({ rows, scrollRequest }: Thread): ThreadScroll {
     setSeenUntil(isAtEnd ? null : (seenUntil ?? receivedRows.at(-1)?.message.sentAt ?? 0));
   }
 
-  const unreadIndex = rows.findIndex(({ isFirstUnread }) => isFirstUnread);
-  const [initialIndex] = useState(unreadIndex >= 0 ? unreadIndex : undefined);
-  const targetIndex = rows.findIndex(({ message }) => message.id === scrollRequest.messageId);
-  const handledRequestRef = useRef(scrollRequest);
+  const [initialIndex] = useState(() => findInitialIndex(rows, anchor.messageId));
+  const [highlightedId, setHighlightedId] = useState(anchor.messageId);
   useEffect(() => {
-    if (handledRequestRef.current === scrollRequest) return;
-    handledRequestRef.current = scrollRequest;
-    const list = listRef.current;
-    if (targetIndex >= 0) void list?.scrollToIndex({ index: targetIndex, viewPosition: 0.4 });
-    else if (unreadIndex >= 0) void list?.scrollToIndex({ index: unreadIndex });
-    else list?.scrollToEnd({ animated: false });
-  }, [scrollRequest, targetIndex, unreadIndex]);
-
-  const [fadedRequest, setFadedRequest] = useState(scrollRequest);
-  useEffect(() => {
-    const timer = setTimeout(() => setFadedRequest(scrollRequest), HIGHLIGHT_DURATION_MS);
+    const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [scrollRequest]);
+  }, []);
 
   // Sending takes the reader to their message. One that was queued before this mount does not.
   const lastRow = rows.at(-1);
@@ -93,7 +90,7 @@ export function useThreadScroll({ rows, scrollRequest }: Thread): ThreadScroll {
   return {
     listRef,
     initialIndex,
-    highlightedId: scrollRequest === fadedRequest ? undefined : scrollRequest.messageId,
+    highlightedId,
     isScrolledUp: seenUntil !== null,
     missedCount: receivedRows.filter(({ message }) => message.sentAt > (seenUntil ?? Infinity))
       .length,

@@ -42,8 +42,8 @@ export interface ThreadState extends MessageHistory {
   unreadRange: UnreadRange | null;
   /** True while the pages back to the first unread message load. */
   isSeekingUnread: boolean;
-  /** Each new object scrolls the list: to `messageId`, or else to the divider or the end. */
-  scrollRequest: { messageId?: string };
+  /** Where the list starts: at `messageId`, or else at the divider or the end. */
+  anchor: { revision: number; messageId?: string };
 }
 
 /** One open thread. The newest page is live and persisted; older pages last while it is open. */
@@ -78,9 +78,13 @@ export function createThreadStore(session: Session, conversationId: string): Thr
     olderPageStatus: 'idle',
     unreadRange: null,
     isSeekingUnread: false,
-    scrollRequest: {},
+    anchor: { revision: 0 },
   }));
   let pendingPage: Promise<void> | undefined;
+
+  function createAnchor(messageId?: string): ThreadState['anchor'] {
+    return { revision: state.getState().anchor.revision + 1, messageId };
+  }
 
   async function fetchOlderPage(pageSize: number): Promise<void> {
     const { messages, hasOlder } = state.getState();
@@ -147,7 +151,7 @@ export function createThreadStore(session: Session, conversationId: string): Thr
     // A cached page can lack messages that were unread when the thread opened.
     const unreadEnd = unreadRange?.end ?? 0;
     const hasCaughtUp = getNewestTime(previous) < unreadEnd && getNewestTime(history) >= unreadEnd;
-    const scrollRequest = isReplaced || hasCaughtUp ? {} : previous.scrollRequest;
+    const anchor = isReplaced || hasCaughtUp ? createAnchor() : previous.anchor;
     const needsSeek =
       isReplaced && unreadRange !== null && !isLoadedSince(history, unreadRange.start);
     const isSeekingUnread = isReplaced ? needsSeek : previous.isSeekingUnread;
@@ -157,7 +161,7 @@ export function createThreadStore(session: Session, conversationId: string): Thr
       error,
       unreadRange,
       isSeekingUnread,
-      scrollRequest,
+      anchor,
     });
     if (needsSeek) void seekUnread(unreadRange);
   }
@@ -192,7 +196,7 @@ export function createThreadStore(session: Session, conversationId: string): Thr
     loadOlder: () => loadOlderPage(MESSAGE_PAGE_SIZE),
     async revealMessage({ id: messageId, sentAt }) {
       const result = await loadPagesSince(sentAt - 1, MAX_QUOTE_PAGE_COUNT);
-      if (result === 'loaded') state.setState({ scrollRequest: { messageId } });
+      if (result === 'loaded') state.setState({ anchor: createAnchor(messageId) });
       return result;
     },
   };
