@@ -43,7 +43,7 @@ it(
     const { groupId } = await createTestGroup(user);
     const conversationId = getGroupConversationId(groupId);
     const device = await startHeadlessApp({ user });
-    const expected = { posts: {}, notes: {}, highlights: {}, messages: [] };
+    const expected = { posts: {}, notes: {}, highlights: {}, messages: [], originals: {} };
 
     async function pickOwnPost() {
       const { posts } = device.getSession();
@@ -61,6 +61,18 @@ it(
         expected.posts[postId] = rhema;
       }
       unsavedTexts.clear();
+    }
+
+    const bodiesByMessageId = new Map<string, string>();
+
+    async function enqueueMessage(body: string) {
+      const { messages } = device.getSession();
+      const storePromise = messages.sendMessage(conversationId, body);
+      const writes = Object.values(messages.queue.state.getState());
+      const { documentId } = writes.find(({ payload }) => payload.message.body === body);
+      bodiesByMessageId.set(documentId, body);
+      expected.messages.push(body);
+      await storePromise;
     }
 
     const operations = [
@@ -114,9 +126,15 @@ it(
         if (color) expected.highlights[verse] = [color];
         else delete expected.highlights[verse];
       },
-      async function sendMessage(body: string) {
-        await device.getSession().messages.sendMessage(conversationId, body);
-        expected.messages.push(body);
+      enqueueMessage,
+      async function sendReply(body: string) {
+        const { messages } = device.getSession();
+        const replyToId = pickItem([...bodiesByMessageId.keys()]);
+        if (replyToId) await messages.replyTargets.putRecords({ [conversationId]: replyToId });
+        // The reply target must outlast a restart between choosing it and sending.
+        if (getInteger(4) === 0) await device.restart();
+        await enqueueMessage(body);
+        if (replyToId) expected.originals[body] = bodiesByMessageId.get(replyToId);
       },
     ];
 
@@ -168,6 +186,11 @@ it(
         await readDocuments('highlights', where('ownerId', '==', user.userId)),
       ),
       messages: storedMessages.map(({ body }) => body),
+      originals: Object.fromEntries(
+        storedMessages
+          .filter(({ replyToId }) => replyToId)
+          .map(({ body, replyToId }) => [body, bodiesByMessageId.get(replyToId)]),
+      ),
     }).toEqual(expected);
     expect(overlayStore.getState().dialogs).toEqual([]);
   },
