@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { StyleSheet, View } from 'react-native';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
