@@ -58,11 +58,12 @@ test('a group’s week @main', async ({ app }) => {
   await app.waitForText(t('schedules.marks.checkIn'));
   await app.capture('week-members');
   await app.pressButton(t('schedules.marks.previousWeek'));
-  await app.capture('week-members-earlier');
+  await app.page.getByText(t('scripture.today.notLoaded')).waitFor({ state: 'hidden' });
+await app.capture('week-members-earlier');
 
   await app.pressTab(t('groups.tabs.home'));
   await app.capture('week-home');
-  await app.page.getByRole('button', { selected: false, name: /, 0/ }).last().click();
+  await app.page.getByRole('button', { name: /, 0/ }).last().click();
   await app.waitForText(t('schedules.home.showAllPosts'));
   await app.capture('week-home-day');
 });

@@ -2,8 +2,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { parseLocalDate } from '@streamside/domain/dates/localDate';
-import { DAYS_PER_WEEK, getWeekStart, listLocalDates } from '@streamside/domain/dates/week';
 import type { Group } from '@streamside/domain/groups/group';
 import {
   BOOK_PACES,
@@ -15,6 +13,7 @@ import { BOOKS, getBookTitle, type BookId } from '@streamside/domain/scripture/b
 import { ScheduleGate } from '@/components/schedules/ScheduleGate';
 import { SchedulePreview } from '@/components/schedules/SchedulePreview';
 import { StartDateRow } from '@/components/schedules/StartDateRow';
+import { WeekdayPicker } from '@/components/schedules/WeekdayPicker';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { FieldMessage } from '@/components/ui/FieldMessage';
@@ -23,7 +22,6 @@ import { RowCard } from '@/components/ui/RowCard';
 import { SPACING } from '@/constants/layout';
 import { useToday } from '@/hooks/core/useClock';
 import { useLocale } from '@/hooks/core/useLocale';
-import { formatDate } from '@/i18n/dateText';
 import { showMenu } from '@/stores/overlayStore';
 import type { ScreenProps } from '@/types/routes';
 
@@ -53,14 +51,6 @@ function BookPlanner({ group }: { group: Group }): ReactElement {
     });
   }
 
-  function toggleWeekday(weekday: number): void {
-    setWeekdays(
-      weekdays.includes(weekday)
-        ? weekdays.filter((other) => other !== weekday)
-        : [...weekdays, weekday],
-    );
-  }
-
   return (
     <SchedulePreview title={t('schedules.book.action')} group={group} days={days}>
       <RowCard>
@@ -77,17 +67,7 @@ function BookPlanner({ group }: { group: Group }): ReactElement {
         <AppText variant="secondary" weight="semibold">
           {t('schedules.book.weekdays')}
         </AppText>
-        <View style={styles.chips}>
-          {listLocalDates(getWeekStart(today), DAYS_PER_WEEK).map((date, weekday) => (
-            <Chip
-              key={date}
-              role="checkbox"
-              label={formatDate(parseLocalDate(date), 'shortWeekday')}
-              isSelected={weekdays.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
-          ))}
-        </View>
+        <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
         {weekdays.length === 0 && (
           <FieldMessage errorMessage={t('schedules.book.weekdayRequired')} />
         )}
