@@ -33,7 +33,7 @@ export function UnderlineTabs<Key extends string>({
   onSelect,
 }: UnderlineTabsProps<Key>): ReactElement {
   const styles = useStyles();
-  const fontSize = useFittedFontSize('label', 0.046);
+  const fontSize = useFittedFontSize('label', tabs.length > 3 ? 0.04 : 0.046);
   const widthPercent = 100 / tabs.length;
   const leftPercent = widthPercent * tabs.findIndex((tab) => tab.key === selectedKey);
   const underlineStyle = useAnimatedStyle(() => ({

@@ -37,7 +37,7 @@ export const scripture = defineMessages(
       written: 'You’ve meditated today',
       sharedCount: '{{count}} shared today',
       partialSharedCount: '{{count}}+ shared today',
-      beFirst: 'Be the first to share today',
+      beFirst: 'Be the first to share',
       startPrivately: 'Start in your personal space',
     },
     errors: {
@@ -88,7 +88,7 @@ export const scripture = defineMessages(
       written: '오늘 묵상을 마쳤어요',
       sharedCount: '{{count}}명이 나눴어요',
       partialSharedCount: '{{count}}명 이상 나눴어요',
-      beFirst: '오늘 첫 묵상을 나눠 보세요',
+      beFirst: '첫 묵상을 나눠 보세요',
       startPrivately: '나만의 공간에서 시작해요',
     },
     errors: {
