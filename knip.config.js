@@ -15,6 +15,7 @@ module.exports = {
         'benchmarks/*.benchmark.tsx',
         'benchmarks/jest.config.js',
         'benchmarks/support/*.js',
+        'benchmarks/support/measureJoins.ts',
         'benchmarks/support/runTriggers.ts',
         'benchmarks/support/countPostCost.ts',
       ],
