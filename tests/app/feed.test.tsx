@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { FEED_PAGE_SIZE } from '@/services/posts/feedPages';
+
 import { writeDocuments } from '../support/database';
 import {
   createPostData,
@@ -79,16 +81,16 @@ describe('feed', () => {
 });
 
 describe('offline', () => {
-  it('starts signed in, with the 20 cached posts and the banner', async () => {
-    const { user } = await setUpGroupFeed(20);
+  it('starts signed in, with the cached page and the banner', async () => {
+    const { user } = await setUpGroupFeed(FEED_PAGE_SIZE);
     nativeState.listRowHeight = 20;
     const device = await renderApp({ user });
-    await screen.findByText('Post 19');
+    await screen.findByText(`Post ${FEED_PAGE_SIZE - 1}`);
 
     device.goOffline();
     await device.restart();
 
-    await waitFor(() => expect(screen.getAllByText(/^Post \d+$/)).toHaveLength(20));
+    await waitFor(() => expect(screen.getAllByText(/^Post \d+$/)).toHaveLength(FEED_PAGE_SIZE));
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 

@@ -27,7 +27,7 @@ export interface UnsentMessage {
   status: Exclude<DeliveryStatus, 'sent'>;
 }
 
-export const MESSAGE_PAGE_SIZE = 30;
+export const MESSAGE_PAGE_SIZE = 20;
 
 /** Orders messages as the server does: by `sentAt`, then by id. */
 export function compareMessages(first: Message, second: Message): number {

@@ -1,3 +1,4 @@
+import { MESSAGE_PAGE_SIZE } from './message';
 import { addNewestPage, addOlderPage, applyMessageChanges, EMPTY_HISTORY } from './messageHistory';
 import { createMessage } from '../../../tests/support/createMessage';
 
@@ -13,7 +14,7 @@ const getExpectedTimes = (start: number, end: number) => getTimes(createPage(sta
 
 describe('addNewestPage', () => {
   it('treats a short first page as the whole thread', () => {
-    expect(addNewestPage(EMPTY_HISTORY, createPage(1, 29)).hasOlder).toBe(false);
+    expect(addNewestPage(EMPTY_HISTORY, createPage(1, MESSAGE_PAGE_SIZE - 1)).hasOlder).toBe(false);
   });
 
   it('keeps the messages that have left the newest page', () => {

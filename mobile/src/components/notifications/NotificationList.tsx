@@ -12,10 +12,10 @@ import { useNotificationList } from '@/hooks/notifications/useNotificationList';
 
 import { NotificationRow } from './NotificationRow';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
 import { InlineError, PendingState } from '../ui/LoadStates';
-import { Skeleton } from '../ui/Skeleton';
 
 const getGroupKey = ({ key }: NotificationGroup): string => key;
 
@@ -23,7 +23,7 @@ export function NotificationList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const { groups, isLoadingMore, error, retry, loadMore } = useNotificationList();
+  const { groups, hasMore, isLoadingMore, error, retry, loadMore } = useNotificationList();
   if (!groups) return <PendingState error={error} onRetry={retry} />;
 
   const renderGroup = ({ item: group, index }: ListRenderItemInfo<NotificationGroup>) => (
@@ -44,7 +44,7 @@ export function NotificationList(): ReactElement {
         data={groups}
         renderItem={renderGroup}
         keyExtractor={getGroupKey}
-        onEndReached={loadMore}
+
         ListEmptyComponent={
           <EmptyState
             title={t('notifications.empty.title')}
@@ -58,7 +58,16 @@ export function NotificationList(): ReactElement {
           />
         }
         ListFooterComponent={
-          isLoadingMore && isOnline && !error ? <Skeleton shape="row" count={1} /> : null
+          // Reactions share rows, so filling the screen would read far back at every visit.
+          hasMore && isOnline && !error ? (
+            <Button
+              label={t('notifications.showOlder')}
+              variant="text"
+              isBusy={isLoadingMore}
+              onPress={loadMore}
+              style={styles.footer}
+            />
+          ) : null
         }
       />
     </>
@@ -67,4 +76,5 @@ export function NotificationList(): ReactElement {
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  footer: { margin: SPACING.md },
 });

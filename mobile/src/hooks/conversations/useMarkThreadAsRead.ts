@@ -14,12 +14,17 @@ export function useMarkThreadAsRead(
   conversationId: string,
   newestMessage: Message | undefined,
 ): void {
-  const { readMarks } = useSession().messages;
+  const {
+    userId,
+    messages: { readMarks },
+  } = useSession();
   const isScreenFocused = useIsScreenVisible();
   const isInForeground = useSyncExternalStore(subscribeToAppFocus, isAppFocused);
   const sentAt = newestMessage?.sentAt;
+  const isOwnMessage = newestMessage?.senderId === userId;
 
   useEffect(() => {
-    if (isScreenFocused && isInForeground && sentAt) readMarks.markAsRead(conversationId, sentAt);
-  }, [conversationId, isInForeground, isScreenFocused, readMarks, sentAt]);
+    if (isScreenFocused && isInForeground && sentAt)
+      readMarks.markAsRead(conversationId, sentAt, isOwnMessage);
+  }, [conversationId, isInForeground, isOwnMessage, isScreenFocused, readMarks, sentAt]);
 }

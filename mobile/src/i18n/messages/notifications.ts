@@ -4,6 +4,7 @@ export const notifications = defineMessages(
   {
     title: 'Notifications',
     bellUnread: 'Notifications, unread',
+    showOlder: 'Show older notifications',
     sections: { new: 'New', earlier: 'Earlier' },
     empty: {
       title: 'No notifications yet',
@@ -43,6 +44,7 @@ export const notifications = defineMessages(
   {
     title: '알림',
     bellUnread: '알림, 읽지 않은 알림 있음',
+    showOlder: '이전 알림 더 보기',
     sections: { new: '새 알림', earlier: '지난 알림' },
     empty: {
       title: '아직 알림이 없어요',

@@ -8,7 +8,7 @@ export const restrictions = defineMessages(
       refusal: 'You’ve reached the daily limit. Try again after {{time}}.',
     },
     suspension: {
-      banner: 'Your account is suspended. Your private journal still works.',
+      banner: 'Your account is suspended.',
       details: 'See why',
       title: 'Your account is suspended',
       message:
@@ -32,7 +32,7 @@ export const restrictions = defineMessages(
       refusal: '하루 한도에 도달했어요. {{time}} 이후에 다시 해 주세요.',
     },
     suspension: {
-      banner: '계정 이용이 정지됐어요. 나만의 기록은 계속 쓸 수 있어요.',
+      banner: '계정 이용이 정지됐어요.',
       details: '사유 보기',
       title: '계정 이용이 정지됐어요',
       message:

@@ -18,7 +18,7 @@ import {
   type Observer,
   type Unsubscribe,
 } from '../firebase/listeners';
-import { commitTransaction, fetchDocuments } from '../firebase/requests';
+import { commitTransaction, createDocumentOnce, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { getPostRef } from '../posts/postDocuments';
 
@@ -69,19 +69,15 @@ export function createComment(
     body,
   }: CommentKey & Pick<Comment, 'parentCommentId' | 'addresseeId' | 'body'>,
 ): Promise<void> {
-  const ref = getCommentRef(context, { postId, id });
-  return commitTransaction(context.firestore, async (transaction) => {
-    if ((await transaction.get(ref)).exists()) return;
-    transaction.set(ref, {
-      postId,
-      authorId: context.userId,
-      parentCommentId,
-      ...(addresseeId && { addresseeId }),
-      body,
-      createdAt: serverTimestamp(),
-      editedAt: null,
-      deletedAt: null,
-    });
+  return createDocumentOnce(getCommentRef(context, { postId, id }), {
+    postId,
+    authorId: context.userId,
+    parentCommentId,
+    ...(addresseeId && { addresseeId }),
+    body,
+    createdAt: serverTimestamp(),
+    editedAt: null,
+    deletedAt: null,
   });
 }
 

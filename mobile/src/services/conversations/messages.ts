@@ -25,7 +25,12 @@ import {
   type Observer,
   type Unsubscribe,
 } from '../firebase/listeners';
-import { commitTransaction, fetchPage, parseSnapshot } from '../firebase/requests';
+import {
+  commitTransaction,
+  createDocumentOnce,
+  fetchPage,
+  parseSnapshot,
+} from '../firebase/requests';
 import { fetchCommittedDocument } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { createTimestamp } from '../firebase/timestamps';
@@ -104,21 +109,15 @@ export async function createMessage(
   { id, senderId, body, photo, replyToId }: Message,
 ): Promise<Message> {
   const ref = doc(getMessagesRef(context, conversationId), id);
-  const earlierMessage = await commitTransaction(ref.firestore, async (transaction) => {
-    const stored = parseSnapshot(await transaction.get(ref), messageSchema);
-    if (!stored) {
-      transaction.set(ref, {
-        senderId,
-        body,
-        photo,
-        sentAt: serverTimestamp(),
-        erasedAt: null,
-        ...(replyToId !== null && { replyToId }),
-      });
-    }
-    return stored;
+  await createDocumentOnce(ref, {
+    senderId,
+    body,
+    photo,
+    replyToId,
+    sentAt: serverTimestamp(),
+    erasedAt: null,
   });
-  return earlierMessage ?? fetchCommittedDocument(ref, messageSchema);
+  return fetchCommittedDocument(ref, messageSchema);
 }
 
 /** Erases the message's content, and returns what the server holds: null if it never arrived. */

@@ -5,6 +5,7 @@ import {
   query,
   runTransaction,
   startAfter,
+  type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
@@ -115,6 +116,23 @@ export async function commitTransaction<Result>(
     return await runWithTimeout(request, timeoutMs);
   } finally {
     isAbandoned = true;
+  }
+}
+
+/**
+ * Creates a document that the rules never let a client overwrite. It reads only after a denial, to
+ * tell a refusal from an earlier attempt whose acknowledgement was lost.
+ */
+export async function createDocumentOnce(
+  ref: DocumentReference,
+  data: DocumentData,
+): Promise<void> {
+  try {
+    await commitTransaction(ref.firestore, (transaction) => void transaction.set(ref, data));
+  } catch (error) {
+    if (!isPermissionDenied(error)) throw error;
+    const stored = await commitTransaction(ref.firestore, (transaction) => transaction.get(ref));
+    if (!stored.exists()) throw error;
   }
 }
 

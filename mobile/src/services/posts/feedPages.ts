@@ -21,7 +21,7 @@ import { fetchPage } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 import { createTimestamp } from '../firebase/timestamps';
 
-export const FEED_PAGE_SIZE = 20;
+export const FEED_PAGE_SIZE = 12;
 
 // Firestore's limit on the product of `in` and `array-contains-any` values in one query.
 const MAX_DISJUNCTIONS = 30;

@@ -14,10 +14,13 @@ import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
 // A burst of incoming messages then costs one write.
 const READ_MARK_DELAY_MS = 1000;
 
+// Nobody waits for the mark of the user's own message, so several replies share one write.
+const OWN_MESSAGE_DELAY_MS = 120_000;
+
 export interface ReadMarkStore extends Pick<LiveQuery<unknown>, 'start'> {
   /** `lastReadAt` by conversation id, queued marks included. Undefined until first read. */
   state: StoreApi<Records<number> | undefined>;
-  markAsRead(conversationId: string, lastReadAt: number): void;
+  markAsRead(conversationId: string, lastReadAt: number, isOwnMessage?: boolean): void;
 }
 
 export async function createReadMarkStore(context: StoreContext): Promise<ReadMarkStore> {
@@ -55,9 +58,13 @@ export async function createReadMarkStore(context: StoreContext): Promise<ReadMa
   return {
     state,
     start: storedMarks.start,
-    markAsRead(conversationId, lastReadAt) {
+    markAsRead(conversationId, lastReadAt, isOwnMessage = false) {
       if (lastReadAt <= (state.getState()?.[conversationId] ?? 0)) return;
-      void queue.enqueueWrite(conversationId, lastReadAt, READ_MARK_DELAY_MS);
+      void queue.enqueueWrite(
+        conversationId,
+        lastReadAt,
+        isOwnMessage ? OWN_MESSAGE_DELAY_MS : READ_MARK_DELAY_MS,
+      );
     },
   };
 }
