@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AnnotatedPost } from '@streamside/domain/journal/journalSearch';
-import type { Post } from '@streamside/domain/posts/post';
+import type { Photo } from '@streamside/domain/photos/photo';
 import { getPostTexts, getPostTopic } from '@streamside/domain/posts/postContent';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 import { createExcerpt, hasMatch } from '@streamside/domain/search/excerpt';
@@ -92,18 +92,11 @@ function PostWords({ post, query = null }: JournalRowProps): ReactElement {
   );
 }
 
-function Thumbnail({ post: { photos } }: { post: Post }): ReactElement | null {
-  const { t } = useTranslation();
+function Thumbnail({ photo, photoCount }: { photo: Photo; photoCount: number }): ReactElement {
   const styles = useStyles();
-  const [photo] = photos;
-  if (!photo) return null;
+  const label = useTranslation().t('photos.count', { count: photoCount });
   return (
-    <View
-      collapsable={false}
-      role="img"
-      aria-label={t('photos.count', { count: photos.length })}
-      style={styles.thumbnail}
-    >
+    <View collapsable={false} role="img" aria-label={label} style={styles.thumbnail}>
       <PhotoLayer
         photo={photo}
         variant="thumbnail"
@@ -124,7 +117,9 @@ export const JournalRow = memo(function JournalRow({
   return (
     <EntryRow
       tile={<DateColumn localDate={post.localDate} hasMonth={hasMonth} />}
-      trailing={<Thumbnail post={post} />}
+      trailing={
+        post.photos[0] && <Thumbnail photo={post.photos[0]} photoCount={post.photos.length} />
+      }
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
     >
       <PostLabels post={post} query={query} />
