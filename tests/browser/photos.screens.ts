@@ -121,7 +121,8 @@ test('puts white behind a transparent image', async ({ app }) => {
   await app.choosePhotos([Buffer.from(pngUri.split(',')[1], 'base64')]);
   await app.pressButton(app.t('photos.edit', { number: 1 }));
   await app.pressButton(app.t('photos.editor.rotate'));
-  // The browser's Escape reaches a modal as Android's Back does.
+  // The browser's Escape reaches a modal as Android's Back does, once it has faded in.
+  await app.page.getByRole('dialog').waitFor();
   await app.page.keyboard.press('Escape');
   await app.waitForText(app.t('common.discardChanges'));
   await app.capture('photo-editor-back');

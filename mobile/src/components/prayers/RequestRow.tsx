@@ -28,15 +28,12 @@ import { Button } from '../ui/Button';
 import { IconCaption } from '../ui/IconCaption';
 import { Touchable } from '../ui/Touchable';
 
-function NewsButton({ request }: { request: Post }): ReactElement {
+function NewsButton({ request }: { request: Post }): ReactElement | null {
   const { t } = useTranslation();
+  const openMenu = useNewsMenu(request);
+  if (usePostRestriction(request)) return null;
   return (
-    <Button
-      label={t('prayers.news.title')}
-      variant="outline"
-      size="small"
-      onPress={useNewsMenu(request)}
-    />
+    <Button label={t('prayers.news.title')} variant="outline" size="small" onPress={openMenu} />
   );
 }
 

@@ -3,8 +3,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Comment } from '@streamside/domain/comments/comment';
+import { getAudienceNames } from '@streamside/domain/posts/audience';
+import type { Post } from '@streamside/domain/posts/post';
 
 import { isPermissionDenied } from '@/services/firebase/errors';
+import { getPostQueryKey } from '@/services/posts/postCache';
 import { getCommentInputId } from '@/stores/comments/commentStore';
 import { showToast } from '@/stores/overlayStore';
 
@@ -40,13 +43,23 @@ export function useSendComment(): (comment: Comment) => void {
   const session = useSession();
   const { comments, unsentTexts } = session;
 
+  // Who is in a group that the user is not in is unknown here, so only the refusal shows this cause.
+  function describeRefusal(postId: string): string {
+    const post = session.queryClient.getQueryData<Post | null>(getPostQueryKey(postId));
+    const { unknownCount } = getAudienceNames(
+      post?.targetGroupIds ?? [],
+      session.groups.getData() ?? [],
+    );
+    return t(unknownCount > 0 ? 'audience.commentRefused' : 'comments.refused');
+  }
+
   /** A retry would be refused too, so the text goes back into the input. */
   function returnToInput({ id, postId, body }: Comment, error: unknown): void {
     const inputId = getCommentInputId(postId);
     const text = [body, unsentTexts.getRecord(inputId)].filter(Boolean).join('\n');
     void unsentTexts.putRecords({ [inputId]: text });
     comments.unsentComments.removeRecord(id);
-    showToast(describeRestriction(session, error) ?? t('comments.refused'));
+    showToast(describeRestriction(session, error) ?? describeRefusal(postId));
   }
 
   return (comment) => {

@@ -8,6 +8,8 @@ export const audience = defineMessages(
     listTitle: 'Shared with',
     groupCount: '{{groupCount}} groups',
     noComments: 'No comments.',
+    commentRefused:
+      'You can’t comment on this post. Its author may have left one of its groups. Your text was kept.',
     restrictions: {
       deleting: 'This post is waiting to be deleted. Your groups can read it until then.',
       formerMember:
@@ -31,6 +33,8 @@ export const audience = defineMessages(
     listTitle: '이 글을 볼 수 있는 그룹',
     groupCount: '그룹 {{groupCount}}곳',
     noComments: '댓글이 없어요.',
+    commentRefused:
+      '이 글에는 댓글을 달 수 없어요. 글쓴이가 그룹을 떠났을 수 있어요. 쓰신 내용은 남겨 두었어요.',
     restrictions: {
       deleting: '삭제를 기다리는 글이에요. 그때까지는 그룹에 보여요.',
       formerMember:
