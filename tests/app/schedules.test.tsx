@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { getWeekStart } from '@streamside/domain/dates/week';
 
 import { formatScheduleDate } from '@/i18n/scheduleText';
-
 import { readChapterFile } from '@/services/scripture/scriptureFiles';
 
 import { registerCleanup } from '../support/cleanup';

@@ -1,3 +1,4 @@
+import type { Locale } from '../fields';
 import {
   comparePositions,
   parsePassageRef,
@@ -5,7 +6,6 @@ import {
   type VersePosition,
 } from '../scripture/passage';
 import { getVerseCount } from '../scripture/versification';
-import type { Locale } from '../fields';
 
 /** Fits `passageRef` to `targetLocale`, in which a few chapters end at another verse number. */
 export function convertPassageRef(
