@@ -39,24 +39,26 @@ async function closeChannel(sessionId: string, { database, messageCount, targetI
  */
 export function createChannelTracker() {
   const channels = new Map<string, Channel>();
-  // The request that opens a channel has no session id; the client's next request reveals it.
-  let openingChannel: Channel | undefined;
 
   return {
     /** Call with each request that reaches the emulator. */
     trackRequest(url: string, body: string) {
-      const { pathname, searchParams } = new URL(url, FIRESTORE_ORIGIN);
-      if (pathname !== LISTEN_PATH) return;
-      const sessionId = searchParams.get('SID');
-      if (!sessionId) {
-        const database = searchParams.get('database');
-        openingChannel = { database, messageCount: 0, targetIds: new Set() };
-      } else if (openingChannel && !channels.has(sessionId)) {
-        channels.set(sessionId, openingChannel);
-        openingChannel = undefined;
-      }
-      const channel = sessionId ? channels.get(sessionId) : openingChannel;
+      const channel = channels.get(new URL(url, FIRESTORE_ORIGIN).searchParams.get('SID'));
       if (channel && body) applyMessages(channel, body);
+    },
+
+    /** The request that opens a channel has no session id; its response names it. */
+    trackHandshake(url: string, body: string, responseText: string) {
+      const sessionId = /\["c","([^"]+)"/.exec(responseText)?.[1];
+      const { pathname, searchParams } = new URL(url, FIRESTORE_ORIGIN);
+      if (pathname !== LISTEN_PATH || searchParams.has('SID') || !sessionId) return;
+      const channel = {
+        database: searchParams.get('database'),
+        messageCount: 0,
+        targetIds: new Set<number>(),
+      };
+      channels.set(sessionId, channel);
+      applyMessages(channel, body);
     },
 
     /** Closes the channel that `url` names, or every channel. */

@@ -17,7 +17,7 @@ export type ProxyMode = 'pass' | 'refuse' | 'stall';
 /** A loopback proxy between one test device and the emulators. */
 export async function createNetworkProxy() {
   const openResponses = new Set<ServerResponse>();
-  const { trackRequest, removeListeners } = createChannelTracker();
+  const { trackRequest, trackHandshake, removeListeners } = createChannelTracker();
   let mode: ProxyMode = 'pass';
   let commitResponsesToDrop = 0;
   let refusedPathPart: string | undefined;
@@ -32,6 +32,10 @@ export async function createNetworkProxy() {
     const options = { host: LOOPBACK_HOST, port, path, method, headers, agent: false };
     const upstream = sendRequest(options, (upstreamResponse) => {
       if (isDropped) return response.destroy();
+      // Also when the device has abandoned the request, as it does when it resets its connection.
+      upstreamResponse.once('data', (chunk) =>
+        trackHandshake(path, body.toString(), String(chunk)),
+      );
       response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
       upstreamResponse.pipe(response);
     });

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test as baseTest, type Page, type TestInfo } from '@playwright/test';
+import {
+  expect,
+  test as baseTest,
+  type Page,
+  type Response,
+  type TestInfo,
+} from '@playwright/test';
 
 import { i18n } from '@/i18n/i18n';
 
@@ -102,11 +108,21 @@ export const test = baseTest.extend<{ app: AppDriver }>({
   async app({ page }, runTest, testInfo) {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-    const { trackRequest, removeListeners } = createChannelTracker();
-    page.on('response', (response) =>
-      trackRequest(response.url(), response.request().postData() ?? ''),
+    const { trackRequest, trackHandshake, removeListeners } = createChannelTracker();
+    async function trackResponse(response: Response) {
+      const [url, body] = [response.url(), response.request().postData() ?? ''];
+      if (!url.includes('/Listen/channel')) return;
+      if (new URL(url).searchParams.has('SID')) trackRequest(url, body);
+      // A page that has navigated away no longer has the text.
+      else trackHandshake(url, body, await response.text().catch(() => ''));
+    }
+    let lastTracking = Promise.resolve();
+    page.on(
+      'response',
+      (response) => (lastTracking = lastTracking.then(() => trackResponse(response))),
     );
     await runTest(createAppDriver(page, testInfo));
+    await lastTracking;
     await page.close();
     await removeListeners();
     expect(pageErrors).toEqual([]);
