@@ -39,6 +39,7 @@ async function createGroupWithPosts(app: AppDriver) {
   const batch = firestore.batch();
   for (const [member, id] of Object.entries(authorIds)) {
     batch.update(firestore.doc(`users/${id}`), { displayName: MEMBER_NAMES[member][locale] });
+    batch.update(firestore.doc(`accessLists/${id}`), { groupIds: [`personal_${id}`, groupId] });
   }
   batch.update(firestore.doc(`groups/${groupId}`), {
     memberIds: [userId, ...Object.values(authorIds)],
