@@ -9,7 +9,8 @@ function getGoogleUrlScheme(): string {
 
 /** The plugin uploads source maps in a native build, and a failed upload fails that build. */
 function getSentryPlugins(): NonNullable<ExpoConfig['plugins']> {
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
   return organization ? [['@sentry/react-native', { organization, project }]] : [];
 }
 

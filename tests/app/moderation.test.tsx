@@ -280,7 +280,12 @@ describe('blocking', () => {
     const attempts = [
       createComment(member, { id: 'comment', postId, parentCommentId: null, body: 'Hello' }),
       writeReaction(member, postId, 'amen', true),
-      createMessage(member, conversationId, { ...message, sentAt: 0, erasedAt: null }),
+      createMessage(member, conversationId, {
+        ...message,
+        replyToId: null,
+        sentAt: 0,
+        erasedAt: null,
+      }),
     ];
 
     expect(await Promise.all(attempts.map(getRefusalReason))).toEqual(

@@ -11,19 +11,19 @@ import { conversations } from './messages/conversations';
 import { entry } from './messages/entry';
 import { errors } from './messages/errors';
 import { groups } from './messages/groups';
+import { invitations } from './messages/invitations';
 import { journal, notes } from './messages/journal';
 import { moderation } from './messages/moderation';
 import { newSharing } from './messages/newSharing';
 import { alerts, notifications } from './messages/notifications';
 import { photos } from './messages/photos';
-import { invitations } from './messages/invitations';
 import { composer, feed, lifePosts, posts } from './messages/posts';
 import { prayers } from './messages/prayers';
 import { profiles } from './messages/profiles';
+import { reader } from './messages/reader';
 import { restrictions } from './messages/restrictions';
 import { review } from './messages/review';
 import { schedules } from './messages/schedules';
-import { reader } from './messages/reader';
 import { scripture } from './messages/scripture';
 
 const AREAS = {
