@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 
+import { writeDocuments } from '../support/database';
 import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
 import {
   choosePassage,
@@ -11,7 +12,6 @@ import {
   waitForStoredPosts,
 } from '../support/postActions';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp';
-import { writeDocuments } from '../support/database';
 
 async function createMember(groupNames: string[]) {
   const user = await createTestUser();

@@ -1,8 +1,9 @@
-import { collection, documentId, orderBy, query, startAfter, where } from 'firebase/firestore';
+import { collection, doc, documentId, orderBy, query, startAfter, where } from 'firebase/firestore';
 import { z } from 'zod';
 
 import type { CollectionName } from '@streamside/domain/collections';
 
+import { listenToDocument, type Observer, type Unsubscribe } from './listeners';
 import { fetchPage } from './requests';
 import type { ServiceContext } from './serviceContext';
 import { createTimestamp } from './timestamps';
@@ -35,4 +36,13 @@ export function fetchChangedRecords<Stored>(
     schema,
     SYNC_PAGE_SIZE,
   );
+}
+
+export function listenToRecord<Stored>(
+  { firestore }: ServiceContext,
+  { collectionName, schema }: MirrorSource<Stored>,
+  recordId: string,
+  observer: Observer<Stored | null>,
+): Unsubscribe {
+  return listenToDocument(doc(firestore, collectionName, recordId), schema, observer);
 }

@@ -35,7 +35,6 @@ export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
   collectionName: CollectionName,
   schema: z.ZodObject<Shape>,
 ): Promise<UserDocumentStore<z.infer<typeof schema>>> {
-  type Data = z.infer<typeof schema>;
   const source = { collectionName, schema };
   const serverCopy = getSessionQuery(
     context,

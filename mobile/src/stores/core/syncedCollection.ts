@@ -1,10 +1,9 @@
-import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createRecords, type Records } from '@streamside/domain/records';
 
-import { listenToDocument } from '@/services/firebase/listeners';
+import { listenToRecord } from '@/services/firebase/changedRecords';
 import {
   getConflictCopyId,
   isConflicting,
@@ -167,8 +166,7 @@ export async function createSyncedCollection<Stored extends RevisionedRecord, Fi
         onChange(stored);
       }
     });
-    const ref = doc(context.firestore, config.collectionName, id);
-    const unsubscribeFromServer = listenToDocument(ref, config.schema, {
+    const unsubscribeFromServer = listenToRecord(context, config, id, {
       onData(stored) {
         if (stored) void mirror.putRecords([stored]);
       },
