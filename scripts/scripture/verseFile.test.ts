@@ -58,6 +58,12 @@ it.each([
   ]);
 });
 
+it('reads a syllable that only CP949 has', () => {
+  const bytes = Buffer.from([0xc3, 0xa2, ...Buffer.from('1:1 '), 0x8c, 0x63]);
+
+  expect(parseVerseFile(bytes, 'euc-kr').verses).toMatchObject([{ text: '똠' }]);
+});
+
 it('reads EUC-KR when the encoding is named', () => {
   const bytes = Buffer.from([0xc3, 0xa2, ...Buffer.from('1:1 '), 0xb0, 0xa1]);
 

@@ -1,3 +1,5 @@
+import iconv from 'iconv-lite';
+
 import { LOCALES } from '@streamside/domain/fields';
 import type { BookId } from '@streamside/domain/scripture/books';
 import { findBookId } from '@streamside/domain/scripture/bookSearch';
@@ -24,7 +26,7 @@ export interface VerseFile {
 const BOOK_NAME_PATTERN = /^\d?\D+(?:\d서)?/;
 const VERSE_PATTERN = /^\s*(\d+):(\d+)(?:[-–~](\d+))?(?:\s+(.*))?$/s;
 const VERSE_NUMBER_PATTERN = /\d:\d/;
-// TextDecoder writes U+FFFD or a C1 control for a byte that it cannot decode. UTF-16 has NUL bytes.
+// The decoder writes U+FFFD or a C1 control for a byte that it cannot decode. UTF-16 has NUL bytes.
 const INVALID_ENCODING_PATTERN = /[\uFFFD\0\x80-\x9F]/;
 const MARKUP_PATTERN = /[<>{}]/;
 const EXCERPT_LENGTH = 40;
@@ -99,8 +101,9 @@ function describeEncodingError(encoding: string): string {
 export function parseVerseFile(bytes: Uint8Array, encoding = 'utf-8'): VerseFile {
   const file: VerseFile = { verses: [], titleLines: [], errors: [] };
   const lineNumbersByVerse = new Map<string, number>();
-  const lines = new TextDecoder(encoding)
-    .decode(bytes)
+  // Node's own euc-kr lacks the syllables that Korean Windows adds, which a whole Bible uses.
+  const lines = iconv
+    .decode(Buffer.from(bytes), encoding)
     .normalize('NFC')
     .split(/\r\n|\r|\n/);
 
