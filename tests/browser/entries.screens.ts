@@ -32,7 +32,7 @@ async function createJournaler({ createUser, firestore, community: { locale } }:
       'dawn',
       { width: 1080, height: 600 },
     );
-    batch.update(firestore.doc(postPath), { photos: [photo], rhema: `${rhema} (1:3)` });
+    batch.update(firestore.doc(postPath), { photos: [photo], rhema: `${rhema} (1:35)` });
     const body = MEDITATION_TEXTS[4][locale][2];
     batch.set(
       firestore.doc(`${postPath}/comments/note`),

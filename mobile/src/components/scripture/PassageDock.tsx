@@ -54,6 +54,9 @@ export function PassageDock({ composer }: { composer: Composer }): ReactElement 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dock: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
