@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
+
 import {
   createChatMembers,
   getMessagePath,
@@ -11,7 +13,9 @@ import {
   storeReadMark,
 } from '../support/conversationFixtures';
 import { writeDocuments } from '../support/database';
-import { pressButton, pressTab } from '../support/renderApp';
+import { openTuesdayGroup } from '../support/groupActions';
+import { createGroupWithPost, reportAsSpam } from '../support/moderationFixtures';
+import { pressButton, pressTab, renderApp } from '../support/renderApp';
 import { createBodies, openThread, pressMessageAction, sendText } from '../support/threadActions';
 
 /** Hannah's thread, in which her last message answers Grace's first, `gapCount` messages later. */
@@ -46,6 +50,34 @@ describe('a quote', () => {
 
     await screen.findByRole('button', { name: 'In reply to Grace Kim: Message deleted' });
     expect(screen.queryByText('Original')).toBeNull();
+  });
+
+  it('says so once a leader has removed the original from its report', async () => {
+    const { leader, author, member, groupId } = await createGroupWithPost();
+    const conversationId = getGroupConversationId(groupId);
+    await storeMessages(conversationId, author, ['Original']);
+    await storeMessages(conversationId, member, ['Answer']);
+    await writeDocuments({ [getMessagePath(conversationId, 'Answer')]: { replyToId: 'Original' } });
+    await reportAsSpam(member, {
+      type: 'message',
+      userId: author.userId,
+      conversationId,
+      messageId: 'Original',
+    });
+    await renderApp({ user: leader });
+    await openTuesdayGroup(/Admin/);
+    await pressButton(/Reports/);
+
+    await pressButton('Remove');
+    await screen.findByText('Remove this message?');
+    await pressButton('Remove');
+
+    await screen.findByText('Nothing to review');
+    await pressButton('Back');
+    await pressButton('Group chat');
+    expect(
+      await screen.findByRole('button', { name: 'In reply to Marcus Bell: Removed by a leader' }),
+    ).toBeOnTheScreen();
   });
 
   it('hides the name and text of a blocked user', async () => {
