@@ -103,6 +103,7 @@ describe('Sentry’s build plugin', () => {
   ])('is %s', (_description, organization, isExpected) => {
     jest.replaceProperty(process, 'env', {
       EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'client',
+      EXPO_PUBLIC_PAGES_URL: 'https://pages.example.com',
       SENTRY_ORG: organization,
     });
 
