@@ -13,7 +13,7 @@ export const DAILY_ALLOWANCES = {
 export type Allowance = keyof typeof DAILY_ALLOWANCES;
 
 /** The server's verdict. It is stored in the access list, which the rules read for every write. */
-export const restrictionSchema = z.object({
+const restrictionSchema = z.object({
   /** The rules refuse new content before this time. */
   limitEndsAt: timestampSchema.nullable().default(null),
   /** The operator's explanation. While it is set, the rules refuse whatever others would see. */
