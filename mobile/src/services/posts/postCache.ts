@@ -1,5 +1,4 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
-
 import { z } from 'zod';
 
 import { postSchema, type Post } from '@streamside/domain/posts/post';
