@@ -15,8 +15,8 @@ import { enterText, pressButton, pressControl, renderApp } from '../support/rend
 
 async function createMember(groupNames: string[]) {
   const user = await createTestUser();
-  const groups = await Promise.all(groupNames.map((name) => createTestGroup(user, [], { name })));
-  const groupIds = groups.map(({ groupId }) => groupId);
+  const groupIds = [];
+  for (const name of groupNames) groupIds.push((await createTestGroup(user, [], { name })).groupId);
   const rememberTargets = (lastTargetGroupIds: string[]) =>
     writeDocuments({ [`userSettings/${user.userId}`]: { lastTargetGroupIds } });
   return { user, groupIds, rememberTargets };
