@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
 import { getReadKey } from '@streamside/domain/posts/readState';
 
 import { runBackgroundCheck } from '@/tasks/backgroundCheck';
@@ -59,6 +60,19 @@ it('stops counting a post that is made private', async () => {
   await writeDocuments({ [`posts/${postId}`]: { targetGroupIds: [`personal_${author.userId}`] } });
 
   await waitForNoNewPosts();
+});
+
+it('takes the open post away when reports hide it', async () => {
+  const { reader, author, groupId, postId } = await createSharedPost();
+  await renderApp({ user: reader });
+  await pressButton('1 new to read');
+  await screen.findByLabelText('Encourage Grace Kim…');
+
+  await writeDocuments({
+    [`groups/${groupId}`]: { hiddenItemKeys: [createItemKey(author.userId, postId)] },
+  });
+
+  await waitFor(() => expect(screen.queryByText('Planted by the water')).toBeNull());
 });
 
 it('fills the comment box with a suggested reply, and sends nothing', async () => {

@@ -47,6 +47,8 @@ export function MeetingListForm({ group }: { group: Group }): ReactElement {
   const composer = useMeetingComposer(group.id);
   const publish = usePublish(composer);
   const body = useStore(composer.state, ({ content }) => content.body);
+  // Another device can change the open draft's targets.
+  const targetGroupIds = useStore(composer.state, ({ content }) => content.targetGroupIds);
   const publishError = useStore(composer.state, (state) => state.publishError);
   const defaultTitle = t('prayers.meeting.heading', {
     group: group.name,
@@ -92,8 +94,10 @@ export function MeetingListForm({ group }: { group: Group }): ReactElement {
         contentStyle={styles.content}
         footer={
           <View style={styles.footer}>
-            <Audience targetGroupIds={[group.id]} />
-            <Caption>{t('prayers.meeting.audience', { count: group.memberIds.length })}</Caption>
+            <Audience targetGroupIds={targetGroupIds} />
+            {targetGroupIds.join() === group.id && (
+              <Caption>{t('prayers.meeting.audience', { count: group.memberIds.length })}</Caption>
+            )}
           </View>
         }
       >

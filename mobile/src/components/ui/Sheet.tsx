@@ -11,6 +11,7 @@ import { AccessibilityInfo, BackHandler, Keyboard, Platform, View, type Text } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useAppLockState } from '@/hooks/accounts/useAppLock';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useScreenBlur } from '@/hooks/core/useScreenBlur';
 import { useSheetStack } from '@/hooks/core/useSheetStack';
@@ -49,6 +50,7 @@ export function Sheet({
   const closeSheet = useEffectEvent(onClose);
   const isPresentedRef = useRef(false);
   const { isCovered } = useSheetStack(isOpen);
+  const isLocked = useAppLockState((state) => state.isLocked);
 
   // Not in a cleanup: that would run before the content has rendered as closed, and a dismissing
   // sheet renders nothing new.
@@ -65,13 +67,14 @@ export function Sheet({
   }, [isOpen]);
 
   useEffect(() => {
-    if (!isOpen) return;
+    // A sheet that opens behind the lock screen must not take its back button.
+    if (!isOpen || isLocked) return;
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => backSubscription.remove();
-  }, [isOpen]);
+  }, [isLocked, isOpen]);
 
   // A link or a notification can open another screen, which the sheet would cover.
   useScreenBlur(() => {

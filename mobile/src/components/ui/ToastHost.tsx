@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import { useAppLockState } from '@/hooks/accounts/useAppLock';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { overlayStore } from '@/stores/overlayStore';
 
@@ -21,16 +22,18 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toast = useStore(overlayStore, (state) => state.toast);
+  const isLocked = useAppLockState((state) => state.isLocked);
 
   useEffect(() => {
-    if (!toast) return;
+    // Behind the lock screen, a toast is neither announced nor timed out.
+    if (!toast || isLocked) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       hideToast,
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [isLocked, toast]);
 
   function handleAction(): void {
     hideToast();

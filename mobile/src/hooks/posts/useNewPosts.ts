@@ -5,6 +5,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { isNewPost } from '@streamside/domain/posts/readState';
 
 import { useSession } from '../core/appContexts';
+import { useIsScreenVisible } from '../core/useIsScreenVisible';
 import type { LoadState } from '../core/useLiveQuery';
 import { useUnblockedItems } from '../profiles/useRelationships';
 
@@ -31,11 +32,12 @@ export function useNewPosts(): NewPosts {
   return { posts, isLoaded: data !== undefined, error, retry: newPosts.retry };
 }
 
-/** The post counts as read once the calling component shows it. */
+/** The post counts as read once the calling component shows it on a visible screen. */
 export function useMarkPostAsSeen(post: Post): void {
   const { newPosts } = useSession();
   const isNew = useIsNewPost()(post);
+  const isVisible = useIsScreenVisible();
   useEffect(() => {
-    if (isNew) newPosts.markAsRead(post);
-  }, [isNew, newPosts, post]);
+    if (isNew && isVisible) newPosts.markAsRead(post);
+  }, [isNew, isVisible, newPosts, post]);
 }

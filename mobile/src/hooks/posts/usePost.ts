@@ -13,7 +13,7 @@ import type { Session } from '@/stores/session';
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
 import { useLiveQuery, type LoadState } from '../core/useLiveQuery';
-import { useIsBlocked } from '../profiles/useRelationships';
+import { useHiddenItemKeys, useIsBlocked } from '../profiles/useRelationships';
 
 const cacheSchema = postSchema.nullable();
 
@@ -37,8 +37,11 @@ function listenToVisiblePost(
   });
 }
 
-/** One post, live. It shows at once from a feed, the mirror or the write queue. */
-export function usePost(postId: string, { includesBlocked = false } = {}): PostStatus & LoadState {
+/**
+ * One post, live. It shows at once from a feed, the mirror or the write queue. With `isReview`,
+ * neither a block nor a report hides it.
+ */
+export function usePost(postId: string, { isReview = false } = {}): PostStatus & LoadState {
   const session = useSession();
   const ownPost = useOwnPosts(({ postsById }) => postsById[postId]);
   const { data, error, retry } = useLiveQuery<Post | null>({
@@ -48,13 +51,15 @@ export function usePost(postId: string, { includesBlocked = false } = {}): PostS
     listen: (observer) => listenToVisiblePost(session, postId, observer),
   });
   const fetchedPost = data === undefined ? findCachedPost(session.queryClient, postId) : data;
+  const hiddenItemKeys = useHiddenItemKeys();
   const status = selectPostStatus({
     fetchedPost,
     ownPost,
     isQueued: useOwnPosts(({ pendingChanges }) => pendingChanges.has(postId)),
     viewerId: session.userId,
     viewerGroupIds: useStore(session.groups.state).data?.map(({ id }) => id),
-    isAuthorBlocked: useIsBlocked(fetchedPost?.authorId) && !includesBlocked,
+    isAuthorBlocked: useIsBlocked(fetchedPost?.authorId) && !isReview,
+    hiddenItemKeys: isReview ? [] : hiddenItemKeys,
   });
   return { ...status, error, retry };
 }

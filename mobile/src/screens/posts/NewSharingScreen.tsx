@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isOriginalMeditation } from '@streamside/domain/posts/postContent';
 
+import { UnsentCommentNotice } from '@/components/comments/UnsentCommentNotice';
 import { NewPostPage } from '@/components/posts/NewPostPage';
 import { UnavailablePostPage } from '@/components/posts/UnavailablePostPage';
 import { PendingState } from '@/components/ui/LoadStates';
@@ -22,7 +23,14 @@ import { useTodayPassage } from '@/hooks/scripture/useTodayPassage';
 function PostPage({ postId, pages }: { postId: string; pages: PageSequence }): ReactElement {
   const { status, post, error, retry } = usePost(postId);
   if (post) return <NewPostPage post={post} pages={pages} />;
-  if (status === 'unavailable') return <UnavailablePostPage pages={pages} />;
+  if (status !== 'loading') {
+    return (
+      <>
+        <UnavailablePostPage pages={pages} />
+        <UnsentCommentNotice postId={postId} />
+      </>
+    );
+  }
   return (
     <PendingState error={error} onRetry={retry} skeleton={<Skeleton shape="post" count={1} />} />
   );

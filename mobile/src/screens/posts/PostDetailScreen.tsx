@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { PostWithComments } from '@/components/comments/PostWithComments';
@@ -16,19 +15,12 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { usePost } from '@/hooks/posts/usePost';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
-import { useHiddenItemKeys } from '@/hooks/profiles/useRelationships';
 import type { ScreenProps } from '@/types/routes';
 
 export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
   const { postId, commentId, isCommenting = false, isReview = false } = route.params;
-  const { status, post: loadedPost, error, retry } = usePost(postId, { includesBlocked: isReview });
-  const hiddenItemKeys = useHiddenItemKeys();
-  const isHidden =
-    !isReview &&
-    !!loadedPost &&
-    hiddenItemKeys.includes(createItemKey(loadedPost.authorId, postId));
-  const post = isHidden ? undefined : loadedPost;
+  const { status, post, error, retry } = usePost(postId, { isReview });
   const openPostMenu = usePostMenu();
 
   const menuButton = post && (
@@ -59,7 +51,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
       <StackHeader title={post ? t(`posts.kinds.${post.kind}`) : undefined} trailing={menuButton} />
       <OfflineBanner />
       <RestrictionBanner />
-      {isHidden && (
+      {status === 'hidden' && (
         <UnavailableState
           title={t('restrictions.hiddenPost.title')}
           message={t('restrictions.hiddenPost.message')}

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Conversation } from '@streamside/domain/conversations/conversation';
 import type { Group } from '@streamside/domain/groups/group';
+import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
 import type { ActivityNotification } from '@streamside/domain/notifications/activityNotification';
 import { alertSubjectSchema, type Alert } from '@streamside/domain/notifications/alert';
 import type { Post } from '@streamside/domain/posts/post';
@@ -78,14 +79,18 @@ export function createMessageCandidates(
 /** Every new post has this alert id, so that a later one replaces the notification. */
 export const NEW_SHARING_ALERT_ID = 'new-sharing';
 
-/** One for the first of `newPosts`, which are newest first, by an author who is not blocked. */
+/** One for the first of `newPosts`, which are newest first, that no block or report hides. */
 export function createNewPostCandidates(
   context: CandidateContext,
   newPosts: Post[],
   groups: Group[],
   blockedUserIds: string[],
 ): AlertCandidate[] {
-  const post = newPosts.find(({ authorId }) => !blockedUserIds.includes(authorId));
+  const hiddenItemKeys = groups.flatMap((group) => group.hiddenItemKeys ?? []);
+  const post = newPosts.find(
+    ({ id, authorId }) =>
+      !blockedUserIds.includes(authorId) && !hiddenItemKeys.includes(createItemKey(authorId, id)),
+  );
   const group = groups.find(({ id }) => post?.targetGroupIds.includes(id));
   if (!post?.publishedAt || !group) return [];
   return [

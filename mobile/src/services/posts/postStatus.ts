@@ -1,3 +1,4 @@
+import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
 import type { Post } from '@streamside/domain/posts/post';
 import { canViewPost } from '@streamside/domain/posts/postTargets';
 
@@ -5,8 +6,8 @@ import { reconcilePost } from './mergeOwnPosts';
 
 export type PostStatus =
   | { status: 'available'; post: Post }
-  /** `unavailable`: it is deleted, or no longer visible to the viewer. */
-  | { status: 'loading' | 'unavailable'; post?: undefined };
+  /** `unavailable`: it is deleted, or no longer visible to the viewer. `hidden`: by reports. */
+  | { status: 'loading' | 'unavailable' | 'hidden'; post?: undefined };
 
 interface PostSources {
   /** The server's version, as last seen. Null when it is absent or denied. */
@@ -18,6 +19,7 @@ interface PostSources {
   /** Undefined until known. */
   viewerGroupIds: string[] | undefined;
   isAuthorBlocked: boolean;
+  hiddenItemKeys: string[];
 }
 
 function selectPost(sources: PostSources): Post | null | undefined {
@@ -31,6 +33,7 @@ function selectPost(sources: PostSources): Post | null | undefined {
 
 export function selectPostStatus(sources: PostSources): PostStatus {
   const post = selectPost(sources);
-  if (post) return { status: 'available', post };
-  return { status: post === null ? 'unavailable' : 'loading' };
+  if (!post) return { status: post === null ? 'unavailable' : 'loading' };
+  const isHidden = sources.hiddenItemKeys.includes(createItemKey(post.authorId, post.id));
+  return isHidden ? { status: 'hidden' } : { status: 'available', post };
 }

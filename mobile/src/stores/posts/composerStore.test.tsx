@@ -1,9 +1,11 @@
 import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 
+import { findSharedGroupIds } from './composerState';
 import { createComposer } from './composerStore';
 import { writeDocuments } from '../../../../tests/support/database';
 import {
   createPostContent,
+  createTestGroup,
   createTestPost,
   createTestUser,
 } from '../../../../tests/support/fixtures';
@@ -122,6 +124,33 @@ describe('createComposer', () => {
 
     await waitForStoredPosts(user, [{ rhema: 'From the tablet' }, { rhema: 'Second save' }]);
     expect(session.posts.queue.state.getState()[postId]).toBeUndefined();
+  });
+
+  it('starts again with its own group and category when another device posts the open draft', async () => {
+    const { user, postId, session } = await setUpPost({
+      kind: 'life',
+      status: 'draft',
+      publishedAt: null,
+    });
+    const { groupId } = await createTestGroup(user);
+    await waitUntil(() => expect(findSharedGroupIds(session)).toEqual([groupId]));
+    const composer = createComposer(session, 'life', {
+      postId,
+      targetGroupId: groupId,
+      category: 'prayer',
+    });
+    const stopWatching = composer.watchChanges();
+
+    await writeDocuments({
+      [`posts/${postId}`]: { status: 'published', publishedAt: new Date(), revision: 2 },
+    });
+    await waitUntil(() => expect(composer.state.getState().version.id).not.toBe(postId));
+    stopWatching();
+
+    expect(composer.state.getState().content).toMatchObject({
+      targetGroupIds: [groupId],
+      category: 'prayer',
+    });
   });
 
   it('posts from the conflicted copy after another device changed the open draft', async () => {

@@ -90,7 +90,10 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
       state.setState(createInitialState(session, kind, { postId: stored.id }));
       showToast(i18n.t('common.updatedElsewhere'));
     } else if (!editedPost) {
-      state.setState(createInitialState(session, kind, {}));
+      const { targetGroupId, category, newPostIdPrefix } = params;
+      state.setState(
+        createInitialState(session, kind, { targetGroupId, category, newPostIdPrefix }),
+      );
       autosave.cancelSave();
       showNotice(
         i18n.t(`composer.drafts.${stored.status === 'deleted' ? 'discarded' : 'posted'}Elsewhere`),
