@@ -8,12 +8,12 @@ import { resetConnection } from './firebaseClient';
 /** Makes TanStack Query's managers the app's one source for connectivity and foreground state. */
 export function trackAppActivity({ firebaseClient, errorReporter }: AppDependencies): () => void {
   // Called before a manager changes, so that no subscriber reads through the old connection.
-  const reconnect = (): void =>
+  const reconnectFirestore = (): void =>
     void resetConnection(firebaseClient.firestore).catch(errorReporter.reportError);
 
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => {
     const isOnline = isConnected !== false;
-    if (isOnline && !onlineManager.isOnline()) reconnect();
+    if (isOnline && !onlineManager.isOnline()) reconnectFirestore();
     onlineManager.setOnline(isOnline);
   });
   // The manager outlives an Android activity, and iOS can launch the app in the background.
@@ -21,7 +21,7 @@ export function trackAppActivity({ firebaseClient, errorReporter }: AppDependenc
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     // iOS reports `inactive` for a system prompt or the notification shade.
     if (status === 'inactive') return;
-    if (status === 'active' && !focusManager.isFocused()) reconnect();
+    if (status === 'active' && !focusManager.isFocused()) reconnectFirestore();
     focusManager.setFocused(status === 'active');
   });
   return () => {

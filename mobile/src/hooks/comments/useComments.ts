@@ -72,7 +72,7 @@ function useCommentsById(postId: string, commentIds: string[]): Comment[] {
 export function useComments(
   post: Post,
   linkedCommentId: string | undefined,
-  includesBlocked = false,
+  isReview = false,
 ): CommentList {
   const { items, ...list } = useNewestComments(post);
   const unsentComments = useUnsentComments(post.id);
@@ -98,13 +98,13 @@ export function useComments(
     const newComments = unsentComments.filter(({ id }) => !storedIds.has(id));
     return listCommentEntries(
       [...storedComments, ...newComments],
-      includesBlocked ? [] : blockedUserIds,
-      includesBlocked ? [] : hiddenItemKeys,
+      isReview ? [] : blockedUserIds,
+      isReview ? [] : hiddenItemKeys,
     );
   }, [
     blockedUserIds,
     hiddenItemKeys,
-    includesBlocked,
+    isReview,
     items,
     linkedComments,
     parentComments,

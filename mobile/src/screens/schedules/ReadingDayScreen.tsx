@@ -10,7 +10,7 @@ import {
 } from '@streamside/domain/schedules/reading';
 
 import { PassageListField } from '@/components/schedules/PassageListField';
-import { ScheduleGate } from '@/components/schedules/ScheduleGate';
+import { GroupGate } from '@/components/groups/GroupGate';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
@@ -108,8 +108,8 @@ function StoredDayForm({ group, date }: { group: Group; date: string }): ReactEl
 export function ReadingDayScreen({ route }: ScreenProps<'ReadingDay'>): ReactElement {
   const { groupId, date } = route.params;
   return (
-    <ScheduleGate groupId={groupId}>
+    <GroupGate groupId={groupId}>
       {(group) => <StoredDayForm group={group} date={date} />}
-    </ScheduleGate>
+    </GroupGate>
   );
 }

@@ -9,7 +9,7 @@ import { createEmptyDay, isEditableDate } from '@streamside/domain/schedules/rea
 
 import { FillShortcuts } from '@/components/schedules/FillShortcuts';
 import { PeriodSwitcher } from '@/components/schedules/PeriodSwitcher';
-import { ScheduleGate } from '@/components/schedules/ScheduleGate';
+import { GroupGate } from '@/components/groups/GroupGate';
 import { ScheduleMonth } from '@/components/schedules/ScheduleMonth';
 import { Caption } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -119,9 +119,9 @@ function Schedule({
 export function ReadingScheduleScreen({ route }: ScreenProps<'ReadingSchedule'>): ReactElement {
   const { groupId, month } = route.params;
   return (
-    <ScheduleGate groupId={groupId}>
+    <GroupGate groupId={groupId}>
       {(group) => <Schedule group={group} requestedMonth={month} />}
-    </ScheduleGate>
+    </GroupGate>
   );
 }
 

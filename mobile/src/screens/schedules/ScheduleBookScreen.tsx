@@ -10,7 +10,7 @@ import {
 } from '@streamside/domain/schedules/planBookReadings';
 import { BOOKS, getBookTitle, type BookId } from '@streamside/domain/scripture/books';
 
-import { ScheduleGate } from '@/components/schedules/ScheduleGate';
+import { GroupGate } from '@/components/groups/GroupGate';
 import { SchedulePreview } from '@/components/schedules/SchedulePreview';
 import { StartDateRow } from '@/components/schedules/StartDateRow';
 import { WeekdayPicker } from '@/components/schedules/WeekdayPicker';
@@ -94,9 +94,7 @@ function BookPlanner({ group }: { group: Group }): ReactElement {
 
 export function ScheduleBookScreen({ route }: ScreenProps<'ScheduleBook'>): ReactElement {
   return (
-    <ScheduleGate groupId={route.params.groupId}>
-      {(group) => <BookPlanner group={group} />}
-    </ScheduleGate>
+    <GroupGate groupId={route.params.groupId}>{(group) => <BookPlanner group={group} />}</GroupGate>
   );
 }
 

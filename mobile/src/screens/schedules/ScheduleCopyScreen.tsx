@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { getMonth } from '@streamside/domain/dates/month';
 import type { Group } from '@streamside/domain/groups/group';
 
-import { ScheduleGate } from '@/components/schedules/ScheduleGate';
+import { GroupGate } from '@/components/groups/GroupGate';
 import { SchedulePreview } from '@/components/schedules/SchedulePreview';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -85,10 +85,10 @@ export function ScheduleCopyScreen({ route }: ScreenProps<'ScheduleCopy'>): Reac
     );
   }
   return (
-    <ScheduleGate groupId={groupId}>
+    <GroupGate groupId={groupId}>
       {(group) => (
         <CopyPreview group={group} sources={sources} source={source} onSelect={setSourceId} />
       )}
-    </ScheduleGate>
+    </GroupGate>
   );
 }

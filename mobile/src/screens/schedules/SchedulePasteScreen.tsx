@@ -11,7 +11,7 @@ import {
 import { READING_LIMITS } from '@streamside/domain/schedules/reading';
 
 import { PasteProblems } from '@/components/schedules/PasteProblems';
-import { ScheduleGate } from '@/components/schedules/ScheduleGate';
+import { GroupGate } from '@/components/groups/GroupGate';
 import { SchedulePreview } from '@/components/schedules/SchedulePreview';
 import { StartDateRow } from '@/components/schedules/StartDateRow';
 import { AppText } from '@/components/ui/AppText';
@@ -125,9 +125,7 @@ function PasteForm({ group }: { group: Group }): ReactElement {
 
 export function SchedulePasteScreen({ route }: ScreenProps<'SchedulePaste'>): ReactElement {
   return (
-    <ScheduleGate groupId={route.params.groupId}>
-      {(group) => <PasteForm group={group} />}
-    </ScheduleGate>
+    <GroupGate groupId={route.params.groupId}>{(group) => <PasteForm group={group} />}</GroupGate>
   );
 }
 

@@ -105,12 +105,12 @@ export async function createAppLockStore(context: StoreContext): Promise<AppLock
     state.setState({ record });
   }
 
-  async function unlock(): Promise<void> {
+  async function unlockApp(): Promise<void> {
     state.setState({ isLocked: false });
     if (state.getState().record?.failureCount) await updateRecord({ failureCount: 0 });
   }
 
-  const authenticate = (): Promise<boolean> =>
+  const authenticateUser = (): Promise<boolean> =>
     biometrics.authenticate({
       promptMessage: i18n.t('appLock.biometricPrompt'),
       cancelLabel: i18n.t('common.cancel'),
@@ -123,12 +123,12 @@ export async function createAppLockStore(context: StoreContext): Promise<AppLock
       if (!record || getRemainingWaitMs(record, Date.now()) > 0) return false;
       const isCorrect = (await hashPasscode(passcode, record.salt)) === record.passcodeHash;
       // A failure is stored before it is shown, so that closing the app does not undo it.
-      if (isCorrect) await unlock();
+      if (isCorrect) await unlockApp();
       else await updateRecord({ failureCount: record.failureCount + 1, lastFailureAt: Date.now() });
       return isCorrect;
     },
     async unlockWithBiometrics() {
-      if (state.getState().record?.usesBiometrics && (await authenticate())) await unlock();
+      if (state.getState().record?.usesBiometrics && (await authenticateUser())) await unlockApp();
     },
     async setPasscode(passcode) {
       const salt = createRandomId();
@@ -136,7 +136,7 @@ export async function createAppLockStore(context: StoreContext): Promise<AppLock
     },
     setDelay: (delayMinutes) => updateRecord({ delayMinutes }),
     async setUsesBiometrics(usesBiometrics) {
-      if (!usesBiometrics || (await authenticate())) await updateRecord({ usesBiometrics });
+      if (!usesBiometrics || (await authenticateUser())) await updateRecord({ usesBiometrics });
     },
     async removeLock() {
       await secureStorage.removeItem(key);

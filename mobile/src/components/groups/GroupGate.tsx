@@ -9,19 +9,21 @@ import { UnavailableState } from '../ui/LoadStates';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/StackHeader';
 
-interface ScheduleGateProps {
+interface GroupGateProps {
   groupId: string;
+  /** The screen is presented as a modal. */
+  isModal?: boolean;
   children(group: Group): ReactElement;
 }
 
 /** Renders `children` while the user belongs to the group or owns the personal space. */
-export function ScheduleGate({ groupId, children }: ScheduleGateProps): ReactElement {
+export function GroupGate({ groupId, isModal, children }: GroupGateProps): ReactElement {
   const { t } = useTranslation();
   const group = useGroup(groupId);
   if (group) return children(group);
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader isModal={isModal} />
       <UnavailableState title={t('groups.unavailable')} message={t('groups.unavailableMessage')} />
     </Screen>
   );
