@@ -3,9 +3,10 @@ import { createIsolatedFirestore } from '../../tests/support/adminFirestore';
 
 const translation = { locale: 'ko', name: '예시역', attribution: '' };
 
-async function migrateVersion1Book() {
+const TEXTS_BY_CHAPTER = { 1: ['첫 줄'], 2: ['같은 줄', '같은 줄', '(없음)', '<제목> 끝 줄'] };
+
+async function migrateVersion1Book(textsByChapter: Record<number, string[]> = TEXTS_BY_CHAPTER) {
   const firestore = createIsolatedFirestore();
-  const textsByChapter = { 1: ['첫 줄'], 2: ['같은 줄', '같은 줄', '(없음)', '<제목> 끝 줄'] };
   for (const [chapter, texts] of Object.entries(textsByChapter)) {
     const verses = texts.map((text, index) => ({ verse: index + 1, text }));
     await firestore
@@ -37,6 +38,14 @@ it('makes the book downloadable', async () => {
     translation,
     booksById: { Ruth: { checksum } },
   });
+});
+
+it('converts a book that was imported without chapter 1', async () => {
+  const { readData } = await migrateVersion1Book({ 3: ['첫 줄'] });
+
+  const { chaptersJson } = await readData('scriptureBooks/ko_Ruth');
+
+  expect(JSON.parse(chaptersJson)).toMatchObject([{ chapter: 3 }]);
 });
 
 it('converts a book once', async () => {

@@ -9,12 +9,17 @@ import { requestEmailCodeContract } from '@streamside/domain/accounts/emailCode'
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { openDirectConversationContract } from '@streamside/domain/conversations/conversationCallables';
 import { getLocalDate } from '@streamside/domain/dates/localDate';
+import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import {
   createGroupContract,
   createJoinRequestContract,
   removeMemberContract,
 } from '@streamside/domain/groups/groupCallables';
 import { reportContentContract } from '@streamside/domain/moderation/moderationCallables';
+import {
+  setGroupNoticeContract,
+  setGroupReadingsContract,
+} from '@streamside/domain/schedules/scheduleCallables';
 
 import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
 import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
@@ -44,6 +49,20 @@ import { waitUntil } from '../../../tests/support/waitUntil';
 
 const WHOLE_ACCOUNT_TIMEOUT_MS = 300_000;
 
+/** The test's user must appear in every other collection, so a new one cannot escape the scan. */
+const COLLECTIONS_WITHOUT_USER: string[] = [
+  COLLECTIONS.accountDeletions,
+  COLLECTIONS.appConfig,
+  COLLECTIONS.appleTokens,
+  COLLECTIONS.dailyPassages,
+  COLLECTIONS.emailCodes,
+  COLLECTIONS.groupDirectory,
+  COLLECTIONS.rateLimits,
+  COLLECTIONS.scriptureBooks,
+  COLLECTIONS.scriptureChapters,
+  COLLECTIONS.scriptureManifests,
+];
+
 /** Scans the whole database but the Bible for documents whose path or data holds each term. */
 async function findPathsByTerm(...terms: string[]) {
   const firestore = getAdminFirestore();
@@ -62,6 +81,12 @@ async function findPathsByTerm(...terms: string[]) {
     }
   }
   return pathsByTerm;
+}
+
+async function listCollectionsMissingUser(userId: string) {
+  const paths = (await findPathsByTerm(userId))[userId];
+  const names = [...COLLECTIONS_WITHOUT_USER, ...paths.map((path) => path.split('/').at(-2))];
+  return Object.values(COLLECTIONS).filter((name) => !names.includes(name));
 }
 
 function waitForAuthDeletion(userId: string) {
@@ -86,6 +111,7 @@ async function createUserOfEveryFeature() {
   const memberId = member.userId;
   const text = randomUUID();
   const now = new Date();
+  const today = getLocalDate(now.getTime(), 'UTC');
 
   const { groupId } = await createTestGroup(user, [member]);
   await createTestGroup(user, [], { description: text });
@@ -94,7 +120,16 @@ async function createUserOfEveryFeature() {
     groupId: formerGroup.groupId,
     userId,
   });
-  await invokeCallable(user, createJoinRequestContract, { groupId: formerGroup.groupId });
+  await invokeCallable(user, createJoinRequestContract, {
+    groupId: formerGroup.groupId,
+    introduction: text,
+  });
+  await invokeCallable(user, setGroupNoticeContract, { groupId, body: text });
+  await invokeCallable(user, setGroupReadingsContract, {
+    groupId: getPersonalSpaceId(userId),
+    passageLocale: 'en',
+    days: [{ date: today, passageRefs: ['Ps.1.1'], title: text, question: text }],
+  });
   const { conversationId } = await invokeCallable(user, openDirectConversationContract, {
     userId: memberId,
   });
@@ -124,7 +159,10 @@ async function createUserOfEveryFeature() {
     [`posts/${postId}/photos/${text}`]: photo,
     [`posts/${postId}/comments/kind`]: createComment(`posts/${postId}`, memberId, 'Amen'),
     [`${memberPost}/comments/own`]: createComment(memberPost, userId, text),
-    [`${memberPost}/comments/reply`]: createComment(memberPost, memberId, 'Thank you', 'own'),
+    [`${memberPost}/comments/reply`]: {
+      ...createComment(memberPost, memberId, 'Thank you', 'own'),
+      addresseeId: userId,
+    },
     [`${memberPost}/reactions/${userId}_amen`]: { userId, type: 'amen', createdAt: now },
     [`${memberPost}/reactions/${memberId}_amen`]: {
       userId: memberId,
@@ -152,7 +190,7 @@ async function createUserOfEveryFeature() {
     [`sermonNotes/${randomUUID()}`]: {
       ...{ ownerId: userId, status: 'active', title: text, preacher: '', body: text },
       ...{ serviceDate: '2027-01-03', serviceType: 'dawn', passageRef: null, passageLocale: null },
-      ...{ localDates: [getLocalDate(now.getTime(), 'UTC')], createdAt: now, updatedAt: now },
+      ...{ localDates: [today], createdAt: now, updatedAt: now },
       ...{ revision: 1, writeId: 'write', deviceId: 'device' },
     },
   });
@@ -160,6 +198,12 @@ async function createUserOfEveryFeature() {
     target: { type: 'post', userId, postId },
     reason: 'spam',
     details: '',
+  });
+
+  await invokeCallable(user, reportContentContract, {
+    target: { type: 'user', userId: memberId },
+    reason: 'other',
+    details: text,
   });
 
   // What the triggers derive must exist first, or its absence afterwards would prove nothing.
@@ -173,6 +217,7 @@ async function createUserOfEveryFeature() {
   await waitUntil(async () =>
     expect(await readDocuments('notifications', where('actorId', '==', userId))).not.toEqual([]),
   );
+  await waitUntil(async () => expect(await listCollectionsMissingUser(userId)).toEqual([]));
   return { user, memberId, text, memberPost, directChat, groupChat };
 }
 
@@ -194,12 +239,15 @@ describe('deleteAccount', () => {
         const paths = await findPathsByTerm(text, user.email, user.userId);
         expect([...paths[text], ...paths[user.email]]).toEqual([]);
         expect(paths[user.userId].sort()).toEqual([
+          // The key that keeps a cached copy of the reported post hidden.
+          `accessLists/${memberId}`,
           `accountDeletions/${user.userId}`,
           directChat,
           `${directChat}/messages/own`,
           groupChat,
           `${groupChat}/messages/own`,
           `${memberPost}/comments/own`,
+          `${memberPost}/comments/reply`,
         ]);
       });
     },

@@ -1,4 +1,4 @@
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import { getFirestore, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 import {
   onCall,
   type CallableFunction,
@@ -29,6 +29,16 @@ function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.ou
   return result.data;
 }
 
+function assertUnsuspended(accessList: DocumentSnapshot): void {
+  if (accessList.get('suspensionReason') !== undefined)
+    throw createFailure('accountSuspended', `userId (${accessList.id}) is suspended`);
+}
+
+/** For a callable that shows the caller's text to other people for only some inputs. */
+export async function assertCallerUnsuspended({ firestore, userId }: Caller): Promise<void> {
+  assertUnsuspended(await firestore.collection(COLLECTIONS.accessLists).doc(userId).get());
+}
+
 async function authenticateCaller(
   request: CallableRequest,
   requirement: CallerRequirement,
@@ -40,8 +50,7 @@ async function authenticateCaller(
     const accessList = await firestore.collection(COLLECTIONS.accessLists).doc(userId).get();
     if (!accessList.exists)
       throw createFailure('accountMissing', `userId (${userId}) has no account`);
-    if (requirement === 'unsuspended' && accessList.get('suspensionReason') !== undefined)
-      throw createFailure('accountSuspended', `userId (${userId}) is suspended`);
+    if (requirement === 'unsuspended') assertUnsuspended(accessList);
   }
   return { firestore, userId };
 }

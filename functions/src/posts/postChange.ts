@@ -35,7 +35,7 @@ export async function handlePostChange(
     if (after.status === 'published' && before?.status !== 'published') {
       tasks.push(recordAttendance(firestore, after.authorId, [after.localDate], after.kind));
     }
-    if (before && after.kind === 'life' && after.revision !== before.revision) {
+    if (before && after.revision !== before.revision) {
       tasks.push(deleteUnusedPhotos(afterSnapshot, after.photos));
     }
   }

@@ -46,3 +46,9 @@ it('is removed with its comment', async () => {
   await writeComment('first', 'grace', { body: '', deletedAt: new Date() });
   expect(await readUpdateBody()).toBeUndefined();
 });
+
+it('is removed with its comment after the post has changed category', async () => {
+  await firestore.doc('posts/post').update({ category: 'thanks' });
+  await writeComment('first', 'grace', { body: '', deletedAt: new Date() });
+  expect(await readUpdateBody()).toBeUndefined();
+});

@@ -20,7 +20,9 @@ export async function projectLatestUpdate(
   if (parentCommentId !== null) return;
   const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
   const post = await postRef.get();
-  if (post.get('category') !== 'prayer' || post.get('authorId') !== authorId) return;
+  if (post.get('authorId') !== authorId) return;
+  // A post keeps its copy when its category changes, so the copy must still follow the comment.
+  if (post.get('category') !== 'prayer' && !post.get('latestUpdate')) return;
 
   const updatesQuery = postRef
     .collection(COLLECTIONS.comments)

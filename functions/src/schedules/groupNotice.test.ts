@@ -42,3 +42,13 @@ it('refuses a member', async () => {
     'notLeader',
   );
 });
+
+it.each([
+  ['Buy vitamins', 'accountSuspended'],
+  ['', 'accepted'],
+])('answers a suspended leader’s body "%s" with %s', async (body, expectedReason) => {
+  const { firestore, leader, groupId } = await createGroupWithNotice();
+  await firestore.doc('accessLists/leader').update({ suspensionReason: 'Advertising' });
+
+  expect(await getRefusalReason(writeGroupNotice(leader, { groupId, body }))).toBe(expectedReason);
+});

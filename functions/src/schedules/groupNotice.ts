@@ -4,7 +4,7 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { isBlank } from '@streamside/domain/fields';
 import type { NoticeInput } from '@streamside/domain/schedules/scheduleCallables';
 
-import type { Caller } from '../core/callable';
+import { assertCallerUnsuspended, type Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
 import { deleteMatches } from '../core/queryBatches';
 import { readGroupAsLeader } from '../groups/groupGuards';
@@ -18,6 +18,7 @@ export async function writeGroupNotice(
   const { firestore, userId } = caller;
   const groupRef = getDocumentRef(firestore, COLLECTIONS.groups, groupId);
   const isRemoval = isBlank(body);
+  if (!isRemoval) await assertCallerUnsuspended(caller);
 
   await firestore.runTransaction(async (transaction) => {
     const group = await readGroupAsLeader(caller, transaction, groupId);

@@ -80,3 +80,15 @@ it.each([
 
   expect(setGroupReadingsContract.inputSchema.safeParse(input).success).toBe(false);
 });
+
+it('lets a suspended leader edit only their personal schedule', async () => {
+  const { firestore, leader, groupId } = await createIsolatedGroup();
+  await firestore.doc('accessLists/leader').update({ suspensionReason: 'Advertising' });
+  const days = [createDay(`${month}-01`)];
+
+  const reasons = await Promise.all(
+    [groupId, 'personal_leader'].map((id) => getRefusalReason(saveDays(leader, id, days))),
+  );
+
+  expect(reasons).toEqual(['accountSuspended', 'accepted']);
+});

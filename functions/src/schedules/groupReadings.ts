@@ -9,7 +9,7 @@ import type { GroupReadings } from '@streamside/domain/schedules/scheduleCallabl
 import { parsePassageRef } from '@streamside/domain/scripture/passage';
 import { findPassageError } from '@streamside/domain/scripture/passageValidation';
 
-import type { Caller } from '../core/callable';
+import { assertCallerUnsuspended, type Caller } from '../core/callable';
 import { getDocumentRef } from '../core/documents';
 import { createFailure } from '../core/failure';
 import { readGroupAsLeader } from '../groups/groupGuards';
@@ -38,8 +38,9 @@ async function assertCanEditSchedule(
   transaction: Transaction,
   groupId: string,
 ): Promise<void> {
-  if (groupId !== getPersonalSpaceId(caller.userId))
-    await readGroupAsLeader(caller, transaction, groupId);
+  if (groupId === getPersonalSpaceId(caller.userId)) return;
+  await assertCallerUnsuspended(caller);
+  await readGroupAsLeader(caller, transaction, groupId);
 }
 
 /** Raises each changed month's version on the group, which tells members' devices to read it again. */
