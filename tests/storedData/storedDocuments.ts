@@ -13,24 +13,24 @@ import {
   membershipSchema,
 } from '@streamside/domain/groups/group';
 import { directoryEntrySchema } from '@streamside/domain/groups/groupDirectory';
+import { memberNamesSchema } from '@streamside/domain/groups/memberNames';
 import { noteRecordSchema } from '@streamside/domain/journal/sermonNote';
 import { reportSchema, reportSubmissionSchema } from '@streamside/domain/moderation/report';
+import { accountStandingSchema } from '@streamside/domain/moderation/restriction';
 import { activityNotificationSchema } from '@streamside/domain/notifications/activityNotification';
 import { notificationPrefsSchema } from '@streamside/domain/notifications/notificationPrefs';
 import { postRecordSchema } from '@streamside/domain/posts/post';
-import { profileSchema } from '@streamside/domain/profiles/profile';
-import { highlightRecordSchema } from '@streamside/domain/scripture/highlight';
-import { memberNamesSchema } from '@streamside/domain/groups/memberNames';
 import { readStateSchema } from '@streamside/domain/posts/readState';
-import { readingMonthSchema } from '@streamside/domain/schedules/reading';
+import { profileSchema } from '@streamside/domain/profiles/profile';
 import { releaseSchema } from '@streamside/domain/release';
+import { readingMonthSchema } from '@streamside/domain/schedules/reading';
+import { sharingSummarySchema, sharingWeekSchema } from '@streamside/domain/schedules/sharingMarks';
+import { highlightRecordSchema } from '@streamside/domain/scripture/highlight';
 import { scriptureChapterSchema } from '@streamside/domain/scripture/scriptureText';
 import {
   scriptureBookSchema,
   translationManifestSchema,
 } from '@streamside/domain/scripture/translationManifest';
-import { sharingSummarySchema, sharingWeekSchema } from '@streamside/domain/schedules/sharingMarks';
-import { accountStandingSchema } from '@streamside/domain/moderation/restriction';
 
 const SCHEMAS_BY_COLLECTION = {
   accessLists: accessListSchema.and(accountStandingSchema),
