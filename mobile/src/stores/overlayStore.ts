@@ -22,6 +22,8 @@ export interface Confirmation {
   /** Without it, the dialog is a notice with one button. */
   confirmLabel?: string;
   cancelLabel?: string;
+  /** Runs for the cancel button only, and not when the dialog is dismissed. */
+  onCancel?(): void;
   isDestructive?: boolean;
 }
 

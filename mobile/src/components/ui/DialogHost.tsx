@@ -51,7 +51,10 @@ function DialogSheet({ dialog, isOpen }: { dialog: Dialog; isOpen: boolean }): R
               <Button
                 label={dialog.cancelLabel ?? t('common.cancel')}
                 variant="outline"
-                onPress={() => handleAnswer(false)}
+                onPress={() => {
+                  dialog.onCancel?.();
+                  handleAnswer(false);
+                }}
               />
             )}
           </View>

@@ -8,7 +8,7 @@ import { createRecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 import { requestConfirmation, showToast } from '../overlayStore';
 
-/** What the user wrote for chats that they have lost access to. It stays until they have answered. */
+/** What the user wrote for chats that they have lost access to. It stays until they copy or discard it. */
 export interface UnsendableTexts {
   addText(text: string): void;
   /** Offers what an earlier launch left unanswered. */
@@ -26,13 +26,12 @@ export async function createUnsendableTexts(context: StoreContext): Promise<Unse
       message: text,
       confirmLabel: i18n.t('common.copy'),
       cancelLabel: i18n.t('common.discard'),
+      onCancel: () => texts.removeRecord(recordId),
     });
-    if (shouldCopy) {
-      const isCopied = await setStringAsync(text);
-      showToast(i18n.t(isCopied ? 'common.copied' : 'errors.unknown'));
-      if (!isCopied) return;
-    }
-    texts.removeRecord(recordId);
+    if (!shouldCopy) return;
+    const isCopied = await setStringAsync(text);
+    showToast(i18n.t(isCopied ? 'common.copied' : 'errors.unknown'));
+    if (isCopied) texts.removeRecord(recordId);
   }
 
   function offerTexts(): void {
