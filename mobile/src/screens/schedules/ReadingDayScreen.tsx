@@ -9,8 +9,8 @@ import {
   type ReadingDay,
 } from '@streamside/domain/schedules/reading';
 
-import { PassageListField } from '@/components/schedules/PassageListField';
 import { GroupGate } from '@/components/groups/GroupGate';
+import { PassageListField } from '@/components/schedules/PassageListField';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';

@@ -7,9 +7,9 @@ import { getMonth, parseMonth, shiftMonth } from '@streamside/domain/dates/month
 import type { Group } from '@streamside/domain/groups/group';
 import { createEmptyDay, isEditableDate } from '@streamside/domain/schedules/reading';
 
+import { GroupGate } from '@/components/groups/GroupGate';
 import { FillShortcuts } from '@/components/schedules/FillShortcuts';
 import { PeriodSwitcher } from '@/components/schedules/PeriodSwitcher';
-import { GroupGate } from '@/components/groups/GroupGate';
 import { ScheduleMonth } from '@/components/schedules/ScheduleMonth';
 import { Caption } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';

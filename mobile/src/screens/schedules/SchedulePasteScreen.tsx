@@ -10,8 +10,8 @@ import {
 } from '@streamside/domain/schedules/parseReadingSchedule';
 import { READING_LIMITS } from '@streamside/domain/schedules/reading';
 
-import { PasteProblems } from '@/components/schedules/PasteProblems';
 import { GroupGate } from '@/components/groups/GroupGate';
+import { PasteProblems } from '@/components/schedules/PasteProblems';
 import { SchedulePreview } from '@/components/schedules/SchedulePreview';
 import { StartDateRow } from '@/components/schedules/StartDateRow';
 import { AppText } from '@/components/ui/AppText';
