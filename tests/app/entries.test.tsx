@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
 import { createSharedPost } from '../support/commentFixtures';
+import { createTestGroup, createTestPost, createTestUser } from '../support/fixtures';
 import { attachPhotos } from '../support/lifeComposer';
 import { nativeState } from '../support/nativeState';
 import {

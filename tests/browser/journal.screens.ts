@@ -1,5 +1,4 @@
 import { test, type AppDriver } from './support/appFixture';
-
 import { NOTE_TEXTS } from '../../dev/seed/noteTexts';
 
 const POST_SEARCHES = { en: 'the', ko: '마음' };

@@ -59,7 +59,7 @@ test('a group’s week @main', async ({ app }) => {
   await app.capture('week-members');
   await app.pressButton(t('schedules.marks.previousWeek'));
   await app.page.getByText(t('scripture.today.notLoaded')).waitFor({ state: 'hidden' });
-await app.capture('week-members-earlier');
+  await app.capture('week-members-earlier');
 
   await app.pressTab(t('groups.tabs.home'));
   await app.capture('week-home');

@@ -1,11 +1,11 @@
-import { createEmptyContent } from '../posts/postContent';
-import type { Post } from '../posts/post';
 import {
   createMonthReview,
   getBookLevel,
   groupMeditationsByBook,
   listReviewMonths,
 } from './review';
+import type { Post } from '../posts/post';
+import { createEmptyContent } from '../posts/postContent';
 
 function createPost(id: string, localDate: string, fields: Partial<Post>) {
   const content = createEmptyContent(fields.category ? 'life' : 'meditation', []);

@@ -19,7 +19,7 @@ function toSingleLine(text: string): string {
 }
 
 /** The name as a line spells it. It never contains the separator, so that the line can be parsed. */
-export function formatEntryName(name: string): string {
+function formatEntryName(name: string): string {
   return toSingleLine(name).replace(/:\s+/g, ':');
 }
 

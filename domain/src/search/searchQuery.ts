@@ -1,8 +1,8 @@
+import { foldText } from './foldText';
 import { LOCALES } from '../fields';
 import { BOOKS, getBookTitle } from '../scripture/books';
 import type { Passage } from '../scripture/passage';
 import { parseTypedReference } from '../scripture/typedReference';
-import { foldText } from './foldText';
 
 export interface SearchTerm {
   /** A RegExp only where spacing may differ; `includes` is faster for the rest. */

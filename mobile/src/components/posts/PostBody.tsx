@@ -25,7 +25,6 @@ export function PostBody({ post }: { post: Post }): ReactElement {
   );
   return (
     <View style={styles.body}>
-      {' '}
       {isPrivate ? <EntryHeader post={post} /> : <PostHeader post={post} />}
       {post.passageRef && (
         <PassagePanel passageRef={post.passageRef} passageLocale={post.passageLocale ?? 'en'} />

@@ -47,15 +47,13 @@ export function useToggleReaction(post: Post): (type: ReactionType) => void {
   return (type) => {
     if (!onlineManager.isOnline()) return showToast(t('reactions.offline'));
     playLightHaptic();
-    session.reactions
-      .toggleReaction(post, type)
-      .catch((error) =>
-        showToast(
-          t('reactions.notSaved', {
-            reason: describeRestriction(session, error) ?? describeError(error),
-          }),
-        ),
-      );
+    session.reactions.toggleReaction(post, type).catch((error) =>
+      showToast(
+        t('reactions.notSaved', {
+          reason: describeRestriction(session, error) ?? describeError(error),
+        }),
+      ),
+    );
   };
 }
 
