@@ -5,9 +5,10 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { commentSchema } from '@streamside/domain/comments/comment';
 import { reactionSchema } from '@streamside/domain/comments/reaction';
 
+import { runPostTask } from './postTask';
 import { projectReaction } from './projectReaction';
 import { recountComments } from './recountComments';
-import { parseSnapshot } from '../core/documents';
+import { getDocumentRef, parseSnapshot } from '../core/documents';
 import { recordUsage } from '../moderation/dailyUsage';
 import {
   notifyOfComment,
@@ -30,9 +31,12 @@ export const onCommentWritten = onDocumentWritten(
     if (wasCounted && isCounted && editedAt)
       await updateCommentNotifications(getFirestore(), params, { editedAt });
     if (wasCounted === isCounted) return;
-    await recountComments(getFirestore(), params.postId);
-    if (isCounted) await notifyOfComment(getFirestore(), comment);
-    else await updateCommentNotifications(getFirestore(), params, { isHidden: true });
+    const postRef = getDocumentRef(getFirestore(), COLLECTIONS.posts, params.postId);
+    await runPostTask(postRef, async (postSnapshot) => {
+      await recountComments(getFirestore(), params.postId, postSnapshot);
+      if (isCounted) await notifyOfComment(getFirestore(), comment, postSnapshot);
+      else await updateCommentNotifications(getFirestore(), params, { isHidden: true });
+    });
   },
 );
 
@@ -43,7 +47,10 @@ export const onReactionWritten = onDocumentWritten(
     const after = parseSnapshot(data?.after, reactionSchema);
     const reaction = after ?? before;
     if (!reaction || (before && after)) return;
-    await projectReaction(getFirestore(), postId, reaction);
-    await notifyOfReaction(getFirestore(), postId, reaction);
+    const postRef = getDocumentRef(getFirestore(), COLLECTIONS.posts, postId);
+    await runPostTask(postRef, async (postSnapshot) => {
+      await projectReaction(getFirestore(), postId, reaction, postSnapshot);
+      await notifyOfReaction(getFirestore(), postId, reaction, postSnapshot);
+    });
   },
 );

@@ -1,4 +1,11 @@
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import type { Reaction } from '@streamside/domain/comments/reaction';
@@ -23,11 +30,13 @@ export function projectReaction(
   firestore: Firestore,
   postId: string,
   reaction: ReactionKey,
+  postSnapshot?: DocumentSnapshot,
 ): Promise<void> {
   const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
-  return updatePostAggregates(postRef, async (transaction) => {
+  async function readFields(transaction: Transaction): Promise<DocumentData> {
     const { exists } = await transaction.get(getReactionRef(firestore, postId, reaction));
     const updateList = exists ? FieldValue.arrayUnion : FieldValue.arrayRemove;
     return { [`reactionUserIds.${reaction.type}`]: updateList(reaction.userId) };
-  });
+  }
+  return updatePostAggregates(postRef, readFields, postSnapshot);
 }

@@ -1,8 +1,14 @@
-import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
 import type { Reaction } from '@streamside/domain/comments/reaction';
+import type { Post } from '@streamside/domain/posts/post';
 
 import { fanOutPostActivities, type Activity } from './fanOut';
 import { queryVisibleNotifications } from './notificationAccess';
@@ -14,9 +20,10 @@ export function notifyOfReaction(
   firestore: Firestore,
   postId: string,
   reaction: Reaction,
+  postSnapshot?: DocumentSnapshot,
 ): Promise<void> {
   const reactionRef = getReactionRef(firestore, postId, reaction);
-  return fanOutPostActivities(firestore, postId, async (post) => [
+  const listActivities = async (post: Post): Promise<Activity[]> => [
     {
       type: 'reaction',
       reactionType: reaction.type,
@@ -25,7 +32,8 @@ export function notifyOfReaction(
       recipientIds: [post.authorId],
       isActive: async (transaction) => (await transaction.get(reactionRef)).exists,
     },
-  ]);
+  ];
+  return fanOutPostActivities(firestore, postId, listActivities, postSnapshot);
 }
 
 /** The writers of a reply's parent and of the earlier replies to it, the parent's first. */
@@ -44,7 +52,11 @@ async function readThreadUserIds(
     .map((comment) => comment.authorId);
 }
 
-export function notifyOfComment(firestore: Firestore, comment: Comment): Promise<void> {
+export function notifyOfComment(
+  firestore: Firestore,
+  comment: Comment,
+  postSnapshot?: DocumentSnapshot,
+): Promise<void> {
   const postRef = getDocumentRef(firestore, COLLECTIONS.posts, comment.postId);
   const comments = postRef.collection(COLLECTIONS.comments);
   const activity: Omit<Activity, 'type' | 'recipientIds'> = {
@@ -55,7 +67,7 @@ export function notifyOfComment(firestore: Firestore, comment: Comment): Promise
       (await transaction.get(comments.doc(comment.id))).get('deletedAt') === null,
   };
 
-  return fanOutPostActivities(firestore, comment.postId, async ({ authorId }) => {
+  async function listActivities({ authorId }: Post): Promise<Activity[]> {
     const threadUserIds = await readThreadUserIds(comments, comment);
     const addresseeId = comment.addresseeId ?? threadUserIds[0];
     const addresseeIds = threadUserIds.filter((userId) => userId === addresseeId);
@@ -71,7 +83,8 @@ export function notifyOfComment(firestore: Firestore, comment: Comment): Promise
         recipientIds: addresseeIds.includes(authorId) ? [] : [authorId],
       },
     ];
-  });
+  }
+  return fanOutPostActivities(firestore, comment.postId, listActivities, postSnapshot);
 }
 
 /** Hides the notifications of a deleted comment, or makes them quote an edited one anew. */

@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import {
@@ -8,8 +8,9 @@ import {
 } from '@streamside/domain/notifications/activityNotification';
 import type { Post } from '@streamside/domain/posts/post';
 
-import { findAccess, readSharedPost, recheckPostAccess } from './notificationAccess';
+import { findAccess, parseSharedPost } from './notificationAccess';
 import { writeNotification } from './notificationWrites';
+import { runPostTask } from '../comments/postTask';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 
 const RECIPIENTS_PER_TRANSACTION = 100;
@@ -108,18 +109,18 @@ export async function fanOutActivity(
 }
 
 /** Does nothing unless the post is shared with a group. */
-export async function fanOutPostActivities(
+export function fanOutPostActivities(
   firestore: Firestore,
   postId: string,
   listActivities: (post: Post) => Promise<Activity[]>,
+  postSnapshot?: DocumentSnapshot,
 ): Promise<void> {
-  const post = await readSharedPost(firestore, postId);
-  if (!post) return;
-  for (const activity of await listActivities(post))
-    await fanOutActivity(firestore, activity, post);
-
-  // The post is read outside the transactions, where it would hold up its own reactions. If it
-  // changed meanwhile, its trigger may have run before these notifications existed.
-  const latestPost = await readSharedPost(firestore, postId);
-  if (latestPost?.updatedAt !== post.updatedAt) await recheckPostAccess(firestore, postId);
+  async function fanOutActivities(snapshot: DocumentSnapshot): Promise<void> {
+    const post = parseSharedPost(snapshot);
+    if (!post) return;
+    for (const activity of await listActivities(post))
+      await fanOutActivity(firestore, activity, post);
+  }
+  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
+  return runPostTask(postRef, fanOutActivities, postSnapshot);
 }

@@ -20,9 +20,12 @@ export function toSharedPost(record: PostRecord | null): Post | null {
   return record?.status === 'published' && !isPrivatePost(record) ? record : null;
 }
 
-export async function readSharedPost(firestore: Firestore, postId: string): Promise<Post | null> {
-  const snapshot = await getDocumentRef(firestore, COLLECTIONS.posts, postId).get();
+export function parseSharedPost(snapshot: DocumentSnapshot): Post | null {
   return toSharedPost(parseSnapshot(snapshot, postRecordSchema));
+}
+
+async function readSharedPost(firestore: Firestore, postId: string): Promise<Post | null> {
+  return parseSharedPost(await getDocumentRef(firestore, COLLECTIONS.posts, postId).get());
 }
 
 /** Returns null when the recipient may not see the notification, or has no account. */
