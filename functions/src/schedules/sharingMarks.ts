@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   FieldValue,
   type DocumentReference,
   type Firestore,
   type Query,
+  type QuerySnapshot,
 } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
@@ -65,9 +68,16 @@ function queryLastSharedPost(firestore: Firestore, { groupId, userId }: Member):
     .limit(1);
 }
 
+/** Runs the query of `result` again, and compares its post. */
+async function hasResultChanged(result: QuerySnapshot): Promise<boolean> {
+  const listPosts = ({ docs }: QuerySnapshot): unknown =>
+    docs.map((post) => [post.id, post.data()]);
+  return !isDeepStrictEqual(listPosts(await result.query.get()), listPosts(result));
+}
+
 /**
  * Sets the member's mark of `localDate` from their posts. The query runs outside the transaction,
- * so a write is checked by another pass, which corrects it if a post changed meanwhile.
+ * so it is repeated after a write, and another pass follows if its result changed meanwhile.
  */
 export async function refreshMark(
   firestore: Firestore,
@@ -75,9 +85,8 @@ export async function refreshMark(
   localDate: string,
 ): Promise<void> {
   const { groupId, userId } = member;
-  const posts = await queryLastSharedPost(firestore, member)
-    .where('localDate', '==', localDate)
-    .get();
+  const postQuery = queryLastSharedPost(firestore, member).where('localDate', '==', localDate);
+  const posts = await postQuery.get();
   const weekRef = getSharingWeekRef(firestore, groupId, localDate);
 
   const hasWritten = await firestore.runTransaction(async (transaction) => {
@@ -101,7 +110,8 @@ export async function refreshMark(
     );
     return true;
   });
-  if (hasWritten) await refreshMark(firestore, member, localDate);
+  if (hasWritten && (await hasResultChanged(posts)))
+    await refreshMark(firestore, member, localDate);
 }
 
 /** Sets or removes the member's item of the group's summary, and checks it as `refreshMark` does. */
@@ -125,7 +135,7 @@ export async function refreshLastActiveTime(firestore: Firestore, member: Member
     transaction.set(summaryRef, { groupId, lastActiveTimes }, { merge: true });
     return true;
   });
-  if (hasWritten) await refreshLastActiveTime(firestore, member);
+  if (hasWritten && (await hasResultChanged(posts))) await refreshLastActiveTime(firestore, member);
 }
 
 function listSharedGroupIds(post: PostRecord | null): string[] {
