@@ -30,7 +30,13 @@ export const onMessageWritten = onDocumentWritten(
     if (previousMessage && data.after.get('photo') === null) {
       await deleteMessagePhoto(firestore, previousMessage);
     }
-    await updateLastMessage(firestore, params.conversationId, data.after.get('erasedAt'));
+    const createdMessage = data.before.exists ? undefined : data.after;
+    await updateLastMessage(
+      firestore,
+      params.conversationId,
+      data.after.get('erasedAt'),
+      createdMessage,
+    );
     if (!data.before.exists)
       await recordUsage(data.after, data.after.get('senderId'), 'commentsAndMessages');
   },

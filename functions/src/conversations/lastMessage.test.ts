@@ -19,7 +19,8 @@ async function createThread() {
     .commit();
   return {
     conversationRef,
-    handleEvent: () => updateLastMessage(firestore, 'chat'),
+    handleEvent: (createdMessage?) => updateLastMessage(firestore, 'chat', null, createdMessage),
+    readMessage: (messageId: string) => conversationRef.collection('messages').doc(messageId).get(),
     eraseMessage: (messageId: string) =>
       conversationRef.collection('messages').doc(messageId).update({ body: '', erasedAt: 3000 }),
     readPreview: async () => (await conversationRef.get()).get('lastMessage'),
@@ -45,6 +46,26 @@ describe('updateLastMessage', () => {
     await thread.eraseMessage('newer');
 
     await thread.handleEvent();
+
+    expect(await thread.readPreview()).toMatchObject({ body: '', isErased: true });
+  });
+
+  it('previews the newest message when creation events are reordered', async () => {
+    const thread = await createThread();
+
+    await thread.handleEvent(await thread.readMessage('newer'));
+    await thread.handleEvent(await thread.readMessage('older'));
+
+    expect(await thread.readPreview()).toMatchObject({ id: 'newer' });
+  });
+
+  it('keeps an erased preview when the creation event arrives late', async () => {
+    const thread = await createThread();
+    const createdMessage = await thread.readMessage('newer');
+    await thread.eraseMessage('newer');
+    await thread.handleEvent();
+
+    await thread.handleEvent(createdMessage);
 
     expect(await thread.readPreview()).toMatchObject({ body: '', isErased: true });
   });
