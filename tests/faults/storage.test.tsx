@@ -62,6 +62,22 @@ describe('full storage', () => {
     expect(await listKeys('cache/')).toEqual(KEYS.slice(2));
   });
 
+  it('keeps the later of two writes when the first must evict', async () => {
+    await openFullStorage();
+    const table = createKeyValueStorage({ reportError: jest.fn() }).openTable(
+      'data',
+      'hannah',
+      'unsent-texts',
+    );
+    AsyncStorage.multiSet
+      .mockImplementation(storeEntries)
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await Promise.all(['"first"', '"second"'].map((json) => table.writeRecords([['text', json]])));
+
+    expect((await table.readRecords()).get('text')).toBe('"second"');
+  });
+
   it('evicts nothing for another kind of write error', async () => {
     const writeRecords = await openFullStorage();
     AsyncStorage.multiSet.mockRejectedValueOnce(new Error('disk I/O error'));

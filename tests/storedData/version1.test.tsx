@@ -87,6 +87,41 @@ describe('device data of version 1.0', () => {
     ]);
   });
 
+  it('sends a queued post with its staged photo', async () => {
+    const device = await startOfflineFromFixture();
+    await device.terminateApp();
+    const [key, draftWrite] = Object.entries(deviceFixture).find(
+      ([, write]) => write.payload?.fields?.body === 'Queued draft',
+    );
+    const photo = {
+      key: `posts/${draftWrite.documentId}/photos/picnic`,
+      width: 800,
+      height: 600,
+      brightness: 0,
+    };
+    const fields = { ...draftWrite.payload.fields, status: 'published', photos: [photo] };
+    await AsyncStorage.setItem(
+      key,
+      JSON.stringify({ ...draftWrite, sendAfter: 0, payload: { fields, baseRevision: 0 } }),
+    );
+    for (const fileKey of [photo.key, `${photo.key}-thumbnail`]) {
+      await device.fakes.fileStore.writeBytes(
+        'document',
+        `hannah/staged/${fileKey}/image.jpg`,
+        new Uint8Array([0xff, 0xd8, 0xff]),
+      );
+    }
+
+    device.goOnline();
+    await device.restart();
+
+    await waitUntil(() =>
+      expect(
+        device.getSession().posts.mirror.state.getState()[draftWrite.documentId],
+      ).toMatchObject({ status: 'published', photos: [photo] }),
+    );
+  });
+
   it('has only queued writes that the rules accept', async () => {
     const device = await startOfflineFromFixture();
 

@@ -8,7 +8,7 @@ import {
 
 import { recheckPostAccess } from '../notifications/notificationAccess';
 
-const RESPONSE_FIELDS = ['reactionUserIds', 'commentCount', 'latestUpdate'];
+const AGGREGATE_FIELDS = ['reactionUserIds', 'commentCount', 'latestUpdate'];
 const ACCESS_FIELDS = ['status', 'targetGroupIds', 'answeredAt'];
 
 /** Compares the fields that decide who may see the notifications of a post. */
@@ -17,7 +17,7 @@ function hasAccessChanged(before: DocumentSnapshot, after: DocumentSnapshot): bo
 }
 
 async function clearTombstone(post: DocumentSnapshot): Promise<void> {
-  const storedFields = RESPONSE_FIELDS.filter((field) => post.get(field) !== undefined);
+  const storedFields = AGGREGATE_FIELDS.filter((field) => post.get(field) !== undefined);
   if (post.get('status') !== 'deleted' || storedFields.length === 0) return;
   await post.ref.update(
     Object.fromEntries(storedFields.map((field) => [field, FieldValue.delete()])),

@@ -112,9 +112,8 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
   async function writeEntries(entries: Entry[]): Promise<void> {
     if (entries.length === 0) return;
     try {
-      // Tracked first, so that an erasure includes a write that is still in flight.
-      for (const [key] of entries) getTableKeys(key).add(key);
       await AsyncStorage.multiSet(entries);
+      for (const [key] of entries) getTableKeys(key).add(key);
     } catch (error) {
       if (!STORAGE_FULL_PATTERN.test(String(error))) throw error;
       isFull.setState(true);
@@ -155,6 +154,14 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
   }
   const loadPromise = loadKeys();
 
+  // Changes run one at a time, so that a write that is retried after an eviction overtakes none.
+  let lastChange: Promise<unknown> = Promise.resolve();
+  function enqueueChange(applyChange: () => Promise<void>): Promise<void> {
+    const change = lastChange.then(() => loadPromise).then(applyChange);
+    lastChange = Promise.allSettled([change]);
+    return change;
+  }
+
   function openTable(storageClass: StorageClass, ownerId: string, table: string): StorageTable {
     const version = getTableVersion(table);
     const prefix = formatKey({ storageClass, version, ownerId, table, recordId: '' });
@@ -162,14 +169,15 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
 
     return {
       async readRecords(recordIds) {
-        await loadPromise;
+        await Promise.all([loadPromise, lastChange]);
         const entries = await readEntries(recordIds?.map(addPrefix) ?? [...getTableKeys(prefix)]);
         return new Map(entries.map(([key, json]) => [key.slice(prefix.length), json]));
       },
       writeRecords: (entries) =>
-        loadPromise.then(() => writeEntries(entries.map(([id, json]) => [addPrefix(id), json]))),
-      removeRecords: (recordIds) => loadPromise.then(() => removeKeys(recordIds.map(addPrefix))),
-      countRecords: () => loadPromise.then(() => getTableKeys(prefix).size),
+        enqueueChange(() => writeEntries(entries.map(([id, json]) => [addPrefix(id), json]))),
+      removeRecords: (recordIds) => enqueueChange(() => removeKeys(recordIds.map(addPrefix))),
+      countRecords: () =>
+        Promise.all([loadPromise, lastChange]).then(() => getTableKeys(prefix).size),
     };
   }
 
@@ -182,11 +190,11 @@ export function createKeyValueStorage({ reportError }: ErrorReporter): KeyValueS
       const classKeys = findKeys((table) => table.storageClass === storageClass);
       return [...new Set(classKeys.map((key) => parseKey(key).ownerId))];
     },
-    async eraseRecords(storageClass, ownerId) {
-      await loadPromise;
-      await removeKeys(
-        findKeys((table) => table.storageClass === storageClass && table.ownerId === ownerId),
-      );
-    },
+    eraseRecords: (storageClass, ownerId) =>
+      enqueueChange(() =>
+        removeKeys(
+          findKeys((table) => table.storageClass === storageClass && table.ownerId === ownerId),
+        ),
+      ),
   };
 }

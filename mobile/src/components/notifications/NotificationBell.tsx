@@ -6,7 +6,7 @@ import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
-import { useUnblockedItems } from '@/hooks/profiles/useRelationships';
+import { useVisibleItems } from '@/hooks/profiles/useRelationships';
 
 import { IconButton } from '../ui/IconButton';
 
@@ -14,7 +14,7 @@ export function NotificationBell(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const hasUnread = useUnblockedItems(useUnreadNotifications(), 'actorId').length > 0;
+  const hasUnread = useVisibleItems(useUnreadNotifications(), 'actorId').length > 0;
 
   return (
     <View>

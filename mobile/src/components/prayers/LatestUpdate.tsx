@@ -7,7 +7,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useRelativeTime } from '@/hooks/core/useClock';
-import { useUnblockedItems } from '@/hooks/profiles/useRelationships';
+import { useVisibleItems } from '@/hooks/profiles/useRelationships';
 
 import { AppText, Caption } from '../ui/AppText';
 
@@ -21,10 +21,7 @@ export function LatestUpdate({ request, numberOfLines }: LatestUpdateProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const { latestUpdate, authorId } = request;
-  const [update] = useUnblockedItems(
-    latestUpdate ? [{ ...latestUpdate, authorId }] : [],
-    'authorId',
-  );
+  const [update] = useVisibleItems(latestUpdate ? [{ ...latestUpdate, authorId }] : [], 'authorId');
   const time = useRelativeTime(update?.createdAt ?? request.createdAt);
   if (!update) return null;
   return (

@@ -10,7 +10,7 @@ import { listenToMessage } from '@/services/conversations/messages';
 import { useSession } from '../core/appContexts';
 import { describeError } from '../core/describeError';
 import { useIsOnline } from '../core/useIsOnline';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 export interface QuoteSource {
   conversationId: string;
@@ -53,7 +53,7 @@ export function useQuote({ conversationId, messageId, loadedMessage }: QuoteSour
   const result = lastResult?.messageId === messageId ? lastResult : undefined;
   const original = loadedMessage ?? result?.message;
   const isHidden =
-    useUnblockedItems(original ? [original] : [], 'senderId').length === 0 && !!original;
+    useVisibleItems(original ? [original] : [], 'senderId').length === 0 && !!original;
 
   function describeMissingOriginal(): string {
     if (isHidden) return t('conversations.list.hiddenMessage');

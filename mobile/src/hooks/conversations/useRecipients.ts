@@ -13,7 +13,7 @@ import { useIsOnline } from '../core/useIsOnline';
 import { useLiveQueries } from '../core/useLiveQuery';
 import { useLocale } from '../core/useLocale';
 import { useSharedGroups } from '../groups/useMyGroups';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 export interface Recipient {
   userId: string;
@@ -66,7 +66,7 @@ export function useRecipients(searchText: string): Recipient[] | undefined {
     () => listRecipients(groups ?? [], nameLists, locale),
     [groups, locale, nameLists],
   );
-  const recipients = useUnblockedItems(members, 'userId');
+  const recipients = useVisibleItems(members, 'userId');
 
   if (!groups || (isOnline && nameLists.length < groups.length)) return undefined;
   return recipients.filter(

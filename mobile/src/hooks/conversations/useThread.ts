@@ -17,7 +17,7 @@ import {
 } from '@/stores/conversations/threadStore';
 
 import { useSession } from '../core/appContexts';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 export interface Thread
   extends ThreadState, Pick<ThreadStore, 'retry' | 'loadOlder' | 'revealMessage'> {
@@ -45,7 +45,7 @@ export function useThread(conversationId: string): Thread {
     const ownChanges = [...(confirmedMessages ?? []), ...getQueuedErasures(writes, conversationId)];
     return applyMessageChanges(messages, ownChanges);
   }, [confirmedMessages, conversationId, messages, writes]);
-  const visibleMessages = useUnblockedItems(currentMessages, 'senderId');
+  const visibleMessages = useVisibleItems(currentMessages, 'senderId');
   const isUnreadStartLoaded = unreadRange === null || isLoadedSince(state, unreadRange.start);
   const messagesById = useMemo(
     () => new Map(currentMessages.map((message) => [message.id, message])),

@@ -23,7 +23,7 @@ import { useMarkNotificationsAsRead, useUnreadNotifications } from './useUnreadN
 import { useSession } from '../core/appContexts';
 import { useLiveList, type LiveList } from '../core/useLiveList';
 import { useOwnPosts } from '../posts/useOwnPosts';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZE = 15;
 
@@ -50,7 +50,7 @@ export function useNotificationList(): NotificationList {
   }
   useMarkNotificationsAsRead(items && !list.error ? unreadNotifications : []);
 
-  const visibleItems = useUnblockedItems(items ?? [], 'actorId');
+  const visibleItems = useVisibleItems(items ?? [], 'actorId');
   const groups =
     items &&
     groupNotifications(visibleItems, ({ id, readAt }) => readAt === null || newIds.has(id));

@@ -18,7 +18,7 @@ import { createPagedCacheSchema } from '@/services/storage/queryPersister';
 
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 const cacheSchema = createPagedCacheSchema(feedPageSchema);
 
@@ -96,8 +96,8 @@ export function useFeed(filter: FeedFilter): Feed {
     () => mergeOwnPosts(pages ?? [], filter, ownPosts),
     [filter, ownPosts, pages],
   );
-  const posts = useUnblockedItems(mergedPosts, 'authorId');
-  const lastPagePosts = useUnblockedItems(pages?.at(-1)?.posts ?? [], 'authorId');
+  const posts = useVisibleItems(mergedPosts, 'authorId');
+  const lastPagePosts = useVisibleItems(pages?.at(-1)?.posts ?? [], 'authorId');
 
   return {
     posts,

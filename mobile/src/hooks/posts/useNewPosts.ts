@@ -7,7 +7,7 @@ import { isNewPost } from '@streamside/domain/posts/readState';
 import { useSession } from '../core/appContexts';
 import { useIsScreenVisible } from '../core/useIsScreenVisible';
 import type { LoadState } from '../core/useLiveQuery';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 /** Returns a predicate, whose identity changes with the read state. */
 export function useIsNewPost(): (post: Post) => boolean {
@@ -25,7 +25,7 @@ export function useNewPosts(): NewPosts {
   const { newPosts } = useSession();
   const { data, error } = useStore(newPosts.latestPosts);
   const isNew = useIsNewPost();
-  const posts = useUnblockedItems(
+  const posts = useVisibleItems(
     useMemo(() => (data ?? []).filter(isNew).reverse(), [data, isNew]),
     'authorId',
   );

@@ -15,7 +15,7 @@ import { getProfileQuery } from '@/services/profiles/profileDocument';
 import type { Composer } from '@/stores/posts/composerStore';
 
 import { useSession } from '../core/appContexts';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 // Each line reads a profile, so a large group is shown in parts.
 const MEMBER_PAGE_SIZE = 20;
@@ -64,7 +64,7 @@ export function useMeetingLines(
   const title = list.title || defaultTitle;
 
   const [memberCount, setMemberCount] = useState(MEMBER_PAGE_SIZE);
-  const allMembers = useUnblockedItems(
+  const allMembers = useVisibleItems(
     useMemo(() => group.memberIds.map((userId) => ({ userId })), [group]),
     'userId',
   );

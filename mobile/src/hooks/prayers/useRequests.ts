@@ -20,7 +20,7 @@ import { useToday } from '../core/useClock';
 import { useLiveList, type LiveList } from '../core/useLiveList';
 import { useSharedGroups } from '../groups/useMyGroups';
 import { useOwnPosts } from '../posts/useOwnPosts';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZES: Record<RequestListType, number> = {
   recent: 100,
@@ -89,7 +89,7 @@ export function useRequestList(
   });
   const ownPosts = useOwnPosts((state) => state);
   const ownRequests = useOwnRequests();
-  const requests = useUnblockedItems(
+  const requests = useVisibleItems(
     useMemo(
       () =>
         mergeOwnRequests(items ?? [], ownRequests, ownPosts)

@@ -30,7 +30,7 @@ type ItemIds = Partial<Record<'id' | 'postId' | 'commentId', string | null>>;
  * `items` without those whose `userIdField` names a blocked user, and without those that a report
  * hides. Every list goes through this.
  */
-export function useUnblockedItems<Field extends string, Item extends Record<Field, string | null>>(
+export function useVisibleItems<Field extends string, Item extends Record<Field, string | null>>(
   items: Item[],
   userIdField: Field,
 ): Item[] {

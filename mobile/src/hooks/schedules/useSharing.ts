@@ -17,7 +17,7 @@ import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { useSession } from '../core/appContexts';
 import { useToday } from '../core/useClock';
 import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 /** The marks of one week, from one document. The data is null for a week with none. */
 export function useSharingWeek(
@@ -52,5 +52,5 @@ export function useInactiveMembers(group: Group): InactiveMember[] {
         : [],
     [group, isLeader, session, summary, today],
   );
-  return useUnblockedItems(members, 'userId');
+  return useVisibleItems(members, 'userId');
 }

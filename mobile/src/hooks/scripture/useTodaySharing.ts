@@ -12,7 +12,7 @@ import { getFeedQueryKey } from '@/services/posts/postCache';
 
 import { useSession } from '../core/appContexts';
 import { useOwnPosts } from '../posts/useOwnPosts';
-import { useUnblockedItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../profiles/useRelationships';
 
 const ALL_FEED_QUERY_KEY = getFeedQueryKey({ type: 'all' });
 
@@ -57,7 +57,7 @@ export function useTodaySharing(today: string, todayRefs: string[]): TodaySharin
   const { userId } = useSession();
   const pages = useCachedAllFeed();
   const ownPosts = useOwnPosts(({ publishedPosts }) => publishedPosts);
-  const feedMeditations = useUnblockedItems(
+  const feedMeditations = useVisibleItems(
     useMemo(
       () => findTodayMeditations(pages?.flatMap(({ posts }) => posts) ?? [], today),
       [pages, today],
