@@ -40,7 +40,7 @@ describe('the list', () => {
 
     await openNotes({ serviceDate: '2027-01-03' });
 
-    expect(screen.getByRole('button', { name: /Good Shepherd/ })).toHaveTextContent(/^3Sun/);
+    expect(screen.getByRole('button', { name: /Good Shepherd/ })).toHaveTextContent(/^Sun3/);
   });
 
   it('finds a note offline by each of its fields, and highlights the match', async () => {

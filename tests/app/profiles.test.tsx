@@ -46,7 +46,8 @@ describe('a profile', () => {
     await renderApp({ user: leader });
     await openTuesdayGroup('Members');
 
-    await pressButton('Open Grace Kim’s profile');
+    await pressButton('Options for Grace Kim');
+    await pressButton('View profile');
 
     expect(await screen.findByText('You blocked Grace Kim')).toBeOnTheScreen();
     expect(screen.queryByText('Shared with us')).toBeNull();
