@@ -78,6 +78,7 @@ describe('an answered prayer request', () => {
     await pressButton('Edit');
     await pressControl('radio', 'Thanks');
     await pressButton('Save');
+    await pressButton('Remove and save');
 
     await waitForStoredFields({ category: 'thanks', ...NO_ANSWER });
   });

@@ -10,8 +10,9 @@ import { recordUsage } from '../moderation/dailyUsage';
 export const onSermonNoteWritten = onDocumentWritten(
   { document: `${COLLECTIONS.sermonNotes}/{noteId}`, retry: true },
   async ({ data, params }) => {
-    if (data && !data.before.exists)
+    if (data?.after.exists && !data.before.exists) {
       await recordUsage(data.after, data.after.get('ownerId'), 'posts');
+    }
     // Undefined for a deleted note, and for an impossible date, which no retry could record.
     const note = sermonNoteSchema.safeParse({ ...data?.after.data(), id: params.noteId }).data;
     const earlierDates: string[] = data?.before.get('localDates') ?? [];

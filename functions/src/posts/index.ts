@@ -11,7 +11,9 @@ export const onPostWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
   async ({ data }) => {
     if (!data) return;
-    if (!data.before.exists) await recordUsage(data.after, data.after.get('authorId'), 'posts');
+    if (!data.before.exists && data.after.exists) {
+      await recordUsage(data.after, data.after.get('authorId'), 'posts');
+    }
     await handlePostChange(getFirestore(), data.before, data.after);
   },
 );
