@@ -102,14 +102,14 @@ export function listenToErasedMessages(
   return listenToQuery(erasedMessages, messageSchema, observer);
 }
 
-/** Creates the message unless an earlier attempt did, and returns what the server holds. */
-export async function createMessage(
+/** Creates the message unless an earlier attempt did. */
+export function createMessage(
   context: ServiceContext,
   conversationId: string,
   { id, senderId, body, photo, replyToId }: Message,
-): Promise<Message> {
+): Promise<void> {
   const ref = doc(getMessagesRef(context, conversationId), id);
-  await createDocumentOnce(ref, {
+  return createDocumentOnce(ref, {
     senderId,
     body,
     photo,
@@ -117,6 +117,14 @@ export async function createMessage(
     sentAt: serverTimestamp(),
     erasedAt: null,
   });
+}
+
+export function fetchCommittedMessage(
+  context: ServiceContext,
+  conversationId: string,
+  messageId: string,
+): Promise<Message> {
+  const ref = doc(getMessagesRef(context, conversationId), messageId);
   return fetchCommittedDocument(ref, messageSchema);
 }
 

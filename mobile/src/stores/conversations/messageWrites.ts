@@ -15,6 +15,7 @@ import { createMessage, eraseMessage } from '@/services/conversations/messages';
 import { removeUploadedPhoto, uploadPhotos } from '@/services/photos/photoUploads';
 import { discardStagedPhotos } from '@/services/photos/stagedPhotos';
 
+import { readCommittedMessage } from './messagePages';
 import { encodeQueuedPhotos } from './queuedPhotos';
 import type { RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
@@ -79,7 +80,9 @@ export async function createMessageWriteQueue(
     const photos = message.photo ? [message.photo] : [];
     await uploadPhotos(context, photos, getConversationPath(conversationId));
     if (queue.isSuperseded(write)) return;
-    await confirmMessage(conversationId, await createMessage(context, conversationId, message));
+    await createMessage(context, conversationId, message);
+    const stored = await readCommittedMessage(context, conversationId, message.id);
+    await confirmMessage(conversationId, stored);
     await discardStagedPhotos(context, photos);
   }
 

@@ -1,12 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  MESSAGE_PAGE_SIZE,
-  messageSchema,
-  type Message,
-} from '@streamside/domain/conversations/message';
+import { MESSAGE_PAGE_SIZE, type Message } from '@streamside/domain/conversations/message';
 import {
   addNewestPage,
   addOlderPage,
@@ -17,13 +12,9 @@ import {
 } from '@streamside/domain/conversations/messageHistory';
 import type { UnreadRange } from '@streamside/domain/conversations/threadRows';
 
-import { getConversationQueryKey } from '@/services/conversations/conversations';
-import {
-  fetchOlderMessages,
-  listenToErasedMessages,
-  listenToNewestMessages,
-} from '@/services/conversations/messages';
+import { fetchOlderMessages } from '@/services/conversations/messages';
 
+import { getMessagePage } from './messagePages';
 import type { Session } from '../session';
 
 // Reaching a given message reads larger pages than scrolling does, and a bounded number of them.
@@ -63,14 +54,8 @@ const getNewestTime = ({ messages }: MessageHistory): number => messages.at(-1)?
 
 export function createThreadStore(session: Session, conversationId: string): ThreadStore {
   const { conversations, readMarks, summaries } = session.messages;
-  const getPageQuery = (name: string, listenToPage: typeof listenToNewestMessages) =>
-    session.getLiveQuery<Message[]>({
-      queryKey: [...getConversationQueryKey(conversationId), name],
-      cacheSchema: z.array(messageSchema),
-      listen: (observer) => listenToPage(session, conversationId, observer),
-    });
-  const newestPage = getPageQuery('newestMessages', listenToNewestMessages);
-  const erasedPage = getPageQuery('erasedMessages', listenToErasedMessages);
+  const newestPage = getMessagePage(session, conversationId, 'newestMessages');
+  const erasedPage = getMessagePage(session, conversationId, 'erasedMessages');
   const state = createStore<ThreadState>(() => ({
     ...EMPTY_HISTORY,
     isLoaded: false,

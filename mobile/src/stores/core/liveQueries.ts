@@ -26,6 +26,7 @@ export interface LiveQuery<Data> {
   setData(data: Data): void;
   /** The listener runs until every caller has called the returned function. */
   start(): Unsubscribe;
+  isStarted(): boolean;
   /** Restarts the listener if it is running. */
   retry(): void;
 }
@@ -77,6 +78,7 @@ export function createLiveQueries(queryClient: QueryClient): LiveQueries {
       state,
       setData,
       getData: () => state.getState().data,
+      isStarted: () => consumerCount > 0,
       retry: restartListener,
       start() {
         consumerCount += 1;
