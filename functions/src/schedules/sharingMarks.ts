@@ -64,7 +64,7 @@ function queryLastSharedPost(firestore: Firestore, { groupId, userId }: Member):
     .where('status', '==', 'published')
     .where('targetGroupIds', 'array-contains', groupId)
     .orderBy('publishedAt', 'desc')
-    .select('publishedAt')
+    .select('publishedAt', 'localDate')
     .limit(1);
 }
 
@@ -75,21 +75,17 @@ async function hasResultChanged(result: QuerySnapshot): Promise<boolean> {
   return !isDeepStrictEqual(listPosts(await result.query.get()), listPosts(result));
 }
 
-/**
- * Sets the member's mark of `localDate` from their posts. The query runs outside the transaction,
- * so it is repeated after a write, and another pass follows if its result changed meanwhile.
- */
-export async function refreshMark(
+/** Sets the member's mark of `localDate` to the post in `posts`. Resolves to whether it wrote. */
+function writeMark(
   firestore: Firestore,
   member: Member,
   localDate: string,
-): Promise<void> {
+  posts: QuerySnapshot,
+): Promise<boolean> {
   const { groupId, userId } = member;
-  const postQuery = queryLastSharedPost(firestore, member).where('localDate', '==', localDate);
-  const posts = await postQuery.get();
   const weekRef = getSharingWeekRef(firestore, groupId, localDate);
 
-  const hasWritten = await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const [week, membership] = await transaction.getAll(
       weekRef,
       getMembershipRef(firestore, member),
@@ -110,19 +106,19 @@ export async function refreshMark(
     );
     return true;
   });
-  if (hasWritten && (await hasResultChanged(posts)))
-    await refreshMark(firestore, member, localDate);
 }
 
-/** Sets or removes the member's item of the group's summary, and checks it as `refreshMark` does. */
-export async function refreshLastActiveTime(firestore: Firestore, member: Member): Promise<void> {
+/** Sets or removes the member's item of the group's summary. Resolves to whether it wrote. */
+function writeLastActiveTime(
+  firestore: Firestore,
+  member: Member,
+  posts: QuerySnapshot,
+): Promise<boolean> {
   const { groupId, userId } = member;
-  if (isPersonalSpaceId(groupId)) return;
-  const posts = await queryLastSharedPost(firestore, member).get();
   const sharedAt = timestampSchema.catch(0).parse(posts.docs[0]?.get('publishedAt'));
   const summaryRef = getDocumentRef(firestore, COLLECTIONS.sharingSummaries, groupId);
 
-  const hasWritten = await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const [summary, membership] = await transaction.getAll(
       summaryRef,
       getMembershipRef(firestore, member),
@@ -135,7 +131,50 @@ export async function refreshLastActiveTime(firestore: Firestore, member: Member
     transaction.set(summaryRef, { groupId, lastActiveTimes }, { merge: true });
     return true;
   });
-  if (hasWritten && (await hasResultChanged(posts))) await refreshLastActiveTime(firestore, member);
+}
+
+/**
+ * Runs `postQuery` outside the transactions of `writeResult`. It is therefore repeated after a
+ * write, and another pass follows if a post changed meanwhile.
+ */
+async function applyQueryResult(
+  postQuery: Query,
+  writeResult: (posts: QuerySnapshot) => Promise<boolean>,
+): Promise<void> {
+  const posts = await postQuery.get();
+  if ((await writeResult(posts)) && (await hasResultChanged(posts)))
+    await applyQueryResult(postQuery, writeResult);
+}
+
+export function refreshMark(
+  firestore: Firestore,
+  member: Member,
+  localDate: string,
+): Promise<void> {
+  const postQuery = queryLastSharedPost(firestore, member).where('localDate', '==', localDate);
+  return applyQueryResult(postQuery, (posts) => writeMark(firestore, member, localDate, posts));
+}
+
+export async function refreshLastActiveTime(firestore: Firestore, member: Member): Promise<void> {
+  if (isPersonalSpaceId(member.groupId)) return;
+  await applyQueryResult(queryLastSharedPost(firestore, member), (posts) =>
+    writeLastActiveTime(firestore, member, posts),
+  );
+}
+
+/** One query serves both while the member's last shared post is of `localDate`, as a new one is. */
+function refreshMarkAndActiveTime(
+  firestore: Firestore,
+  member: Member,
+  localDate: string,
+): Promise<void> {
+  return applyQueryResult(queryLastSharedPost(firestore, member), async (posts) => {
+    const hasWrittenTime = await writeLastActiveTime(firestore, member, posts);
+    if (posts.docs[0]?.get('localDate') === localDate)
+      return (await writeMark(firestore, member, localDate, posts)) || hasWrittenTime;
+    await refreshMark(firestore, member, localDate);
+    return hasWrittenTime;
+  });
 }
 
 function listSharedGroupIds(post: PostRecord | null): string[] {
@@ -158,8 +197,9 @@ export async function updateSharingMarks(
   await Promise.all(
     changedIds.map(async (groupId) => {
       const member = { groupId, userId: post.authorId };
-      if (isMarkableDate(post.localDate)) await refreshMark(firestore, member, post.localDate);
-      await refreshLastActiveTime(firestore, member);
+      if (isMarkableDate(post.localDate))
+        await refreshMarkAndActiveTime(firestore, member, post.localDate);
+      else await refreshLastActiveTime(firestore, member);
     }),
   );
 }
