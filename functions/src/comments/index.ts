@@ -24,15 +24,16 @@ export const onCommentWritten = onDocumentWritten(
     if (comment && data && !data.before.exists) {
       await recordUsage(data.after, comment.authorId, 'commentsAndMessages');
     }
-    if (comment) await projectLatestUpdate(getFirestore(), comment);
     const wasCounted = data?.before.get('deletedAt') === null;
     const isCounted = comment?.deletedAt === null;
     const editedAt = data?.after.get('editedAt');
     if (wasCounted && isCounted && editedAt)
       await updateCommentNotifications(getFirestore(), params, { editedAt });
-    if (wasCounted === isCounted) return;
+    if (!comment && !wasCounted) return;
     const postRef = getDocumentRef(getFirestore(), COLLECTIONS.posts, params.postId);
     await runPostTask(postRef, async (postSnapshot) => {
+      if (comment) await projectLatestUpdate(getFirestore(), comment, postSnapshot);
+      if (wasCounted === isCounted) return;
       await recountComments(getFirestore(), params.postId, postSnapshot);
       if (isCounted) await notifyOfComment(getFirestore(), comment, postSnapshot);
       else await updateCommentNotifications(getFirestore(), params, { isHidden: true });

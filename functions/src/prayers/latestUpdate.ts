@@ -1,4 +1,11 @@
-import { FieldValue, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentSnapshot,
+  type Firestore,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Comment } from '@streamside/domain/comments/comment';
@@ -16,10 +23,11 @@ const getCreationTime = (comment: QueryDocumentSnapshot): number =>
 export async function projectLatestUpdate(
   firestore: Firestore,
   { postId, authorId, parentCommentId }: Pick<Comment, 'postId' | 'authorId' | 'parentCommentId'>,
+  postSnapshot?: DocumentSnapshot,
 ): Promise<void> {
   if (parentCommentId !== null) return;
   const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
-  const post = await postRef.get();
+  const post = postSnapshot ?? (await postRef.get());
   if (post.get('authorId') !== authorId) return;
   // A post keeps its copy when its category changes, so the copy must still follow the comment.
   if (post.get('category') !== 'prayer' && !post.get('latestUpdate')) return;
@@ -29,7 +37,7 @@ export async function projectLatestUpdate(
     .where('authorId', '==', authorId)
     .where('parentCommentId', '==', null)
     .where('deletedAt', '==', null);
-  await updatePostAggregates(postRef, async (transaction) => {
+  async function readFields(transaction: Transaction): Promise<DocumentData> {
     const { docs } = await transaction.get(updatesQuery);
     const [latest] = docs.sort((first, second) => getCreationTime(second) - getCreationTime(first));
     return {
@@ -39,5 +47,6 @@ export async function projectLatestUpdate(
       // The author's mirror and the query for recent requests both select by this field.
       updatedAt: FieldValue.serverTimestamp(),
     };
-  });
+  }
+  await updatePostAggregates(postRef, readFields, postSnapshot);
 }
