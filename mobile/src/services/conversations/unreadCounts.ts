@@ -1,4 +1,4 @@
-import { getCountFromServer, query, where, type Query } from 'firebase/firestore';
+import { getCountFromServer, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { splitIntoChunks } from '@streamside/domain/chunks';
 import { getPartnerId, type Conversation } from '@streamside/domain/conversations/conversation';
@@ -14,6 +14,7 @@ import type { ServiceContext } from '../firebase/serviceContext';
 import { createTimestamp } from '../firebase/timestamps';
 
 const MAX_IN_FILTER_SIZE = 30;
+const MAX_NOT_IN_FILTER_SIZE = 10;
 
 async function fetchCount(messages: Query): Promise<number> {
   const { requestTimeoutMs } = getRequestOptions(messages.firestore);
@@ -26,6 +27,13 @@ async function fetchCountFromSenders(messages: Query, senderIds: string[]): Prom
     count += await fetchCount(query(messages, where('senderId', 'in', chunk)));
   }
   return count;
+}
+
+/** The order selects the index that starts with `sentAt`, so no earlier message is scanned. */
+function fetchCountExceptSenders(messages: Query, senderIds: string[]): Promise<number> {
+  return fetchCount(
+    query(messages, where('senderId', 'not-in', senderIds), orderBy('sentAt'), orderBy('senderId')),
+  );
 }
 
 /** Counts up to `lastMessageAt`, without erased messages, the user's own and blocked users'. */
@@ -48,11 +56,12 @@ export async function fetchUnreadCount(
   if (partnerId !== null) {
     return blockedUserIds.includes(partnerId) ? 0 : fetchCountFromSenders(messages, [partnerId]);
   }
-  const [totalCount, ignoredCount] = await Promise.all([
-    fetchCount(messages),
-    fetchCountFromSenders(messages, [context.userId, ...blockedUserIds]),
+  const ignoredIds = [context.userId, ...blockedUserIds];
+  const [count, ignoredCount] = await Promise.all([
+    fetchCountExceptSenders(messages, ignoredIds.slice(0, MAX_NOT_IN_FILTER_SIZE)),
+    fetchCountFromSenders(messages, ignoredIds.slice(MAX_NOT_IN_FILTER_SIZE)),
   ]);
-  return totalCount - ignoredCount;
+  return count - ignoredCount;
 }
 
 export interface UnreadConversation {
