@@ -112,6 +112,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
   /** Only a choice that the user made among real alternatives becomes the next default. */
   function rememberTargets({ targetGroupIds, sourcePostId }: PostContent): void {
     if (params.targetGroupId || sourcePostId || !findSharedGroupIds(session)?.length) return;
+    if (settings.state.getState()?.lastTargetGroupIds.join() === targetGroupIds.join()) return;
     settings.updateFields({ lastTargetGroupIds: targetGroupIds });
   }
 
