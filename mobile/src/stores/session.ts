@@ -139,7 +139,6 @@ export async function createSession(
     settings,
     notificationPrefs,
     groups,
-    followeeIds,
     blockedUserIds,
     readState,
     newPosts,
@@ -154,12 +153,13 @@ export async function createSession(
     if (isDisposed) return;
     void scripture.downloads.syncDownloads();
     for (const { mirror } of [scripture.highlights, posts, comments, notes])
-      void mirror.syncRecords();
+      void mirror.startSync();
   }
 
   return {
     ...context,
     ...liveStores,
+    followeeIds,
     hiddenItemKeys,
     appLock,
     posts,
@@ -171,6 +171,8 @@ export async function createSession(
     unsentTexts,
     startSync() {
       const unsubscribes = Object.values(liveStores).map((store) => store.start());
+      // Once the list is cached, only the screens that use it listen to it.
+      if (followeeIds.getData() === undefined) unsubscribes.push(followeeIds.start());
       const timer = setTimeout(syncMirrors, MIRROR_LOAD_DELAY_MS);
       return () => {
         clearTimeout(timer);

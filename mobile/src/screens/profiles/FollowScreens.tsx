@@ -16,7 +16,7 @@ import { SCREEN_GUTTER } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import type { LoadState } from '@/hooks/core/useLiveQuery';
 import { useFollowerIds } from '@/hooks/profiles/useFollow';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import { useBlockedUserIds, useFolloweeListener } from '@/hooks/profiles/useRelationships';
 
 interface FollowListProps extends LoadState {
   list: 'followers' | 'followees';
@@ -77,6 +77,7 @@ export function FollowersScreen(): ReactElement {
 /** An unfollowed user stays listed until the screen closes, so that a mistaken tap can be undone. */
 export function FolloweesScreen(): ReactElement {
   const { followeeIds } = useSession();
+  useFolloweeListener();
   const { data, error } = useStore(followeeIds.state);
   const [initialIds] = useState(data ?? []);
   const userIds = data && [...new Set([...initialIds, ...data])];

@@ -27,6 +27,15 @@ it.each([
   expect(getBody()).toBe(changes.body);
 });
 
+it('skips a background sync that follows another sync within a day', async () => {
+  const { mirror, path, getBody } = await startWithNote();
+
+  await writeDocuments({ [path]: { body: 'Second words', editedAt: new Date() } });
+  await mirror.startSync();
+
+  expect(getBody()).toBe('First words');
+});
+
 it('erases the notes of a deleted post', async () => {
   const { session, postId, getBody } = await startWithNote();
 

@@ -34,6 +34,8 @@ export interface Mirror<Stored> {
   syncChanges(): Promise<void>;
   /** Loads every stored record into memory, then runs `syncChanges`. */
   syncRecords(): Promise<void>;
+  /** Like `syncRecords`, but it does not repeat a sync that a screen has started in this run. */
+  startSync(): Promise<void>;
   /** Stores server copies, except those older than the ones held. */
   putRecords(records: Stored[]): Promise<boolean>;
 }
@@ -66,6 +68,7 @@ export async function createMirror<Stored extends RevisionedRecord>(
   if ((await records.countStoredRecords()) < (checkpoint?.recordCount ?? 0)) checkpoint = undefined;
   let hasCorruptRecord = false;
   let hasUnstoredPage = false;
+  let hasStartedSync = false;
   let loadPromise: Promise<void> | undefined;
   const status = createStore<MirrorStatus>(() => ({
     isLoaded: false,
@@ -90,6 +93,7 @@ export async function createMirror<Stored extends RevisionedRecord>(
   }
 
   async function fetchAllChanges(): Promise<void> {
+    hasStartedSync = true;
     if (hasCorruptRecord) checkpoint = undefined;
     hasCorruptRecord = false;
     let hasMore = true;
@@ -121,5 +125,10 @@ export async function createMirror<Stored extends RevisionedRecord>(
     await syncChanges();
   }
 
-  return { state: records.state, status, syncChanges, syncRecords, putRecords };
+  async function startSync(): Promise<void> {
+    await (loadPromise ??= loadRecords());
+    if (hasCorruptRecord || !hasStartedSync) await syncChanges();
+  }
+
+  return { state: records.state, status, syncChanges, syncRecords, startSync, putRecords };
 }
