@@ -15,10 +15,11 @@ import {
 import { mergeOwnPosts } from '@/services/posts/mergeOwnPosts';
 import { getFeedQueryKey } from '@/services/posts/postCache';
 import { createPagedCacheSchema } from '@/services/storage/queryPersister';
+import { refreshFirstPage } from '@/stores/posts/feedRefresh';
 
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
-import { useVisibleItems } from '../profiles/useRelationships';
+import { useFolloweeListener, useVisibleItems } from '../profiles/useRelationships';
 
 const cacheSchema = createPagedCacheSchema(feedPageSchema);
 
@@ -55,6 +56,7 @@ export function useFeed(filter: FeedFilter): Feed {
   const areGroupsKnown = useStore(groups.state, ({ data }) => data !== undefined);
   const groupsError = useStore(groups.state, ({ data, error }) => (data ? null : error));
   const ownPosts = useOwnPosts((state) => state);
+  useFolloweeListener(filter.type === 'following');
 
   const query = useInfiniteQuery({
     queryKey,
@@ -72,7 +74,10 @@ export function useFeed(filter: FeedFilter): Feed {
         groupIds: (groups.getData() ?? []).map(({ id }) => id),
         followeeIds: followeeIds.getData() ?? [],
       };
-      return fetchFeedPage(session, filter, audience, pageParam);
+      const isRefresh = pageParam === null && queryClient.getQueryData(queryKey) !== undefined;
+      return isRefresh && filter.type === 'all'
+        ? refreshFirstPage(session, audience)
+        : fetchFeedPage(session, filter, audience, pageParam);
     },
   });
 

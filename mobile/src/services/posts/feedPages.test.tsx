@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase/firestore/lite';
 
 import type { FeedFilter } from './feedFilter';
-import { fetchFeedPage } from './feedPages';
+import { completeFirstPage, fetchFeedPage } from './feedPages';
 import { createPostData } from '../../../../tests/support/fixtures';
 import { createMemberProject } from '../../../../tests/support/memberProject';
 
@@ -39,7 +39,7 @@ async function createFeed(
       .filter(({ authorId }) => authorIds.includes(authorId))
       .map(({ id }) => id)
       .reverse();
-  return { otherUserIds, fetchAllPostIds, getExpectedIds };
+  return { context, groupIds, otherUserIds, fetchAllPostIds, getExpectedIds };
 }
 
 describe('paging posts with equal timestamps', () => {
@@ -89,5 +89,21 @@ describe('paging posts with equal timestamps', () => {
     const [authorId] = otherUserIds;
 
     expect(await fetchAllPostIds({ type: 'author', authorId })).toEqual(getExpectedIds([authorId]));
+  });
+});
+
+describe('completeFirstPage', () => {
+  it.each([0, 5, 12])('equals the fetched page with %i leading posts', async (leadingCount) => {
+    const { context, groupIds } = await createFeed(1, 123_457_000);
+    const audience = { groupIds, followeeIds: [] };
+    const expectedPage = await fetchFeedPage(context, { type: 'all' }, audience, null);
+
+    const page = await completeFirstPage(
+      context,
+      audience,
+      expectedPage.posts.slice(0, leadingCount),
+    );
+
+    expect(page).toEqual(expectedPage);
   });
 });

@@ -141,3 +141,21 @@ export async function fetchFeedPage(
   );
   return page;
 }
+
+/** The first page of the All feed. It starts with `leadingPosts`, and reads only the rest. */
+export async function completeFirstPage(
+  context: ServiceContext,
+  audience: FeedAudience,
+  leadingPosts: Post[],
+): Promise<FeedPage> {
+  const posts = leadingPosts.slice(0, FEED_PAGE_SIZE);
+  const missingCount = FEED_PAGE_SIZE - posts.length;
+  const { conditions } = planFeed(context.userId, { type: 'all' }, audience);
+  const cursor = feedCursorSchema.nullable().parse(posts.at(-1) ?? null);
+  if (missingCount > 0) {
+    // The All feed has one condition.
+    for (const condition of conditions)
+      posts.push(...(await fetchPosts(context, condition, cursor, missingCount)));
+  }
+  return mergeResults([posts], FEED_PAGE_SIZE);
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getSharedGroupIds, membershipSchema, type Group } from '@streamside/domain/groups/group';
 import { postSchema, type Post } from '@streamside/domain/posts/post';
@@ -20,15 +20,28 @@ import type { ReadStateStore } from './readStateStore';
 import { createDerivedStore } from '../core/derivedStore';
 import type { LiveQuery } from '../core/liveQueries';
 import { getSessionQuery, type StoreContext } from '../core/storeContext';
+import { waitForState } from '../core/waitForState';
 
 /** Only the newest posts are counted, which bounds the reads of a member who never catches up. */
 export const MAX_NEW_POST_COUNT = 30;
+
+const SNAPSHOT_TIMEOUT_MS = 2000;
+
+interface LatestPostsSnapshot {
+  groupIds: string[];
+  posts: Post[];
+}
 
 export interface NewPostStore extends Pick<LiveQuery<unknown>, 'start' | 'retry'> {
   /** The argument of `isNewPost`. Undefined until the read state and the memberships are known. */
   reader: StoreApi<PostReader | undefined>;
   /** The latest posts of the user's groups, newest first. They include the new ones. */
   latestPosts: LiveQuery<Post[]>['state'];
+  /**
+   * While the listener is starting, resolves to its first snapshot: the newest posts of `groupIds`,
+   * with no gap. Empty at any other time, on a failure, and if it listens to other groups.
+   */
+  waitForLatestPosts(groupIds: string[]): Promise<Post[]>;
   markAsRead(post: Post): void;
 }
 
@@ -63,22 +76,31 @@ export function createNewPostStore(
     return { userId, readKeys, joinTimes: getJoinTimes(joined) };
   });
 
+  /** Undefined while the listener is starting, and null after its failure. */
+  const snapshot = createStore<LatestPostsSnapshot | null | undefined>(() => undefined);
+
   const latestPosts: LiveQuery<Post[]> = context.getLiveQuery({
     queryKey: [...POST_LISTS_QUERY_KEY, 'latest'],
     cacheSchema: postListSchema,
     listen(observer) {
+      snapshot.setState(undefined, true);
       const currentReader = reader.getState();
       if (!currentReader?.joinTimes.size) {
         if (currentReader) observer.onData([]);
         return () => undefined;
       }
       const startTime = findStartTime(latestPosts.getData() ?? [], currentReader);
-      const source = createLatestPostsQuery(
-        context,
-        [...currentReader.joinTimes.keys()],
-        startTime,
-      );
-      return listenToQuery(source, postSchema, observer, MAX_NEW_POST_COUNT);
+      const groupIds = [...currentReader.joinTimes.keys()];
+      const source = createLatestPostsQuery(context, groupIds, startTime);
+      function onData(posts: Post[]): void {
+        observer.onData(posts);
+        snapshot.setState({ groupIds, posts }, true);
+      }
+      function onError(error: Error): void {
+        observer.onError(error);
+        snapshot.setState(null, true);
+      }
+      return listenToQuery(source, postSchema, { onData, onError }, MAX_NEW_POST_COUNT);
     },
   });
 
@@ -104,6 +126,13 @@ export function createNewPostStore(
         latestPosts.start(),
       ];
       return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+    async waitForLatestPosts(groupIds) {
+      if (groupIds.length === 0 || snapshot.getState() !== undefined) return [];
+      const result = await waitForState(snapshot, (state) => state, SNAPSHOT_TIMEOUT_MS);
+      return result && [...result.groupIds].sort().join() === [...groupIds].sort().join()
+        ? result.posts
+        : [];
     },
     markAsRead(post) {
       const currentReader = reader.getState();
