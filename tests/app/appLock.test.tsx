@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createInviteLink } from '@streamside/domain/groups/inviteCode';
+import { createSchemeLink } from '@streamside/domain/groups/inviteCode';
 
 import { enterPasscode, leaveAndReturn, PASSCODE, turnOnAppLock } from '../support/appLockActions';
 import { createTestUser } from '../support/fixtures';
@@ -71,7 +71,7 @@ it('opens an invite link only once it is unlocked', async () => {
   leaveAndReturn();
 
   act(() =>
-    mockLinkListeners.forEach((listener) => listener({ url: createInviteLink(inviteCode) })),
+    mockLinkListeners.forEach((listener) => listener({ url: createSchemeLink(inviteCode) })),
   );
   expect(screen.queryByText('Not now', { includeHiddenElements: true })).toBeNull();
   await enterPasscode(PASSCODE);
