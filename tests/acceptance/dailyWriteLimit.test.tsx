@@ -25,7 +25,9 @@ describe('Daily write limit', () => {
     await device.restart();
     await screen.findByText('One too many');
     expect(await readPostsBy(user)).toMatchObject([{ body: 'The last one today' }]);
+    // The next day has no usage yet.
     await writeDocuments({
+      [usagePath]: null,
       [`accessLists/${user.userId}`]: { limitEndsAt: new Date(Date.now() - 1000) },
     });
 

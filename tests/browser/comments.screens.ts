@@ -70,7 +70,7 @@ test('follow-up notes @main', async ({ app }) => {
   await app.enterText(t('comments.note.placeholder'), noteText);
   await app.pressButton(t('common.send'));
   await page.getByText(t('comments.sending')).waitFor({ state: 'hidden' });
-  await page.route('**/documents:batchGet*', (route) =>
+  await page.route('**/documents:commit*', (route) =>
     route.fulfill({
       status: 503,
       json: { error: { status: 'UNAVAILABLE', message: 'Unavailable' } },
