@@ -65,6 +65,7 @@ test('empty, blocked and deleted profile', async ({ app }) => {
   await app.pressButton(new RegExp(`^${groupName}`));
   await app.pressTab(t('groups.tabs.members'));
   await app.page.getByText(name, { exact: true }).last().click();
+  await app.pressButton(t('schedules.marks.viewProfile'));
   await app.waitForText(t('profiles.noPosts'));
   await app.capture('profile-empty');
 
