@@ -35,7 +35,7 @@ function createAppProject(platform, testMatch) {
 
 /** A `.test.tsx` file runs in React Native, a `.test.ts` file in plain Node. */
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 180_000,
   // Tests spend much of their time waiting for the emulators, which need cores of their own.
   maxWorkers: availableParallelism() > 2 ? 3 : 2,
   workerIdleMemoryLimit: '2500MB',
