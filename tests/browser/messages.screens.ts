@@ -167,17 +167,17 @@ test('an empty thread, a photo, and lost access', async ({ app }) => {
 
 test('a reader who has scrolled up stays in place', async ({ app }) => {
   const { page, t } = app;
-  const { addMessage, findBubble } = await openOwnGroupChat(app, 24);
+  const { addMessage, findBubble } = await openOwnGroupChat(app, 64);
   const list = page.getByTestId('message-list');
 
-  await expect(findBubble(23)).toBeInViewport();
+  await expect(findBubble(63)).toBeInViewport();
   await app.waitForText(MEMBER_NAMES.sujin[app.community.locale]);
   await app.waitForText(MEMBER_NAMES.esther[app.community.locale]);
 
   // Offline, the top can be reached without loading the next page.
   await app.setOffline(true);
   await app.capture('thread-long-offline');
-  await expect(findBubble(23)).toBeInViewport();
+  await expect(findBubble(63)).toBeInViewport();
   await list.hover();
   await expect(async () => {
     await page.mouse.wheel(0, -400);
@@ -188,17 +188,19 @@ test('a reader who has scrolled up stays in place', async ({ app }) => {
   }).toPass();
   await app.setOffline(false);
   await expect(page.getByText(t('common.offline'), { exact: true })).toHaveCount(0);
-  const position = await findBubble(6).boundingBox();
+  // A short first page can already have loaded a second one.
+  const oldestIndex = (await findBubble(24).isVisible()) ? 24 : 44;
+  const position = await findBubble(oldestIndex + 2).boundingBox();
   await app.pressButton(t('conversations.thread.loadOlder'));
-  await expect(findBubble(4)).toBeVisible();
-  await addMessage(24);
+  await expect(findBubble(oldestIndex)).toBeVisible();
+  await addMessage(64);
   const newMessageLabel = t('conversations.thread.newMessageCount', { count: 1 });
   await app.waitForText(newMessageLabel);
   await app.capture('thread-scrolled-up');
-  expect(await findBubble(6).boundingBox()).toEqual(position);
+  expect(await findBubble(oldestIndex + 2).boundingBox()).toEqual(position);
 
   await app.pressButton(newMessageLabel);
-  await expect(findBubble(24)).toBeInViewport();
+  await expect(findBubble(64)).toBeInViewport();
 });
 
 test('a thread opens at the first of 45 unread messages', async ({ app }) => {

@@ -16,7 +16,7 @@ async function goToReference(app: AppDriver, reference: string) {
   const label = app.t('scripture.referenceLabel');
   await openChapterSelector(app);
   await app.enterText(label, reference);
-  await app.page.keyboard.press('Enter');
+  await app.findControl('textbox', label).press('Enter');
   await app.findControl('textbox', label).waitFor({ state: 'hidden' });
 }
 

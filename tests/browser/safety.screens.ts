@@ -72,6 +72,9 @@ test('reminder offer and notification settings @main', async ({ app }) => {
   await app.capture('reminder-offer');
 
   await app.pressButton(t('alerts.offer.accept'));
+  await app.waitForText(t('alerts.permission.remindersBlocked'));
+  await app.capture('reminders-blocked');
+  await app.pressButton(t('alerts.offer.decline'));
   await openSettings(app);
   await app
     .findControl('switch', t('alerts.toggles.dailyWord'))

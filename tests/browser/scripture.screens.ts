@@ -63,7 +63,7 @@ test('the selector and the composer’s passage @main', async ({ app }) => {
   await app.setOffline(true);
   await app.pressButton(t('scripture.changePassage', { reference }));
   await app.enterText(t('scripture.referenceLabel'), 'Ps 119:105-112');
-  await app.page.keyboard.press('Enter');
+  await app.findControl('textbox', t('scripture.referenceLabel')).press('Enter');
   await app.findControl('textbox', t('scripture.referenceLabel')).waitFor({ state: 'hidden' });
   await app.waitForText(t('scripture.textOffline'));
   await app.capture('scripture-composer-offline');
@@ -73,8 +73,15 @@ test('the selector and the composer’s passage @main', async ({ app }) => {
   await expect(app.findControl('button', '105')).toBeInViewport();
   await app.capture('scripture-selector-reopened');
   await app.pressButton(t('scripture.usePassage', { reference: psalmReference }));
+});
 
-  await app.setOffline(false);
+test('today’s card after a meditation on its passage @main', async ({ app }) => {
+  const { t, community } = app;
+  const [rhema] = MEDITATION_TEXTS[0][community.locale];
+  await app.open(await app.createUser());
+  await app.findControl('button', getTodayReference(app)).waitFor();
+  await app.pressButton(t('scripture.today.meditate'));
+  await app.enterText(t('posts.parts.rhema'), rhema);
   await app.pressButton(t('composer.postPrivately'));
   await app.waitForText(t('scripture.today.written'));
   await app.capture('scripture-card-written');
