@@ -71,7 +71,7 @@ describe('the life composer', () => {
 
     await screen.findByLabelText('Preparing photo');
 
-    expect(screen.getByRole('button', { name: 'Post privately' })).toBeBusy();
+    expect(await screen.findByRole('button', { name: 'Post privately' })).toBeBusy();
   });
 
   it('keeps the first photos when a picker returns more than there is room for', async () => {
