@@ -27,6 +27,7 @@ function createAppProject(platform, testMatch) {
     testMatch,
     setupFiles: [`${SUPPORT_DIRECTORY}/setupWebChannel.js`, `${SUPPORT_DIRECTORY}/nativeMocks.js`],
     setupFilesAfterEnv: [
+      `${SUPPORT_DIRECTORY}/setupRetry.js`,
       `${SUPPORT_DIRECTORY}/setupCleanup.js`,
       `${SUPPORT_DIRECTORY}/setupApp.js`,
     ],
@@ -47,7 +48,10 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       setupFiles: [`${SUPPORT_DIRECTORY}/setupWebChannel.js`],
-      setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupCleanup.js`],
+      setupFilesAfterEnv: [
+        `${SUPPORT_DIRECTORY}/setupRetry.js`,
+        `${SUPPORT_DIRECTORY}/setupCleanup.js`,
+      ],
     },
   ],
 };
