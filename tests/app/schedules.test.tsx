@@ -10,7 +10,7 @@ import { writeDocuments } from '../support/database';
 import { createPostData, createTestGroup, createTestUser } from '../support/fixtures';
 import { openTuesdayGroup } from '../support/groupActions';
 import { createMemberProject } from '../support/memberProject';
-import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
+import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 import { createScheduleDocuments, getTestDate } from '../support/scheduleFixtures';
 import { createChapterData } from '../support/scriptureFixtures';
 import { waitUntil } from '../support/waitUntil';
@@ -155,6 +155,36 @@ describe('a leader', () => {
 
     expect(
       await screen.findByText(`Start on ${formatScheduleDate(getTestDate())}?`),
+    ).toBeOnTheScreen();
+  });
+
+  it('schedules a book, one chapter a day', async () => {
+    await openSchedule();
+    await pressButton('Read a book');
+    await pressButton(/Choose a book/);
+    await pressButton('Ruth');
+    await pressControl('radio', 'One chapter');
+
+    await pressButton('Save 4 days');
+
+    expect(await screen.findByText('Saved 4 days')).toBeOnTheScreen();
+  });
+
+  it('changes the title of one day', async () => {
+    await openSchedule(async (leader) => {
+      const { groupId } = await createTestGroup(leader, [], { name: 'Young Adults' });
+      await writeDocuments(createScheduleDocuments(groupId, { 0: MARK_DAY }));
+    });
+    await pressButton('From a group');
+    await pressButton('Save 1 day');
+    await pressButton(/Mark 2:1–12, Through the roof/);
+    await pressButton('Edit');
+
+    await enterText(/^Title/, 'Four friends');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: /Mark 2:1–12, Four friends/ }),
     ).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getBookName } from '@streamside/domain/scripture/books';
+import { getChapterId } from '@streamside/domain/scripture/scriptureText';
 
 import { test, type AppDriver } from './support/appFixture';
 import { MEDITATION_TEXTS } from '../../dev/seed/meditationTexts';
@@ -163,4 +164,23 @@ test('today’s passage offline, and a translation that is not imported', async 
   await chooseMenuAction(app, t('reader.translations.menuLabel'));
   await app.waitForText(t(`reader.translations.missing.${community.locale}`));
   await app.capture('reader-translation-missing');
+});
+
+test('a chapter that is not imported, and one that does not load', async ({ app }) => {
+  const { t, page, firestore } = app;
+  // No other test reads this chapter of the shared seed.
+  for (const locale of ['en', 'ko'] as const) {
+    await firestore.doc(`scriptureChapters/${getChapterId(locale, 'Nah', 3)}`).delete();
+  }
+  await app.open(await app.createUser());
+  await app.pressButton(t('reader.title'));
+  await goToReference(app, 'Nahum 3');
+  await app.waitForText(t('reader.missingTitle'));
+  await app.capture('reader-missing-chapter');
+
+  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+  await goToReference(app, 'Ruth 2');
+  await app.capture('reader-loading', { isLoading: true });
+  await app.waitForText(t('common.loadFailed'));
+  await app.capture('reader-error');
 });
