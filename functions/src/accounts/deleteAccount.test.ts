@@ -141,7 +141,7 @@ async function createUserOfEveryFeature() {
   const directChat = `conversations/${conversationId}`;
   const groupChat = `conversations/group_${groupId}`;
 
-  const photo = { ownerId: userId, bytes: Buffer.from('JPEG'), createdAt: now };
+  const photo = { ownerId: userId, createdAt: now };
   const createComment = (postPath, authorId, body, parentCommentId = null) => ({
     ...{ postId: postPath.split('/')[1], authorId, body, parentCommentId },
     ...{ createdAt: now, editedAt: null, deletedAt: null },
