@@ -5,14 +5,12 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import { sermonNoteSchema } from '@streamside/domain/journal/sermonNote';
 
 import { recordAttendance } from './recordAttendance';
-import { recordUsage } from '../moderation/dailyUsage';
+import { recordCreation } from '../moderation/dailyUsage';
 
 export const onSermonNoteWritten = onDocumentWritten(
   { document: `${COLLECTIONS.sermonNotes}/{noteId}`, retry: true },
   async ({ data, params }) => {
-    if (data?.after.exists && !data.before.exists) {
-      await recordUsage(data.after, data.after.get('ownerId'), 'posts');
-    }
+    await recordCreation(data, 'ownerId', 'posts');
     // Undefined for a deleted note, and for an impossible date, which no retry could record.
     const note = sermonNoteSchema.safeParse({ ...data?.after.data(), id: params.noteId }).data;
     const earlierDates: string[] = data?.before.get('localDates') ?? [];

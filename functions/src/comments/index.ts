@@ -9,7 +9,7 @@ import { runPostTask } from './postTask';
 import { projectReaction } from './projectReaction';
 import { recountComments } from './recountComments';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
-import { recordUsage } from '../moderation/dailyUsage';
+import { recordCreation } from '../moderation/dailyUsage';
 import {
   notifyOfComment,
   notifyOfReaction,
@@ -21,9 +21,7 @@ export const onCommentWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}/${COLLECTIONS.comments}/{commentId}`, retry: true },
   async ({ data, params }) => {
     const comment = parseSnapshot(data?.after, commentSchema);
-    if (comment && data && !data.before.exists) {
-      await recordUsage(data.after, comment.authorId, 'commentsAndMessages');
-    }
+    await recordCreation(data, 'authorId', 'commentsAndMessages');
     const wasCounted = data?.before.get('deletedAt') === null;
     const isCounted = comment?.deletedAt === null;
     const editedAt = data?.after.get('editedAt');

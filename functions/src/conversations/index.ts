@@ -10,7 +10,7 @@ import { updateLastMessage } from './lastMessage';
 import { deleteMessagePhoto } from './messagePhoto';
 import { createCallable } from '../core/callable';
 import { parseSnapshot } from '../core/documents';
-import { recordUsage } from '../moderation/dailyUsage';
+import { recordCreation } from '../moderation/dailyUsage';
 
 export const openDirectConversation = createCallable(
   openDirectConversationContract,
@@ -37,7 +37,6 @@ export const onMessageWritten = onDocumentWritten(
       data.after.get('erasedAt'),
       createdMessage,
     );
-    if (!data.before.exists)
-      await recordUsage(data.after, data.after.get('senderId'), 'commentsAndMessages');
+    await recordCreation(data, 'senderId', 'commentsAndMessages');
   },
 );

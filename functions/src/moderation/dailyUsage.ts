@@ -46,3 +46,13 @@ export async function recordUsage(
       if (error.code !== GrpcStatus.NOT_FOUND) throw error;
     });
 }
+
+/** If `change` created a document, counts it for the user whom its `userIdField` names. */
+export async function recordCreation(
+  change: { before: DocumentSnapshot; after: DocumentSnapshot } | undefined,
+  userIdField: string,
+  allowance: Allowance,
+): Promise<void> {
+  if (!change?.after.exists || change.before.exists) return;
+  await recordUsage(change.after, change.after.get(userIdField), allowance);
+}

@@ -4,16 +4,14 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { COLLECTIONS } from '@streamside/domain/collections';
 
 import { handlePostChange } from './postChange';
-import { recordUsage } from '../moderation/dailyUsage';
+import { recordCreation } from '../moderation/dailyUsage';
 
 // One trigger for all areas, since every reaction and comment count also fires it.
 export const onPostWritten = onDocumentWritten(
   { document: `${COLLECTIONS.posts}/{postId}`, retry: true },
   async ({ data }) => {
     if (!data) return;
-    if (!data.before.exists && data.after.exists) {
-      await recordUsage(data.after, data.after.get('authorId'), 'posts');
-    }
+    await recordCreation(data, 'authorId', 'posts');
     await handlePostChange(getFirestore(), data.before, data.after);
   },
 );

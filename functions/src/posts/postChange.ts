@@ -25,9 +25,10 @@ export async function handlePostChange(
 ): Promise<void> {
   const before = parsePost(beforeSnapshot);
   const after = parsePost(afterSnapshot);
-  const tasks = [notifyOfPostChange(firestore, before, after)];
-
-  tasks.push(updateSharingMarks(firestore, before, after));
+  const tasks = [
+    notifyOfPostChange(firestore, before, after),
+    updateSharingMarks(firestore, before, after),
+  ];
 
   if (after?.status === 'deleted') {
     if (before?.status !== 'deleted') tasks.push(deleteSubcollections(afterSnapshot.ref));
