@@ -15,8 +15,8 @@ import { useMarkPostAsSeen } from '@/hooks/posts/useNewPosts';
 import { CommentInput } from './CommentInput';
 import { CommentListHeader } from './CommentListHeader';
 import { CommentPlaceholder, CommentRow } from './CommentRow';
-import { ReactionBar } from './ReactionBar';
 import { ReactionSummary } from './ReactionSummary';
+import { WideReactionBar } from './WideReactionBar';
 import { PostBody } from '../posts/PostBody';
 import { List } from '../ui/List';
 
@@ -68,7 +68,7 @@ export function PostWithComments({
             <View style={styles.post}>
               <PostBody post={post} />
               <View style={styles.reactions}>
-                {isPublished && !isPrivatePost(post) && <ReactionBar post={post} size="large" />}
+                {isPublished && !isPrivatePost(post) && <WideReactionBar post={post} />}
                 <ReactionSummary post={post} />
               </View>
             </View>

@@ -36,5 +36,5 @@ export function ReplySuggestions({ post }: { post: Post }): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: SPACING.xs },
+  row: { paddingVertical: SPACING.xs },
 });

@@ -8,6 +8,7 @@ import { createInviteLink } from '@streamside/domain/groups/inviteCode';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { copyText } from '@/hooks/core/menuActions';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { useInviteCode } from '@/hooks/groups/useInviteCode';
 
 import { InviteCodeText } from './InviteCodeText';
@@ -21,6 +22,7 @@ import { Skeleton } from '../ui/Skeleton';
 /** For a leader of `group`. The member count is live, so it shows the room joining. */
 export function GroupInvitation({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const { pagesUrl } = useSession().dependencies.operatorConfig;
   const { data: inviteCode, error, retry, share } = useInviteCode(group);
   if (!inviteCode) {
@@ -33,15 +35,15 @@ export function GroupInvitation({ group }: { group: Group }): ReactNode {
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" isCentered>
+          <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
             {group.name}
           </AppText>
           <AppText color="textSecondary" isCentered>
             {t('invitations.scanHint')}
           </AppText>
         </View>
-        <Card style={styles.card}>
-          <View style={styles.qrCode}>
+        <Card style={!isCompact && styles.card}>
+          <View style={[styles.qrCode, isCompact && styles.compactQrCode]}>
             <QrCode text={inviteLink} label={t('invitations.qrCode')} />
           </View>
           <Caption isCentered>{t('groups.inviteCode')}</Caption>
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
   titles: { gap: SPACING.xs },
   card: { paddingVertical: SPACING.xxl },
   qrCode: { width: '100%', maxWidth: 280, alignSelf: 'center', marginBottom: SPACING.lg },
+  compactQrCode: { maxWidth: 184, marginBottom: SPACING.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import type { Group } from '@streamside/domain/groups/group';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useToday } from '@/hooks/core/useClock';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { useGroupJoinRequests } from '@/hooks/groups/useJoinRequests';
 import { useInactiveMembers, useSharingWeek } from '@/hooks/schedules/useSharing';
 import { formatGroupSummary } from '@/i18n/groupText';
@@ -42,6 +43,7 @@ export function GroupTabs({
   onDelete,
 }: GroupTabsProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const isLeader = group.leaderIds.includes(useSession().userId);
   // Both listeners outlast a change of tab, so that opening Members reads only profiles.
   useSharingWeek(group.id, getWeekStart(useToday()));
@@ -63,7 +65,7 @@ export function GroupTabs({
         <View style={styles.names}>
           <AppText
             role="heading"
-            variant={group.name.length > MAX_TITLE_SIZE_LENGTH ? 'heading' : 'title'}
+            variant={isCompact || group.name.length > MAX_TITLE_SIZE_LENGTH ? 'heading' : 'title'}
             numberOfLines={3}
           >
             {group.name}
@@ -72,7 +74,7 @@ export function GroupTabs({
             {formatGroupSummary(group)}
           </AppText>
         </View>
-        <GroupTile groupId={group.id} />
+        {!isCompact && <GroupTile groupId={group.id} />}
       </View>
       <OfflineBanner />
       <UnderlineTabs tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />

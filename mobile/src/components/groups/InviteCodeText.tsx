@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { formatInviteCode } from '@streamside/domain/groups/inviteCode';
 
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useFittedTextStyle } from '@/hooks/core/useTextScale';
 
 import { AppText } from '../ui/AppText';
 
 /** The label makes a screen reader spell the code. */
 export function InviteCodeText({ inviteCode }: { inviteCode: string }): ReactElement {
-  const fontSize = useFittedFontSize('title', 0.08);
+  const fittedStyle = useFittedTextStyle('title', 0.08);
   return (
     <AppText
       aria-label={[...inviteCode].join(' ')}
@@ -17,7 +17,7 @@ export function InviteCodeText({ inviteCode }: { inviteCode: string }): ReactEle
       numberOfLines={1}
       adjustsFontSizeToFit
       isCentered
-      style={[styles.code, { fontSize }]}
+      style={[styles.code, fittedStyle]}
     >
       {formatInviteCode(inviteCode)}
     </AppText>

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { addLocalDays, parseLocalDate } from '@streamside/domain/dates/localDate';
 import { DAYS_PER_WEEK, getWeekStart, listLocalDates } from '@streamside/domain/dates/week';
@@ -9,7 +9,7 @@ import { SHARING_WEEK_COUNT, type InactiveMember } from '@streamside/domain/sche
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useToday } from '@/hooks/core/useClock';
-import { useScaledWidth } from '@/hooks/core/useTextScale';
+import { useIsNarrowerThan } from '@/hooks/core/useTextScale';
 import { useSharingWeek } from '@/hooks/schedules/useSharing';
 import { formatDate } from '@/i18n/dateText';
 
@@ -38,7 +38,7 @@ export function MembersTab({ group, inactiveMembers }: MembersTabProps): ReactEl
   const [weeksAgo, setWeeksAgo] = useState(0);
   const weekStart = getWeekStart(addLocalDays(useToday(), -weeksAgo * DAYS_PER_WEEK));
   const { data: week, error, retry } = useSharingWeek(group.id, weekStart);
-  const isStacked = useWindowDimensions().width < useScaledWidth(INLINE_ROW_WIDTH);
+  const isStacked = useIsNarrowerThan(INLINE_ROW_WIDTH);
   const dates = listLocalDates(weekStart, DAYS_PER_WEEK);
   const markCount = userIds.flatMap((userId) => Object.keys(week?.postIds[userId] ?? {})).length;
   const formatDay = (dayOffset: number): string =>

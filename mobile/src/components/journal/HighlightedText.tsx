@@ -6,7 +6,6 @@ import { splitByMatches } from '@streamside/domain/search/excerpt';
 import { isPassageMatch } from '@streamside/domain/search/passageMatch';
 import type { SearchQuery } from '@streamside/domain/search/searchQuery';
 
-import { FONTS } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useLocale } from '@/hooks/core/useLocale';
 
@@ -43,7 +42,6 @@ export function HighlightedPassage(props: {
 
 const useStyles = createThemedStyles(({ tints }) => ({
   match: {
-    fontFamily: FONTS.semibold,
     color: tints.thanks.foreground,
     backgroundColor: tints.thanks.background,
   },

@@ -37,7 +37,7 @@ export function DraftRow({ draft, onPress }: { draft: Post; onPress(): void }): 
       <ListRow
         title={`${formatPostSubject(draft, locale)} · ${formatRelativeTime(draft.createdAt)}`}
         subtitle={
-          getPostTexts(draft).join(' · ') || t('photos.count', { count: draft.photos.length })
+          getPostTexts(draft).join(' ') || t('photos.count', { count: draft.photos.length })
         }
         leading={<TopicTile topic={getPostTopic(draft)} />}
         controls={

@@ -1,28 +1,24 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Post } from '@streamside/domain/posts/post';
 
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import type { PageSequence } from '@/hooks/core/usePageSequence';
-import { useScaledWidth } from '@/hooks/core/useTextScale';
 import { useMarkPostAsSeen } from '@/hooks/posts/useNewPosts';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { PostBody } from './PostBody';
 import { CommentInput } from '../comments/CommentInput';
 import { InlineComments } from '../comments/InlineComments';
-import { ReactionBar } from '../comments/ReactionBar';
 import { ReplySuggestions } from '../comments/ReplySuggestions';
+import { WideReactionBar } from '../comments/WideReactionBar';
 import { Button } from '../ui/Button';
 import { IconCaption } from '../ui/IconCaption';
 import { SwipePager } from '../ui/SwipePager';
 import { Touchable } from '../ui/Touchable';
-
-// In a narrower window, the reactions' names would take a second line from the post.
-const MIN_NAMED_REACTIONS_WIDTH = 340;
 
 interface NewPostPageProps {
   post: Post;
@@ -38,7 +34,6 @@ export function NewPostPage({ post, pages }: NewPostPageProps): ReactElement {
   // The comments are read only once the user opens them or adds one.
   const [openComments, setOpenComments] = useState<{ postId: string; hasAdded: boolean }>();
   const areCommentsOpen = openComments?.postId === post.id;
-  const isNarrow = useWindowDimensions().width < useScaledWidth(MIN_NAMED_REACTIONS_WIDTH);
   const name = useDisplayName(post.authorId);
   useMarkPostAsSeen(post);
 
@@ -88,7 +83,7 @@ export function NewPostPage({ post, pages }: NewPostPageProps): ReactElement {
         header={
           !isKeyboardVisible && (
             <View style={styles.reactions}>
-              <ReactionBar post={post} size={isNarrow ? 'small' : 'large'} />
+              <WideReactionBar post={post} />
             </View>
           )
         }

@@ -6,6 +6,7 @@ import type { Post } from '@streamside/domain/posts/post';
 
 import { SIZE } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { MAX_NEW_POST_COUNT } from '@/stores/posts/newPostStore';
 
 import { AvatarStack } from '../profiles/AvatarStack';
@@ -17,6 +18,7 @@ import { Touchable } from '../ui/Touchable';
 export function NewPostsLink({ posts }: { posts: Post[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const amount = posts.length < MAX_NEW_POST_COUNT ? posts.length : `${MAX_NEW_POST_COUNT}+`;
   const label = t('newSharing.count', { amount });
   return (
@@ -25,7 +27,7 @@ export function NewPostsLink({ posts }: { posts: Post[] }): ReactElement {
       onPress={() => navigation.navigate('NewSharing')}
       style={styles.link}
     >
-      <AvatarStack userIds={[...new Set(posts.map(({ authorId }) => authorId))]} />
+      {!isCompact && <AvatarStack userIds={[...new Set(posts.map(({ authorId }) => authorId))]} />}
       <AppText variant="secondary" weight="semibold" color="accent" style={styles.label}>
         {label}
       </AppText>

@@ -25,7 +25,11 @@ export function PostBody({ post }: { post: Post }): ReactElement {
   );
   return (
     <View style={styles.body}>
-      {isPrivate ? <EntryHeader post={post} /> : <PostHeader post={post} />}
+      {isPrivate ? (
+        <EntryHeader post={post} />
+      ) : (
+        <PostHeader post={post} hasBadge={post.kind === 'life'} />
+      )}
       {post.passageRef && (
         <PassagePanel passageRef={post.passageRef} passageLocale={post.passageLocale ?? 'en'} />
       )}

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { findPublishError } from '@streamside/domain/posts/postContent';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { SPACING } from '@/constants/layout';
-import { useScaledWidth } from '@/hooks/core/useTextScale';
+import { useIsNarrowerThan } from '@/hooks/core/useTextScale';
 import { useAudienceSummary } from '@/hooks/posts/useAudienceLabel';
 import { usePublish } from '@/hooks/posts/useComposer';
 import type { Composer } from '@/stores/posts/composerStore';
@@ -31,7 +31,7 @@ export function PostButton({ composer, isBusy }: PostButtonProps): ReactElement 
   const targetGroupIds = useStore(composer.state, ({ content }) => content.targetGroupIds);
   const isEditing = useStore(composer.state, ({ editedPost }) => editedPost !== null);
   const isAudienceNamed = useAudienceSummary(targetGroupIds).isComplete;
-  const isNarrow = useWindowDimensions().width < useScaledWidth(MIN_FULL_LABEL_WINDOW_WIDTH);
+  const isNarrow = useIsNarrowerThan(MIN_FULL_LABEL_WINDOW_WIDTH);
   const isPrivate = !isEditing && targetGroupIds.length > 0 && isPrivatePost({ targetGroupIds });
   const postLabel = t(isPrivate ? 'composer.postPrivately' : 'composer.post');
   const label = isEditing ? t('common.save') : postLabel;

@@ -23,8 +23,18 @@ import { Icon } from '../ui/Icon';
 import { NewDot } from '../ui/NewDot';
 import { addPressedStyle } from '../ui/Touchable';
 
+interface PostHeaderProps {
+  post: Post;
+  isNew?: boolean;
+  hasBadge?: boolean;
+}
+
 /** The author, the audience, the time or queued state, and the kind of post. */
-export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolean }): ReactElement {
+export function PostHeader({
+  post,
+  isNew = false,
+  hasBadge = true,
+}: PostHeaderProps): ReactElement {
   const t = useRowTranslation();
   const theme = useTheme();
   const navigation = useAppNavigation();
@@ -88,11 +98,13 @@ export function PostHeader({ post, isNew = false }: { post: Post; isNew?: boolea
           )}
         </View>
       </Pressable>
-      <Badge
-        label={t(`posts.badges.${topic}`)}
-        icon={TOPIC_ICONS[topic]}
-        tint={theme.tints[topic]}
-      />
+      {hasBadge && (
+        <Badge
+          label={t(`posts.badges.${topic}`)}
+          icon={TOPIC_ICONS[topic]}
+          tint={theme.tints[topic]}
+        />
+      )}
       {hasSeveralGroups && (
         <View style={styles.audience}>
           <Audience targetGroupIds={post.targetGroupIds} />

@@ -6,6 +6,7 @@ import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { useCurrentRequests } from '@/hooks/prayers/useRequests';
 
 import { AppText } from '../ui/AppText';
@@ -18,6 +19,7 @@ export function PrayerPrompt(): ReactElement | null {
   const styles = useStyles();
   const color = useTheme().tints.prayer.foreground;
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const count = useCurrentRequests().remainingRequests.length;
   if (count === 0) return null;
 
@@ -28,9 +30,11 @@ export function PrayerPrompt(): ReactElement | null {
       <AppText variant="secondary" weight="semibold" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="secondary" weight="semibold" style={{ color }}>
-        {t('prayers.pray')}
-      </AppText>
+      {!isCompact && (
+        <AppText variant="secondary" weight="semibold" style={{ color }}>
+          {t('prayers.pray')}
+        </AppText>
+      )}
       <Icon name="chevron-forward" size={14} tintColor={color} />
     </Touchable>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useFittedTextStyle } from '@/hooks/core/useTextScale';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -22,7 +22,7 @@ export function FillShortcuts({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const fontSize = useFittedFontSize('secondary', 0.046);
+  const fittedStyle = useFittedTextStyle('secondary', 0.046);
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ screenName, icon, labelKey }) => (
@@ -32,7 +32,7 @@ export function FillShortcuts({ groupId }: { groupId: string }): ReactElement {
           style={styles.shortcut}
         >
           <Icon name={icon} color="accent" />
-          <AppText variant="secondary" weight="semibold" isCentered style={{ fontSize }}>
+          <AppText variant="secondary" weight="semibold" isCentered style={fittedStyle}>
             {t(labelKey)}
           </AppText>
         </Touchable>

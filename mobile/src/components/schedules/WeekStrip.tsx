@@ -12,7 +12,7 @@ import { useSession } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useToday } from '@/hooks/core/useClock';
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useFittedTextStyle } from '@/hooks/core/useTextScale';
 import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
 import { useReadings } from '@/hooks/schedules/useReadings';
 import { useSharingWeek } from '@/hooks/schedules/useSharing';
@@ -44,8 +44,8 @@ function DayButton({ date, sharerCount, isSelected, onPress }: DayButtonProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const daySize = useFittedFontSize('label', 0.056);
-  const captionStyle = { fontSize: useFittedFontSize('caption', 0.042) };
+  const dayStyle = useFittedTextStyle('label', 0.056);
+  const captionStyle = useFittedTextStyle('caption', 0.042);
   const restingColor = date === today ? 'accent' : date < today ? 'text' : 'textSecondary';
   const color = isSelected ? 'onAccent' : restingColor;
   return (
@@ -61,12 +61,7 @@ function DayButton({ date, sharerCount, isSelected, onPress }: DayButtonProps): 
       <Caption color={color} maxFontSizeMultiplier={1.2} style={captionStyle}>
         {formatWeekdayInitial(date)}
       </Caption>
-      <AppText
-        variant="label"
-        color={color}
-        maxFontSizeMultiplier={1.2}
-        style={{ fontSize: daySize }}
-      >
+      <AppText variant="label" color={color} maxFontSizeMultiplier={1.2} style={dayStyle}>
         {parseLocalDate(date).getDate()}
       </AppText>
       <View style={[styles.count, sharerCount === 0 && styles.hidden]}>

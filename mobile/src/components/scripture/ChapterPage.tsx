@@ -20,6 +20,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { InlineError, PendingState } from '../ui/LoadStates';
 import { Notice } from '../ui/Notice';
 
+const SKELETON_LINE_COUNT = 12;
+
 interface ChapterPageProps {
   reader: Reader;
   entries: PassageEntry[];
@@ -62,7 +64,7 @@ export function ChapterPage({ reader, entries }: ChapterPageProps): ReactElement
     if (!error)
       return (
         <View style={styles.skeleton}>
-          <TextSkeleton />
+          <TextSkeleton lineCount={SKELETON_LINE_COUNT} />
         </View>
       );
     if (isOnline) return <PendingState error={error} onRetry={retry} />;

@@ -6,6 +6,7 @@ import { parseLocalDate } from '@streamside/domain/dates/localDate';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { useGroup } from '@/hooks/groups/useMyGroups';
 import { useScheduleMenu } from '@/hooks/schedules/useScheduleMenu';
 import type { TodayPassage } from '@/hooks/scripture/useTodayPassage';
@@ -30,7 +31,10 @@ interface DailyBannerProps {
 
 const SOURCE_HIT_SLOP = { top: SPACING.xxl, bottom: 2, left: SPACING.lg, right: SPACING.lg };
 
-/** The card's picture. Its heading is in the sky where it fits, and otherwise under the picture. */
+/**
+ * The card's picture. Its heading is in the sky where it fits, and otherwise under the picture.
+ * The compact layout has the heading alone.
+ */
 export function DailyBanner({
   todayPassage: { today, readings },
   title,
@@ -39,8 +43,10 @@ export function DailyBanner({
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const [headingWidth, setHeadingWidth] = useState(0);
   const skyWidth = windowWidth - 2 * SCREEN_GUTTER - SPACING.lg - SCENE_WIDTHS[colorScheme];
+  const pictureStyle = headingWidth > skyWidth ? styles.stacked : styles.overlaid;
   const date = formatDate(parseLocalDate(today), 'monthDay');
   const group = useGroup(readings[0]?.groupId);
   const source = group ? formatScheduleName(group) : t('scripture.today.title');
@@ -48,10 +54,12 @@ export function DailyBanner({
   const heading = <AppText variant="heading">{title}</AppText>;
 
   return (
-    <View style={[styles.banner, headingWidth > skyWidth && styles.stacked]}>
-      <View style={styles.picture}>
-        <Illustration crop="banner" />
-      </View>
+    <View style={[styles.banner, !isCompact && pictureStyle]}>
+      {!isCompact && (
+        <View style={styles.picture}>
+          <Illustration crop="banner" />
+        </View>
+      )}
       <View
         onLayout={({ nativeEvent }) => setHeadingWidth(nativeEvent.layout.width)}
         style={styles.heading}
@@ -80,7 +88,8 @@ export function DailyBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: PICTURE_HEIGHT, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  overlaid: { minHeight: PICTURE_HEIGHT },
   stacked: { paddingTop: PICTURE_HEIGHT + SPACING.md },
   picture: { position: 'absolute', top: 0, left: 0, right: 0, height: PICTURE_HEIGHT },
   heading: { alignSelf: 'flex-start', maxWidth: '100%', gap: 2 },

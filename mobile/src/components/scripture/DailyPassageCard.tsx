@@ -6,6 +6,7 @@ import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { useLocale } from '@/hooks/core/useLocale';
+import { useIsCompactLayout, useScaledWidth } from '@/hooks/core/useTextScale';
 import { usePassageActions } from '@/hooks/schedules/usePassageActions';
 import { useScheduleMenu } from '@/hooks/schedules/useScheduleMenu';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
@@ -22,6 +23,9 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
+
+/** With less room than this beside it, the Meditate button moves to a row of its own. */
+const MIN_SHARING_WIDTH = 96;
 
 interface VersePreviewProps {
   passageRef: string;
@@ -45,8 +49,11 @@ function VersePreview({ passageRef, keyVerseText, onPress }: VersePreviewProps):
 function PassageSummary({ todayPassage }: { todayPassage: TodayPassage }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactLayout();
   const { passage, readings, error, retry } = todayPassage;
   const { openReader } = usePassageActions(passage?.passageRefs ?? []);
+
+  const textStyle = [styles.text, isCompact && styles.compactText];
 
   if (!passage) {
     const pendingTitle = isOnline && !error ? '' : t('scripture.today.notLoaded');
@@ -56,7 +63,7 @@ function PassageSummary({ todayPassage }: { todayPassage: TodayPassage }): React
           todayPassage={todayPassage}
           title={passage === null ? t('scripture.today.none') : pendingTitle}
         />
-        <View style={styles.text}>
+        <View style={textStyle}>
           <PendingText
             isMissing={passage === null}
             missingMessage={t('scripture.today.chooseOwn')}
@@ -77,10 +84,10 @@ function PassageSummary({ todayPassage }: { todayPassage: TodayPassage }): React
         title={formatPassageRefs(passage.passageRefs)}
         onPressTitle={openReader}
       />
-      <View style={styles.text}>
+      <View style={textStyle}>
         {title ? (
           <Touchable onPress={openReader}>
-            <AppText variant="scripture" numberOfLines={2}>
+            <AppText variant="scripture" numberOfLines={isCompact ? 1 : 2}>
               {title}
             </AppText>
           </Touchable>
@@ -91,7 +98,7 @@ function PassageSummary({ todayPassage }: { todayPassage: TodayPassage }): React
             onPress={openReader}
           />
         )}
-        {question ? (
+        {question && !isCompact ? (
           <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
             {question}
           </AppText>
@@ -151,6 +158,7 @@ export function DailyPassageCard({ targetGroupId }: { targetGroupId?: string }):
   const passageRefs = todayPassage.passage?.passageRefs ?? [];
   const sharing = useTodaySharing(todayPassage.today, passageRefs);
   const { openComposer } = usePassageActions(passageRefs, targetGroupId);
+  const minSharingWidth = useScaledWidth(MIN_SHARING_WIDTH);
 
   if (sharing.hasWritten) {
     return (
@@ -163,7 +171,9 @@ export function DailyPassageCard({ targetGroupId }: { targetGroupId?: string }):
     <Card style={styles.card}>
       <PassageSummary todayPassage={todayPassage} />
       <View style={styles.footer}>
-        <SharedToday sharing={sharing} />
+        <View style={[styles.sharing, { flexBasis: minSharingWidth }]}>
+          <SharedToday sharing={sharing} />
+        </View>
         <Button
           label={t('scripture.today.meditate')}
           variant="accent"
@@ -184,15 +194,16 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  compactText: { paddingTop: 0 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  sharing: { flexGrow: 1, flexDirection: 'row' },
   written: { flexDirection: 'row', alignItems: 'center' },
   writtenRow: {
     flex: 1,

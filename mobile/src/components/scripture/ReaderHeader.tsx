@@ -6,7 +6,7 @@ import { useDisplayMenus } from '@/hooks/accounts/useDisplayMenus';
 import { useSession } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useFittedTextStyle } from '@/hooks/core/useTextScale';
 import type { Reader } from '@/hooks/scripture/useReader';
 import { formatChapterReference } from '@/i18n/referenceText';
 import { showMenu } from '@/stores/overlayStore';
@@ -32,7 +32,7 @@ export function ReaderHeader({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { showTextSizeMenu } = useDisplayMenus(useSession().settings.updateFields);
-  const fontSize = useFittedFontSize('label', 0.05);
+  const fittedStyle = useFittedTextStyle('label', 0.05);
   const reference = formatChapterReference(reader.position);
 
   function showReaderMenu(): void {
@@ -67,7 +67,7 @@ export function ReaderHeader({
             numberOfLines={1}
             adjustsFontSizeToFit
             minimumFontScale={0.7}
-            style={[styles.reference, { fontSize }]}
+            style={[styles.reference, fittedStyle]}
           >
             {reference}
           </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { useSharedGroups } from '@/hooks/groups/useMyGroups';
 import { useNewPosts } from '@/hooks/posts/useNewPosts';
 import type { TodaySharing } from '@/hooks/scripture/useTodaySharing';
@@ -26,11 +27,12 @@ function useSharingLabel({ hasWritten, sharerIds, isPartial }: TodaySharing): st
 /** The link to new posts; without any, who shared a meditation today or an invitation. */
 export function SharedToday({ sharing }: { sharing: TodaySharing }): ReactElement {
   const label = useSharingLabel(sharing);
+  const isCompact = useIsCompactLayout();
   const newPosts = useNewPosts().posts;
   if (newPosts.length > 0) return <NewPostsLink posts={newPosts} />;
   return (
     <View style={styles.row}>
-      {sharing.sharerIds.length > 0 && <AvatarStack userIds={sharing.sharerIds} />}
+      {sharing.sharerIds.length > 0 && !isCompact && <AvatarStack userIds={sharing.sharerIds} />}
       <Caption style={styles.label}>{label}</Caption>
     </View>
   );

@@ -27,6 +27,6 @@ export function CountCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
   count: { flexGrow: 1, alignItems: 'center' },
 });

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Emblem } from './Emblem';
 import { IconTile } from './IconTile';
+
+const SMALL_PICTURE_SIZE = 64;
 
 interface EmptyStateProps {
   title: string;
@@ -19,9 +22,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon, actions = [] }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.container}>
-      {icon ? <IconTile icon={icon} size={64} /> : <Emblem />}
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {icon ? (
+        <IconTile icon={icon} size={SMALL_PICTURE_SIZE} />
+      ) : (
+        <Emblem size={isCompact ? SMALL_PICTURE_SIZE : undefined} />
+      )}
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -51,7 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: SPACING.xxxl,
   },
-
+  compact: { paddingVertical: SPACING.lg },
   title: { marginTop: SPACING.sm },
   message: { maxWidth: 320 },
   actions: {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { ListStateContext } from '@/hooks/core/listState';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 
 import { AppText } from './AppText';
 import type { ButtonProps } from './Button';
@@ -11,8 +12,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /**
- * Drops its label once the screen's list is scrolled. Under an empty list it takes a row of its own,
- * so that it covers no action of the empty state.
+ * Drops its label once the screen's list is scrolled, and in the compact layout. Under an empty list
+ * it keeps the label and takes a row of its own, so that it covers no action of the empty state.
  */
 export function FloatingButton({
   label,
@@ -21,7 +22,9 @@ export function FloatingButton({
   const styles = useStyles();
   const listState = use(ListStateContext);
   const isEmpty = useStore(listState, (state) => state.isEmpty);
-  const hasLabel = useStore(listState, (state) => state.isEmpty || !state.isScrolled);
+  const isScrolled = useStore(listState, (state) => state.isScrolled);
+  const isCompact = useIsCompactLayout();
+  const hasLabel = isEmpty || !(isScrolled || isCompact);
   return (
     <Touchable
       aria-label={label}

@@ -5,9 +5,13 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
 import { useIosAnnouncement } from '@/hooks/core/useIosAnnouncement';
+import { useScaledWidth } from '@/hooks/core/useTextScale';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+/** With less room than this for the texts, the action moves under them. */
+const MIN_TEXT_WIDTH = 90;
 
 interface NoticeProps {
   icon: IconName;
@@ -34,6 +38,7 @@ export function Notice({
     warning: tints.thanks,
     danger: { foreground: colors.danger, background: colors.dangerSurface },
   }[tone];
+  const minTextWidth = useScaledWidth(MIN_TEXT_WIDTH);
   useIosAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
@@ -43,7 +48,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor }, style]}
     >
       <Icon name={icon} size={18} tintColor={color} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: minTextWidth }]}>
         {title && (
           <AppText variant="caption" weight="bold" style={{ color }}>
             {title}
@@ -61,12 +66,14 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.tile,
   },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  texts: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   message: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useFittedTextStyle } from '@/hooks/core/useTextScale';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -26,7 +26,7 @@ export function StackHeader({
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const fontSize = useFittedFontSize('subheading', 0.054);
+  const fittedStyle = useFittedTextStyle('subheading', 0.054);
   const [trailingWidth, setTrailingWidth] = useState(0);
   return (
     <View style={styles.header}>
@@ -46,7 +46,7 @@ export function StackHeader({
             numberOfLines={1}
             adjustsFontSizeToFit
             minimumFontScale={0.6}
-            style={{ fontSize }}
+            style={fittedStyle}
           >
             {title}
           </AppText>

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { useAppLockState } from '@/hooks/accounts/useAppLock';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
+import { useScaledWidth } from '@/hooks/core/useTextScale';
 import { overlayStore } from '@/stores/overlayStore';
 
 import { AppText } from './AppText';
@@ -15,12 +16,16 @@ import { Button } from './Button';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
+/** With less room than this for the message, the action moves under it. */
+const MIN_MESSAGE_WIDTH = 100;
+
 const hideToast = (): void => overlayStore.setState({ toast: null });
 
 /** Under the header, where neither the keyboard nor the floating button covers it. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const minMessageWidth = useScaledWidth(MIN_MESSAGE_WIDTH);
   const toast = useStore(overlayStore, (state) => state.toast);
   const isLocked = useAppLockState((state) => state.isLocked);
 
@@ -46,14 +51,14 @@ export function ToastHost(): ReactElement {
         <Animated.View
           entering={FadeIn}
           exiting={FadeOut}
-          style={[styles.toast, !toast.action && styles.inert]}
+          style={[styles.toast, toast.action ? styles.actionToast : styles.inert]}
         >
           <AppText
             variant="secondary"
             weight="semibold"
             color="onInverse"
-            isCentered
-            style={styles.message}
+            isCentered={!toast.action}
+            style={[styles.message, toast.action && { flexBasis: minMessageWidth }]}
           >
             {toast.message}
           </AppText>
@@ -80,7 +85,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
+  actionToast: { alignSelf: 'stretch', justifyContent: 'flex-end', paddingRight: SPACING.md },
   inert: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',

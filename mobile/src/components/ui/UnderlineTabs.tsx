@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { IconName } from '@/constants/icons';
 import { SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useFittedTextStyle } from '@/hooks/core/useTextScale';
 import { playLightHaptic } from '@/platform/haptics';
 
 import { AppText } from './AppText';
@@ -33,7 +33,7 @@ export function UnderlineTabs<Key extends string>({
   onSelect,
 }: UnderlineTabsProps<Key>): ReactElement {
   const styles = useStyles();
-  const fontSize = useFittedFontSize('label', tabs.length > 3 ? 0.04 : 0.046);
+  const fittedStyle = useFittedTextStyle('label', tabs.length > 3 ? 0.04 : 0.044);
   const widthPercent = 100 / tabs.length;
   const leftPercent = widthPercent * tabs.findIndex((tab) => tab.key === selectedKey);
   const underlineStyle = useAnimatedStyle(() => ({
@@ -64,7 +64,7 @@ export function UnderlineTabs<Key extends string>({
                 numberOfLines={trailingIcon ? 1 : 2}
                 adjustsFontSizeToFit
                 isCentered
-                style={[styles.label, { fontSize }]}
+                style={[styles.label, fittedStyle]}
               >
                 {label}
               </AppText>

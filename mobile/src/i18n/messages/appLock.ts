@@ -61,7 +61,7 @@ export const appLock = defineMessages(
     mismatch: '암호가 서로 달라요. 다시 입력해 주세요.',
     saved: '암호를 저장했어요',
     enterPasscode: '암호를 입력해 주세요',
-    locked: '시냇가가 잠겨 있어요',
+    locked: '앱이 잠겨 있어요',
     checkMessage: '잠금 설정을 바꾸려면 암호가 필요해요.',
     wrongPasscode: '암호가 맞지 않아요.',
     wait: '여러 번 틀렸어요. {{time}} 뒤에 다시 해 주세요.',

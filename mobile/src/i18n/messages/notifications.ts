@@ -74,7 +74,7 @@ export const notifications = defineMessages(
       groupDeleted: '리더가 {{group}} 그룹을 삭제했어요. 내 글은 그대로 남아 있어요.',
       postRemoved: '내 글이 {{group}}에서 내려갔어요. 내 기록에는 그대로 남아 있어요.',
       commentRemoved: '이 글에 남긴 내 댓글이 삭제되었어요',
-      messageRemoved: '리더가 {{group}} 대화방에서 내 메시지를 삭제했어요',
+      messageRemoved: '리더가 {{group}} 채팅방에서 내 메시지를 삭제했어요',
       contentReported: '{{group}}에 신고가 들어왔어요. 확인해 주세요.',
       groupNotice: '{{group}}에 새 공지가 올라왔어요',
     },

@@ -13,7 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { useDisplayMenus, useUpdateDeviceDisplay } from '@/hooks/accounts/useDisplayMenus';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useFittedFontSize } from '@/hooks/core/useTextScale';
+import { useFittedTextStyle } from '@/hooks/core/useTextScale';
 import type { ScreenProps } from '@/types/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
@@ -24,9 +24,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const language = t(`settings.languages.${display.locale}`);
   const { top, bottom } = useSafeAreaInsets();
   // Both lines are part of the picture, and must stay within its sky.
-  const nameSize = useFittedFontSize('display', 0.135);
-  const nameStyle = { fontSize: nameSize, lineHeight: Math.round((nameSize * 4) / 3) };
-  const taglineStyle = { fontSize: useFittedFontSize('body', 0.052) };
+  const nameStyle = useFittedTextStyle('display', 0.135);
+  const taglineStyle = useFittedTextStyle('body', 0.052);
 
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
