@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { test, type AppDriver } from './support/appFixture';
 import { MEDITATION_TEXTS } from '../../dev/seed/meditationTexts';
 import { SEED_GROUPS } from '../../dev/seed/members';
@@ -15,6 +17,7 @@ test('feed @main', async ({ app }) => {
   await app.open();
   await app.waitForText(newestRhema);
   await app.capture('feed');
+  await expect(app.page.getByText(newestRhema).first()).toBeInViewport({ ratio: 0.5 });
 
   await openGroupPicker(app);
   await app.capture('feed-group-picker');
