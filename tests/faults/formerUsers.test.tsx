@@ -1,4 +1,4 @@
-import { cleanUpFormerUsers } from '@/stores/accounts/formerUsers';
+import { cleanUpFormerUsers } from '@/services/accounts/formerUsers';
 
 import { writeDocuments } from '../support/database';
 import { createTestUser } from '../support/fixtures';
@@ -29,7 +29,10 @@ it('keeps the unsent writing of an account that still exists', async () => {
   const device = await signOutOfflineWithUnsentText();
   device.goOnline();
 
-  await cleanUpFormerUsers(device.getDependencies(), device.getAppStore().device);
+  await cleanUpFormerUsers(
+    device.getDependencies(),
+    () => device.getAppStore().device.getState().userId,
+  );
 
   expect(await device.listOwnerIds()).toContain(device.userId);
 });

@@ -8,7 +8,7 @@ import {
   removeMemberContract,
 } from '@streamside/domain/groups/groupCallables';
 
-import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
+import { requestAccountDeletion } from '@/services/accounts/account';
 import { createComment } from '@/services/comments/commentDocuments';
 import { isPermissionDenied } from '@/services/firebase/errors';
 import { invokeCallable } from '@/services/firebase/requests';

@@ -6,6 +6,9 @@ import { STORAGE_MIGRATIONS } from './storageMigrations';
  */
 export type StorageClass = 'cache' | 'data';
 
+/** The `ownerId` of the records that belong to no user. */
+export const DEVICE_OWNER_ID = 'device';
+
 export interface StorageKey {
   storageClass: string;
   version: number;

@@ -7,10 +7,10 @@ import { i18n } from '@/i18n/i18n';
 import { subscribeToResume, trackAppActivity } from '@/platform/appActivity';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { signOutUser, subscribeToUserId } from '@/services/accounts/authState';
+import { cleanUpFormerUsers, eraseUserData } from '@/services/accounts/formerUsers';
 import { clearNotifications } from '@/services/notifications/notifierQueue';
 
 import { getAppLockKey } from './accounts/appLockStore';
-import { cleanUpFormerUsers, eraseUserData } from './accounts/formerUsers';
 import { createSignedOutState, loadDeviceStore, type DeviceStore } from './deviceStore';
 import { clearOverlays, showToast } from './overlayStore';
 import { createReleaseStore, type ReleaseStore } from './releaseStore';
@@ -32,10 +32,11 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
   const device = await loadDeviceStore(dependencies);
   const release = createReleaseStore(dependencies, device);
   const sessionStore = createStore<Session | null>(() => null);
+  const getCurrentUserId = (): string | null => device.getState().userId;
   const stopTrackingActivity = trackAppActivity(dependencies);
   const unsubscribeFromResume = subscribeToResume(() => {
     void release.checkSupport();
-    void cleanUpFormerUsers(dependencies, device);
+    void cleanUpFormerUsers(dependencies, getCurrentUserId);
   });
 
   let lastTransition: Promise<void> = Promise.resolve();
@@ -85,10 +86,10 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
   const showStorageNotice = (): void => showToast(i18n.t('errors.storageFull'));
   if (storage.isFull.getState()) showStorageNotice();
   const unsubscribeFromStorage = storage.isFull.subscribe(showStorageNotice);
-  await scheduleSwitch(device.getState().userId);
+  await scheduleSwitch(getCurrentUserId());
   const unsubscribeFromAuth = subscribeToUserId(firebaseClient, async (userId) => {
     await scheduleSwitch(userId);
-    await cleanUpFormerUsers(dependencies, device);
+    await cleanUpFormerUsers(dependencies, getCurrentUserId);
   });
   void release.checkSupport();
 
@@ -99,7 +100,7 @@ export async function createAppStore(dependencies: AppDependencies): Promise<App
     session: sessionStore,
 
     async signOut(options) {
-      const { userId } = device.getState();
+      const userId = getCurrentUserId();
       await scheduleSwitch(null);
       await signOutUser(firebaseClient);
       // Only now, so that closing the app during a sign-out cannot leave it signed in and unlocked.

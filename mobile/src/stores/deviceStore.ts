@@ -11,9 +11,7 @@ import type { AppDependencies } from '@/platform/appDependencies';
 import { getDeviceLocale } from '@/platform/deviceLocale';
 import { parseRecord } from '@/platform/keyValueStorage';
 import { createRandomId } from '@/platform/randomId';
-
-/** Stands in a storage key where a user's id otherwise does. */
-export const DEVICE_OWNER_ID = 'device';
+import { DEVICE_OWNER_ID } from '@/platform/storageKeys';
 
 const deviceStateSchema = z.object({
   deviceId: z.string(),

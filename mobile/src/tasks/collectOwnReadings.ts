@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import type { ReadingDay } from '@streamside/domain/schedules/reading';
 
-import { getReadingMonthQuery } from '@/stores/schedules/readingMonthQuery';
+import { getReadingMonthQuery } from '@/services/schedules/readingMonthQuery';
 import type { Session } from '@/stores/session';
 
 /** The schedule of the user's personal space, by date. Null when a month cannot be read. */

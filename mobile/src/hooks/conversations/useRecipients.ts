@@ -5,8 +5,8 @@ import type { Group } from '@streamside/domain/groups/group';
 import { memberNamesSchema, type MemberNames } from '@streamside/domain/groups/memberNames';
 import { normalizeSearchText } from '@streamside/domain/search/normalizeSearchText';
 
+import { getGroupQueryKey } from '@/services/groups/groupDocuments';
 import { listenToMemberNames } from '@/services/groups/memberNames';
-import { getGroupQueryKey } from '@/stores/groups/groupStore';
 
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Group } from '@streamside/domain/groups/group';
 
-import { fetchMyGroup } from '@/services/groups/groupDocuments';
-import { getGroupQueryKey, setConfirmedGroup } from '@/stores/groups/groupStore';
+import { fetchMyGroup, getGroupQueryKey } from '@/services/groups/groupDocuments';
+import { setConfirmedGroup } from '@/stores/groups/groupStore';
 
 import { useGroup } from './useMyGroups';
 import { useSession } from '../core/appContexts';

@@ -6,8 +6,7 @@ import { regenerateInviteCodeContract } from '@streamside/domain/groups/groupCal
 
 import { createInvitationText } from '@/i18n/invitationText';
 import { invokeCallable } from '@/services/firebase/requests';
-import { listenToInviteCode } from '@/services/groups/groupDocuments';
-import { getGroupQueryKey } from '@/stores/groups/groupStore';
+import { getGroupQueryKey, listenToInviteCode } from '@/services/groups/groupDocuments';
 import { showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';

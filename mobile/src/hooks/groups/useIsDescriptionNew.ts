@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { Group } from '@streamside/domain/groups/group';
 
-import { getGroupQueryKey } from '@/stores/groups/groupStore';
+import { getGroupQueryKey } from '@/services/groups/groupDocuments';
 
 import { useSession } from '../core/appContexts';
 

@@ -14,8 +14,8 @@ import {
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { invokeCallable } from '@/services/firebase/requests';
 import { getDirectoryEntryQuery } from '@/services/groups/groupDirectory';
+import { getGroupQueryKey } from '@/services/groups/groupDocuments';
 import { listenToRequests } from '@/services/groups/joinRequests';
-import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { showToast } from '@/stores/overlayStore';
 
 import { useSharedGroups } from './useMyGroups';

@@ -11,8 +11,8 @@ import {
 } from '@streamside/domain/moderation/report';
 
 import { invokeCallable } from '@/services/firebase/requests';
+import { getGroupQueryKey } from '@/services/groups/groupDocuments';
 import { fetchReportedContent, listenToGroupReports } from '@/services/moderation/groupReports';
-import { getGroupQueryKey } from '@/stores/groups/groupStore';
 import { showToast } from '@/stores/overlayStore';
 
 import { useRemovalActions } from './useRemovalActions';

@@ -15,7 +15,7 @@ import {
 import { mergeOwnPosts } from '@/services/posts/mergeOwnPosts';
 import { getFeedQueryKey } from '@/services/posts/postCache';
 import { createPagedCacheSchema } from '@/services/storage/queryPersister';
-import { refreshFirstPage } from '@/stores/posts/feedRefresh';
+import { refreshFirstPage } from '@/tasks/feedRefresh';
 
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Post } from '@streamside/domain/posts/post';
 import { findFormerGroupIds, isPrivatePost } from '@streamside/domain/posts/postTargets';
 
+import { formatPostText } from '@/i18n/postText';
 import { requestConfirmation, showMenu, type MenuAction } from '@/stores/overlayStore';
-import { createShareAction, formatPostText } from '@/stores/posts/postSharing';
+import { createShareAction } from '@/stores/posts/postSharing';
 
 import { getComposerRoute } from './composerRoute';
 import { confirmMakePrivate } from './postConfirmations';

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { COLLECTIONS } from '@streamside/domain/collections';
 import { LIMITS } from '@streamside/domain/limits';
 import type { ProfileInput } from '@streamside/domain/profiles/profile';
 
-import { getProfileQuery, updateProfile } from '@/services/profiles/profileDocument';
+import { updateUserDocument } from '@/services/accounts/userDocuments';
+import { getProfileQuery } from '@/services/profiles/profileDocument';
 import { showToast } from '@/stores/overlayStore';
 
 import { useProfile } from './useProfile';
@@ -43,7 +45,7 @@ export function useEditProfile(): { form: ProfileForm; submit: Action<[]> } {
           ([name, value]) => value !== initialValues[name as keyof ProfileInput],
         ),
       );
-      await updateProfile(session, changes);
+      await updateUserDocument(session, COLLECTIONS.users, changes);
       session.queryClient.setQueryData(
         getProfileQuery(session, session.userId).queryKey,
         (profile) => profile && { ...profile, ...changes },

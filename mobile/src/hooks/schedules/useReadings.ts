@@ -7,7 +7,7 @@ import type { Group } from '@streamside/domain/groups/group';
 import type { ReadingDay, ReadingMonth } from '@streamside/domain/schedules/reading';
 import { convertPassageRef } from '@streamside/domain/schedules/readingPassages';
 
-import { getReadingMonthQuery } from '@/stores/schedules/readingMonthQuery';
+import { getReadingMonthQuery } from '@/services/schedules/readingMonthQuery';
 
 import { useSession } from '../core/appContexts';
 import type { LoadState } from '../core/useLiveQuery';

@@ -11,8 +11,8 @@ import {
   type SharingWeek,
 } from '@streamside/domain/schedules/sharingMarks';
 
+import { getGroupQueryKey } from '@/services/groups/groupDocuments';
 import { listenToSharingSummary, listenToSharingWeek } from '@/services/schedules/sharingDocuments';
-import { getGroupQueryKey } from '@/stores/groups/groupStore';
 
 import { useSession } from '../core/appContexts';
 import { useToday } from '../core/useClock';

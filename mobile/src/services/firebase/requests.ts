@@ -65,6 +65,16 @@ export async function fetchDocument<Data>(
   return parseSnapshot(await runWithTimeout(getDocFromServer(ref), requestTimeoutMs), schema);
 }
 
+/** Like `fetchDocument`, but also null when the rules deny the read. */
+export function fetchReadableDocument<Data>(
+  ref: DocumentReference,
+  schema: z.ZodType<Data>,
+): Promise<Data | null> {
+  return fetchDocument(ref, schema).catch((error: unknown) =>
+    isPermissionDenied(error) ? null : Promise.reject(error),
+  );
+}
+
 async function fetchSnapshots(source: Query): Promise<DocumentSnapshot[]> {
   const { requestTimeoutMs } = getRequestOptions(source.firestore);
   return (await runWithTimeout(getDocsFromServer(source), requestTimeoutMs)).docs;
@@ -107,7 +117,7 @@ export async function commitTransaction<Result>(
     return result;
   };
   const runUpdate = () => runTransaction(firestore, updateUnlessAbandoned, { maxAttempts: 2 });
-  // An earlier attempt that lands between the read and the commit makes the rules deny this one.
+  // An earlier attempt that commits between the read and the commit makes the rules deny this one.
   // Only a second denial means that the write is refused.
   const request = runUpdate().catch((error: unknown) =>
     isPermissionDenied(error) ? runUpdate() : Promise.reject(error),

@@ -3,15 +3,19 @@ import { collection, doc, query, where, type Query } from 'firebase/firestore';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { groupInviteSchema, groupSchema, type Group } from '@streamside/domain/groups/group';
 
-import { isPermissionDenied } from '../firebase/errors';
 import {
   listenToDocument,
   listenToQuery,
   type Observer,
   type Unsubscribe,
 } from '../firebase/listeners';
-import { fetchDocument, fetchDocuments } from '../firebase/requests';
+import { fetchDocuments, fetchReadableDocument } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+
+/** The prefix of every cached query that only a member of the group may see. */
+export function getGroupQueryKey(groupId: string): string[] {
+  return ['group', groupId];
+}
 
 /** `memberIds` changes in the same transaction as the access list that the rules read. */
 function createMyGroupsQuery({ firestore, userId }: ServiceContext): Query {
@@ -31,16 +35,11 @@ export function fetchMyGroups(context: ServiceContext): Promise<Group[]> {
 }
 
 /** Null unless the user is a member. */
-export async function fetchMyGroup(
+export function fetchMyGroup(
   { firestore }: ServiceContext,
   groupId: string,
 ): Promise<Group | null> {
-  try {
-    return await fetchDocument(doc(firestore, COLLECTIONS.groups, groupId), groupSchema);
-  } catch (error) {
-    if (isPermissionDenied(error)) return null;
-    throw error;
-  }
+  return fetchReadableDocument(doc(firestore, COLLECTIONS.groups, groupId), groupSchema);
 }
 
 /** A listener, since another leader can replace the code at any time. */

@@ -8,16 +8,14 @@ import {
   type Report,
   type ReportedContent,
 } from '@streamside/domain/moderation/report';
-import { postRecordSchema } from '@streamside/domain/posts/post';
 import { getPostTexts } from '@streamside/domain/posts/postContent';
 
 import { getCommentRef } from '../comments/commentDocuments';
 import { getMessagesRef } from '../conversations/messages';
-import { isPermissionDenied } from '../firebase/errors';
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
-import { fetchDocument } from '../firebase/requests';
+import { fetchReadableDocument } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
-import { getPostRef } from '../posts/postDocuments';
+import { fetchReadablePost } from '../posts/postDocuments';
 
 /** Older reports move into the list as newer ones are resolved. */
 const MAX_LISTED_REPORTS = 100;
@@ -38,19 +36,20 @@ export function listenToGroupReports(
   return listenToQuery(reports, reportSchema, observer);
 }
 
-async function fetchContent(
+/** Reads with the leader's own access. Null once the content is deleted or has left the group. */
+export async function fetchReportedContent(
   context: ServiceContext,
   { target, groupId }: Report,
 ): Promise<ReportedContent | null> {
   if (target.type === 'message') {
     const messageRef = doc(getMessagesRef(context, target.conversationId), target.messageId);
-    const message = await fetchDocument(messageRef, messageSchema);
+    const message = await fetchReadableDocument(messageRef, messageSchema);
     if (message?.erasedAt !== null) return null;
     return { text: message.body, photoCount: message.photo ? 1 : 0 };
   }
 
-  const post = await fetchDocument(getPostRef(context, target.postId), postRecordSchema);
-  if (post?.status !== 'published' || !post.targetGroupIds.includes(groupId)) return null;
+  const post = await fetchReadablePost(context, target.postId);
+  if (!post?.targetGroupIds.includes(groupId)) return null;
   if (target.type === 'post') {
     return {
       text: [...getPostTexts(post), post.answerNote].filter(Boolean).join('\n'),
@@ -59,19 +58,6 @@ async function fetchContent(
   }
 
   const commentRef = getCommentRef(context, { postId: target.postId, id: target.commentId });
-  const comment = await fetchDocument(commentRef, commentSchema);
+  const comment = await fetchReadableDocument(commentRef, commentSchema);
   return comment?.deletedAt === null ? { text: comment.body, photoCount: 0 } : null;
-}
-
-/** Reads with the leader's own access. Null once the content is deleted or has left the group. */
-export async function fetchReportedContent(
-  context: ServiceContext,
-  report: Report,
-): Promise<ReportedContent | null> {
-  try {
-    return await fetchContent(context, report);
-  } catch (error) {
-    if (isPermissionDenied(error)) return null;
-    throw error;
-  }
 }

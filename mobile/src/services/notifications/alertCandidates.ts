@@ -51,7 +51,7 @@ export function createActivityCandidates(
   }));
 }
 
-/** One for the last message of each conversation. Its text stays off the lock screen. */
+/** One for the last message of each conversation. It omits the body, since a lock screen shows it. */
 export function createMessageCandidates(
   context: CandidateContext,
   conversations: Conversation[],

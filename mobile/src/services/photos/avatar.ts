@@ -1,11 +1,10 @@
-import { doc } from 'firebase/firestore';
-
+import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Photo } from '@streamside/domain/photos/photo';
 import { getUserPath } from '@streamside/domain/photos/photoKeys';
 
 import { uploadPhotos } from './photoUploads';
 import type { PhotoContext } from './stagedPhotos';
-import { commitTransaction } from '../firebase/requests';
+import { updateUserDocument } from '../accounts/userDocuments';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 /** Uploads the staged `avatar`, then shows it on the profile. Null removes the current one. */
@@ -13,9 +12,6 @@ export async function writeAvatar(
   context: ServiceContext & PhotoContext,
   avatar: Photo | null,
 ): Promise<void> {
-  const userPath = getUserPath(context.userId);
-  if (avatar) await uploadPhotos(context, [avatar], userPath);
-  await commitTransaction(context.firestore, (transaction) => {
-    transaction.update(doc(context.firestore, userPath), { avatar });
-  });
+  if (avatar) await uploadPhotos(context, [avatar], getUserPath(context.userId));
+  await updateUserDocument(context, COLLECTIONS.users, { avatar });
 }

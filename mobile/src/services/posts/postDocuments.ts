@@ -17,9 +17,8 @@ import {
 } from '@streamside/domain/posts/post';
 import { restrictTargets } from '@streamside/domain/posts/postTargets';
 
-import { isPermissionDenied } from '../firebase/errors';
 import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
-import { commitTransaction, fetchDocument, parseSnapshot } from '../firebase/requests';
+import { commitTransaction, fetchReadableDocument, parseSnapshot } from '../firebase/requests';
 import {
   fetchCommittedDocument,
   type DocumentChange,
@@ -99,11 +98,6 @@ export async function fetchReadablePost(
   context: ServiceContext,
   postId: string,
 ): Promise<Post | null> {
-  try {
-    const record = await fetchDocument(getPostRef(context, postId), postRecordSchema);
-    return record?.status === 'published' ? record : null;
-  } catch (error) {
-    if (isPermissionDenied(error)) return null;
-    throw error;
-  }
+  const record = await fetchReadableDocument(getPostRef(context, postId), postRecordSchema);
+  return record?.status === 'published' ? record : null;
 }

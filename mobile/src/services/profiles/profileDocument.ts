@@ -4,14 +4,10 @@ import { doc } from 'firebase/firestore';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Group } from '@streamside/domain/groups/group';
 import { REQUEST_TIMEOUT_MS } from '@streamside/domain/limits';
-import {
-  profileSchema,
-  type Profile,
-  type ProfileInput,
-} from '@streamside/domain/profiles/profile';
+import { profileSchema, type Profile } from '@streamside/domain/profiles/profile';
 
 import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
-import { commitTransaction, fetchDocument } from '../firebase/requests';
+import { fetchDocument } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 export const PROFILES_QUERY_KEY = ['profile'];
@@ -22,7 +18,7 @@ const MAX_CLOCK_SKEW_MS = 10 * 60_000;
 
 /**
  * A group records when a member's profile changes, so a fellow member's is current until then.
- * Nothing tells of a change to anyone else's.
+ * No document signals a change to any other user's.
  */
 export function isProfileOutdated(
   queryClient: QueryClient,
@@ -61,13 +57,4 @@ export function listenToProfile(
   observer: Observer<Profile | null>,
 ): Unsubscribe {
   return listenToDocument(doc(firestore, COLLECTIONS.users, userId), profileSchema, observer);
-}
-
-export function updateProfile(
-  { firestore, userId }: ServiceContext,
-  input: Partial<ProfileInput>,
-): Promise<void> {
-  return commitTransaction(firestore, (transaction) => {
-    transaction.update(doc(firestore, COLLECTIONS.users, userId), input);
-  });
 }

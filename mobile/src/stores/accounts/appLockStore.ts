@@ -25,7 +25,7 @@ const INITIAL_FIELDS = {
   failureCount: 0,
   lastFailureAt: 0,
 };
-/** Stands in for a corrupt record. No passcode opens it, so the user signs in again. */
+/** Replaces a corrupt record. No passcode matches it, so the user signs in again. */
 const UNREADABLE_RECORD: AppLockRecord = { ...INITIAL_FIELDS, salt: '', passcodeHash: '' };
 
 export interface AppLockState {
@@ -37,7 +37,7 @@ export interface AppLockState {
 
 export interface AppLockStore {
   state: StoreApi<AppLockState>;
-  /** Unlocks if `passcode` is right. While a wait runs, every passcode is refused. */
+  /** Unlocks if `passcode` is correct. During a lockout, every passcode is refused. */
   submitPasscode(passcode: string): Promise<boolean>;
   unlockWithBiometrics(): Promise<void>;
   setPasscode(passcode: string): Promise<void>;
@@ -62,17 +62,19 @@ function hashPasscode(passcode: string, salt: string): Promise<string> {
 
 /** Locks when the app has been in the background for the chosen delay. Returns the stop function. */
 function trackAppState(state: StoreApi<AppLockState>): () => void {
-  let absence: { startMs: number; limitMs: number } | null = null;
+  let backgroundPeriod: { startMs: number; limitMs: number } | null = null;
 
   function handleChange(status: AppStateStatus): void {
     const { record, isLocked } = state.getState();
-    if (status === 'background' && !absence) {
+    if (status === 'background' && !backgroundPeriod) {
       const promptTimeoutMs = consumeSystemPrompt() ? SYSTEM_PROMPT_TIMEOUT_MS : 0;
       const limitMs = Math.max((record?.delayMinutes ?? 0) * MINUTE_MS, promptTimeoutMs);
-      absence = { startMs: Date.now(), limitMs };
+      backgroundPeriod = { startMs: Date.now(), limitMs };
     }
-    const isExpired = absence !== null && Math.abs(Date.now() - absence.startMs) >= absence.limitMs;
-    if (status === 'active') absence = null;
+    const isExpired =
+      backgroundPeriod !== null &&
+      Math.abs(Date.now() - backgroundPeriod.startMs) >= backgroundPeriod.limitMs;
+    if (status === 'active') backgroundPeriod = null;
     state.setState({
       isLocked: isLocked || (record !== null && isExpired),
       isAppActive: status === 'active',

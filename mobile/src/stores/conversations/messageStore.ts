@@ -159,7 +159,7 @@ export async function createMessageStore(
       confirmed,
       settings,
       blockedUserIds,
-      hiddenItemKeys: { state: hiddenItemKeys },
+      hiddenItemKeys,
     }),
     readMarks,
     queue,

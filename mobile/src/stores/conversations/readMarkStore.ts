@@ -14,7 +14,7 @@ import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
 // A burst of incoming messages then costs one write.
 const READ_MARK_DELAY_MS = 1000;
 
-// Nobody waits for the mark of the user's own message, so several replies share one write.
+// The mark of the user's own message changes no unread count, so several replies share one write.
 const OWN_MESSAGE_DELAY_MS = 120_000;
 
 export interface ReadMarkStore extends Pick<LiveQuery<unknown>, 'start'> {

@@ -25,14 +25,15 @@ interface SummarySources {
   confirmed: RecordStore<Message[]>;
   settings: UserDocumentStore<UserSettings>;
   blockedUserIds: LiveQuery<string[]>;
-  hiddenItemKeys: { state: StoreApi<string[]> };
+  hiddenItemKeys: StoreApi<string[]>;
 }
 
 /** The conversation list, most recent first. Undefined until first read. */
 export type SummaryStore = StoreApi<ConversationSummary[] | undefined>;
 
 export function createSummaryStore(userId: string, sources: SummarySources): SummaryStore {
-  const { conversations, unreadCounts, queue, confirmed, settings, blockedUserIds } = sources;
+  const { hiddenItemKeys, ...stores } = sources;
+  const { conversations, unreadCounts, queue, confirmed, settings, blockedUserIds } = stores;
 
   function computeSummaries(): ConversationSummary[] | undefined {
     const blockedIds = blockedUserIds.getData() ?? [];
@@ -45,7 +46,7 @@ export function createSummaryStore(userId: string, sources: SummarySources): Sum
         return summarizeConversation(conversation, {
           userId,
           blockedUserIds: blockedIds,
-          hiddenItemKeys: sources.hiddenItemKeys.state.getState(),
+          hiddenItemKeys: hiddenItemKeys.getState(),
           isMuted: mutedIds.includes(id),
           unreadCount: unreadCounts.state.getState()[id] ?? 0,
           ownChanges: [...(confirmed.getRecord(id) ?? []), ...getQueuedErasures(writes, id)],
@@ -58,7 +59,7 @@ export function createSummaryStore(userId: string, sources: SummarySources): Sum
 
   // An unchanged summary keeps its identity, so its row does not render again.
   return createDerivedStore(
-    Object.values(sources).map(({ state }) => state),
+    [hiddenItemKeys, ...Object.values(stores).map(({ state }) => state)],
     (previousSummaries) => replaceEqualDeep(previousSummaries, computeSummaries()),
   );
 }

@@ -3,18 +3,13 @@ import { z } from 'zod';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import { groupSchema, type Group } from '@streamside/domain/groups/group';
 
-import { listenToMyGroups } from '@/services/groups/groupDocuments';
+import { getGroupQueryKey, listenToMyGroups } from '@/services/groups/groupDocuments';
 import { evictCachedPhotos } from '@/services/photos/stagedPhotos';
 import { FEEDS_QUERY_KEY, POST_LISTS_QUERY_KEY, POSTS_QUERY_KEY } from '@/services/posts/postCache';
 import { reloadQueries } from '@/services/storage/queryClient';
 
 import type { LiveQuery } from '../core/liveQueries';
 import { getSessionQuery, type StoreContext } from '../core/storeContext';
-
-/** The prefix of every cached query that only a member of the group may see. */
-export function getGroupQueryKey(groupId: string): string[] {
-  return ['group', groupId];
-}
 
 function findMissingIds(groups: Group[], otherGroups: Group[]): string[] {
   return groups.map(({ id }) => id).filter((id) => !otherGroups.some((other) => other.id === id));

@@ -39,7 +39,7 @@ export async function createHighlightStore(context: StoreContext): Promise<Highl
       ownerId: context.userId,
       status: 'active',
     }),
-    // A record is only created and deleted, so a conflict loses nothing that the user must hear of.
+    // A record is only created and deleted, so a conflict loses no data and shows no notice.
     createConflictCopy: (fields) => fields,
     isEditableCopy: () => false,
     handleConflict() {},

@@ -2,8 +2,7 @@ import { getSharedGroupIds } from '@streamside/domain/groups/group';
 
 import { compareNewestFirst } from '@/services/posts/feedFilter';
 import { completeFirstPage, type FeedAudience, type FeedPage } from '@/services/posts/feedPages';
-
-import type { Session } from '../session';
+import type { Session } from '@/stores/session';
 
 /**
  * Reads the first page of the All feed again. When the app starts or resumes, the listener for new

@@ -1,8 +1,8 @@
 import type { AppDependencies } from '@/platform/appDependencies';
-import { fetchIsAccountDeleted } from '@/services/accounts/account';
-import { isNetworkError } from '@/services/firebase/errors';
+import { DEVICE_OWNER_ID } from '@/platform/storageKeys';
 
-import { DEVICE_OWNER_ID, type DeviceStore } from '../deviceStore';
+import { fetchIsAccountDeleted } from './account';
+import { isNetworkError } from '../firebase/errors';
 
 /** Erases the drafts, queued writes and photos that exist only on this device. */
 export async function eraseUserData(
@@ -19,13 +19,13 @@ export async function eraseUserData(
  */
 export async function cleanUpFormerUsers(
   dependencies: AppDependencies,
-  device: DeviceStore,
+  getCurrentUserId: () => string | null,
 ): Promise<void> {
   const { storage, pushGateway, firebaseClient, errorReporter } = dependencies;
   try {
-    if (device.getState().userId === null) void pushGateway.unregister();
+    if (getCurrentUserId() === null) void pushGateway.unregister();
     for (const ownerId of await storage.listOwnerIds('data')) {
-      if (ownerId === DEVICE_OWNER_ID || ownerId === device.getState().userId) continue;
+      if (ownerId === DEVICE_OWNER_ID || ownerId === getCurrentUserId()) continue;
       if (await fetchIsAccountDeleted(firebaseClient, ownerId))
         await eraseUserData(dependencies, ownerId);
     }
