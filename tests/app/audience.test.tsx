@@ -152,7 +152,8 @@ describe('a post in several groups', () => {
 
     await pressButton('Audience: Choir +1');
 
-    expect(await screen.findByText('Choir 1 group that you’re not in')).toBeOnTheScreen();
+    expect(await screen.findByText('1 group that you’re not in')).toBeOnTheScreen();
+    expect(screen.getByText('Choir')).toBeOnTheScreen();
   });
 
   it('names its audience above the comment box too', async () => {

@@ -19,6 +19,8 @@ export interface Menu {
 export interface Confirmation {
   title: string;
   message?: string;
+  /** Rows under the message, which take no press. */
+  items?: Pick<MenuAction, 'label' | 'icon'>[];
   /** Without it, the dialog is a notice with one button. */
   confirmLabel?: string;
   cancelLabel?: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { parseLocalDate } from '@streamside/domain/dates/localDate';
 
@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { formatDate } from '@/i18n/dateText';
 
 import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { addPressedStyle } from '../ui/Touchable';
 
 const FULL_INTENSITY_COUNT = 3;
 
@@ -31,12 +31,14 @@ export function HeatmapDay({ localDate, activity }: HeatmapDayProps): ReactEleme
   const dateLabel = formatDate(date, 'weekdayFullDate');
   const attendedColor = intensity === FULL_INTENSITY_COUNT ? 'onAccent' : 'text';
 
+  // A day to come is disabled but not dimmed, so that its date stays legible.
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={isAttended ? t('activity.dayAttended', { date: dateLabel }) : dateLabel}
       disabled={!isAttended && localDate > activity.today}
       onPress={() => navigation.navigate('DayDetail', { localDate })}
-      style={[styles.day, localDate === activity.today && styles.today]}
+      style={addPressedStyle([styles.day, localDate === activity.today && styles.today])}
     >
       <View style={[styles.cell, [null, styles.light, styles.medium, styles.full][intensity]]}>
         <AppText
@@ -48,7 +50,7 @@ export function HeatmapDay({ localDate, activity }: HeatmapDayProps): ReactEleme
           {date.getDate()}
         </AppText>
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 

@@ -41,6 +41,9 @@ function DialogSheet({ dialog, isOpen }: { dialog: Dialog; isOpen: boolean }): R
       ) : (
         <>
           {dialog.message && <AppText color="textSecondary">{dialog.message}</AppText>}
+          {dialog.items?.map(({ label, icon }, index) => (
+            <ListRow key={index} title={label} icon={icon} />
+          ))}
           <View style={styles.buttons}>
             <Button
               label={dialog.confirmLabel ?? t('common.ok')}

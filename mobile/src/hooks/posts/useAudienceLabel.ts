@@ -2,7 +2,7 @@ import { getSharedGroupIds } from '@streamside/domain/groups/group';
 import { getAudienceNames } from '@streamside/domain/posts/audience';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
-import { showNotice } from '@/stores/overlayStore';
+import { requestConfirmation } from '@/stores/overlayStore';
 
 import { useRowTranslation } from '../core/useLocale';
 import { useSharedGroups } from '../groups/useMyGroups';
@@ -44,7 +44,10 @@ export function useAudienceSummary(targetGroupIds: string[]): AudienceSummary {
 
   function showList(): void {
     const others = unknownCount > 0 ? [t('audience.otherGroups', { count: unknownCount })] : [];
-    showNotice(t('audience.listTitle'), [...names, ...others].join('\n'));
+    void requestConfirmation({
+      title: t('audience.listTitle'),
+      items: [...names, ...others].map((label) => ({ label, icon: 'people-outline' })),
+    });
   }
 
   return { label: getLabel(), isComplete: count === 0, showList };
