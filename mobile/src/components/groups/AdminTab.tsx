@@ -17,7 +17,6 @@ import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { PendingState } from '../ui/LoadStates';
 import { SectionTitle } from '../ui/SectionTitle';
-import { Skeleton } from '../ui/Skeleton';
 
 interface AdminTabProps {
   group: Group;
@@ -48,11 +47,7 @@ export function AdminTab({
             {t('groups.requests.none')}
           </AppText>
         ) : (
-          <PendingState
-            error={requests.error}
-            onRetry={requests.retry}
-            skeleton={<Skeleton shape="row" count={1} />}
-          />
+          <PendingState error={requests.error} onRetry={requests.retry} count={1} />
         )
       }
       ListFooterComponent={

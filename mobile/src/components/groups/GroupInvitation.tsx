@@ -17,7 +17,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { PendingState } from '../ui/LoadStates';
 import { QrCode } from '../ui/QrCode';
-import { Skeleton } from '../ui/Skeleton';
 
 /** For a leader of `group`. The member count is live, so it shows the room joining. */
 export function GroupInvitation({ group }: { group: Group }): ReactNode {
@@ -25,10 +24,7 @@ export function GroupInvitation({ group }: { group: Group }): ReactNode {
   const isCompact = useIsCompactLayout();
   const { pagesUrl } = useSession().dependencies.operatorConfig;
   const { data: inviteCode, error, retry, share } = useInviteCode(group);
-  if (!inviteCode) {
-    const skeleton = <Skeleton shape="post" count={1} />;
-    return <PendingState error={error} onRetry={retry} skeleton={skeleton} />;
-  }
+  if (!inviteCode) return <PendingState error={error} onRetry={retry} shape="post" count={1} />;
 
   const inviteLink = createInviteLink(pagesUrl, inviteCode);
   return (

@@ -15,16 +15,12 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { PendingState } from '../ui/LoadStates';
-import { Skeleton } from '../ui/Skeleton';
 
 export function InviteCodeCard({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const { data: inviteCode, error, retry, regenerate, share } = useInviteCode(group);
   const navigation = useAppNavigation();
-  if (!inviteCode) {
-    const skeleton = <Skeleton shape="post" count={1} />;
-    return <PendingState error={error} onRetry={retry} skeleton={skeleton} />;
-  }
+  if (!inviteCode) return <PendingState error={error} onRetry={retry} shape="post" count={1} />;
 
   return (
     <Card style={styles.card}>

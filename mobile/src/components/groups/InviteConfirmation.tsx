@@ -16,7 +16,6 @@ import { FieldMessage } from '../ui/FieldMessage';
 import { PendingState } from '../ui/LoadStates';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { StackHeader } from '../ui/StackHeader';
 
 /** What an invite link opens. Nothing is joined until the user confirms. */
@@ -28,10 +27,8 @@ export function InviteConfirmation({ inviteCode }: { inviteCode: string }): Reac
   useClearInviteOnExit(inviteCode);
 
   function renderContent(): ReactNode {
-    if (entry === undefined) {
-      const skeleton = <Skeleton shape="post" count={1} />;
-      return <PendingState error={error} onRetry={retry} skeleton={skeleton} />;
-    }
+    if (entry === undefined)
+      return <PendingState error={error} onRetry={retry} shape="post" count={1} />;
     if (entry === null) {
       return (
         <EmptyState

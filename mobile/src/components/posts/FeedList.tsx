@@ -92,11 +92,7 @@ export function FeedList({ filter, header, emptyState }: FeedListProps): ReactEl
             emptyState
           )
         ) : (
-          <PendingState
-            error={feed.error}
-            onRetry={feed.refresh}
-            skeleton={<Skeleton shape="post" />}
-          />
+          <PendingState error={feed.error} onRetry={feed.refresh} shape="post" />
         )
       }
       ListFooterComponent={<>{renderFooter()}</>}

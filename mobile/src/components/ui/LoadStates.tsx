@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,7 @@ import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonProps } from './Skeleton';
 
 interface LoadErrorProps {
   error: unknown;
@@ -21,11 +21,11 @@ interface LoadErrorProps {
 export function PendingState({
   error,
   onRetry,
-  skeleton = <Skeleton shape="row" />,
-}: LoadErrorProps & { skeleton?: ReactNode }): ReactNode {
+  ...skeletonProps
+}: LoadErrorProps & Partial<SkeletonProps>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (isOnline && !error) return skeleton;
+  if (isOnline && !error) return <Skeleton shape="row" {...skeletonProps} />;
   return (
     <EmptyState
       icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}

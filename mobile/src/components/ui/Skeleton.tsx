@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 
-interface SkeletonProps {
+export interface SkeletonProps {
   /** `row` is an avatar with two lines; `post` adds a paragraph. */
   shape: 'row' | 'post';
   count?: number;

@@ -14,7 +14,6 @@ import { Caption } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError, PendingState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useActivity, type ActivityRecord } from '@/hooks/activity/useActivity';
@@ -63,11 +62,7 @@ export function ActivityScreen(): ReactElement {
             <ActivityContent activity={activity} />
           </>
         ) : (
-          <PendingState
-            error={error}
-            onRetry={refresh}
-            skeleton={<Skeleton shape="post" count={2} />}
-          />
+          <PendingState error={error} onRetry={refresh} shape="post" count={2} />
         )}
       </ScrollView>
     </Screen>

@@ -9,7 +9,6 @@ import { List } from '@/components/ui/List';
 import { InlineError, PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useGroupReports } from '@/hooks/moderation/useGroupReports';
@@ -20,9 +19,7 @@ function ReportList({ groupId }: { groupId: string }): ReactElement {
   const { ledGroup, data: reports, error, retry } = useGroupReports(groupId);
 
   if (!ledGroup) return <UnavailableState title={t('moderation.reports.leadersOnly')} />;
-  if (!reports) {
-    return <PendingState error={error} onRetry={retry} skeleton={<Skeleton shape="post" />} />;
-  }
+  if (!reports) return <PendingState error={error} onRetry={retry} shape="post" />;
   return (
     <>
       <InlineError error={error} onRetry={retry} />

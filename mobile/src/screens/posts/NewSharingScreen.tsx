@@ -11,7 +11,6 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PagerHeader } from '@/components/ui/PagerHeader';
 import { PagerMessage } from '@/components/ui/PagerMessage';
 import { KeyboardScreen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { usePageSequence, type PageSequence } from '@/hooks/core/usePageSequence';
 import { useNewPosts } from '@/hooks/posts/useNewPosts';
@@ -31,9 +30,7 @@ function PostPage({ postId, pages }: { postId: string; pages: PageSequence }): R
       </>
     );
   }
-  return (
-    <PendingState error={error} onRetry={retry} skeleton={<Skeleton shape="post" count={1} />} />
-  );
+  return <PendingState error={error} onRetry={retry} shape="post" count={1} />;
 }
 
 function ClosingPage({ pages }: { pages: PageSequence }): ReactElement {
@@ -66,9 +63,7 @@ export function NewSharingScreen(): ReactElement {
   function renderPage(): ReactElement {
     if (currentId) return <PostPage postId={currentId} pages={pages} />;
     if (isLoaded) return <ClosingPage pages={pages} />;
-    return (
-      <PendingState error={error} onRetry={retry} skeleton={<Skeleton shape="post" count={1} />} />
-    );
+    return <PendingState error={error} onRetry={retry} shape="post" count={1} />;
   }
 
   return (

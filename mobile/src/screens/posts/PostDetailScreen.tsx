@@ -11,7 +11,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { KeyboardScreen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { usePost } from '@/hooks/posts/usePost';
 import { usePostMenu } from '@/hooks/posts/usePostMenu';
@@ -58,11 +57,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
         />
       )}
       {status === 'loading' && (
-        <PendingState
-          error={error}
-          onRetry={retry}
-          skeleton={<Skeleton shape="post" count={1} />}
-        />
+        <PendingState error={error} onRetry={retry} shape="post" count={1} />
       )}
       {status === 'unavailable' && (
         <>

@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PendingState, UnavailableState } from '@/components/ui/LoadStates';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useSession } from '@/hooks/core/appContexts';
 import { useBlockActions } from '@/hooks/moderation/useBlockActions';
@@ -31,9 +30,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   }
 
   function renderContent(): ReactNode {
-    if (profile === undefined) {
-      return <PendingState error={error} onRetry={retry} skeleton={<Skeleton shape="post" />} />;
-    }
+    if (profile === undefined) return <PendingState error={error} onRetry={retry} shape="post" />;
     if (profile === null) {
       return (
         <UnavailableState title={t('common.deletedUser')} message={t('profiles.deletedMessage')} />
