@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ConversationSummary } from '@streamside/domain/conversations/conversationSummary';
 
 import { SPACING } from '@/constants/layout';
-import { useSession } from '@/hooks/core/appContexts';
-import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { useSenderName } from '@/hooks/profiles/useProfile';
 import { formatMessagePreview } from '@/i18n/conversationText';
 
 import { AppText } from '../ui/AppText';
@@ -14,9 +13,7 @@ import { Icon } from '../ui/Icon';
 
 function SenderPrefix({ senderId }: { senderId: string }): string {
   const { t } = useTranslation();
-  const senderName = useDisplayName(senderId);
-  const name = senderId === useSession().userId ? t('common.you') : senderName;
-  return t('conversations.list.senderPrefix', { name });
+  return t('conversations.list.senderPrefix', { name: useSenderName(senderId) });
 }
 
 /** The last message of a conversation, on one line. */

@@ -8,7 +8,7 @@ import { listLinkUrls } from '@streamside/domain/text/links';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { useSenderName } from '@/hooks/profiles/useProfile';
 
 import { PhotoImage } from '../photos/PhotoImage';
 import { AppText } from '../ui/AppText';
@@ -44,7 +44,7 @@ export function MessageBubble({
 }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const senderName = useDisplayName(senderId);
+  const prefix = t('conversations.list.senderPrefix', { name: useSenderName(senderId) });
 
   if (erasedAt !== null) {
     return (
@@ -57,9 +57,6 @@ export function MessageBubble({
     );
   }
 
-  const prefix = t('conversations.list.senderPrefix', {
-    name: isOwn ? t('common.you') : senderName,
-  });
   // The bubble is one accessible element, so a screen reader opens its links through actions.
   const linkUrls = listLinkUrls(body);
 

@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/layout';
 import { useQuote, type QuoteSource } from '@/hooks/conversations/useQuote';
 import { useSession, useTheme } from '@/hooks/core/appContexts';
 import { useAction } from '@/hooks/core/useAction';
-import { useDisplayName } from '@/hooks/profiles/useProfile';
+import { useSenderName } from '@/hooks/profiles/useProfile';
 import type { ThreadStore } from '@/stores/conversations/threadStore';
 import { showToast } from '@/stores/overlayStore';
 
@@ -33,8 +33,7 @@ export function MessageQuote({
   const { colors } = useTheme();
   const { userId } = useSession();
   const { original, text } = useQuote(source);
-  const displayName = useDisplayName(original?.senderId ?? userId);
-  const senderName = original?.senderId === userId ? t('common.you') : displayName;
+  const senderName = useSenderName(original?.senderId ?? userId);
   const name = original ? senderName : t('conversations.reply.original');
   const color = isOnAccent ? 'onAccent' : 'textSecondary';
 

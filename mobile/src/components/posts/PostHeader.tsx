@@ -14,6 +14,7 @@ import { useRowTranslation } from '@/hooks/core/useLocale';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
 import { useProfile } from '@/hooks/profiles/useProfile';
+import { formatDisplayName } from '@/i18n/profileText';
 
 import { Audience } from './Audience';
 import { Avatar } from '../profiles/UserAvatar';
@@ -40,7 +41,7 @@ export function PostHeader({
   const navigation = useAppNavigation();
   const userId = post.authorId;
   const profile = useProfile(userId);
-  const name = profile === null ? t('common.deletedUser') : (profile?.displayName ?? '…');
+  const name = formatDisplayName(profile);
   const audienceLabel = useAudienceLabel(post.targetGroupIds);
   const queuedState = useQueuedState(post.id);
   const topic = getPostTopic(post);

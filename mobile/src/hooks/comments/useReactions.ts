@@ -10,6 +10,7 @@ import {
 } from '@streamside/domain/comments/reaction';
 import type { Post } from '@streamside/domain/posts/post';
 
+import { formatDisplayName } from '@/i18n/profileText';
 import { playLightHaptic } from '@/platform/haptics';
 import { getProfileQuery } from '@/services/profiles/profileDocument';
 import { showToast } from '@/stores/overlayStore';
@@ -63,10 +64,9 @@ export function useReactionSummary(userIds: string[]): string {
   const session = useSession();
   const namedIds = userIds.slice(0, 2);
   const profiles = useQueries({ queries: namedIds.map((id) => getProfileQuery(session, id)) });
-  const [first = '', second] = profiles.map(({ data: profile }, index) => {
-    if (namedIds[index] === session.userId) return t('common.you');
-    return profile === null ? t('common.deletedUser') : (profile?.displayName ?? '…');
-  });
+  const [first = '', second] = profiles.map(({ data }, index) =>
+    namedIds[index] === session.userId ? t('common.you') : formatDisplayName(data),
+  );
 
   const count = userIds.length - namedIds.length;
   if (second === undefined) return first;

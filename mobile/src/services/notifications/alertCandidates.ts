@@ -8,6 +8,7 @@ import { alertSubjectSchema, type Alert } from '@streamside/domain/notifications
 import type { Post } from '@streamside/domain/posts/post';
 
 import { i18n } from '@/i18n/i18n';
+import { formatDisplayName } from '@/i18n/profileText';
 
 import { describeNotification } from './notificationText';
 import type { ServiceContext } from '../firebase/serviceContext';
@@ -21,8 +22,7 @@ export interface AlertCandidate extends Omit<Alert, 'title' | 'body'> {
 type CandidateContext = ServiceContext & { queryClient: QueryClient };
 
 async function fetchDisplayName(context: CandidateContext, userId: string): Promise<string> {
-  const profile = await context.queryClient.fetchQuery(getProfileQuery(context, userId));
-  return profile?.displayName ?? i18n.t('common.deletedUser');
+  return formatDisplayName(await context.queryClient.fetchQuery(getProfileQuery(context, userId)));
 }
 
 function findGroupName(groups: Group[], groupId: string | null): string | undefined {
