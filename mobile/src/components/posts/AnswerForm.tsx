@@ -5,10 +5,10 @@ import { LIMITS } from '@streamside/domain/limits';
 import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
+import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useTextForm } from '@/hooks/core/useTextForm';
-import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
 import { playLightHaptic } from '@/platform/haptics';
 
 import { AppText } from '../ui/AppText';
@@ -20,7 +20,7 @@ import { TextField } from '../ui/TextField';
 export function AnswerForm({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const saveAnswer = useSaveAnswer(post);
+  const { posts } = useSession();
   const form = useTextForm(
     { answerNote: post.answerNote },
     { answerNote: [0, LIMITS.answerNoteLength] },
@@ -32,7 +32,7 @@ export function AnswerForm({ post }: { post: Post }): ReactElement {
   function handleSubmit(): void {
     const values = form.validate();
     if (!values) return;
-    saveAnswer({ ...values, answeredAt: post.answeredAt ?? Date.now() });
+    posts.editPost(post, { ...values, answeredAt: post.answeredAt ?? Date.now() });
     playLightHaptic();
     allowLeaving();
     navigation.goBack();

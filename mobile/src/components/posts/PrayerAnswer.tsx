@@ -8,7 +8,6 @@ import { SPACING } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
-import { useSaveAnswer } from '@/hooks/posts/useSaveAnswer';
 import { confirmDestructiveAction } from '@/stores/overlayStore';
 
 import { AnsweredPanel } from './AnsweredPanel';
@@ -17,10 +16,10 @@ import { Button } from '../ui/Button';
 /** The answer of a prayer request in Post Detail, and for its author the controls to change it. */
 export function PrayerAnswer({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { userId } = useSession();
+  const { userId, posts } = useSession();
   const navigation = useAppNavigation();
   const isRestricted = usePostRestriction(post) !== null;
-  const saveAnswer = useSaveAnswer(post);
+
   const openForm = (): void => navigation.navigate('AnswerPrayer', { postId: post.id });
 
   async function handleUnmark(): Promise<void> {
@@ -29,7 +28,7 @@ export function PrayerAnswer({ post }: { post: Post }): ReactElement {
       t('lifePosts.unmark.message'),
       t('lifePosts.unmark.confirm'),
     );
-    if (isConfirmed) saveAnswer({ answeredAt: null, answerNote: '', isArchived: false });
+    if (isConfirmed) posts.editPost(post, { answeredAt: null, answerNote: '', isArchived: false });
   }
 
   if (post.category !== 'prayer' || post.authorId !== userId || isRestricted) {
@@ -48,7 +47,7 @@ export function PrayerAnswer({ post }: { post: Post }): ReactElement {
           label={t(post.isArchived ? 'prayers.news.restore' : 'prayers.news.archive')}
           variant="text"
           size="small"
-          onPress={() => saveAnswer({ isArchived: !post.isArchived })}
+          onPress={() => posts.editPost(post, { isArchived: !post.isArchived })}
         />
       </View>
     );

@@ -14,8 +14,8 @@ import { useRelativeTime } from '@/hooks/core/useClock';
 import { useAudienceLabel } from '@/hooks/posts/useAudienceLabel';
 import { useQueuedState } from '@/hooks/posts/useOwnPosts';
 import { usePostRestriction } from '@/hooks/posts/usePostRestriction';
-import { useNewsMenu } from '@/hooks/prayers/useNewsMenu';
 import { useIsPrayedToday } from '@/hooks/prayers/useRequests';
+import { useRequestStatusMenu } from '@/hooks/prayers/useRequestStatusMenu';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
 import { LatestUpdate } from './LatestUpdate';
@@ -28,15 +28,6 @@ import { Button } from '../ui/Button';
 import { IconCaption } from '../ui/IconCaption';
 import { Touchable } from '../ui/Touchable';
 
-function NewsButton({ request }: { request: Post }): ReactElement | null {
-  const { t } = useTranslation();
-  const openMenu = useNewsMenu(request);
-  if (usePostRestriction(request)) return null;
-  return (
-    <Button label={t('prayers.news.title')} variant="outline" size="small" onPress={openMenu} />
-  );
-}
-
 export function RequestRow({ request }: { request: Post }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -46,10 +37,11 @@ export function RequestRow({ request }: { request: Post }): ReactElement {
   const audience = useAudienceLabel(request.targetGroupIds);
   const time = useRelativeTime(request.publishedAt ?? request.createdAt);
   const queuedState = useQueuedState(request.id);
+  const openStatusMenu = useRequestStatusMenu(request);
   const isOpen = isOpenRequest(request);
   const isPrayed = useIsPrayedToday()(request);
   const isRestricted = usePostRestriction(request) !== null;
-  const isDueForNews = isOwn && isOpen && !isRestricted && !isRecentRequest(request);
+  const needsStatusPrompt = isOwn && isOpen && !isRestricted && !isRecentRequest(request);
   const isShared = request.publishedAt !== null && !isPrivatePost(request);
 
   return (
@@ -66,8 +58,13 @@ export function RequestRow({ request }: { request: Post }): ReactElement {
             </Caption>
           </View>
         </View>
-        {isDueForNews ? (
-          <NewsButton request={request} />
+        {needsStatusPrompt ? (
+          <Button
+            label={t('prayers.news.title')}
+            variant="outline"
+            size="small"
+            onPress={openStatusMenu}
+          />
         ) : (
           isOpen && isShared && <ReactionBar post={request} size="small" types={['praying']} />
         )}

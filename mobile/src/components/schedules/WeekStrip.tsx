@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useToday } from '@/hooks/core/useClock';
 import { useFittedTextStyle } from '@/hooks/core/useTextScale';
-import { useBlockedUserIds } from '@/hooks/profiles/useRelationships';
+import { useVisibleUserIds } from '@/hooks/profiles/useRelationships';
 import { useReadings } from '@/hooks/schedules/useReadings';
 import { useSharingWeek } from '@/hooks/schedules/useSharing';
 import { formatPassageRefs, formatScheduleDate, formatWeekdayInitial } from '@/i18n/scheduleText';
@@ -120,8 +120,7 @@ export function WeekStrip({ group, selectedDate, onSelectDate }: WeekStripProps)
   const styles = useStyles();
   const weekStart = getWeekStart(selectedDate);
   const { data: week } = useSharingWeek(group.id, weekStart);
-  const blockedUserIds = useBlockedUserIds();
-  const memberIds = group.memberIds.filter((userId) => !blockedUserIds.includes(userId));
+  const memberIds = useVisibleUserIds(group.memberIds);
 
   return (
     <Card style={styles.card}>

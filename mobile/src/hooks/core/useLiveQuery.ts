@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { LiveQuerySource, LiveQueryState } from '@/stores/core/liveQueries';
 
 import { useSession } from './appContexts';
+import { useStableArray } from './useStableArray';
 
 export interface LoadState {
   error: Error | null;
@@ -26,8 +27,7 @@ export function useLiveQuery<Data>({
 /** The data of those `sources` that have any. */
 export function useLiveQueries<Data>(sources: LiveQuerySource<Data | null>[]): Data[] {
   const { getLiveQuery } = useSession();
-  // `useShallow` returns the previous array while its items are the same.
-  const queries = useShallow(() => sources.map(getLiveQuery))(null);
+  const queries = useStableArray(sources.map(getLiveQuery));
   const selectData = useShallow(() => queries.flatMap((query) => query.getData() ?? []));
   const subscribe = useCallback(
     (listener: () => void) => {

@@ -1,5 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Group } from '@streamside/domain/groups/group';
@@ -15,7 +15,7 @@ import { getProfileQuery } from '@/services/profiles/profileDocument';
 import type { Composer } from '@/stores/posts/composerStore';
 
 import { useSession } from '../core/appContexts';
-import { useVisibleItems } from '../profiles/useRelationships';
+import { useVisibleUserIds } from '../profiles/useRelationships';
 
 // Each line reads a profile, so a large group is shown in parts.
 const MEMBER_PAGE_SIZE = 20;
@@ -64,11 +64,8 @@ export function useMeetingLines(
   const title = list.title || defaultTitle;
 
   const [memberCount, setMemberCount] = useState(MEMBER_PAGE_SIZE);
-  const allMembers = useVisibleItems(
-    useMemo(() => group.memberIds.map((userId) => ({ userId })), [group]),
-    'userId',
-  );
-  const members = useMemberNames(allMembers.slice(0, memberCount).map(({ userId }) => userId));
+  const memberIds = useVisibleUserIds(group.memberIds);
+  const members = useMemberNames(memberIds.slice(0, memberCount));
 
   function setEntry(index: number, entry: Entry): void {
     const nextList = {
@@ -109,7 +106,7 @@ export function useMeetingLines(
     lines: [...memberLines, ...guestLines],
     addLine: () => setEntry(entries.length, { name: '', text: '', isGuest: true }),
     showMoreMembers:
-      allMembers.length > memberCount
+      memberIds.length > memberCount
         ? () => setMemberCount(memberCount + MEMBER_PAGE_SIZE)
         : undefined,
   };

@@ -21,8 +21,8 @@ import { useSession } from '../core/appContexts';
 import { useLiveQuery } from '../core/useLiveQuery';
 import { useSharedGroups } from '../groups/useMyGroups';
 
-// This many of the user's own older requests stay unfolded, so that they see "Any news?".
-const MAX_NEWS_PROMPT_COUNT = 3;
+// This many of the user's own older requests stay outside "Earlier", with a status prompt.
+const MAX_STATUS_PROMPT_COUNT = 3;
 
 export const REQUEST_FILTERS = ['open', 'mine', 'answered'] as const;
 export type RequestFilter = (typeof REQUEST_FILTERS)[number];
@@ -88,7 +88,8 @@ export function useRequestRows(filter: RequestFilter, groupId?: string): Request
   const current = useCurrentRequests(groupId);
   const earlier = useRequestList('earlier', groupId, filter === 'open' && isEarlierOpen);
   const answered = useRequestList('answered', groupId, filter === 'answered');
-  const hasEarlier = useHasEarlierRequests(groupId ? [groupId] : groups.map(({ id }) => id));
+  const groupIds = groupId ? [groupId] : groups.map(({ id }) => id);
+  const hasEarlier = useHasEarlierRequests(groupIds);
   const state = { current, isEarlierOpen, toggleEarlier: () => setIsEarlierOpen(!isEarlierOpen) };
 
   if (filter === 'answered') {
@@ -106,19 +107,15 @@ export function useRequestRows(filter: RequestFilter, groupId?: string): Request
   const olderRequests = selectOlderRequests(current, earlier);
   const promptedRequests = olderRequests
     .filter(({ authorId }) => authorId === userId)
-    .slice(0, MAX_NEWS_PROMPT_COUNT);
-  const foldedRequests = olderRequests.filter((request) => !promptedRequests.includes(request));
-  const sections = splitIntoSections(
-    [...current.requests, ...promptedRequests],
-    groupId ? [groupId] : groups.map(({ id }) => id),
-    userId,
-  );
+    .slice(0, MAX_STATUS_PROMPT_COUNT);
+  const collapsedRequests = olderRequests.filter((request) => !promptedRequests.includes(request));
+  const sections = splitIntoSections([...current.requests, ...promptedRequests], groupIds, userId);
   const rows = sections.flatMap(({ groupId: sectionId, requests }): RequestListRow[] => {
     const title = groups.find(({ id }) => id === sectionId)?.name ?? t('prayers.filters.mine');
     const heading = { type: 'heading', key: `heading-${sectionId}`, title } as const;
     return sectionId === groupId ? createRows(requests) : [heading, ...createRows(requests)];
   });
-  if (hasEarlier || foldedRequests.length > 0) rows.push({ type: 'earlier', key: 'earlier' });
-  if (isEarlierOpen) rows.push(...createRows(foldedRequests));
+  if (hasEarlier || collapsedRequests.length > 0) rows.push({ type: 'earlier', key: 'earlier' });
+  if (isEarlierOpen) rows.push(...createRows(collapsedRequests));
   return { ...state, rows, lastList: isEarlierOpen && !current.hasMore ? earlier : current };
 }

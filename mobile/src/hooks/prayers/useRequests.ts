@@ -46,26 +46,16 @@ function useSharedGroupIds(groupId?: string): string[] | undefined {
   );
 }
 
-/** All of the user's own prayer requests, queued changes included. */
-function useOwnRequests(): Post[] {
-  const publishedPosts = useOwnPosts((ownPosts) => ownPosts.publishedPosts);
-  return useMemo(
-    () => publishedPosts.filter(({ category }) => category === 'prayer'),
-    [publishedPosts],
-  );
-}
-
 function mergeOwnRequests(
   fetchedPosts: Post[],
-  ownRequests: Post[],
-  { postsById, pendingChanges }: OwnPosts,
+  { postsById, publishedPosts, pendingChanges }: OwnPosts,
 ): Post[] {
   const fetchedIds = new Set(fetchedPosts.map(({ id }) => id));
   return [
     ...fetchedPosts.flatMap(
       (post) => reconcilePost(post, postsById[post.id], pendingChanges.has(post.id)) ?? [],
     ),
-    ...ownRequests.filter(({ id }) => !fetchedIds.has(id)),
+    ...publishedPosts.filter(({ id, category }) => category === 'prayer' && !fetchedIds.has(id)),
   ];
 }
 
@@ -88,15 +78,15 @@ export function useRequestList(
     isEnabled: isEnabled && hasGroups,
   });
   const ownPosts = useOwnPosts((state) => state);
-  const ownRequests = useOwnRequests();
+
   const requests = useVisibleItems(
     useMemo(
       () =>
-        mergeOwnRequests(items ?? [], ownRequests, ownPosts)
+        mergeOwnRequests(items ?? [], ownPosts)
           .filter((request) => canViewPost(request, session.userId, groupIds ?? []))
           .filter(({ targetGroupIds }) => groupId === undefined || targetGroupIds.includes(groupId))
           .sort(compareRequests),
-      [groupId, groupIds, items, ownPosts, ownRequests, session.userId],
+      [groupId, groupIds, items, ownPosts, session.userId],
     ),
     'authorId',
   );

@@ -26,6 +26,12 @@ export function useIsBlocked(userId: string | null | undefined): boolean {
   return useBlockedUserIds().some((blockedId) => blockedId === userId);
 }
 
+/** `userIds` without the blocked users. */
+export function useVisibleUserIds(userIds: string[]): string[] {
+  const blockedUserIds = useBlockedUserIds();
+  return userIds.filter((userId) => !blockedUserIds.includes(userId));
+}
+
 export function useHiddenItemKeys(): string[] {
   return useStore(useSession().hiddenItemKeys);
 }

@@ -1,6 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { Locale } from '@streamside/domain/fields';
 import type { Group } from '@streamside/domain/groups/group';
@@ -12,6 +11,7 @@ import { getReadingMonthQuery } from '@/services/schedules/readingMonthQuery';
 import { useSession } from '../core/appContexts';
 import type { LoadState } from '../core/useLiveQuery';
 import { useLocale } from '../core/useLocale';
+import { useStableArray } from '../core/useStableArray';
 
 export interface ScheduledReading extends ReadingDay {
   groupId: string;
@@ -34,8 +34,7 @@ export function useReadings(groups: Group[], months: string[]): Readings {
       .map((month) => getReadingMonthQuery(session, group, month)),
   );
   const results = useQueries({ queries });
-  // `useShallow` returns the previous array while its items are the same.
-  const readingMonths = useShallow(() => results.flatMap(({ data }) => data ?? []))(null);
+  const readingMonths = useStableArray(results.flatMap(({ data }) => data ?? []));
 
   const readings = useMemo(
     () =>

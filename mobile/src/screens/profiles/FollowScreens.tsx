@@ -16,7 +16,7 @@ import { SCREEN_GUTTER } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import type { LoadState } from '@/hooks/core/useLiveQuery';
 import { useFollowerIds } from '@/hooks/profiles/useFollow';
-import { useBlockedUserIds, useFolloweeListener } from '@/hooks/profiles/useRelationships';
+import { useFolloweeListener, useVisibleUserIds } from '@/hooks/profiles/useRelationships';
 
 interface FollowListProps extends LoadState {
   list: 'followers' | 'followees';
@@ -27,7 +27,7 @@ interface FollowListProps extends LoadState {
 
 function FollowList({ list, userIds, error, retry, onEndReached }: FollowListProps): ReactElement {
   const { t } = useTranslation();
-  const blockedUserIds = useBlockedUserIds();
+  const visibleUserIds = useVisibleUserIds(userIds ?? []);
   return (
     <Screen>
       <StackHeader title={t(`profiles.lists.${list}.title`)} />
@@ -36,7 +36,7 @@ function FollowList({ list, userIds, error, retry, onEndReached }: FollowListPro
         <>
           <InlineError error={error} onRetry={retry} />
           <List
-            data={userIds.filter((userId) => !blockedUserIds.includes(userId))}
+            data={visibleUserIds}
             keyExtractor={(userId) => userId}
             renderItem={({ item: userId }) => (
               <PersonRow userId={userId}>

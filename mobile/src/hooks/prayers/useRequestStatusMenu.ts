@@ -4,14 +4,14 @@ import type { Post } from '@streamside/domain/posts/post';
 
 import { showMenu } from '@/stores/overlayStore';
 
+import { useSession } from '../core/appContexts';
 import { useAppNavigation } from '../core/useAppNavigation';
-import { useSaveAnswer } from '../posts/useSaveAnswer';
 
-/** Returns a function that asks the author what became of their open request. */
-export function useNewsMenu(request: Post): () => void {
+/** Returns a function that opens the menu in which the author updates, answers or archives `request`. */
+export function useRequestStatusMenu(request: Post): () => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const saveAnswer = useSaveAnswer(request);
+  const { posts } = useSession();
   const postId = request.id;
   return () =>
     showMenu({
@@ -32,7 +32,7 @@ export function useNewsMenu(request: Post): () => void {
           label: t('prayers.news.archive'),
           description: t('prayers.news.archiveDescription'),
           icon: 'archive-outline',
-          onPress: () => saveAnswer({ isArchived: true }),
+          onPress: () => posts.editPost(request, { isArchived: true }),
         },
       ],
     });
