@@ -15,8 +15,7 @@ import { useToday } from '@/hooks/core/useClock';
 import { formatDate } from '@/i18n/dateText';
 
 import { Chip } from '../ui/Chip';
-import { DateTimeDialog } from '../ui/DateTimeDialog';
-import { ListRow } from '../ui/ListRow';
+import { DateTimeRow } from '../ui/DateTimeRow';
 import { RowCard } from '../ui/RowCard';
 
 interface PeriodPickerProps {
@@ -28,7 +27,6 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
   const { t } = useTranslation();
   const today = useToday();
   const [isCustom, setIsCustom] = useState(() => !PERIOD_PRESETS.some(matchesPreset));
-  const [openBound, setOpenBound] = useState<keyof Period | null>(null);
 
   function selectPreset(preset: PeriodPreset): void {
     setIsCustom(false);
@@ -73,22 +71,14 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
       {isCustom && (
         <RowCard>
           {(['startDate', 'endDate'] as const).map((bound) => (
-            <View key={bound}>
-              <ListRow
-                title={t(`entry.period.${bound}`)}
-                value={formatDate(parseLocalDate(period[bound]), 'fullDate')}
-                hasChevron
-                onPress={() => setOpenBound(bound)}
-              />
-              <DateTimeDialog
-                isOpen={openBound === bound}
-                mode="date"
-                title={t(`entry.period.${bound}`)}
-                value={parseLocalDate(period[bound])}
-                onChange={(date) => changeBound(bound, toLocalDate(date))}
-                onClose={() => setOpenBound(null)}
-              />
-            </View>
+            <DateTimeRow
+              key={bound}
+              mode="date"
+              title={t(`entry.period.${bound}`)}
+              value={parseLocalDate(period[bound])}
+              valueText={formatDate(parseLocalDate(period[bound]), 'fullDate')}
+              onChange={(date) => changeBound(bound, toLocalDate(date))}
+            />
           ))}
         </RowCard>
       )}

@@ -9,13 +9,14 @@ import {
 } from '@streamside/domain/notifications/reminders';
 
 import { useSession } from '@/hooks/core/appContexts';
+import { formatTimeOfDay, parseTimeOfDay, toTimeOfDay } from '@/hooks/notifications/timeOfDay';
 import {
   requestNotificationPermission,
   useNotificationPermission,
 } from '@/hooks/notifications/useNotificationPermission';
 
 import { PermissionNotice } from './PermissionNotice';
-import { ReminderTimeRow } from './ReminderTimeRow';
+import { DateTimeRow } from '../ui/DateTimeRow';
 import { PendingState } from '../ui/LoadStates';
 import { RowCard } from '../ui/RowCard';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -52,11 +53,14 @@ export function NotificationSettings(): ReactElement {
           onChange={(isOn) => handleToggle(kind, isOn)}
         />,
         prefs[kind] && (
-          <ReminderTimeRow
+          <DateTimeRow
             key="time"
+            icon="time-outline"
+            mode="time"
             title={t(`alerts.times.${kind}`)}
-            timeOfDay={prefs[REMINDER_TIME_FIELDS[kind]]}
-            onChange={(timeOfDay) => updateFields({ [REMINDER_TIME_FIELDS[kind]]: timeOfDay })}
+            value={parseTimeOfDay(prefs[REMINDER_TIME_FIELDS[kind]])}
+            valueText={formatTimeOfDay(prefs[REMINDER_TIME_FIELDS[kind]])}
+            onChange={(date) => updateFields({ [REMINDER_TIME_FIELDS[kind]]: toTimeOfDay(date) })}
           />
         ),
       ])}

@@ -15,7 +15,7 @@ import { getDeviceTimezone } from '@/platform/deviceLocale';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-interface DateTimeDialogProps {
+export interface DateTimeDialogProps {
   isOpen: boolean;
   mode: 'date' | 'time';
   title: string;
