@@ -30,7 +30,7 @@ interface CommentRowProps {
   post: Post;
   entry: CommentEntry;
   actions: CommentActions;
-  isHighlighted: boolean;
+  isHighlighted?: boolean;
 }
 
 function Addressee({ userId }: { userId: string }): ReactElement {
@@ -42,7 +42,7 @@ function Addressee({ userId }: { userId: string }): ReactElement {
   );
 }
 
-export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowProps): ReactElement {
+function VisibleComment({ post, entry, actions, isHighlighted }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { comment, isReply } = entry;
@@ -101,8 +101,8 @@ export function CommentRow({ post, entry, actions, isHighlighted }: CommentRowPr
   );
 }
 
-/** Stands for a blocked user's or a reported comment, or for a deleted one above its replies. */
-export function CommentPlaceholder({
+/** Replaces a blocked user's or a reported comment, or a deleted one above its replies. */
+function CommentPlaceholder({
   reason,
   isReply,
 }: {
@@ -121,6 +121,12 @@ export function CommentPlaceholder({
       </AppText>
     </View>
   );
+}
+
+export function CommentRow(props: CommentRowProps): ReactElement {
+  const { placeholder, isReply } = props.entry;
+  if (placeholder) return <CommentPlaceholder reason={placeholder} isReply={isReply} />;
+  return <VisibleComment {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

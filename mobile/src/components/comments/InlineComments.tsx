@@ -6,7 +6,7 @@ import { useCommentActions } from '@/hooks/comments/useCommentActions';
 import { useComments } from '@/hooks/comments/useComments';
 
 import { CommentListHeader } from './CommentListHeader';
-import { CommentPlaceholder, CommentRow } from './CommentRow';
+import { CommentRow } from './CommentRow';
 
 interface InlineCommentsProps {
   post: Post;
@@ -21,23 +21,9 @@ export function InlineComments({ post, onFocusInput }: InlineCommentsProps): Rea
   return (
     <>
       <CommentListHeader post={post} list={list} />
-      {list.entries.map((entry) =>
-        entry.placeholder ? (
-          <CommentPlaceholder
-            key={entry.comment.id}
-            reason={entry.placeholder}
-            isReply={entry.isReply}
-          />
-        ) : (
-          <CommentRow
-            key={entry.comment.id}
-            post={post}
-            entry={entry}
-            actions={actions}
-            isHighlighted={false}
-          />
-        ),
-      )}
+      {list.entries.map((entry) => (
+        <CommentRow key={entry.comment.id} post={post} entry={entry} actions={actions} />
+      ))}
     </>
   );
 }

@@ -14,9 +14,8 @@ import { useMarkPostAsSeen } from '@/hooks/posts/useNewPosts';
 
 import { CommentInput } from './CommentInput';
 import { CommentListHeader } from './CommentListHeader';
-import { CommentPlaceholder, CommentRow } from './CommentRow';
+import { CommentRow } from './CommentRow';
 import { ReactionSummary } from './ReactionSummary';
-import { WideReactionBar } from './WideReactionBar';
 import { PostBody } from '../posts/PostBody';
 import { List } from '../ui/List';
 
@@ -48,8 +47,6 @@ export function PostWithComments({
   const isPublished = post.publishedAt !== null;
 
   function renderEntry({ item: entry }: { item: CommentEntry }): ReactElement {
-    if (entry.placeholder)
-      return <CommentPlaceholder reason={entry.placeholder} isReply={entry.isReply} />;
     const isHighlighted = entry.comment.id === linkedCommentId;
     return <CommentRow post={post} entry={entry} actions={actions} isHighlighted={isHighlighted} />;
   }
