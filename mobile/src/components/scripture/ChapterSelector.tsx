@@ -14,12 +14,10 @@ import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useLocale } from '@/hooks/core/useLocale';
 import { usePassageSelection } from '@/hooks/scripture/usePassageSelection';
 import type { Reader } from '@/hooks/scripture/useReader';
-import { describeReferenceError } from '@/i18n/referenceText';
 
+import { ReferenceField } from './ReferenceField';
 import { SelectorSteps } from './SelectorSteps';
 import { Button } from '../ui/Button';
-import { FieldMessage } from '../ui/FieldMessage';
-import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { UnderlineTabs } from '../ui/UnderlineTabs';
 
@@ -32,7 +30,7 @@ function SelectorContent({ reader, onClose }: ChapterSelectorProps): ReactElemen
   const { t } = useTranslation();
   const locale = useLocale();
   const selection = usePassageSelection(null);
-  const { error, matchingBookIds } = selection;
+  const { error, typedBookId } = selection;
   const { position } = reader;
   const bookId = selection.bookId ?? position.bookId;
   const typedPassage = error ? undefined : selection.passage;
@@ -52,28 +50,23 @@ function SelectorContent({ reader, onClose }: ChapterSelectorProps): ReactElemen
   }
 
   function submitTypedText(): void {
-    const [matchingBookId, otherBookId] = matchingBookIds ?? [];
     if (typedPassage) {
       Keyboard.dismiss();
       reader.openPassage(typedPassage);
       onClose();
-    } else if (matchingBookId && !otherBookId && !error) {
-      selectBook(matchingBookId);
+    } else if (typedBookId) {
+      selectBook(typedBookId);
     }
   }
 
   return (
     <>
       <View style={styles.field}>
-        <SearchField
-          aria-label={t('scripture.referenceLabel')}
-          placeholder={t('scripture.referencePlaceholder')}
+        <ReferenceField
+          selection={selection}
           returnKeyType="go"
-          value={selection.typedText ?? ''}
-          onChangeText={selection.changeTypedText}
           onSubmitEditing={submitTypedText}
         />
-        <FieldMessage errorMessage={error && describeReferenceError(error)} />
         {typedPassage && (
           <Button
             label={t('scripture.readPassage', {

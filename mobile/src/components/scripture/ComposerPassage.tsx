@@ -45,7 +45,7 @@ function PassageHeader({ passageRef, onOpenSelector, onSelect }: HeaderProps): R
   );
 }
 
-/** The passage above the four parts.  */
+/** The passage above the four parts. */
 export function ComposerPassage({ composer }: { composer: Composer }): ReactElement {
   const locale = useLocale();
   const passageRef = useStore(composer.state, ({ content }) => content.passageRef);

@@ -32,12 +32,12 @@ export function DownloadControl({ manifest }: { manifest: TranslationManifest })
   const percent = Math.floor((100 * storedByteCount) / totalByteCount);
   const isUnfinished = status === 'downloading' || status === 'stopped';
 
-  function describeObstacle(): string | null {
+  function describeStopReason(): string | null {
     if (status === 'absent' && !isOnline) return t('reader.download.needsConnection');
     if (status !== 'stopped') return null;
     return isOnline ? describeError(download.error) : t('reader.download.continuesOnline');
   }
-  const obstacle = describeObstacle();
+  const stopReason = describeStopReason();
 
   return (
     <View style={styles.control}>
@@ -84,7 +84,7 @@ export function DownloadControl({ manifest }: { manifest: TranslationManifest })
           <View style={[styles.fill, { width: `${percent}%` }]} />
         </View>
       )}
-      {obstacle && <Caption>{obstacle}</Caption>}
+      {stopReason && <Caption>{stopReason}</Caption>}
     </View>
   );
 }

@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
-import type { ComposerParams } from '@/types/routes';
+import type { ReaderParams } from '@/types/routes';
 
 import { Button, type ButtonProps } from '../ui/Button';
 
-type MeditateButtonProps = Pick<ComposerParams, 'passageRef' | 'passageLocale' | 'targetGroupId'> &
-  Partial<Pick<ButtonProps, 'label' | 'variant' | 'size' | 'icon' | 'style'>>;
+type MeditateButtonProps = ReaderParams & Pick<ButtonProps, 'style'>;
 
 /** Opens the composer on a passage. */
 export function MeditateButton({
   passageRef,
   passageLocale,
-  targetGroupId,
-  ...buttonProps
+  style,
 }: MeditateButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -22,10 +20,9 @@ export function MeditateButton({
     <Button
       label={t('posts.meditateOnPassage')}
       variant="accent"
-      onPress={() =>
-        navigation.navigate('MeditationComposer', { passageRef, passageLocale, targetGroupId })
-      }
-      {...buttonProps}
+      size="small"
+      onPress={() => navigation.navigate('MeditationComposer', { passageRef, passageLocale })}
+      style={style}
     />
   );
 }

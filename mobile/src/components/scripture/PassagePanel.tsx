@@ -21,7 +21,7 @@ export function PassagePanel({ passageRef, passageLocale }: PassageTextProps): R
       {isExpanded && (
         <View style={styles.content}>
           <PassageText passageRef={passageRef} passageLocale={passageLocale} />
-          <MeditateButton passageRef={passageRef} size="small" />
+          <MeditateButton passageRef={passageRef} />
         </View>
       )}
     </Card>

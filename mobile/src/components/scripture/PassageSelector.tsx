@@ -12,13 +12,12 @@ import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useLocale } from '@/hooks/core/useLocale';
 import { usePassageSelection, type PassageSelection } from '@/hooks/scripture/usePassageSelection';
 import { usePassageText } from '@/hooks/scripture/usePassageText';
-import { describeReferenceError, formatChapter } from '@/i18n/referenceText';
+import { formatChapter } from '@/i18n/referenceText';
 
+import { ReferenceField } from './ReferenceField';
 import { SelectorSteps } from './SelectorSteps';
 import { VerseText } from './VerseText';
 import { Button } from '../ui/Button';
-import { FieldMessage } from '../ui/FieldMessage';
-import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { UnderlineTabs } from '../ui/UnderlineTabs';
 
@@ -63,35 +62,30 @@ function SelectorContent(props: Omit<PassageSelectorProps, 'isOpen'>): ReactElem
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const selection = usePassageSelection(props.passageRef);
-  const { passage, error, matchingBookIds } = selection;
+  const { passage, error, typedBookId } = selection;
   // Beside the error for separate ranges, the button offers the one range that encloses them.
   const enclosingPassage = error?.reason === 'multipleRanges' ? error.enclosingPassage : undefined;
   const offeredPassage = error ? enclosingPassage : passage;
   const selectedRef = offeredPassage ? toPassageRef(offeredPassage) : null;
 
   function submitSelection(): void {
-    const [matchingBookId, otherBookId] = matchingBookIds ?? [];
     if (selectedRef) {
       Keyboard.dismiss();
       props.onSelect(selectedRef);
       props.onClose();
-    } else if (matchingBookId && !otherBookId && !error) {
-      selection.selectBook(matchingBookId);
+    } else if (typedBookId) {
+      selection.selectBook(typedBookId);
     }
   }
 
   return (
     <>
       <View style={styles.field}>
-        <SearchField
-          aria-label={t('scripture.referenceLabel')}
-          placeholder={t('scripture.referencePlaceholder')}
+        <ReferenceField
+          selection={selection}
           returnKeyType="done"
-          value={selection.typedText ?? ''}
-          onChangeText={selection.changeTypedText}
           onSubmitEditing={enclosingPassage ? undefined : submitSelection}
         />
-        <FieldMessage errorMessage={error && describeReferenceError(error)} />
       </View>
       <StepTabs selection={selection} />
       <SelectorSteps selection={selection} />

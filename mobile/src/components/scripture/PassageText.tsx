@@ -20,7 +20,7 @@ export interface PassageTextProps {
   passageLocale: Locale;
 }
 
-/** A passage's verses, their credit and a way into the reader. It reads the text when it mounts. */
+/** A passage's verses, their credit and a link to the reader. It reads the text when it mounts. */
 export function PassageText({ passageRef, passageLocale }: PassageTextProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

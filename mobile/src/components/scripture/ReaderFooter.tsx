@@ -60,7 +60,6 @@ export function ReaderFooter({
         <MeditateButton
           passageRef={toPassageRef(passage)}
           passageLocale={reader.locale}
-          size="small"
           style={styles.meditateButton}
         />
       ) : (

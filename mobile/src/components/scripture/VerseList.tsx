@@ -26,10 +26,10 @@ import { VerseRow } from './VerseRow';
 import { Caption } from '../ui/AppText';
 import { List } from '../ui/List';
 
-// A verse counts as on screen once most of it is, or a reopened chapter would creep backwards.
+// A verse counts as on screen once most of it is, or a reopened chapter would start one verse earlier each time.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, waitForInteraction: true };
 
-// Holds the text still while the verses above it are measured for the first time.
+// Keeps the scroll position while the verses above it are measured for the first time.
 const SCROLL_ANCHORING = { disabled: false };
 
 interface VerseListProps {

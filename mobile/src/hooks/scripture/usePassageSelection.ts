@@ -33,6 +33,8 @@ interface SelectionState {
 }
 
 export interface PassageSelection extends SelectionState {
+  /** Set when `typedText` names exactly one book, and no chapter. */
+  typedBookId: BookId | undefined;
   changeTypedText(text: string): void;
   selectStep(step: SelectorStep): void;
   selectBook(bookId: BookId): void;
@@ -78,8 +80,11 @@ export function usePassageSelection(initialPassageRef: string | null): PassageSe
     applyTap(createPassageState(createChapterPassage(bookId, chapter, locale)));
   }
 
+  const { matchingBookIds = [], error } = state;
+
   return {
     ...state,
+    typedBookId: matchingBookIds.length === 1 && !error ? matchingBookIds[0] : undefined,
     selectChapter,
     selectStep: (step) => applyTap({ step, bookId: state.bookId, passage: state.passage }),
 
