@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSupportContact } from '@/hooks/accounts/useSupportContact';
+import { useAppStore } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 
 import { ListRow } from '../ui/ListRow';
@@ -11,6 +11,7 @@ import { RowCard } from '../ui/RowCard';
 export function AboutCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { appVersion } = useAppStore().dependencies;
   const { supportEmail, writeToSupport } = useSupportContact();
 
   return (
@@ -34,11 +35,7 @@ export function AboutCard(): ReactElement {
         hasChevron
         onPress={writeToSupport}
       />
-      <ListRow
-        icon="information-circle-outline"
-        title={t('settings.version')}
-        value={Constants.expoConfig?.version}
-      />
+      <ListRow icon="information-circle-outline" title={t('settings.version')} value={appVersion} />
     </RowCard>
   );
 }

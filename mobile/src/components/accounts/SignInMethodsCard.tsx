@@ -13,11 +13,10 @@ import type { IconName } from '@/constants/icons';
 import { SIZE } from '@/constants/layout';
 import { useSignInMethodActions } from '@/hooks/accounts/useSignInMethodActions';
 import { useSession } from '@/hooks/core/appContexts';
-import { useAction } from '@/hooks/core/useAction';
+import { useAction, useConfirmedAction } from '@/hooks/core/useAction';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsOnline } from '@/hooks/core/useIsOnline';
 import { getSignInMethodsQuery } from '@/services/accounts/signInMethods';
-import { confirmDestructiveAction } from '@/stores/overlayStore';
 
 import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -46,21 +45,20 @@ function SignInMethodRow({ method, linkedMethods }: SignInMethodRowProps): React
   const methodName = t(`auth.methods.names.${method}`);
 
   const link = useAction(linkProvider);
-  const unlink = useAction(unlinkMethod);
+  const unlink = useConfirmedAction(
+    {
+      title: t('auth.methods.unlinkTitle', { method: methodName }),
+      message: t('auth.methods.unlinkMessage'),
+      confirmLabel: t('auth.methods.unlink'),
+      isDestructive: true,
+    },
+    () => unlinkMethod(method),
+  );
   const actionName = linkedMethod ? 'unlink' : 'link';
 
   function handleLink(): void {
     if (method === 'email') navigation.navigate('LinkEmail');
     else void link.run(method);
-  }
-
-  async function handleUnlink(): Promise<void> {
-    const isConfirmed = await confirmDestructiveAction(
-      t('auth.methods.unlinkTitle', { method: methodName }),
-      t('auth.methods.unlinkMessage'),
-      t('auth.methods.unlink'),
-    );
-    if (isConfirmed) await unlink.run(method);
   }
 
   return (
@@ -77,7 +75,7 @@ function SignInMethodRow({ method, linkedMethods }: SignInMethodRowProps): React
             size="small"
             isBusy={link.isPending || unlink.isPending}
             isDisabled={!isOnline}
-            onPress={linkedMethod ? handleUnlink : handleLink}
+            onPress={linkedMethod ? unlink.run : handleLink}
             style={styles.action}
           />
         )

@@ -8,12 +8,12 @@ import { getBookAbbreviation, getBookTitle } from '@streamside/domain/scripture/
 
 import { RADIUS, SCREEN_GUTTER, SIZE } from '@/constants/layout';
 import type { ColorName, Theme } from '@/constants/theme';
-import { MAX_TOTAL_TEXT_SCALE } from '@/constants/typography';
 import type { BookCoverage } from '@/hooks/activity/useBookCoverage';
 import { useTheme } from '@/hooks/core/appContexts';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useLocale } from '@/hooks/core/useLocale';
+import { useScaledWidth } from '@/hooks/core/useTextScale';
 
 import { AppText, Caption } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
@@ -57,10 +57,8 @@ export function BookGrid({ books }: { books: BookCoverage[] }): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
   const navigation = useAppNavigation();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const rowWidth = windowWidth - 2 * SCREEN_GUTTER + TILE_GAP;
-  const textScale = Math.min(theme.textScale * fontScale, MAX_TOTAL_TEXT_SCALE);
-  const columnCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * textScale + TILE_GAP));
+  const rowWidth = useWindowDimensions().width - 2 * SCREEN_GUTTER + TILE_GAP;
+  const columnCount = Math.floor(rowWidth / (useScaledWidth(MIN_TILE_WIDTH) + TILE_GAP));
   const width = Math.floor(rowWidth / columnCount - TILE_GAP);
 
   return (

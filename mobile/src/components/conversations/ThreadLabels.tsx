@@ -5,14 +5,15 @@ import { View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useToday } from '@/hooks/core/useClock';
+import { useLocale } from '@/hooks/core/useLocale';
 import { formatDayLabel } from '@/i18n/conversationText';
 
 import { AppText, Caption } from '../ui/AppText';
 
 export function DayLabel({ localDate }: { localDate: string }): ReactElement {
   const styles = useStyles();
-  // Subscribes the label to language changes.
-  useTranslation();
+  // Renders again when the language changes.
+  useLocale();
   return (
     <Caption role="heading" isCentered style={styles.day}>
       {formatDayLabel(localDate, useToday())}

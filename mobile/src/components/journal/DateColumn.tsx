@@ -12,19 +12,13 @@ import { AppText, Caption } from '../ui/AppText';
 
 const COLUMN_WIDTH = 36;
 
-interface DateColumnProps {
-  localDate: string;
-  /** Shows the month in place of the weekday, for a list with no month headings. */
-  hasMonth?: boolean;
-}
-
-export function DateColumn({ localDate, hasMonth = false }: DateColumnProps): ReactElement {
+export function DateColumn({ localDate }: { localDate: string }): ReactElement {
   const { t } = useTranslation();
   const date = parseLocalDate(localDate);
   const weekday = isSunday(date) ? t('notes.sundayAbbreviation') : formatDate(date, 'shortWeekday');
   return (
     <View style={useStyles().column}>
-      <Caption>{hasMonth ? formatDate(date, 'month') : weekday}</Caption>
+      <Caption>{weekday}</Caption>
       <AppText variant="heading">{date.getDate()}</AppText>
     </View>
   );

@@ -31,8 +31,6 @@ const THUMBNAIL_SIZE = 68;
 interface JournalRowProps {
   post: AnnotatedPost;
   query?: SearchQuery | null;
-  /** For a list with no month headings. */
-  hasMonth?: boolean;
 }
 
 /** The passage or the topic, and who can read the post. */
@@ -60,7 +58,7 @@ function PostLabels({ post, query = null }: JournalRowProps): ReactElement {
 }
 
 /** The rhema in the serif, above the start of the rest or the part that matches `query`. */
-function PostWords({ post, query = null }: JournalRowProps): ReactElement {
+function PostExcerpts({ post, query = null }: JournalRowProps): ReactElement {
   const styles = useStyles();
   const rhema = createExcerpt(post.rhema, query);
   const otherTexts = [...getPostTexts({ ...post, rhema: '' }), post.answerNote].filter(Boolean);
@@ -106,24 +104,20 @@ function Thumbnail({ photo, photoCount }: { photo: Photo; photoCount: number }):
   );
 }
 
-export const JournalRow = memo(function JournalRow({
-  post,
-  query,
-  hasMonth,
-}: JournalRowProps): ReactElement {
+export const JournalRow = memo(function JournalRow({ post, query }: JournalRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const queuedState = useQueuedState(post.id);
   return (
     <EntryRow
-      tile={<DateColumn localDate={post.localDate} hasMonth={hasMonth} />}
+      tile={<DateColumn localDate={post.localDate} />}
       trailing={
         post.photos[0] && <Thumbnail photo={post.photos[0]} photoCount={post.photos.length} />
       }
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
     >
       <PostLabels post={post} query={query} />
-      <PostWords post={post} query={query} />
+      <PostExcerpts post={post} query={query} />
       {queuedState && <IconCaption icon="time-outline" text={t(`posts.queued.${queuedState}`)} />}
     </EntryRow>
   );

@@ -27,7 +27,6 @@ export const scripture = defineMessages(
     textOffline: 'The text will appear once you’re connected.',
     today: {
       title: 'Today’s passage',
-      titleWithDate: 'Today’s passage · {{date}}',
       none: 'No passage today',
       notLoaded: 'Not loaded yet',
       unavailable: 'Today’s passage isn’t loaded yet',
@@ -78,7 +77,6 @@ export const scripture = defineMessages(
     textOffline: '연결되면 본문이 보여요.',
     today: {
       title: '오늘의 말씀',
-      titleWithDate: '오늘의 말씀 · {{date}}',
       none: '오늘은 정해진 본문이 없어요',
       notLoaded: '아직 못 불러왔어요',
       unavailable: '오늘의 말씀을 아직 못 불러왔어요',

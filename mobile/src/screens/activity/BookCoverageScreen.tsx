@@ -31,9 +31,9 @@ export function BookCoverageScreen(): ReactElement {
           {t('review.books.hint')}
         </AppText>
         <IncompleteNotice />
-        <SectionTitle title={t('review.books.oldTestament')} />
+        <SectionTitle title={t('scripture.oldTestament')} />
         <BookGrid books={books.slice(0, OLD_TESTAMENT_BOOK_COUNT)} />
-        <SectionTitle title={t('review.books.newTestament')} />
+        <SectionTitle title={t('scripture.newTestament')} />
         <BookGrid books={books.slice(OLD_TESTAMENT_BOOK_COUNT)} />
       </ScrollView>
     </Screen>

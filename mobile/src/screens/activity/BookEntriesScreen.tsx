@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupMeditationsByBook } from '@streamside/domain/activity/review';
-import type { Post } from '@streamside/domain/posts/post';
 import { getBookTitle } from '@streamside/domain/scripture/books';
 import { createChapterPassage, toPassageRef } from '@streamside/domain/scripture/passage';
 
@@ -16,15 +15,13 @@ import { useLocale } from '@/hooks/core/useLocale';
 import { useOwnPosts } from '@/hooks/posts/useOwnPosts';
 import type { ScreenProps } from '@/types/routes';
 
-const NO_POSTS: Post[] = [];
-
 export function BookEntriesScreen({ navigation, route }: ScreenProps<'BookEntries'>): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { bookId } = route.params;
   const book = getBookTitle(bookId, locale);
   const ownPosts = useOwnPosts(({ publishedPosts }) => publishedPosts);
-  const meditations = groupMeditationsByBook(ownPosts).get(bookId) ?? NO_POSTS;
+  const meditations = groupMeditationsByBook(ownPosts).get(bookId) ?? [];
   const passageRef = toPassageRef(createChapterPassage(bookId, 1, locale));
 
   return (
