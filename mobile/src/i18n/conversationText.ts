@@ -28,7 +28,7 @@ export function formatConversationTime(timeMs: number, today: string): string {
   return dayCount < 7 ? formatDate(date, 'weekday') : formatShortDate(date);
 }
 
-/** A message on one line, or what became of it. */
+/** A message on one line, or the label of its erasure. */
 export function formatMessagePreview({ body, isErased, isRemoved }: MessagePreview): string {
   if (isRemoved) return i18n.t('conversations.message.removed');
   if (isErased) return i18n.t('conversations.message.erased');

@@ -43,7 +43,7 @@ export function AppLockOptions({ record, onChangePasscode }: AppLockOptionsProps
     });
   }
 
-  async function turnOff(): Promise<void> {
+  async function handleDisable(): Promise<void> {
     if (await removeLock.run()) showToast(t('appLock.turnedOff'));
   }
 
@@ -78,7 +78,7 @@ export function AppLockOptions({ record, onChangePasscode }: AppLockOptionsProps
           icon="lock-open-outline"
           title={t('appLock.turnOff')}
           isDestructive
-          onPress={turnOff}
+          onPress={handleDisable}
         />
       </RowCard>
       <Caption>{t('appLock.recoveryHint')}</Caption>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { usePasscodeWait } from '@/hooks/accounts/useAppLock';
+import { useLockoutSeconds } from '@/hooks/accounts/useAppLock';
 import { useSession } from '@/hooks/core/appContexts';
 import { useAction } from '@/hooks/core/useAction';
 
@@ -13,15 +13,15 @@ interface PasscodeCheckProps extends Pick<PasscodePadProps, 'message' | 'cornerK
 }
 
 /** As `m:ss`. */
-function formatWait(seconds: number): string {
+function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-/** Asks for the current passcode, and shows the wait that wrong ones add. */
+/** Asks for the current passcode, and shows the lockout after repeated failures. */
 export function PasscodeCheck({ onAccepted, ...padProps }: PasscodeCheckProps): ReactElement {
   const { t } = useTranslation();
   const { appLock } = useSession();
-  const waitSeconds = usePasscodeWait();
+  const lockoutSeconds = useLockoutSeconds();
   const [isRefused, setIsRefused] = useState(false);
   const check = useAction(
     async (passcode: string) => {
@@ -34,7 +34,7 @@ export function PasscodeCheck({ onAccepted, ...padProps }: PasscodeCheckProps): 
   );
 
   function getErrorMessage(): string | undefined {
-    if (waitSeconds > 0) return t('appLock.wait', { time: formatWait(waitSeconds) });
+    if (lockoutSeconds > 0) return t('appLock.wait', { time: formatDuration(lockoutSeconds) });
     return isRefused ? t('appLock.wrongPasscode') : check.errorMessage;
   }
 
@@ -43,7 +43,7 @@ export function PasscodeCheck({ onAccepted, ...padProps }: PasscodeCheckProps): 
       {...padProps}
       title={t('appLock.enterPasscode')}
       errorMessage={getErrorMessage()}
-      isDisabled={waitSeconds > 0}
+      isDisabled={lockoutSeconds > 0}
       onSubmit={check.run}
     />
   );

@@ -36,7 +36,7 @@ export function MessageList({ conversation, thread }: MessageListProps): ReactEl
     initialIndex,
     highlightedId,
     isScrolledUp,
-    missedCount,
+    newMessageCount,
     handleScroll,
     scrollToLatest,
   } = useThreadScroll(thread);
@@ -73,7 +73,9 @@ export function MessageList({ conversation, thread }: MessageListProps): ReactEl
         onStartReachedThreshold={0.5}
         ListHeaderComponent={<OlderMessagesHeader thread={thread} />}
       />
-      {isScrolledUp && <ScrollToLatestButton missedCount={missedCount} onPress={scrollToLatest} />}
+      {isScrolledUp && (
+        <ScrollToLatestButton newMessageCount={newMessageCount} onPress={scrollToLatest} />
+      )}
       {openPhotoIndex >= 0 && (
         <PhotoViewer
           photos={photos}

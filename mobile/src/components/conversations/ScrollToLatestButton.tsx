@@ -9,23 +9,23 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 interface ScrollToLatestButtonProps {
-  missedCount: number;
+  newMessageCount: number;
   onPress(): void;
 }
 
 export function ScrollToLatestButton({
-  missedCount,
+  newMessageCount,
   onPress,
 }: ScrollToLatestButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasMissed = missedCount > 0;
-  const label = hasMissed
-    ? t('conversations.thread.newMessageCount', { count: missedCount })
+  const hasNewMessages = newMessageCount > 0;
+  const label = hasNewMessages
+    ? t('conversations.thread.newMessageCount', { count: newMessageCount })
     : t('conversations.thread.scrollToLatest');
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      {hasMissed && (
+      {hasNewMessages && (
         <AppText variant="secondary" weight="semibold" color="onInverse" style={styles.label}>
           {label}
         </AppText>

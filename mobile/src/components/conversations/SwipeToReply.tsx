@@ -16,7 +16,7 @@ interface SwipeToReplyProps {
   children: ReactNode;
 }
 
-/** The swipe runs to the left, since one to the right is the system's way back. */
+/** The swipe runs to the left, since one to the right is the system's back gesture. */
 export function SwipeToReply({
   messageId,
   isEnabled,

@@ -18,7 +18,7 @@ import { Card } from '../ui/Card';
 import { PendingState } from '../ui/LoadStates';
 import { QrCode } from '../ui/QrCode';
 
-/** For a leader of `group`. The member count is live, so it shows the room joining. */
+/** For a leader of `group`. The member count updates as users join. */
 export function GroupInvitation({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();

@@ -15,7 +15,7 @@ interface LaterMonthsProps {
   onSelect(month: string | null): void;
 }
 
-/** Heads a list that starts at an earlier month, and leads back toward the present. */
+/** The header of a list that starts at an earlier month. It links to the next and the latest month. */
 export function LaterMonths({ nextMonth, onSelect }: LaterMonthsProps): ReactElement {
   const { t } = useTranslation();
   return (

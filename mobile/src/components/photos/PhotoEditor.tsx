@@ -47,7 +47,7 @@ export function PhotoEditor({
   const { t } = useTranslation();
   const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   const [edit, setEdit] = useState(initialEdit);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const applyEdit = useAction(() => onApply(edit).then(onClose), {
     errorDisplay: 'inline',
     worksOffline: true,
@@ -57,7 +57,7 @@ export function PhotoEditor({
   function handleBack(): void {
     if (applyEdit.isPending) return;
     if (replaceEqualDeep(initialEdit, edit) === initialEdit) onClose();
-    else setIsAsking(!isAsking);
+    else setIsConfirming(!isConfirming);
   }
 
   function handleReset(): void {
@@ -66,7 +66,7 @@ export function PhotoEditor({
 
   return (
     <DarkModal onClose={handleBack}>
-      <View aria-hidden={isAsking} style={[styles.screen, { paddingTop, paddingBottom }]}>
+      <View aria-hidden={isConfirming} style={[styles.screen, { paddingTop, paddingBottom }]}>
         <View style={styles.header}>
           <Button
             label={t('common.cancel')}
@@ -129,7 +129,9 @@ export function PhotoEditor({
           </View>
         </View>
       </View>
-      {isAsking && <DiscardEditPrompt onDiscard={onClose} onKeep={() => setIsAsking(false)} />}
+      {isConfirming && (
+        <DiscardEditPrompt onDiscard={onClose} onKeep={() => setIsConfirming(false)} />
+      )}
     </DarkModal>
   );
 }

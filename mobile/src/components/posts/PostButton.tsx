@@ -27,7 +27,7 @@ interface PostButtonProps {
 export function PostButton({ composer, isBusy }: PostButtonProps): ReactElement {
   const { t } = useTranslation();
   const publish = usePublish(composer);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const targetGroupIds = useStore(composer.state, ({ content }) => content.targetGroupIds);
   const isEditing = useStore(composer.state, ({ editedPost }) => editedPost !== null);
   const isAudienceNamed = useAudienceSummary(targetGroupIds).isComplete;
@@ -39,12 +39,12 @@ export function PostButton({ composer, isBusy }: PostButtonProps): ReactElement 
   function handlePress(): void {
     const error = findPublishError(composer.state.getState().content);
     const needsReview = error === null && !isEditing && !isAudienceNamed;
-    if (error === 'targetMissing' || needsReview) setIsAsking(true);
+    if (error === 'targetMissing' || needsReview) setIsConfirming(true);
     else void publish();
   }
 
   function handleSubmit(): void {
-    setIsAsking(false);
+    setIsConfirming(false);
     void publish();
   }
 
@@ -61,10 +61,10 @@ export function PostButton({ composer, isBusy }: PostButtonProps): ReactElement 
       />
       <AudienceSheet
         composer={composer}
-        isOpen={isAsking}
+        isOpen={isConfirming}
         submitLabel={label}
         onSubmit={handleSubmit}
-        onClose={() => setIsAsking(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -17,7 +17,7 @@ const SHORTCUTS = [
   { screenName: 'ScheduleCopy', icon: 'copy-outline', labelKey: 'schedules.copy.action' },
 ] as const;
 
-/** The ways to fill many days of a schedule at once. */
+/** Links to the screens that fill many days of a schedule at once. */
 export function FillShortcuts({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -46,8 +46,8 @@ function DayButton({ date, sharerCount, isSelected, onPress }: DayButtonProps): 
   const today = useToday();
   const dayStyle = useFittedTextStyle('label', 0.056);
   const captionStyle = useFittedTextStyle('caption', 0.042);
-  const restingColor = date === today ? 'accent' : date < today ? 'text' : 'textSecondary';
-  const color = isSelected ? 'onAccent' : restingColor;
+  const unselectedColor = date === today ? 'accent' : date < today ? 'text' : 'textSecondary';
+  const color = isSelected ? 'onAccent' : unselectedColor;
   return (
     <Touchable
       aria-label={t('schedules.home.dayLabel', {

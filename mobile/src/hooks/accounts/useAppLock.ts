@@ -39,8 +39,8 @@ function subscribeToSeconds(listener: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** The seconds until a passcode is accepted again; 0 when no wait runs. */
-export function usePasscodeWait(): number {
+/** The seconds until a passcode is accepted again; 0 outside a lockout. */
+export function useLockoutSeconds(): number {
   const record = useAppLockState((state) => state.record);
 
   return useSyncExternalStore(subscribeToSeconds, () =>

@@ -10,10 +10,10 @@ import { getPostQueryKey } from '@/services/posts/postCache';
 
 import { useSession } from '../core/appContexts';
 
-// Nobody else can add a comment to a private post.
+// Only the author can comment on a private post, so the result rarely changes.
 const STALE_TIME_MS = 7 * 24 * 60 * 60_000;
 
-/** The texts that count a post's comments. What others wrote before it became private is no note. */
+/** The key prefix of the count's label. A private post with others' comments counts comments, not notes. */
 export function useCommentCountPrefix(post: Post): ReturnType<typeof getCommentTextPrefix> {
   const session = useSession();
   const { data: hasOthersComments } = useQuery({

@@ -25,7 +25,7 @@ interface ThreadScroll {
   highlightedId: string | undefined;
   isScrolledUp: boolean;
   /** Messages from others that have arrived since the reader scrolled up. */
-  missedCount: number;
+  newMessageCount: number;
   handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
   scrollToLatest(): void;
 }
@@ -42,14 +42,14 @@ export function useThreadScroll({ rows, anchor }: Thread): ThreadScroll {
   const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   // The `sentAt` of the newest message when the reader scrolled up; null while at the end.
-  const [seenUntil, setSeenUntil] = useState<number | null>(null);
+  const [lastSeenAt, setLastSeenAt] = useState<number | null>(null);
   const receivedRows = rows.filter(({ message }) => message.senderId !== userId);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     const isAtEnd = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-    setSeenUntil(isAtEnd ? null : (seenUntil ?? receivedRows.at(-1)?.message.sentAt ?? 0));
+    setLastSeenAt(isAtEnd ? null : (lastSeenAt ?? receivedRows.at(-1)?.message.sentAt ?? 0));
   }
 
   const [initialIndex] = useState(() => findInitialIndex(rows, anchor.messageId));
@@ -72,7 +72,7 @@ export function useThreadScroll({ rows, anchor }: Thread): ThreadScroll {
   // Recorded before the keyboard shrinks the list, which moves its end out of view.
   const wasAtEndRef = useRef(false);
   useKeyboardEvent('keyboardWillShow', () => {
-    wasAtEndRef.current = seenUntil === null;
+    wasAtEndRef.current = lastSeenAt === null;
   });
   useKeyboardEvent('keyboardDidShow', () => {
     if (wasAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
@@ -84,15 +84,15 @@ export function useThreadScroll({ rows, anchor }: Thread): ThreadScroll {
   useEffect(() => {
     const hasGoneOffline = wasOnlineRef.current && !isOnline;
     wasOnlineRef.current = isOnline;
-    if (hasGoneOffline && seenUntil === null) listRef.current?.scrollToEnd({ animated: false });
-  }, [isOnline, seenUntil]);
+    if (hasGoneOffline && lastSeenAt === null) listRef.current?.scrollToEnd({ animated: false });
+  }, [isOnline, lastSeenAt]);
 
   return {
     listRef,
     initialIndex,
     highlightedId,
-    isScrolledUp: seenUntil !== null,
-    missedCount: receivedRows.filter(({ message }) => message.sentAt > (seenUntil ?? Infinity))
+    isScrolledUp: lastSeenAt !== null,
+    newMessageCount: receivedRows.filter(({ message }) => message.sentAt > (lastSeenAt ?? Infinity))
       .length,
     handleScroll,
     scrollToLatest: () => listRef.current?.scrollToEnd({ animated }),

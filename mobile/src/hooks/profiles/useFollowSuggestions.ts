@@ -11,7 +11,7 @@ interface FollowSuggestion {
   groupName: string;
 }
 
-/** Members of the user's groups, from the smallest group first, where people know each other best. */
+/** Members of the user's groups, smallest group first. */
 export function useFollowSuggestions(): FollowSuggestion[] {
   const { userId: viewerId } = useSession();
   const groups = [...(useSharedGroups() ?? [])].sort(

@@ -6,8 +6,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getMonth, shiftMonth } from '@streamside/domain/dates/month';
 
 import { AttendanceCalendar } from '@/components/activity/AttendanceCalendar';
-import { LookingBack } from '@/components/activity/LookingBack';
 import { MonthlyChart } from '@/components/activity/MonthlyChart';
+import { ReviewLinks } from '@/components/activity/ReviewLinks';
 import { StreakCard } from '@/components/activity/StreakCard';
 import { MyProfileButton } from '@/components/profiles/ProfileLink';
 import { Caption } from '@/components/ui/AppText';
@@ -32,7 +32,7 @@ function ActivityContent({ activity }: { activity: ActivityRecord }): ReactEleme
         onMoveMonth={(monthDelta) => setMonthOffset(monthOffset + monthDelta)}
       />
       <MonthlyChart activity={activity} month={month} />
-      <LookingBack month={month} />
+      <ReviewLinks month={month} />
       <Caption isCentered>{t('activity.onlyYou')}</Caption>
     </View>
   );

@@ -135,8 +135,9 @@ export function createThreadStore(session: Session, conversationId: string): Thr
     const unreadRange = isReplaced ? findUnreadRange(history) : previous.unreadRange;
     // A cached page can lack messages that were unread when the thread opened.
     const unreadEnd = unreadRange?.end ?? 0;
-    const hasCaughtUp = getNewestTime(previous) < unreadEnd && getNewestTime(history) >= unreadEnd;
-    const anchor = isReplaced || hasCaughtUp ? createAnchor() : previous.anchor;
+    const hasReachedUnreadEnd =
+      getNewestTime(previous) < unreadEnd && getNewestTime(history) >= unreadEnd;
+    const anchor = isReplaced || hasReachedUnreadEnd ? createAnchor() : previous.anchor;
     const needsSeek =
       isReplaced && unreadRange !== null && !isLoadedSince(history, unreadRange.start);
     const isSeekingUnread = isReplaced ? needsSeek : previous.isSeekingUnread;

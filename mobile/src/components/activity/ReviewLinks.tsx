@@ -17,7 +17,7 @@ import { RowCard } from '../ui/RowCard';
 import { Touchable } from '../ui/Touchable';
 
 /** Opens the books that the user has meditated on, and the review of `month`. */
-export function LookingBack({ month }: { month: string }): ReactElement {
+export function ReviewLinks({ month }: { month: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const books = useBookCoverage();
