@@ -16,6 +16,7 @@ import { CommentInput } from './CommentInput';
 import { CommentListHeader } from './CommentListHeader';
 import { CommentRow } from './CommentRow';
 import { ReactionSummary } from './ReactionSummary';
+import { WideReactionBar } from './WideReactionBar';
 import { PostBody } from '../posts/PostBody';
 import { List } from '../ui/List';
 
