@@ -1,14 +1,11 @@
-import {
-  FieldValue,
-  GrpcStatus,
-  type DocumentData,
-  type QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, type CollectionName } from '@streamside/domain/collections';
 
 import type { Caller } from '../core/callable';
+import { updateIfExists } from '../core/documents';
 import { deleteMatches, forEachMatch } from '../core/queryBatches';
+import { eraseItemKeys } from '../moderation/eraseItemKeys';
 import { eraseScheduleData } from '../schedules/eraseScheduleData';
 
 /** Documents that are deleted when the field holds the user's id. */
@@ -31,13 +28,6 @@ const USER_ID_FIELDS: [CollectionName, fieldPath: string][] = [
   [COLLECTIONS.sermonNotes, 'ownerId'],
 ];
 
-/** A document can vanish meanwhile, with a post or group that is being deleted. */
-async function updateIfExists({ ref }: QueryDocumentSnapshot, fields: DocumentData): Promise<void> {
-  await ref.update(fields).catch((error: { code?: unknown }) => {
-    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
-  });
-}
-
 // The erased documents stay, so that other people's replies and chats keep their context.
 async function eraseCommentsAndMessages({ firestore, userId }: Caller): Promise<void> {
   const now = FieldValue.serverTimestamp();
@@ -47,6 +37,10 @@ async function eraseCommentsAndMessages({ firestore, userId }: Caller): Promise<
       if (comment.get('deletedAt') !== null) return;
       await updateIfExists(comment, { body: '', deletedAt: now });
     },
+  );
+  await forEachMatch(
+    firestore.collectionGroup(COLLECTIONS.comments).where('addresseeId', '==', userId),
+    (reply) => updateIfExists(reply, { addresseeId: FieldValue.delete() }),
   );
   await forEachMatch(
     firestore.collectionGroup(COLLECTIONS.messages).where('senderId', '==', userId),
@@ -94,4 +88,5 @@ export async function eraseUserContent(caller: Caller): Promise<void> {
       .where('removedUserIds', 'array-contains', userId),
     (invite) => updateIfExists(invite, { removedUserIds: FieldValue.arrayRemove(userId) }),
   );
+  await eraseItemKeys(caller);
 }

@@ -1,4 +1,10 @@
-import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import type { CollectionName } from '@streamside/domain/collections';
@@ -17,4 +23,14 @@ export function parseSnapshot<Data>(
   schema: z.ZodType<Data>,
 ): Data | null {
   return snapshot?.exists ? schema.parse({ ...snapshot.data(), id: snapshot.id }) : null;
+}
+
+/** A document can vanish meanwhile, with a post, group or account that is being deleted. */
+export async function updateIfExists(
+  { ref }: DocumentSnapshot,
+  fields: DocumentData,
+): Promise<void> {
+  await ref.update(fields).catch((error: { code?: unknown }) => {
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+  });
 }

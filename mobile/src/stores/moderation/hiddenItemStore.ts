@@ -15,14 +15,14 @@ export function createHiddenItemStore(
   { standing, userId }: StoreContext,
   groups: LiveQuery<Group[]>,
 ): StoreApi<string[]> {
+  // The server drops a key with its author's account, while a loaded list may still hold the item.
+  const reportedKeys = new Set<string>();
   return createDerivedStore<string[]>([standing.state, groups.state], (previousKeys) => {
+    for (const key of standing.getData()?.reportedItemKeys ?? []) reportedKeys.add(key);
     const groupKeys = (groups.getData() ?? [])
       .flatMap(({ hiddenItemKeys = [] }) => hiddenItemKeys)
       .filter((key) => !key.startsWith(createItemKey(userId, '')));
-    return replaceEqualDeep(previousKeys, [
-      ...(standing.getData()?.reportedItemKeys ?? []),
-      ...groupKeys,
-    ]);
+    return replaceEqualDeep(previousKeys, [...reportedKeys, ...groupKeys]);
   });
 }
 
