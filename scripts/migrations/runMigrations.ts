@@ -9,6 +9,7 @@ import { NOTIFICATION_STEPS } from './notificationSteps';
 import { PHOTO_STEP } from './photoStep';
 import { PRAYER_STEPS } from './prayerSteps';
 import { REPAIR_STEPS } from './repairSteps';
+import { REPORT_STEP } from './reportStep';
 import { SCRIPTURE_STEP } from './scriptureStep';
 import { SHARING_STEPS } from './sharingSteps';
 import { forEachBatch } from '../../functions/src/core/queryBatches';
@@ -23,6 +24,7 @@ const MIGRATION_STEPS: MigrationStep[] = [
   ...SHARING_STEPS,
   ...NOTIFICATION_STEPS,
   ...PRAYER_STEPS,
+  REPORT_STEP,
 ];
 
 /** The oldest app that works with the migrated data and the current rules. */

@@ -64,7 +64,8 @@ export const reportSubmissionSchema = z.object({
   reportId: z.string(),
   path: z.string(),
   target: reportTargetSchema,
-  reporterId: z.string(),
+  /** Null for a report of version 1.0, whose reporter and text are only in its email. */
+  reporterId: z.string().nullable(),
   reason: reportReasonSchema,
   details: z.string(),
   text: z.string(),

@@ -56,7 +56,9 @@ export async function describeSubmission(
   const fields = [
     `Reason: ${REASON_LABELS[reason]}`,
     `Written by: ${await describeUser(firestore, target.userId)}`,
-    `Reported by: ${await describeUser(firestore, reporterId)}`,
+    reporterId === null
+      ? 'Reported by: see the email of that time, which also has the text (version 1.0)'
+      : `Reported by: ${await describeUser(firestore, reporterId)}`,
     `Time: ${new Date(reportedAt).toUTCString()}`,
     ...groupNames.map((name) => `Group: ${name}`),
     ...photoKeys.map((photoKey) => `Photo: ${photoKey}`),

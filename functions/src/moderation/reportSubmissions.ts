@@ -14,14 +14,20 @@ import { hashText } from '../core/hash';
 const REPORT_ID_LENGTH = 16;
 const MAX_REPORTED_ITEM_KEYS = 500;
 
+type NewSubmission = ReportSubmission & { reporterId: string };
+
+export function getReportId(itemPath: string): string {
+  return hashText(itemPath).slice(0, REPORT_ID_LENGTH);
+}
+
 export function createSubmission(
   reporterId: string,
   input: ReportInput,
   { path, texts, photoKeys, groupIds }: Omit<ReportedItem, 'authorId'>,
-): ReportSubmission {
+): NewSubmission {
   return {
     ...input,
-    reportId: hashText(path).slice(0, REPORT_ID_LENGTH),
+    reportId: getReportId(path),
     path,
     reporterId,
     text: texts.filter(Boolean).join('\n'),
@@ -32,7 +38,7 @@ export function createSubmission(
 }
 
 /** Stores the report for the operator and the leaders, and hides its item from the reporter. */
-export function storeSubmission(firestore: Firestore, submission: ReportSubmission): Promise<void> {
+export function storeSubmission(firestore: Firestore, submission: NewSubmission): Promise<void> {
   const { reportId, reporterId, target, groupIds, path, reportedAt } = submission;
   const accessListRef = getDocumentRef(firestore, COLLECTIONS.accessLists, reporterId);
   const submissionId = createCompositeId(reportId, reporterId);
