@@ -727,6 +727,7 @@ service cloud.firestore {
       allow list: if isUser(resource.data.ownerId);
       allow create: if isId(highlightId)
         && isOwner(request.resource.data.ownerId)
+        && hasAllowance()
         && isNextRevision(request.resource.data)
         && (isTombstone(request.resource.data, 'ownerId') || isValidHighlight(request.resource.data));
       allow update: if isOwner(resource.data.ownerId)

@@ -10,6 +10,7 @@ import {
 } from 'firebase/firestore';
 
 import { createPostData } from '../tests/support/fixtures';
+import { createHighlightData } from '../tests/support/highlightFixtures';
 import { GROUP_ID, setUpRulesEnvironment } from '../tests/support/rulesEnvironment';
 
 const { seedDocuments, isAllowed } = setUpRulesEnvironment();
@@ -17,6 +18,7 @@ const { seedDocuments, isAllowed } = setUpRulesEnvironment();
 const SHARED = { targetGroupIds: [GROUP_ID] };
 const PRIVATE = { targetGroupIds: ['personal_owner'] };
 const STAMP = { writeId: 'write', deviceId: 'device', updatedAt: serverTimestamp() };
+const HIGHLIGHT_TOMBSTONE = { ownerId: 'owner', status: 'deleted', ...STAMP };
 const COMMENT = {
   postId: 'shared',
   authorId: 'owner',
@@ -93,6 +95,9 @@ const OPERATIONS = {
   }),
   createNote: setData('sermonNotes/new', NOTE),
   editNote: updateData('sermonNotes/note', { body: 'Edited', revision: 2, ...STAMP }),
+  createHighlight: setData('highlights/new', { ...createHighlightData('owner'), ...STAMP }),
+  createHighlightTombstone: setData('highlights/unsent', { ...HIGHLIGHT_TOMBSTONE, revision: 1 }),
+  deleteHighlight: setData('highlights/highlight', { ...HIGHLIGHT_TOMBSTONE, revision: 2 }),
   createComment: setData('posts/shared/comments/new', { ...COMMENT, createdAt: serverTimestamp() }),
   createFollowUpNote: setData('posts/private/comments/new', {
     ...COMMENT,
@@ -149,6 +154,7 @@ async function listDeniedOperations(verdict) {
       'posts/draft': { ...createPostData('owner', { status: 'draft' }), publishedAt: null },
       'posts/shared/comments/comment': { ...COMMENT, createdAt: new Date() },
       'sermonNotes/note': NOTE,
+      'highlights/highlight': createHighlightData('owner'),
       'conversations/chat': { kind: 'group', memberIds: ['owner', 'member'] },
       'conversations/chat/messages/message': { ...MESSAGE, sentAt: new Date() },
     });
@@ -172,6 +178,8 @@ it('denies only new content during the daily limit', async () => {
     'postPrivately',
     'createDraft',
     'createNote',
+    'createHighlight',
+    'createHighlightTombstone',
     'createComment',
     'createFollowUpNote',
     'sendMessage',

@@ -9,6 +9,7 @@ export const DAILY_ALLOWANCES = {
   posts: 300,
   commentsAndMessages: 2000,
   photoBytes: 300_000_000,
+  highlights: 3000,
 } as const;
 export type Allowance = keyof typeof DAILY_ALLOWANCES;
 

@@ -53,13 +53,14 @@ describe('recordUsage', () => {
   });
 });
 
-it('counts posts, notes, comments, messages and photos in their triggers', async () => {
+it('counts posts, notes, comments, messages, photos and highlights in their triggers', async () => {
   const firestore = getAdminFirestore();
   const { hannah, groupChatId } = await createChatMembers();
   const { userId } = hannah;
 
   await postTestComment(hannah, await createTestPost(hannah));
   await sendTestMessage(hannah, groupChatId);
+  await firestore.collection('highlights').add({ ownerId: userId, status: 'deleted' });
   await firestore.collection('sermonNotes').add({ ownerId: userId, status: 'deleted' });
   await firestore
     .doc(`users/${userId}/photos/photo`)
@@ -71,6 +72,11 @@ it('counts posts, notes, comments, messages and photos in their triggers', async
       .get();
     const listAmounts = (allowance: string) =>
       Object.values(usage.get(`amounts.${allowance}`) ?? {});
-    expect(Object.keys(DAILY_ALLOWANCES).map(listAmounts)).toEqual([[1, 1], [1, 1], [900_000]]);
+    expect(Object.keys(DAILY_ALLOWANCES).map(listAmounts)).toEqual([
+      [1, 1],
+      [1, 1],
+      [900_000],
+      [1],
+    ]);
   });
 });
