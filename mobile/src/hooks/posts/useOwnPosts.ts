@@ -11,7 +11,11 @@ export function useOwnPosts<Selection>(select: (ownPosts: OwnPosts) => Selection
 }
 
 /** The key, under `posts.queued`, of the label of a pending change. */
-export type QueuedState = `${PendingChange['type']}.${'offline' | 'sending'}` | 'failing';
+export type QueuedState =
+  | `${PendingChange['type']}.${'offline' | 'sending'}`
+  | 'failing'
+  | 'limited'
+  | 'limitedWhileShared';
 
 export function usePendingChangeType(postId: string): PendingChange['type'] | undefined {
   return useOwnPosts(({ pendingChanges }) => pendingChanges.get(postId)?.type);
@@ -24,8 +28,11 @@ export function useQueuedState(postId: string): QueuedState | null {
   const type = usePendingChangeType(postId);
   const hasWriteFailed = useStore(queue.failureCounts, (counts) => postId in counts);
   const hasPrivacyFailed = useStore(privacyQueue.failureCounts, (counts) => postId in counts);
+  const isDeferred = useStore(queue.deferredIds, (ids) => postId in ids);
   if (!type) return null;
+  const isStillShared = type !== 'post' && type !== 'edit';
+  if (isDeferred) return isStillShared ? 'limitedWhileShared' : 'limited';
   if (!isOnline) return `${type}.offline`;
   if (!hasWriteFailed && !hasPrivacyFailed) return `${type}.sending`;
-  return type === 'post' || type === 'edit' ? 'failing' : `${type}.offline`;
+  return isStillShared ? `${type}.offline` : 'failing';
 }

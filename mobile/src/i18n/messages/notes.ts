@@ -38,6 +38,7 @@ export const notes = defineMessages(
     },
     backup: {
       waiting: 'Backs up when you’re online',
+      limited: 'Backs up when the daily limit ends',
       refused: 'Only on this phone',
       tooLong: 'Too long to back up',
     },
@@ -95,6 +96,7 @@ export const notes = defineMessages(
     },
     backup: {
       waiting: '연결되면 백업돼요',
+      limited: '하루 한도가 풀리면 백업돼요',
       refused: '이 휴대폰에만 있어요',
       tooLong: '너무 길어서 백업하지 못했어요',
     },

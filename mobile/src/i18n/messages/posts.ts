@@ -25,6 +25,8 @@ export const posts = defineMessages(
     moreGroups: '{{name}} +{{count}}',
     queued: {
       failing: 'Retrying…',
+      limited: 'Waiting for the daily limit to end',
+      limitedWhileShared: 'Still shared until the daily limit ends',
       post: {
         offline: 'Posts when you’re online',
         sending: 'Posting…',
@@ -95,6 +97,8 @@ export const posts = defineMessages(
     moreGroups: '{{name}} 외 {{count}}곳',
     queued: {
       failing: '다시 시도하는 중…',
+      limited: '하루 한도가 풀리면 올라가요',
+      limitedWhileShared: '하루 한도가 풀릴 때까지는 그룹에 보여요',
       post: {
         offline: '연결되면 게시돼요',
         sending: '올리는 중…',

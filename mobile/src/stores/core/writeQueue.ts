@@ -46,6 +46,8 @@ export interface WriteQueue<Payload> {
   state: StoreApi<Records<QueuedWrite<Payload>>>;
   /** Consecutive failed attempts by document id, since the app started. */
   failureCounts: StoreApi<Records<number>>;
+  /** The documents whose write the server denied during the daily limit. They wait for its end. */
+  deferredIds: StoreApi<Records<true>>;
   /** Resolves to whether the device has stored the write. The state changes at once. */
   enqueueWrite(documentId: string, payload: Payload, delayMs?: number): Promise<boolean>;
   /** Sends a delayed, failing or refused write now. */
@@ -76,8 +78,7 @@ export async function createWriteQueue<Payload>(
   const writes = await createRecordStore(context, 'data', `queue-${handler.name}`, schema);
   const failureCounts = createStore<Records<number>>(() => createRecords());
   const nextAttemptTimes = new Map<string, number>();
-  /** Writes that the server denied during the daily limit. They wait for its end. */
-  const deferredIds = new Set<string>();
+  const deferredIds = createStore<Records<true>>(() => createRecords());
   const activeOrderingKeys = new Set<string>();
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -91,7 +92,7 @@ export async function createWriteQueue<Payload>(
   function clearFailures(documentId: string): void {
     setRecord(failureCounts, documentId, undefined);
     nextAttemptTimes.delete(documentId);
-    deferredIds.delete(documentId);
+    setRecord(deferredIds, documentId, undefined);
   }
 
   function removeWrite(documentId: string): void {
@@ -101,7 +102,7 @@ export async function createWriteQueue<Payload>(
 
   function scheduleRetry({ documentId }: Write, error: unknown): void {
     if (isPermanentError(error) && isDailyLimitActive(context.standing.getData(), Date.now())) {
-      deferredIds.add(documentId);
+      setRecord(deferredIds, documentId, true);
       return;
     }
     const failureCount = (failureCounts.getState()[documentId] ?? 0) + 1;
@@ -138,14 +139,16 @@ export async function createWriteQueue<Payload>(
 
     const visitedKeys = new Set(activeOrderingKeys);
     const limitEndsAt = context.standing.getData()?.limitEndsAt ?? 0;
-    if (limitEndsAt <= Date.now()) deferredIds.clear();
-    let nextDueTime = deferredIds.size > 0 ? limitEndsAt : Infinity;
+    const hasDeferredWrites = (): boolean => Object.keys(deferredIds.getState()).length > 0;
+    if (hasDeferredWrites() && limitEndsAt <= Date.now())
+      deferredIds.setState(createRecords(), true);
+    let nextDueTime = hasDeferredWrites() ? limitEndsAt : Infinity;
     for (const write of getWrites()) {
       // The end of each active write flushes the queue again.
       if (activeOrderingKeys.size === MAX_CONCURRENT_WRITES) return;
       const orderingKey = getOrderingKey(write);
       // Neither holds back a later write of its ordering key, which may be a deletion.
-      if (write.isRefused || deferredIds.has(write.documentId)) continue;
+      if (write.isRefused || write.documentId in deferredIds.getState()) continue;
       if (visitedKeys.has(orderingKey)) continue;
       visitedKeys.add(orderingKey);
 
@@ -188,6 +191,7 @@ export async function createWriteQueue<Payload>(
   return {
     state: writes.state,
     failureCounts,
+    deferredIds,
     removeWrite,
     isSuperseded,
 
