@@ -33,6 +33,10 @@ describe('the Sentry error reporter', () => {
     expect(JSON.stringify(event)).not.toContain(PRIVATE_TEXT);
   });
 
+  it('sends no native crash report, which it could not redact', () => {
+    expect(getSentryOptions().enableNativeCrashHandling).toBe(false);
+  });
+
   it('keeps the error’s type, code and stack', () => {
     const event = getSentryOptions().beforeSend(EVENT, { originalException: { code: 'aborted' } });
 

@@ -40,7 +40,9 @@ export function createSentryErrorReporter(dsn: string | undefined): ErrorReporte
     dsn,
     enabled: !__DEV__ && dsn !== undefined,
     sendDefaultPii: false,
-    // Breadcrumbs record URLs, log lines and the labels of tapped controls, in native crashes too.
+    // A native crash report would bypass `beforeSend`. The stores collect those crashes.
+    enableNativeCrashHandling: false,
+    // Breadcrumbs record URLs, log lines and the labels of tapped controls.
     maxBreadcrumbs: 0,
     beforeSend: redactEvent,
   });
