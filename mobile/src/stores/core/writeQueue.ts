@@ -141,7 +141,7 @@ export async function createWriteQueue<Payload>(
     const limitEndsAt = context.standing.getData()?.limitEndsAt ?? 0;
     const hasDeferredWrites = (): boolean => Object.keys(deferredIds.getState()).length > 0;
     if (hasDeferredWrites() && limitEndsAt <= Date.now())
-      deferredIds.setState(createRecords(), true);
+      deferredIds.setState(createRecords<true>(), true);
     let nextDueTime = hasDeferredWrites() ? limitEndsAt : Infinity;
     for (const write of getWrites()) {
       // The end of each active write flushes the queue again.
