@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
+
 import { readDocument } from '../support/database';
 import { createTestEmail, createTestUser } from '../support/fixtures';
 import { pressButton, renderApp } from '../support/renderApp';
 import { completeProfileSetup, signInWithEmail } from '../support/signUpActions';
+import { startHeadlessApp } from '../support/testDevice';
+import { waitUntil } from '../support/waitUntil';
 
 it('starts from the phone’s language after another user signs out', async () => {
   const device = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
@@ -12,6 +16,18 @@ it('starts from the phone’s language after another user signs out', async () =
   await device.getDependencies().firebaseClient.auth.signOut();
 
   expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
+});
+
+it('starts from the default appearance after another user signs out', async () => {
+  const appearance = { themeMode: 'dark', colorTheme: 'olive', textSize: 'largest' };
+  const appStore = (
+    await startHeadlessApp({ user: await createTestUser('Hannah Lee', appearance) })
+  ).getAppStore();
+  await waitUntil(() => expect(appStore.device.getState().display).toMatchObject(appearance));
+
+  await appStore.signOut();
+
+  expect(appStore.device.getState().display).toMatchObject(DEFAULT_APPEARANCE);
 });
 
 it('switches the language on the sign-in screen', async () => {

@@ -28,10 +28,19 @@ it('dates a post by the day on which its author wrote it', async () => {
 it('words a shared prayer request in Korean', async () => {
   await renderPost({ kind: 'life', category: 'prayer' }, { locale: 'ko' });
   expect(await screen.findByText('기도 제목')).toBeOnTheScreen();
-  expect(screen.getByRole('checkbox', { name: '좋아요' })).toBeOnTheScreen();
+  expect(await screen.findByRole('checkbox', { name: '좋아요' })).toBeOnTheScreen();
 
   await pressButton(/Thankful for today/);
   await pressButton('더 보기');
 
   expect(await screen.findByRole('button', { name: /다른 그룹에도 나누기/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['thanks', '감사'],
+  ['grace', '은혜'],
+])('gives a life post of %s the Korean badge %s', async (category, expectedBadge) => {
+  await renderPost({ kind: 'life', category }, { locale: 'ko' });
+
+  expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
 });

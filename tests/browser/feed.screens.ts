@@ -36,6 +36,35 @@ test('empty feed @main', async ({ app }) => {
   await app.capture('feed-empty');
 });
 
+test('the Write button on a short, empty feed', async ({ app }) => {
+  const { t, page } = app;
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(await app.createUser());
+  await app.waitForText(t('feed.noGroups.title'));
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+
+  const list = await page.getByLabel(t('feed.posts'), { exact: true }).boundingBox();
+  const writeButton = await app.findControl('button', t('feed.write')).boundingBox();
+
+  expect(writeButton.y).toBeGreaterThanOrEqual(list.y + list.height);
+  await app.capture('feed-empty-short');
+});
+
+test('the Write button beside a comment count', async ({ app }) => {
+  const { t, page } = app;
+  await app.open();
+  const commentCount = page
+    .getByRole('button', {
+      name: new RegExp(`^${t('comments.comment.count', { count: 2 }).replace('2', '\\d+')}$`),
+    })
+    .first();
+
+  const count = await commentCount.boundingBox();
+  const writeButton = await app.findControl('button', t('feed.write')).boundingBox();
+
+  expect(count.x + count.width).toBeLessThanOrEqual(writeButton.x);
+});
+
 test('feed while the server does not answer', async ({ app }) => {
   const { t, page } = app;
   await app.open(await app.createUser());

@@ -1,7 +1,10 @@
+import { requestAccountDeletion } from '@/services/accounts/account';
 import { cleanUpFormerUsers } from '@/services/accounts/formerUsers';
 
 import { writeDocuments } from '../support/database';
-import { createTestUser } from '../support/fixtures';
+import { createSignedInUser, createTestUser } from '../support/fixtures';
+import { postPrivately } from '../support/lifeComposer';
+import { renderApp } from '../support/renderApp';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -23,6 +26,25 @@ it('erases the unsent writing of an account that was deleted while the device wa
   goOnline();
 
   await waitUntil(async () => expect(await listOwnerIds()).not.toContain(userId));
+});
+
+it('erases the queued post of a signed-in account that another device deleted', async () => {
+  const user = await createSignedInUser();
+  const device = await renderApp({ user });
+  const listOwnerIds = () => device.getDependencies().storage.listOwnerIds('data');
+  device.goOffline();
+  await postPrivately('Written offline');
+  await waitUntil(async () => expect(await listOwnerIds()).toContain(user.userId));
+  await device.terminateApp();
+  const authUser = user.auth.currentUser;
+  await requestAccountDeletion(user);
+  // Without its Auth user, the device is signed out before it can read anything of the account.
+  await waitUntil(() => expect(authUser.reload()).rejects.toThrow());
+
+  device.goOnline();
+  await device.restart();
+
+  await waitUntil(async () => expect(await listOwnerIds()).not.toContain(user.userId));
 });
 
 it('keeps the unsent writing of an account that still exists', async () => {

@@ -181,6 +181,21 @@ describe('an issued code', () => {
     expect(await tryCode(code)).toBe(expectedResult);
   });
 
+  it.each([
+    ['first', 'accepted'],
+    ['second', 'emailCodeExpired'],
+  ])(
+    'once used with the retryKey first, is answered for %s with %s',
+    async (retryKey, expectedResult) => {
+      const { firestore, code } = await issueCode();
+      await consumeEmailCode(firestore, EMAIL, code, 'first');
+
+      const result = await getRefusalReason(consumeEmailCode(firestore, EMAIL, code, retryKey));
+
+      expect(result).toBe(expectedResult);
+    },
+  );
+
   it('is replaced by a newer code', async () => {
     const { firestore, code, tryCode } = await issueCode();
     await issueEmailCode(firestore, EMAIL);

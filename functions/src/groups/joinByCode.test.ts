@@ -128,3 +128,13 @@ it('previews only what the directory shows, and joins nothing', async () => {
   });
   expect(await readMembershipRecords('outsider')).toEqual(NON_MEMBER_RECORDS);
 });
+
+it('moves the read mark of a returning member to the time of rejoining', async () => {
+  const { member, groupId, inviteCode, readData } = await createIsolatedGroup();
+  await leaveSharedGroup(member, { groupId });
+
+  await joinByCode(member, { inviteCode });
+
+  const { joinedAt } = await readData(`memberships/${groupId}_member`);
+  expect((await readData(`readMarks/group_${groupId}_member`))?.lastReadAt).toEqual(joinedAt);
+});

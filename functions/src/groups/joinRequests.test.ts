@@ -34,6 +34,16 @@ it.each([
   expect(await readMembershipRecords('outsider')).toEqual(expectedRecords);
 });
 
+it('tells the requester of a rejection', async () => {
+  const { decidePendingRequest, readData, groupId } = await createPendingRequest();
+
+  await decidePendingRequest('rejected');
+
+  expect(await readData(`notifications/joinDeclined_${groupId}_outsider`)).toMatchObject({
+    readAt: null,
+  });
+});
+
 it('leaves a pending request as it is when the user asks again', async () => {
   const { outsider, groupId, readRequest } = await createPendingRequest();
   const expectedRequest = await readRequest();

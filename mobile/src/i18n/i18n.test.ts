@@ -44,3 +44,7 @@ describe('i18n', () => {
 it('isolates a right-to-left name from the sentence around it', () => {
   expect(i18n.t('notifications.actor', { name: 'שרה' })).toBe('\u2068שרה\u2069');
 });
+
+it('asks for an interpretation in Korean by its meaning', () => {
+  expect(i18n.t('composer.prompts.interpretation', { lng: 'ko' })).toBe('이 말씀은 어떤 뜻일까요?');
+});
