@@ -9,6 +9,7 @@ import { getSignInMethodsQuery, linkProvider } from '@/services/accounts/signInM
 import { invokeCallable } from '@/services/firebase/requests';
 
 import { resolveEmailUserId } from './emailIdentities';
+import { linkEmailMethod } from './signInMethods';
 import { getAdminFirestore } from '../../../tests/support/adminFirestore';
 import { issueEmailCode } from '../../../tests/support/emailCodes';
 import {
@@ -96,9 +97,10 @@ describe('linking', () => {
     const user = await createUserWithMethods('google');
     const { email } = await createUserWithMethods('email');
     const input = { email, code: await issueEmailCode(getAdminFirestore(), email) };
-    await getRefusalReason(invokeCallable(user, linkEmailContract, input));
+    const caller = { firestore: getAdminFirestore(), userId: user.userId };
+    await getRefusalReason(linkEmailMethod(caller, input));
 
-    const reason = await getRefusalReason(invokeCallable(user, linkEmailContract, input));
+    const reason = await getRefusalReason(linkEmailMethod(caller, input));
 
     expect(reason).toBe('signInMethodInUse');
   });
