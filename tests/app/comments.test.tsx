@@ -49,6 +49,18 @@ describe('writing a comment', () => {
     await waitForComments(postId, [{ body: 'I needed this', authorId: reader.userId }]);
   });
 
+  it('counts it in the feed when the user goes back before the server answers', async () => {
+    const { reader } = await createSharedPost();
+    await launchOnPost(reader);
+    await enterText(INPUT_LABEL, 'I needed this');
+    const backButton = screen.getByRole('button', { name: 'Back' });
+
+    await pressButton('Send');
+    fireEvent.press(backButton);
+
+    expect(await screen.findByRole('button', { name: '1 comment' })).toBeOnTheScreen();
+  });
+
   it('shows it before the server answers', async () => {
     const { reader } = await createSharedPost();
     const device = await launchOnPost(reader);

@@ -103,29 +103,23 @@ export async function createSession(
     z.array(z.string()),
     listenToBlockedUserIds,
   );
-  const [
-    appLock,
-    settings,
-    notificationPrefs,
-    unsentTexts,
-    posts,
-    notes,
-    scripture,
-    comments,
-    readState,
-  ] = await Promise.all([
-    createAppLockStore(context),
-    createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
-    createUserDocumentStore(context, COLLECTIONS.notificationPrefs, notificationPrefsSchema),
-    createRecordStore(context, 'data', 'unsent-texts', z.string()),
-    createPostStore(context),
-    createNoteStore(context),
-    createScriptureStore(context),
-    createCommentStore(context),
-    createReadStateStore(context),
-  ]);
+  const [appLock, settings, notificationPrefs, unsentTexts, posts, notes, scripture, readState] =
+    await Promise.all([
+      createAppLockStore(context),
+      createUserDocumentStore(context, COLLECTIONS.userSettings, userSettingsSchema),
+      createUserDocumentStore(context, COLLECTIONS.notificationPrefs, notificationPrefsSchema),
+      createRecordStore(context, 'data', 'unsent-texts', z.string()),
+      createPostStore(context),
+      createNoteStore(context),
+      createScriptureStore(context),
+
+      createReadStateStore(context),
+    ]);
   const reactions = createReactionStore(context, posts);
-  const prayers = await createPrayerStore(context, readState, reactions);
+  const [comments, prayers] = await Promise.all([
+    createCommentStore(context, posts),
+    createPrayerStore(context, readState, reactions),
+  ]);
   const newPosts = createNewPostStore(context, groups, readState);
   const messages = await createMessageStore(context, {
     settings,

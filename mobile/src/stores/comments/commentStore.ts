@@ -16,6 +16,7 @@ import { createCommentMirror, type CommentMirror } from './commentMirror';
 import { createRecordStore, type RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
 import { writeUnderPost } from '../posts/postAccess';
+import type { PostStore } from '../posts/postStore';
 
 const inputTargetSchema = z.discriminatedUnion('mode', [
   z.object({ mode: z.literal('reply'), parentCommentId: z.string(), userId: z.string() }),
@@ -46,7 +47,10 @@ export interface CommentStore {
   deleteComment(key: CommentKey): Promise<void>;
 }
 
-export async function createCommentStore(context: StoreContext): Promise<CommentStore> {
+export async function createCommentStore(
+  context: StoreContext,
+  posts: PostStore,
+): Promise<CommentStore> {
   const { userId, queryClient } = context;
   const [mirror, unsentComments, inputTargets] = await Promise.all([
     createCommentMirror(context),
@@ -54,6 +58,10 @@ export async function createCommentStore(context: StoreContext): Promise<Comment
     createRecordStore(context, 'data', 'comment-targets', inputTargetSchema),
   ]);
   const sendingIds = createStore<string[]>(() => []);
+
+  function incrementCommentCount(postId: string): void {
+    posts.updateCachedPost(postId, (post) => ({ ...post, commentCount: post.commentCount + 1 }));
+  }
 
   return {
     mirror,
@@ -83,6 +91,8 @@ export async function createCommentStore(context: StoreContext): Promise<Comment
         if (context.isDisposed()) return;
         addCachedComment(queryClient, comment);
         mirror.putComment(comment);
+        // A listener that delivered the comment first has removed this record, and counted it.
+        if (unsentComments.getRecord(comment.id)) incrementCommentCount(comment.postId);
         unsentComments.removeRecord(comment.id);
       } catch (error) {
         // Only the acknowledgement was lost if a listener has delivered the comment meanwhile.
