@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getLocalDate } from '@streamside/domain/dates/localDate';
 import { DAILY_ALLOWANCES } from '@streamside/domain/moderation/restriction';
@@ -35,6 +35,6 @@ describe('Daily write limit', () => {
       { body: 'The last one today' },
       { body: 'One too many', status: 'published' },
     ]);
-    expect(screen.queryByText('Daily limit reached')).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Daily limit reached')).toBeNull());
   });
 });
