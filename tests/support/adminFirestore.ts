@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { acquireProjectId } from './projectPool';
 import { connectAdminFirestore } from '../../dev/adminFirestore';
 import { TEST_ENVIRONMENT } from '../../dev/emulators';
 
@@ -11,5 +10,5 @@ export function getAdminFirestore() {
 /** An empty project with no triggers, for bulk data and for calling a handler directly. */
 export function createIsolatedFirestore() {
   getAdminFirestore();
-  return connectAdminFirestore({ ...TEST_ENVIRONMENT, projectId: `demo-${randomUUID()}` });
+  return connectAdminFirestore({ ...TEST_ENVIRONMENT, projectId: acquireProjectId() });
 }

@@ -12,11 +12,12 @@ import { createFirestoreMediaStore } from '@/platform/mediaStoreFirestore';
 
 import { registerCleanup } from './cleanup';
 import { writeDocuments } from './database';
+import { acquireProjectId } from './projectPool';
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
 
 /** An empty Firestore project with the real rules and no triggers, as `userId` sees it. */
 export function createIsolatedProject(userId: string) {
-  const projectId = `demo-${randomUUID()}`;
+  const projectId = acquireProjectId();
 
   function createClient(
     port: number,

@@ -6,11 +6,12 @@ import { createChapterData } from '../../../tests/support/scriptureFixtures';
 const NOW_MS = Date.parse('2027-01-01T09:00Z');
 
 describe('with only an English translation and one day chosen by an operator', () => {
-  const firestore = createIsolatedFirestore();
+  let firestore;
   const readDailyPassage = async (id: string) =>
     (await firestore.doc(`dailyPassages/${id}`).get()).data();
 
-  beforeAll(async () => {
+  beforeEach(async () => {
+    firestore = createIsolatedFirestore();
     await Promise.all([
       firestore.doc('scriptureChapters/en_Ps_1').set(createChapterData('en', 'Ps', 1)),
       firestore.doc('dailyPassages/2027-01-02_en').set({ passageRef: 'Ps.1.5-Ps.1.6' }),
