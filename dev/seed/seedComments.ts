@@ -104,6 +104,7 @@ export const seedComments: SeedStep = async (firestore, community) => {
   for (const { postIndex, reactionMinutesAgo, reactions, comments } of SEED_COMMENTS) {
     const postId = getSeedPostId(community, postIndex);
     const postRef = firestore.collection(COLLECTIONS.posts).doc(postId);
+    const post = await postRef.get();
     const getCommentId = (commentIndex: number): string => `${postId}-comment-${commentIndex}`;
 
     for (const [type, members] of reactions) {
@@ -111,10 +112,10 @@ export const seedComments: SeedStep = async (firestore, community) => {
         const reaction = { userId: getSeedUserId(community, member), type };
         const createdAt = getTimestampMinutesAgo(reactionMinutesAgo + memberIndex);
         batch.set(getReactionRef(firestore, postId, reaction), { ...reaction, createdAt });
-        projections.push(() => projectReaction(firestore, postId, reaction));
+        projections.push(() => projectReaction(post, reaction));
       });
     }
-    projections.push(() => recountComments(firestore, postId));
+    projections.push(() => recountComments(post));
     comments.forEach(({ author, minutesAgo, parentIndex, ...bodies }, commentIndex) => {
       batch.set(postRef.collection(COLLECTIONS.comments).doc(getCommentId(commentIndex)), {
         postId,

@@ -45,7 +45,8 @@ export const seedPrayers: SeedStep = async (firestore, community) => {
         editedAt: null,
         deletedAt: null,
       });
-    await recountComments(firestore, postId);
-    await projectLatestUpdate(firestore, comment);
+    const post = await postRef.get();
+    await recountComments(post);
+    await projectLatestUpdate(post, comment);
   }
 };

@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '@streamside/domain/collections';
 
 import type { MigrationStep } from './migrationStep';
+import { runPostTask } from '../../functions/src/comments/postTask';
 import { projectLatestUpdate } from '../../functions/src/prayers/latestUpdate';
 
 export const PRAYER_STEPS: MigrationStep[] = [
@@ -19,11 +20,9 @@ export const PRAYER_STEPS: MigrationStep[] = [
         .get();
       return !updates.empty;
     },
-    migrateDocument: (post, firestore) =>
-      projectLatestUpdate(firestore, {
-        postId: post.id,
-        authorId: post.get('authorId'),
-        parentCommentId: null,
-      }),
+    migrateDocument: ({ ref }) =>
+      runPostTask(ref, (post) =>
+        projectLatestUpdate(post, { authorId: post.get('authorId'), parentCommentId: null }),
+      ),
   },
 ];

@@ -126,7 +126,7 @@ test('notifications @main', async ({ app }) => {
   const comment = createCommentData(postId, getUserId('sujin'), { body: commentText });
   batch.set(postRef.collection('comments').doc('linked'), comment);
   await batch.commit();
-  await notifyOfComment(firestore, { ...comment, id: 'linked', createdAt: Date.now() });
+  await notifyOfComment(await postRef.get(), { ...comment, id: 'linked', createdAt: Date.now() });
   await app.waitForText(t('notifications.actors', { name: MEMBER_NAMES.grace[locale], count: 3 }));
   await app.waitForText(commentText);
   await app.capture('notifications');

@@ -29,11 +29,11 @@ export const onCommentWritten = onDocumentWritten(
       await updateCommentNotifications(getFirestore(), params, { editedAt });
     if (!comment && !wasCounted) return;
     const postRef = getDocumentRef(getFirestore(), COLLECTIONS.posts, params.postId);
-    await runPostTask(postRef, async (postSnapshot) => {
-      if (comment) await projectLatestUpdate(getFirestore(), comment, postSnapshot);
+    await runPostTask(postRef, async (post) => {
+      if (comment) await projectLatestUpdate(post, comment);
       if (wasCounted === isCounted) return;
-      await recountComments(getFirestore(), params.postId, postSnapshot);
-      if (isCounted) await notifyOfComment(getFirestore(), comment, postSnapshot);
+      await recountComments(post);
+      if (isCounted) await notifyOfComment(post, comment);
       else await updateCommentNotifications(getFirestore(), params, { isHidden: true });
     });
   },
@@ -47,9 +47,9 @@ export const onReactionWritten = onDocumentWritten(
     const reaction = after ?? before;
     if (!reaction || (before && after)) return;
     const postRef = getDocumentRef(getFirestore(), COLLECTIONS.posts, postId);
-    await runPostTask(postRef, async (postSnapshot) => {
-      await projectReaction(getFirestore(), postId, reaction, postSnapshot);
-      await notifyOfReaction(getFirestore(), postId, reaction, postSnapshot);
+    await runPostTask(postRef, async (post) => {
+      await projectReaction(post, reaction);
+      await notifyOfReaction(post, reaction);
     });
   },
 );

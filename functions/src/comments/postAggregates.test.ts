@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { updatePostAggregates } from './postAggregates';
+import { runPostTask } from './postTask';
 import { getReactionRef, projectReaction } from './projectReaction';
 import { recountComments } from './recountComments';
 import { createIsolatedFirestore } from '../../../tests/support/adminFirestore';
@@ -14,6 +15,9 @@ const USER_IDS = Array.from({ length: 50 }, (_, index) => `user-${index}`);
 let firestore: Firestore;
 const getPostRef = () => firestore.doc('posts/post');
 const readPostField = async (field: string) => (await getPostRef().get()).get(field);
+const handleReaction = (reaction, postRef = getPostRef()) =>
+  runPostTask(postRef, (post) => projectReaction(post, reaction));
+const handleComment = () => runPostTask(getPostRef(), recountComments);
 
 beforeEach(async () => {
   firestore = createIsolatedFirestore();
@@ -29,10 +33,10 @@ describe('projectReaction', () => {
         const reaction = { userId, type: 'amen' } as const;
         const ref = getReactionRef(firestore, 'post', reaction);
         await ref.set(reaction);
-        const projections = [projectReaction(firestore, 'post', reaction)];
+        const projections = [handleReaction(reaction)];
         if (!keepsReaction(index)) {
           await ref.delete();
-          projections.push(projectReaction(firestore, 'post', reaction));
+          projections.push(handleReaction(reaction));
         }
         await Promise.all(projections);
       }),
@@ -45,20 +49,20 @@ describe('projectReaction', () => {
   it('counts a duplicated event once', async () => {
     await getReactionRef(firestore, 'post', AMEN).set(AMEN);
 
-    await projectReaction(firestore, 'post', AMEN);
-    await projectReaction(firestore, 'post', AMEN);
+    await handleReaction(AMEN);
+    await handleReaction(AMEN);
 
     expect(await readPostField('reactionUserIds.amen')).toEqual(['daniel']);
   });
 
   it('ignores a creation event that arrives after the reaction was removed', async () => {
-    await projectReaction(firestore, 'post', AMEN);
+    await handleReaction(AMEN);
 
     expect(await readPostField('reactionUserIds.amen')).toEqual([]);
   });
 
   it('does not create an absent post', async () => {
-    await projectReaction(firestore, 'absent', AMEN);
+    await handleReaction(AMEN, firestore.doc('posts/absent'));
 
     expect((await firestore.doc('posts/absent').get()).exists).toBe(false);
   });
@@ -72,7 +76,7 @@ describe('recountComments', () => {
     await Promise.all(
       USER_IDS.slice(0, 10).map(async (userId) => {
         await writeComment(userId);
-        await Promise.all([recountComments(firestore, 'post'), recountComments(firestore, 'post')]);
+        await Promise.all([handleComment(), handleComment()]);
       }),
     );
 
@@ -82,7 +86,7 @@ describe('recountComments', () => {
   it('leaves deleted comments out', async () => {
     await Promise.all([writeComment('kept'), writeComment('erased', { deletedAt: new Date() })]);
 
-    await recountComments(firestore, 'post');
+    await handleComment();
 
     expect(await readPostField('commentCount')).toBe(1);
   });
@@ -93,17 +97,19 @@ describe('a deleted post', () => {
     await getPostRef().set(TOMBSTONE);
     await getReactionRef(firestore, 'post', AMEN).set(AMEN);
 
-    await projectReaction(firestore, 'post', AMEN);
-    await recountComments(firestore, 'post');
+    await handleReaction(AMEN);
+    await handleComment();
 
     expect((await getPostRef().get()).data()).toEqual(TOMBSTONE);
   });
 
   it('keeps no field from an update that was running when it was deleted', async () => {
-    await updatePostAggregates(getPostRef(), async () => {
-      await getPostRef().set(TOMBSTONE);
-      return { 'reactionUserIds.amen': ['daniel'] };
-    });
+    await runPostTask(getPostRef(), (post) =>
+      updatePostAggregates(post, async () => {
+        await getPostRef().set(TOMBSTONE);
+        return { 'reactionUserIds.amen': ['daniel'] };
+      }),
+    );
 
     expect((await getPostRef().get()).data()).toEqual(TOMBSTONE);
   });

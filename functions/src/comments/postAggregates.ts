@@ -1,23 +1,15 @@
-import type {
-  DocumentData,
-  DocumentReference,
-  DocumentSnapshot,
-  Transaction,
-} from 'firebase-admin/firestore';
+import type { DocumentData, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { runPostTask } from './postTask';
-
-/** Writes the fields that `readFields` derives from a post's reactions or comments. */
-export function updatePostAggregates(
-  postRef: DocumentReference,
+/**
+ * Writes the fields that `readFields` derives from a post's reactions or comments. `post` is the
+ * snapshot of `runPostTask`, which removes them again if the post is deleted meanwhile.
+ */
+export async function updatePostAggregates(
+  post: DocumentSnapshot,
   readFields: (transaction: Transaction) => Promise<DocumentData>,
-  postSnapshot?: DocumentSnapshot,
 ): Promise<void> {
-  async function writeFields(post: DocumentSnapshot): Promise<void> {
-    if (post.get('status') !== 'published') return;
-    await postRef.firestore.runTransaction(async (transaction) => {
-      transaction.update(postRef, await readFields(transaction));
-    });
-  }
-  return runPostTask(postRef, writeFields, postSnapshot);
+  if (post.get('status') !== 'published') return;
+  await post.ref.firestore.runTransaction(async (transaction) => {
+    transaction.update(post.ref, await readFields(transaction));
+  });
 }

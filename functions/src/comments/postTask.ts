@@ -28,15 +28,11 @@ async function clearTombstone(post: DocumentSnapshot): Promise<void> {
  * Runs `performTask` with a snapshot of the post, read outside any transaction: concurrent triggers
  * would otherwise abort one another. The post can therefore change during the task, so it is read
  * again afterwards, to clear its tombstone and to hide the notifications that lost access.
- *
- * A nested call passes the enclosing task's snapshot as `enclosingSnapshot`, and shares both reads.
  */
 export async function runPostTask(
   postRef: DocumentReference,
   performTask: (snapshot: DocumentSnapshot) => Promise<void>,
-  enclosingSnapshot?: DocumentSnapshot,
 ): Promise<void> {
-  if (enclosingSnapshot) return performTask(enclosingSnapshot);
   const snapshot = await postRef.get();
   await performTask(snapshot);
 

@@ -1,10 +1,8 @@
 import {
   FieldValue,
-  type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
-  type Transaction,
 } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
@@ -26,17 +24,10 @@ export function getReactionRef(
 }
 
 /** Copies the reaction's current state, not the event's, so events may repeat or be reordered. */
-export function projectReaction(
-  firestore: Firestore,
-  postId: string,
-  reaction: ReactionKey,
-  postSnapshot?: DocumentSnapshot,
-): Promise<void> {
-  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
-  async function readFields(transaction: Transaction): Promise<DocumentData> {
-    const { exists } = await transaction.get(getReactionRef(firestore, postId, reaction));
+export function projectReaction(post: DocumentSnapshot, reaction: ReactionKey): Promise<void> {
+  return updatePostAggregates(post, async (transaction) => {
+    const { exists } = await transaction.get(getReactionRef(post.ref.firestore, post.id, reaction));
     const updateList = exists ? FieldValue.arrayUnion : FieldValue.arrayRemove;
     return { [`reactionUserIds.${reaction.type}`]: updateList(reaction.userId) };
-  }
-  return updatePostAggregates(postRef, readFields, postSnapshot);
+  });
 }

@@ -13,16 +13,14 @@ import type { Post } from '@streamside/domain/posts/post';
 import { fanOutPostActivities, type Activity } from './fanOut';
 import { queryVisibleNotifications } from './notificationAccess';
 import { getReactionRef } from '../comments/projectReaction';
-import { getDocumentRef, parseSnapshot } from '../core/documents';
+import { parseSnapshot } from '../core/documents';
 
 /** Shows or hides the author's notification, according to whether the reaction now exists. */
 export function notifyOfReaction(
-  firestore: Firestore,
-  postId: string,
+  postSnapshot: DocumentSnapshot,
   reaction: Reaction,
-  postSnapshot?: DocumentSnapshot,
 ): Promise<void> {
-  const reactionRef = getReactionRef(firestore, postId, reaction);
+  const reactionRef = getReactionRef(postSnapshot.ref.firestore, postSnapshot.id, reaction);
   const listActivities = async (post: Post): Promise<Activity[]> => [
     {
       type: 'reaction',
@@ -33,7 +31,7 @@ export function notifyOfReaction(
       isActive: async (transaction) => (await transaction.get(reactionRef)).exists,
     },
   ];
-  return fanOutPostActivities(firestore, postId, listActivities, postSnapshot);
+  return fanOutPostActivities(postSnapshot, listActivities);
 }
 
 /** The writers of a reply's parent and of the earlier replies to it, the parent's first. */
@@ -52,13 +50,8 @@ async function readThreadUserIds(
     .map((comment) => comment.authorId);
 }
 
-export function notifyOfComment(
-  firestore: Firestore,
-  comment: Comment,
-  postSnapshot?: DocumentSnapshot,
-): Promise<void> {
-  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, comment.postId);
-  const comments = postRef.collection(COLLECTIONS.comments);
+export function notifyOfComment(postSnapshot: DocumentSnapshot, comment: Comment): Promise<void> {
+  const comments = postSnapshot.ref.collection(COLLECTIONS.comments);
   const activity: Omit<Activity, 'type' | 'recipientIds'> = {
     commentId: comment.id,
     actorId: comment.authorId,
@@ -84,7 +77,7 @@ export function notifyOfComment(
       },
     ];
   }
-  return fanOutPostActivities(firestore, comment.postId, listActivities, postSnapshot);
+  return fanOutPostActivities(postSnapshot, listActivities);
 }
 
 /** Hides the notifications of a deleted comment, or makes them quote an edited one anew. */

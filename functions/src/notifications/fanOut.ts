@@ -10,7 +10,6 @@ import type { Post } from '@streamside/domain/posts/post';
 
 import { findAccess, parseSharedPost } from './notificationAccess';
 import { writeNotification } from './notificationWrites';
-import { runPostTask } from '../comments/postTask';
 import { getDocumentRef, parseSnapshot } from '../core/documents';
 
 const RECIPIENTS_PER_TRANSACTION = 100;
@@ -108,19 +107,13 @@ export async function fanOutActivity(
   }
 }
 
-/** Does nothing unless the post is shared with a group. */
-export function fanOutPostActivities(
-  firestore: Firestore,
-  postId: string,
+/** Does nothing unless the post is shared with a group. `snapshot` comes from `runPostTask`. */
+export async function fanOutPostActivities(
+  snapshot: DocumentSnapshot,
   listActivities: (post: Post) => Promise<Activity[]>,
-  postSnapshot?: DocumentSnapshot,
 ): Promise<void> {
-  async function fanOutActivities(snapshot: DocumentSnapshot): Promise<void> {
-    const post = parseSharedPost(snapshot);
-    if (!post) return;
-    for (const activity of await listActivities(post))
-      await fanOutActivity(firestore, activity, post);
-  }
-  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
-  return runPostTask(postRef, fanOutActivities, postSnapshot);
+  const post = parseSharedPost(snapshot);
+  if (!post) return;
+  for (const activity of await listActivities(post))
+    await fanOutActivity(snapshot.ref.firestore, activity, post);
 }

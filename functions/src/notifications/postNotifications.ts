@@ -5,6 +5,7 @@ import type { Post, PostRecord } from '@streamside/domain/posts/post';
 
 import { fanOutPostActivities, type Activity } from './fanOut';
 import { recheckPostAccess, toSharedPost } from './notificationAccess';
+import { runPostTask } from '../comments/postTask';
 import { getDocumentRef } from '../core/documents';
 
 async function readAnswer(firestore: Firestore, post: Post): Promise<Activity> {
@@ -33,9 +34,9 @@ export async function notifyOfPostChange(
   if (!before) return;
 
   if (after && before.answeredAt === null && after.answeredAt !== null) {
-    await fanOutPostActivities(firestore, after.id, async (post) => [
-      await readAnswer(firestore, post),
-    ]);
+    await runPostTask(getDocumentRef(firestore, COLLECTIONS.posts, after.id), (snapshot) =>
+      fanOutPostActivities(snapshot, async (post) => [await readAnswer(firestore, post)]),
+    );
   }
   const hasLostTarget = before.targetGroupIds.some((id) => !after?.targetGroupIds.includes(id));
   const hasLostAnswer = before.answeredAt !== null && after?.answeredAt === null;

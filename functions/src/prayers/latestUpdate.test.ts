@@ -10,7 +10,7 @@ let firestore: Firestore;
 async function writeComment(id: string, authorId: string, fields = {}) {
   const comment = createCommentData('post', authorId, { body: id, ...fields });
   await firestore.doc(`posts/post/comments/${id}`).set(comment);
-  await projectLatestUpdate(firestore, comment);
+  await projectLatestUpdate(await firestore.doc('posts/post').get(), comment);
 }
 
 async function readUpdateBody() {

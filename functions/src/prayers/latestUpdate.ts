@@ -2,7 +2,6 @@ import {
   FieldValue,
   type DocumentData,
   type DocumentSnapshot,
-  type Firestore,
   type QueryDocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -11,7 +10,6 @@ import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Comment } from '@streamside/domain/comments/comment';
 
 import { updatePostAggregates } from '../comments/postAggregates';
-import { getDocumentRef } from '../core/documents';
 
 const getCreationTime = (comment: QueryDocumentSnapshot): number =>
   comment.get('createdAt').toMillis();
@@ -21,18 +19,14 @@ const getCreationTime = (comment: QueryDocumentSnapshot): number =>
  * the comments' current state, not the event's, so events may repeat or be reordered.
  */
 export async function projectLatestUpdate(
-  firestore: Firestore,
-  { postId, authorId, parentCommentId }: Pick<Comment, 'postId' | 'authorId' | 'parentCommentId'>,
-  postSnapshot?: DocumentSnapshot,
+  post: DocumentSnapshot,
+  { authorId, parentCommentId }: Pick<Comment, 'authorId' | 'parentCommentId'>,
 ): Promise<void> {
-  if (parentCommentId !== null) return;
-  const postRef = getDocumentRef(firestore, COLLECTIONS.posts, postId);
-  const post = postSnapshot ?? (await postRef.get());
-  if (post.get('authorId') !== authorId) return;
+  if (parentCommentId !== null || post.get('authorId') !== authorId) return;
   // A post keeps its copy when its category changes, so the copy must still follow the comment.
   if (post.get('category') !== 'prayer' && !post.get('latestUpdate')) return;
 
-  const updatesQuery = postRef
+  const updatesQuery = post.ref
     .collection(COLLECTIONS.comments)
     .where('authorId', '==', authorId)
     .where('parentCommentId', '==', null)
@@ -48,5 +42,5 @@ export async function projectLatestUpdate(
       updatedAt: FieldValue.serverTimestamp(),
     };
   }
-  await updatePostAggregates(postRef, readFields, postSnapshot);
+  await updatePostAggregates(post, readFields);
 }
