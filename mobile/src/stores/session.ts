@@ -118,7 +118,7 @@ export async function createSession(
   const reactions = createReactionStore(context, posts);
   const [comments, prayers] = await Promise.all([
     createCommentStore(context, posts),
-    createPrayerStore(context, readState, reactions),
+    createPrayerStore(context, posts, readState, reactions),
   ]);
   const newPosts = createNewPostStore(context, groups, readState);
   const messages = await createMessageStore(context, {

@@ -35,6 +35,8 @@ export interface WriteHandler<Payload> {
   getOrderingKey?(write: QueuedWrite<Payload>): string;
   /** Coalesces a later write of a queued document. Defaults to the later payload. */
   mergePayloads?(queuedPayload: Payload, nextPayload: Payload): Payload;
+  /** True while the write depends on one of another queue. Call `flushQueue` when that changes. */
+  isBlocked?(write: QueuedWrite<Payload>): boolean;
   /** Must be idempotent. Any error but a refusal is retried with backoff, without limit. */
   sendWrite(write: QueuedWrite<Payload>): Promise<void>;
   /** Runs after a refused write is marked, to roll it back or to tell the user. */
@@ -50,6 +52,8 @@ export interface WriteQueue<Payload> {
   deferredIds: StoreApi<Records<true>>;
   /** Resolves to whether the device has stored the write. The state changes at once. */
   enqueueWrite(documentId: string, payload: Payload, delayMs?: number): Promise<boolean>;
+  /** Sends the writes that are due. */
+  flushQueue(): void;
   /** Sends a delayed, failing or refused write now. */
   retryWrite(documentId: string): void;
   removeWrite(documentId: string): void;
@@ -151,6 +155,7 @@ export async function createWriteQueue<Payload>(
       if (write.isRefused || write.documentId in deferredIds.getState()) continue;
       if (visitedKeys.has(orderingKey)) continue;
       visitedKeys.add(orderingKey);
+      if (handler.isBlocked?.(write)) continue;
 
       // In the background nothing is delayed, since the system may end the app there.
       const sendAfter = focusManager.isFocused() ? write.sendAfter : 0;
@@ -192,6 +197,7 @@ export async function createWriteQueue<Payload>(
     state: writes.state,
     failureCounts,
     deferredIds,
+    flushQueue,
     removeWrite,
     isSuperseded,
 

@@ -9,6 +9,7 @@ import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import type { ReactionStore } from '../comments/reactionStore';
 import type { StoreContext } from '../core/storeContext';
 import { createWriteQueue, type WriteQueue } from '../core/writeQueue';
+import type { PostStore } from '../posts/postStore';
 import type { ReadStateStore } from '../posts/readStateStore';
 
 export interface PrayerStore {
@@ -18,6 +19,7 @@ export interface PrayerStore {
 
 export async function createPrayerStore(
   context: StoreContext,
+  posts: PostStore,
   readState: ReadStateStore,
   reactions: ReactionStore,
 ): Promise<PrayerStore> {
@@ -25,9 +27,13 @@ export async function createPrayerStore(
   const reactionQueue: WriteQueue<null> = await createWriteQueue(context, {
     name: 'praying-reactions',
     payloadSchema: z.null(),
+    // The rules refuse a reaction to a post that the server does not have yet.
+    isBlocked: ({ documentId }) =>
+      posts.ownPosts.getState().pendingChanges.get(documentId)?.type === 'post',
     sendWrite: ({ documentId }) => reactions.addReaction(documentId, 'praying'),
     handleRefusal: ({ documentId }) => reactionQueue.removeWrite(documentId),
   });
+  context.onDispose(posts.ownPosts.subscribe(reactionQueue.flushQueue));
 
   return {
     markAsPrayed(request) {
