@@ -1,10 +1,12 @@
+import { screen } from '@testing-library/react-native';
+
 import { requestAccountDeletion } from '@/services/accounts/account';
 import { cleanUpFormerUsers } from '@/services/accounts/formerUsers';
 
 import { writeDocuments } from '../support/database';
 import { createSignedInUser, createTestUser } from '../support/fixtures';
-import { postPrivately } from '../support/lifeComposer';
-import { renderApp } from '../support/renderApp';
+import { openLifeComposer } from '../support/lifeComposer';
+import { enterText, pressButton, renderApp } from '../support/renderApp';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -32,8 +34,11 @@ it('erases the queued post of a signed-in account that another device deleted', 
   const user = await createSignedInUser();
   const device = await renderApp({ user });
   const listOwnerIds = () => device.getDependencies().storage.listOwnerIds('data');
+  await openLifeComposer();
+  await enterText('What you’d like to share', 'Written offline');
+  await screen.findByRole('button', { name: 'Post privately' });
   device.goOffline();
-  await postPrivately('Written offline');
+  await pressButton('Post privately');
   await waitUntil(async () => expect(await listOwnerIds()).toContain(user.userId));
   await device.terminateApp();
   const authUser = user.auth.currentUser;
