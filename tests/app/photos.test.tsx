@@ -5,9 +5,15 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { getVariantKeys } from '@streamside/domain/photos/photoKeys';
 
+import { createChatMembers, readMessages } from '../support/conversationFixtures';
 import { readDocuments, where, writeDocuments } from '../support/database';
 import { createTestPost, createTestUser } from '../support/fixtures';
-import { createImageUri, imagePickerMock, UNREADABLE_IMAGE_URI } from '../support/imageMocks';
+import {
+  createImageUri,
+  imagePickerMock,
+  selectLibraryImages,
+  UNREADABLE_IMAGE_URI,
+} from '../support/imageMocks';
 import {
   attachPhotos,
   chooseFromLibrary,
@@ -15,6 +21,7 @@ import {
   openLifeComposer,
 } from '../support/lifeComposer';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { openThread } from '../support/threadActions';
 import { waitUntil } from '../support/waitUntil';
 
 const BODY_LABEL = 'What you’d like to share';
@@ -33,6 +40,34 @@ async function launchComposer(overrides = {}) {
   }
   return { device, publishPost };
 }
+
+/** Holds the next encoded image before it is written, until the returned function is called. */
+function pauseEncoding({ fakes: { fileStore } }) {
+  const { writeBytes } = fileStore;
+  let resumeEncoding: () => void;
+  const pause = new Promise<void>((resolve) => (resumeEncoding = resolve));
+  jest
+    .spyOn(fileStore, 'writeBytes')
+    .mockImplementationOnce((...args) => pause.then(() => writeBytes(...args)));
+  return resumeEncoding;
+}
+
+it('sends a chat photo when the thread closes during the encoding', async () => {
+  const { hannah, groupChatId } = await createChatMembers();
+  const resumeEncoding = pauseEncoding(await openThread(hannah));
+  selectLibraryImages([createImageUri()]);
+  await pressButton('Send a photo');
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: /: Photo$/ });
+
+  await pressButton('Back');
+  await waitFor(() => expect(screen.queryByLabelText('Send a message')).toBeNull());
+  resumeEncoding();
+
+  await waitUntil(async () =>
+    expect(await readMessages(groupChatId)).toMatchObject([{ photo: { width: 800 } }]),
+  );
+});
 
 describe('the life composer', () => {
   it('posts a category, text and photos, and shows the count in the feed', async () => {
@@ -66,12 +101,38 @@ describe('the life composer', () => {
 
   it('holds the Post button while a picked photo is being prepared', async () => {
     const { device } = await launchComposer();
-    jest.spyOn(device.fakes.fileStore, 'writeBytes').mockReturnValueOnce(new Promise(() => {}));
+    pauseEncoding(device);
     await chooseFromLibrary([createImageUri()]);
 
     await screen.findByLabelText('Preparing photo');
 
     expect(await screen.findByRole('button', { name: 'Post privately' })).toBeBusy();
+  });
+
+  it('holds the Post button until the picker has returned its images', async () => {
+    await launchComposer();
+    imagePickerMock.launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Add photos');
+
+    await pressButton('Choose from library');
+
+    expect(
+      await screen.findByRole('button', { name: 'Post privately', busy: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps a photo in the draft when it closes during the encoding', async () => {
+    const { device } = await launchComposer();
+    const resumeEncoding = pauseEncoding(device);
+    await chooseFromLibrary([createImageUri()]);
+    await screen.findByLabelText('Preparing photo');
+
+    await pressButton('Close');
+    await waitFor(() => expect(screen.queryByLabelText(BODY_LABEL)).toBeNull());
+    resumeEncoding();
+
+    await openLifeComposer();
+    expect(await screen.findByText('1 photo')).toBeOnTheScreen();
   });
 
   it('keeps the first photos when a picker returns more than there is room for', async () => {

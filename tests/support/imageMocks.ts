@@ -7,6 +7,7 @@ export interface TestImage {
   bytesPerPixel?: number;
   /** From 0 to 255, once the app has changed the pixels, which start white. */
   grayLevel?: number;
+  isTransparent?: boolean;
 }
 
 /** The file is the description as JSON, padded with spaces to `byteCount`. */
@@ -20,6 +21,10 @@ export const UNREADABLE_IMAGE_URI = `data:image/jpeg;base64,${btoa('not an image
 const OPAQUE_PNG_URI =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4//8/AAX+Av4N70a4AAAAAElFTkSuQmCC';
 
+// One black pixel, fully transparent.
+const TRANSPARENT_PNG_URI =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR4nGNgAAIAAAUAAXpeqz8AAAAASUVORK5CYII=';
+
 export function parseTestImage(bytes: Uint8Array): TestImage {
   return JSON.parse(new TextDecoder().decode(bytes));
 }
@@ -27,7 +32,7 @@ export function parseTestImage(bytes: Uint8Array): TestImage {
 async function decodeImage(uri: string): Promise<TestImage> {
   const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
   const isBitmap = String.fromCharCode(bytes[0], bytes[1]) === 'BM';
-  // The only bitmaps here are made from the one pixel of OPAQUE_PNG_URI.
+  // The only bitmaps here are made from the one pixel of those PNGs.
   return isBitmap ? { width: 1, height: 1, grayLevel: bytes.at(-2) } : parseTestImage(bytes);
 }
 
@@ -40,17 +45,19 @@ function cropImage(image: TestImage, { originX, originY, width, height }) {
   return { ...image, width, height };
 }
 
-function createImageRef({ width, height, grayLevel, bytesPerPixel = 0 }: TestImage) {
+function createImageRef({ width, height, grayLevel, isTransparent, bytesPerPixel = 0 }: TestImage) {
+  const pngUri = isTransparent ? TRANSPARENT_PNG_URI : OPAQUE_PNG_URI;
   return {
     width,
     height,
     grayLevel,
+    isTransparent,
     bytesPerPixel,
     release() {},
     saveAsync: async ({ format, compress }) => ({
       uri:
         format === 'png'
-          ? OPAQUE_PNG_URI
+          ? pngUri
           : createImageUri(
               { width, height, format, grayLevel },
               width * height * bytesPerPixel * compress,

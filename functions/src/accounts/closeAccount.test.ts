@@ -38,6 +38,15 @@ describe('closeAccount', () => {
     expect(await readData('memberships/tuesday_sujin')).toMatchObject({ role: 'leader' });
   });
 
+  it('leaves only a time in the marker, which anyone can read', async () => {
+    const { hannah, readData } = await createGroupWith({ sujin: 'member' });
+
+    await closeAccount(hannah);
+    await eraseUserContent(hannah);
+
+    expect(Object.keys(await readData('accountDeletions/hannah'))).toEqual(['requestedAt']);
+  });
+
   it('promotes nobody when another leader remains', async () => {
     const { hannah, readData } = await createGroupWith({ sujin: 'member', daniel: 'leader' });
 

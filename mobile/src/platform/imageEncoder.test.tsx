@@ -40,6 +40,12 @@ it('lowers the quality only until the photo fits photoBytes', async () => {
   expect(full.bytes.length).toBeGreaterThan(LIMITS.photoBytes * 0.8);
 });
 
+it('puts white behind a transparent image', async () => {
+  const { full } = await encodeTestImage({ width: 1, height: 1, isTransparent: true });
+
+  expect(parseTestImage(full.bytes).grayLevel).toBe(255);
+});
+
 it('rejects a file that is not an image', async () => {
   await expect(encodeImage(createMemoryFileStore(), UNREADABLE_IMAGE_URI, null)).rejects.toThrow(
     UnreadableImageError,

@@ -27,9 +27,9 @@ function PhotoButton({ conversationId }: { conversationId: string }): ReactEleme
 
   const { messages } = useSession();
   const openPicker = useImagePicker({
-    getMaxCount: () => MAX_PHOTOS_PER_PICK,
-    onPick(uris) {
-      for (const uri of uris) void messages.sendPhoto(conversationId, uri);
+    maxCount: MAX_PHOTOS_PER_PICK,
+    async onLaunch(selection) {
+      for (const uri of await selection) void messages.sendPhoto(conversationId, uri);
     },
   });
 

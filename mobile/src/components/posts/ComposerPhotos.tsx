@@ -80,7 +80,7 @@ export function ComposerPhotos({ state }: { state: ComposerPhotosState }): React
             onRemove={() => removePhoto(photo)}
           />
         ))}
-        {Array.from({ length: pendingCount }, (_, index) => (
+        {Array.from({ length: pendingCount ?? 0 }, (_, index) => (
           <View key={index} style={styles.cell}>
             <View style={styles.tile}>
               <ActivityIndicator
@@ -93,7 +93,7 @@ export function ComposerPhotos({ state }: { state: ComposerPhotosState }): React
         <View style={styles.cell}>
           <Touchable
             aria-label={t('photos.addPhotos')}
-            disabled={pendingCount > 0}
+            disabled={pendingCount !== undefined}
             onPress={addPhotos}
             style={styles.tile}
           >

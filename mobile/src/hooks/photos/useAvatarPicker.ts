@@ -10,10 +10,12 @@ import { writeAvatar } from '@/services/photos/avatar';
 import { discardStagedPhotos, stageEditedPhoto } from '@/services/photos/stagedPhotos';
 import { getProfileQuery } from '@/services/profiles/profileDocument';
 import { showToast, type MenuAction } from '@/stores/overlayStore';
+import { stagePickedImages } from '@/stores/photos/pickedImages';
 
-import { usePhotoPicker } from './usePhotoPicker';
+import { useImagePicker } from './useImagePicker';
 import { useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
+import { useAppNavigation } from '../core/useAppNavigation';
 import { useDebouncedValue } from '../core/useDebouncedValue';
 import { useIsOnline } from '../core/useIsOnline';
 import { useProfile } from '../profiles/useProfile';
@@ -35,16 +37,25 @@ interface AvatarPickerState {
 export function useAvatarPicker(): AvatarPickerState {
   const { t } = useTranslation();
   const session = useSession();
+  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const hasAvatar = Boolean(useProfile(session.userId)?.avatar);
   const parentPath = getUserPath(session.userId);
   const [pickedPhoto, setPickedPhoto] = useState<Photo>();
   const isPickerDismissed = useDebouncedValue(pickedPhoto, PICKER_DISMISSAL_MS) === pickedPhoto;
   const isEditorPending = pickedPhoto !== undefined && !isPickerDismissed;
-  const { openPicker, pendingCount } = usePhotoPicker({
-    parentPath,
+  const [isStaging, setIsStaging] = useState(false);
+  const openPicker = useImagePicker({
     maxCount: 1,
-    onPick: ([photo]) => setPickedPhoto(photo),
+    async onLaunch(selection) {
+      const uris = await selection;
+      setIsStaging(true);
+      const photos = await stagePickedImages(session, uris, parentPath).finally(() =>
+        setIsStaging(false),
+      );
+      if (navigation.isFocused()) setPickedPhoto(photos[0]);
+      else await discardStagedPhotos(session, photos);
+    },
   });
 
   useEffect(() => {
@@ -72,7 +83,7 @@ export function useAvatarPicker(): AvatarPickerState {
   return {
     hasAvatar,
     pickedPhoto: isEditorPending ? undefined : pickedPhoto,
-    isBusy: pendingCount > 0 || isEditorPending || removeAvatar.isPending,
+    isBusy: isStaging || isEditorPending || removeAvatar.isPending,
     closeEditor: () => setPickedPhoto(undefined),
 
     openMenu() {

@@ -1,29 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import { pickImages, type ImageSource } from '@/platform/imagePicker';
-import type { PhotoContext } from '@/services/photos/stagedPhotos';
 import { requestConfirmation, showMenu, showToast, type MenuAction } from '@/stores/overlayStore';
+import { deletePickedFiles } from '@/stores/photos/pickedImages';
 
 import { useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
 
 interface ImagePickerOptions {
-  getMaxCount(): number;
-  /** Receives the picker's temporary files, and must delete them. */
-  onPick(uris: string[]): void | Promise<void>;
-}
-
-/** The picker's copies hold the original's location, and would outlast a sign-out. */
-export function deletePickedFiles({ dependencies }: PhotoContext, uris: string[]): void {
-  Promise.all(uris.map(dependencies.fileStore.deleteTemporaryFile)).catch(
-    dependencies.errorReporter.reportError,
-  );
+  maxCount: number;
+  /**
+   * Called as the picker opens, since it can return long after it has left the screen. `selection`
+   * resolves to its temporary files, which this must delete.
+   */
+  onLaunch(selection: Promise<string[]>): Promise<void>;
 }
 
 /** Returns a function that offers the photo library, the camera, and then `extraActions`. */
 export function useImagePicker({
-  getMaxCount,
-  onPick,
+  maxCount,
+  onLaunch,
 }: ImagePickerOptions): (extraActions?: MenuAction[]) => void {
   const { t } = useTranslation();
   const session = useSession();
@@ -38,17 +34,20 @@ export function useImagePicker({
     if (isConfirmed) await session.dependencies.systemUi.openAppSettings();
   }
 
-  const picking = useAction(
-    async (source: ImageSource) => {
-      const maxCount = getMaxCount();
-      const result = await pickImages(source, maxCount);
-      if (result.status === 'denied') return offerSettings(source);
-      if (result.uris.length > maxCount) showToast(t('photos.tooManyPicked', { count: maxCount }));
-      deletePickedFiles(session, result.uris.slice(maxCount));
-      await onPick(result.uris.slice(0, maxCount));
-    },
-    { worksOffline: true },
-  );
+  async function selectImages(source: ImageSource): Promise<string[]> {
+    const result = await pickImages(source, maxCount);
+    if (result.status === 'denied') {
+      offerSettings(source).catch(session.dependencies.errorReporter.reportError);
+      return [];
+    }
+    if (result.uris.length > maxCount) showToast(t('photos.tooManyPicked', { count: maxCount }));
+    deletePickedFiles(session, result.uris.slice(maxCount));
+    return result.uris.slice(0, maxCount);
+  }
+
+  const picking = useAction((source: ImageSource) => onLaunch(selectImages(source)), {
+    worksOffline: true,
+  });
 
   return (extraActions = []) => {
     if (picking.isPending) return;

@@ -29,14 +29,21 @@ export function useComposer(kind: PostKind, params: ComposerParams = {}): Compos
   return composer;
 }
 
+/** How many images are being encoded: 0 while the picker is open, undefined when none is expected. */
+export function usePendingPhotoCount(composer: Composer): number | undefined {
+  const postId = useStore(composer.state, ({ version }) => version.id);
+  return useStore(useSession().posts.pendingPhotos.imageCounts, (counts) => counts[postId]);
+}
+
 /** Returns the function that posts or saves the composer's content. It never waits for the network. */
 export function usePublish(composer: Composer): () => Promise<void> {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const { suspensionReason } = useRestriction();
+  const hasPendingPhotos = usePendingPhotoCount(composer) !== undefined;
   const hasUnsavedEdit = useStore(
     composer.state,
-    ({ editedPost, hasChanges }) => editedPost !== null && hasChanges,
+    ({ editedPost, hasChanges }) => editedPost !== null && (hasChanges || hasPendingPhotos),
   );
   const allowLeaving = useDiscardGuard(hasUnsavedEdit, composer.discardEdit);
 

@@ -16,8 +16,9 @@ import { stageEditedPhoto } from '@/services/photos/stagedPhotos';
 import { showToast } from '@/stores/overlayStore';
 import type { Composer } from '@/stores/posts/composerStore';
 
+import { usePendingPhotoCount } from './useComposer';
 import { useSession } from '../core/appContexts';
-import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { useImagePicker } from '../photos/useImagePicker';
 
 /** The photo before any edit in this composer, so that a second edit can undo a crop. */
 interface PhotoOrigin {
@@ -27,7 +28,8 @@ interface PhotoOrigin {
 
 export interface ComposerPhotosState {
   photos: Photo[];
-  pendingCount: number;
+  /** Undefined unless photos are being picked or encoded. */
+  pendingCount: number | undefined;
   addPhotos(): void;
   removePhoto(photo: Photo): void;
   getOrigin(photo: Photo): PhotoOrigin;
@@ -40,17 +42,14 @@ export function useComposerPhotos(composer: Composer): ComposerPhotosState {
   const photos = useStore(composer.state, ({ content }) => content.photos);
   const parentPath = useStore(composer.state, ({ version }) => getPostPath(version.id));
   const [originsByKey, setOriginsByKey] = useState<Record<string, PhotoOrigin>>({});
+  const pendingCount = usePendingPhotoCount(composer);
   const remainingCount = LIMITS.photosPerPost - photos.length;
 
   function updatePhotos(update: (currentPhotos: Photo[]) => Photo[]): void {
     composer.updateContent({ photos: update(composer.state.getState().content.photos) });
   }
 
-  const { openPicker, pendingCount } = usePhotoPicker({
-    parentPath,
-    maxCount: remainingCount,
-    onPick: (pickedPhotos) => updatePhotos((current) => [...current, ...pickedPhotos]),
-  });
+  const openPicker = useImagePicker({ maxCount: remainingCount, onLaunch: composer.addPhotos });
 
   function getOrigin(photo: Photo): PhotoOrigin {
     return originsByKey[photo.key] ?? { source: photo, edit: createPhotoEdit(photo, 'free') };

@@ -12,7 +12,7 @@ export function LifeComposerScreen({ route }: ScreenProps<'LifeComposer'>): Reac
   const composer = useComposer('life', route.params);
   const photosState = useComposerPhotos(composer);
   return (
-    <ComposerLayout composer={composer} isBusy={photosState.pendingCount > 0}>
+    <ComposerLayout composer={composer} isBusy={photosState.pendingCount !== undefined}>
       <CategoryPicker composer={composer} />
       <LifeBodyField composer={composer} />
       <ComposerPhotos state={photosState} />

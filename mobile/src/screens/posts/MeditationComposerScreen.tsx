@@ -20,7 +20,7 @@ export function MeditationComposerScreen({
   return (
     <ComposerLayout
       composer={composer}
-      isBusy={photosState.pendingCount > 0}
+      isBusy={photosState.pendingCount !== undefined}
       accessory={hasBegunWriting && <PassageDock composer={composer} />}
     >
       <ComposerPassage composer={composer} />

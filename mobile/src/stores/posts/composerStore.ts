@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Photo } from '@streamside/domain/photos/photo';
 import type { Post, PostContent, PostKind, PostRecord } from '@streamside/domain/posts/post';
 import {
   findPublishError,
@@ -10,6 +11,7 @@ import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { i18n } from '@/i18n/i18n';
 import { createRandomId } from '@/platform/randomId';
+import { discardStagedPhotos } from '@/services/photos/stagedPhotos';
 import type { ComposerParams } from '@/types/routes';
 
 import {
@@ -29,6 +31,8 @@ export interface Composer {
   state: StoreApi<ComposerState>;
   autosave: Autosave;
   updateContent(changes: Partial<PostContent>): void;
+  /** Attaches the picked images once they are encoded, even if the composer has closed by then. */
+  addPhotos(selection: Promise<string[]>): Promise<void>;
   resumeDraft(draft: Post): void;
   /** Keeps the composer current with the user's groups and other devices, for the id that it has now. */
   watchChanges(): () => void;
@@ -76,6 +80,24 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
   }
   const autosave = createAutosave(saveContent);
 
+  function updateContent(changes: Partial<PostContent>): void {
+    if (isFinished) return;
+    const content = { ...state.getState().content, ...changes };
+    state.setState({ content, hasChanges: true, publishError: null });
+    autosave.scheduleSave();
+  }
+
+  const hasPendingPhotos = (): boolean =>
+    state.getState().version.id in posts.pendingPhotos.imageCounts.getState();
+
+  function attachPhotos(photos: Photo[]): void {
+    const isDeleted = posts.ownPosts.getState().postsById[getDraftVersion().id] === null;
+    if (isFinished || isDeleted || session.isDisposed())
+      return void discardStagedPhotos(session, photos);
+    updateContent({ photos: [...state.getState().content.photos, ...photos] });
+    autosave.flushSave();
+  }
+
   function discardEdit(): void {
     isFinished = true;
     autosave.cancelSave();
@@ -85,7 +107,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
   function showNewerVersion(stored: PostRecord): void {
     const { editedPost, hasChanges } = state.getState();
     const hasUnsavedChanges = editedPost ? hasChanges : autosave.hasUnsavedChanges();
-    if (isFinished || hasUnsavedChanges) return;
+    if (isFinished || hasUnsavedChanges || hasPendingPhotos()) return;
     if (stored.status === (editedPost ? 'published' : 'draft')) {
       state.setState(createInitialState(session, kind, { postId: stored.id }));
       showToast(i18n.t('common.updatedElsewhere'));
@@ -119,9 +141,11 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
   return {
     state,
     autosave,
+    updateContent,
     discardEdit,
 
     watchChanges() {
+      posts.pendingPhotos.replaceHandler(state.getState().version.id, attachPhotos);
       const unsubscribeFromGroups = session.groups.state.subscribe(updateTargets);
       const unwatchRecord = posts.watchRecord(() => state.getState().version, showNewerVersion);
       return () => {
@@ -130,12 +154,8 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
       };
     },
 
-    updateContent(changes) {
-      if (isFinished) return;
-      const content = { ...state.getState().content, ...changes };
-      state.setState({ content, hasChanges: true, publishError: null });
-      autosave.scheduleSave();
-    },
+    addPhotos: (selection) =>
+      posts.pendingPhotos.stageSelection(state.getState().version.id, selection, attachPhotos),
 
     resumeDraft(draft) {
       state.setState(createDraftState(session, draft));
@@ -170,7 +190,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
       if (!hasStoredDraft()) return;
       const version = getDraftVersion();
       if (hasWrittenContent(state.getState().content)) posts.queue.retryWrite(version.id);
-      else posts.deletePost(version);
+      else if (!hasPendingPhotos()) posts.deletePost(version);
     },
   };
 }

@@ -21,6 +21,7 @@ import { updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
 import { announcePendingChanges } from './pendingChangeToasts';
+import { createPendingPhotoStore, type PendingPhotoStore } from './pendingPhotoStore';
 import { createPostCollection, type PostCollection } from './postCollection';
 import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
 import { createDerivedStore } from '../core/derivedStore';
@@ -43,6 +44,7 @@ export interface PostStore extends PostCollection {
   /** Changes to published posts that were typed but not yet saved, by post id. */
   unsavedEdits: RecordStore<z.infer<typeof unsavedEditSchema>>;
 
+  pendingPhotos: PendingPhotoStore;
   saveDraft(version: RecordVersion, content: PostContent): Promise<boolean>;
   publishPost(version: RecordVersion, content: PostContent): void;
   /** The post's targets once its queued changes are sent. */
@@ -121,6 +123,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
     ...collection,
     privacyQueue,
     unsavedEdits,
+    pendingPhotos: createPendingPhotoStore(context),
     editPost,
     getIntendedTargets,
     ownPosts,
