@@ -40,7 +40,25 @@ async function closeChannel(sessionId: string, { database, messageCount, targetI
 export function createChannelTracker() {
   const channels = new Map<string, Channel>();
 
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  /** A channel's messages are numbered, so a removal must not overtake a request of the client. */
+  function runInOrder(task: () => Promise<unknown>) {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  }
+
   return {
+    runChannelRequest(
+      { method, url }: { method?: string; url?: string },
+      sendRequest: () => Promise<void>,
+    ) {
+      return method === 'POST' && url.startsWith(LISTEN_PATH)
+        ? runInOrder(sendRequest)
+        : sendRequest();
+    },
+
     /** Call with each request that reaches the emulator. */
     trackRequest(url: string, body: string) {
       const channel = channels.get(new URL(url, FIRESTORE_ORIGIN).searchParams.get('SID'));
@@ -62,11 +80,13 @@ export function createChannelTracker() {
     },
 
     /** Closes the channel that `url` names, or every channel. */
-    async removeListeners(url?: string) {
+    removeListeners(url?: string) {
       const sessionId = url && new URL(url, FIRESTORE_ORIGIN).searchParams.get('SID');
-      const openChannels = [...channels].filter(([id]) => !sessionId || id === sessionId);
-      for (const [id] of openChannels) channels.delete(id);
-      await Promise.all(openChannels.map((entry) => closeChannel(...entry)));
+      return runInOrder(() => {
+        const openChannels = [...channels].filter(([id]) => !sessionId || id === sessionId);
+        for (const [id] of openChannels) channels.delete(id);
+        return Promise.all(openChannels.map((entry) => closeChannel(...entry)));
+      });
     },
   };
 }

@@ -17,7 +17,8 @@ export type ProxyMode = 'pass' | 'refuse' | 'stall';
 /** A loopback proxy between one test device and the emulators. */
 export async function createNetworkProxy() {
   const openResponses = new Set<ServerResponse>();
-  const { trackRequest, trackHandshake, removeListeners } = createChannelTracker();
+  const { trackRequest, trackHandshake, removeListeners, runChannelRequest } =
+    createChannelTracker();
   let mode: ProxyMode = 'pass';
   let commitResponsesToDrop = 0;
   let refusedPathPart: string | undefined;
@@ -45,6 +46,7 @@ export async function createNetworkProxy() {
     // Only a listen stream would stay open; any other request runs to its end on the server.
     if (method === 'GET') response.once('close', () => upstream.destroy());
     upstream.end(body);
+    await once(upstream, 'close');
   }
 
   async function startServer(targetPort: number) {
@@ -56,8 +58,10 @@ export async function createNetworkProxy() {
       response.once('close', () => openResponses.delete(response));
       if (refusedPathPart && request.url.includes(refusedPathPart)) return void response.destroy();
       if (mode === 'refuse') response.destroy();
-      if (mode === 'pass')
-        forwardRequest(request, response, targetPort).catch(() => response.destroy());
+      if (mode !== 'pass') return;
+      runChannelRequest(request, () => forwardRequest(request, response, targetPort)).catch(() =>
+        response.destroy(),
+      );
     });
     await once(server.listen(0, LOOPBACK_HOST), 'listening');
     return server;
