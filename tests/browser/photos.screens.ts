@@ -124,7 +124,7 @@ test('puts white behind a transparent image', async ({ app }) => {
   // The browser's Escape reaches a modal as Android's Back does, once it has faded in.
   await app.page.getByRole('dialog').waitFor();
   await app.page.keyboard.press('Escape');
-  await app.waitForText(app.t('common.discardChanges'));
+  await app.waitForText(app.t('photos.editor.discardChanges'));
   await app.capture('photo-editor-back');
   await app.pressButton(app.t('common.discard'));
 

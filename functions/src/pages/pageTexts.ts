@@ -42,7 +42,7 @@ const ko: typeof en = {
     installSteps: ['스토어에서 시냇가를 설치해요', '이 링크를 다시 눌러요'],
     appStore: 'App Store에서 받기',
     playStore: 'Google Play에서 받기',
-    damagedTitle: '초대 링크가 온전하지 않아요',
+    damagedTitle: '초대 링크가 올바르지 않아요',
     damagedMessage: '리더에게 링크를 다시 받거나, 앱에서 초대 코드를 입력해 주세요.',
   },
   deletion: {

@@ -48,7 +48,7 @@ export function GroupInvitation({ group }: { group: Group }): ReactNode {
         <View style={styles.titles}>
           <Caption isCentered>{t('invitations.admission')}</Caption>
           <AppText aria-live="polite" variant="label" color="accent" isCentered>
-            {t('groups.memberCount', { count: group.memberIds.length })}
+            {t('invitations.memberCount', { count: group.memberIds.length })}
           </AppText>
         </View>
       </ScrollView>

@@ -24,10 +24,10 @@ export function DiscardEditPrompt({ onDiscard, onKeep }: DiscardEditPromptProps)
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <View aria-live="polite" style={[styles.panel, { paddingBottom: bottom + SPACING.md }]}>
         <AppText role="heading" variant="heading" style={styles.title}>
-          {t('common.discardChanges')}
+          {t('photos.editor.discardChanges')}
         </AppText>
         <Button label={t('common.discard')} variant="danger" onPress={onDiscard} />
-        <Button label={t('common.keepEditing')} variant="outline" onPress={onKeep} />
+        <Button label={t('photos.editor.keepEditing')} variant="outline" onPress={onKeep} />
       </View>
     </View>
   );

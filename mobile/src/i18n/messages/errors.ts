@@ -59,7 +59,7 @@ export const errors = defineMessages(
     },
   },
   {
-    network: '서버에 연결하지 못했어요. 인터넷 연결을 확인하고 다시 해 주세요.',
+    network: '서버에 연결하지 못했어요. 인터넷 연결을 확인해 주세요.',
     denied: '이제 볼 수 없는 내용이에요.',
     unknown: '문제가 생겼어요. 다시 해 주세요.',
     storageFull: '휴대폰 저장 공간이 부족해요. 글을 저장할 수 있게 공간을 비워 주세요.',

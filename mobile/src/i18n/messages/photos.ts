@@ -54,6 +54,8 @@ export const photos = defineMessages(
       brightness: 'Brightness',
       rotate: 'Rotate',
       reset: 'Reset',
+      discardChanges: 'Discard your changes?',
+      keepEditing: 'Keep editing',
     },
     avatar: {
       add: 'Add a photo',
@@ -113,6 +115,8 @@ export const photos = defineMessages(
       brightness: '밝기',
       rotate: '회전',
       reset: '초기화',
+      discardChanges: '편집한 내용을 버릴까요?',
+      keepEditing: '계속 편집하기',
     },
     avatar: {
       add: '사진 추가',

@@ -28,7 +28,7 @@ export const review = defineMessages(
   },
   {
     title: '돌아보기',
-    meditationCount_other: '묵상 {{count, number}}편',
+    meditationCount_other: '묵상 {{count, number}}개',
     books: {
       title: '내가 묵상한 성경',
       summary: '{{total}}권 중 {{count}}권',
@@ -46,7 +46,7 @@ export const review = defineMessages(
       passages: '묵상한 말씀',
       answeredPrayers: '응답받은 기도',
       answerDates: '{{asked}} 기도 · {{answered}} 응답',
-      empty: '이 달에는 기록이 없어요',
+      empty: '이달에는 기록이 없어요',
       emptyMessage: '묵상한 말씀과 감사, 응답받은 기도가 여기에 모여요.',
     },
   },
