@@ -6,7 +6,6 @@ import type { Post } from '@streamside/domain/posts/post';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 
 import { useSession } from '@/hooks/core/appContexts';
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useTextForm } from '@/hooks/core/useTextForm';
 import { playLightHaptic } from '@/platform/haptics';
@@ -19,13 +18,12 @@ import { TextField } from '../ui/TextField';
 /** Marks the user's prayer request as answered, or changes the note of an answered one. */
 export function AnswerForm({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { posts } = useSession();
   const form = useTextForm(
     { answerNote: post.answerNote },
     { answerNote: [0, LIMITS.answerNoteLength] },
   );
-  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const leaveScreen = useDiscardGuard(form.hasChanges);
   const isAnswered = post.answeredAt !== null;
   const isNotifying = !isAnswered && !isPrivatePost(post);
 
@@ -34,8 +32,7 @@ export function AnswerForm({ post }: { post: Post }): ReactElement {
     if (!values) return;
     posts.editPost(post, { ...values, answeredAt: post.answeredAt ?? Date.now() });
     playLightHaptic();
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

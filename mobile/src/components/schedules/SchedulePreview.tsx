@@ -101,7 +101,7 @@ export function SchedulePreview({
   const navigation = useAppNavigation();
   const today = useToday();
   const saveReadings = useSaveReadings(group.id);
-  const allowLeaving = useDiscardGuard(hasUnsavedText);
+  const leaveScreen = useDiscardGuard(hasUnsavedText);
   const stored = useReadings([group], listReadingMonths(days.map(({ date }) => date)));
   const previewDays = useMemo(
     () => createSchedulePreview(days, stored.readings, today),
@@ -112,11 +112,11 @@ export function SchedulePreview({
   const submit = useAction(
     async () => {
       await saveReadings(editableDays);
-      allowLeaving();
       const firstDate =
         (editableDays.find(({ date }) => date >= today) ?? editableDays[0])?.date ?? today;
-      if (navigation.isFocused())
-        navigation.popTo('ReadingSchedule', { groupId: group.id, month: getMonth(firstDate) });
+      leaveScreen(() =>
+        navigation.popTo('ReadingSchedule', { groupId: group.id, month: getMonth(firstDate) }),
+      );
     },
     { errorDisplay: 'inline' },
   );

@@ -7,10 +7,13 @@ import { requestConfirmation } from '@/stores/overlayStore';
 import { useAppNavigation } from './useAppNavigation';
 
 /**
- * Asks before the user leaves a screen with unsaved changes. Returns a function to call just
- * before navigating away after a save.
+ * Asks before the user leaves a screen with unsaved changes. Returns the function that leaves it
+ * after a save, with `navigate` or by going back. That does nothing once the screen has lost focus.
  */
-export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  onDiscard?: () => void,
+): (navigate?: () => void) => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLeaveAllowedRef = useRef(false);
@@ -30,7 +33,8 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): ()
     navigation.dispatch(data.action);
   });
 
-  return () => {
+  return (navigate = navigation.goBack) => {
     isLeaveAllowedRef.current = true;
+    if (navigation.isFocused()) navigate();
   };
 }

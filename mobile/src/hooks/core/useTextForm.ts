@@ -19,6 +19,17 @@ export interface TextForm<Name extends string> {
   validate(): Record<Name, string> | null;
 }
 
+/** The fields to send in an update, so that another device's or leader's change to the rest is kept. */
+export function selectChangedFields<Fields extends object>(
+  fields: Fields,
+  initialFields: Fields,
+): Partial<Fields> {
+  const entries = Object.entries(fields).filter(
+    ([name, value]) => value !== initialFields[name as keyof Fields],
+  );
+  return Object.fromEntries(entries) as Partial<Fields>;
+}
+
 /** A form of text fields with length limits. Errors show from the first submit on. */
 export function useTextForm<Name extends string>(
   initialValues: Record<Name, string>,

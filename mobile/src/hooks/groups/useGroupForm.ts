@@ -14,7 +14,7 @@ import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
-import { useTextForm, type TextForm } from '../core/useTextForm';
+import { selectChangedFields, useTextForm, type TextForm } from '../core/useTextForm';
 import { useProfile } from '../profiles/useProfile';
 
 interface GroupForm {
@@ -44,7 +44,7 @@ export function useGroupForm(groupId: string | undefined): GroupForm {
   });
   const [wasListed] = useState(group?.isListed ?? true);
   const [isListed, setIsListed] = useState(wasListed);
-  const allowLeaving = useDiscardGuard(form.hasChanges || isListed !== wasListed);
+  const leaveScreen = useDiscardGuard(form.hasChanges || isListed !== wasListed);
 
   async function submitNewGroup(input: GroupInput): Promise<void> {
     const created = await invokeCallable(session, createGroupContract, {
@@ -52,23 +52,20 @@ export function useGroupForm(groupId: string | undefined): GroupForm {
       isListed,
       requestId,
     });
-    if (!navigation.isFocused()) return;
-    allowLeaving();
-    navigation.replace('GroupDetail', created);
-    navigation.navigate('GroupInvite', created);
+    leaveScreen(() => {
+      navigation.replace('GroupDetail', created);
+      navigation.navigate('GroupInvite', created);
+    });
   }
 
   async function submitChanges(editedGroupId: string, input: GroupInput): Promise<void> {
-    // Only changed fields are sent, so that a co-leader's edit of another field is kept.
-    const initialFields: Record<string, unknown> = { ...initialValues, isListed: wasListed };
-    const changes = Object.entries({ ...input, isListed }).filter(
-      ([name, value]) => value !== initialFields[name],
+    const changes = selectChangedFields(
+      { ...input, isListed },
+      { ...initialValues, isListed: wasListed },
     );
-    const update = { ...Object.fromEntries(changes), groupId: editedGroupId };
-    await invokeCallable(session, updateGroupContract, update);
+    await invokeCallable(session, updateGroupContract, { ...changes, groupId: editedGroupId });
     showToast(t('groups.form.saved'));
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    leaveScreen();
   }
 
   const submit = useAction(

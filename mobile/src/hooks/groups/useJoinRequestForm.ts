@@ -8,7 +8,6 @@ import { showToast } from '@/stores/overlayStore';
 
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
-import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
 import { useTextForm, type TextForm } from '../core/useTextForm';
 
@@ -20,9 +19,8 @@ interface JoinRequestForm {
 export function useJoinRequestForm(groupId: string): JoinRequestForm {
   const { t } = useTranslation();
   const session = useSession();
-  const navigation = useAppNavigation();
   const form = useTextForm({ introduction: '' }, { introduction: [0, LIMITS.introductionLength] });
-  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const leaveScreen = useDiscardGuard(form.hasChanges);
 
   const submit = useAction(
     async () => {
@@ -30,8 +28,7 @@ export function useJoinRequestForm(groupId: string): JoinRequestForm {
       if (!input) return;
       await invokeCallable(session, createJoinRequestContract, { ...input, groupId });
       showToast(t('groups.requests.sent'));
-      allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
+      leaveScreen();
     },
     { errorDisplay: 'inline' },
   );

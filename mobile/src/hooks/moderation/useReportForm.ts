@@ -12,7 +12,6 @@ import { blockUser } from '@/tasks/blocking';
 
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
-import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
 import { useTextForm, type TextFieldBinding } from '../core/useTextForm';
 
@@ -29,12 +28,11 @@ interface ReportForm {
 export function useReportForm(target: ReportTarget): ReportForm {
   const { t } = useTranslation();
   const session = useSession();
-  const navigation = useAppNavigation();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [isBlockChecked, setIsBlockChecked] = useState(false);
   const [hasBlocked, setHasBlocked] = useState(false);
   const form = useTextForm({ details: '' }, { details: [0, LIMITS.reportDetailsLength] });
-  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const leaveScreen = useDiscardGuard(form.hasChanges);
 
   const submit = useAction(
     async () => {
@@ -52,8 +50,7 @@ export function useReportForm(target: ReportTarget): ReportForm {
       });
       setConfirmedReport(session.standing, target);
       showToast(t('moderation.report.done'));
-      allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
+      leaveScreen();
     },
     { errorDisplay: 'inline' },
   );

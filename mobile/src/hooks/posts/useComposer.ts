@@ -13,7 +13,6 @@ import type { ComposerParams } from '@/types/routes';
 
 import { listEditConfirmations } from './postConfirmations';
 import { useSession } from '../core/appContexts';
-import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
 import { useFlushOnExit } from '../core/useFlushOnExit';
 import { useRestriction } from '../moderation/useRestriction';
@@ -37,7 +36,6 @@ export function usePendingPhotoCount(composer: Composer): number | undefined {
 
 /** Returns the function that posts or saves the composer's content. It never waits for the network. */
 export function usePublish(composer: Composer): () => Promise<void> {
-  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const { suspensionReason } = useRestriction();
   const hasPendingPhotos = usePendingPhotoCount(composer) !== undefined;
@@ -45,7 +43,7 @@ export function usePublish(composer: Composer): () => Promise<void> {
     composer.state,
     ({ editedPost, hasChanges }) => editedPost !== null && (hasChanges || hasPendingPhotos),
   );
-  const allowLeaving = useDiscardGuard(hasUnsavedEdit, composer.discardEdit);
+  const leaveScreen = useDiscardGuard(hasUnsavedEdit, composer.discardEdit);
 
   return async () => {
     const { content } = composer.state.getState();
@@ -58,7 +56,6 @@ export function usePublish(composer: Composer): () => Promise<void> {
     }
     if (!composer.publish()) return;
     playLightHaptic();
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   };
 }

@@ -12,9 +12,8 @@ import { showToast } from '@/stores/overlayStore';
 import { useProfile } from './useProfile';
 import { useSession } from '../core/appContexts';
 import { useAction, type Action } from '../core/useAction';
-import { useAppNavigation } from '../core/useAppNavigation';
 import { useDiscardGuard } from '../core/useDiscardGuard';
-import { useTextForm, type TextForm } from '../core/useTextForm';
+import { selectChangedFields, useTextForm, type TextForm } from '../core/useTextForm';
 
 export type ProfileForm = TextForm<keyof ProfileInput>;
 
@@ -29,30 +28,23 @@ export function useProfileForm(initialValues: ProfileInput): ProfileForm {
 export function useEditProfile(): { form: ProfileForm; submit: Action<[]> } {
   const { t } = useTranslation();
   const session = useSession();
-  const navigation = useAppNavigation();
   const { displayName = '', churchName = '' } = useProfile(session.userId) ?? {};
   const [initialValues] = useState<ProfileInput>({ displayName, churchName });
   const form = useProfileForm(initialValues);
-  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const leaveScreen = useDiscardGuard(form.hasChanges);
 
   const submit = useAction(
     async () => {
       const input = form.validate();
       if (!input) return;
-      // Another device may have changed the other field since this form opened.
-      const changes = Object.fromEntries(
-        Object.entries(input).filter(
-          ([name, value]) => value !== initialValues[name as keyof ProfileInput],
-        ),
-      );
+      const changes = selectChangedFields(input, initialValues);
       await updateUserDocument(session, COLLECTIONS.users, changes);
       session.queryClient.setQueryData(
         getProfileQuery(session, session.userId).queryKey,
         (profile) => profile && { ...profile, ...changes },
       );
       showToast(t('profiles.saved'));
-      allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
+      leaveScreen();
     },
     { errorDisplay: 'inline' },
   );

@@ -17,7 +17,7 @@ import { invokeCallable } from '@/services/firebase/requests';
 import { showToast } from '@/stores/overlayStore';
 import type { ScreenProps } from '@/types/routes';
 
-export function GroupNoticeScreen({ route, navigation }: ScreenProps<'GroupNotice'>): ReactElement {
+export function GroupNoticeScreen({ route }: ScreenProps<'GroupNotice'>): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const { groupId } = route.params;
@@ -26,13 +26,12 @@ export function GroupNoticeScreen({ route, navigation }: ScreenProps<'GroupNotic
     { body: storedBody ?? '' },
     { body: [storedBody ? 0 : 1, MAX_NOTICE_LENGTH] },
   );
-  const allowLeaving = useDiscardGuard(form.hasChanges);
+  const leaveScreen = useDiscardGuard(form.hasChanges);
 
   async function saveNotice(body: string): Promise<void> {
     await invokeCallable(session, setGroupNoticeContract, { groupId, body });
     showToast(t(isBlank(body) ? 'schedules.notice.removed' : 'schedules.notice.posted'));
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    leaveScreen();
   }
 
   const submit = useAction(saveNotice, { errorDisplay: 'inline' });

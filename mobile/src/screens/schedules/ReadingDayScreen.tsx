@@ -15,7 +15,6 @@ import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useAction, useConfirmedAction } from '@/hooks/core/useAction';
-import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useTextForm } from '@/hooks/core/useTextForm';
 import { useReadings } from '@/hooks/schedules/useReadings';
@@ -25,21 +24,19 @@ import type { ScreenProps } from '@/types/routes';
 
 function DayForm({ groupId, day }: { groupId: string; day: ReadingDay }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const saveReadings = useSaveReadings(groupId);
   const [passageRefs, setPassageRefs] = useState(day.passageRefs);
   const form = useTextForm(
     { title: day.title, question: day.question },
     { title: [0, READING_LIMITS.titleLength], question: [0, READING_LIMITS.questionLength] },
   );
-  const allowLeaving = useDiscardGuard(
+  const leaveScreen = useDiscardGuard(
     form.hasChanges || passageRefs.join() !== day.passageRefs.join(),
   );
 
   async function saveDay(nextDay: ReadingDay): Promise<void> {
     await saveReadings([nextDay]);
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    leaveScreen();
   }
 
   const submit = useAction(saveDay, { errorDisplay: 'inline' });
