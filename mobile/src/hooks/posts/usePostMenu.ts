@@ -5,7 +5,7 @@ import { findFormerGroupIds, isPrivatePost } from '@streamside/domain/posts/post
 
 import { formatPostText } from '@/i18n/postText';
 import { requestConfirmation, showMenu, type MenuAction } from '@/stores/overlayStore';
-import { createShareAction } from '@/stores/posts/postSharing';
+import { createShareAction } from '@/stores/posts/postToasts';
 
 import { getComposerRoute } from './composerRoute';
 import { confirmMakePrivate } from './postConfirmations';

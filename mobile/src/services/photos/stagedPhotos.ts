@@ -36,7 +36,7 @@ function getImagePath(context: PhotoContext, key: string): string {
   return `${getStagingPath(context, key)}/image.jpg`;
 }
 
-// The encodings that `stageReservedPhoto` has begun or lined up, by variant key.
+// The encodings that `stageReservedPhoto` has started or queued, by variant key.
 const pendingEncodings = new Map<string, Promise<unknown>>();
 
 async function writeStagedFiles(

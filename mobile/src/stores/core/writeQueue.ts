@@ -151,7 +151,7 @@ export async function createWriteQueue<Payload>(
       // The end of each active write flushes the queue again.
       if (activeOrderingKeys.size === MAX_CONCURRENT_WRITES) return;
       const orderingKey = getOrderingKey(write);
-      // Neither holds back a later write of its ordering key, which may be a deletion.
+      // Neither blocks a later write of its ordering key, which may be a deletion.
       if (write.isRefused || write.documentId in deferredIds.getState()) continue;
       if (visitedKeys.has(orderingKey)) continue;
       visitedKeys.add(orderingKey);

@@ -131,8 +131,8 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
     state.setState({ content: filterTargets(session, content) });
   }
 
-  /** Only a choice that the user made among real alternatives becomes the next default. */
-  function rememberTargets({ targetGroupIds, sourcePostId }: PostContent): void {
+  /** Stores `lastTargetGroupIds`, unless the targets were preset or the user has no group. */
+  function saveDefaultTargets({ targetGroupIds, sourcePostId }: PostContent): void {
     if (params.targetGroupId || sourcePostId || !findSharedGroupIds(session)?.length) return;
     if (settings.state.getState()?.lastTargetGroupIds.join() === targetGroupIds.join()) return;
     settings.updateFields({ lastTargetGroupIds: targetGroupIds });
@@ -180,7 +180,7 @@ export function createComposer(session: Session, kind: PostKind, params: Compose
         showNotice(i18n.t('posts.conflict.title'), i18n.t('posts.conflict.copyKept'));
       } else {
         posts.publishPost(version, content);
-        rememberTargets(content);
+        saveDefaultTargets(content);
       }
       return true;
     },

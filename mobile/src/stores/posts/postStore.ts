@@ -20,9 +20,9 @@ import { computeOwnPosts, type OwnPosts } from '@/services/posts/ownPosts';
 import { updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
-import { announcePendingChanges } from './pendingChangeToasts';
 import { createPendingPhotoStore, type PendingPhotoStore } from './pendingPhotoStore';
 import { createPostCollection, type PostCollection } from './postCollection';
+import { announcePendingChanges } from './postToasts';
 import { SERVER_AUTOSAVE_DELAY_MS } from '../core/autosave';
 import { createDerivedStore } from '../core/derivedStore';
 import { createRecordStore, type RecordStore } from '../core/recordStore';

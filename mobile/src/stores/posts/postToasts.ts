@@ -1,17 +1,37 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { PostRecord } from '@streamside/domain/posts/post';
+import type { Post, PostRecord } from '@streamside/domain/posts/post';
+import { getPostTexts } from '@streamside/domain/posts/postContent';
 import { isPrivatePost } from '@streamside/domain/posts/postTargets';
 import type { Records } from '@streamside/domain/records';
 
 import { i18n } from '@/i18n/i18n';
+import { formatPostText } from '@/i18n/postText';
 import type { OwnPosts } from '@/services/posts/ownPosts';
 import { isChangeStored, type PendingChange } from '@/services/posts/pendingChanges';
 
-import { createShareAction } from './postSharing';
 import type { StoreContext } from '../core/storeContext';
 import { showToast, type MenuAction } from '../overlayStore';
+
+/** Opens the share sheet with the user's own post. Undefined for a post with no text. */
+export function createShareAction(
+  { dependencies }: StoreContext,
+  post: Post,
+): MenuAction | undefined {
+  if (getPostTexts(post).length === 0) return undefined;
+
+  function handleError(error: unknown): void {
+    dependencies.errorReporter.reportError(error);
+    showToast(i18n.t('errors.unknown'));
+  }
+
+  return {
+    label: i18n.t('entry.shareText'),
+    icon: 'share-outline',
+    onPress: () => dependencies.shareSheet.shareText(formatPostText(post)).catch(handleError),
+  };
+}
 
 function describeStoredChange({ type }: PendingChange, stored: PostRecord | undefined): string {
   const isPrivateEntry = type === 'post' && stored?.status === 'published' && isPrivatePost(stored);
