@@ -9,6 +9,8 @@ export interface DateMark {
   isOrderUnknown?: boolean;
   /** Written as `3.`, which numbers a list unless a month is known. */
   isListNumber?: boolean;
+  /** The start of a span of days, such as `Jan 4-8`. */
+  isSpanStart?: boolean;
 }
 
 /** Replaces each part of a line that has been read. */
@@ -37,13 +39,16 @@ const YEAR = String.raw`(?:,? (20\d\d)\b)?`;
 const ENGLISH_WEEKDAY = String.raw`\b(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:day)?\b`;
 const KOREAN_WEEKDAY = String.raw`(?:[${KOREAN_WEEKDAYS}]요일|주일|[${KOREAN_WEEKDAYS}])(?![가-힣])`;
 const WEEKDAY_AT_START = new RegExp(
-  String.raw`^[\s,.([]{0,3}(${ENGLISH_WEEKDAY}|${KOREAN_WEEKDAY})[.)\]]?`,
+  String.raw`^[\s,;.([]{0,3}(${ENGLISH_WEEKDAY}|${KOREAN_WEEKDAY})[.)\]]?`,
   'i',
 );
 const WEEKDAY_AT_END = new RegExp(
-  String.raw`(${ENGLISH_WEEKDAY}|(?<![가-힣])${KOREAN_WEEKDAY})[\s,.)\]]{0,3}$`,
+  String.raw`(${ENGLISH_WEEKDAY}|(?<![가-힣])${KOREAN_WEEKDAY})[\s,;.)\]]{0,3}$`,
   'i',
 );
+// The end of `Jan 4-8` or `4일 ~ 9일`, but not the numbers of `Jan 4-8:1` or `Jan 4 - 1 John`.
+const LAST_DAY_PATTERN =
+  /^ ?[-~〜∼–—] ?(?:\d{1,2} ?일|(?![1-3] ?[a-z])\d{1,2}(?![\d:.장편절]| ?[-~〜∼–—] ?\d))/i;
 const JOSHUA_PATTERN = /^\W{0,3}수 ?\d/;
 const SEQUENCE_PATTERN = /^(?:day ?\d{1,3}\b|제? ?\d{1,3} ?일 ?[차째])/i;
 const MONTH_HEADING_PATTERN = new RegExp(
@@ -99,6 +104,10 @@ const DATE_FORMATS: [RegExp, (match: string[]) => DateMark][] = [
       isOrderUnknown: true,
     }),
   ],
+  [
+    /(?<!\d)(20\d\d)([01]\d)([0-3]\d)(?!\d)/,
+    ([, year, month, day]) => createMark(year, month, day),
+  ],
   [/^[45]\d{4}(?!\d)/, ([serial]) => parseSpreadsheetSerial(Number(serial))],
   // Elsewhere in a line, these forms are chapters and verses.
   [
@@ -114,7 +123,7 @@ const DATE_FORMATS: [RegExp, (match: string[]) => DateMark][] = [
     ([, day]) => ({ day: Number(day) }),
   ],
   [
-    /^(\d{1,3})(?:[.)](?!\d)|(?=[\t,(]| [가-힣]))/,
+    /^(\d{1,3})(?:[.)](?!\d)|(?=[\t,;(]| [가-힣]))/,
     ([, day]) => ({ day: Number(day), isListNumber: true }),
   ],
 ];
@@ -133,13 +142,12 @@ function matchLeadingWeekday(text: string, hasBareWeekdays: boolean): string[] {
 }
 
 function findFirstDate(line: string): { match: RegExpExecArray; mark: DateMark } | undefined {
-  let first: ReturnType<typeof findFirstDate>;
-  for (const [pattern, parseMatch] of DATE_FORMATS) {
+  const dates = DATE_FORMATS.flatMap(([pattern, parseMatch]) => {
     const match = pattern.exec(line);
-    if (match && (!first || match.index < first.match.index))
-      first = { match, mark: parseMatch(match) };
-  }
-  return first;
+    return match ? { match, mark: parseMatch(match) } : [];
+  }).sort((first, second) => first.match.index - second.match.index);
+  // Before a date, a list number only counts the rows.
+  return dates.find(({ mark }) => !mark.isListNumber) ?? dates[0];
 }
 
 /** Takes the first date, with the weekday beside it, out of `line`. */
@@ -159,8 +167,9 @@ export function extractDateMark(
   const after = text.slice(date.match.index + date.match[0].length);
   const [textBefore = '', nameBefore] = WEEKDAY_AT_END.exec(before) ?? [];
   const [textAfter = '', nameAfter] = nameBefore ? [] : matchLeadingWeekday(after, hasBareWeekdays);
+  const isSpanStart = LAST_DAY_PATTERN.test(after.slice(textAfter.length));
   return {
-    mark: { ...date.mark, weekday: parseWeekday(nameBefore ?? nameAfter) },
+    mark: { ...date.mark, weekday: parseWeekday(nameBefore ?? nameAfter), isSpanStart },
     rest:
       before.slice(0, before.length - textBefore.length) +
       FIELD_BREAK +

@@ -117,6 +117,39 @@ const LAYOUTS = [
     'Jan 4 Mark 1:1\nMay 4 Mark 1:2\nSep 4 Mark 1:3',
     ['01-04 Mark 1:1', '05-04 Mark 1:2', '09-04 Mark 1:3'],
   ],
+  [
+    'the book at both ends of a range',
+    '1월 4일 창세기 1장~창세기 3장\n1월 5일 막 1:1~막 1:8',
+    ['01-04 Genesis 1:1–3:24', '01-05 Mark 1:1–8'],
+  ],
+  ['a dash between two books', 'Jan 4 Psalm 1 - Mark 1:1', ['01-04 Psalm 1:1–6; Mark 1:1']],
+  [
+    'ranges in words',
+    'Jan 4 Mark 1 v 1-8\nJan 5 Mark 1:9 to 15\n1월 6일 막 1장 16절에서 20절',
+    ['01-04 Mark 1:1–8', '01-05 Mark 1:9–15', '01-06 Mark 1:16–20'],
+  ],
+  [
+    'a title that would number a book',
+    'Jan 4 John 2 The wedding\nJan 5 Mark 1 John the Baptist',
+    ['01-04 John 2:1–25', '01-05 Mark 1:1–45'],
+  ],
+  [
+    'a space inside a Korean name',
+    '1월 4일 사무엘 상 1:1\n1월 5일 고린도 전서 1:1',
+    ['01-04 1 Samuel 1:1', '01-05 1 Corinthians 1:1'],
+  ],
+  [
+    'row numbers before the dates',
+    '①1월4일 막1:1\n2) 1월 5일 막 1:2\n3\t20270106\t막 1:3',
+    ['01-04 Mark 1:1', '01-05 Mark 1:2', '01-06 Mark 1:3'],
+  ],
+  ['an emoji as a bullet', '✅1.4(월) 막 1:1', ['01-04 Mark 1:1']],
+  ['a chat app’s time stamp', '[김은혜] [오후 3:20] 1월 4일 막 1:1', ['01-04 Mark 1:1']],
+  [
+    'a dash after the date',
+    'Jan 4 - 1 John 1:1\nJan 5 - 2:1-6',
+    ['01-04 1 John 1:1', '01-05 1 John 2:1–6'],
+  ],
 ];
 
 describe.each([
@@ -137,6 +170,8 @@ it.each([
   [CHAT_MESSAGE, ['빈손으로 돌아오는 길', '', '']],
   [BOOKLET_PAGE, ['그물을 내려놓고']],
   ['Jan 4,Mark 1,Grace (part one) 🙏,checked', ['Grace (part one) 🙏']],
+  ['Jan 4,Mark 1,Our family 👩‍👧', ['Our family 👩‍👧']],
+  ['2027-01-05;화;빈손으로;룻기 1:1~14', ['빈손으로']],
   [SECTIONED_PAGE, ['빈손으로 돌아오는 길']],
   [LABELLED_FIELDS, ['성벽 앞의 눈물', '다시 세우는 손']],
 ])('finds the titles of layout %#', (text, expectedTitles) => {
@@ -166,6 +201,9 @@ it.each([
   ['dateMissing', 'Jan 4 Mark 1\n\nMark 2', 3],
   ['passageMissing', 'Jan 4 Mark 1\nJan 5 To be announced', 2],
   ['multipleDates', 'Jan 4 Mark 1 Jan 5 Mark 2', 1],
+  ['multipleDates', 'Jan 4-8 Mark 1', 1],
+  ['multipleDates', '1월 4일(월) ~ 9일(토) 막 1장', 1],
+  ['unreadableNumbers', 'Jan 4 Genesis 50 - Exodus 2', 1],
   ['tooManyPassages', 'Jan 4 창1 출1 레1 민1 신1 삿1', 1],
   ['textTooLong', 'x'.repeat(MAX_SCHEDULE_TEXT_LENGTH + 1), 1],
 ])('reports %s with its line', (reason, text, lineNumber) => {

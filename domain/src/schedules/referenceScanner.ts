@@ -1,5 +1,5 @@
 import { FIELD_BREAK } from './dateMarks';
-import type { BookId } from '../scripture/books';
+import { BOOKS, type BookId } from '../scripture/books';
 import { findBookId, findExactBookId } from '../scripture/bookSearch';
 import { getChapterCount } from '../scripture/versification';
 
@@ -14,8 +14,11 @@ export interface ScannedReference {
 
 const NUMBER = String.raw`\d{1,3}(?!\d)`;
 const VERSE = String.raw`${NUMBER}(?: ?절)?(?:[a-d](?![a-z])|[상중하](?![가-힣]))?`;
-const BOUND = String.raw`(?:${NUMBER} ?[:.장편] ?${VERSE}|${NUMBER} ?[장편]|${VERSE})`;
-const RANGE = String.raw`${BOUND}(?: ?(?:[-~〜∼‐‑–—−]|부터) ?${BOUND}(?:까지)?|ff\b)?`;
+const BOUND = String.raw`(?:${NUMBER} ?(?:[:.장편]|verses?|vv?\.?) ?${VERSE}|${NUMBER} ?[장편]|${VERSE})`;
+const RANGE_SEPARATOR = String.raw`(?: ?(?:[-~〜∼‐‑–—−]|부터|에서) ?| (?:to|through) )`;
+const RANGE = String.raw`${BOUND}(?:${RANGE_SEPARATOR}${BOUND}(?:까지)?|ff\b)?`;
+const RANGE_SEPARATOR_PATTERN = new RegExp(RANGE_SEPARATOR, 'iy');
+const SINGLE_BOUND_PATTERN = new RegExp(`^${BOUND}$`, 'i');
 // Not a time, or a count of days or people.
 const RANGE_PATTERN = new RegExp(
   String.raw`${RANGE}(?!\d|[시분일주차강명월년]| ?[ap]m\b|:\d)`,
@@ -26,7 +29,7 @@ const LIST_SEPARATOR_PATTERN = / ?[,;&] ?(?=\d)/y;
 const TOKEN_PATTERN = /\d+|\p{L}+/gu;
 const ORDINAL = String.raw`(?:[1-3](?:st|nd|rd)?|I{1,3}(?= )|First|Second|Third)`;
 const NAME_PATTERN = new RegExp(
-  String.raw`요한 ?[1-3] ?서|[가-힣]{1,7}(?![가-힣])|Song of (?:Songs|Solomon)|(?:${ORDINAL} ?)?[a-z]{2,14}(?![a-z])`,
+  String.raw`요한 ?[1-3] ?서|[가-힣]{1,7}(?: (?:복음|행전|계시록|애가|[전후]서|[상하]))?(?![가-힣])|Song of (?:Songs|Solomon)|(?:${ORDINAL} ?)?[a-z]{2,14}(?![a-z])`,
   'iy',
 );
 // Between a name and its numbers, as in `누가복음(Luke) 5:1` and `Gen. 1`.
@@ -37,12 +40,20 @@ function matchAt(pattern: RegExp, text: string, index: number): string {
   return pattern.exec(text)?.[0] ?? '';
 }
 
-/** The book that starts at `index` and has numbers after it, and where those start. */
-function matchBook(line: string, index: number): { bookId: BookId; rangeIndex: number } | null {
+/** The word at `index`, and the first range after it. */
+function matchName(
+  line: string,
+  index: number,
+): { name: string; rangeIndex: number; rangeText: string } {
   const name = matchAt(NAME_PATTERN, line, index);
   const rangeIndex =
     index + name.length + matchAt(NAME_SUFFIX_PATTERN, line, index + name.length).length;
-  const rangeText = name && matchAt(RANGE_PATTERN, line, rangeIndex);
+  return { name, rangeIndex, rangeText: name && matchAt(RANGE_PATTERN, line, rangeIndex) };
+}
+
+/** The book that starts at `index` and has numbers after it, and where those start. */
+function matchBook(line: string, index: number): { bookId: BookId; rangeIndex: number } | null {
+  const { name, rangeIndex, rangeText } = matchName(line, index);
   // "is 5" and "am 6" are words.
   if (!rangeText || (/^[a-z]{2}$/.test(name) && !rangeText.includes(':'))) return null;
   const bookId = /^[가-힣]$|^[a-z]{2}$/i.test(name) ? findExactBookId(name) : findBookId(name);
@@ -51,9 +62,11 @@ function matchBook(line: string, index: number): { bookId: BookId; rangeIndex: n
   return { bookId, rangeIndex };
 }
 
+/** Not the chapter and title in `Mark 1 The beginning`: such a book has numbers, or one chapter. */
 function startsNumberedBook(line: string, index: number): boolean {
-  const name = matchAt(NAME_PATTERN, line, index);
-  return /^\d/.test(name) && findBookId(name) !== null;
+  const { name, rangeText } = matchName(line, index);
+  const bookId = /^\d/.test(name) ? findBookId(name) : null;
+  return bookId !== null && (rangeText !== '' || getChapterCount(bookId) === 1);
 }
 
 /** The ranges from `index` on, up to the next book: `1` in `Neh 1, 2 Co 1`. */
@@ -70,17 +83,44 @@ function matchRangeList(line: string, index: number): string {
   }
 }
 
+/**
+ * Extends a range whose end names a book, as in `막 1:1~막 1:8`. The name of the next book, as in
+ * `Gen 50 - Exod 2`, stays in `rangeText`, which then fails to parse: no passage spans two books.
+ */
+function matchBookRange(
+  line: string,
+  bookId: BookId,
+  index: number,
+): { rangeText: string; endIndex: number } {
+  const startText = matchRangeList(line, index);
+  const startEndIndex = index + startText.length;
+  const separator = matchAt(RANGE_SEPARATOR_PATTERN, line, startEndIndex);
+  const endBook =
+    separator &&
+    SINGLE_BOUND_PATTERN.test(startText) &&
+    matchBook(line, startEndIndex + separator.length);
+  if (!endBook || ![bookId, findNextBookId(bookId)].includes(endBook.bookId))
+    return { rangeText: startText, endIndex: startEndIndex };
+
+  const endText = matchRangeList(line, endBook.rangeIndex);
+  const endIndex = endBook.rangeIndex + endText.length;
+  const rangeText =
+    endBook.bookId === bookId ? `${startText}-${endText}` : line.slice(index, endIndex);
+  return { rangeText, endIndex };
+}
+
+function findNextBookId(bookId: BookId): BookId | undefined {
+  return BOOKS[BOOKS.findIndex(({ id }) => id === bookId) + 1]?.id;
+}
+
 function matchReference(
   line: string,
   index: number,
 ): { reference: ScannedReference; endIndex: number } | null {
   const book = matchBook(line, index);
   if (book) {
-    const rangeText = matchRangeList(line, book.rangeIndex);
-    return {
-      reference: { bookId: book.bookId, rangeText, followsUnknownWord: false },
-      endIndex: book.rangeIndex + rangeText.length,
-    };
+    const { rangeText, endIndex } = matchBookRange(line, book.bookId, book.rangeIndex);
+    return { reference: { bookId: book.bookId, rangeText, followsUnknownWord: false }, endIndex };
   }
   // A book of one chapter needs no numbers.
   const name = matchAt(NAME_PATTERN, line, index);

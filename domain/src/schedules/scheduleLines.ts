@@ -20,15 +20,21 @@ export interface ScheduleLine {
 }
 
 const NESTING_PATTERN = /^(?:\s*[-•*·▪▶○●◦■□※]|\s)\s*/;
+const EMOJI_BULLET_PATTERN = /^\p{Extended_Pictographic}\uFE0F? ?(?=\d)/u;
 const HYMN_PATTERN = /(?:찬 ?송 ?가?|hymn) ?:? ?#?\d{1,3} ?장?(?: ?\(통 ?\d{1,3} ?장?\))?/gi;
+// As a chat app stamps a copied message. `오후 1:10-20` is a reference.
+const TIME_PATTERN = /오[전후] ?\d{1,2}:\d\d(?!\d| ?[-~〜∼–—] ?\d)/g;
 const LABEL_PATTERN =
   /(?:날 ?짜|성 ?경|본 ?문|말 ?씀|제 ?목|\b(?:date|passage|reading|scripture|title)) ?:/gi;
 const TAG_PATTERN = /\[[^[\]]{0,20}\]/g;
-const BARE_WEEKDAY_PATTERN = /(?:^|\d[일.]?[ \t,])[월화목금토][ \t,]/m;
+const BARE_WEEKDAY_PATTERN = /(?:^|\d[일.]?[ \t,;])[월화목금토][ \t,;]/m;
 // From the first to the last character that is neither a separator nor a stray bracket.
 const TITLE_PATTERN = /[^\s,;:_\-–—~/)\]>.](?:.*[^\s,;:_\-–—~/([<])?/u;
-// A comma with no space after it separates the cells of a CSV row.
-const FIELD_BREAK_PATTERN = /\t|,(?=\p{L})/u;
+// A comma or semicolon with no space after it separates the cells of a CSV row.
+const FIELD_BREAK_PATTERN = /\t|[,;](?=\p{L})/u;
+// A joiner between two emoji makes them one.
+const INVISIBLE_PATTERN = /(?!\u200D\p{Extended_Pictographic})\p{Cf}/gu;
+const CIRCLED_NUMBER_PATTERN = /[①-⑳㉑-㉟]/g;
 
 function findTitle(rest: string): string {
   const fields = rest.replace(TAG_PATTERN, FIELD_BREAK).split(FIELD_BREAK_PATTERN);
@@ -37,7 +43,11 @@ function findTitle(rest: string): string {
 }
 
 export function splitScheduleLines(text: string): ScheduleLine[] {
-  const normalizedText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  // NFKC alone would turn `①1월` into November.
+  const normalizedText = text
+    .replace(CIRCLED_NUMBER_PATTERN, '$&) ')
+    .normalize('NFKC')
+    .replace(INVISIBLE_PATTERN, '');
   const hasBareWeekdays = BARE_WEEKDAY_PATTERN.test(normalizedText);
   return normalizedText.split(/\r\n?|\n/).flatMap((writtenLine, lineIndex) => {
     const spacedLine = writtenLine.replace(/\s+/g, (space) =>
@@ -45,8 +55,10 @@ export function splitScheduleLines(text: string): ScheduleLine[] {
     );
     const line = spacedLine
       .replace(NESTING_PATTERN, '')
+      .replace(EMOJI_BULLET_PATTERN, '')
       .replace(/[;,]?"[;,]?|\|/g, FIELD_BREAK)
       .replace(HYMN_PATTERN, FIELD_BREAK)
+      .replace(TIME_PATTERN, '')
       .replace(LABEL_PATTERN, FIELD_BREAK)
       .trim();
     if (line === '') return [];
@@ -56,7 +68,7 @@ export function splitScheduleLines(text: string): ScheduleLine[] {
     return {
       lineNumber: lineIndex + 1,
       mark: isHeading ? findHeadingMonth(line) : mark,
-      hasSecondDate: hasFullDate(undatedText),
+      hasSecondDate: mark?.isSpanStart || hasFullDate(undatedText),
       references,
       title: findTitle(rest),
       isNested: NESTING_PATTERN.test(spacedLine),
