@@ -10,8 +10,10 @@ import { createFakeNotifier } from '../../dev/fakes/fakeNotifier';
 import { getShownBodies, renderAppWithAlerts } from '../support/alertFixtures';
 import { createSharedPost } from '../support/commentFixtures';
 import { readDocuments, writeDocuments } from '../support/database';
-import { createTestPost } from '../support/fixtures';
+import { createPostData, createTestPost } from '../support/fixtures';
+import { createMemberProject } from '../support/memberProject';
 import { pressButton, pressTab, renderApp } from '../support/renderApp';
+import { createScheduleDocuments } from '../support/scheduleFixtures';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
@@ -38,6 +40,17 @@ it('marks the row of a group that has new posts', async () => {
   await renderApp({ user: (await createSharedPost()).reader });
   await pressTab(/^Groups/);
   expect(await screen.findByLabelText('New')).toBeOnTheScreen();
+});
+
+it('keeps the count on the one-line card', async () => {
+  const { reader, groupId } = await createSharedPost();
+  await writeDocuments(createScheduleDocuments(groupId, { 0: { passageRefs: ['Ps.1.1-Ps.1.6'] } }));
+  await createTestPost(reader);
+
+  await renderApp({ user: reader });
+
+  await screen.findByRole('button', { name: 'Reading schedule' });
+  expect(await screen.findByText('1 new to read')).toBeOnTheScreen();
 });
 
 it('stops counting a post that was read on another phone', async () => {
@@ -108,6 +121,57 @@ it('reads from the cache after a restart offline, with reactions disabled', asyn
 
   expect(await screen.findByText('Planted by the water')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Amen' })).toBeDisabled();
+});
+
+describe('more new posts than the listener holds', () => {
+  /** "Post 0" is the oldest. */
+  function createPosts(authorId: string, firstIndex: number, count: number) {
+    const indexes = Array.from({ length: count }, (_, offset) => firstIndex + offset);
+    return Object.fromEntries(
+      indexes.map((index) => {
+        const fields = { rhema: `Post ${index}`, targetGroupIds: ['group-0'] };
+        const time = new Date(Date.now() - (100 - index) * 60_000);
+        return [`posts/post-${index}`, createPostData(authorId, fields, time)];
+      }),
+    );
+  }
+
+  async function launchWithPosts(count: number) {
+    const {
+      userId,
+      otherUserIds: [authorId],
+      ...project
+    } = await createMemberProject();
+    const membership = { groupId: 'group-0', userId, role: 'leader', joinMethod: 'creation' };
+    await project.writeDocuments({
+      [`memberships/group-0_${userId}`]: { ...membership, joinedAt: new Date(0) },
+      ...createPosts(authorId, 0, count),
+    });
+    return {
+      device: await project.launchApp(),
+      addPosts: (addedCount: number) =>
+        project.writeDocuments(createPosts(authorId, count, addedCount)),
+    };
+  }
+
+  it('are all shown, oldest first', async () => {
+    await launchWithPosts(35);
+
+    await pressButton('35 new to read');
+
+    expect(await screen.findByText('Post 0')).toBeOnTheScreen();
+  });
+
+  it('are each counted once when as many arrive while the app is closed', async () => {
+    const { device, addPosts } = await launchWithPosts(35);
+    await screen.findByText('35 new to read');
+    await device.terminateApp();
+
+    await addPosts(35);
+    await device.restart();
+
+    expect(await screen.findByText('70 new to read')).toBeOnTheScreen();
+  });
 });
 
 describe('the alert', () => {

@@ -7,7 +7,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { SIZE } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useIsCompactLayout } from '@/hooks/core/useTextScale';
-import { MAX_NEW_POST_COUNT } from '@/stores/posts/newPostStore';
+import { MAX_NEW_POST_COUNT } from '@/services/posts/earlierNewPosts';
 
 import { AvatarStack } from '../profiles/AvatarStack';
 import { AppText } from '../ui/AppText';

@@ -11,8 +11,9 @@ import {
 } from '@streamside/domain/posts/readState';
 
 import { subscribeToResume } from '@/platform/appActivity';
-import { listenToQuery } from '@/services/firebase/listeners';
+import { listenToQuery, type Observer, type Unsubscribe } from '@/services/firebase/listeners';
 import { getJoinTimes, listenToMyMemberships } from '@/services/groups/memberships';
+import { fetchEarlierNewPosts, LIVE_POST_COUNT } from '@/services/posts/earlierNewPosts';
 import { createLatestPostsQuery } from '@/services/posts/groupPosts';
 import { POST_LISTS_QUERY_KEY, postListSchema } from '@/services/posts/postCache';
 
@@ -21,9 +22,6 @@ import { createDerivedStore } from '../core/derivedStore';
 import type { LiveQuery } from '../core/liveQueries';
 import { getSessionQuery, type StoreContext } from '../core/storeContext';
 import { waitForState } from '../core/waitForState';
-
-/** Only the newest posts are counted, which bounds the reads of a member who never catches up. */
-export const MAX_NEW_POST_COUNT = 30;
 
 const SNAPSHOT_TIMEOUT_MS = 2000;
 
@@ -79,28 +77,46 @@ export function createNewPostStore(
   /** Undefined while the listener is starting, and null after its failure. */
   const snapshot = createStore<LatestPostsSnapshot | null | undefined>(() => undefined);
 
+  function listenToLatestPosts(currentReader: PostReader, observer: Observer<Post[]>): Unsubscribe {
+    const startTime = findStartTime(latestPosts.getData() ?? [], currentReader);
+    const groupIds = [...currentReader.joinTimes.keys()];
+    let isStopped = false;
+    let lastUpdate = Promise.resolve();
+
+    async function updatePosts(livePosts: Post[]): Promise<void> {
+      const cachedPosts = latestPosts.getData() ?? [];
+      const request = { reader: currentReader, startTime, livePosts, cachedPosts };
+      const earlierPosts = await fetchEarlierNewPosts(context, request);
+      if (!isStopped) observer.onData([...livePosts, ...earlierPosts]);
+    }
+    function onData(posts: Post[]): void {
+      snapshot.setState({ groupIds, posts }, true);
+      // In order, since each update starts from the result of the one before.
+      lastUpdate = lastUpdate.then(() => updatePosts(posts)).catch(onError);
+    }
+    function onError(error: Error): void {
+      if (isStopped) return;
+      observer.onError(error);
+      snapshot.setState(null, true);
+    }
+
+    const source = createLatestPostsQuery(context, groupIds, startTime);
+    const unsubscribe = listenToQuery(source, postSchema, { onData, onError }, LIVE_POST_COUNT);
+    return () => {
+      isStopped = true;
+      unsubscribe();
+    };
+  }
+
   const latestPosts: LiveQuery<Post[]> = context.getLiveQuery({
     queryKey: [...POST_LISTS_QUERY_KEY, 'latest'],
     cacheSchema: postListSchema,
     listen(observer) {
       snapshot.setState(undefined, true);
       const currentReader = reader.getState();
-      if (!currentReader?.joinTimes.size) {
-        if (currentReader) observer.onData([]);
-        return () => undefined;
-      }
-      const startTime = findStartTime(latestPosts.getData() ?? [], currentReader);
-      const groupIds = [...currentReader.joinTimes.keys()];
-      const source = createLatestPostsQuery(context, groupIds, startTime);
-      function onData(posts: Post[]): void {
-        observer.onData(posts);
-        snapshot.setState({ groupIds, posts }, true);
-      }
-      function onError(error: Error): void {
-        observer.onError(error);
-        snapshot.setState(null, true);
-      }
-      return listenToQuery(source, postSchema, { onData, onError }, MAX_NEW_POST_COUNT);
+      if (currentReader?.joinTimes.size) return listenToLatestPosts(currentReader, observer);
+      if (currentReader) observer.onData([]);
+      return () => undefined;
     },
   });
 
