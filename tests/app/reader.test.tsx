@@ -111,7 +111,16 @@ it('opens the composer with the selected passage and its quotation', async () =>
   await pressButton('Meditate');
 
   expect(await screen.findByLabelText('Ruth 1:2, change passage')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Rhema')).toHaveDisplayValue('Sample Ruth 1:2.');
+  expect(screen.getByLabelText('Rhema')).toHaveDisplayValue('Sample Ruth 1:2. (1:2)');
+});
+
+it('shows a heading above a verse that has two numbers', async () => {
+  const verses = [{ verse: 1, lastVerse: 2, heading: 'A famine', text: 'They left.' }];
+
+  await launchReader('Ruth 1', () => ({ 'scriptureChapters/en_Ruth_1': { verses } }));
+
+  expect(await screen.findByRole('heading', { name: 'A famine' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('1–2 They left.')).toBeOnTheScreen();
 });
 
 it('removes a highlight on a second tap of its color', async () => {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatPassageRef, toPassageRef } from '@streamside/domain/scripture/passage';
 import type { PassageEntry } from '@streamside/domain/scripture/passageEntries';
+import { formatQuote } from '@streamside/domain/scripture/verseQuotes';
 import { formatSelection, type VerseSelection } from '@streamside/domain/scripture/verseSelection';
 import { isOverlapping } from '@streamside/domain/search/passageMatch';
 
@@ -69,7 +70,7 @@ export function SelectionPanel({ selection, entries, onClose }: SelectionPanelPr
   );
 
   function openComposer(): void {
-    const quotation = selection.verses.map(({ text }) => text).join('\n');
+    const quotation = selection.verses.map(formatQuote).join('\n');
     navigation.navigate('MeditationComposer', {
       passageRef,
       passageLocale: selection.translation.locale,
