@@ -25,8 +25,6 @@ interface MemberRowProps extends MemberProps {
   dates: string[];
   /** Undefined while the week is not known. */
   week: SharingWeek | null | undefined;
-  /** Puts the marks under the name. */
-  isStacked: boolean;
 }
 
 const AVATAR_SIZE = 36;
@@ -67,14 +65,13 @@ function MemberButton({ group, userId }: MemberProps): ReactElement {
   );
 }
 
-export function MemberRow({ group, userId, dates, week, isStacked }: MemberRowProps): ReactElement {
+export function MemberRow({ group, userId, dates, week }: MemberRowProps): ReactElement {
   return (
-    <View style={[styles.row, !isStacked && styles.inline]}>
+    <View style={styles.row}>
       {/* The key keeps a recycled row from inheriting another member's busy state. */}
       <MemberButton key={userId} group={group} userId={userId} />
       <WeekMarks
         dates={dates}
-        isWide={isStacked}
         name={useDisplayName(userId)}
         postIdsByDate={week === undefined ? undefined : (week?.postIds[userId] ?? {})}
       />
@@ -84,7 +81,7 @@ export function MemberRow({ group, userId, dates, week, isStacked }: MemberRowPr
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.xs + 2 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+
   person: {
     minHeight: SIZE.touchTarget,
     flexGrow: 1,

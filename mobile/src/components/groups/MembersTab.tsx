@@ -9,7 +9,6 @@ import { SHARING_WEEK_COUNT, type InactiveMember } from '@streamside/domain/sche
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useToday } from '@/hooks/core/useClock';
-import { useIsNarrowerThan } from '@/hooks/core/useTextScale';
 import { useSharingWeek } from '@/hooks/schedules/useSharing';
 import { formatDate } from '@/i18n/dateText';
 
@@ -21,9 +20,6 @@ import { Caption } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { List } from '../ui/List';
 import { InlineError } from '../ui/LoadStates';
-
-// At the default text size, the screen width from which a name and its marks share a line.
-const INLINE_ROW_WIDTH = 360;
 
 interface MembersTabProps {
   group: Group;
@@ -38,7 +34,7 @@ export function MembersTab({ group, inactiveMembers }: MembersTabProps): ReactEl
   const [weeksAgo, setWeeksAgo] = useState(0);
   const weekStart = getWeekStart(addLocalDays(useToday(), -weeksAgo * DAYS_PER_WEEK));
   const { data: week, error, retry } = useSharingWeek(group.id, weekStart);
-  const isStacked = useIsNarrowerThan(INLINE_ROW_WIDTH);
+
   const dates = listLocalDates(weekStart, DAYS_PER_WEEK);
   const markCount = userIds.flatMap((userId) => Object.keys(week?.postIds[userId] ?? {})).length;
   const formatDay = (dayOffset: number): string =>
@@ -51,7 +47,7 @@ export function MembersTab({ group, inactiveMembers }: MembersTabProps): ReactEl
         data={userIds}
         keyExtractor={(userId) => userId}
         renderItem={({ item }) => (
-          <MemberRow group={group} userId={item} dates={dates} week={week} isStacked={isStacked} />
+          <MemberRow group={group} userId={item} dates={dates} week={week} />
         )}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={styles.content}
@@ -75,7 +71,7 @@ export function MembersTab({ group, inactiveMembers }: MembersTabProps): ReactEl
               next={{ label: t('schedules.marks.nextWeek'), isDisabled: weeksAgo === 0 }}
               onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
             />
-            <WeekdayLabels dates={dates} isWide={isStacked} />
+            <WeekdayLabels dates={dates} />
           </>
         }
         ListFooterComponent={

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RADIUS, SIZE } from '@/constants/layout';
+import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useToday } from '@/hooks/core/useClock';
@@ -12,33 +12,27 @@ import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-const MARK_SIZE = 24;
-const CELL_WIDTH = 28;
+const MARK_SIZE = 28;
 
-interface WeekProps {
+interface WeekMarksProps {
   dates: string[];
-  /** Spreads the days over the whole row. */
-  isWide: boolean;
-}
-
-interface WeekMarksProps extends WeekProps {
   name: string;
   /** Undefined while the week is not known. */
   postIdsByDate: Record<string, string> | undefined;
 }
 
-export function WeekdayLabels({ dates, isWide }: WeekProps): ReactElement {
+export function WeekdayLabels({ dates }: { dates: string[] }): ReactElement {
   const styles = useStyles();
   const today = useToday();
   return (
-    <View aria-hidden style={[styles.row, !isWide && styles.trailing]}>
+    <View aria-hidden style={styles.row}>
       {dates.map((date) => (
         <Caption
           key={date}
           color={date === today ? 'accent' : 'textSecondary'}
           weight={date === today ? 'bold' : 'regular'}
           isCentered
-          style={isWide ? styles.wideCell : styles.cell}
+          style={styles.label}
         >
           {formatWeekdayInitial(date)}
         </Caption>
@@ -48,12 +42,11 @@ export function WeekdayLabels({ dates, isWide }: WeekProps): ReactElement {
 }
 
 /** One member's week. A day on which they shared opens that post. */
-export function WeekMarks({ dates, isWide, name, postIdsByDate }: WeekMarksProps): ReactElement {
+export function WeekMarks({ dates, name, postIdsByDate }: WeekMarksProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const today = useToday();
-  const cellStyle = [styles.target, isWide ? styles.wideCell : styles.cell];
 
   return (
     <View style={styles.row}>
@@ -62,7 +55,7 @@ export function WeekMarks({ dates, isWide, name, postIdsByDate }: WeekMarksProps
         if (!postId) {
           const isUnshared = postIdsByDate !== undefined && date <= today;
           return (
-            <View key={date} style={cellStyle}>
+            <View key={date} style={styles.cell}>
               <View style={[styles.mark, isUnshared && styles.unshared]} />
             </View>
           );
@@ -72,7 +65,7 @@ export function WeekMarks({ dates, isWide, name, postIdsByDate }: WeekMarksProps
             key={date}
             aria-label={t('schedules.marks.label', { name, date: formatScheduleDate(date) })}
             onPress={() => navigation.navigate('PostDetail', { postId })}
-            style={cellStyle}
+            style={styles.cell}
           >
             <View style={[styles.mark, styles.shared]}>
               <Icon name="checkmark" size={14} color="onAccent" />
@@ -85,11 +78,10 @@ export function WeekMarks({ dates, isWide, name, postIdsByDate }: WeekMarksProps
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row' },
-  trailing: { justifyContent: 'flex-end' },
-  cell: { width: CELL_WIDTH },
-  wideCell: { flex: 1 },
-  target: { minHeight: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  // It reaches into the gutters, so that a cell is a full touch target on a 320-point screen.
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.lg },
+  label: { flex: 1 },
+  cell: { flex: 1, minHeight: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
   mark: {
     width: MARK_SIZE,
     height: MARK_SIZE,
