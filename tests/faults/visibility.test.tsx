@@ -10,13 +10,20 @@ import {
 
 import { requestAccountDeletion } from '@/services/accounts/account';
 import { createComment } from '@/services/comments/commentDocuments';
-import { isPermissionDenied } from '@/services/firebase/errors';
 import { invokeCallable } from '@/services/firebase/requests';
 import { writeRevision } from '@/services/firebase/revisions';
 import { fetchFeedPage } from '@/services/posts/feedPages';
 import { POST_SOURCE, writePrivateTarget } from '@/services/posts/postDocuments';
 
 import { createVisibilityModel } from './visibilityModel';
+import {
+  ignoreDenial,
+  LEADER_PROBES,
+  listReadableIds,
+  MEMBER_PROBES,
+  OWNER_PROBES,
+  SERVER_PROBES,
+} from './visibilityProbes';
 import {
   createPostContent,
   createSignedInUser,
@@ -29,6 +36,7 @@ import { waitUntil } from '../support/waitUntil';
 const STEP_COUNT = Number(process.env.MODEL_STEPS ?? 36);
 const SEED = Number(process.env.MODEL_SEED ?? 20270110);
 const USER_COUNT = 3;
+const MEMBERSHIP_STEP_NAMES = ['join', 'leave', 'remove', 'deleteGroup', 'deleteAccount'];
 // Random steps seldom produce a former member's post, so every run starts with one.
 const OPENING_STEPS: [name: string, userIndex: number][] = [
   ['join', 0],
@@ -44,10 +52,6 @@ const OPENING_STEPS: [name: string, userIndex: number][] = [
   ['remove', 0],
   ['editAsFormerMember', 2],
 ];
-
-function ignoreDenial(error: unknown) {
-  if (!isPermissionDenied(error)) throw error;
-}
 
 /** Resolves to false when the rules deny `write`. */
 async function isAccepted(write: Promise<unknown>) {
@@ -153,6 +157,7 @@ it(
         }
         if (model.groups.length === 3) return false;
         const { groupId: id, inviteCode } = await createTestGroup(user);
+        model.allGroupIds.push(id);
         model.groups.push({
           id,
           inviteCode,
@@ -237,6 +242,22 @@ it(
       );
     }
 
+    async function expectRecordVisibility(user: TestUser) {
+      const userIds = users.map(({ userId }) => userId);
+      const listIds = (groups) => groups.map(({ id }) => id);
+      const cases = [
+        [MEMBER_PROBES, model.allGroupIds, listIds(model.getGroupsOf(user.userId))],
+        [LEADER_PROBES, model.allGroupIds, listIds(getLedGroups(user))],
+        [OWNER_PROBES, userIds, [user.userId]],
+        [SERVER_PROBES, userIds, []],
+      ];
+      for (const [probes, ids, expectedIds] of cases) {
+        expect(await listReadableIds(user, probes, ids)).toEqual(
+          Object.fromEntries(Object.keys(probes).map((name) => [name, expectedIds])),
+        );
+      }
+    }
+
     const growingNames = ['join', 'join', 'join', 'post', 'post', 'comment', 'comment'];
     const allNames = [...growingNames, ...Object.keys(operations)];
     const history: string[] = [];
@@ -246,6 +267,8 @@ it(
       const checkAllUsers = () => Promise.all(users.map(expectVisibility));
       // Only a deletion finishes in a trigger; every other step must hold at once.
       await (name.startsWith('delete') ? waitUntil(checkAllUsers) : checkAllUsers());
+      if (MEMBERSHIP_STEP_NAMES.includes(name))
+        await Promise.all(users.map(expectRecordVisibility));
     }
 
     for (const [name, userIndex] of OPENING_STEPS) await runStep(name, users[userIndex]);

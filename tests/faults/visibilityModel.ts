@@ -24,6 +24,7 @@ export function createVisibilityModel() {
     posts: [] as ModelPost[],
     /** Every post that ever existed, so that a deleted one is checked too. */
     allPostIds: [] as string[],
+    allGroupIds: [] as string[],
 
     getGroupsOf: (userId: string) =>
       model.groups.filter((group) => group.memberIds.includes(userId)),
