@@ -33,6 +33,14 @@ const TEXT_FIELDS = [
 const callFunction = ({ functions }, name: string, input: unknown) =>
   getRefusalReason(httpsCallable(functions, name)(input));
 
+it('limits the instances of every function', () => {
+  const unlimitedNames = Object.entries(deployedFunctions)
+    .filter(([, handler]) => typeof handler.__endpoint.maxInstances !== 'number')
+    .map(([name]) => name);
+
+  expect(unlimitedNames).toEqual([]);
+});
+
 describe.each(CALLABLE_NAMES)('%s', (name) => {
   if (!PUBLIC_NAMES.includes(name)) {
     it('refuses a signed-out caller', async () => {

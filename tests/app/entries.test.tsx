@@ -10,6 +10,7 @@ import {
   openMeditationComposer,
   waitForStoredPosts,
 } from '../support/postActions';
+import { REQUEST_FIELDS } from '../support/prayerFixtures';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
 
 const CHRISTMAS = new Date('2025-12-25T12:00:00Z');
@@ -129,4 +130,16 @@ it('opens a book’s meditations from Activity', async () => {
   expect(
     await within(screen.getByLabelText('Mark')).findByText('Through the roof'),
   ).toBeOnTheScreen();
+});
+
+it('opens the month’s review from Activity', async () => {
+  const user = await createTestUser();
+  const answer = { answeredAt: new Date(), answerNote: 'I start Monday' };
+  await createTestPost(user, { ...REQUEST_FIELDS, body: 'A job', ...answer }, CHRISTMAS);
+  await renderApp({ user });
+  await pressTab('Activity');
+
+  await pressButton(/in review/);
+
+  expect(await screen.findByText(/^Asked .+ · Answered /)).toBeOnTheScreen();
 });

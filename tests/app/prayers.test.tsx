@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { readDocuments, writeDocuments } from '../support/database';
+import { createTestGroup } from '../support/fixtures';
+import { openTuesdayGroup } from '../support/groupActions';
 import { waitForStoredPosts } from '../support/postActions';
 import { createPrayerGroup, getTimeDaysAgo } from '../support/prayerFixtures';
 import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
@@ -27,6 +29,33 @@ describe('the list', () => {
     await pressButton('Earlier');
 
     expect(await screen.findByText('A long wait')).toBeOnTheScreen();
+  });
+
+  it('shows only the user’s own requests under Mine', async () => {
+    const { hannah, grace, postRequest } = await createPrayerGroup();
+    await postRequest(grace, 'A new school');
+    await postRequest(hannah, 'A long wait');
+    await openPrayers(hannah);
+    await screen.findByText('2 open requests');
+
+    await pressControl('radio', 'Mine');
+
+    expect(await screen.findByText('A long wait')).toBeOnTheScreen();
+    expect(screen.queryByText('A new school')).toBeNull();
+  });
+
+  it('shows in a group only the requests of that group', async () => {
+    const { hannah, grace, postRequest } = await createPrayerGroup();
+    const { groupId } = await createTestGroup(hannah, [grace], { name: 'Young Adults' });
+    await postRequest(grace, 'A new school');
+    await postRequest(grace, 'A long wait', { targetGroupIds: [groupId] });
+    await renderApp({ user: hannah });
+    await screen.findByText('2 requests to pray for');
+
+    await openTuesdayGroup('Prayers');
+
+    expect(await screen.findByText('1 open request')).toBeOnTheScreen();
+    expect(screen.queryByText('A long wait')).toBeNull();
   });
 
   it('shows the answered requests of the groups under Answered', async () => {

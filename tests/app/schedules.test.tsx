@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getMonth, shiftMonth } from '@streamside/domain/dates/month';
 import { getWeekStart } from '@streamside/domain/dates/week';
 
 import { formatScheduleDate } from '@/i18n/scheduleText';
@@ -8,8 +9,9 @@ import { readChapterFile } from '@/services/scripture/scriptureFiles';
 import { registerCleanup } from '../support/cleanup';
 import { writeDocuments } from '../support/database';
 import { createPostData, createTestGroup, createTestUser } from '../support/fixtures';
-import { openTuesdayGroup } from '../support/groupActions';
+import { createTuesdayGroup, openTuesdayGroup } from '../support/groupActions';
 import { createMemberProject } from '../support/memberProject';
+import { waitForStoredPosts } from '../support/postActions';
 import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 import { createScheduleDocuments, getTestDate } from '../support/scheduleFixtures';
 import { createChapterData } from '../support/scriptureFixtures';
@@ -114,6 +116,58 @@ it('narrows a group’s Home to the posts of a tapped day', async () => {
   expect(screen.queryByText('From last month')).toBeNull();
 });
 
+it('shows a group’s description on the first visit only', async () => {
+  const project = await createMemberProject();
+  await project.writeDocuments({ 'groups/group-0': { description: 'We meet at dawn' } });
+  await project.launchApp();
+  await pressTab('Groups');
+  await pressButton(/^Group 0/);
+  await screen.findByText('We meet at dawn');
+  await pressButton('Back');
+
+  await pressButton(/^Group 0/);
+
+  await screen.findByRole('tab', { name: 'Home' });
+  expect(screen.queryByText('We meet at dawn')).toBeNull();
+});
+
+it('shows the marks of four earlier weeks, and no more', async () => {
+  const { otherUserIds, ...project } = await createMemberProject();
+  const sunday = getWeekStart(getTestDate(-28));
+  await project.writeDocuments({
+    [`sharingWeeks/group-0_${sunday}`]: { postIds: { [otherUserIds[0]]: { [sunday]: 'post' } } },
+  });
+  await project.launchApp();
+  await pressTab('Groups');
+  await pressButton(/^Group 0/);
+  await pressTab('Members');
+
+  for (let count = 0; count < 4; count++) await pressButton('Previous week');
+
+  expect(await screen.findByRole('button', { name: /^Open Member 1’s post/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+});
+
+it('counts a meditation on a missed day for the day on which it is written', async () => {
+  const { leader, groupId } = await createTuesdayGroup();
+  const firstDate = `${shiftMonth(getMonth(getTestDate()), -1)}-01`;
+  const dayOffset = (Date.parse(firstDate) - Date.parse(getTestDate())) / DAY_MS;
+  await writeDocuments(createScheduleDocuments(groupId, { [dayOffset]: MARK_DAY }));
+  await renderApp({ user: leader });
+  await openTuesdayGroup();
+  await pressButton('Set up');
+  await pressButton('Previous month');
+  await pressButton(/Mark 2:1–12, Through the roof/);
+  await pressButton('Meditate');
+  await enterText('Rhema', 'Four friends');
+
+  await pressButton('Post');
+
+  await waitForStoredPosts(leader, [
+    { passageRef: 'Mark.2.1-Mark.2.12', localDate: getTestDate() },
+  ]);
+});
+
 describe('a leader', () => {
   async function openSchedule(prepare = async (_leader) => {}) {
     const leader = await createTestUser();
@@ -135,6 +189,18 @@ describe('a leader', () => {
 
     await screen.findByText(/^You’re offline/);
     expect(screen.getByLabelText('Schedule text')).toHaveDisplayValue(/Mark 2:1-12/);
+  });
+
+  it('sees which passage a pasted day would replace', async () => {
+    const project = await createProjectWithSchedule({ 0: GENESIS_DAY });
+    await project.launchApp();
+    await pressButton('Group 0, reading schedules');
+    await pressButton(/^Group 0/);
+    await pressButton('Paste a list');
+
+    await enterText('Schedule text', `${getTestDate()} Mark 2:1-12`);
+
+    expect(await screen.findByLabelText(/Mark 2:1–12, .*Genesis 2:4–9/)).toBeOnTheScreen();
   });
 
   it('is refused a paste of over 100,000 characters', async () => {

@@ -60,6 +60,14 @@ describe('the selector', () => {
     expect(screen.queryByRole('button', { name: /^Use / })).toBeNull();
   });
 
+  it('offers the range that encloses separate verses', async () => {
+    await launchWithDocuments();
+
+    await openComposerOn('롬 8:28,31');
+
+    expect(await screen.findByLabelText('Romans 8:28–31, change passage')).toBeOnTheScreen();
+  });
+
   it('opens on the current passage', async () => {
     const project = await createMemberProject();
     await project.writeDocuments({ 'posts/own': createPostData(project.userId) });

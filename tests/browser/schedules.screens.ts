@@ -1,4 +1,6 @@
 import { addLocalDays, getLocalDate } from '@streamside/domain/dates/localDate';
+import { getMonth, shiftMonth } from '@streamside/domain/dates/month';
+import { getPersonalSpaceId } from '@streamside/domain/groups/group';
 import { getBookTitle } from '@streamside/domain/scripture/books';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
@@ -135,4 +137,28 @@ test('nothing to copy', async ({ app }) => {
   await app.pressButton(t('schedules.mine'));
   await app.pressButton(new RegExp(t('schedules.copy.action')));
   await app.capture('schedule-copy-empty');
+});
+
+test('a month while the server does not answer', async ({ app }) => {
+  const { t, page } = app;
+  const userId = await app.createUser();
+  // The Feed loads the next 30 days by itself, so the month is a later one.
+  const monthOffset = 3;
+  const month = shiftMonth(getMonth(getDate(0)), monthOffset);
+  await app.firestore
+    .doc(`groups/${getPersonalSpaceId(userId)}`)
+    .update({ scheduleVersions: { [month]: 1 } });
+  await app.open(userId);
+  await app.pressButton(t('schedules.sourceLabel', { source: t('scripture.today.title') }));
+  await app.pressButton(t('schedules.mine'));
+  await app.waitForText(t('schedules.paste.action'));
+  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+
+  for (let count = 0; count < monthOffset; count++) await app.pressButton(t('schedules.nextMonth'));
+
+  await app.capture('schedule-loading', { isLoading: true });
+  await app.waitForText(t('common.loadFailed'));
+  await app.capture('schedule-error', { isLoading: true });
+  await app.setOffline(true);
+  await app.capture('schedule-offline', { isLoading: true });
 });
