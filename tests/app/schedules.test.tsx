@@ -194,8 +194,9 @@ describe('a leader', () => {
   it('sees which passage a pasted day would replace', async () => {
     const project = await createProjectWithSchedule({ 0: GENESIS_DAY });
     await project.launchApp();
+    await screen.findByText('A garden');
     await pressButton('Group 0, reading schedules');
-    await pressButton(/^Group 0/);
+    await pressButton('Group 0 schedule');
     await pressButton('Paste a list');
 
     await enterText('Schedule text', `${getTestDate()} Mark 2:1-12`);

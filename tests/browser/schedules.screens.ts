@@ -7,12 +7,7 @@ import { formatPassageRef } from '@streamside/domain/scripture/passage';
 import { test, type AppDriver } from './support/appFixture';
 import { getSeedUserId, SEED_TIMEZONE } from '../../dev/seed/community';
 import { SEED_GROUPS } from '../../dev/seed/members';
-import {
-  NOTICE_TEXT,
-  READING_TEXTS,
-  TODAY_QUESTION,
-  TODAY_READING_INDEX,
-} from '../../dev/seed/readingTexts';
+import { NOTICE_TEXT, READING_TEXTS, TODAY_READING_INDEX } from '../../dev/seed/readingTexts';
 
 const getDate = (dayOffset: number) =>
   addLocalDays(getLocalDate(Date.now(), SEED_TIMEZONE), dayOffset);
@@ -52,7 +47,7 @@ async function openTodayReading(app: AppDriver) {
 test('a group’s week @main', async ({ app }) => {
   const { t, community } = app;
   await app.open();
-  await app.waitForText(TODAY_QUESTION[community.locale]);
+  await app.waitForText(formatPassageRef(READING_TEXTS[TODAY_READING_INDEX][0], community.locale));
   await app.capture('schedule-card');
 
   await openGroup(app);

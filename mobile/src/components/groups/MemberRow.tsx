@@ -80,12 +80,11 @@ export function MemberRow({ group, userId, dates, week }: MemberRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.xs + 2 },
+  row: { paddingVertical: SPACING.xs },
 
   person: {
     minHeight: SIZE.touchTarget,
-    flexGrow: 1,
-    flexShrink: 1,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm + 2,

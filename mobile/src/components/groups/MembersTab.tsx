@@ -15,7 +15,6 @@ import { formatDate } from '@/i18n/dateText';
 import { MemberRow } from './MemberRow';
 import { InactiveMemberList } from '../schedules/InactiveMemberList';
 import { PeriodSwitcher } from '../schedules/PeriodSwitcher';
-import { WeekdayLabels } from '../schedules/WeekMarks';
 import { Caption } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { List } from '../ui/List';
@@ -71,7 +70,6 @@ export function MembersTab({ group, inactiveMembers }: MembersTabProps): ReactEl
               next={{ label: t('schedules.marks.nextWeek'), isDisabled: weeksAgo === 0 }}
               onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
             />
-            <WeekdayLabels dates={dates} />
           </>
         }
         ListFooterComponent={

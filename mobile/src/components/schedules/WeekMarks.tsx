@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DAYS_PER_WEEK } from '@streamside/domain/dates/week';
+
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
@@ -12,33 +14,13 @@ import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-const MARK_SIZE = 28;
+const MARK_HEIGHT = 28;
 
 interface WeekMarksProps {
   dates: string[];
   name: string;
   /** Undefined while the week is not known. */
   postIdsByDate: Record<string, string> | undefined;
-}
-
-export function WeekdayLabels({ dates }: { dates: string[] }): ReactElement {
-  const styles = useStyles();
-  const today = useToday();
-  return (
-    <View aria-hidden style={styles.row}>
-      {dates.map((date) => (
-        <Caption
-          key={date}
-          color={date === today ? 'accent' : 'textSecondary'}
-          weight={date === today ? 'bold' : 'regular'}
-          isCentered
-          style={styles.label}
-        >
-          {formatWeekdayInitial(date)}
-        </Caption>
-      ))}
-    </View>
-  );
 }
 
 /** One member's week. A day on which they shared opens that post. */
@@ -55,8 +37,16 @@ export function WeekMarks({ dates, name, postIdsByDate }: WeekMarksProps): React
         if (!postId) {
           const isUnshared = postIdsByDate !== undefined && date <= today;
           return (
-            <View key={date} style={styles.cell}>
-              <View style={[styles.mark, isUnshared && styles.unshared]} />
+            <View key={date} aria-hidden style={styles.cell}>
+              <View style={[styles.mark, isUnshared && styles.unshared]}>
+                <Caption
+                  color={date === today ? 'accent' : 'textSecondary'}
+                  weight={date === today ? 'bold' : 'regular'}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {formatWeekdayInitial(date)}
+                </Caption>
+              </View>
             </View>
           );
         }
@@ -68,7 +58,7 @@ export function WeekMarks({ dates, name, postIdsByDate }: WeekMarksProps): React
             style={styles.cell}
           >
             <View style={[styles.mark, styles.shared]}>
-              <Icon name="checkmark" size={14} color="onAccent" />
+              <Icon name="checkmark" size={16} color="onAccent" />
             </View>
           </Touchable>
         );
@@ -78,13 +68,17 @@ export function WeekMarks({ dates, name, postIdsByDate }: WeekMarksProps): React
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // It reaches into the gutters, so that a cell is a full touch target on a 320-point screen.
-  row: { flexDirection: 'row', marginHorizontal: -SPACING.lg },
-  label: { flex: 1 },
-  cell: { flex: 1, minHeight: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  // On a 320-point screen it reaches into the gutters, so that each day stays a full touch target.
+  row: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * SIZE.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
+  },
+  cell: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
   mark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
+    minHeight: MARK_HEIGHT,
+    marginHorizontal: SPACING.xs / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.badge,
