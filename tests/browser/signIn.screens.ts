@@ -77,3 +77,18 @@ test('sign-in on a short screen', async ({ app }) => {
   expect(tagline.y + tagline.height).toBeLessThanOrEqual(treetop.y);
   await app.capture('sign-in-short');
 });
+
+test('the missing agreements of profile setup on a short screen', async ({ app }) => {
+  const { t } = app;
+  const agreement = app.findControl('checkbox', t('setup.confirmAge'));
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.open(null);
+  await app.pressButton(t('auth.continueWith.google'));
+  await app.enterText(t('setup.name'), 'Hannah');
+  await expect(agreement).not.toBeInViewport();
+
+  await app.pressButton(t('setup.submit'));
+
+  await expect(agreement).toBeInViewport();
+  await app.capture('profile-setup-short');
+});
