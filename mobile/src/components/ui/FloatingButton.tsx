@@ -1,4 +1,5 @@
 import { use, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
@@ -26,18 +27,22 @@ export function FloatingButton({
   const isCompact = useIsCompactLayout();
   const hasLabel = isEmpty || !(isScrolled || isCompact);
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={[styles.button, hasLabel && styles.labeled, !isEmpty && styles.floating]}
-    >
-      <Icon name="create-outline" size={22} color="onInverse" />
-      {hasLabel && (
-        <AppText variant="label" color="onInverse">
-          {label}
-        </AppText>
-      )}
-    </Touchable>
+    <>
+      {/* An empty state overflows in the compact layout, and this marks where it is cut off. */}
+      {isEmpty && isCompact && <View style={styles.rowEdge} />}
+      <Touchable
+        aria-label={label}
+        onPress={() => onPress()}
+        style={[styles.button, hasLabel && styles.labeled, !isEmpty && styles.floating]}
+      >
+        <Icon name="create-outline" size={22} color="onInverse" />
+        {hasLabel && (
+          <AppText variant="label" color="onInverse">
+            {label}
+          </AppText>
+        )}
+      </Touchable>
+    </>
   );
 }
 
@@ -56,6 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inverse,
     boxShadow: `0 6px 16px -4px ${colors.backdrop}`,
   },
+  rowEdge: { height: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
   labeled: { paddingHorizontal: SPACING.xl },
   floating: { position: 'absolute', right: 0, bottom: 0 },
 }));

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
 import { useAppLockState } from '@/hooks/accounts/useAppLock';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useScaledWidth } from '@/hooks/core/useTextScale';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { overlayStore } from '@/stores/overlayStore';
 
 import { AppText } from './AppText';
@@ -16,16 +16,13 @@ import { Button } from './Button';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-/** With less room than this for the message, the action moves under it. */
-const MIN_MESSAGE_WIDTH = 100;
-
 const hideToast = (): void => overlayStore.setState({ toast: null });
 
 /** Under the header, where neither the keyboard nor the floating button covers it. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const minMessageWidth = useScaledWidth(MIN_MESSAGE_WIDTH);
+  const isCompact = useIsCompactLayout();
   const toast = useStore(overlayStore, (state) => state.toast);
   const isLocked = useAppLockState((state) => state.isLocked);
 
@@ -58,7 +55,7 @@ export function ToastHost(): ReactElement {
             weight="semibold"
             color="onInverse"
             isCentered={!toast.action}
-            style={[styles.message, toast.action && { flexBasis: minMessageWidth }]}
+            style={[styles.message, toast.action && !isCompact && styles.inlineMessage]}
           >
             {toast.message}
           </AppText>
@@ -86,6 +83,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   message: { flexGrow: 1, flexShrink: 1 },
+  // It wraps beside the action, which would otherwise move under it.
+  inlineMessage: { flexBasis: 0 },
   actionToast: { alignSelf: 'stretch', justifyContent: 'flex-end', paddingRight: SPACING.md },
   inert: { pointerEvents: 'none' },
   toast: {
