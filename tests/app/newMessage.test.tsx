@@ -4,6 +4,7 @@ import { RecipientList } from '@/components/conversations/RecipientList';
 import { List } from '@/components/ui/List';
 
 import { createTestGroup, createTestUser } from '../support/fixtures';
+import { createMemberProject } from '../support/memberProject';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
@@ -40,4 +41,17 @@ it('finds a recipient by part of their name', async () => {
   await enterText(/^Search/, 'min');
 
   await waitUntil(() => expect(listNames()).toEqual(['Mina']));
+});
+
+it('offers Retry when the members’ names cannot be read', async () => {
+  const project = await createMemberProject();
+  await project.writeDocuments({
+    [`memberNames/${project.groupIds[0]}`]: { namesByUserId: 'unknown format' },
+  });
+  await project.launchApp();
+  await pressTab('Messages');
+
+  await pressButton('New message');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

@@ -1,12 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
 import { useOpenDirectConversation } from '@/hooks/conversations/useOpenDirectConversation';
 import { useRecipients, type Recipient } from '@/hooks/conversations/useRecipients';
-import { useSession, useTheme } from '@/hooks/core/appContexts';
+import { useTheme } from '@/hooks/core/appContexts';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
 
@@ -42,9 +41,7 @@ function RecipientRow({ recipient, isBusy, onPress }: RecipientRowProps): ReactE
 export function RecipientList({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { groups } = useSession();
-  const groupsError = useStore(groups.state, ({ error }) => error);
-  const recipients = useRecipients(searchText);
+  const { recipients, error, retry } = useRecipients(searchText);
   const openConversation = useOpenDirectConversation('replace');
   const [selectedUserId, setSelectedUserId] = useState<string>();
 
@@ -78,7 +75,7 @@ export function RecipientList({ searchText }: { searchText: string }): ReactNode
     );
   }
 
-  if (!recipients) return <PendingState error={groupsError} onRetry={groups.retry} />;
+  if (!recipients) return <PendingState error={error} onRetry={retry} />;
   return (
     <List
       data={recipients}

@@ -62,7 +62,7 @@ function useCommentsById(postId: string, commentIds: string[]): Comment[] {
       cacheSchema: commentSchema.nullable(),
       listen: (observer) => listenToComment(session, { postId, id }, observer),
     })),
-  );
+  ).data;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import type { Locale } from '@streamside/domain/fields';
 import type { Group } from '@streamside/domain/groups/group';
@@ -10,7 +11,7 @@ import { listenToMemberNames } from '@/services/groups/memberNames';
 
 import { useSession } from '../core/appContexts';
 import { useIsOnline } from '../core/useIsOnline';
-import { useLiveQueries } from '../core/useLiveQuery';
+import { useLiveQueries, type LoadState } from '../core/useLiveQuery';
 import { useLocale } from '../core/useLocale';
 import { useSharedGroups } from '../groups/useMyGroups';
 import { useVisibleItems } from '../profiles/useRelationships';
@@ -20,6 +21,11 @@ export interface Recipient {
   /** Undefined until the server has listed it. */
   name: string | undefined;
   groupNames: string[];
+}
+
+interface Recipients extends LoadState {
+  /** Undefined until the groups and, online, their name lists are loaded. */
+  recipients: Recipient[] | undefined;
 }
 
 /** Sorted by name; those without one are last. */
@@ -49,13 +55,18 @@ function matchesName(displayName: string, searchText: string): boolean {
     : normalizeSearchText(displayName).includes(normalizedText);
 }
 
-/** The members of the user's groups whose name contains `searchText`. Undefined while loading. */
-export function useRecipients(searchText: string): Recipient[] | undefined {
+/** The members of the user's groups whose name contains `searchText`. */
+export function useRecipients(searchText: string): Recipients {
   const session = useSession();
   const locale = useLocale();
   const isOnline = useIsOnline();
   const groups = useSharedGroups();
-  const nameLists = useLiveQueries<MemberNames>(
+  const groupsError = useStore(session.groups.state, ({ error }) => error);
+  const {
+    data: nameLists,
+    error,
+    retry,
+  } = useLiveQueries<MemberNames>(
     (groups ?? []).map(({ id }) => ({
       queryKey: [...getGroupQueryKey(id), 'memberNames'],
       cacheSchema: memberNamesSchema,
@@ -66,10 +77,11 @@ export function useRecipients(searchText: string): Recipient[] | undefined {
     () => listRecipients(groups ?? [], nameLists, locale),
     [groups, locale, nameLists],
   );
-  const recipients = useVisibleItems(members, 'userId');
-
-  if (!groups || (isOnline && nameLists.length < groups.length)) return undefined;
-  return recipients.filter(
+  const recipients = useVisibleItems(members, 'userId').filter(
     ({ userId, name = '' }) => userId !== session.userId && matchesName(name, searchText),
   );
+
+  if (!groups) return { recipients: undefined, error: groupsError, retry: session.groups.retry };
+  const isLoading = isOnline && nameLists.length < groups.length;
+  return { recipients: isLoading ? undefined : recipients, error, retry };
 }

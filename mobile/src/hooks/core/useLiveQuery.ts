@@ -24,11 +24,13 @@ export function useLiveQuery<Data>({
   return { ...useStore(query.state), retry: query.retry };
 }
 
-/** The data of those `sources` that have any. */
-export function useLiveQueries<Data>(sources: LiveQuerySource<Data | null>[]): Data[] {
+/** `data` is that of the `sources` that have any; `error` is the first of their errors. */
+export function useLiveQueries<Data>(
+  sources: LiveQuerySource<Data | null>[],
+): LoadState & { data: Data[] } {
   const { getLiveQuery } = useSession();
   const queries = useStableArray(sources.map(getLiveQuery));
-  const selectData = useShallow(() => queries.flatMap((query) => query.getData() ?? []));
+  const selectStates = useShallow(() => queries.map(({ state }) => state.getState()));
   const subscribe = useCallback(
     (listener: () => void) => {
       const unsubscribes = queries.flatMap(({ start, state }) => [
@@ -39,5 +41,11 @@ export function useLiveQueries<Data>(sources: LiveQuerySource<Data | null>[]): D
     },
     [queries],
   );
-  return useSyncExternalStore(subscribe, () => selectData(null));
+  const states = useSyncExternalStore(subscribe, () => selectStates(null));
+
+  return {
+    data: useStableArray(states.flatMap(({ data }) => data ?? [])),
+    error: states.find(({ error }) => error)?.error ?? null,
+    retry: () => queries.forEach((query) => query.retry()),
+  };
 }
