@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/layout';
 import type { Thread } from '@/hooks/conversations/useThread';
 import { useSession } from '@/hooks/core/appContexts';
 import { useRestriction } from '@/hooks/moderation/useRestriction';
-import { useIsBlocked } from '@/hooks/profiles/useRelationships';
+import { useIsBlocked } from '@/hooks/moderation/useVisibility';
 
 import { MessageInput } from './MessageInput';
 import { Notice } from '../ui/Notice';

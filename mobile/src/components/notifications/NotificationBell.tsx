@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
+import { useVisibleItems } from '@/hooks/moderation/useVisibility';
 import { useUnreadNotifications } from '@/hooks/notifications/useUnreadNotifications';
-import { useVisibleItems } from '@/hooks/profiles/useRelationships';
 
 import { IconButton } from '../ui/IconButton';
 

@@ -7,7 +7,7 @@ import type { Post } from '@streamside/domain/posts/post';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useRelativeTime } from '@/hooks/core/useClock';
-import { useVisibleItems } from '@/hooks/profiles/useRelationships';
+import { useVisibleItems } from '@/hooks/moderation/useVisibility';
 
 import { AppText, Caption } from '../ui/AppText';
 

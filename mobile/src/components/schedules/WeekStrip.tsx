@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useToday } from '@/hooks/core/useClock';
 import { useFittedTextStyle } from '@/hooks/core/useTextScale';
-import { useVisibleUserIds } from '@/hooks/profiles/useRelationships';
+import { useVisibleUserIds } from '@/hooks/moderation/useVisibility';
 import { useReadings } from '@/hooks/schedules/useReadings';
 import { useSharingWeek } from '@/hooks/schedules/useSharing';
 import { formatPassageRefs, formatScheduleDate, formatWeekdayInitial } from '@/i18n/scheduleText';

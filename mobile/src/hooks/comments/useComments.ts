@@ -16,7 +16,7 @@ import { useUnsentComments } from './useUnsentComments';
 import { useSession } from '../core/appContexts';
 import { useLiveList, type LiveList } from '../core/useLiveList';
 import { useLiveQueries } from '../core/useLiveQuery';
-import { useBlockedUserIds, useHiddenItemKeys } from '../profiles/useRelationships';
+import { useBlockedUserIds, useHiddenItemKeys } from '../moderation/useVisibility';
 
 const FIRST_PAGE_SIZE = 30;
 const cacheSchema = z.array(commentSchema);

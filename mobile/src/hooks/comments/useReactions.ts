@@ -19,7 +19,7 @@ import { useSession } from '../core/appContexts';
 import { describeError } from '../core/describeError';
 import { useRowTranslation } from '../core/useLocale';
 import { describeRestriction } from '../moderation/describeRestriction';
-import { useBlockedUserIds } from '../profiles/useRelationships';
+import { useBlockedUserIds } from '../moderation/useVisibility';
 
 /** Who reacted, with the user's latest choices applied and without the users they blocked. */
 export function useReactionUserIds(post: Post): ReactionUserIds {

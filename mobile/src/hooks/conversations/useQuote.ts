@@ -10,7 +10,7 @@ import { listenToMessage } from '@/services/conversations/messages';
 import { useSession } from '../core/appContexts';
 import { describeError } from '../core/describeError';
 import { useIsOnline } from '../core/useIsOnline';
-import { useVisibleItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../moderation/useVisibility';
 
 export interface QuoteSource {
   conversationId: string;

@@ -14,7 +14,7 @@ import { useIsOnline } from '../core/useIsOnline';
 import { useLiveQueries, type LoadState } from '../core/useLiveQuery';
 import { useLocale } from '../core/useLocale';
 import { useSharedGroups } from '../groups/useMyGroups';
-import { useVisibleItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../moderation/useVisibility';
 
 export interface Recipient {
   userId: string;

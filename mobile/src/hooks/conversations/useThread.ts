@@ -17,7 +17,7 @@ import {
 } from '@/stores/conversations/threadStore';
 
 import { useSession } from '../core/appContexts';
-import { useVisibleItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../moderation/useVisibility';
 
 export interface Thread
   extends ThreadState, Pick<ThreadStore, 'retry' | 'loadOlder' | 'revealMessage'> {

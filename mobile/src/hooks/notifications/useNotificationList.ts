@@ -22,8 +22,8 @@ import { findCachedPost } from '@/services/posts/postCache';
 import { useMarkNotificationsAsRead, useUnreadNotifications } from './useUnreadNotifications';
 import { useSession } from '../core/appContexts';
 import { useLiveList, type LiveList } from '../core/useLiveList';
+import { useVisibleItems } from '../moderation/useVisibility';
 import { useOwnPosts } from '../posts/useOwnPosts';
-import { useVisibleItems } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZE = 15;
 

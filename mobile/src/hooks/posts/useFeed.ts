@@ -19,7 +19,8 @@ import { refreshFirstPage } from '@/tasks/feedRefresh';
 
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
-import { useFolloweeListener, useVisibleItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../moderation/useVisibility';
+import { useFolloweeListener } from '../profiles/useFolloweeIds';
 
 const cacheSchema = createPagedCacheSchema(feedPageSchema);
 

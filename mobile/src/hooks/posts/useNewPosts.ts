@@ -7,7 +7,7 @@ import { isNewPost } from '@streamside/domain/posts/readState';
 import { useSession } from '../core/appContexts';
 import { useIsScreenVisible } from '../core/useIsScreenVisible';
 import type { LoadState } from '../core/useLiveQuery';
-import { useVisibleItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../moderation/useVisibility';
 
 /** Returns a predicate, whose identity changes with the read state. */
 export function useIsNewPost(): (post: Post) => boolean {

@@ -13,7 +13,7 @@ import type { Session } from '@/stores/session';
 import { useOwnPosts } from './useOwnPosts';
 import { useSession } from '../core/appContexts';
 import { useLiveQuery, type LoadState } from '../core/useLiveQuery';
-import { useHiddenItemKeys, useIsBlocked } from '../profiles/useRelationships';
+import { useHiddenItemKeys, useIsBlocked } from '../moderation/useVisibility';
 
 const cacheSchema = postSchema.nullable();
 

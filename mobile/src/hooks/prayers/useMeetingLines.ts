@@ -15,7 +15,7 @@ import { getProfileQuery } from '@/services/profiles/profileDocument';
 import type { Composer } from '@/stores/posts/composerStore';
 
 import { useSession } from '../core/appContexts';
-import { useVisibleUserIds } from '../profiles/useRelationships';
+import { useVisibleUserIds } from '../moderation/useVisibility';
 
 // Each line reads a profile, so a large group is shown in parts.
 const MEMBER_PAGE_SIZE = 20;

@@ -19,8 +19,8 @@ import { useSession } from '../core/appContexts';
 import { useToday } from '../core/useClock';
 import { useLiveList, type LiveList } from '../core/useLiveList';
 import { useSharedGroups } from '../groups/useMyGroups';
+import { useVisibleItems } from '../moderation/useVisibility';
 import { useOwnPosts } from '../posts/useOwnPosts';
-import { useVisibleItems } from '../profiles/useRelationships';
 
 const FIRST_PAGE_SIZES: Record<RequestListType, number> = {
   recent: 100,

@@ -11,8 +11,8 @@ import { listenToFollowerIds, setFollowing } from '@/services/profiles/relations
 import { showToast } from '@/stores/overlayStore';
 import { setConfirmedFollow } from '@/stores/profiles/relationshipStore';
 
+import { useFolloweeIds } from './useFolloweeIds';
 import { useProfile } from './useProfile';
-import { useFolloweeIds } from './useRelationships';
 import { useSession } from '../core/appContexts';
 import { useAction } from '../core/useAction';
 import { useLiveList, type LiveList } from '../core/useLiveList';

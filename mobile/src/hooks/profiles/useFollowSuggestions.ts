@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useBlockedUserIds, useFolloweeIds } from './useRelationships';
+import { useFolloweeIds } from './useFolloweeIds';
 import { useSession } from '../core/appContexts';
 import { useSharedGroups } from '../groups/useMyGroups';
+import { useBlockedUserIds } from '../moderation/useVisibility';
 
 const MAX_SUGGESTION_COUNT = 10;
 

@@ -17,7 +17,7 @@ import { listenToSharingSummary, listenToSharingWeek } from '@/services/schedule
 import { useSession } from '../core/appContexts';
 import { useToday } from '../core/useClock';
 import { useLiveQuery, type LiveQueryResult } from '../core/useLiveQuery';
-import { useVisibleItems } from '../profiles/useRelationships';
+import { useVisibleItems } from '../moderation/useVisibility';
 
 /** The marks of one week, from one document. The data is null for a week with none. */
 export function useSharingWeek(

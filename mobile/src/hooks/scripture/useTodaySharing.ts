@@ -11,8 +11,8 @@ import type { FeedPage } from '@/services/posts/feedPages';
 import { getFeedQueryKey } from '@/services/posts/postCache';
 
 import { useSession } from '../core/appContexts';
+import { useVisibleItems } from '../moderation/useVisibility';
 import { useOwnPosts } from '../posts/useOwnPosts';
-import { useVisibleItems } from '../profiles/useRelationships';
 
 const ALL_FEED_QUERY_KEY = getFeedQueryKey({ type: 'all' });
 

@@ -8,8 +8,8 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { useReportForm } from '@/hooks/moderation/useReportForm';
+import { useIsBlocked } from '@/hooks/moderation/useVisibility';
 import { useDisplayName } from '@/hooks/profiles/useProfile';
-import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 import type { ScreenProps } from '@/types/routes';
 
 export function ReportScreen({ route: { params: target } }: ScreenProps<'Report'>): ReactElement {

@@ -15,8 +15,9 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { SCREEN_GUTTER } from '@/constants/layout';
 import { useSession } from '@/hooks/core/appContexts';
 import type { LoadState } from '@/hooks/core/useLiveQuery';
+import { useVisibleUserIds } from '@/hooks/moderation/useVisibility';
 import { useFollowerIds } from '@/hooks/profiles/useFollow';
-import { useFolloweeListener, useVisibleUserIds } from '@/hooks/profiles/useRelationships';
+import { useFolloweeListener } from '@/hooks/profiles/useFolloweeIds';
 
 interface FollowListProps extends LoadState {
   list: 'followers' | 'followees';

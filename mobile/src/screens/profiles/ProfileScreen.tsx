@@ -11,8 +11,8 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useSession } from '@/hooks/core/appContexts';
 import { useBlockActions } from '@/hooks/moderation/useBlockActions';
 import { useModerationActions } from '@/hooks/moderation/useModerationActions';
+import { useIsBlocked } from '@/hooks/moderation/useVisibility';
 import { useLiveProfile } from '@/hooks/profiles/useProfile';
-import { useIsBlocked } from '@/hooks/profiles/useRelationships';
 import { showMenu } from '@/stores/overlayStore';
 import type { ScreenProps } from '@/types/routes';
 

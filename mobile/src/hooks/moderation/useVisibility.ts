@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
@@ -6,17 +6,6 @@ import { createItemKey } from '@streamside/domain/moderation/hiddenItems';
 import { useSession } from '../core/appContexts';
 
 const NO_USER_IDS: string[] = [];
-
-/** Runs the listener of the followed users while the component is mounted and `isEnabled`. */
-export function useFolloweeListener(isEnabled = true): void {
-  const { followeeIds } = useSession();
-  useEffect(() => (isEnabled ? followeeIds.start() : undefined), [followeeIds, isEnabled]);
-}
-
-export function useFolloweeIds(): string[] {
-  useFolloweeListener();
-  return useStore(useSession().followeeIds.state, ({ data }) => data ?? NO_USER_IDS);
-}
 
 export function useBlockedUserIds(): string[] {
   return useStore(useSession().blockedUserIds.state, ({ data }) => data ?? NO_USER_IDS);
