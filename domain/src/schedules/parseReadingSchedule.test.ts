@@ -106,6 +106,18 @@ const LAYOUTS = [
     '1/5 수 1:1-9\n1/6 수 1:10-18',
     ['01-05 Joshua 1:1–9', '01-06 Joshua 1:10–18'],
   ],
+
+  [
+    'a meeting time after a weekday',
+    '1/4(월) 눅 1:5~25\n금요일 7:30에 만나요!',
+    ['01-04 Luke 1:5–25'],
+  ],
+  [
+    'a meeting time in a sentence',
+    'Jan 4 Luke 1:5-25\nSee you Friday at 7:30!',
+    ['01-04 Luke 1:5–25'],
+  ],
+  ['one verse a day', 'Jan 4 Luke 7:29\nJan 5 7:30', ['01-04 Luke 7:29', '01-05 Luke 7:30']],
   ['two lines for one date', 'Jan 4 Psalm 1\nJan 4 Mark 1:1', ['01-04 Psalm 1:1–6; Mark 1:1']],
   [
     'days that run into the next month',
@@ -172,6 +184,7 @@ it.each([
   ['Jan 4,Mark 1,Grace (part one) 🙏,checked', ['Grace (part one) 🙏']],
   ['Jan 4,Mark 1,Our family 👩‍👧', ['Our family 👩‍👧']],
   ['2027-01-05;화;빈손으로;룻기 1:1~14', ['빈손으로']],
+  ['Jan 4 Luke 1:26-38 (Let it be)', ['Let it be']],
   [SECTIONED_PAGE, ['빈손으로 돌아오는 길']],
   [LABELLED_FIELDS, ['성벽 앞의 눈물', '다시 세우는 손']],
 ])('finds the titles of layout %#', (text, expectedTitles) => {

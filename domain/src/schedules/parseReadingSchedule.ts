@@ -54,10 +54,24 @@ interface Entry {
 const DAY_OFF_PATTERN =
   /^(?:rest|off|day off|break|catch.?up|no reading|review|쉼|휴식|쉬는 ?날|없음|보충|복습)/i;
 
+const CLOCK_TIME_PATTERN = /^\d{1,2}:[0-5]\d$/;
+
 const isMonthHeading = ({ month, day }: DateMark): boolean =>
   month !== undefined && day === undefined;
 const hasDate = ({ mark }: ScheduleLine): boolean =>
   mark?.day !== undefined && (!mark.isListNumber || mark.weekday !== undefined);
+
+/** Among dated lines, one such as `Friday 7:30` announces a meeting. */
+function isMeetingTime({ mark, references }: ScheduleLine): boolean {
+  const hasOnlyWeekday = mark?.weekday !== undefined && mark.day === undefined;
+  return (
+    hasOnlyWeekday &&
+    references.length > 0 &&
+    references.every(
+      ({ bookId, rangeText }) => bookId === null && CLOCK_TIME_PATTERN.test(rangeText),
+    )
+  );
+}
 
 function isWithin(passage: Passage, outerPassages: Passage[]): boolean {
   return outerPassages.some(
@@ -147,7 +161,8 @@ export function parseReadingSchedule(
   const hasMonth = lines.some(({ mark }) => mark?.month !== undefined);
   const isDated = lines.some((line) => hasDate(line) || (hasMonth && line.mark?.isListNumber));
   const problems: ParsedSchedule['problems'] = [];
-  const entries = collectEntries(lines, isDated, locale, problems).filter(
+  const readingLines = isDated ? lines.filter((line) => !isMeetingTime(line)) : lines;
+  const entries = collectEntries(readingLines, isDated, locale, problems).filter(
     ({ mark }) => isDated || !isMonthHeading(mark),
   );
   const marks = entries.map(({ mark }) => mark);

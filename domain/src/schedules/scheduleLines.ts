@@ -22,14 +22,15 @@ export interface ScheduleLine {
 const NESTING_PATTERN = /^(?:\s*[-•*·▪▶○●◦■□※]|\s)\s*/;
 const EMOJI_BULLET_PATTERN = /^\p{Extended_Pictographic}\uFE0F? ?(?=\d)/u;
 const HYMN_PATTERN = /(?:찬 ?송 ?가?|hymn) ?:? ?#?\d{1,3} ?장?(?: ?\(통 ?\d{1,3} ?장?\))?/gi;
-// As a chat app stamps a copied message. `오후 1:10-20` is a reference.
-const TIME_PATTERN = /오[전후] ?\d{1,2}:\d\d(?!\d| ?[-~〜∼–—] ?\d)/g;
+// A chat app's time stamp, or a meeting's time. `오후 1:10-20` is a reference.
+const TIME_PATTERN = /(?:오[전후]|\bat) ?\d{1,2}:\d\d(?!\d| ?[-~〜∼–—] ?\d)/g;
 const LABEL_PATTERN =
   /(?:날 ?짜|성 ?경|본 ?문|말 ?씀|제 ?목|\b(?:date|passage|reading|scripture|title)) ?:/gi;
 const TAG_PATTERN = /\[[^[\]]{0,20}\]/g;
 const BARE_WEEKDAY_PATTERN = /(?:^|\d[일.]?[ \t,;])[월화목금토][ \t,;]/m;
 // From the first to the last character that is neither a separator nor a stray bracket.
 const TITLE_PATTERN = /[^\s,;:_\-–—~/)\]>.](?:.*[^\s,;:_\-–—~/([<])?/u;
+const PARENTHESIZED_PATTERN = /^\(([^()]*)\)$/;
 // A comma or semicolon with no space after it separates the cells of a CSV row.
 const FIELD_BREAK_PATTERN = /\t|[,;](?=\p{L})/u;
 // A joiner between two emoji makes them one.
@@ -38,7 +39,9 @@ const CIRCLED_NUMBER_PATTERN = /[①-⑳㉑-㉟]/g;
 
 function findTitle(rest: string): string {
   const fields = rest.replace(TAG_PATTERN, FIELD_BREAK).split(FIELD_BREAK_PATTERN);
-  const titles = fields.flatMap((field) => TITLE_PATTERN.exec(field) ?? []);
+  const titles = fields
+    .flatMap((field) => TITLE_PATTERN.exec(field) ?? [])
+    .map((title) => title.replace(PARENTHESIZED_PATTERN, '$1').trim());
   return titles.find((title) => /\p{L}/u.test(title) && !/^(?:and|본문|말씀)$/.test(title)) ?? '';
 }
 
