@@ -4,7 +4,7 @@ import { DEFAULT_APPEARANCE } from '@streamside/domain/accounts/userSettings';
 
 import { readDocument } from '../support/database';
 import { createTestEmail, createTestUser } from '../support/fixtures';
-import { pressButton, renderApp } from '../support/renderApp';
+import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { completeProfileSetup, signInWithEmail } from '../support/signUpActions';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -37,6 +37,18 @@ it('switches the language on the sign-in screen', async () => {
   await pressButton('한국어');
 
   expect(await screen.findByRole('button', { name: '이메일로 계속하기' })).toBeOnTheScreen();
+});
+
+it('does not start until the user confirms their age', async () => {
+  await renderApp();
+  await signInWithEmail(createTestEmail());
+  await enterText('Name', 'Hannah Lee');
+  await pressControl('checkbox', /I agree to the Community Guidelines/);
+  await pressControl('checkbox', /I consent/);
+
+  await pressButton('Get started');
+
+  expect(await screen.findByText('Check all three boxes to continue.')).toBeOnTheScreen();
 });
 
 it('stores the text size that was chosen in setup', async () => {

@@ -155,6 +155,11 @@ const LAYOUTS = [
     '①1월4일 막1:1\n2) 1월 5일 막 1:2\n3\t20270106\t막 1:3',
     ['01-04 Mark 1:1', '01-05 Mark 1:2', '01-06 Mark 1:3'],
   ],
+  [
+    'a title that names a short book',
+    'Jan 4 1 Kings 18:7 Obadiah meets Elijah',
+    ['01-04 1 Kings 18:7'],
+  ],
   ['an emoji as a bullet', '✅1.4(월) 막 1:1', ['01-04 Mark 1:1']],
   ['a chat app’s time stamp', '[김은혜] [오후 3:20] 1월 4일 막 1:1', ['01-04 Mark 1:1']],
   [

@@ -113,19 +113,29 @@ function findNextBookId(bookId: BookId): BookId | undefined {
   return BOOKS[BOOKS.findIndex(({ id }) => id === bookId) + 1]?.id;
 }
 
+/** Whether a word that starts no reference follows `index`. */
+function isBeforeProse(line: string, index: number): boolean {
+  return /^ \p{L}/u.test(line.slice(index, index + 2)) && !matchBook(line, index + 1);
+}
+
 function matchReference(
   line: string,
   index: number,
+  isFirst: boolean,
 ): { reference: ScannedReference; endIndex: number } | null {
   const book = matchBook(line, index);
   if (book) {
     const { rangeText, endIndex } = matchBookRange(line, book.bookId, book.rangeIndex);
     return { reference: { bookId: book.bookId, rangeText, followsUnknownWord: false }, endIndex };
   }
-  // A book of one chapter needs no numbers.
+  // A book of one chapter needs no numbers, but in `1 Kgs 18 Obadiah meets Elijah` it starts a title.
   const name = matchAt(NAME_PATTERN, line, index);
   const bookId = name ? findExactBookId(name) : null;
-  if (bookId && getChapterCount(bookId) === 1) {
+  if (
+    bookId &&
+    getChapterCount(bookId) === 1 &&
+    (isFirst || !isBeforeProse(line, index + name.length))
+  ) {
     return {
       reference: { bookId, rangeText: '1', followsUnknownWord: false },
       endIndex: index + name.length,
@@ -146,7 +156,7 @@ export function extractReferences(line: string): { references: ScannedReference[
   let rest = '';
   let endIndex = 0;
   for (const { index } of line.matchAll(TOKEN_PATTERN)) {
-    const match = index >= endIndex && matchReference(line, index);
+    const match = index >= endIndex && matchReference(line, index, references.length === 0);
     if (!match) continue;
     references.push(match.reference);
     rest += line.slice(endIndex, index) + FIELD_BREAK;
