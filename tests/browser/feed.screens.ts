@@ -58,6 +58,7 @@ test('the Write button beside a comment count', async ({ app }) => {
       name: new RegExp(`^${t('comments.comment.count', { count: 2 }).replace('2', '\\d+')}$`),
     })
     .first();
+  await expect(commentCount).toBeVisible();
 
   const count = await commentCount.boundingBox();
   const writeButton = await app.findControl('button', t('feed.write')).boundingBox();
