@@ -17,7 +17,7 @@ import { i18n } from '@/i18n/i18n';
 import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { discardStagedPath } from '@/services/photos/stagedPhotos';
 import { computeOwnPosts, type OwnPosts } from '@/services/posts/ownPosts';
-import { updateCachedPost } from '@/services/posts/postCache';
+import { findCachedPost, updateCachedPost } from '@/services/posts/postCache';
 import { writePrivateTarget } from '@/services/posts/postDocuments';
 
 import { createPendingPhotoStore, type PendingPhotoStore } from './pendingPhotoStore';
@@ -107,9 +107,16 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
     return queue.state.getState()[id]?.payload.fields?.targetGroupIds ?? targetGroupIds;
   }
 
+  // A change is pending against the mirror, which can get another device's post later than a feed.
+  function mirrorCachedPost(postId: string): void {
+    const post = findCachedPost(context.queryClient, postId);
+    if (post && !(postId in mirror.state.getState())) void mirror.putRecords([post]);
+  }
+
   function editPost(post: Post, changes: Partial<PostContent>): void {
     // An edit would replace a queued deletion.
     if (queue.state.getState()[post.id]?.payload.fields === null) return;
+    mirrorCachedPost(post.id);
     const content = trimPostTexts({ ...post, ...changes });
     const targetGroupIds = restrictTargets(
       content.targetGroupIds,
@@ -135,6 +142,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
     },
 
     makePostPrivate(post) {
+      mirrorCachedPost(post.id);
       // A post that is still queued must not reach its groups first.
       if (queue.state.getState()[post.id]) {
         editPost(post, { targetGroupIds: [getPersonalSpaceId(context.userId)] });
@@ -143,6 +151,7 @@ export async function createPostStore(context: StoreContext): Promise<PostStore>
     },
 
     deletePost(version) {
+      mirrorCachedPost(version.id);
       unsavedEdits.removeRecord(version.id);
       void saveRecord(version, null);
     },
