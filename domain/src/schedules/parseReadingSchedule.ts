@@ -11,9 +11,8 @@ import { joinAdjacentPassages, parseVerseRanges } from '../scripture/verseRanges
 export const MAX_SCHEDULE_TEXT_LENGTH = 100_000;
 export const MAX_PASSAGES_PER_DAY = 5;
 
-export type ScheduleProblemReason =
+type LineProblemReason =
   | DateProblem
-  | PassageError['reason']
   | 'textTooLong'
   | 'unknownBook'
   | 'unreadableNumbers'
@@ -23,10 +22,12 @@ export type ScheduleProblemReason =
   | 'duplicateDate'
   | 'tooManyPassages';
 
+type ScheduleProblem = PassageError | { reason: LineProblemReason };
+
 export interface ParsedSchedule {
   /** In date order. A day with a problem is left out. */
   days: { date: string; passageRefs: string[]; title: string }[];
-  problems: { lineNumber: number; reason: ScheduleProblemReason }[];
+  problems: ({ lineNumber: number } & ScheduleProblem)[];
   /** The text has no dates, so the user must confirm the first day's. */
   needsStartDate: boolean;
 }
@@ -95,22 +96,24 @@ function collectEntries(
   function readPassages(
     { references }: ScheduleLine,
     dayPassages: Passage[],
-  ): Passage[] | ScheduleProblemReason {
+  ): Passage[] | ScheduleProblem {
     const passages: Passage[] = [];
     for (const { bookId, rangeText, followsUnknownWord } of references) {
       currentBookId = bookId ?? currentBookId;
-      if (!currentBookId) return 'unknownBook';
+      if (!currentBookId) return { reason: 'unknownBook' };
       const ranges = parseVerseRanges(currentBookId, rangeText, locale);
-      if (!ranges) return 'unreadableNumbers';
+      if (!ranges) return { reason: 'unreadableNumbers' };
       const newRanges = ranges.filter((range) => !isWithin(range, [...dayPassages, ...passages]));
-      if (followsUnknownWord && newRanges.length > 0) return 'unknownBook';
+      if (followsUnknownWord && newRanges.length > 0) return { reason: 'unknownBook' };
       const joinedRanges = joinAdjacentPassages(newRanges, locale);
       const error = [...newRanges, ...joinedRanges]
         .map((range) => findPassageError(range, locale))
         .find(Boolean);
-      if (error) return error.reason;
+      if (error) return error;
       passages.push(...joinedRanges);
-      if (dayPassages.length + passages.length > MAX_PASSAGES_PER_DAY) return 'tooManyPassages';
+      if (dayPassages.length + passages.length > MAX_PASSAGES_PER_DAY) {
+        return { reason: 'tooManyPassages' };
+      }
     }
     return passages;
   }
@@ -130,9 +133,11 @@ function collectEntries(
     if (references.length === 0 && !isTitle)
       currentBookId = findHeadingBook(title) ?? currentBookId;
 
-    const result = line.hasSecondDate ? 'multipleDates' : readPassages(line, entry?.passages ?? []);
-    if (typeof result === 'string') {
-      problems.push({ lineNumber, reason: result });
+    const result: Passage[] | ScheduleProblem = line.hasSecondDate
+      ? { reason: 'multipleDates' }
+      : readPassages(line, entry?.passages ?? []);
+    if ('reason' in result) {
+      problems.push({ lineNumber, ...result });
       if (entry) entry.hasProblem = true;
     } else if (!entry || isMonthHeading(entry.mark)) {
       if (result.length > 0) problems.push({ lineNumber, reason: 'dateMissing' });
@@ -175,7 +180,7 @@ export function parseReadingSchedule(
   function addEntry(
     { passages, title, hasProblem }: Entry,
     date: string,
-  ): ScheduleProblemReason | undefined {
+  ): LineProblemReason | undefined {
     // Neighboring lines with one date, such as a morning and an evening reading, make one day.
     const day = daysByDate.get(date);
     if (day && date !== previousDate) return 'duplicateDate';

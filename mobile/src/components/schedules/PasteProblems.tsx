@@ -6,6 +6,7 @@ import type { ParsedSchedule } from '@streamside/domain/schedules/parseReadingSc
 
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { describeReferenceError } from '@/i18n/referenceText';
 
 import { AppText, Caption } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -17,17 +18,22 @@ const MAX_VISIBLE_COUNT = 10;
 
 type Problem = ParsedSchedule['problems'][number];
 
-interface ProblemRowProps extends Problem {
+interface ProblemRowProps {
+  problem: Problem;
   line: string;
   /** Null removes the line. */
   onChangeLine(line: string | null): void;
 }
 
-function ProblemRow({ lineNumber, reason, line, onChangeLine }: ProblemRowProps): ReactElement {
+function ProblemRow({ problem, line, onChangeLine }: ProblemRowProps): ReactElement {
   const { t } = useTranslation();
   const [editedLine, setEditedLine] = useState<string | null>(null);
+  const { lineNumber } = problem;
   const label = t('schedules.paste.line', { lineNumber });
-  const message = t(`schedules.problems.${reason}`);
+  const message =
+    problem.reason === 'chapterOutOfRange' || problem.reason === 'verseOutOfRange'
+      ? describeReferenceError(problem)
+      : t(`schedules.problems.${problem.reason}`);
 
   if (editedLine === null) {
     return (
@@ -115,7 +121,7 @@ export function PasteProblems({ text, problems, onChangeText }: PasteProblemsPro
         return (
           <View key={`${lineIndex}-${problem.reason}-${line}`}>
             <ProblemRow
-              {...problem}
+              problem={problem}
               line={line}
               onChangeLine={(nextLine) => changeLine(lineIndex, nextLine)}
             />
