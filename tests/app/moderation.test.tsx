@@ -94,6 +94,16 @@ describe('reporting', () => {
     expect(await readDocument(`blocks/${member.userId}_${author.userId}`)).toBeDefined();
   });
 
+  it('does not say that a blocked author’s post was deleted', async () => {
+    const { member, author } = await createGroupWithPost();
+    await renderApp({ user: member });
+    await pressButton(new RegExp(REPORTED_POST_BODY));
+
+    await createBlock(member, author.userId);
+
+    expect(await screen.findByText(/^You blocked its author/)).toBeOnTheScreen();
+  });
+
   it('says that only the block worked when the report fails', async () => {
     const { device } = await openReportForm();
     await pressControl('radio', SPAM_REASON);

@@ -9,10 +9,11 @@ import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 import { createFakeNotifier } from '../../dev/fakes/fakeNotifier';
 import { getShownBodies, renderAppWithAlerts } from '../support/alertFixtures';
 import { createSharedPost } from '../support/commentFixtures';
-import { readDocuments, writeDocuments } from '../support/database';
+import { readDocument, readDocuments, writeDocuments } from '../support/database';
 import { createPostData, createTestPost } from '../support/fixtures';
 import { createMemberProject } from '../support/memberProject';
-import { pressButton, pressTab, renderApp } from '../support/renderApp';
+import { createPrayerGroup } from '../support/prayerFixtures';
+import { pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
 import { createScheduleDocuments } from '../support/scheduleFixtures';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -63,6 +64,24 @@ it('stops counting a post that was read on another phone', async () => {
   await markAsReadElsewhere(reader.userId, postId, time);
 
   expect(await screen.findByText('1 new to read')).toBeOnTheScreen();
+});
+
+it.each([
+  ['reacts to', () => pressControl('checkbox', 'Amen')],
+  ['prays for', () => pressButton('1 request to pray for').then(() => pressButton('I prayed'))],
+])('tells other phones that a post is read when the user %s it', async (_name, respond) => {
+  const { hannah, grace, postRequest } = await createPrayerGroup();
+  const postId = await postRequest(grace, 'A new school');
+  await renderApp({ user: hannah });
+  await screen.findByLabelText('New');
+
+  await respond();
+
+  await waitUntil(async () =>
+    expect(await readDocument(`readStates/${hannah.userId}`)).toMatchObject({
+      readKeys: [expect.stringContaining(postId)],
+    }),
+  );
 });
 
 it('stops counting a post that is made private', async () => {

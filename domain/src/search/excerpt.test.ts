@@ -43,6 +43,12 @@ describe('createExcerpt', () => {
     expect(createExcerpt(text, parseSearchQuery('shepherd'))).toBe('…He is the good shepherd.');
   });
 
+  it('keeps the first word before a near match', () => {
+    const text = 'All things, even the fig.';
+
+    expect(createExcerpt(text, parseSearchQuery('fig'))).toBe(text);
+  });
+
   it('shows the start when the match is in another field', () => {
     expect(createExcerpt('He goes ahead.', parseSearchQuery('shepherd'))).toBe('He goes ahead.');
   });

@@ -3,6 +3,8 @@ import { createTermPattern, type SearchQuery } from './searchQuery';
 
 /** Short enough that the match stays within two lines on a narrow screen. */
 const LEADING_CONTEXT_LENGTH = 20;
+/** A match up to this index is within two lines anyway, so the text keeps its start. */
+const MAX_UNCUT_MATCH_INDEX = 30;
 /** More than any row shows; `numberOfLines` does the visible truncation. */
 const EXCERPT_LENGTH = 240;
 
@@ -27,7 +29,9 @@ export function createExcerpt(text: string, query: SearchQuery | null): string {
   const matchIndex = query ? foldText(composedText).search(createTermPattern(query)) : -1;
   const contextIndex = matchIndex - LEADING_CONTEXT_LENGTH;
   const startIndex =
-    contextIndex > 0 ? Math.min(findWhitespaceIndex(composedText, contextIndex), matchIndex) : 0;
+    matchIndex > MAX_UNCUT_MATCH_INDEX
+      ? Math.min(findWhitespaceIndex(composedText, contextIndex), matchIndex)
+      : 0;
   const endIndex = findWhitespaceIndex(composedText, startIndex + EXCERPT_LENGTH);
   const excerpt = composedText.slice(startIndex, endIndex).replace(/\s+/g, ' ').trim();
   return startIndex > 0 ? `…${excerpt}` : excerpt;

@@ -4,7 +4,13 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { RADIUS, SCREEN_GUTTER, SIZE, SPACING } from '@/constants/layout';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  RADIUS,
+  SCREEN_GUTTER,
+  SIZE,
+  SPACING,
+} from '@/constants/layout';
 import { useAppLockState } from '@/hooks/accounts/useAppLock';
 import { createThemedStyles } from '@/hooks/core/createThemedStyles';
 import { useIsCompactLayout } from '@/hooks/core/useTextScale';
@@ -16,12 +22,18 @@ import { Button } from './Button';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
+// The tab bar, which is about as high as a header, and the floating button.
+const BOTTOM_CLEARANCE = SIZE.header + FLOATING_BUTTON_CLEARANCE;
+
 const hideToast = (): void => overlayStore.setState({ toast: null });
 
-/** Under the header, where neither the keyboard nor the floating button covers it. */
+/**
+ * Under the header, where neither the keyboard nor the floating button covers it. One with an action
+ * stays longer and takes touches, so it sits above the floating button, clear of the first controls.
+ */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
   const toast = useStore(overlayStore, (state) => state.toast);
   const isLocked = useAppLockState((state) => state.isLocked);
@@ -43,7 +55,12 @@ export function ToastHost(): ReactElement {
   }
 
   return (
-    <View style={[styles.container, { top: top + SIZE.header + SPACING.xs }]}>
+    <View
+      style={[
+        styles.container,
+        { top: top + SIZE.header + SPACING.xs, bottom: bottom + BOTTOM_CLEARANCE },
+      ]}
+    >
       {toast && (
         <Animated.View
           entering={FadeIn}
@@ -85,7 +102,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   message: { flexGrow: 1, flexShrink: 1 },
   // It wraps beside the action, which would otherwise move under it.
   inlineMessage: { flexBasis: 0 },
-  actionToast: { alignSelf: 'stretch', justifyContent: 'flex-end', paddingRight: SPACING.md },
+  actionToast: {
+    alignSelf: 'stretch',
+    marginTop: 'auto',
+    justifyContent: 'flex-end',
+    paddingRight: SPACING.md,
+  },
   inert: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',

@@ -48,6 +48,7 @@ export function useToggleReaction(post: Post): (type: ReactionType) => void {
   return (type) => {
     if (!onlineManager.isOnline()) return showToast(t('reactions.offline'));
     playLightHaptic();
+    session.newPosts.markAsRead(post);
     session.reactions.toggleReaction(post, type).catch((error) =>
       showToast(
         t('reactions.notSaved', {

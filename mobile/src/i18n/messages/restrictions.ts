@@ -20,7 +20,7 @@ export const restrictions = defineMessages(
     },
     hiddenPost: {
       title: 'This post is hidden',
-      message: 'You or several members of the group reported it.',
+      message: 'You blocked its author, or you or several members of the group reported it.',
     },
     hiddenFromGroup: 'Hidden from the group until you decide. Closing the report shows it again.',
     editedSinceReport: 'This is the text as it was reported. It has been edited since.',
@@ -44,7 +44,7 @@ export const restrictions = defineMessages(
     },
     hiddenPost: {
       title: '가려진 글이에요',
-      message: '내가 신고했거나, 그룹의 여러 멤버가 신고한 글이에요.',
+      message: '차단한 분의 글이거나, 나 또는 그룹의 여러 멤버가 신고한 글이에요.',
     },
     hiddenFromGroup: '결정할 때까지 그룹에서 가려 두었어요. 확인 완료를 누르면 다시 보여요.',
     editedSinceReport: '신고 당시의 내용이에요. 그 뒤에 수정됐어요.',

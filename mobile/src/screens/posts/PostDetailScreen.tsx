@@ -60,14 +60,12 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactEle
         <PendingState error={error} onRetry={retry} shape="post" count={1} />
       )}
       {status === 'unavailable' && (
-        <>
-          <UnavailableState
-            title={t('posts.unavailable.title')}
-            message={t('posts.unavailable.message')}
-          />
-          <UnsentCommentNotice postId={postId} />
-        </>
+        <UnavailableState
+          title={t('posts.unavailable.title')}
+          message={t('posts.unavailable.message')}
+        />
       )}
+      {(status === 'hidden' || status === 'unavailable') && <UnsentCommentNotice postId={postId} />}
       {content}
     </KeyboardScreen>
   );

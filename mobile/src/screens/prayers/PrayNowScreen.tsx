@@ -28,10 +28,11 @@ function RequestActions({ request, onNext }: { request: Post; onNext(): void }):
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { prayers } = useSession();
+  const { prayers, newPosts } = useSession();
 
   function handlePrayed(): void {
     playLightHaptic();
+    newPosts.markAsRead(request);
     prayers.markAsPrayed(request);
     onNext();
   }

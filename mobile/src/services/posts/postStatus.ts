@@ -6,7 +6,7 @@ import { reconcilePost } from './mergeOwnPosts';
 
 export type PostStatus =
   | { status: 'available'; post: Post }
-  /** `unavailable`: it is deleted, or no longer visible to the viewer. `hidden`: by reports. */
+  /** `unavailable`: it is deleted, or no longer visible to the viewer. `hidden`: by reports or a block. */
   | { status: 'loading' | 'unavailable' | 'hidden'; post?: undefined };
 
 interface PostSources {
@@ -23,17 +23,19 @@ interface PostSources {
 }
 
 function selectPost(sources: PostSources): Post | null | undefined {
-  const { fetchedPost, ownPost, isQueued, viewerId, viewerGroupIds, isAuthorBlocked } = sources;
+  const { fetchedPost, ownPost, isQueued, viewerId, viewerGroupIds } = sources;
   if (ownPost?.status === 'draft') return null;
   if (!fetchedPost) return fetchedPost === null && !isQueued ? null : ownPost;
   if (fetchedPost.authorId === viewerId) return reconcilePost(fetchedPost, ownPost, isQueued);
   const isVisible = !viewerGroupIds || canViewPost(fetchedPost, viewerId, viewerGroupIds);
-  return isVisible && !isAuthorBlocked ? fetchedPost : null;
+  return isVisible ? fetchedPost : null;
 }
 
 export function selectPostStatus(sources: PostSources): PostStatus {
   const post = selectPost(sources);
   if (!post) return { status: post === null ? 'unavailable' : 'loading' };
-  const isHidden = sources.hiddenItemKeys.includes(createItemKey(post.authorId, post.id));
+  const isHidden =
+    sources.isAuthorBlocked ||
+    sources.hiddenItemKeys.includes(createItemKey(post.authorId, post.id));
   return isHidden ? { status: 'hidden' } : { status: 'available', post };
 }
