@@ -12,8 +12,9 @@ import { createFakeNotifier } from '../fakes/fakeNotifier';
 import { createMemoryFileStore } from '../fakes/memoryFileStore';
 
 /**
- * `?emulators=test` selects the test emulators, `?userId=` signs in as that user,
- * `?notifications=denied` refuses the notification permission, and `?crash` shows the crash screen.
+ * `?emulators=test` selects the test emulators, `?firestorePort=` reaches Firestore through a proxy,
+ * `?userId=` signs in as that user, `?notifications=denied` refuses the notification permission,
+ * and `?crash` shows the crash screen.
  */
 export function createBrowserDependencies(): AppDependencies {
   const params = new URLSearchParams(location.search);
@@ -21,9 +22,11 @@ export function createBrowserDependencies(): AppDependencies {
   const errorReporter = { reportError: (error: unknown) => window.reportError(error) };
   const environment =
     params.get('emulators') === 'test' ? TEST_ENVIRONMENT : DEVELOPMENT_ENVIRONMENT;
+  const firestorePort = Number(params.get('firestorePort') ?? environment.ports.firestore);
   const firebaseClient = createEmulatorClient({
     ...errorReporter,
     ...environment,
+    ports: { ...environment.ports, firestore: firestorePort },
     host: location.hostname,
     persistence: browserLocalPersistence,
   });

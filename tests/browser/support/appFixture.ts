@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  expect,
-  test as baseTest,
-  type Page,
-  type Response,
-  type TestInfo,
-} from '@playwright/test';
+import { expect, test as baseTest, type Page, type TestInfo } from '@playwright/test';
 
 import { i18n } from '@/i18n/i18n';
 
@@ -15,12 +9,12 @@ import { TEST_ENVIRONMENT } from '../../../dev/emulators';
 import { getSeedUserId, SEED_TIMEZONE, type Community } from '../../../dev/seed/community';
 import { MEMBER_NAMES } from '../../../dev/seed/members';
 import { createAccount } from '../../../functions/src/accounts/createAccount';
-import { createChannelTracker } from '../../support/channelTracker';
+import { createNetworkProxy } from '../../support/networkProxy';
 
 // Sheets and toasts animate in JavaScript, which Playwright cannot wait for.
 const ANIMATION_DURATION_MS = 600;
 
-function createAppDriver(page: Page, { project }: TestInfo) {
+function createAppDriver(page: Page, { project }: TestInfo, firestorePort: number) {
   const community = project.metadata as Community;
   const { locale, textSize } = community;
   const firestore = connectAdminFirestore(TEST_ENVIRONMENT);
@@ -44,6 +38,7 @@ function createAppDriver(page: Page, { project }: TestInfo) {
     async open(userId: string | null = getSeedUserId(community, 'hannah'), params = {}) {
       const query = new URLSearchParams({
         emulators: 'test',
+        firestorePort: String(firestorePort),
         ...(userId && { userId }),
         ...params,
       });
@@ -108,23 +103,11 @@ export const test = baseTest.extend<{ app: AppDriver }>({
   async app({ page }, runTest, testInfo) {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-    const { trackRequest, trackHandshake, removeListeners } = createChannelTracker();
-    async function trackResponse(response: Response) {
-      const [url, body] = [response.url(), response.request().postData() ?? ''];
-      if (!url.includes('/Listen/channel')) return;
-      if (new URL(url).searchParams.has('SID')) trackRequest(url, body);
-      // A page that has navigated away no longer has the text.
-      else trackHandshake(url, body, await response.text().catch(() => ''));
-    }
-    let lastTracking = Promise.resolve();
-    page.on(
-      'response',
-      (response) => (lastTracking = lastTracking.then(() => trackResponse(response))),
-    );
-    await runTest(createAppDriver(page, testInfo));
-    await lastTracking;
+    const proxy = await createNetworkProxy();
+    await runTest(createAppDriver(page, testInfo, proxy.ports.firestore));
     await page.close();
-    await removeListeners();
+    await proxy.removeListeners();
+    proxy.close();
     expect(pageErrors).toEqual([]);
   },
 });
