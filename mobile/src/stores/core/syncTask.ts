@@ -27,6 +27,8 @@ export function createSyncTask(
         await performSync();
         failureCount = 0;
       } catch (error) {
+        // A resume resets the connection, which fails the active run, and requests the next one.
+        if (isRequested) continue;
         handleError?.(error as Error);
         failureCount += 1;
         if (!onlineManager.isOnline() || context.isDisposed()) continue;
