@@ -31,7 +31,7 @@ const hideToast = (): void => overlayStore.setState({ toast: null });
  * Under the header, where neither the keyboard nor the floating button covers it. One with an action
  * stays longer and takes touches, so it sits above the floating button, clear of the first controls.
  */
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
@@ -54,40 +54,37 @@ export function ToastHost(): ReactElement {
     toast?.action?.onPress();
   }
 
+  if (!toast) return null;
+  const position = toast.action
+    ? { bottom: bottom + BOTTOM_CLEARANCE }
+    : { top: top + SIZE.header + SPACING.xs };
   return (
-    <View
-      style={[
-        styles.container,
-        { top: top + SIZE.header + SPACING.xs, bottom: bottom + BOTTOM_CLEARANCE },
-      ]}
+    <Animated.View
+      entering={FadeIn}
+      exiting={FadeOut}
+      style={[styles.container, position, !toast.action && styles.inert]}
     >
-      {toast && (
-        <Animated.View
-          entering={FadeIn}
-          exiting={FadeOut}
-          style={[styles.toast, toast.action ? styles.actionToast : styles.inert]}
+      <View style={[styles.toast, toast.action && styles.actionToast]}>
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          color="onInverse"
+          isCentered={!toast.action}
+          style={[styles.message, toast.action && !isCompact && styles.inlineMessage]}
         >
-          <AppText
-            variant="secondary"
-            weight="semibold"
-            color="onInverse"
-            isCentered={!toast.action}
-            style={[styles.message, toast.action && !isCompact && styles.inlineMessage]}
-          >
-            {toast.message}
-          </AppText>
-          {toast.action && (
-            <Button
-              label={toast.action.label}
-              icon={toast.action.icon}
-              variant="outline"
-              size="small"
-              onPress={handleAction}
-            />
-          )}
-        </Animated.View>
-      )}
-    </View>
+          {toast.message}
+        </AppText>
+        {toast.action && (
+          <Button
+            label={toast.action.label}
+            icon={toast.action.icon}
+            variant="outline"
+            size="small"
+            onPress={handleAction}
+          />
+        )}
+      </View>
+    </Animated.View>
   );
 }
 
@@ -97,14 +94,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: SCREEN_GUTTER,
     right: SCREEN_GUTTER,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   message: { flexGrow: 1, flexShrink: 1 },
   // It wraps beside the action, which would otherwise move under it.
   inlineMessage: { flexBasis: 0 },
   actionToast: {
     alignSelf: 'stretch',
-    marginTop: 'auto',
+
     justifyContent: 'flex-end',
     paddingRight: SPACING.md,
   },
