@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { requestAccountDeletion } from '@/services/accounts/account';
+import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
 import { cleanUpFormerUsers } from '@/services/accounts/formerUsers';
 
 import { writeDocuments } from '../support/database';

@@ -8,7 +8,7 @@ import {
   removeMemberContract,
 } from '@streamside/domain/groups/groupCallables';
 
-import { requestAccountDeletion } from '@/services/accounts/account';
+import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
 import { createComment } from '@/services/comments/commentDocuments';
 import { invokeCallable } from '@/services/firebase/requests';
 import { writeRevision } from '@/services/firebase/revisions';

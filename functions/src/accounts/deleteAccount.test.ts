@@ -21,7 +21,7 @@ import {
   setGroupReadingsContract,
 } from '@streamside/domain/schedules/scheduleCallables';
 
-import { requestAccountDeletion } from '@/services/accounts/account';
+import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
 import { commitTransaction, invokeCallable } from '@/services/firebase/requests';
 
 import { resolveEmailUserId } from './emailIdentities';

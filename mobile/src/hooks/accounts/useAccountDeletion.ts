@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestAccountDeletion } from '@/services/accounts/account';
+import { requestAccountDeletion } from '@/services/accounts/accountDeletion';
 import { showToast } from '@/stores/overlayStore';
 
 import { useAppStore, useSession } from '../core/appContexts';

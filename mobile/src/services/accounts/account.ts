@@ -1,10 +1,7 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
 import { z } from 'zod';
 
-import {
-  deleteAccountContract,
-  initializeAccountContract,
-} from '@streamside/domain/accounts/accountCallables';
+import { initializeAccountContract } from '@streamside/domain/accounts/accountCallables';
 import type { DisplaySettings } from '@streamside/domain/accounts/userSettings';
 import { COLLECTIONS } from '@streamside/domain/collections';
 import type { Locale } from '@streamside/domain/fields';
@@ -14,7 +11,6 @@ import { RELEASE_DOCUMENT_PATH, releaseSchema } from '@streamside/domain/release
 import { getDeviceTimezone } from '@/platform/deviceLocale';
 import type { FirebaseClient } from '@/platform/firebaseClient';
 
-import { getFailureReason } from '../firebase/errors';
 import { commitTransaction, fetchDocument, invokeCallable } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
@@ -59,13 +55,4 @@ export async function fetchIsAccountDeleted(
 ): Promise<boolean> {
   const markerRef = doc(firestore, COLLECTIONS.accountDeletions, userId);
   return (await fetchDocument(markerRef, z.object({}))) !== null;
-}
-
-export async function requestAccountDeletion(context: ServiceContext): Promise<void> {
-  try {
-    await invokeCallable(context, deleteAccountContract, {});
-  } catch (error) {
-    // An earlier request succeeded, and its response was lost.
-    if (getFailureReason(error) !== 'accountMissing') throw error;
-  }
 }
