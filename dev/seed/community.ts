@@ -31,7 +31,7 @@ export function getSeedGroupId({ id }: Community, group: GroupKey): string {
   return `${id}-${group}`;
 }
 
-/** Posts are numbered from the newest, which is 0. */
+/** The latest posts are numbered from the newest, which is 0. */
 export function getSeedPostId({ id }: Community, postIndex: number): string {
   return `${id}-post-${postIndex}`;
 }

@@ -38,6 +38,13 @@ const TODAY_POSTS: PlannedPost[] = [
   { author: 'joseph', target: 'youngAdults', kind: 'meditation', minutesAgo: 130 },
 ];
 
+/** These fill the days of the schedule on which the others leave the group quiet. */
+const MIDWEEK_POSTS: PlannedPost[] = [
+  { author: 'minjun', target: 'tuesday', kind: 'meditation', minutesAgo: 2 * MINUTES_PER_DAY },
+  { author: 'daniel', target: 'tuesday', kind: 'meditation', minutesAgo: 3 * MINUTES_PER_DAY },
+  { author: 'sujin', target: 'tuesday', kind: 'meditation', minutesAgo: 3 * MINUTES_PER_DAY + 40 },
+];
+
 const HANNAH_DAYS_AGO = [
   1, 2, 3, 4, 6, 7, 7, 9, 12, 13, 16, 20, 21, 22, 23, 24, 25, 26, 27, 28, 33, 38, 41, 47, 52, 58,
   64, 66, 73, 81, 88, 97, 104, 118, 131, 146, 365,
@@ -58,9 +65,10 @@ function planPosts(): PlannedPost[] {
     kind: index % 6 === 5 ? 'life' : 'meditation',
     minutesAgo: Math.round((1.2 + index ** 1.6) * MINUTES_PER_DAY),
   }));
-  return [...TODAY_POSTS, ...hannahPosts, ...otherPosts].sort(
+  const numberedPosts = [...TODAY_POSTS, ...hannahPosts, ...otherPosts].sort(
     (a, b) => a.minutesAgo - b.minutesAgo,
   );
+  return [...numberedPosts, ...MIDWEEK_POSTS];
 }
 
 function createMeditationFields(textIndex: number, locale: Locale): Partial<PostContent> {

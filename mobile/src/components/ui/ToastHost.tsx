@@ -98,12 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   message: { flexGrow: 1, flexShrink: 1 },
   // It wraps beside the action, which would otherwise move under it.
   inlineMessage: { flexBasis: 0 },
-  actionToast: {
-    alignSelf: 'stretch',
-
-    justifyContent: 'flex-end',
-    paddingRight: SPACING.md,
-  },
+  actionToast: { alignSelf: 'stretch', justifyContent: 'flex-end', paddingRight: SPACING.md },
   inert: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
