@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { createEmptyContent } from '@streamside/domain/posts/postContent';
 
 import { readDocuments } from '../../../../tests/support/database';
 import { createPrayerGroup } from '../../../../tests/support/prayerFixtures';
 import { startHeadlessApp } from '../../../../tests/support/testDevice';
 import { waitUntil } from '../../../../tests/support/waitUntil';
-import { randomUUID } from 'node:crypto';
 
 describe('markAsPrayed', () => {
   it('adds the reaction to an unsent request once the request is posted', async () => {
