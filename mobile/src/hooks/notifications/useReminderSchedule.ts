@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -10,7 +9,6 @@ import { subscribeToForeground } from '@/platform/appActivity';
 import { getDeviceTimezone } from '@/platform/deviceLocale';
 import { enqueueNotifierTask } from '@/services/notifications/notifierQueue';
 import { createReminderNotification } from '@/services/notifications/reminderNotifications';
-import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
 
 import { getChannelNames, useNotificationPermission } from './useNotificationPermission';
 import { useSession } from '../core/appContexts';
@@ -18,6 +16,7 @@ import { useToday } from '../core/useClock';
 import { useLocale } from '../core/useLocale';
 import { useOwnPosts } from '../posts/useOwnPosts';
 import { useMyReadings } from '../schedules/useMyReadings';
+import { useDailyPassages } from '../scripture/useDailyPassages';
 
 function selectReminderPrefs(prefs: ReminderPrefs | null | undefined): ReminderPrefs | null {
   if (!prefs) return null;
@@ -32,8 +31,8 @@ export function useReminderSchedule(): void {
   const permission = useNotificationPermission();
   const locale = useLocale();
   const today = useToday();
-  const passagesByDate = useQuery(getDailyPassagesQuery(session, locale)).data;
   const { readings } = useMyReadings();
+  const passagesByDate = useDailyPassages(readings).data;
   const hasMeditationToday = useOwnPosts(({ publishedPosts }) =>
     publishedPosts.some((post) => isOriginalMeditation(post) && post.localDate === today),
   );

@@ -1,15 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-
 import type { DailyPassage } from '@streamside/domain/scripture/dailyPassage';
 import { parsePassageRef } from '@streamside/domain/scripture/passage';
 
-import { getDailyPassagesQuery } from '@/services/scripture/dailyPassagesQuery';
-
-import { useSession } from '../core/appContexts';
+import { useDailyPassages } from './useDailyPassages';
 import { useToday } from '../core/useClock';
 import type { LoadState } from '../core/useLiveQuery';
-import { useLocale } from '../core/useLocale';
 import { useMyReadings } from '../schedules/useMyReadings';
 import type { ScheduledReading } from '../schedules/useReadings';
 
@@ -38,16 +32,9 @@ function toDayPassage(dailyPassage: DailyPassage | null): DayPassage | null {
 
 /** A scheduled reading, or on a day without one the app's daily passage. */
 export function useTodayPassage(): TodayPassage {
-  const session = useSession();
-  const locale = useLocale();
   const today = useToday();
   const schedules = useMyReadings();
-  const { data, error, refetch } = useQuery(getDailyPassagesQuery(session, locale));
-
-  // The query's key does not change at midnight, so nothing else would extend the cached days.
-  useEffect(() => {
-    void session.queryClient.prefetchQuery(getDailyPassagesQuery(session, locale));
-  }, [session, locale, today]);
+  const { data, error, refetch } = useDailyPassages(schedules.readings);
 
   const readings = schedules.readings.filter(({ date }) => date === today);
   const passageRefs = readings[0]?.passageRefs ?? [];

@@ -12,7 +12,7 @@ import { getDeviceLocalDate } from '@/platform/deviceLocale';
 import { fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
-const CACHED_DAY_COUNT = 14;
+export const CACHED_DAY_COUNT = 14;
 const STALE_TIME_MS = 6 * 60 * 60_000;
 const MISSING_PASSAGE_STALE_TIME_MS = 10 * 60_000;
 
