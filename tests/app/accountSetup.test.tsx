@@ -9,7 +9,7 @@ import { completeProfileSetup, signInWithEmail } from '../support/signUpActions'
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
-it('starts from the phone’s language after another user signs out', async () => {
+it('starts from the device’s language after another user signs out', async () => {
   const device = await renderApp({ user: await createTestUser('Hannah Lee', { locale: 'ko' }) });
   await screen.findAllByRole('tab', { name: '그룹' });
 

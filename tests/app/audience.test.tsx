@@ -74,7 +74,7 @@ describe('the composer', () => {
     await waitForStoredPosts(user, [{ status: 'published', targetGroupIds: groupIds }]);
   });
 
-  it('says that an overlong draft stays on this phone', async () => {
+  it('says that an overlong draft stays on this device', async () => {
     await renderApp({ user: await createTestUser() });
     await openMeditationComposer();
 

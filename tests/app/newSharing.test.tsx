@@ -54,7 +54,7 @@ it('keeps the count on the one-line card', async () => {
   expect(await screen.findByText('1 new to read')).toBeOnTheScreen();
 });
 
-it('stops counting a post that was read on another phone', async () => {
+it('stops counting a post that was read on another device', async () => {
   const { reader, author, groupId } = await createSharedPost();
   const time = new Date();
   const postId = await createTestPost(author, { targetGroupIds: [groupId] }, time);
@@ -69,7 +69,7 @@ it('stops counting a post that was read on another phone', async () => {
 it.each([
   ['reacts to', () => pressControl('checkbox', 'Amen')],
   ['prays for', () => pressButton('1 request to pray for').then(() => pressButton('I prayed'))],
-])('tells other phones that a post is read when the user %s it', async (_name, respond) => {
+])('tells other devices that a post is read when the user %s it', async (_name, respond) => {
   const { hannah, grace, postRequest } = await createPrayerGroup();
   const postId = await postRequest(grace, 'A new school');
   await renderApp({ user: hannah });
@@ -216,7 +216,7 @@ describe('the alert', () => {
     expect(await countBackgroundAlerts((await createSharedPost()).reader, 2)).toBe(1);
   });
 
-  it('does not announce a post that was read on another phone', async () => {
+  it('does not announce a post that was read on another device', async () => {
     const { reader, postId } = await createSharedPost();
     const time = new Date();
     await writeDocuments({ [`posts/${postId}`]: { publishedAt: time } });

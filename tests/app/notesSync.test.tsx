@@ -99,7 +99,7 @@ it('records no day for a save that changes nothing', async () => {
   expect(getNotes().findNote(noteId).localDates).toEqual([]);
 });
 
-describe('a note changed on another phone', () => {
+describe('a note changed on another device', () => {
   it('keeps both versions and says so', async () => {
     const app = await startWithNote();
     await app.writeFromOtherDevice('Theirs');

@@ -154,7 +154,7 @@ describe('the schedule', () => {
   });
 });
 
-it('asks for permission on a new phone whose user has reminders on', async () => {
+it('asks for permission on a new device whose user has reminders on', async () => {
   const user = await createTestUser();
   await writePrefs(user, { dailyWord: true });
 

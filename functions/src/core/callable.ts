@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { CallableContract } from '@streamside/domain/callable';
 import { COLLECTIONS } from '@streamside/domain/collections';
 
+import { getDocumentRef } from './documents';
 import { createFailure } from './failure';
 
 /**
@@ -36,7 +37,7 @@ function assertUnsuspended(accessList: DocumentSnapshot): void {
 
 /** For a callable that shows the caller's text to other people for only some inputs. */
 export async function assertCallerUnsuspended({ firestore, userId }: Caller): Promise<void> {
-  assertUnsuspended(await firestore.collection(COLLECTIONS.accessLists).doc(userId).get());
+  assertUnsuspended(await getDocumentRef(firestore, COLLECTIONS.accessLists, userId).get());
 }
 
 async function authenticateCaller(
@@ -47,7 +48,7 @@ async function authenticateCaller(
   if (userId === undefined) throw createFailure('unauthenticated', 'request.auth is missing');
   const firestore = getFirestore();
   if (requirement !== 'signedIn') {
-    const accessList = await firestore.collection(COLLECTIONS.accessLists).doc(userId).get();
+    const accessList = await getDocumentRef(firestore, COLLECTIONS.accessLists, userId).get();
     if (!accessList.exists)
       throw createFailure('accountMissing', `userId (${userId}) has no account`);
     if (requirement === 'unsuspended') assertUnsuspended(accessList);

@@ -27,7 +27,7 @@ export function parseSnapshot<Data>(
 
 /** A document can vanish meanwhile, with a post, group or account that is being deleted. */
 export async function updateIfExists(
-  { ref }: DocumentSnapshot,
+  { ref }: Pick<DocumentSnapshot, 'ref'>,
   fields: DocumentData,
 ): Promise<void> {
   await ref.update(fields).catch((error: { code?: unknown }) => {

@@ -1,4 +1,4 @@
-import { GrpcStatus, Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 import { getLocalDate } from '@streamside/domain/dates/localDate';
@@ -9,7 +9,7 @@ import {
   type Allowance,
 } from '@streamside/domain/moderation/restriction';
 
-import { getDocumentRef } from '../core/documents';
+import { getDocumentRef, updateIfExists } from '../core/documents';
 import { hashText } from '../core/hash';
 
 const ENTRY_KEY_LENGTH = 12;
@@ -39,12 +39,8 @@ export async function recordUsage(
   const total = Object.values(amounts).reduce((sum, entryAmount) => sum + entryAmount, 0);
   // A late event must not replace the verdict of a later day.
   if (total < DAILY_ALLOWANCES[allowance] || dayEndMs <= Date.now()) return;
-  await getDocumentRef(ref.firestore, COLLECTIONS.accessLists, userId)
-    .update({ limitEndsAt: Timestamp.fromMillis(dayEndMs) })
-    .catch((error: { code?: unknown }) => {
-      // The account was deleted after the write.
-      if (error.code !== GrpcStatus.NOT_FOUND) throw error;
-    });
+  const accessListRef = getDocumentRef(ref.firestore, COLLECTIONS.accessLists, userId);
+  await updateIfExists({ ref: accessListRef }, { limitEndsAt: Timestamp.fromMillis(dayEndMs) });
 }
 
 /** If `change` created a document, counts it for the user whom its `userIdField` names. */

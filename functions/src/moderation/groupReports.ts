@@ -58,7 +58,7 @@ export function writeReportDismissal(transaction: Transaction, snapshot: Documen
 
 /**
  * Closes the reports on what `leaderId` removed, except those on their own content. A hidden item
- * stays hidden, since a phone may still have it cached.
+ * stays hidden, since a device may still have it cached.
  */
 export function writeReportClosures(
   transaction: Transaction,

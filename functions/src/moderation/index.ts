@@ -12,7 +12,7 @@ import {
 
 import { blockSchema, deleteFollowsBetween } from './blockFollows';
 import { eraseGroupMessage } from './messageRemoval';
-import { deleteReport, eraseComment, removePostTarget } from './removals';
+import { dismissReport, eraseComment, removePostTarget } from './removals';
 import { submitReport } from './submitReport';
 import { createCallable } from '../core/callable';
 import { parseSnapshot } from '../core/documents';
@@ -21,7 +21,7 @@ import { smtpPassword } from '../core/mailer';
 export const reportContent = createCallable(reportContentContract, submitReport, {
   secrets: [smtpPassword],
 });
-export const resolveReport = createCallable(resolveReportContract, deleteReport);
+export const resolveReport = createCallable(resolveReportContract, dismissReport);
 export const removePostFromGroup = createCallable(removePostFromGroupContract, removePostTarget);
 export const removeMessage = createCallable(removeMessageContract, eraseGroupMessage);
 export const removeComment = createCallable(removeCommentContract, eraseComment);

@@ -29,7 +29,7 @@ async function readGroups(
 }
 
 /** Succeeds for a report that another leader has already resolved. */
-export async function deleteReport(
+export async function dismissReport(
   caller: Caller,
   { groupId, reportId }: { groupId: string; reportId: string },
 ): Promise<void> {
