@@ -112,7 +112,6 @@ export async function createSession(
       createPostStore(context),
       createNoteStore(context),
       createScriptureStore(context),
-
       createReadStateStore(context),
     ]);
   const reactions = createReactionStore(context, posts);

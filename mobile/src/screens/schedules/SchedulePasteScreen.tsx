@@ -9,6 +9,7 @@ import {
   parseReadingSchedule,
 } from '@streamside/domain/schedules/parseReadingSchedule';
 import { READING_LIMITS } from '@streamside/domain/schedules/reading';
+import { truncateText } from '@streamside/domain/text/truncateText';
 
 import { GroupGate } from '@/components/groups/GroupGate';
 import { PasteProblems } from '@/components/schedules/PasteProblems';
@@ -37,7 +38,7 @@ function PasteForm({ group }: { group: Group }): ReactElement {
     const schedule = parseReadingSchedule(text, { referenceDate: today, locale, startDate });
     const readingDays = schedule.days.map((day) => ({
       ...day,
-      title: day.title.slice(0, READING_LIMITS.titleLength),
+      title: truncateText(day.title, READING_LIMITS.titleLength),
       question: '',
     }));
     return { ...schedule, days: readingDays };
