@@ -65,10 +65,12 @@ export function useAvatarPicker(): AvatarPickerState {
   async function saveAvatar(avatar: Photo | null): Promise<void> {
     await writeAvatar(session, avatar);
     const { queryKey } = getProfileQuery(session, session.userId);
-    // The profile may not have loaded yet, or a read from before the change may be in flight.
+    // A read from before the change may be in flight.
     await session.queryClient.cancelQueries({ queryKey });
-    session.queryClient.setQueryData(queryKey, (profile) => profile && { ...profile, avatar });
-    void session.queryClient.invalidateQueries({ queryKey });
+    const profile = session.queryClient.getQueryData(queryKey);
+    // Read only if missing: while a listener runs, Firestore answers with its last snapshot.
+    if (profile) session.queryClient.setQueryData(queryKey, { ...profile, avatar });
+    else void session.queryClient.invalidateQueries({ queryKey });
     showToast(t(avatar ? 'photos.avatar.saved' : 'photos.avatar.removed'));
   }
 
