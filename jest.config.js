@@ -38,7 +38,7 @@ module.exports = {
   testTimeout: 120_000,
   // Tests spend much of their time waiting for the emulators, which need cores of their own.
   maxWorkers: availableParallelism() > 2 ? 3 : 2,
-  workerIdleMemoryLimit: '2500MB',
+  workerIdleMemoryLimit: '1200MB',
   projects: [
     createAppProject('ios', ['**/*.test.tsx', '!**/*.android.test.tsx']),
     createAppProject('android', ['**/tests/acceptance/*.test.tsx', '**/*.android.test.tsx']),

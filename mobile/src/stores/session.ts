@@ -10,7 +10,7 @@ import {
 } from '@streamside/domain/notifications/notificationPrefs';
 
 import type { AppDependencies } from '@/platform/appDependencies';
-import { listenToBlockedUserIds } from '@/services/moderation/blocks';
+import { listenToBlockedUserIds } from '@/services/profiles/relationships';
 import { createQueryClient } from '@/services/storage/queryClient';
 import { createQueryPersister } from '@/services/storage/queryPersister';
 

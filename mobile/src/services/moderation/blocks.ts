@@ -11,11 +11,12 @@ import { z } from 'zod';
 
 import { COLLECTIONS, createCompositeId } from '@streamside/domain/collections';
 
-import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction, fetchDocuments } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
 
-const blockedIdSchema = z.object({ blockedId: z.string() }).transform((block) => block.blockedId);
+export const blockedIdSchema = z
+  .object({ blockedId: z.string() })
+  .transform((block) => block.blockedId);
 
 function getBlockRef({ firestore, userId }: ServiceContext, blockedId: string): DocumentReference {
   return doc(firestore, COLLECTIONS.blocks, createCompositeId(userId, blockedId));
@@ -35,17 +36,10 @@ export function deleteBlock(context: ServiceContext, blockedId: string): Promise
   });
 }
 
-function createBlocksQuery({ firestore, userId }: ServiceContext): Query {
+export function createBlocksQuery({ firestore, userId }: ServiceContext): Query {
   return query(collection(firestore, COLLECTIONS.blocks), where('blockerId', '==', userId));
 }
 
 export function fetchBlockedUserIds(context: ServiceContext): Promise<string[]> {
   return fetchDocuments(createBlocksQuery(context), blockedIdSchema);
-}
-
-export function listenToBlockedUserIds(
-  context: ServiceContext,
-  observer: Observer<string[]>,
-): Unsubscribe {
-  return listenToQuery(createBlocksQuery(context), blockedIdSchema, observer);
 }

@@ -6,6 +6,7 @@ import { followSchema } from '@streamside/domain/profiles/follow';
 import { listenToQuery, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction } from '../firebase/requests';
 import type { ServiceContext } from '../firebase/serviceContext';
+import { blockedIdSchema, createBlocksQuery } from '../moderation/blocks';
 
 export function listenToFolloweeIds(
   { firestore, userId }: ServiceContext,
@@ -43,4 +44,11 @@ export function setFollowing(
     if (isFollowing) transaction.set(ref, { followerId, followeeId, createdAt: serverTimestamp() });
     else transaction.delete(ref);
   });
+}
+
+export function listenToBlockedUserIds(
+  context: ServiceContext,
+  observer: Observer<string[]>,
+): Unsubscribe {
+  return listenToQuery(createBlocksQuery(context), blockedIdSchema, observer);
 }
