@@ -24,7 +24,11 @@ export async function renderApp(options: DeviceOptions = {}) {
 
 /** Waits for the control, then presses it. Of several matches it takes the topmost, the last. */
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await screen.findAllByRole(role, { name });
+  // A list can remount or recycle the control during the await, and its press would then be lost.
+  const control = screen.queryAllByRole(role, { name }).at(-1);
+  if (control) fireEvent.press(control);
+  else await pressControl(role, name);
 }
 
 export function pressButton(name: string | RegExp) {
