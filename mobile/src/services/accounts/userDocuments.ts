@@ -6,6 +6,7 @@ import type { CollectionName } from '@streamside/domain/collections';
 
 import { listenToDocument, type Observer, type Unsubscribe } from '../firebase/listeners';
 import { commitTransaction, fetchDocument, parseSnapshot } from '../firebase/requests';
+import { fetchCommittedDocument } from '../firebase/revisions';
 import type { ServiceContext } from '../firebase/serviceContext';
 
 /** A collection that holds one document for each user, keyed by their id. */
@@ -19,6 +20,13 @@ export function fetchUserDocument<Data>(
   { collectionName, schema }: UserDocumentSource<Data>,
 ): Promise<Data | null> {
   return fetchDocument(doc(firestore, collectionName, userId), schema);
+}
+
+export function fetchCommittedUserDocument<Data>(
+  { firestore, userId }: ServiceContext,
+  { collectionName, schema }: UserDocumentSource<Data>,
+): Promise<Data> {
+  return fetchCommittedDocument(doc(firestore, collectionName, userId), schema);
 }
 
 export function listenToUserDocument<Data>(

@@ -10,7 +10,7 @@ import type { CollectionName } from '@streamside/domain/collections';
 
 import { i18n } from '@/i18n/i18n';
 import {
-  fetchUserDocument,
+  fetchCommittedUserDocument,
   listenToUserDocument,
   writeNewerFields,
 } from '@/services/accounts/userDocuments';
@@ -27,6 +27,7 @@ export interface UserDocumentStore<Data> extends Pick<LiveQuery<unknown>, 'start
   state: StoreApi<Data | null | undefined>;
   /** Applies at once, works offline, and never replaces a later change from another device. */
   updateFields(patch: Partial<Data>): void;
+  /** Reads what a commit has just stored, which the listener may not have delivered yet. */
   fetchDocument(): Promise<void>;
 }
 
@@ -72,7 +73,8 @@ export async function createUserDocumentStore<Shape extends z.ZodRawShape>(
       const patch = createTimedPatch(fields, state.getState() ?? {}, Date.now());
       void queue.enqueueWrite(context.userId, patch);
     },
-    fetchDocument: async () => serverCopy.setData(await fetchUserDocument(context, source)),
+    fetchDocument: async () =>
+      serverCopy.setData(await fetchCommittedUserDocument(context, source)),
     start: serverCopy.start,
     retry: serverCopy.retry,
   };
