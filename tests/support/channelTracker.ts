@@ -1,13 +1,15 @@
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
 
 const FIRESTORE_ORIGIN = `http://${LOOPBACK_HOST}:${TEST_ENVIRONMENT.ports.firestore}`;
-const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
+export const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
 interface Channel {
   database: string;
   messageCount: number;
   targetIds: Set<number>;
 }
+
+const getSessionId = (url: string) => new URL(url, FIRESTORE_ORIGIN).searchParams.get('SID');
 
 function applyMessages(channel: Channel, body: string) {
   const form = new URLSearchParams(body);
@@ -39,6 +41,7 @@ async function closeChannel(sessionId: string, { database, messageCount, targetI
  */
 export function createChannelTracker() {
   const channels = new Map<string, Channel>();
+  const closedIds = new Set<string>();
 
   let lastTask: Promise<unknown> = Promise.resolve();
 
@@ -49,7 +52,19 @@ export function createChannelTracker() {
     return result;
   }
 
+  /** Closes the channel that `url` names, or every channel. */
+  function removeListeners(url?: string) {
+    const sessionId = url && getSessionId(url);
+    return runInOrder(() => {
+      const openChannels = [...channels].filter(([id]) => !sessionId || id === sessionId);
+      for (const [id] of openChannels) channels.delete(id);
+      return Promise.all(openChannels.map((entry) => closeChannel(...entry)));
+    });
+  }
+
   return {
+    removeListeners,
+
     runChannelRequest(
       { method, url }: { method?: string; url?: string },
       sendRequest: () => Promise<void>,
@@ -61,7 +76,7 @@ export function createChannelTracker() {
 
     /** Call with each request that reaches the emulator. */
     trackRequest(url: string, body: string) {
-      const channel = channels.get(new URL(url, FIRESTORE_ORIGIN).searchParams.get('SID'));
+      const channel = channels.get(getSessionId(url));
       if (channel && body) applyMessages(channel, body);
     },
 
@@ -79,14 +94,12 @@ export function createChannelTracker() {
       applyMessages(channel, body);
     },
 
-    /** Closes the channel that `url` names, or every channel. */
-    removeListeners(url?: string) {
-      const sessionId = url && new URL(url, FIRESTORE_ORIGIN).searchParams.get('SID');
-      return runInOrder(() => {
-        const openChannels = [...channels].filter(([id]) => !sessionId || id === sessionId);
-        for (const [id] of openChannels) channels.delete(id);
-        return Promise.all(openChannels.map((entry) => closeChannel(...entry)));
-      });
+    isChannelClosed: (url: string) => closedIds.has(getSessionId(url)),
+
+    /** Refuses every open channel from now on, and closes it. */
+    closeChannels() {
+      for (const id of channels.keys()) closedIds.add(id);
+      return removeListeners();
     },
   };
 }

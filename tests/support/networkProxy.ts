@@ -2,31 +2,61 @@ import { once } from 'node:events';
 import {
   createServer,
   request as sendRequest,
+  type ClientRequest,
   type IncomingMessage,
   type ServerResponse,
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer as readBuffer } from 'node:stream/consumers';
 
-import { createChannelTracker } from './channelTracker';
+import { createChannelTracker, LISTEN_PATH } from './channelTracker';
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
+
+const IDLE_TIMEOUT_MS = 8000;
 
 /** `refuse` resets every request; `stall` accepts it and never answers. */
 export type ProxyMode = 'pass' | 'refuse' | 'stall';
 
+/** On this answer, the SDK opens a new channel at once. */
+function refuseClosedChannel({ headers }: IncomingMessage, response: ServerResponse) {
+  response.writeHead(400, {
+    'access-control-allow-origin': headers.origin ?? '*',
+    'access-control-allow-credentials': 'true',
+  });
+  response.end('Error: Unknown SID');
+}
+
 /** A loopback proxy between one test device and the emulators. */
 export async function createNetworkProxy() {
   const openResponses = new Set<ServerResponse>();
-  const { trackRequest, trackHandshake, removeListeners, runChannelRequest } =
-    createChannelTracker();
+  const listenStreams = new Map<ServerResponse, ClientRequest>();
+  const tracker = createChannelTracker();
   let mode: ProxyMode = 'pass';
   let commitResponsesToDrop = 0;
   let refusedPathPart: string | undefined;
+  let idleTimer: NodeJS.Timeout | undefined;
+
+  /**
+   * The emulator never reports a commit that runs while it adds a listener. On a new channel, the
+   * SDK adds its listeners again and gets their current state.
+   */
+  async function closeIdleChannels() {
+    if (mode !== 'pass') return;
+    // Ended first, since the SDK fails on the removal of a listener that it did not ask for.
+    for (const [response, upstream] of listenStreams) {
+      upstream.destroy();
+      response.end();
+    }
+    await tracker.closeChannels();
+  }
 
   async function forwardRequest(request: IncomingMessage, response: ServerResponse, port: number) {
     const { url: path, method, headers } = request;
     const body = await readBuffer(request);
-    trackRequest(path, body.toString());
+    if (tracker.isChannelClosed(path)) return refuseClosedChannel(request, response);
+    tracker.trackRequest(path, body.toString());
+    const isListenMessage = method === 'POST' && path.startsWith(LISTEN_PATH);
+    if (isListenMessage) clearTimeout(idleTimer);
 
     const isDropped = commitResponsesToDrop > 0 && path.includes(':commit');
     if (isDropped) commitResponsesToDrop -= 1;
@@ -35,33 +65,38 @@ export async function createNetworkProxy() {
       if (isDropped) return response.destroy();
       // Also when the device has abandoned the request, as it does when it resets its connection.
       upstreamResponse.once('data', (chunk) =>
-        trackHandshake(path, body.toString(), String(chunk)),
+        tracker.trackHandshake(path, body.toString(), String(chunk)),
       );
       response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
       upstreamResponse.pipe(response);
     });
-    upstream.on('error', () => response.destroy());
+    upstream.on('error', () => response.writableEnded || response.destroy());
     // A response that the device never reads leaves its socket open, and Jest would not exit.
     upstream.once('socket', (socket) => socket.unref());
     // Only a listen stream would stay open; any other request runs to its end on the server.
     if (method === 'GET') response.once('close', () => upstream.destroy());
+    if (method === 'GET' && path.startsWith(LISTEN_PATH)) {
+      listenStreams.set(response, upstream);
+      response.once('close', () => listenStreams.delete(response));
+    }
     upstream.end(body);
     await once(upstream, 'close');
+    if (isListenMessage) idleTimer = setTimeout(closeIdleChannels, IDLE_TIMEOUT_MS).unref();
   }
 
   async function startServer(targetPort: number) {
     const server = createServer((request, response) => {
       if (request.url.includes('TYPE=terminate')) {
-        return void removeListeners(request.url).finally(() => response.end());
+        return void tracker.removeListeners(request.url).finally(() => response.end());
       }
       openResponses.add(response);
       response.once('close', () => openResponses.delete(response));
       if (refusedPathPart && request.url.includes(refusedPathPart)) return void response.destroy();
       if (mode === 'refuse') response.destroy();
       if (mode !== 'pass') return;
-      runChannelRequest(request, () => forwardRequest(request, response, targetPort)).catch(() =>
-        response.destroy(),
-      );
+      tracker
+        .runChannelRequest(request, () => forwardRequest(request, response, targetPort))
+        .catch(() => response.destroy());
     });
     await once(server.listen(0, LOOPBACK_HOST), 'listening');
     return server;
@@ -84,7 +119,7 @@ export async function createNetworkProxy() {
 
   return {
     ports: { ...ports, auth, firestore, functions },
-    removeListeners,
+    removeListeners: tracker.removeListeners,
     setMode,
     /** Refuses the requests that it would stall, until `action` has settled. */
     async runWithoutStall(action: () => Promise<void>) {
@@ -102,6 +137,7 @@ export async function createNetworkProxy() {
       refusedPathPart = pathPart;
     },
     close() {
+      clearTimeout(idleTimer);
       for (const server of servers) {
         server.close();
         server.closeAllConnections();
