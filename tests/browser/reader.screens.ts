@@ -16,6 +16,8 @@ async function openChapterSelector({ t, pressButton }: AppDriver) {
 async function goToReference(app: AppDriver, reference: string) {
   const label = app.t('scripture.referenceLabel');
   await openChapterSelector(app);
+  // Unlike `fill`, a click waits until the sheet has stopped moving.
+  await app.findControl('textbox', label).click();
   await app.enterText(label, reference);
   await app.findControl('textbox', label).press('Enter');
   await app.findControl('textbox', label).waitFor({ state: 'hidden' });

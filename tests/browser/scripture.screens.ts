@@ -62,6 +62,7 @@ test('the selector and the composer’s passage @main', async ({ app }) => {
 
   await app.setOffline(true);
   await app.pressButton(t('scripture.changePassage', { reference }));
+  await app.findControl('textbox', t('scripture.referenceLabel')).click();
   await app.enterText(t('scripture.referenceLabel'), 'Ps 119:105-112');
   await app.findControl('textbox', t('scripture.referenceLabel')).press('Enter');
   await app.findControl('textbox', t('scripture.referenceLabel')).waitFor({ state: 'hidden' });
