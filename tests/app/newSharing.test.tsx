@@ -58,6 +58,8 @@ it('stops counting a post that was read on another device', async () => {
   const { reader, author, groupId } = await createSharedPost();
   const time = new Date();
   const postId = await createTestPost(author, { targetGroupIds: [groupId] }, time);
+  // Under load, the emulator's listener can miss the creation of a document.
+  await writeDocuments({ [`readStates/${reader.userId}`]: { readKeys: [], prayedKeys: [] } });
   await renderApp({ user: reader });
   await screen.findByText('2 new to read');
 
