@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createCommentData } from '../support/commentDocuments';
@@ -16,6 +17,14 @@ async function launchOnPost(user) {
   const device = await renderApp({ user });
   await openPost();
   return device;
+}
+
+/** An empty list looks the same before its first snapshot, which would reset the count. */
+function waitForFirstSnapshot(postId: string) {
+  const keyPattern = new RegExp(`${postId}.*comments.*newest`);
+  return waitUntil(async () =>
+    expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringMatching(keyPattern)),
+  );
 }
 
 async function sendText(text: string, inputLabel = INPUT_LABEL) {
@@ -37,6 +46,7 @@ describe('writing a comment', () => {
   it('stores it trimmed, and counts it in the feed', async () => {
     const { reader, postId } = await createSharedPost();
     await launchOnPost(reader);
+    await waitForFirstSnapshot(postId);
 
     await sendText('  I needed this\n');
     await screen.findByRole('button', { name: 'Reply to Hannah Lee' });
@@ -50,8 +60,9 @@ describe('writing a comment', () => {
   });
 
   it('counts it in the feed when the user goes back before the server answers', async () => {
-    const { reader } = await createSharedPost();
+    const { reader, postId } = await createSharedPost();
     await launchOnPost(reader);
+    await waitForFirstSnapshot(postId);
     await enterText(INPUT_LABEL, 'I needed this');
     const backButton = screen.getByRole('button', { name: 'Back' });
 
