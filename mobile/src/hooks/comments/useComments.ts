@@ -30,14 +30,6 @@ export interface CommentList extends Omit<LiveList<Comment>, 'items'> {
 function useNewestComments(post: Post): LiveList<Comment> {
   const session = useSession();
 
-  function applyServerComments(comments: Comment[], isComplete: boolean): void {
-    for (const { id } of comments) session.comments.unsentComments.removeRecord(id);
-    if (!isComplete) return;
-    // The server's count follows later, perhaps after the user has gone back to the feed.
-    const commentCount = comments.filter(({ deletedAt }) => deletedAt === null).length;
-    session.posts.updateCachedPost(post.id, (cachedPost) => ({ ...cachedPost, commentCount }));
-  }
-
   return useLiveList({
     queryKey: getCommentListQueryKey(post.id),
     cacheSchema,
@@ -48,7 +40,7 @@ function useNewestComments(post: Post): LiveList<Comment> {
         ...observer,
         onData(comments) {
           observer.onData(comments);
-          applyServerComments(comments, comments.length < maxCount);
+          for (const { id } of comments) session.comments.unsentComments.removeRecord(id);
         },
       }),
   });

@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@streamside/domain/groups/group';
 import {
-  removeCommentContract,
   removeMessageContract,
   removePostFromGroupContract,
 } from '@streamside/domain/moderation/moderationCallables';
 import { canViewPost, excludeTarget } from '@streamside/domain/posts/postTargets';
 
-import { updateCachedComment } from '@/services/comments/commentCache';
 import { invokeCallable } from '@/services/firebase/requests';
 import { getFeedQueryKey } from '@/services/posts/postCache';
 import { confirmDestructiveAction, showToast } from '@/stores/overlayStore';
@@ -60,9 +58,7 @@ export function useRemovalActions(): RemovalActions {
   const commentRemoval = useAction(async (postId: string, commentId: string) => {
     const title = t('moderation.commentRemoval.title');
     if (!(await confirmRemoval(title, t('moderation.commentRemoval.message')))) return;
-    await invokeCallable(session, removeCommentContract, { postId, commentId });
-    const erasure = { body: '', deletedAt: Date.now() };
-    updateCachedComment(session.queryClient, { postId, id: commentId }, erasure);
+    await session.comments.removeComment({ postId, id: commentId });
     showToast(t('moderation.commentRemoval.done'));
   });
 

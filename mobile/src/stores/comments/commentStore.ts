@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { commentSchema, type Comment } from '@streamside/domain/comments/comment';
+import { removeCommentContract } from '@streamside/domain/moderation/moderationCallables';
 
 import { createRandomId } from '@/platform/randomId';
 import { addCachedComment, updateCachedComment } from '@/services/comments/commentCache';
@@ -11,7 +12,9 @@ import {
   updateCommentBody,
   type CommentKey,
 } from '@/services/comments/commentDocuments';
+import { invokeCallable } from '@/services/firebase/requests';
 
+import { writeCountedChange } from './commentCount';
 import { createCommentMirror, type CommentMirror } from './commentMirror';
 import { createRecordStore, type RecordStore } from '../core/recordStore';
 import type { StoreContext } from '../core/storeContext';
@@ -45,6 +48,8 @@ export interface CommentStore {
   sendComment(comment: Comment): Promise<void>;
   editComment(key: CommentKey, body: string): Promise<void>;
   deleteComment(key: CommentKey): Promise<void>;
+  /** Erases another user's comment, as a moderator of the post. */
+  removeComment(key: CommentKey): Promise<void>;
 }
 
 export async function createCommentStore(
@@ -59,8 +64,11 @@ export async function createCommentStore(
   ]);
   const sendingIds = createStore<string[]>(() => []);
 
-  function incrementCommentCount(postId: string): void {
-    posts.updateCachedPost(postId, (post) => ({ ...post, commentCount: post.commentCount + 1 }));
+  async function applyErasure(key: CommentKey, sendWrite: () => Promise<unknown>): Promise<void> {
+    await writeCountedChange(context, posts, { postId: key.postId, delta: -1 }, sendWrite);
+    const changes = { body: '', deletedAt: Date.now() };
+    updateCachedComment(queryClient, key, changes);
+    mirror.updateComment(key.id, changes);
   }
 
   return {
@@ -87,12 +95,14 @@ export async function createCommentStore(
       if (sendingIds.getState().includes(comment.id)) return;
       sendingIds.setState((ids) => [...ids, comment.id], true);
       try {
-        await writeUnderPost(context, comment.postId, createComment(context, comment));
+        const { postId } = comment;
+        await writeCountedChange(context, posts, { postId, delta: 1 }, () =>
+          writeUnderPost(context, postId, createComment(context, comment)),
+        );
         if (context.isDisposed()) return;
         addCachedComment(queryClient, comment);
         mirror.putComment(comment);
-        // A listener that delivered the comment first has removed this record, and counted it.
-        if (unsentComments.getRecord(comment.id)) incrementCommentCount(comment.postId);
+
         unsentComments.removeRecord(comment.id);
       } catch (error) {
         // Only the acknowledgement was lost if a listener has delivered the comment meanwhile.
@@ -109,11 +119,11 @@ export async function createCommentStore(
       mirror.updateComment(key.id, { body });
     },
 
-    async deleteComment(key) {
-      await eraseComment(context, key);
-      const changes = { body: '', deletedAt: Date.now() };
-      updateCachedComment(queryClient, key, changes);
-      mirror.updateComment(key.id, changes);
+    deleteComment: (key) => applyErasure(key, () => eraseComment(context, key)),
+
+    removeComment(key) {
+      const request = { postId: key.postId, commentId: key.id };
+      return applyErasure(key, () => invokeCallable(context, removeCommentContract, request));
     },
   };
 }
