@@ -49,6 +49,12 @@ const WEEKDAY_AT_END = new RegExp(
 // The end of `Jan 4-8` or `4일 ~ 9일`, but not the numbers of `Jan 4-8:1` or `Jan 4 - 1 John`.
 const LAST_DAY_PATTERN =
   /^ ?[-~〜∼–—] ?(?:\d{1,2} ?일|(?![1-3] ?[a-z])\d{1,2}(?![\d:.장편절]| ?[-~〜∼–—] ?\d))/i;
+// `Mon 4 Mark 1`: a day of the month after its weekday, with no month.
+const WEEKDAY_AND_DAY_PATTERN = new RegExp(
+  String.raw`^([ \t•*-]{0,8})(${ENGLISH_WEEKDAY})[.,]?[ \t]${DAY}[ \t](?!(?:of )?${MONTH})(?=(?:[1-3] ?)?[a-z])`,
+  'gim',
+);
+const MAX_BOOK_NUMBER = 3;
 const JOSHUA_PATTERN = /^\W{0,3}수 ?\d/;
 const SEQUENCE_PATTERN = /^(?:day ?\d{1,3}\b|제? ?\d{1,3} ?일 ?[차째])/i;
 const MONTH_HEADING_PATTERN = new RegExp(
@@ -175,6 +181,17 @@ export function extractDateMark(
       FIELD_BREAK +
       after.slice(textAfter.length),
   };
+}
+
+/**
+ * Rewrites each `Mon 4` of `text` as the fields `4` and `Mon`. It leaves a text whose numbers could
+ * all start a book's name, as in `Mon 2 Kings 1`.
+ */
+export function moveDaysBeforeWeekdays(text: string): string {
+  const matches = [...text.matchAll(WEEKDAY_AND_DAY_PATTERN)];
+  return matches.some(([, , , day]) => Number(day) > MAX_BOOK_NUMBER)
+    ? text.replace(WEEKDAY_AND_DAY_PATTERN, `$1$3${FIELD_BREAK}$2${FIELD_BREAK}`)
+    : text;
 }
 
 /** Whether `text` holds a month and a day. */

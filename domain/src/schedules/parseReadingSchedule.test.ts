@@ -88,6 +88,21 @@ const LAYOUTS = [
     'January\n1. 1 Peter 1:3-9\n2. 2 Kings 5:1-14; Luke 4:27',
     ['01-01 1 Peter 1:3–9', '01-02 2 Kings 5:1–14; Luke 4:27'],
   ],
+  [
+    'a day after its weekday',
+    'Sat 2 Mark 1:1\nSun 3 1 John 1:1\nMon 4th John 1:1',
+    ['01-02 Mark 1:1', '01-03 1 John 1:1', '01-04 John 1:1'],
+  ],
+  [
+    'bullets with a day after its weekday',
+    '• Sun 3 John 1:1\n• Mon 4 John 1:2',
+    ['01-03 John 1:1', '01-04 John 1:2'],
+  ],
+  [
+    'a numbered book after a weekday',
+    'Sat 1 John 1:1\nSun 2 John 1:1',
+    ['01-02 1 John 1:1', '01-03 2 John 1:1'],
+  ],
   ['weekdays with no dates', UNDATED_TEXT, ['01-02 Romans 13:1–16:27', '01-03 2 Kings 1:1–3:27']],
   ['a spreadsheet’s date serial', '46391,Mark 1:1', ['01-04 Mark 1:1']],
   [

@@ -3,6 +3,7 @@ import {
   FIELD_BREAK,
   findHeadingMonth,
   hasFullDate,
+  moveDaysBeforeWeekdays,
   type DateMark,
 } from './dateMarks';
 import { extractReferences, type ScannedReference } from './referenceScanner';
@@ -18,6 +19,8 @@ export interface ScheduleLine {
   /** Indented or bulleted, so it continues the line above. */
   isNested: boolean;
 }
+
+export const LINE_BREAK_PATTERN = /\r\n?|\n/;
 
 const NESTING_PATTERN = /^(?:\s*[-•*·▪▶○●◦■□※]|\s)\s*/;
 const EMOJI_BULLET_PATTERN = /^\p{Extended_Pictographic}\uFE0F? ?(?=\d)/u;
@@ -52,7 +55,8 @@ export function splitScheduleLines(text: string): ScheduleLine[] {
     .normalize('NFKC')
     .replace(INVISIBLE_PATTERN, '');
   const hasBareWeekdays = BARE_WEEKDAY_PATTERN.test(normalizedText);
-  return normalizedText.split(/\r\n?|\n/).flatMap((writtenLine, lineIndex) => {
+  const writtenLines = moveDaysBeforeWeekdays(normalizedText).split(LINE_BREAK_PATTERN);
+  return writtenLines.flatMap((writtenLine, lineIndex) => {
     const spacedLine = writtenLine.replace(/\s+/g, (space) =>
       space.includes('\t') ? FIELD_BREAK : ' ',
     );
