@@ -24,8 +24,7 @@ describe('a message', () => {
     await storeMessages(groupChatId, grace, ['Psalm 23']);
     await openThread(hannah);
 
-    fireEvent(await screen.findByText('Psalm 23'), 'longPress');
-    await pressButton('Copy');
+    await pressMessageAction('Psalm 23', 'Copy');
 
     await waitFor(() => expect(nativeState.clipboardText).toBe('Psalm 23'));
   });
@@ -46,8 +45,7 @@ describe('a message', () => {
     await storeMessages(groupChatId, grace, ['Buy my vitamins']);
     await openThread(hannah);
 
-    fireEvent(await screen.findByText('Buy my vitamins'), 'longPress');
-    await pressButton('Report message');
+    await pressMessageAction('Buy my vitamins', 'Report message');
     await pressControl('radio', /^Spam/);
     await pressButton('Send report');
 
@@ -59,8 +57,7 @@ describe('a message', () => {
     await storeMessages(groupChatId, hannah, ['Wrong chat']);
     await openThread(hannah);
 
-    fireEvent(await screen.findByText('Wrong chat'), 'longPress');
-    await pressButton('Delete');
+    await pressMessageAction('Wrong chat', 'Delete');
     await screen.findByText('Delete this message?');
     await pressButton('Delete');
 

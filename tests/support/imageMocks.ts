@@ -103,3 +103,14 @@ export function selectLibraryImages(uris: string[]) {
   const assets = uris.map((uri) => ({ uri }));
   imagePickerMock.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
 }
+
+/** Holds the next encoded image before it is written, until the returned function is called. */
+export function pauseEncoding({ fakes: { fileStore } }) {
+  const { writeBytes } = fileStore;
+  let resumeEncoding: () => void;
+  const pause = new Promise<void>((resolve) => (resumeEncoding = resolve));
+  jest
+    .spyOn(fileStore, 'writeBytes')
+    .mockImplementationOnce((...args) => pause.then(() => writeBytes(...args)));
+  return resumeEncoding;
+}
