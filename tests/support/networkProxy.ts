@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import {
   createServer,
   request as sendRequest,
-  type ClientRequest,
   type IncomingMessage,
   type ServerResponse,
 } from 'node:http';
@@ -10,45 +9,21 @@ import type { AddressInfo } from 'node:net';
 import { buffer as readBuffer } from 'node:stream/consumers';
 
 import { createChannelTracker, LISTEN_PATH } from './channelTracker';
+import { createIdleChannelCloser, refuseClosedChannel } from './idleChannelCloser';
 import { LOOPBACK_HOST, TEST_ENVIRONMENT } from '../../dev/emulators';
-
-const IDLE_TIMEOUT_MS = 8000;
 
 /** `refuse` resets every request; `stall` accepts it and never answers. */
 export type ProxyMode = 'pass' | 'refuse' | 'stall';
 
-/** On this answer, the SDK opens a new channel at once. */
-function refuseClosedChannel({ headers }: IncomingMessage, response: ServerResponse) {
-  response.writeHead(400, {
-    'access-control-allow-origin': headers.origin ?? '*',
-    'access-control-allow-credentials': 'true',
-  });
-  response.end('Error: Unknown SID');
-}
-
 /** A loopback proxy between one test device and the emulators. */
 export async function createNetworkProxy() {
   const openResponses = new Set<ServerResponse>();
-  const listenStreams = new Map<ServerResponse, ClientRequest>();
+
   const tracker = createChannelTracker();
   let mode: ProxyMode = 'pass';
   let commitResponsesToDrop = 0;
   let refusedPathPart: string | undefined;
-  let idleTimer: NodeJS.Timeout | undefined;
-
-  /**
-   * The emulator never reports a commit that runs while it adds a listener. On a new channel, the
-   * SDK adds its listeners again and gets their current state.
-   */
-  async function closeIdleChannels() {
-    if (mode !== 'pass') return;
-    // Ended first, since the SDK fails on the removal of a listener that it did not ask for.
-    for (const [response, upstream] of listenStreams) {
-      upstream.destroy();
-      response.end();
-    }
-    await tracker.closeChannels();
-  }
+  const idleCloser = createIdleChannelCloser(tracker, () => mode === 'pass');
 
   async function forwardRequest(request: IncomingMessage, response: ServerResponse, port: number) {
     const { url: path, method, headers } = request;
@@ -56,7 +31,7 @@ export async function createNetworkProxy() {
     if (tracker.isChannelClosed(path)) return refuseClosedChannel(request, response);
     tracker.trackRequest(path, body.toString());
     const isListenMessage = method === 'POST' && path.startsWith(LISTEN_PATH);
-    if (isListenMessage) clearTimeout(idleTimer);
+    if (isListenMessage) idleCloser.stopTimer();
 
     const isDropped = commitResponsesToDrop > 0 && path.includes(':commit');
     if (isDropped) commitResponsesToDrop -= 1;
@@ -75,13 +50,11 @@ export async function createNetworkProxy() {
     upstream.once('socket', (socket) => socket.unref());
     // Only a listen stream would stay open; any other request runs to its end on the server.
     if (method === 'GET') response.once('close', () => upstream.destroy());
-    if (method === 'GET' && path.startsWith(LISTEN_PATH)) {
-      listenStreams.set(response, upstream);
-      response.once('close', () => listenStreams.delete(response));
-    }
+    if (method === 'GET' && path.startsWith(LISTEN_PATH))
+      idleCloser.trackStream(response, upstream);
     upstream.end(body);
     await once(upstream, 'close');
-    if (isListenMessage) idleTimer = setTimeout(closeIdleChannels, IDLE_TIMEOUT_MS).unref();
+    if (isListenMessage) idleCloser.startTimer();
   }
 
   async function startServer(targetPort: number) {
@@ -137,7 +110,7 @@ export async function createNetworkProxy() {
       refusedPathPart = pathPart;
     },
     close() {
-      clearTimeout(idleTimer);
+      idleCloser.stopTimer();
       for (const server of servers) {
         server.close();
         server.closeAllConnections();
