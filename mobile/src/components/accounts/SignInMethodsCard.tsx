@@ -66,6 +66,7 @@ function SignInMethodRow({ method, linkedMethods }: SignInMethodRowProps): React
       icon={METHOD_ICONS[method]}
       title={methodName}
       subtitle={linkedMethod?.email ?? undefined}
+      subtitleLineCount={1}
       controls={
         isOnlyMethod ? undefined : (
           <Button

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** 1 suits a text with no spaces, such as an address, which would wrap inside a word. */
+  subtitleLineCount?: number;
   /** A plain icon, for a settings or menu row. */
   icon?: IconName;
   /** An avatar or tile, for a row that names a person or a thing; its title is semibold. */
@@ -32,6 +34,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = 2,
   icon,
   leading,
   value,
@@ -51,7 +54,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}
