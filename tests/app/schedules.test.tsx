@@ -204,6 +204,18 @@ describe('a leader', () => {
     expect(await screen.findByLabelText(/Mark 2:1–12, .*Genesis 2:4–9/)).toBeOnTheScreen();
   });
 
+  it('removes only the line that is being fixed', async () => {
+    await openSchedule();
+    await pressButton('Paste a list');
+    const validLine = `${getTestDate(1)} Mark 3:1-12`;
+    await enterText('Schedule text', `${getTestDate()} Mark 2:13-71\n${validLine}`);
+    await pressButton('Fix line 1');
+
+    await pressButton('Remove line');
+
+    expect(screen.getByLabelText('Schedule text')).toHaveDisplayValue(validLine);
+  });
+
   it('is refused a paste of over 100,000 characters', async () => {
     await openSchedule();
     await pressButton('Paste a list');

@@ -95,11 +95,11 @@ test('editing a schedule @main', async ({ app }) => {
   await app.pressButton(new RegExp(t('schedules.paste.action')));
   await app.capture('schedule-paste-empty');
   const lines = PASTED_LINES[community.locale];
-  await app.enterText(
-    t('schedules.paste.label'),
-    lines.map((line, index) => `${getDate(index + 1)} ${line}`).join('\n'),
-  );
+  const datedLines = lines.map((line, index) => `${getDate(index + 1)} ${line}`);
+  await app.enterText(t('schedules.paste.label'), [...datedLines, '2/30 4:1-20'].join('\n'));
   await app.capture('schedule-paste');
+  await app.pressButton(t('schedules.paste.problemCount', { count: 2 }));
+  await app.capture('schedule-paste-problems');
   await app.pressButton(t('schedules.paste.fixLabel', { lineNumber: 3 }));
   await app.capture('schedule-paste-fix');
   await app.enterText(t('schedules.paste.label'), lines.slice(0, 2).join('\n'));

@@ -28,6 +28,8 @@ export interface ParsedSchedule {
   /** In date order. A day with a problem is left out. */
   days: { date: string; passageRefs: string[]; title: string }[];
   problems: ({ lineNumber: number } & ScheduleProblem)[];
+  /** The date of each line that has one, with a problem or not. */
+  datesByLineNumber: Record<number, string>;
   /** The text has no dates, so the user must confirm the first day's. */
   needsStartDate: boolean;
 }
@@ -44,6 +46,7 @@ interface ScheduleOptions {
 /** The lines of one day, or a month heading. */
 interface Entry {
   lineNumber: number;
+  lastLineNumber: number;
   mark: DateMark;
   passages: Passage[];
   title: string;
@@ -126,9 +129,18 @@ function collectEntries(
     if (mark) {
       const isBlock =
         references.length === 0 && !isMonthHeading(mark) && !DAY_OFF_PATTERN.test(title);
-      entries.push({ lineNumber, mark, passages: [], title: '', isBlock, hasProblem: false });
+      entries.push({
+        lineNumber,
+        lastLineNumber: lineNumber,
+        mark,
+        passages: [],
+        title: '',
+        isBlock,
+        hasProblem: false,
+      });
     }
     const entry = mark || isContinuation ? entries.at(-1) : undefined;
+    if (entry) entry.lastLineNumber = lineNumber;
     const isTitle = entry !== undefined && entry.title === '' && !isMonthHeading(entry.mark);
     if (references.length === 0 && !isTitle)
       currentBookId = findHeadingBook(title) ?? currentBookId;
@@ -159,6 +171,7 @@ export function parseReadingSchedule(
     return {
       days: [],
       problems: [{ lineNumber: 1, reason: 'textTooLong' }],
+      datesByLineNumber: {},
       needsStartDate: false,
     };
   }
@@ -192,15 +205,21 @@ export function parseReadingSchedule(
     daysByDate.set(date, { date, passageRefs, title: day?.title || title });
     return undefined;
   }
+  const datesByLineNumber: ParsedSchedule['datesByLineNumber'] = {};
   entries.forEach((entry, index) => {
     const result = dateResults[index];
     const reason = result && ('date' in result ? addEntry(entry, result.date) : result.problem);
     if (reason) problems.push({ lineNumber: entry.lineNumber, reason });
+    if (!result || !('date' in result)) return;
+    for (let lineNumber = entry.lineNumber; lineNumber <= entry.lastLineNumber; lineNumber++) {
+      datesByLineNumber[lineNumber] = result.date;
+    }
   });
 
   return {
     days: [...daysByDate.values()].sort((first, second) => (first.date < second.date ? -1 : 1)),
     problems: problems.sort((first, second) => first.lineNumber - second.lineNumber),
+    datesByLineNumber,
     needsStartDate: !isDated && daysByDate.size > 0,
   };
 }

@@ -1,9 +1,11 @@
 import { parseLocalDate } from '@streamside/domain/dates/localDate';
 import type { Group } from '@streamside/domain/groups/group';
+import type { ParsedSchedule } from '@streamside/domain/schedules/parseReadingSchedule';
 import { formatPassageRef } from '@streamside/domain/scripture/passage';
 
 import { formatDate } from './dateText';
 import { getCurrentLocale, i18n } from './i18n';
+import { describeReferenceError } from './referenceText';
 
 /** "Mark 3:1–12 · Psalm 4:1–8". */
 export function formatPassageRefs(passageRefs: string[]): string {
@@ -23,4 +25,10 @@ export function formatWeekdayInitial(date: string): string {
 
 export function formatScheduleName({ isPersonal, name }: Group): string {
   return isPersonal ? i18n.t('schedules.myShortName') : name;
+}
+
+export function describeScheduleProblem(problem: ParsedSchedule['problems'][number]): string {
+  return problem.reason === 'chapterOutOfRange' || problem.reason === 'verseOutOfRange'
+    ? describeReferenceError(problem)
+    : i18n.t(`schedules.problems.${problem.reason}`);
 }

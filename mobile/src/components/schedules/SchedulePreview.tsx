@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,11 +9,13 @@ import type { Group } from '@streamside/domain/groups/group';
 import { listReadingMonths, type ReadingDay } from '@streamside/domain/schedules/reading';
 import {
   createSchedulePreview,
-  type PreviewDay,
+  isPreviewProblem,
+  mergePreviewItems,
+  type PreviewItem,
+  type PreviewProblem,
 } from '@streamside/domain/schedules/schedulePreview';
 
 import { SCREEN_GUTTER, SPACING } from '@/constants/layout';
-import { useTheme } from '@/hooks/core/appContexts';
 import { useAction } from '@/hooks/core/useAction';
 import { useAppNavigation } from '@/hooks/core/useAppNavigation';
 import { useToday } from '@/hooks/core/useClock';
@@ -20,15 +23,13 @@ import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useReadings } from '@/hooks/schedules/useReadings';
 import { useSaveReadings } from '@/hooks/schedules/useSaveReadings';
 import { formatDate } from '@/i18n/dateText';
-import { formatPassageRefs } from '@/i18n/scheduleText';
 
-import { ScheduleRow } from './ScheduleRow';
-import { AppText, Caption } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
+import { PreviewHeading } from './PreviewHeading';
+import { PreviewDayRow, PreviewProblemRow } from './PreviewRows';
+import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';
 import { FieldMessage } from '../ui/FieldMessage';
-import { Icon } from '../ui/Icon';
 import { List } from '../ui/List';
 import { InlineError } from '../ui/LoadStates';
 import { OfflineBanner } from '../ui/OfflineBanner';
@@ -42,50 +43,21 @@ interface SchedulePreviewProps {
   days: ReadingDay[];
   /** The inputs that produce `days`. They scroll with the list. */
   children: ReactNode;
+  /** Listed among the days. Must keep its identity like `days`. */
+  problems?: PreviewProblem[];
+  onFixLine?(lineNumber: number): void;
+  /** Shown above the keyboard, instead of the Save button. */
+  lineEditor?: ReactNode;
   /** Asks before the user leaves without saving. */
   hasUnsavedText?: boolean;
   /** Saving waits for it to resolve to true. */
   confirmSaving?(): Promise<boolean>;
 }
 
-function PreviewRow({
-  day,
-  isMonthStart,
-}: {
-  day: PreviewDay;
-  isMonthStart: boolean;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { tints } = useTheme();
-  const { date, passageRefs, title, replacedRefs, isEditable } = day;
-  const isReplacing = replacedRefs.length > 0;
-  const details = [
-    title,
-    isReplacing && t('schedules.preview.replaced', { reference: formatPassageRefs(replacedRefs) }),
-  ];
-  const status = isReplacing ? (
-    <Badge label={t('schedules.preview.replaces')} tint={tints.thanks} />
-  ) : (
-    <Icon name="checkmark-circle" size={20} tintColor={tints.grace.foreground} />
-  );
-  return (
-    <>
-      {isMonthStart && (
-        <Caption weight="semibold" style={styles.month}>
-          {formatDate(parseLocalDate(date), 'monthYear')}
-        </Caption>
-      )}
-      <ScheduleRow
-        date={date}
-        passageRefs={passageRefs}
-        subtitle={
-          isEditable ? details.filter(Boolean).join('\n') : t('schedules.preview.outOfRange')
-        }
-        isSubtitleError={!isEditable}
-        trailing={isEditable && status}
-      />
-    </>
-  );
+const NO_PROBLEMS: PreviewProblem[] = [];
+
+function getItemKey(item: PreviewItem): string {
+  return isPreviewProblem(item) ? `${item.lineNumber}-${item.reason}` : item.date;
 }
 
 /** A screen that shows each of `days` against the group's schedule, and saves them on request. */
@@ -94,6 +66,9 @@ export function SchedulePreview({
   group,
   days,
   children,
+  problems = NO_PROBLEMS,
+  onFixLine,
+  lineEditor,
   hasUnsavedText = false,
   confirmSaving,
 }: SchedulePreviewProps): ReactElement {
@@ -107,6 +82,8 @@ export function SchedulePreview({
     () => createSchedulePreview(days, stored.readings, today),
     [days, stored.readings, today],
   );
+  const items = useMemo(() => mergePreviewItems(previewDays, problems), [previewDays, problems]);
+  const listRef = useRef<FlashListRef<PreviewItem>>(null);
   const editableDays = previewDays.filter(({ isEditable }) => isEditable);
 
   const submit = useAction(
@@ -125,46 +102,74 @@ export function SchedulePreview({
     if (!confirmSaving || (await confirmSaving())) await submit.run();
   }
 
+  function scrollToFirstProblem(): void {
+    void listRef.current?.scrollToIndex({
+      index: items.findIndex(isPreviewProblem),
+      animated: true,
+    });
+  }
+
+  function renderItem({ item, index }: ListRenderItemInfo<PreviewItem>): ReactElement {
+    const isMonthStart = getMonth(item.date) !== getMonth(items[index - 1]?.date ?? '');
+    return (
+      <>
+        {isMonthStart && (
+          <Caption weight="semibold" style={styles.month}>
+            {formatDate(parseLocalDate(item.date), 'monthYear')}
+          </Caption>
+        )}
+        {isPreviewProblem(item) ? (
+          <PreviewProblemRow problem={item} onFix={() => onFixLine?.(item.lineNumber)} />
+        ) : (
+          <PreviewDayRow day={item} />
+        )}
+      </>
+    );
+  }
+
   return (
     <KeyboardScreen>
       <StackHeader title={title} />
       <OfflineBanner />
       <InlineError error={stored.error} onRetry={stored.retry} />
       <List
-        data={previewDays}
-        keyExtractor={({ date }) => date}
-        renderItem={({ item, index }) => (
-          <PreviewRow
-            day={item}
-            isMonthStart={getMonth(item.date) !== getMonth(previewDays[index - 1]?.date ?? '')}
-          />
-        )}
+        ref={listRef}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.inputs}>
             {children}
-            {days.length > 0 && (
-              <AppText role="heading" variant="subheading">
-                {t('schedules.preview.count', { count: days.length })}
-              </AppText>
+            {items.length > 0 && (
+              <PreviewHeading
+                dayCount={days.length}
+                problemCount={problems.length}
+                onShowProblem={scrollToFirstProblem}
+              />
             )}
           </View>
         }
       />
+      {lineEditor !== undefined && <Divider />}
       <View style={styles.footer}>
-        <FieldMessage errorMessage={submit.errorMessage} />
-        <Button
-          label={
-            editableDays.length > 0
-              ? t('schedules.preview.save', { count: editableDays.length })
-              : t('common.save')
-          }
-          variant="accent"
-          isBusy={submit.isPending}
-          isDisabled={editableDays.length === 0 || !stored.isLoaded}
-          onPress={handleSubmit}
-        />
+        {lineEditor ?? (
+          <>
+            <FieldMessage errorMessage={submit.errorMessage} />
+            <Button
+              label={
+                editableDays.length > 0
+                  ? t('schedules.preview.save', { count: editableDays.length })
+                  : t('common.save')
+              }
+              variant="accent"
+              isBusy={submit.isPending}
+              isDisabled={editableDays.length === 0 || !stored.isLoaded}
+              onPress={handleSubmit}
+            />
+          </>
+        )}
       </View>
     </KeyboardScreen>
   );

@@ -1,16 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { parseLocalDate } from '@streamside/domain/dates/localDate';
-
-import { RADIUS, SIZE, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/hooks/core/createThemedStyles';
-import { useScaledWidth } from '@/hooks/core/useTextScale';
-import { formatDate } from '@/i18n/dateText';
+import { SPACING } from '@/constants/layout';
 import { formatPassageRefs, formatScheduleDate } from '@/i18n/scheduleText';
 
-import { AppText, Caption } from '../ui/AppText';
+import { DateTile } from './DateTile';
+import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 interface ScheduleRowProps {
@@ -32,18 +28,12 @@ export function ScheduleRow({
   onPress,
 }: ScheduleRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const day = parseLocalDate(date);
+
   const hasReading = passageRefs.length > 0;
   const title = hasReading ? formatPassageRefs(passageRefs) : t('schedules.noReading');
   const content = (
     <>
-      <View style={[styles.tile, { width: useScaledWidth(SIZE.touchTarget) }]}>
-        <AppText variant="label" weight="bold">
-          {day.getDate()}
-        </AppText>
-        <Caption numberOfLines={1}>{formatDate(day, 'shortWeekday')}</Caption>
-      </View>
+      <DateTile date={date} />
       <View style={styles.texts}>
         <AppText
           variant={hasReading ? 'label' : 'body'}
@@ -72,13 +62,7 @@ export function ScheduleRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
-  tile: {
-    alignItems: 'center',
-    paddingVertical: 3,
-    borderRadius: RADIUS.tile,
-    backgroundColor: colors.surface,
-  },
   texts: { flex: 1 },
-}));
+});

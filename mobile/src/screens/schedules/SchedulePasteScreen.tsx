@@ -9,10 +9,11 @@ import {
   parseReadingSchedule,
 } from '@streamside/domain/schedules/parseReadingSchedule';
 import { READING_LIMITS } from '@streamside/domain/schedules/reading';
+import { listPreviewProblems } from '@streamside/domain/schedules/schedulePreview';
 import { truncateText } from '@streamside/domain/text/truncateText';
 
 import { GroupGate } from '@/components/groups/GroupGate';
-import { PasteProblems } from '@/components/schedules/PasteProblems';
+import { PasteLineEditor } from '@/components/schedules/PasteLineEditor';
 import { SchedulePreview } from '@/components/schedules/SchedulePreview';
 import { StartDateRow } from '@/components/schedules/StartDateRow';
 import { AppText } from '@/components/ui/AppText';
@@ -34,6 +35,7 @@ function PasteForm({ group }: { group: Group }): ReactElement {
   const [text, setText] = useState('');
   const [isTooLong, setIsTooLong] = useState(false);
   const [startDate, setStartDate] = useState<string>();
+  const [editedLineNumber, setEditedLineNumber] = useState<number>();
   const { days, problems, needsStartDate } = useMemo(() => {
     const schedule = parseReadingSchedule(text, { referenceDate: today, locale, startDate });
     const readingDays = schedule.days.map((day) => ({
@@ -41,7 +43,7 @@ function PasteForm({ group }: { group: Group }): ReactElement {
       title: truncateText(day.title, READING_LIMITS.titleLength),
       question: '',
     }));
-    return { ...schedule, days: readingDays };
+    return { ...schedule, days: readingDays, problems: listPreviewProblems(text, schedule) };
   }, [locale, startDate, text, today]);
   const firstDate = days[0]?.date ?? today;
 
@@ -49,6 +51,14 @@ function PasteForm({ group }: { group: Group }): ReactElement {
     const isRefused = nextText.length > MAX_SCHEDULE_TEXT_LENGTH;
     setIsTooLong(isRefused);
     if (!isRefused) setText(nextText);
+  }
+
+  const closeLineEditor = (): void => setEditedLineNumber(undefined);
+
+  function changeWholeText(nextText: string): void {
+    // The change can renumber the lines.
+    closeLineEditor();
+    changeText(nextText);
   }
 
   const clipboardPaste = useAction(async () => changeText(await getStringAsync()), {
@@ -78,6 +88,19 @@ function PasteForm({ group }: { group: Group }): ReactElement {
       title={t('schedules.paste.action')}
       group={group}
       days={days}
+      problems={problems}
+      onFixLine={setEditedLineNumber}
+      lineEditor={
+        editedLineNumber && (
+          <PasteLineEditor
+            text={text}
+            lineNumber={editedLineNumber}
+            problems={problems}
+            onChangeText={changeText}
+            onClose={closeLineEditor}
+          />
+        )
+      }
       hasUnsavedText={text !== ''}
       confirmSaving={confirmSaving}
     >
@@ -90,7 +113,7 @@ function PasteForm({ group }: { group: Group }): ReactElement {
         }
         multiline
         autoCorrect={false}
-        onChangeText={changeText}
+        onChangeText={changeWholeText}
         style={styles.input}
       />
       {text === '' && (
@@ -116,9 +139,6 @@ function PasteForm({ group }: { group: Group }): ReactElement {
             <StartDateRow date={firstDate} onChange={setStartDate} />
           </RowCard>
         </>
-      )}
-      {problems.length > 0 && (
-        <PasteProblems text={text} problems={problems} onChangeText={changeText} />
       )}
     </SchedulePreview>
   );
