@@ -14,6 +14,17 @@ export function getCommentQueryKey({ postId, id }: CommentKey): QueryKey {
   return [...getPostQueryKey(postId), 'comments', 'byId', id];
 }
 
+/** Whether any cached copy of the comment is erased. */
+export function isCachedCommentErased(queryClient: QueryClient, key: CommentKey): boolean {
+  const listedComments = queryClient
+    .getQueriesData<Comment[]>({ queryKey: getCommentListQueryKey(key.postId) })
+    .flatMap(([, comments = []]) => comments);
+  return [
+    ...listedComments,
+    queryClient.getQueryData<Comment | null>(getCommentQueryKey(key)),
+  ].some((comment) => comment?.id === key.id && comment.deletedAt !== null);
+}
+
 // A transaction's write reaches the listeners a moment after it is acknowledged. These two
 // functions show it meanwhile.
 

@@ -5,7 +5,11 @@ import { commentSchema, type Comment } from '@streamside/domain/comments/comment
 import { removeCommentContract } from '@streamside/domain/moderation/moderationCallables';
 
 import { createRandomId } from '@/platform/randomId';
-import { addCachedComment, updateCachedComment } from '@/services/comments/commentCache';
+import {
+  addCachedComment,
+  isCachedCommentErased,
+  updateCachedComment,
+} from '@/services/comments/commentCache';
 import {
   createComment,
   eraseComment,
@@ -65,7 +69,10 @@ export async function createCommentStore(
   const sendingIds = createStore<string[]>(() => []);
 
   async function applyErasure(key: CommentKey, sendWrite: () => Promise<unknown>): Promise<void> {
+    // A moderator or another device can erase it while the confirmation is open.
+    if (isCachedCommentErased(queryClient, key)) return;
     await writeCountedChange(context, posts, { postId: key.postId, delta: -1 }, sendWrite);
+    if (context.isDisposed()) return;
     const changes = { body: '', deletedAt: Date.now() };
     updateCachedComment(queryClient, key, changes);
     mirror.updateComment(key.id, changes);
