@@ -49,9 +49,12 @@ const WEEKDAY_AT_END = new RegExp(
 // The end of `Jan 4-8` or `4일 ~ 9일`, but not the numbers of `Jan 4-8:1` or `Jan 4 - 1 John`.
 const LAST_DAY_PATTERN =
   /^ ?[-~〜∼–—] ?(?:\d{1,2} ?일|(?![1-3] ?[a-z])\d{1,2}(?![\d:.장편절]| ?[-~〜∼–—] ?\d))/i;
-// `Mon 4 Mark 1`: a day of the month after its weekday, with no month.
+const LEADING_WEEKDAY = String.raw`^([ \t•*-]{0,8})(${ENGLISH_WEEKDAY})`;
+const LEADING_WEEKDAY_PATTERN = new RegExp(LEADING_WEEKDAY, 'gim');
+const DAY_SEPARATOR = String.raw`[ \t,;:.|–—-]{0,7}[ \t]`;
+// The `Mon 4` of `Mon 4 Mark 1`, but not of `Mon 4 May` or `Mon 4 pm`.
 const WEEKDAY_AND_DAY_PATTERN = new RegExp(
-  String.raw`^([ \t•*-]{0,8})(${ENGLISH_WEEKDAY})[.,]?[ \t]${DAY}[ \t](?!(?:of )?${MONTH})(?=(?:[1-3] ?)?[a-z])`,
+  String.raw`${LEADING_WEEKDAY}${DAY_SEPARATOR}(\d{1,2})(?:st|nd|rd|th)?${DAY_SEPARATOR}(?!(?:of )?${MONTH}|[ap]\.?m\b)(?=(?:[1-3] ?)?[a-z])`,
   'gim',
 );
 const MAX_BOOK_NUMBER = 3;
@@ -184,12 +187,15 @@ export function extractDateMark(
 }
 
 /**
- * Rewrites each `Mon 4` of `text` as the fields `4` and `Mon`. It leaves a text whose numbers could
- * all start a book's name, as in `Mon 2 Kings 1`.
+ * Rewrites each `Mon 4` of `text` as the fields `4` and `Mon`, if every weekday has a number. It
+ * leaves a text whose numbers could all start a book's name, as in `Mon 2 Kings 1`.
  */
 export function moveDaysBeforeWeekdays(text: string): string {
-  const matches = [...text.matchAll(WEEKDAY_AND_DAY_PATTERN)];
-  return matches.some(([, , , day]) => Number(day) > MAX_BOOK_NUMBER)
+  const days = [...text.matchAll(WEEKDAY_AND_DAY_PATTERN)].map(([, , , day]) => Number(day));
+  const hasDayNumbers =
+    days.length === text.match(LEADING_WEEKDAY_PATTERN)?.length &&
+    days.some((day) => day > MAX_BOOK_NUMBER);
+  return hasDayNumbers
     ? text.replace(WEEKDAY_AND_DAY_PATTERN, `$1$3${FIELD_BREAK}$2${FIELD_BREAK}`)
     : text;
 }

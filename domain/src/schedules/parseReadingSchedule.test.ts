@@ -99,6 +99,21 @@ const LAYOUTS = [
     ['01-03 John 1:1', '01-04 John 1:2'],
   ],
   [
+    'separators after a day number',
+    'Mon 4 - Mark 1:1\nTue 12, Mark 1:2\nWed  20:  Mark 1:3',
+    ['01-04 Mark 1:1', '01-12 Mark 1:2', '01-20 Mark 1:3'],
+  ],
+  [
+    'an hour after a weekday',
+    'Mon 6 am Mark 1:1\nTue 6 am Mark 1:2',
+    ['01-04 Mark 1:1', '01-05 Mark 1:2'],
+  ],
+  [
+    'a number after only some weekdays',
+    'Mon 1 John 1:1\nThu 5 loaves John 6:9\nFri Psalm 1:1',
+    ['01-04 1 John 1:1', '01-07 John 6:9', '01-08 Psalm 1:1'],
+  ],
+  [
     'a numbered book after a weekday',
     'Sat 1 John 1:1\nSun 2 John 1:1',
     ['01-02 1 John 1:1', '01-03 2 John 1:1'],
