@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,53 +15,47 @@ interface PasteLineEditorProps {
   text: string;
   lineNumber: number;
   problems: PreviewProblem[];
-  onChangeText(text: string): void;
-  onClose(): void;
+  onSubmit(text: string): void;
 }
 
-/** Edits one line of `text`. Each keystroke applies, so the preview and the message follow it. */
+/** Edits one line of `text`. It submits once, since each change of `text` parses every line. */
 export function PasteLineEditor({
   text,
   lineNumber,
   problems,
-  onChangeText,
-  onClose,
+  onSubmit,
 }: PasteLineEditorProps): ReactElement {
   const { t } = useTranslation();
   const lines = text.split(LINE_BREAK_PATTERN);
+  const [line, setLine] = useState(lines[lineNumber - 1] ?? '');
   const problem = problems.find((other) => other.lineNumber === lineNumber);
 
   function replaceLine(nextLines: string[]): void {
-    onChangeText(
+    onSubmit(
       [...lines.slice(0, lineNumber - 1), ...nextLines, ...lines.slice(lineNumber)].join('\n'),
     );
-  }
-
-  function removeLine(): void {
-    replaceLine([]);
-    onClose();
   }
 
   return (
     <>
       <TextField
         label={t('schedules.paste.line', { lineNumber })}
-        value={lines[lineNumber - 1]}
+        value={line}
         errorMessage={problem && describeScheduleProblem(problem)}
         autoFocus
         autoCorrect={false}
         returnKeyType="done"
-        onChangeText={(line) => replaceLine([line])}
-        onSubmitEditing={onClose}
+        onChangeText={setLine}
+        onSubmitEditing={() => replaceLine([line])}
       />
       <View style={styles.actions}>
         <Button
           label={t('schedules.paste.removeLine')}
           variant="outline"
           size="small"
-          onPress={removeLine}
+          onPress={() => replaceLine([])}
         />
-        <Button label={t('common.done')} size="small" onPress={onClose} />
+        <Button label={t('common.done')} size="small" onPress={() => replaceLine([line])} />
       </View>
     </>
   );

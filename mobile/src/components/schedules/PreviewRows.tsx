@@ -10,7 +10,7 @@ import { describeScheduleProblem, formatPassageRefs } from '@/i18n/scheduleText'
 
 import { DateTile } from './DateTile';
 import { ScheduleRow } from './ScheduleRow';
-import { AppText, Caption } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -42,18 +42,22 @@ export function PreviewDayRow({ day }: { day: PreviewDay }): ReactElement {
 
 interface PreviewProblemRowProps {
   problem: PreviewProblem;
+  isDisabled: boolean;
   onFix(): void;
 }
 
-export function PreviewProblemRow({ problem, onFix }: PreviewProblemRowProps): ReactElement {
+export function PreviewProblemRow({
+  problem,
+  isDisabled,
+  onFix,
+}: PreviewProblemRowProps): ReactElement {
   const { t } = useTranslation();
   const { lineNumber, line, date, hasOwnDate } = problem;
   return (
     <View style={styles.row}>
       <DateTile date={hasOwnDate ? date : undefined} />
       <View style={styles.texts}>
-        <Caption>{t('schedules.paste.line', { lineNumber })}</Caption>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={4}>
           {line.trim()}
         </AppText>
         <AppText variant="secondary" color="danger">
@@ -65,6 +69,7 @@ export function PreviewProblemRow({ problem, onFix }: PreviewProblemRowProps): R
         accessibilityLabel={t('schedules.paste.fixLabel', { lineNumber })}
         variant="outline"
         size="small"
+        isDisabled={isDisabled}
         onPress={onFix}
       />
     </View>

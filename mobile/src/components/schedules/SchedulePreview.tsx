@@ -84,6 +84,7 @@ export function SchedulePreview({
   );
   const items = useMemo(() => mergePreviewItems(previewDays, problems), [previewDays, problems]);
   const listRef = useRef<FlashListRef<PreviewItem>>(null);
+  const isEditingLine = lineEditor !== undefined;
   const editableDays = previewDays.filter(({ isEditable }) => isEditable);
 
   const submit = useAction(
@@ -119,7 +120,11 @@ export function SchedulePreview({
           </Caption>
         )}
         {isPreviewProblem(item) ? (
-          <PreviewProblemRow problem={item} onFix={() => onFixLine?.(item.lineNumber)} />
+          <PreviewProblemRow
+            problem={item}
+            isDisabled={isEditingLine}
+            onFix={() => onFixLine?.(item.lineNumber)}
+          />
         ) : (
           <PreviewDayRow day={item} />
         )}
@@ -152,7 +157,7 @@ export function SchedulePreview({
           </View>
         }
       />
-      {lineEditor !== undefined && <Divider />}
+      {isEditingLine && <Divider />}
       <View style={styles.footer}>
         {lineEditor ?? (
           <>

@@ -50,15 +50,9 @@ function PasteForm({ group }: { group: Group }): ReactElement {
   function changeText(nextText: string): void {
     const isRefused = nextText.length > MAX_SCHEDULE_TEXT_LENGTH;
     setIsTooLong(isRefused);
-    if (!isRefused) setText(nextText);
-  }
-
-  const closeLineEditor = (): void => setEditedLineNumber(undefined);
-
-  function changeWholeText(nextText: string): void {
-    // The change can renumber the lines.
-    closeLineEditor();
-    changeText(nextText);
+    if (isRefused) return;
+    setText(nextText);
+    setEditedLineNumber(undefined);
   }
 
   const clipboardPaste = useAction(async () => changeText(await getStringAsync()), {
@@ -96,8 +90,7 @@ function PasteForm({ group }: { group: Group }): ReactElement {
             text={text}
             lineNumber={editedLineNumber}
             problems={problems}
-            onChangeText={changeText}
-            onClose={closeLineEditor}
+            onSubmit={changeText}
           />
         )
       }
@@ -113,7 +106,7 @@ function PasteForm({ group }: { group: Group }): ReactElement {
         }
         multiline
         autoCorrect={false}
-        onChangeText={changeWholeText}
+        onChangeText={changeText}
         style={styles.input}
       />
       {text === '' && (
