@@ -54,7 +54,12 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={subtitleLineCount}
+            ellipsizeMode={subtitleLineCount === 1 ? 'middle' : 'tail'}
+          >
             {subtitle}
           </AppText>
         ) : null}
