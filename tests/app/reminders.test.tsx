@@ -125,6 +125,15 @@ describe('the schedule', () => {
     expect(notifier.state.scheduled[0].id).toBe(`dailyWord-${getTomorrow()}`);
   });
 
+  it('keeps today’s reminder in the background after a copy of an earlier meditation', async () => {
+    const { notifier, user, getDependencies } = await launchAtNoon();
+    await createTestPost(user, { localDate: getToday(), sourcePostId: 'earlier-post' });
+
+    await runBackgroundCheck(getDependencies());
+
+    expect(notifier.state.scheduled[0].id).toBe(`meditationReminder-${getToday()}`);
+  });
+
   it('stays when the app is closed', async () => {
     const { notifier, terminateApp } = await launchAtNoon();
 

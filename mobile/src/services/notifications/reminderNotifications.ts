@@ -38,6 +38,7 @@ export function createReminderNotification(
   };
 }
 
+/** Leaves out copies, as `isOriginalMeditation` does. */
 export async function fetchHasMeditation(
   { firestore, userId }: ServiceContext,
   localDate: string,
@@ -47,6 +48,7 @@ export async function fetchHasMeditation(
     where('authorId', '==', userId),
     where('localDate', '==', localDate),
     where('kind', '==', 'meditation'),
+    where('sourcePostId', '==', null),
     where('status', '==', 'published'),
     limit(1),
   );
