@@ -8,7 +8,7 @@ export const notifications = defineMessages(
     sections: { new: 'New', earlier: 'Earlier' },
     empty: {
       title: 'No notifications yet',
-      message: 'When someone responds to your post or shares with your group, you’ll see it here.',
+      message: 'Reactions, comments and news of answered prayers will appear here.',
       action: 'Go to the feed',
     },
     actor: '{{name}}',
@@ -48,7 +48,7 @@ export const notifications = defineMessages(
     sections: { new: '새 알림', earlier: '지난 알림' },
     empty: {
       title: '아직 알림이 없어요',
-      message: '내 글에 반응이나 댓글이 달리거나 그룹에 새 글이 올라오면 여기에서 알려 드려요.',
+      message: '내 글에 반응이나 댓글이 달리거나 함께한 기도가 응답되면 여기에서 알려 드려요.',
       action: '나눔 보러 가기',
     },
     actor: '{{name}}님',
