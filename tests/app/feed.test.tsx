@@ -56,6 +56,16 @@ describe('feed', () => {
     expect(await screen.findByText('Just written')).toBeOnTheScreen();
   });
 
+  it('replaces the empty state when the group’s first post arrives', async () => {
+    const { author, user, groupId } = await setUpGroupFeed(0);
+    await renderApp({ user });
+    await screen.findByText('Nothing shared yet');
+
+    await createTestPost(author, { rhema: 'First words', targetGroupIds: [groupId] });
+
+    expect(await screen.findByText('First words')).toBeOnTheScreen();
+  });
+
   it('shows only private posts under the personal filter', async () => {
     const { user } = await setUpGroupFeed(1);
     await createTestPost(user, { rhema: 'Private words' });

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useInfiniteQuery, type InfiniteData, type Query } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Post } from '@streamside/domain/posts/post';
 
-import type { FeedFilter } from '@/services/posts/feedFilter';
+import { matchesFeedFilter, type FeedFilter } from '@/services/posts/feedFilter';
 import {
   feedPageSchema,
   fetchFeedPage,
@@ -104,6 +104,17 @@ export function useFeed(filter: FeedFilter): Feed {
   );
   const posts = useVisibleItems(mergedPosts, 'authorId');
   const lastPagePosts = useVisibleItems(pages?.at(-1)?.posts ?? [], 'authorId');
+
+  // Rows do not move under the reader, but an empty state must not deny a post that has arrived.
+  const isEmpty = pages !== undefined && mergedPosts.length === 0;
+  const isFirstPostMissing = useStore(
+    session.newPosts.latestPosts,
+    ({ data = [] }) =>
+      isEmpty && data.some((post) => matchesFeedFilter(filter, post, followeeIds.getData())),
+  );
+  useEffect(() => {
+    if (isFirstPostMissing) void queryClient.refetchQueries({ queryKey, exact: true });
+  }, [isFirstPostMissing, queryClient, queryKey]);
 
   return {
     posts,

@@ -7,13 +7,17 @@ export type FeedFilter =
   | { type: 'group'; groupId: string; localDate?: string }
   | { type: 'author'; authorId: string };
 
-/** Whether a published post by the viewer belongs in the feed that `filter` selects. */
-export function includesOwnPost(filter: FeedFilter, post: Post): boolean {
+/** Whether a readable, published post belongs in the feed. The viewer's own needs no `followeeIds`. */
+export function matchesFeedFilter(
+  filter: FeedFilter,
+  post: Post,
+  followeeIds: string[] = [],
+): boolean {
   switch (filter.type) {
     case 'all':
       return true;
     case 'following':
-      return false;
+      return followeeIds.includes(post.authorId);
     case 'group':
       return (
         post.targetGroupIds.includes(filter.groupId) &&

@@ -1,6 +1,6 @@
 import type { Post } from '@streamside/domain/posts/post';
 
-import { compareNewestFirst, includesOwnPost, type FeedFilter } from './feedFilter';
+import { compareNewestFirst, matchesFeedFilter, type FeedFilter } from './feedFilter';
 import { FEED_PAGE_SIZE, type FeedPage } from './feedPages';
 import type { OwnPosts } from './ownPosts';
 
@@ -30,7 +30,7 @@ export function mergeOwnPosts(
   const currentPosts = fetchedPosts.flatMap((fetchedPost) => {
     const { id } = fetchedPost;
     const post = reconcilePost(fetchedPost, postsById[id], pendingChanges.has(id));
-    return post && (post === fetchedPost || includesOwnPost(filter, post)) ? post : [];
+    return post && (post === fetchedPost || matchesFeedFilter(filter, post)) ? post : [];
   });
 
   // An own post older than the last page waits for its page, so that no gap opens above it.
@@ -39,7 +39,7 @@ export function mergeOwnPosts(
   for (const post of publishedPosts) {
     const isBeyondPages = cursor && (post.publishedAt ?? Infinity) < cursor.publishedAt;
     if (isBeyondPages || (pages.length === 0 && missingPosts.length === FEED_PAGE_SIZE)) break;
-    if (!fetchedIds.has(post.id) && includesOwnPost(filter, post)) missingPosts.push(post);
+    if (!fetchedIds.has(post.id) && matchesFeedFilter(filter, post)) missingPosts.push(post);
   }
   return missingPosts.length === 0
     ? currentPosts
