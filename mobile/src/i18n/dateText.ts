@@ -4,7 +4,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 
-import { getCurrentLocale, i18n } from './i18n';
+import { getCurrentLocale, i18n, translateCached } from './i18n';
 import type { en } from './resources';
 
 const DATE_LOCALES = { en: enUS, ko };
@@ -14,7 +14,7 @@ export type DatePattern = keyof typeof en.dates.patterns;
 
 /** For a `yyyy-MM-dd` day, pass `parseLocalDate(localDate)`. */
 export function formatDate(date: Date | number, pattern: DatePattern): string {
-  return format(date, i18n.t(`dates.patterns.${pattern}`), {
+  return format(date, translateCached(`dates.patterns.${pattern}`), {
     locale: DATE_LOCALES[getCurrentLocale()],
   });
 }

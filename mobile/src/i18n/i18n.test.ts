@@ -1,4 +1,4 @@
-import { i18n } from './i18n';
+import { i18n, translateCached } from './i18n';
 import { en, ko } from './resources';
 
 function listTexts(messages: object, prefix = ''): [key: string, text: string][] {
@@ -13,6 +13,15 @@ describe('i18n', () => {
   it.each(['<b>A & B</b>', '{{count}}', '$t(common.back)', '$&'])('inserts %s as typed', (name) => {
     const { i18n } = jest.requireActual('./i18n');
     expect(i18n.t('posts.moreGroups', { name, count: 2 })).toBe(`${name} +2`);
+  });
+
+  it('gives a cached text in the current language', async () => {
+    await i18n.changeLanguage('ko');
+    expect(translateCached('common.back')).toBe(ko.common.back);
+
+    await i18n.changeLanguage('en');
+
+    expect(translateCached('common.back')).toBe(en.common.back);
   });
 
   it('chooses plural forms without Intl.PluralRules, as on Hermes', () => {

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys, type TOptions } from 'i18next';
 
 import { localeSchema, type Locale } from '@streamside/domain/fields';
 
@@ -37,3 +37,14 @@ void i18n.init({
 export function getCurrentLocale(): Locale {
   return localeSchema.parse(i18n.language);
 }
+
+const cachedTexts = new Map<string, string>();
+
+/** `i18n.t` that looks up a text without `values` once, since each list row repeats its labels. */
+export const translateCached = ((key: ParseKeys, values?: TOptions): string => {
+  if (values) return i18n.t(key, values);
+  const cacheKey = `${i18n.language}:${key}`;
+  const text = cachedTexts.get(cacheKey) ?? i18n.t(key);
+  cachedTexts.set(cacheKey, text);
+  return text;
+}) as typeof i18n.t;

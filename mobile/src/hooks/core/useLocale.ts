@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import type { Locale } from '@streamside/domain/fields';
 
-import { getCurrentLocale, i18n } from '@/i18n/i18n';
+import { getCurrentLocale, i18n, translateCached } from '@/i18n/i18n';
 
 function subscribeToLanguage(listener: () => void): () => void {
   i18n.on('languageChanged', listener);
@@ -16,5 +16,5 @@ export function useLocale(): Locale {
 /** `t` for a list row: `useTranslation` copies the i18n instance for each component that mounts. */
 export function useRowTranslation(): typeof i18n.t {
   useLocale();
-  return i18n.t;
+  return translateCached;
 }
