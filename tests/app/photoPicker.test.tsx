@@ -29,7 +29,7 @@ it('sends a chat photo when the thread closes during the encoding', async () => 
   );
 });
 
-describe('permissions', () => {
+describe('photo permissions', () => {
   it('asks for none to open the photo library', async () => {
     imagePickerMock.requestCameraPermissionsAsync.mockClear();
     await launchLifeComposer();

@@ -15,7 +15,7 @@ const RECOUNT_TIMEOUT_MS = 30_000;
 export async function writeCountedChange(
   context: StoreContext,
   posts: PostStore,
-  { postId, delta }: { postId: string; delta: 1 | -1 },
+  { postId, delta }: { postId: string; delta: number },
   sendWrite: () => Promise<unknown>,
 ): Promise<void> {
   const livePost = context.getLiveQuery(createLivePostSource(context, posts, postId));

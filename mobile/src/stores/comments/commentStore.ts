@@ -70,8 +70,8 @@ export async function createCommentStore(
 
   async function applyErasure(key: CommentKey, sendWrite: () => Promise<unknown>): Promise<void> {
     // A moderator or another device can erase it while the confirmation is open.
-    if (isCachedCommentErased(queryClient, key)) return;
-    await writeCountedChange(context, posts, { postId: key.postId, delta: -1 }, sendWrite);
+    const delta = isCachedCommentErased(queryClient, key) ? 0 : -1;
+    await writeCountedChange(context, posts, { postId: key.postId, delta }, sendWrite);
     if (context.isDisposed()) return;
     const changes = { body: '', deletedAt: Date.now() };
     updateCachedComment(queryClient, key, changes);
@@ -109,7 +109,6 @@ export async function createCommentStore(
         if (context.isDisposed()) return;
         addCachedComment(queryClient, comment);
         mirror.putComment(comment);
-
         unsentComments.removeRecord(comment.id);
       } catch (error) {
         // Only the acknowledgement was lost if a listener has delivered the comment meanwhile.
