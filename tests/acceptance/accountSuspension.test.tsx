@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEVELOPMENT_SUPPORT_EMAIL } from '../../dev/emulators';
 import { createChatMembers } from '../support/conversationFixtures';
-import { openLifeComposer } from '../support/lifeComposer';
+import { LIFE_BODY_LABEL, openLifeComposer } from '../support/lifeComposer';
 import { runOperator } from '../support/operator';
 import { waitForStoredPosts } from '../support/postActions';
 import { enterText, pressButton, pressControl, pressTab, renderApp } from '../support/renderApp';
@@ -37,7 +37,7 @@ describe('Suspend an account', () => {
   it('refuses a post to a group, and stores it in the private journal', async () => {
     const hannah = await openSuspendedApp();
     await openLifeComposer();
-    await enterText('What you’d like to share', 'Thankful for today');
+    await enterText(LIFE_BODY_LABEL, 'Thankful for today');
 
     await pressControl('checkbox', 'Tuesday QT');
     await pressButton(/^Post/);

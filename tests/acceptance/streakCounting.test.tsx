@@ -4,6 +4,7 @@ import { addLocalDays, getLocalDate } from '@streamside/domain/dates/localDate';
 
 import { readDocument, writeDocuments } from '../support/database';
 import { createTestUser } from '../support/fixtures';
+import { LIFE_BODY_LABEL } from '../support/lifeComposer';
 import { waitForStoredPosts } from '../support/postActions';
 import { enterText, pressButton, pressTab, renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
@@ -12,7 +13,7 @@ async function postLifePost(body: string) {
   await pressTab('Feed');
   await pressButton('Write');
   await pressButton(/Grace, thanks or a prayer request/);
-  await enterText('What you’d like to share', body);
+  await enterText(LIFE_BODY_LABEL, body);
   await pressButton('Post privately');
   await pressTab('Activity');
 }

@@ -8,6 +8,7 @@ import { runBackgroundCheck } from '@/tasks/backgroundCheck';
 
 import { createFakeNotifier } from '../../dev/fakes/fakeNotifier';
 import { getShownBodies, renderAppWithAlerts } from '../support/alertFixtures';
+import { openSharedPost } from '../support/commentActions';
 import { createSharedPost } from '../support/commentFixtures';
 import { readDocument, readDocuments, writeDocuments } from '../support/database';
 import { createPostData, createTestPost } from '../support/fixtures';
@@ -31,7 +32,7 @@ it('drops the dot of a post once it has been opened', async () => {
   await renderApp({ user: (await createSharedPost()).reader });
   await screen.findByLabelText('New');
 
-  await pressButton(/Planted by the water/);
+  await openSharedPost();
   await pressButton('Back');
 
   expect(screen.queryByLabelText('New')).toBeNull();

@@ -7,6 +7,7 @@ import { eraseComment, updateCommentBody } from '@/services/comments/commentDocu
 import { writeReaction } from '@/services/comments/reactionDocuments';
 import { invokeCallable } from '@/services/firebase/requests';
 
+import { openSharedPost } from '../support/commentActions';
 import { createCommentData, createNotificationData } from '../support/commentDocuments';
 import { createSharedPost, createTestComment } from '../support/commentFixtures';
 import { readDocument, readDocuments, where, writeDocuments } from '../support/database';
@@ -107,7 +108,7 @@ it('leaves a comment unread that the opened post does not show', async () => {
   });
   await renderApp({ user: author });
 
-  await pressButton(/Planted by the water/);
+  await openSharedPost();
 
   await waitUntil(async () =>
     expect((await readDocument(`notifications/shown-${postId}`)).readAt).not.toBeNull(),
@@ -134,7 +135,7 @@ it('marks a post’s notifications as read when it is opened from the feed', asy
   await renderApp({ user: author });
   await screen.findByRole('button', { name: UNREAD_BELL });
 
-  await pressButton(/Planted by the water/);
+  await openSharedPost();
 
   await waitUntil(async () =>
     expect(

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { writeReaction } from '@/services/comments/reactionDocuments';
 
+import { COMMENT_INPUT_LABEL, launchOnPost } from '../support/commentActions';
 import { createSharedPost, createTestComment } from '../support/commentFixtures';
 import { readDocument, readDocuments, writeDocuments } from '../support/database';
 import { signInUser } from '../support/fixtures';
@@ -31,9 +32,8 @@ it('changes the count on the tap, before the server answers', async () => {
 
 it('shows a reaction from Post Detail in the feed', async () => {
   const { reader } = await createSharedPost();
-  await renderApp({ user: reader });
-  await pressButton(/Planted by the water/);
-  await screen.findByLabelText('Comment to Tuesday QT…');
+  await launchOnPost(reader);
+  await screen.findByLabelText(COMMENT_INPUT_LABEL);
 
   await pressControl('checkbox', 'Praying');
   await pressButton('Back');
@@ -43,8 +43,7 @@ it('shows a reaction from Post Detail in the feed', async () => {
 
 it('keeps the count while the post on the server lacks the reaction', async () => {
   const { reader, postId } = await createSharedPost();
-  await renderApp({ user: reader });
-  await pressButton(/Planted by the water/);
+  await launchOnPost(reader);
   await pressControl('checkbox', 'Amen');
   await waitForReactionUserIds(postId, { amen: [reader.userId] });
 
@@ -108,8 +107,7 @@ it('says why a reaction is disabled offline', async () => {
 it('lists who reacted, by type, from the summary line', async () => {
   const { author, reader, postId } = await createSharedPost();
   await writeReaction(await signInUser(author), postId, 'heart', true);
-  await renderApp({ user: reader });
-  await pressButton(/Planted by the water/);
+  await launchOnPost(reader);
   await pressControl('checkbox', 'Amen');
 
   await pressButton('Reactions: You and Grace Kim');
@@ -121,8 +119,7 @@ it('lists who reacted, by type, from the summary line', async () => {
 
 it('keeps all reactions and comments when the author edits the post', async () => {
   const { author, reader, postId } = await createSharedPost();
-  await renderApp({ user: author });
-  await pressButton(/Planted by the water/);
+  await launchOnPost(author);
   await pressButton('More');
   await pressButton(/Edit/);
   await enterText('Rhema', 'Rooted');
@@ -141,8 +138,7 @@ it('keeps all reactions and comments when the author edits the post', async () =
 
 it('drops a reaction that was undone on another device', async () => {
   const { reader, postId } = await createSharedPost();
-  await renderApp({ user: reader });
-  await pressButton(/Planted by the water/);
+  await launchOnPost(reader);
   await pressControl('checkbox', 'Amen');
   await waitForReactionUserIds(postId, { amen: [reader.userId] });
 

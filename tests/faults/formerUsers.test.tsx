@@ -5,7 +5,7 @@ import { cleanUpFormerUsers } from '@/services/accounts/formerUsers';
 
 import { writeDocuments } from '../support/database';
 import { createSignedInUser, createTestUser } from '../support/fixtures';
-import { openLifeComposer } from '../support/lifeComposer';
+import { LIFE_BODY_LABEL, openLifeComposer } from '../support/lifeComposer';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
 import { startHeadlessApp } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -35,7 +35,7 @@ it('erases the queued post of a signed-in account that another device deleted', 
   const device = await renderApp({ user });
   const listOwnerIds = () => device.getDependencies().storage.listOwnerIds('data');
   await openLifeComposer();
-  await enterText('What you’d like to share', 'Written offline');
+  await enterText(LIFE_BODY_LABEL, 'Written offline');
   await screen.findByRole('button', { name: 'Post privately' });
   device.goOffline();
   await pressButton('Post privately');

@@ -28,7 +28,6 @@ export function ScheduleRow({
   onPress,
 }: ScheduleRowProps): ReactElement {
   const { t } = useTranslation();
-
   const hasReading = passageRefs.length > 0;
   const title = hasReading ? formatPassageRefs(passageRefs) : t('schedules.noReading');
   const content = (
