@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { leaveGroupContract } from '@streamside/domain/groups/groupCallables';
 
@@ -83,6 +83,21 @@ describe('a thread', () => {
       isFirstUnread: true,
       message: { body: 'Message 5' },
     });
+  });
+
+  it('keeps the initial index on the first unread message when an older page loads', async () => {
+    const { hannah, grace, groupChatId } = await createChatMembers();
+    await storeMessages(groupChatId, grace, createBodies(40));
+    const { sentAt } = (await readMessages(groupChatId))[14];
+    await storeReadMark(groupChatId, hannah, sentAt.toDate());
+    await openThread(hannah);
+    await screen.findByTestId('message-list');
+
+    await act(() => getListProps().onStartReached());
+
+    const { data, initialScrollIndex } = getListProps();
+    expect(data).toHaveLength(40);
+    expect(data[initialScrollIndex].message.body).toBe('Message 15');
   });
 
   it('marks its newest message as read', async () => {

@@ -52,7 +52,6 @@ export function useThreadScroll({ rows, anchor }: Thread): ThreadScroll {
     setLastSeenAt(isAtEnd ? null : (lastSeenAt ?? receivedRows.at(-1)?.message.sentAt ?? 0));
   }
 
-  const [initialIndex] = useState(() => findInitialIndex(rows, anchor.messageId));
   const [highlightedId, setHighlightedId] = useState(anchor.messageId);
   useEffect(() => {
     const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
@@ -89,7 +88,8 @@ export function useThreadScroll({ rows, anchor }: Thread): ThreadScroll {
 
   return {
     listRef,
-    initialIndex,
+    // FlashList reapplies it on every commit of its first 100 ms, when an older page can arrive.
+    initialIndex: findInitialIndex(rows, anchor.messageId),
     highlightedId,
     isScrolledUp: lastSeenAt !== null,
     newMessageCount: receivedRows.filter(({ message }) => message.sentAt > (lastSeenAt ?? Infinity))
