@@ -42,8 +42,9 @@ test('post detail @main', async ({ app }) => {
   await app.capture('post-detail');
 
   await app.pressButton(new RegExp(`^${t('reactions.title')}: `));
+  await expect(app.findControl('heading', t('reactions.title'))).toBeInViewport();
   await app.capture('post-reactions');
-  await page.mouse.click(10, 10);
+  await app.findControl('button', t('common.dismiss')).click({ position: { x: 10, y: 10 } });
 
   await app.pressButton(t('comments.options', { name }));
   await app.capture('comment-menu');

@@ -80,6 +80,8 @@ test('life composer and photo editor @main', async ({ app }) => {
   await app.pressButton(t('photos.edit', { number: 1 }));
   await app.findControl('radio', '1:1').click();
   const cropArea = app.findControl('img', t('photos.editor.cropArea'));
+  // Hovering waits until the area has stopped moving.
+  await cropArea.hover();
   await dragPointer(app, await cropArea.boundingBox(), { x: 40, y: 40 });
   await app
     .findControl('slider', t('photos.editor.brightness'))

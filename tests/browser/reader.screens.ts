@@ -77,9 +77,9 @@ test('resuming where the reader was scrolled to', async ({ app }) => {
       () => Object.entries(localStorage).find(([key]) => key.includes('reader-position'))[1],
     );
   await expect.poll(readPosition).toMatch(/Gen\.1\.\d\d/);
-  const verse = Number(/(\d+)"$/.exec(await readPosition())[1]);
 
   await page.reload();
+  const verse = Number(/(\d+)"$/.exec(await readPosition())[1]);
   await app.pressButton(t('reader.title'));
 
   await expect(findVerse(app, verse)).toBeInViewport();
