@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 
@@ -81,6 +81,17 @@ async function openOwnGroupChat(app: AppDriver, messageCount: number, unreadCoun
   return { conversationRef, addMessage, openThread, findBubble };
 }
 
+/** A scroll cancels a long press, and the list scrolls by itself whenever a message arrives. */
+async function openMessageMenu({ page, t, findControl }: AppDriver, bubble: Locator) {
+  await expect(async () => {
+    await bubble.hover();
+    await page.mouse.down();
+    await findControl('button', t('common.copy'))
+      .waitFor({ timeout: 5000 })
+      .finally(() => page.mouse.up());
+  }).toPass();
+}
+
 test('messages @main', async ({ app }) => {
   const { t, page, firestore } = app;
   const community = await createCommunity(app);
@@ -100,8 +111,7 @@ test('messages @main', async ({ app }) => {
   await app.pressButton(new RegExp(SEED_GROUPS.tuesday.name[locale]));
   await app.waitForText(t('conversations.thread.newMessages'));
   await app.capture('thread-group');
-  await page.getByText('🍊').click({ delay: 700 });
-  await app.waitForText(t('common.copy'));
+  await openMessageMenu(app, page.getByText('🍊'));
   await app.capture('thread-message-menu');
   await app.pressButton(t('common.delete'));
   await app.waitForText(t('conversations.message.deleteTitle'));
@@ -240,7 +250,7 @@ test('replies and a removed message @main', async ({ app }) => {
   await addMessage(50, { body: question });
   await addMessage(51, { replyToId: 'message-3' });
 
-  await page.getByText(question, { exact: true }).last().click({ delay: 700 });
+  await openMessageMenu(app, page.getByText(question, { exact: true }).last());
   await app.waitForText(t('conversations.removal.action'));
   await app.capture('thread-leader-menu');
   await app.pressButton(t('conversations.reply.action'));
@@ -250,11 +260,8 @@ test('replies and a removed message @main', async ({ app }) => {
   await expect(app.findControl('img', t('conversations.message.queued'))).toHaveCount(0);
   await app.capture('thread-reply');
 
-  await page
-    .getByLabel(question)
-    .filter({ hasText: new RegExp(`^${question}`) })
-    .last()
-    .click({ delay: 700 });
+  const questionBubbles = page.getByLabel(question).filter({ hasText: new RegExp(`^${question}`) });
+  await openMessageMenu(app, questionBubbles.last());
   await app.pressButton(t('conversations.removal.action'));
   await app.capture('thread-removal-confirmation');
   await app.pressButton(t('moderation.remove'));
