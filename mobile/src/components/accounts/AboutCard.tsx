@@ -32,6 +32,7 @@ export function AboutCard(): ReactElement {
         icon="help-circle-outline"
         title={t('settings.support')}
         subtitle={supportEmail}
+        subtitleLineCount={1}
         hasChevron
         onPress={writeToSupport}
       />
