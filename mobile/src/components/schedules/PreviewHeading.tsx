@@ -11,12 +11,15 @@ import { Touchable } from '../ui/Touchable';
 
 interface PreviewHeadingProps {
   dayCount: number;
+  /** The days were found in a text, not planned or copied. */
+  isParsed: boolean;
   problemCount: number;
   onShowProblem(): void;
 }
 
 export function PreviewHeading({
   dayCount,
+  isParsed,
   problemCount,
   onShowProblem,
 }: PreviewHeadingProps): ReactElement {
@@ -27,7 +30,9 @@ export function PreviewHeading({
     <View style={styles.row}>
       {dayCount > 0 && (
         <AppText role="heading" variant="subheading">
-          {t('schedules.preview.count', { count: dayCount })}
+          {t(isParsed ? 'schedules.preview.foundCount' : 'schedules.preview.count', {
+            count: dayCount,
+          })}
         </AppText>
       )}
       {problemCount > 0 && (

@@ -6,6 +6,7 @@ import type { PreviewDay, PreviewProblem } from '@streamside/domain/schedules/sc
 
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/core/appContexts';
+import { useIsCompactLayout } from '@/hooks/core/useTextScale';
 import { describeScheduleProblem, formatPassageRefs } from '@/i18n/scheduleText';
 
 import { DateTile } from './DateTile';
@@ -14,6 +15,17 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+
+/** In a compact layout, an icon leaves the row's width to the reference. */
+function ReplacementBadge(): ReactElement {
+  const { t } = useTranslation();
+  const { tints } = useTheme();
+  return useIsCompactLayout() ? (
+    <Icon name="sync-circle" size={20} tintColor={tints.thanks.foreground} />
+  ) : (
+    <Badge label={t('schedules.preview.replaces')} tint={tints.thanks} />
+  );
+}
 
 export function PreviewDayRow({ day }: { day: PreviewDay }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +37,7 @@ export function PreviewDayRow({ day }: { day: PreviewDay }): ReactElement {
     isReplacing && t('schedules.preview.replaced', { reference: formatPassageRefs(replacedRefs) }),
   ];
   const status = isReplacing ? (
-    <Badge label={t('schedules.preview.replaces')} tint={tints.thanks} />
+    <ReplacementBadge />
   ) : (
     <Icon name="checkmark-circle" size={20} tintColor={tints.grace.foreground} />
   );

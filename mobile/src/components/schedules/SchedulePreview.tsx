@@ -150,6 +150,7 @@ export function SchedulePreview({
             {items.length > 0 && (
               <PreviewHeading
                 dayCount={days.length}
+                isParsed={onFixLine !== undefined}
                 problemCount={problems.length}
                 onShowProblem={scrollToFirstProblem}
               />

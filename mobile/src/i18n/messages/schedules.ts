@@ -41,8 +41,10 @@ export const schedules = defineMessages(
       clearMessage: 'Its passages, title and question will be deleted.',
     },
     preview: {
-      count_one: 'Found 1 day',
-      count_other: 'Found {{count}} days',
+      count_one: '1 day of reading',
+      count_other: '{{count}} days of reading',
+      foundCount_one: 'Found 1 day',
+      foundCount_other: 'Found {{count}} days',
       save_one: 'Save 1 day',
       save_other: 'Save {{count}} days',
       replaces: 'Replaces',
@@ -171,7 +173,8 @@ export const schedules = defineMessages(
       clearMessage: '본문과 제목, 질문이 지워져요.',
     },
     preview: {
-      count_other: '{{count}}일치 본문을 찾았어요',
+      count_other: '{{count}}일치 본문',
+      foundCount_other: '{{count}}일치 본문을 찾았어요',
       save_other: '{{count}}일치 저장하기',
       replaces: '바꿈',
       replaced: '기존: {{reference}}',
