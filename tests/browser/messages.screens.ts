@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getGroupConversationId } from '@streamside/domain/conversations/conversation';
 
@@ -81,17 +81,6 @@ async function openOwnGroupChat(app: AppDriver, messageCount: number, unreadCoun
   return { conversationRef, addMessage, openThread, findBubble };
 }
 
-/** A scroll cancels a long press, and the list scrolls by itself whenever a message arrives. */
-async function openMessageMenu({ page, t, findControl }: AppDriver, bubble: Locator) {
-  await expect(async () => {
-    await bubble.hover();
-    await page.mouse.down();
-    await findControl('button', t('common.copy'))
-      .waitFor({ timeout: 5000 })
-      .finally(() => page.mouse.up());
-  }).toPass();
-}
-
 test('messages @main', async ({ app }) => {
   const { t, page, firestore } = app;
   const community = await createCommunity(app);
@@ -111,7 +100,8 @@ test('messages @main', async ({ app }) => {
   await app.pressButton(new RegExp(SEED_GROUPS.tuesday.name[locale]));
   await app.waitForText(t('conversations.thread.newMessages'));
   await app.capture('thread-group');
-  await openMessageMenu(app, page.getByText('🍊'));
+  await page.getByText('🍊').click({ delay: 700 });
+  await app.waitForText(t('common.copy'));
   await app.capture('thread-message-menu');
   await app.pressButton(t('common.delete'));
   await app.waitForText(t('conversations.message.deleteTitle'));
@@ -249,8 +239,10 @@ test('replies and a removed message @main', async ({ app }) => {
   await expect(findBubble(49)).toBeInViewport();
   await addMessage(50, { body: question });
   await addMessage(51, { replyToId: 'message-3' });
+  // The list scrolls to each new message, and a scroll cancels a long press.
+  await expect(findBubble(51)).toBeInViewport({ ratio: 1 });
 
-  await openMessageMenu(app, page.getByText(question, { exact: true }).last());
+  await page.getByText(question, { exact: true }).last().click({ delay: 700 });
   await app.waitForText(t('conversations.removal.action'));
   await app.capture('thread-leader-menu');
   await app.pressButton(t('conversations.reply.action'));
@@ -260,8 +252,11 @@ test('replies and a removed message @main', async ({ app }) => {
   await expect(app.findControl('img', t('conversations.message.queued'))).toHaveCount(0);
   await app.capture('thread-reply');
 
-  const questionBubbles = page.getByLabel(question).filter({ hasText: new RegExp(`^${question}`) });
-  await openMessageMenu(app, questionBubbles.last());
+  await page
+    .getByLabel(question)
+    .filter({ hasText: new RegExp(`^${question}`) })
+    .last()
+    .click({ delay: 700 });
   await app.pressButton(t('conversations.removal.action'));
   await app.capture('thread-removal-confirmation');
   await app.pressButton(t('moderation.remove'));
